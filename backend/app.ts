@@ -1,0 +1,33 @@
+import { API_HEADER } from '@pathlamp/domain/endpoint';
+import express, { type RequestHandler } from 'express';
+import type { Services } from './context';
+import { replyWithError } from './middleware/errors';
+import { securityHeaders } from './middleware/securityHeaders';
+import { notFound } from './refusal';
+import { routes } from './routes';
+import { mountRoutes } from './routes/route';
+
+export function createApp(services: Services, webApp?: RequestHandler) {
+  const app = express();
+  app.disable('x-powered-by');
+  app.disable('etag');
+  app.set('trust proxy', services.settings.TRUSTED_PROXIES);
+  app.use(securityHeaders(services.settings));
+
+  const refuseUnknown = () => {
+    throw notFound('Address');
+  };
+  const api = express.Router();
+  api.use((_request, response, next) => {
+    response.setHeader(API_HEADER, '1');
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+  mountRoutes(api, routes, services);
+  app.use('/api', api, refuseUnknown);
+
+  if (webApp) app.use(webApp);
+  app.use(refuseUnknown);
+  app.use(replyWithError(services.log));
+  return app;
+}

@@ -1,0 +1,29 @@
+import type { Logger } from 'pino';
+import type { Database } from './platform/database';
+import type { Limiter } from './platform/limiter';
+import type { MediaStore } from './platform/mediaStore';
+import type { Settings } from './settings';
+
+/** All that the server reaches outside itself. */
+export interface Services {
+  db: Database;
+  mediaStore: MediaStore;
+  limiter: Limiter;
+  clock: () => Date;
+  log: Logger;
+  settings: Settings;
+}
+
+export interface Session {
+  userId: string;
+  tokenDigest: Buffer;
+  signedInAt: string;
+}
+
+/** One request: its services, its time and the address that it came from. */
+export interface Call extends Services {
+  now: Date;
+  address: string;
+}
+
+export type UserCall = Call & Session;

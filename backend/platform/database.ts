@@ -1,0 +1,80 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+export interface Database {
+  rows<Row>(sql: string, values?: unknown[]): Promise<Row[]>;
+  maybe<Row>(sql: string, values?: unknown[]): Promise<Row | undefined>;
+  one<Row>(sql: string, values?: unknown[]): Promise<Row>;
+  /** Returns how many rows the statement touched. */
+  run(sql: string, values?: unknown[]): Promise<number>;
+  /** Inside a transaction, this joins it. */
+  transaction<Result>(work: (db: Database) => Promise<Result>): Promise<Result>;
+}
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+export function openPool(connectionString: string, max: number, log: Logger) {
+  const pool = new pg.Pool({
+    connectionString,
+    max,
+    types,
+    connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: 300_000,
+    // JIT compiling costs more than it saves on queries this short.
+    options: '-c jit=off -c timezone=UTC -c datestyle=ISO',
+  });
+  // Without listeners, a dropped connection would end the process.
+  const report = (error: Error) => log.warn({ reason: error.message }, 'A database connection was lost');
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', report));
+  return pool;
+}
+
+// Each distinct text is prepared once per connection, so SQL must never embed a value.
+const statementNames = new Map<string, string>();
+
+function prepared(text: string, values: unknown[] = []) {
+  const name = statementNames.get(text) ?? `s${statementNames.size}`;
+  statementNames.set(text, name);
+  return { name, text, values };
+}
+
+function queriesOn(connection: pg.Pool | pg.PoolClient): Omit<Database, 'transaction'> {
+  const rows = async <Row>(sql: string, values?: unknown[]) =>
+    (await connection.query(prepared(sql, values))).rows as Row[];
+  return {
+    rows,
+    maybe: async <Row>(sql: string, values?: unknown[]) => (await rows<Row>(sql, values))[0],
+    async one<Row>(sql: string, values?: unknown[]) {
+      const [row] = await rows<Row>(sql, values);
+      if (!row) throw new Error('A query that always gives a row gave none.');
+      return row;
+    },
+    run: async (sql, values) => (await connection.query(prepared(sql, values))).rowCount ?? 0,
+  };
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return {
+    ...queriesOn(pool),
+    async transaction(work) {
+      const client = await pool.connect();
+      const db: Database = { ...queriesOn(client), transaction: (inner) => inner(db) };
+      let broken = false;
+      try {
+        await client.query('BEGIN');
+        const result = await work(db);
+        await client.query('COMMIT');
+        return result;
+      } catch (error) {
+        await client.query('ROLLBACK').catch(() => (broken = true));
+        throw error;
+      } finally {
+        client.release(broken);
+      }
+    },
+  };
+}

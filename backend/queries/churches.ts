@@ -1,0 +1,60 @@
+import type { Church } from '@pathlamp/domain/churches';
+import type { Database } from '../platform/database';
+
+const churchColumns = `id, name, city, invite_code AS "inviteCode", created_by AS "createdBy", created_at AS "createdAt"`;
+
+export function insertChurch(db: Database, church: Omit<Church, 'id' | 'createdAt'>, now: Date) {
+  return db.one<Church>(
+    `INSERT INTO churches (name, city, invite_code, created_by, created_at) VALUES ($1, $2, $3, $4, $5)
+     RETURNING ${churchColumns}`,
+    [church.name, church.city, church.inviteCode, church.createdBy, now],
+  );
+}
+
+/** Makes changes of role and departures take turns. Joining waits for it, but not for other joining. */
+export async function lockChurch(db: Database, churchId: string) {
+  await db.run('SELECT FROM churches WHERE id = $1 FOR NO KEY UPDATE', [churchId]);
+}
+
+const invitations = `
+  SELECT id AS church_id, NULL::uuid AS group_id, NULL AS group_name FROM churches WHERE invite_code = $1
+  UNION ALL SELECT church_id, id, name FROM groups WHERE invite_code = $1`;
+
+export async function isCodeTaken(db: Database, code: string) {
+  return (await db.run(invitations, [code])) > 0;
+}
+
+export interface Invitation {
+  churchId: string;
+  churchName: string;
+  churchCity: string | null;
+  groupId: string | null;
+  groupName: string | null;
+}
+
+/** In a transaction, this keeps the church from closing until the transaction ends. */
+export function selectInvitation(db: Database, code: string) {
+  return db.maybe<Invitation>(
+    `SELECT ch.id AS "churchId", ch.name AS "churchName", ch.city AS "churchCity",
+            i.group_id AS "groupId", i.group_name AS "groupName"
+     FROM (${invitations}) i JOIN churches ch ON ch.id = i.church_id
+     WHERE ch.closed_at IS NULL FOR SHARE OF ch`,
+    [code],
+  );
+}
+
+export async function updateInviteCode(db: Database, churchId: string, code: string) {
+  await db.run('UPDATE churches SET invite_code = $2 WHERE id = $1 AND closed_at IS NULL', [churchId, code]);
+}
+
+export function selectGroupIds(db: Database, churchId: string) {
+  return db.rows<{ id: string }>('SELECT id FROM groups WHERE church_id = $1', [churchId]);
+}
+
+export async function updateGroupCode(db: Database, groupId: string, code: string) {
+  await db.run('UPDATE groups SET invite_code = $2 WHERE id = $1', [groupId, code]);
+}
+
+export async function closeChurch(db: Database, churchId: string, now: Date) {
+  await db.run('UPDATE churches SET closed_at = $2, invite_code = NULL WHERE id = $1', [churchId, now]);
+}

@@ -1,0 +1,25 @@
+import type { Database } from '../platform/database';
+
+export async function claimKey(db: Database, userId: string, key: string, requestDigest: Buffer, now: Date) {
+  const claimed = await db.run(
+    `INSERT INTO idempotency_keys (user_id, key, request_digest, created_at) VALUES ($1, $2, $3, $4)
+     ON CONFLICT DO NOTHING`,
+    [userId, key, requestDigest, now],
+  );
+  return claimed > 0;
+}
+
+export async function storeReply(db: Database, userId: string, key: string, reply: unknown) {
+  await db.run('UPDATE idempotency_keys SET reply = $3 WHERE user_id = $1 AND key = $2', [
+    userId,
+    key,
+    JSON.stringify(reply),
+  ]);
+}
+
+export function selectKeyUse(db: Database, userId: string, key: string) {
+  return db.one<{ requestDigest: Buffer; reply: unknown }>(
+    'SELECT request_digest AS "requestDigest", reply FROM idempotency_keys WHERE user_id = $1 AND key = $2',
+    [userId, key],
+  );
+}

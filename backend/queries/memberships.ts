@@ -1,0 +1,90 @@
+import type { Membership, Role } from '@pathlamp/domain/churches';
+import type { Database } from '../platform/database';
+import { ledGroups } from './standings';
+
+export interface MemberKey {
+  churchId: string;
+  userId: string;
+}
+
+const currentMemberships = `
+  SELECT m.id, m.church_id AS "churchId", m.user_id AS "userId", m.role, m.points, m.joined_at AS "joinedAt",
+         ch.name AS "churchName", ch.city AS "churchCity", EXISTS (${ledGroups}) AS "leadsGroup"
+  FROM memberships m JOIN churches ch ON ch.id = m.church_id
+  WHERE m.user_id = $1 AND m.left_at IS NULL`;
+
+export function selectMemberships(db: Database, userId: string) {
+  return db.rows<Membership>(`${currentMemberships} ORDER BY m.joined_at, m.church_id`, [userId]);
+}
+
+export function selectMembership(db: Database, { churchId, userId }: MemberKey) {
+  return db.maybe<Membership>(`${currentMemberships} AND m.church_id = $2`, [userId, churchId]);
+}
+
+export async function wasRemoved(db: Database, { churchId, userId }: MemberKey) {
+  const sql = 'SELECT FROM memberships WHERE church_id = $1 AND user_id = $2 AND removed';
+  return (await db.run(sql, [churchId, userId])) > 0;
+}
+
+export function selectOthers(db: Database, { churchId, userId }: MemberKey) {
+  const others = 'SELECT FROM memberships WHERE church_id = $1 AND user_id <> $2 AND left_at IS NULL';
+  return db.one<{ anyMember: boolean; anyAdmin: boolean }>(
+    `SELECT EXISTS (${others}) AS "anyMember", EXISTS (${others} AND role = 'admin') AS "anyAdmin"`,
+    [churchId, userId],
+  );
+}
+
+export async function updateRole(db: Database, { churchId, userId }: MemberKey, role: Role) {
+  await db.run('UPDATE memberships SET role = $3 WHERE church_id = $1 AND user_id = $2', [
+    churchId,
+    userId,
+    role,
+  ]);
+}
+
+/** Ties a person's enrollments in a church's courses to that church, or unties them. */
+async function tieEnrollments(db: Database, { churchId, userId }: MemberKey, tied: boolean) {
+  await db.run('SELECT lock_learner($1)', [userId]);
+  await db.run(
+    `UPDATE enrollments SET church_id = $3 WHERE id IN (
+       SELECT e.id FROM enrollments e JOIN courses c ON c.id = e.course_id
+       WHERE c.church_id = $1 AND e.user_id = $2 ORDER BY e.course_id FOR NO KEY UPDATE OF e)`,
+    [churchId, userId, tied ? churchId : null],
+  );
+}
+
+/** Adds a member, or brings a former one back with their points. A current member is left as they are. */
+export async function admitMember(db: Database, member: MemberKey, role: Role, now: Date) {
+  await tieEnrollments(db, member, true);
+  await db.run(
+    `INSERT INTO memberships AS m (church_id, user_id, role, joined_at, last_activity_at, open_courses, completed_courses)
+     SELECT $1, $2, $3, $4, max(last_activity_at), count(*) - count(completed_at), count(completed_at)
+     FROM enrollments WHERE church_id = $1 AND user_id = $2
+     ON CONFLICT (church_id, user_id) DO UPDATE
+     SET role = excluded.role, joined_at = excluded.joined_at, left_at = NULL, removed = false,
+         last_activity_at = excluded.last_activity_at, open_courses = excluded.open_courses,
+         completed_courses = excluded.completed_courses
+     WHERE m.left_at IS NOT NULL`,
+    [member.churchId, member.userId, role, now],
+  );
+}
+
+export async function endMembership(db: Database, member: MemberKey, removed: boolean, now: Date) {
+  const { churchId, userId } = member;
+  await tieEnrollments(db, member, false);
+  await db.run(
+    `UPDATE memberships SET left_at = $3, removed = $4, role = 'disciple' WHERE church_id = $1 AND user_id = $2`,
+    [churchId, userId, now, removed],
+  );
+  await db.run(
+    'DELETE FROM group_members WHERE user_id = $2 AND group_id IN (SELECT id FROM groups WHERE church_id = $1)',
+    [churchId, userId],
+  );
+}
+
+export async function addToGroup(db: Database, groupId: string, userId: string, now: Date) {
+  await db.run(
+    'INSERT INTO group_members (group_id, user_id, joined_at) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',
+    [groupId, userId, now],
+  );
+}

@@ -1,0 +1,27 @@
+import type { Session } from '../context';
+import type { Database } from '../platform/database';
+
+export async function insertSession(
+  db: Database,
+  digest: Buffer,
+  userId: string,
+  now: Date,
+  expiresAt: Date,
+) {
+  await db.run(
+    'INSERT INTO sessions (token_digest, user_id, created_at, expires_at) VALUES ($1, $2, $3, $4)',
+    [digest, userId, now, expiresAt],
+  );
+}
+
+export function selectSession(db: Database, digest: Buffer, now: Date) {
+  return db.maybe<Session>(
+    `SELECT user_id AS "userId", token_digest AS "tokenDigest", created_at AS "signedInAt"
+     FROM sessions WHERE token_digest = $1 AND expires_at > $2`,
+    [digest, now],
+  );
+}
+
+export async function deleteSession(db: Database, digest: Buffer) {
+  await db.run('DELETE FROM sessions WHERE token_digest = $1', [digest]);
+}

@@ -1,0 +1,11 @@
+import { coursesApi } from '@pathlamp/domain/courses';
+import { getCourseDetail } from '../services/courseDetail';
+import { createCourse, removeCourse, updateCourse } from '../services/courses';
+import { route } from './route';
+
+export const courseRoutes = [
+  route(coursesApi.get, getCourseDetail),
+  route(coursesApi.create, createCourse),
+  route(coursesApi.update, updateCourse),
+  route(coursesApi.remove, removeCourse),
+];

@@ -1,0 +1,5 @@
+import { healthApi } from '@pathlamp/domain/health';
+import { selectHealth } from '../queries/health';
+import { route } from './route';
+
+export const healthRoutes = [route(healthApi.check, ({ db }) => selectHealth(db))];

@@ -1,0 +1,11 @@
+import { lessonsApi } from '@pathlamp/domain/lessons';
+import { addLesson, getLesson, removeLesson, reorderLessons, updateLesson } from '../services/lessons';
+import { route } from './route';
+
+export const lessonRoutes = [
+  route(lessonsApi.get, getLesson),
+  route(lessonsApi.create, addLesson),
+  route(lessonsApi.reorder, reorderLessons),
+  route(lessonsApi.update, updateLesson),
+  route(lessonsApi.remove, removeLesson),
+];

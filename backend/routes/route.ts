@@ -1,0 +1,64 @@
+import { type Endpoint, type ParsedInputOf, type ReplyOf, takesBody } from '@pathlamp/domain/endpoint';
+import express, { type Request, type Response, type Router } from 'express';
+import type { Call, Services, UserCall } from '../context';
+import { once } from '../services/idempotency';
+import { authorize, type GrantOf } from '../services/permissions';
+import { authenticate } from '../services/sessions';
+import { readInput, readToken } from './input';
+
+interface Http {
+  request: Request;
+  response: Response;
+}
+
+type Handler<E extends Endpoint, Reply> = (
+  call: E['access'] extends 'anyone' ? Call : UserCall,
+  input: ParsedInputOf<E>,
+  grant: GrantOf<E['access']>,
+  http: Http,
+) => Promise<Reply>;
+
+export interface Route {
+  endpoint: Endpoint;
+  handler: (call: Call, input: unknown, grant: unknown, http: Http) => Promise<unknown>;
+  repliesItself: boolean;
+}
+
+/** Binds an endpoint to the service whose result is its JSON reply. */
+export function route<E extends Endpoint>(endpoint: E, handler: Handler<E, ReplyOf<E>>): Route {
+  return { endpoint, handler: handler as Route['handler'], repliesItself: false };
+}
+
+/** For a file, a stream or a redirect: the handler writes the response. */
+export function rawRoute<E extends Endpoint>(endpoint: E, handler: Handler<E, void>): Route {
+  return { endpoint, handler: handler as Route['handler'], repliesItself: true };
+}
+
+async function perform({ endpoint, handler }: Route, services: Services, http: Http) {
+  const { request } = http;
+  const call: Call = { ...services, now: services.clock(), address: request.ip ?? '' };
+  if (endpoint.access === 'anyone') return handler(call, readInput(request, endpoint), undefined, http);
+
+  const userCall = { ...call, ...(await authenticate(call, readToken(request, endpoint))) };
+  const input = readInput(request, endpoint);
+  const run = async (inner: UserCall) =>
+    handler(inner, input, await authorize(inner, endpoint.access, input), http);
+
+  const key = request.get('Idempotency-Key');
+  if (!key || endpoint.method === 'GET' || endpoint.repeatable) return run(userCall);
+  return once(userCall, key, [endpoint.method, endpoint.path, input], run);
+}
+
+export function mountRoutes(router: Router, routes: Route[], services: Services) {
+  const parseJson = express.json({ limit: '1mb' });
+  for (const entry of routes) {
+    const { method, path } = entry.endpoint;
+    const verb = method.toLowerCase() as Lowercase<typeof method>;
+    router[verb](path, ...(takesBody(entry.endpoint) ? [parseJson] : []), async (request, response) => {
+      const reply = await perform(entry, services, { request, response });
+      if (entry.repliesItself) return;
+      if (reply === undefined) response.status(204).end();
+      else response.status(entry.endpoint.status ?? 200).json(reply);
+    });
+  }
+}

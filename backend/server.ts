@@ -1,0 +1,61 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { RequestHandler } from 'express';
+import { type DestinationStream, pino } from 'pino';
+import { createApp } from './app';
+import type { Services } from './context';
+import { createDatabase, openPool } from './platform/database';
+import { createLimiter } from './platform/limiter';
+import { openMediaFolder } from './platform/mediaStore';
+import { migrate } from './platform/migrate';
+import { scheduleUpkeep } from './services/upkeep';
+import { type Settings, SetupError } from './settings';
+
+const DRAIN_MS = 20_000;
+
+export interface ServerParts {
+  clock?: () => Date;
+  logOutput?: DestinationStream;
+  webApp?: RequestHandler;
+}
+
+function blame(setting: string) {
+  return (error: NodeJS.ErrnoException): never => {
+    throw new SetupError(`${setting} can't be used: ${error.message || String(error.code)}`);
+  };
+}
+
+/** Applies migrations, builds the real services and listens. */
+export async function startServer(settings: Settings, { clock = () => new Date(), ...parts }: ServerParts) {
+  const log = pino({ level: settings.LOG_LEVEL }, parts.logOutput);
+  const mediaStore = await openMediaFolder(settings.MEDIA_DIR).catch(blame('MEDIA_DIR'));
+  await migrate(settings.DATABASE_URL, log).catch(blame('DATABASE_URL'));
+
+  const pool = openPool(settings.DATABASE_URL, 10, log);
+  // Tries are counted on connections of their own: a transaction must never wait for its own pool.
+  const limiterPool = openPool(settings.DATABASE_URL, 2, log);
+  const services: Services = {
+    db: createDatabase(pool),
+    limiter: createLimiter(limiterPool),
+    mediaStore,
+    clock,
+    log,
+    settings,
+  };
+
+  // A large upload may take an hour, so a request is timed only by how long it stays silent.
+  const http = createServer({ requestTimeout: 0, headersTimeout: 60_000 }, createApp(services, parts.webApp));
+  http.setTimeout(120_000);
+  await once(http.listen(settings.PORT, settings.HOST), 'listening').catch(blame('HOST or PORT'));
+  const stopUpkeep = scheduleUpkeep(services);
+
+  async function stop() {
+    stopUpkeep();
+    const deadline = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
+    await once(http.close(), 'close');
+    clearTimeout(deadline);
+    await Promise.all([pool.end(), limiterPool.end()]);
+  }
+
+  return { http, services, stop };
+}

@@ -1,0 +1,30 @@
+import type { UserCall } from '../context';
+import { claimKey, selectKeyUse, storeReply } from '../queries/idempotency';
+import { conflict, invalid } from '../refusal';
+import { digestOf } from './sessions';
+
+const MAX_KEY_LENGTH = 200;
+
+/** Runs a write once per key. The key commits with the write, so a retry waits for it and gets its reply. */
+export function once(
+  call: UserCall,
+  key: string,
+  request: unknown,
+  write: (call: UserCall) => Promise<unknown>,
+) {
+  if (key.length > MAX_KEY_LENGTH)
+    throw invalid(`An idempotency key can have at most ${MAX_KEY_LENGTH} characters.`);
+  const digest = digestOf(call, JSON.stringify(request));
+  return call.db.transaction(async (db) => {
+    if (await claimKey(db, call.userId, key, digest, call.now)) {
+      const reply = await write({ ...call, db });
+      await storeReply(db, call.userId, key, reply);
+      return reply;
+    }
+    const earlier = await selectKeyUse(db, call.userId, key);
+    if (!earlier.requestDigest.equals(digest)) {
+      throw conflict('key_reused', 'This idempotency key was already used for a different request.');
+    }
+    return earlier.reply ?? undefined;
+  });
+}

@@ -1,0 +1,115 @@
+import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
+import { type lessonsApi, MAX_LESSONS } from '@pathlamp/domain/lessons';
+import { isPlayable } from '@pathlamp/domain/media';
+import type { UserCall } from '../context';
+import { recountCourse } from '../queries/courses';
+import {
+  deleteLesson,
+  insertLesson,
+  type LessonContent,
+  saveLesson,
+  saveLessonOrder,
+  selectLesson,
+  selectLessonIds,
+} from '../queries/lessons';
+import type { CourseStanding } from '../queries/standings';
+import { conflict, found, invalid } from '../refusal';
+import { assertCurrent, editingCourse } from './courses';
+import { cleanLessonHtml } from './lessonHtml';
+import { attachableMedia } from './media';
+
+type LessonChange = Partial<Pick<LessonContent, 'title' | 'bodyHtml' | 'mediaKey' | 'durationSec'>>;
+
+const NO_MEDIA = { mediaKey: null, mediaType: 'none', mediaBytes: 0, durationSec: null } as const;
+const BLANK: LessonContent = { title: '', bodyHtml: '', textLength: 0, ...NO_MEDIA };
+
+async function mediaFields(call: UserCall, mediaKey: string | null) {
+  if (!mediaKey) return NO_MEDIA;
+  const { mediaType, bytes } = await attachableMedia(call, mediaKey);
+  return { mediaKey, mediaType, mediaBytes: bytes, durationSec: null };
+}
+
+async function applyChange(
+  call: UserCall,
+  lesson: LessonContent,
+  change: LessonChange,
+): Promise<LessonContent> {
+  const { title = lesson.title, bodyHtml, mediaKey = lesson.mediaKey } = change;
+  const changed = {
+    ...lesson,
+    title,
+    ...(bodyHtml !== undefined && cleanLessonHtml(bodyHtml)),
+    ...(mediaKey !== lesson.mediaKey && (await mediaFields(call, mediaKey))),
+  };
+  const { durationSec = changed.durationSec } = change;
+  return { ...changed, durationSec: (isPlayable(changed.mediaType) && durationSec) || null };
+}
+
+export async function getLesson({ db }: UserCall, { lessonId }: { lessonId: string }) {
+  return found(await selectLesson(db, lessonId), 'Lesson');
+}
+
+export function addLesson(outer: UserCall, { courseId, ...fields }: ParsedInputOf<typeof lessonsApi.create>) {
+  return editingCourse(outer, courseId, async (call, { lessonCount }) => {
+    if (lessonCount >= MAX_LESSONS) throw invalid(`A course can have at most ${MAX_LESSONS} lessons.`);
+    const lesson = await insertLesson(
+      call.db,
+      courseId,
+      lessonCount + 1,
+      await applyChange(call, BLANK, fields),
+    );
+    await recountCourse(call.db, courseId, call.now);
+    return lesson;
+  });
+}
+
+export function updateLesson(
+  outer: UserCall,
+  input: ParsedInputOf<typeof lessonsApi.update>,
+  { courseId }: CourseStanding,
+) {
+  return editingCourse(outer, courseId, async (call) => {
+    const lesson = await getLesson(call, input);
+    assertCurrent('lesson', lesson, input.version);
+    const saved = await saveLesson(call.db, lesson.id, await applyChange(call, lesson, input));
+    await recountCourse(call.db, courseId, call.now);
+    return saved;
+  });
+}
+
+export function removeLesson(
+  outer: UserCall,
+  input: ParsedInputOf<typeof lessonsApi.remove>,
+  { courseId }: CourseStanding,
+) {
+  return editingCourse(outer, courseId, async (call, course) => {
+    const lesson = await getLesson(call, input);
+    assertCurrent('lesson', lesson, input.version);
+    if (course.lessonCount === 1 && (course.visibility !== 'draft' || course.learnerCount > 0)) {
+      throw conflict(
+        'only_lesson',
+        'A course that is published or has learners needs a lesson. Add another one first.',
+      );
+    }
+    await deleteLesson(call.db, lesson);
+    await recountCourse(call.db, courseId, call.now);
+    return lesson;
+  });
+}
+
+export function reorderLessons(
+  call: UserCall,
+  { courseId, lessonIds }: ParsedInputOf<typeof lessonsApi.reorder>,
+) {
+  return editingCourse(call, courseId, async ({ db }) => {
+    const wanted = new Set(lessonIds);
+    const present = await selectLessonIds(db, courseId);
+    if (lessonIds.length !== present.length || !present.every((id) => wanted.has(id))) {
+      throw conflict(
+        'lessons_changed',
+        'The new order must list each of the course’s lessons once. Reload and try again.',
+      );
+    }
+    await saveLessonOrder(db, lessonIds);
+  });
+}

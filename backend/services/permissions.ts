@@ -1,0 +1,132 @@
+import { leads, type Role } from '@pathlamp/domain/churches';
+import type { Access } from '@pathlamp/domain/endpoint';
+import type { UserCall } from '../context';
+import {
+  type ChurchStanding,
+  type CourseStanding,
+  isChurchGroup,
+  ownsMedia,
+  selectChurchStandings,
+  selectCourseStanding,
+  selectLessonStanding,
+  selectMediaStandings,
+} from '../queries/standings';
+import { forbidden, found, invalid, notFound } from '../refusal';
+
+export function mayEdit(course: CourseStanding) {
+  return course.churchId ? leads(course.role) : course.isAuthor;
+}
+
+/** An enrollment outlasts any change of visibility, but not leaving the church of a course that isn't public. */
+function isLearner(course: CourseStanding) {
+  return course.enrolled && !course.shutOut;
+}
+
+function mayRead(course: CourseStanding) {
+  return isLearner(course) || mayEdit(course);
+}
+
+function mayView(course: CourseStanding) {
+  return (
+    course.visibility === 'public' ||
+    (course.visibility === 'church' && course.role !== null) ||
+    mayRead(course)
+  );
+}
+
+const ENROLL_FIRST = 'Enroll in this course to open its lessons.';
+const EDITORS_ONLY = 'Only this course’s leaders can change it.';
+const LEADERS_ONLY = 'Only this church’s leaders can do that.';
+const ADMINS_ONLY = 'Only this church’s admins can do that.';
+
+/** Someone who may not even see a course is told that it doesn't exist. */
+function admit(course: CourseStanding | undefined, thing: string, allows: typeof mayView, refusal: string) {
+  if (!course || !mayView(course)) throw notFound(thing);
+  if (!allows(course)) throw forbidden(refusal);
+  return course;
+}
+
+function onCourse(allows: typeof mayView, refusal: string) {
+  return async ({ db, userId }: UserCall, { courseId }: { courseId: string }) =>
+    admit(await selectCourseStanding(db, userId, courseId), 'Course', allows, refusal);
+}
+
+function onLesson(allows: typeof mayView, refusal: string) {
+  return async ({ db, userId }: UserCall, { lessonId }: { lessonId: string }) =>
+    admit(await selectLessonStanding(db, userId, lessonId), 'Lesson', allows, refusal);
+}
+
+/** Without a `churchId`, the one church where the caller qualifies is meant. */
+function inChurch(allows: (standing: ChurchStanding) => boolean, refusal: string) {
+  return async ({ db, userId }: UserCall, { churchId }: { churchId?: string }) => {
+    const standings = await selectChurchStandings(db, userId, churchId);
+    if (standings.length === 0) throw notFound('Church');
+    const [standing, another] = standings.filter(allows);
+    if (!standing) throw forbidden(refusal);
+    if (another) throw invalid('You belong to several churches. Say which one with “churchId”.');
+    return standing;
+  };
+}
+
+const churchMember = inChurch(() => true, '');
+const churchLeader = inChurch(({ role }) => leads(role), LEADERS_ONLY);
+const churchAdmin = inChurch(({ role }) => role === 'admin', ADMINS_ONLY);
+const anyLeader = inChurch(({ role, ledGroupIds }) => leads(role) || ledGroupIds.length > 0, LEADERS_ONLY);
+
+/** The people whom a caller may track: the whole church when `groupIds` is null, else those groups' members. */
+export interface Oversight {
+  churchId: string;
+  role: Role;
+  groupIds: string[] | null;
+}
+
+async function overseer(call: UserCall, input: { churchId?: string; groupId?: string }): Promise<Oversight> {
+  const { churchId, role, ledGroupIds } = await anyLeader(call, input);
+  if (!input.groupId) return { churchId, role, groupIds: leads(role) ? null : ledGroupIds };
+  const allowed = leads(role)
+    ? await isChurchGroup(call.db, churchId, input.groupId)
+    : ledGroupIds.includes(input.groupId);
+  if (!allowed) throw notFound('Group');
+  return { churchId, role, groupIds: [input.groupId] };
+}
+
+async function mediaViewer({ db, userId }: UserCall, { key }: { key: string }) {
+  const uses = await selectMediaStandings(db, userId, key);
+  const admitted = uses.some((course) => (course.asCover ? mayView(course) : mayRead(course)));
+  if (!admitted && !(await ownsMedia(db, userId, key))) throw notFound('File');
+}
+
+/** An editor may attach their own uploads, and the media of any course that they can edit. */
+export async function assertMayAttach({ db, userId }: UserCall, key: string) {
+  if (await ownsMedia(db, userId, key)) return;
+  found((await selectMediaStandings(db, userId, key)).find(mayEdit), 'File');
+}
+
+const open = () => Promise.resolve();
+
+const RULES = {
+  anyone: open,
+  signedIn: open,
+  churchMember,
+  overseer,
+  churchLeader,
+  churchAdmin,
+  selfOrChurchAdmin: (call: UserCall, input: { churchId: string; userId: string }) =>
+    (input.userId === call.userId ? churchMember : churchAdmin)(call, input),
+  courseCreator: async (call: UserCall, { churchId }: { churchId?: string | null }) => {
+    if (churchId) await churchLeader(call, { churchId });
+  },
+  courseViewer: onCourse(mayView, ''),
+  courseEditor: onCourse(mayEdit, EDITORS_ONLY),
+  lessonReader: onLesson(mayRead, ENROLL_FIRST),
+  lessonLearner: onLesson(isLearner, ENROLL_FIRST),
+  lessonEditor: onLesson(mayEdit, EDITORS_ONLY),
+  mediaViewer,
+} satisfies Record<Access, (call: UserCall, input: never) => Promise<unknown>>;
+
+/** What a rule learned while admitting the caller, handed on so that no service looks it up again. */
+export type GrantOf<Who extends Access> = Awaited<ReturnType<(typeof RULES)[Who]>>;
+
+export function authorize(call: UserCall, access: Access, input: unknown): Promise<unknown> {
+  return RULES[access](call, input as never);
+}

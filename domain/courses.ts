@@ -1,0 +1,92 @@
+import * as z from 'zod';
+import { endpoint, replies } from './endpoint';
+import type { Enrollment } from './enrollments';
+import { id, line, paragraphs, version } from './fields';
+import type { LessonOutline } from './lessons';
+import { mediaKey } from './media';
+import type { LessonProgress } from './progress';
+
+export const TOPICS = ['foundations', 'baptism', 'leadership', 'theology', 'family', 'other'] as const;
+export type Topic = (typeof TOPICS)[number];
+export const topic = z.enum(TOPICS, `Choose a topic: ${TOPICS.join(', ')}.`);
+
+export const VISIBILITIES = ['draft', 'church', 'public'] as const;
+export type Visibility = (typeof VISIBILITIES)[number];
+
+export interface Course {
+  id: string;
+  churchId: string | null;
+  churchName: string | null;
+  authorId: string | null;
+  title: string;
+  description: string;
+  topic: Topic;
+  coverKey: string | null;
+  visibility: Visibility;
+  /** Whether other churches may copy it while it is public. */
+  allowsCopies: boolean;
+  /** On a copy, the course and author that it came from. */
+  copiedFrom: { title: string; author: string | null } | null;
+  archived: boolean;
+  lessonCount: number;
+  lengthSec: number;
+  learnerCount: number;
+  version: number;
+  publishedAt: string | null;
+  updatedAt: string;
+}
+
+export type CourseLesson = LessonOutline & LessonProgress;
+
+export interface CourseDetail extends Course {
+  lessons: CourseLesson[];
+  enrollment: Enrollment | null;
+  resume: { lessonId: string; positionSec: number } | null;
+  canEdit: boolean;
+}
+
+export const courseFields = z.object({
+  title: line('Title', { min: 3, max: 100 }),
+  description: paragraphs('Description', { max: 2000 }),
+  topic,
+  coverKey: mediaKey.nullable(),
+  visibility: z.enum(VISIBILITIES, 'Choose draft, church or public.'),
+  allowsCopies: z.boolean(),
+});
+
+const oneCourse = z.object({ courseId: id });
+
+export const coursesApi = {
+  create: endpoint({
+    method: 'POST',
+    path: '/courses',
+    access: 'courseCreator',
+    input: courseFields
+      .omit({ visibility: true, allowsCopies: true })
+      .partial({ description: true, coverKey: true })
+      .extend({ churchId: id.nullish() }),
+    reply: replies<Course>(),
+    status: 201,
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/courses/:courseId',
+    access: 'courseViewer',
+    input: oneCourse,
+    reply: replies<CourseDetail>(),
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/courses/:courseId',
+    access: 'courseEditor',
+    input: courseFields.partial().extend({ courseId: id, version: version.optional() }),
+    reply: replies<Course>(),
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/courses/:courseId',
+    access: 'courseEditor',
+    input: oneCourse.extend({ version: z.coerce.number().pipe(version).optional() }),
+    reply: replies<Course>(),
+  }),
+};

@@ -1,0 +1,76 @@
+import type * as z from 'zod';
+
+/** Who may call an endpoint. The server's permissions module gives each word its meaning. */
+export type Access =
+  | 'anyone'
+  | 'signedIn'
+  | 'churchMember'
+  | 'overseer'
+  | 'churchLeader'
+  | 'churchAdmin'
+  | 'selfOrChurchAdmin'
+  | 'courseCreator'
+  | 'courseViewer'
+  | 'courseEditor'
+  | 'lessonReader'
+  | 'lessonLearner'
+  | 'lessonEditor'
+  | 'mediaViewer';
+
+declare const replyType: unique symbol;
+interface ReplyMarker<Reply> {
+  readonly [replyType]?: Reply;
+}
+
+export interface Endpoint<Input extends z.ZodType = z.ZodType, Reply = unknown, Who extends Access = Access> {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** Under `/api`. Each `:name` is a field of the input; the rest travel in the query or the body. */
+  path: string;
+  access: Who;
+  input: Input;
+  reply: ReplyMarker<Reply>;
+  status?: 201;
+  /** A write that is safe to run twice, so that no reply is stored for its idempotency key. */
+  repeatable?: true;
+}
+
+export type InputOf<E extends Endpoint> = z.input<E['input']>;
+export type ParsedInputOf<E extends Endpoint> = z.output<E['input']>;
+export type ReplyOf<E extends Endpoint> = E['reply'] extends ReplyMarker<infer Reply> ? Reply : never;
+
+export function endpoint<Input extends z.ZodType, Reply, Who extends Access>(
+  declaration: Endpoint<Input, Reply, Who>,
+) {
+  return declaration;
+}
+
+export function replies<Reply = void>(): ReplyMarker<Reply> {
+  return {};
+}
+
+export function takesBody({ method }: Pick<Endpoint, 'method'>) {
+  return method !== 'GET' && method !== 'DELETE';
+}
+
+/** Fills an endpoint's path from its input and returns the fields that are left over. */
+export function locate<E extends Endpoint>({ path }: E, input: InputOf<E>) {
+  const fields = new Map(Object.entries(input as Record<string, unknown>));
+  const url = path.replace(/:(\w+)/g, (_match, name: string) => {
+    const value = String(fields.get(name));
+    fields.delete(name);
+    return encodeURIComponent(value);
+  });
+  return { url, fields: Object.fromEntries(fields) };
+}
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export interface ErrorReply {
+  error: { code: string; message: string };
+}
+
+/** On every API reply, so that the app can tell it from a Wi-Fi login page or a proxy's error. */
+export const API_HEADER = 'pathlamp-api';

@@ -1,0 +1,84 @@
+import * as z from 'zod';
+import { endpoint, replies } from './endpoint';
+import { id, line, version } from './fields';
+import { mediaKey, type MediaType } from './media';
+
+export const MAX_BODY_BYTES = 50 * 1024;
+export const MAX_LESSONS = 1000;
+export const MAX_DURATION_SEC = 24 * 60 * 60;
+
+export interface LessonOutline {
+  id: string;
+  courseId: string;
+  /** Counts from 1. */
+  position: number;
+  title: string;
+  mediaKey: string | null;
+  mediaType: MediaType;
+  mediaBytes: number;
+  durationSec: number | null;
+  /** Time to play or, failing that, to read. */
+  lengthSec: number;
+  version: number;
+}
+
+export interface Lesson extends LessonOutline {
+  bodyHtml: string;
+  /** Characters of the body without its markup. */
+  textLength: number;
+}
+
+export const lessonFields = z.object({
+  title: line('Title', { min: 1, max: 100 }),
+  bodyHtml: z.string('The lesson text must be text.'),
+  mediaKey: mediaKey.nullable(),
+  durationSec: z
+    .number()
+    .min(0)
+    .max(MAX_DURATION_SEC, 'A recording can be at most 24 hours long.')
+    .overwrite(Math.round)
+    .nullable(),
+});
+
+const oneLesson = z.object({ lessonId: id });
+
+export const lessonsApi = {
+  create: endpoint({
+    method: 'POST',
+    path: '/courses/:courseId/lessons',
+    access: 'courseEditor',
+    input: lessonFields
+      .partial({ bodyHtml: true, mediaKey: true, durationSec: true })
+      .extend({ courseId: id }),
+    reply: replies<Lesson>(),
+    status: 201,
+  }),
+  reorder: endpoint({
+    method: 'PUT',
+    path: '/courses/:courseId/lesson-order',
+    access: 'courseEditor',
+    input: z.object({ courseId: id, lessonIds: z.array(id).max(MAX_LESSONS) }),
+    reply: replies(),
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/lessons/:lessonId',
+    access: 'lessonReader',
+    input: oneLesson,
+    reply: replies<Lesson>(),
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/lessons/:lessonId',
+    access: 'lessonEditor',
+    input: lessonFields.partial().extend({ lessonId: id, version: version.optional() }),
+    reply: replies<Lesson>(),
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/lessons/:lessonId',
+    access: 'lessonEditor',
+    input: oneLesson.extend({ version: z.coerce.number().pipe(version).optional() }),
+    reply: replies<Lesson>(),
+  }),
+};

@@ -1,0 +1,37 @@
+import * as z from 'zod';
+import type { Membership } from './churches';
+import { endpoint, replies } from './endpoint';
+import { line, noInput } from './fields';
+
+/** Stands for someone who has no display name yet, or who hides it. */
+export const UNNAMED_LEARNER = 'A learner';
+
+export const displayName = line('Your name', { min: 1, max: 40 });
+
+export interface User {
+  id: string;
+  email: string | null;
+  emailVerified: boolean;
+  /** Null until Onboarding. */
+  displayName: string | null;
+  showsNameGlobally: boolean;
+  totalPoints: number;
+  createdAt: string;
+}
+
+export interface Me {
+  user: User;
+  memberships: Membership[];
+}
+
+export const usersApi = {
+  me: endpoint({ method: 'GET', path: '/me', access: 'signedIn', input: noInput, reply: replies<Me>() }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/me',
+    access: 'signedIn',
+    input: z.object({ displayName: displayName.optional(), showsNameGlobally: z.boolean().optional() }),
+    reply: replies<User>(),
+    repeatable: true,
+  }),
+};

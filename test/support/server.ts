@@ -1,0 +1,45 @@
+import { afterAll, afterEach } from 'vitest';
+import { startServer } from '../../backend/server';
+import { readSettings } from '../../backend/settings';
+import { createSandbox } from '../../dev/sandbox';
+import { createWorld } from './world';
+
+export const MINUTE = 60_000;
+export const DAY = 24 * 60 * MINUTE;
+
+/** Starts the server for one test file, on a database of its own and with a clock that tests can stop. */
+export async function startWorld(settings = {}) {
+  const sandbox = await createSandbox('test');
+  const logLines = [];
+  let stoppedAt;
+  const now = () => new Date(stoppedAt ?? Date.now());
+  const server = await startServer(readSettings({ ...sandbox.environment, ...settings }), {
+    clock: now,
+    logOutput: {
+      write(line) {
+        logLines.push(line);
+        if (JSON.parse(line).level >= 50) console.error(line);
+      },
+    },
+  });
+  const world = createWorld(sandbox);
+
+  afterEach(() => {
+    stoppedAt = undefined;
+  });
+  afterAll(async () => {
+    await Promise.all([world.close(), server.stop()]);
+    await sandbox.remove();
+  });
+
+  return {
+    ...world,
+    services: server.services,
+    logLines,
+    clock: {
+      now,
+      set: (time) => (stoppedAt = new Date(time).getTime()),
+      advance: (ms) => (stoppedAt = now().getTime() + ms),
+    },
+  };
+}
