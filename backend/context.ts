@@ -1,12 +1,14 @@
 import type { Logger } from 'pino';
 import type { Database } from './platform/database';
 import type { Limiter } from './platform/limiter';
+import type { Mailer } from './platform/mailer';
 import type { MediaStore } from './platform/mediaStore';
 import type { Settings } from './settings';
 
 /** All that the server reaches outside itself. */
 export interface Services {
   db: Database;
+  mailer: Mailer;
   mediaStore: MediaStore;
   limiter: Limiter;
   clock: () => Date;

@@ -6,6 +6,7 @@ import { createApp } from './app';
 import type { Services } from './context';
 import { createDatabase, openPool } from './platform/database';
 import { createLimiter } from './platform/limiter';
+import { createMailer } from './platform/mailer';
 import { openMediaFolder } from './platform/mediaStore';
 import { migrate } from './platform/migrate';
 import { scheduleUpkeep } from './services/upkeep';
@@ -37,6 +38,7 @@ export async function startServer(settings: Settings, { clock = () => new Date()
   const services: Services = {
     db: createDatabase(pool),
     limiter: createLimiter(limiterPool),
+    mailer: createMailer(settings),
     mediaStore,
     clock,
     log,

@@ -26,6 +26,9 @@ const schema = z.object({
   MEDIA_DIR: required.transform((folder) => path.resolve(folder)),
   PORT: wholeNumber(0, 65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_EMAIL: z.email('must be an email address').optional(),
+  MEDIA_QUOTA_MB: wholeNumber(1, 100_000_000).default(20_480),
   TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error').default('info'),
 });

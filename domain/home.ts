@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import type { Course } from './courses';
+import { nextLesson, pointsBetween } from './completion';
+import type { Course, CourseDetail, CourseLesson } from './courses';
 import { endpoint, replies } from './endpoint';
 import type { Enrollment } from './enrollments';
 import { id } from './fields';
@@ -33,3 +34,26 @@ export const homeApi = {
     reply: replies<Home>(),
   }),
 };
+
+export function resumePointOf(lessons: CourseLesson[]): ResumePoint | null {
+  const lesson = nextLesson(lessons);
+  if (!lesson) return null;
+  const { id: lessonId, title, position, positionSec, durationSec } = lesson;
+  return { lessonId, title, position, positionSec, durationSec };
+}
+
+/** Home as it stands with a newer state of one of its open courses, which moves to the top. */
+export function withCourse(home: Home, { id: courseId, enrollment, lessons }: CourseDetail): Home {
+  const shown = home.continueLearning.find((open) => open.courseId === courseId);
+  if (!shown || !enrollment || enrollment.completedLessons < shown.completedLessons) return home;
+  const others = home.continueLearning.filter((open) => open !== shown);
+  const finished = enrollment.status === 'completed';
+  return {
+    ...home,
+    continueLearning: finished
+      ? others
+      : [{ ...shown, ...enrollment, resume: resumePointOf(lessons) }, ...others],
+    points: home.points + pointsBetween(shown, enrollment),
+    certificateCount: home.certificateCount + Number(finished),
+  };
+}

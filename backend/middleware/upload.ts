@@ -26,10 +26,13 @@ async function receive(request: Request, target: string) {
   try {
     await new Promise<void>((resolve, reject) => {
       form.on('file', (field, stream) => {
-        if (field !== 'file') return stream.on('error', reject).resume();
+        if (field !== 'file') {
+          stream.on('error', reject).resume();
+          return;
+        }
         stream.on('limit', () => reject(new Refusal(413, 'too_large', TOO_LARGE_MESSAGE)));
         written = pipeline(stream, createWriteStream(target));
-        return written.catch(reject);
+        written.catch(reject);
       });
       form.on('finish', resolve);
       for (const source of [request, form])

@@ -84,7 +84,7 @@ export function createWorld(sandbox) {
   /** A null name leaves the account as it is before Onboarding. */
   async function person(displayName = 'Ruth Adeyemi') {
     const account = {
-      email: `${randomUUID()}@example.org`,
+      email: `member-${randomUUID().slice(0, 8)}@example.org`,
       password: PASSWORD,
       displayName: displayName ?? undefined,
     };

@@ -1,0 +1,12 @@
+import { Screens } from '@/components/shell/Screens';
+import { Shell } from '@/components/shell/Shell';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/DeadEnds';
+
+export default function RootLayout() {
+  return (
+    <Shell>
+      <Screens />
+    </Shell>
+  );
+}

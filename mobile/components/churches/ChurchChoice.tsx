@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { churchesApi } from '@pathlamp/domain/churches';
+import Church from 'lucide-react-native/icons/church';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { FormField } from '@/components/ui/TextField';
+import { useCreateChurch, useJoinChurch } from '@/hooks/churches';
+import { t } from '@/locales';
+
+export function useChurchChoice() {
+  const [way, setWay] = useState<'join' | 'create'>('join');
+  const joinForm = useForm({ resolver: zodResolver(churchesApi.join.input), defaultValues: { code: '' } });
+  const createForm = useForm({
+    resolver: zodResolver(churchesApi.create.input),
+    defaultValues: { name: '', city: '' },
+  });
+  const join = useJoinChurch();
+  const create = useCreateChurch();
+
+  function submit(onSuccess: () => void) {
+    if (way === 'join') void joinForm.handleSubmit((input) => join.mutate(input, { onSuccess }))();
+    else void createForm.handleSubmit((input) => create.mutate(input, { onSuccess }))();
+  }
+
+  return {
+    way,
+    setWay,
+    joinForm,
+    createForm,
+    join,
+    create,
+    submit,
+    busy: join.isPending || create.isPending,
+  };
+}
+
+interface ChurchChoiceProps {
+  choice: ReturnType<typeof useChurchChoice>;
+  onSubmit: () => void;
+}
+
+export function ChurchChoice({ choice, onSubmit }: ChurchChoiceProps) {
+  const { way, setWay, joinForm, createForm } = choice;
+  return (
+    <View role="radiogroup" aria-label={t('churches.yourChurch')} className="gap-3">
+      <ChoiceCard
+        icon={KeyRound}
+        title={t('churches.join')}
+        detail={t('churches.joinHelp')}
+        chosen={way === 'join'}
+        onPress={() => setWay('join')}
+      >
+        <FormField
+          control={joinForm.control}
+          name="code"
+          label={t('churches.code')}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          className="tracking-[3px]"
+          onSubmitEditing={onSubmit}
+        />
+        <ErrorNotice error={choice.join.error} />
+      </ChoiceCard>
+      <ChoiceCard
+        icon={Church}
+        title={t('churches.create')}
+        detail={t('churches.createHelp')}
+        chosen={way === 'create'}
+        onPress={() => setWay('create')}
+      >
+        <FormField
+          control={createForm.control}
+          name="name"
+          label={t('churches.name')}
+          autoCapitalize="words"
+        />
+        <FormField
+          control={createForm.control}
+          name="city"
+          label={t('churches.city')}
+          autoCapitalize="words"
+          onSubmitEditing={onSubmit}
+        />
+        <ErrorNotice error={choice.create.error} />
+      </ChoiceCard>
+    </View>
+  );
+}

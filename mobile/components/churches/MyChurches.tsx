@@ -1,0 +1,37 @@
+import Church from 'lucide-react-native/icons/church';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { t } from '@/locales';
+import { ChurchChoice, useChurchChoice } from './ChurchChoice';
+import { ChurchList } from './ChurchSwitcher';
+
+function AddChurch({ onDone }: { onDone: () => void }) {
+  const choice = useChurchChoice();
+  const submit = () => choice.submit(onDone);
+  return (
+    <>
+      <ChurchChoice choice={choice} onSubmit={submit} />
+      <Button label={t('onboarding.continue')} busy={choice.busy} onPress={submit} />
+    </>
+  );
+}
+
+export function MyChurches() {
+  const [adding, setAdding] = useState(false);
+  return (
+    <Section title={t('churches.yourChurches')} icon={Church}>
+      <ChurchList />
+      <RowGroup>
+        <Row icon={Plus} title={t('churches.add')} onPress={() => setAdding(true)} />
+      </RowGroup>
+      <Sheet open={adding} title={t('churches.add')} onClose={() => setAdding(false)}>
+        <AddChurch onDone={() => setAdding(false)} />
+      </Sheet>
+    </Section>
+  );
+}

@@ -1,0 +1,89 @@
+import type { CourseDetail } from '@pathlamp/domain/courses';
+import { LinearGradient } from 'expo-linear-gradient';
+import Church from 'lucide-react-native/icons/church';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PublicCourseActions } from '@/components/marketplace/PublicCourseActions';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { FIXED_COLORS } from '@/constants/theme';
+import { dotted } from '@/lib/format';
+import { t } from '@/locales';
+import { authorOf, extentOf } from './CourseCard';
+import { Cover } from './Cover';
+
+const { scrim } = FIXED_COLORS;
+
+function Banner({ course }: { course: CourseDetail }) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View className="min-h-62 justify-end" style={{ paddingTop: top + 64 }}>
+      <Cover course={course} size="hero" />
+      <View className="pt-10">
+        {/* Keeps white text readable on any photo. */}
+        <LinearGradient
+          colors={['transparent', scrim]}
+          locations={[0, course.coverKey ? 0.45 : 1]}
+          style={StyleSheet.absoluteFill}
+        />
+        <View className="w-full max-w-reading gap-2 self-center px-5 pb-5">
+          <View className="flex-row flex-wrap gap-2">
+            <Badge label={t(`courses.topics.${course.topic}`)} look="gold" />
+            {course.canEdit && course.visibility === 'draft' && (
+              <Badge label={t(course.archived ? 'courses.archived' : 'courses.draft')} look="scrim" />
+            )}
+          </View>
+          <Text variant="hero" tone="white" heading={1}>
+            {course.title}
+          </Text>
+          <View className="flex-row items-center gap-2">
+            <Icon as={Church} tone="white" size={16} />
+            <Text variant="small" tone="white" className="shrink">
+              {dotted(authorOf(course), extentOf(course))}
+            </Text>
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+export function CourseHeader({ course }: { course: CourseDetail }) {
+  const { enrollment, copiedFrom, title, lessons } = course;
+  return (
+    <>
+      <Banner course={course} />
+      <View className="w-full max-w-reading gap-4 self-center px-5 pb-3 pt-5">
+        {course.description ? <Text tone="soft">{course.description}</Text> : null}
+        {copiedFrom && (
+          <Text variant="meta">
+            {t('courses.credit', {
+              title: copiedFrom.title,
+              author: copiedFrom.author ?? t('courses.independentAuthor'),
+            })}
+          </Text>
+        )}
+        {enrollment && (
+          <ProgressBar
+            percent={enrollment.percent}
+            done={enrollment.status === 'completed'}
+            label={t('courses.progressOf', { title })}
+            caption={t('courses.progress', {
+              completed: enrollment.completedLessons,
+              total: lessons.length,
+              percent: enrollment.percent,
+            })}
+          />
+        )}
+        {course.visibility === 'public' && <PublicCourseActions course={course} />}
+        <Section title={t('courses.lessons')} icon={ListChecks}>
+          {lessons.length === 0 && <Text tone="soft">{t('courses.noLessons')}</Text>}
+        </Section>
+      </View>
+    </>
+  );
+}

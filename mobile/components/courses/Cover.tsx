@@ -1,0 +1,60 @@
+import type { Course } from '@pathlamp/domain/courses';
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { TOPIC_GRADIENTS } from '@/constants/theme';
+import { TOPIC_ICONS } from '@/constants/topics';
+import { useMediaSource } from '@/hooks/media';
+
+type CoverOf = Pick<Course, 'topic' | 'coverKey'>;
+
+const EMBLEMS = {
+  thumb: { size: 26, place: 'left-1/2 top-1/2' },
+  card: { size: 44, place: 'right-[20%] top-[34%]' },
+  hero: { size: 72, place: 'right-[22%] top-[34%]' },
+};
+
+function Halo({ diameter }: { diameter: number }) {
+  return <View className="absolute rounded-full bg-glass" style={{ width: diameter, height: diameter }} />;
+}
+
+/** Fills its parent with a course's picture, over its topic's artwork. */
+export function Cover({ course, size }: { course: CoverOf; size: keyof typeof EMBLEMS }) {
+  const picture = useMediaSource(course.coverKey);
+  const emblem = EMBLEMS[size];
+  return (
+    <View aria-hidden className="absolute inset-0 overflow-hidden">
+      <LinearGradient
+        colors={TOPIC_GRADIENTS[course.topic]}
+        start={[0, 0]}
+        end={[1, 1]}
+        style={StyleSheet.absoluteFill}
+      />
+      <View className={`absolute h-0 w-0 items-center justify-center ${emblem.place}`}>
+        <Halo diameter={emblem.size * 4.4} />
+        <Halo diameter={emblem.size * (size === 'thumb' ? 1.7 : 2.4)} />
+        <View className="absolute">
+          <Icon as={TOPIC_ICONS[course.topic]} tone="cream" size={emblem.size} weight={1.4} />
+        </View>
+      </View>
+      {picture && (
+        <Image
+          source={picture}
+          recyclingKey={picture.uri}
+          accessibilityLabel=""
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+export function CoverThumb({ course, size = 64 }: { course: CoverOf; size?: number }) {
+  return (
+    <View className="overflow-hidden rounded-input" style={{ width: size, height: size }}>
+      <Cover course={course} size="thumb" />
+    </View>
+  );
+}

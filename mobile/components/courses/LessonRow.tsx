@@ -1,0 +1,78 @@
+import type { CourseLesson } from '@pathlamp/domain/courses';
+import { isPlayable } from '@pathlamp/domain/media';
+import { startingSecond } from '@pathlamp/domain/playback';
+import { clsx } from 'clsx';
+import Check from 'lucide-react-native/icons/check';
+import FileText from 'lucide-react-native/icons/file-text';
+import Headphones from 'lucide-react-native/icons/headphones';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import Video from 'lucide-react-native/icons/video';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { formatLength } from '@/lib/format';
+import { t } from '@/locales';
+
+export const MEDIA_ICONS = {
+  none: FileText,
+  image: ImageIcon,
+  video: Video,
+  audio: Headphones,
+  pdf: Paperclip,
+};
+
+function lengthOf({ mediaType, lengthSec, durationSec, positionSec, completed }: CourseLesson) {
+  if (mediaType === 'pdf') return t('courses.document');
+  if (!isPlayable(mediaType)) return t('courses.read', { length: formatLength(lengthSec) });
+  const reached = completed || !durationSec ? 0 : startingSecond(positionSec, durationSec);
+  const length = formatLength(lengthSec - reached);
+  return reached > 0 ? t('courses.left', { length }) : length;
+}
+
+function Marker({ lesson, current }: { lesson: CourseLesson; current: boolean }) {
+  const circle = 'min-h-8 min-w-8 items-center justify-center rounded-full px-1';
+  if (lesson.completed) {
+    return (
+      <View role="img" aria-label={t('courses.completed')} className={clsx(circle, 'bg-done')}>
+        <Icon as={Check} tone="card" size={17} weight={3} />
+      </View>
+    );
+  }
+  return (
+    <View className={clsx(circle, current ? 'bg-gold' : 'bg-accent-wash')}>
+      <Text variant="control" tone={current ? 'night' : 'accent'}>
+        {lesson.position}
+      </Text>
+    </View>
+  );
+}
+
+interface LessonRowProps {
+  lesson: CourseLesson;
+  current: boolean;
+  /** Added after the learner had finished the course. */
+  isNew?: boolean;
+  onPress?: () => void;
+}
+
+export function LessonRow({ lesson, current, isNew, onPress }: LessonRowProps) {
+  return (
+    <Row
+      title={lesson.title}
+      leading={<Marker lesson={lesson} current={current} />}
+      trailing={isNew ? <Badge label={t('courses.new')} look="gold" /> : undefined}
+      highlighted={current}
+      onPress={onPress}
+    >
+      <View className="flex-row items-center gap-1.5">
+        <Icon as={MEDIA_ICONS[lesson.mediaType]} tone="quiet" size={14} />
+        <Text variant="meta" className="shrink">
+          {lengthOf(lesson)}
+        </Text>
+      </View>
+    </Row>
+  );
+}

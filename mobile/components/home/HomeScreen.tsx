@@ -1,0 +1,96 @@
+import type { Home } from '@pathlamp/domain/home';
+import { router } from 'expo-router';
+import Award from 'lucide-react-native/icons/award';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Church from 'lucide-react-native/icons/church';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import Sprout from 'lucide-react-native/icons/sprout';
+import Star from 'lucide-react-native/icons/star';
+import Store from 'lucide-react-native/icons/store';
+import { ScrollView, View } from 'react-native';
+import { CourseCard } from '@/components/courses/CourseCard';
+import { ChurchNotice } from '@/components/groups/ChurchNotice';
+import { RefusedWrites, WaitingMarker } from '@/components/offline/SyncStatus';
+import { MyPathways } from '@/components/pathways/MyPathways';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FigureStrip } from '@/components/ui/FigureStrip';
+import { Grid } from '@/components/ui/Grid';
+import { HeroFold, useFold } from '@/components/ui/Hero';
+import { Loaded } from '@/components/ui/Loaded';
+import { OfflineNotice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { useHome } from '@/hooks/home';
+import { t } from '@/locales';
+import { HomeHeader } from './HomeHeader';
+import { OpenCourseCard } from './OpenCourseCard';
+
+function NothingOpen({ caughtUp }: { caughtUp: boolean }) {
+  return (
+    <EmptyState
+      icon={caughtUp ? Award : Sprout}
+      title={t(caughtUp ? 'home.caughtUp' : 'home.empty')}
+      message={t('home.emptyHelp')}
+    >
+      <Button label={t('home.browse')} icon={Store} onPress={() => router.navigate('/marketplace')} />
+    </EmptyState>
+  );
+}
+
+function HomeSections({ home }: { home: Home }) {
+  const { continueLearning, assigned } = home;
+  return (
+    <>
+      <ChurchNotice home={home} />
+      {continueLearning.length > 0 && (
+        <Section title={t('home.continueLearning')} icon={CirclePlay}>
+          <Grid>
+            {continueLearning.map((open) => (
+              <OpenCourseCard key={open.id} open={open} />
+            ))}
+          </Grid>
+        </Section>
+      )}
+      <WaitingMarker />
+      <MyPathways home={home} />
+      {assigned.length > 0 && (
+        <Section title={t('home.fromYourChurch')} icon={Church}>
+          <Grid>
+            {assigned.map((course) => (
+              <CourseCard key={course.id} course={course} />
+            ))}
+          </Grid>
+        </Section>
+      )}
+      {continueLearning.length + assigned.length === 0 && (
+        <NothingOpen caughtUp={home.certificateCount > 0} />
+      )}
+    </>
+  );
+}
+
+export function HomeScreen() {
+  const home = useHome();
+  const { scrolled, onScroll } = useFold();
+  return (
+    <View className="flex-1">
+      <HomeHeader />
+      <ScrollView tabIndex={0} onScroll={onScroll} scrollEventThrottle={16}>
+        <HeroFold scrolled={scrolled}>
+          <FigureStrip
+            figures={[
+              { icon: BookOpen, label: t('home.inProgress'), value: home.data?.continueLearning.length },
+              { icon: Star, label: t('home.points'), value: home.data?.points },
+              { icon: Award, label: t('home.certificates'), value: home.data?.certificateCount },
+            ]}
+          />
+        </HeroFold>
+        <View className="w-full max-w-page gap-6 self-center p-5">
+          <OfflineNotice message={t('offline.keepLearning')} />
+          <RefusedWrites />
+          <Loaded query={home}>{(data) => <HomeSections home={data} />}</Loaded>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import Globe from 'lucide-react-native/icons/globe';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserCog from 'lucide-react-native/icons/user-cog';
+import { RowGroup } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { toast } from '@/components/ui/Toasts';
+import { ToggleRow } from '@/components/ui/ToggleRow';
+import { useMe, useUpdateMe } from '@/hooks/me';
+import { t } from '@/locales';
+import { messageOf } from '@/services/errors';
+import { SignOutRow } from './SignOutRow';
+
+function NameSwitch() {
+  const { user } = useMe();
+  const updateMe = useUpdateMe();
+  return (
+    <ToggleRow
+      icon={Globe}
+      title={t('onboarding.showName')}
+      detail={t('onboarding.showNameHelp')}
+      value={updateMe.isPending ? updateMe.variables.showsNameGlobally === true : user.showsNameGlobally}
+      onChange={(showsNameGlobally) =>
+        updateMe.mutate({ showsNameGlobally }, { onError: (error) => toast(messageOf(error), 'error') })
+      }
+    />
+  );
+}
+
+const open = (href: string) => () => router.navigate(href);
+
+export function ProfileSettings() {
+  return (
+    <Section title={t('profile.settings')} icon={Settings}>
+      <RowGroup>
+        <Row
+          icon={UserCog}
+          title={t('profile.account')}
+          detail={t('profile.accountHelp')}
+          onPress={open('/account')}
+        />
+        <Row
+          icon={NotebookPen}
+          title={t('profile.myCourses')}
+          detail={t('profile.myCoursesHelp')}
+          onPress={open('/editor')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <NameSwitch />
+        <Row icon={Ban} title={t('profile.blocked')} onPress={open('/blocked')} />
+        <Row icon={ShieldCheck} title={t('profile.privacy')} onPress={open('/privacy')} />
+        <Row icon={ScrollText} title={t('profile.terms')} onPress={open('/terms')} />
+      </RowGroup>
+      <SignOutRow />
+    </Section>
+  );
+}

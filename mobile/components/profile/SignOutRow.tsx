@@ -1,0 +1,35 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
+import { Card } from '@/components/ui/Card';
+import { Confirm } from '@/components/ui/Confirm';
+import { Row } from '@/components/ui/Row';
+import { useUnsentProgress } from '@/hooks/progress';
+import { useSignOut } from '@/hooks/signOut';
+import { t } from '@/locales';
+
+export function SignOutRow() {
+  const [asking, setAsking] = useState(false);
+  const { waitingLessons } = useUnsentProgress();
+  return (
+    <Card>
+      <Row
+        icon={LogOut}
+        tone="danger"
+        title={t('profile.signOut')}
+        trailing={null}
+        onPress={() => setAsking(true)}
+      />
+      <Confirm
+        open={asking}
+        title={t('profile.signOutQuestion')}
+        message={
+          waitingLessons > 0 ? t('profile.unsent', { count: waitingLessons }) : t('profile.signOutHelp')
+        }
+        confirmLabel={t('profile.signOut')}
+        destructive
+        onConfirm={useSignOut()}
+        onClose={() => setAsking(false)}
+      />
+    </Card>
+  );
+}

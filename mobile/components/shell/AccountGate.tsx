@@ -1,0 +1,74 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Redirect, usePathname, useUnstableGlobalHref } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Card } from '@/components/ui/Card';
+import { ErrorState, type Loadable } from '@/components/ui/Loaded';
+import { NightScreen } from '@/components/ui/NightScreen';
+import { Spinner } from '@/components/ui/Spinner';
+import { useOpenAccount } from '@/hooks/account';
+import { useMeQuery } from '@/hooks/me';
+import { AccountContext } from '@/hooks/services';
+import { t } from '@/locales';
+import { setDestination, useSessionStore } from '@/stores/session';
+
+const ONBOARDING = '/onboarding';
+
+function Opening({ query }: { query: Loadable<unknown> }) {
+  return (
+    <NightScreen title={t('common.loading')}>
+      {query.error && !query.isFetching ? (
+        <Card>
+          <ErrorState error={query.error} onRetry={() => query.refetch()} />
+        </Card>
+      ) : (
+        <Spinner tone="gold" large />
+      )}
+    </NightScreen>
+  );
+}
+
+function Named({ children }: { children: ReactNode }) {
+  const me = useMeQuery();
+  const onboarding = usePathname() === ONBOARDING;
+  const named = Boolean(me.data?.user.displayName);
+  useEffect(() => {
+    if (named && !onboarding) setDestination(null);
+  }, [named, onboarding]);
+
+  if (!me.data) return <Opening query={me} />;
+  return (
+    <>
+      {children}
+      {!named && !onboarding && <Redirect href={ONBOARDING} />}
+    </>
+  );
+}
+
+function Opened({ userId, children }: { userId: string; children: ReactNode }) {
+  const account = useOpenAccount(userId);
+  if (!account.data) return <Opening query={account} />;
+  return (
+    <AccountContext value={account.data}>
+      <QueryClientProvider client={account.data.queryClient}>
+        <Named>{children}</Named>
+      </QueryClientProvider>
+    </AccountContext>
+  );
+}
+
+/** Shows its screens once someone is signed in and their account is open. A link outlasts the detour. */
+export function AccountGate({ children }: { children: ReactNode }) {
+  const userId = useSessionStore(({ session }) => session?.user.id);
+  const href = useUnstableGlobalHref();
+  const [openedLink] = useState(userId || ['/', ONBOARDING].includes(href) ? null : href);
+  useEffect(() => {
+    if (openedLink) setDestination(openedLink);
+  }, [openedLink]);
+
+  if (!userId) return <Redirect href="/sign-in" />;
+  return (
+    <Opened key={userId} userId={userId}>
+      {children}
+    </Opened>
+  );
+}

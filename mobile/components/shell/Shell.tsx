@@ -1,0 +1,57 @@
+import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AppState, useColorScheme } from 'react-native';
+import { ThemeScope } from '@/components/ui/ThemeScope';
+import { Toasts } from '@/components/ui/Toasts';
+import { useFontsSettled } from '@/constants/fonts';
+import { useServices } from '@/hooks/services';
+import { createQueryClient } from '@/services/account/queries';
+import { useConnection, watchConnection } from '@/stores/connection';
+import { usePreferences } from '@/stores/preferences';
+import { useSessionStore } from '@/stores/session';
+
+void SplashScreen.preventAutoHideAsync();
+
+onlineManager.setEventListener((setOnline) => useConnection.subscribe(({ online }) => setOnline(online)));
+focusManager.setEventListener((setFocused) => {
+  const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+  return () => subscription.remove();
+});
+
+function useStoresRestored() {
+  const [restored, setRestored] = useState(false);
+  useEffect(() => {
+    const stores = [useSessionStore, usePreferences];
+    void Promise.all(stores.map(async (store) => store.persist.rehydrate())).then(() => setRestored(true));
+  }, []);
+  return restored;
+}
+
+function usePalette() {
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return usePreferences(({ appearance }) => (appearance === 'system' ? system : appearance));
+}
+
+/** What every screen stands on: fonts, stored state, the theme, and a watch on the network. */
+export function Shell({ children }: { children: ReactNode }) {
+  const { origin } = useServices();
+  const palette = usePalette();
+  const [signedOutQueries] = useState(createQueryClient);
+  const ready = [useFontsSettled(), useStoresRestored()].every(Boolean);
+
+  useEffect(() => watchConnection(origin), [origin]);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <QueryClientProvider client={signedOutQueries}>
+      <ThemeScope palette={palette} className="flex-1">
+        {children}
+        <Toasts />
+      </ThemeScope>
+    </QueryClientProvider>
+  );
+}

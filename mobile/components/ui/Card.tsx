@@ -1,0 +1,44 @@
+import { clsx } from 'clsx';
+import { Children, isValidElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { CARD_SHADOW } from '@/constants/theme';
+
+export function Card({ className, style, ...view }: ViewProps) {
+  return (
+    <View
+      {...view}
+      className={clsx('overflow-hidden rounded-card bg-card', className)}
+      style={[CARD_SHADOW, style]}
+    />
+  );
+}
+
+/** A card of rows with a line between each two. */
+export function RowGroup({ children, ...card }: ViewProps) {
+  return (
+    <Card {...card}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((row, index) => (
+          <View key={row.key} className={clsx('border-line', index > 0 && 'border-t')}>
+            {row}
+          </View>
+        ))}
+    </Card>
+  );
+}
+
+/** One row of a virtual list, drawn as its slice of a `RowGroup`. */
+export function RowSlice({ index, count, children }: ViewProps & { index: number; count: number }) {
+  return (
+    <View
+      className={clsx(
+        'overflow-hidden border-line bg-card',
+        index === 0 ? 'rounded-t-card' : 'border-t',
+        index === count - 1 && 'rounded-b-card',
+      )}
+    >
+      {children}
+    </View>
+  );
+}

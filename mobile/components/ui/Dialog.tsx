@@ -1,0 +1,83 @@
+import { clsx } from 'clsx';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useIsWide } from '@/hooks/theme';
+import { t } from '@/locales';
+import { useReducedMotion } from '@/stores/motion';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { ThemeScope } from './ThemeScope';
+
+export interface SheetProps {
+  open: boolean;
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The dimmed layer. Escape, Android's back button and a tap outside all close it. */
+export function Overlay({ open, title, onClose, children }: SheetProps) {
+  const still = useReducedMotion();
+  if (!open) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      animationType={still ? 'none' : 'fade'}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <ThemeScope className="flex-1 bg-scrim">
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          {children}
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </Modal>
+  );
+}
+
+/** Not a button, so that focus skips it: the sheet has a Close button of its own. */
+export function Backdrop({ onClose }: Pick<SheetProps, 'onClose'>) {
+  return (
+    <View className="absolute inset-0" onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+  );
+}
+
+export function SheetContent({ title, onClose, children }: SheetProps) {
+  return (
+    <View className="gap-4 px-5 pb-5">
+      <View className="-mb-1 -mr-2.5 flex-row items-center gap-2">
+        <Text variant="heading" heading={2} className="flex-1">
+          {title}
+        </Text>
+        <IconButton icon={X} label={t('common.close')} tone="soft" onPress={onClose} />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** At the centre of a wide screen, and at the foot of a narrow one. */
+export function Dialog(props: SheetProps) {
+  const wide = useIsWide();
+  return (
+    <Overlay {...props}>
+      <View className={clsx('flex-1 items-center', wide ? 'justify-center' : 'justify-end')}>
+        <Backdrop onClose={props.onClose} />
+        <View
+          className={clsx(
+            'max-h-[90%] w-full max-w-dialog overflow-hidden bg-card pt-4',
+            wide ? 'rounded-dialog' : 'rounded-t-sheet',
+          )}
+        >
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <SheetContent {...props} />
+          </ScrollView>
+        </View>
+      </View>
+    </Overlay>
+  );
+}

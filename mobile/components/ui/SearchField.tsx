@@ -1,0 +1,46 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { TextInput, View } from 'react-native';
+import { fontFor } from '@/constants/fonts';
+import { useColors } from '@/hooks/theme';
+import { t } from '@/locales';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+}
+
+export function SearchField({ label, value, onChange }: SearchFieldProps) {
+  return (
+    <View className="justify-center">
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={useColors().quiet}
+        value={value}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        className="min-h-12 rounded-input border border-field bg-card px-11 py-2 text-[1rem] text-ink"
+        style={fontFor(400)}
+      />
+      <View className="pointer-events-none absolute left-3.5">
+        <Icon as={Search} tone="quiet" />
+      </View>
+      {value ? (
+        <IconButton
+          icon={X}
+          label={t('common.clear')}
+          tone="quiet"
+          className="absolute right-0.5"
+          onPress={() => onChange('')}
+        />
+      ) : null}
+    </View>
+  );
+}

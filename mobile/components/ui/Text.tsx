@@ -1,0 +1,41 @@
+import { clsx } from 'clsx';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { fontFor } from '@/constants/fonts';
+import { type ColorName, TYPE_SCALE } from '@/constants/theme';
+import { useColors } from '@/hooks/theme';
+
+type Variant = keyof typeof TYPE_SCALE;
+
+const CLASSES: Record<Variant, string> = {
+  title: 'text-title tracking-[-0.6px]',
+  hero: 'text-hero tracking-[-0.4px]',
+  heading: 'text-heading tracking-[-0.3px]',
+  subhead: 'text-subhead',
+  strong: 'text-strong',
+  body: 'text-body',
+  control: 'text-control',
+  small: 'text-small',
+  meta: 'text-meta',
+  label: 'text-label uppercase tracking-[1px]',
+  tag: 'text-tag',
+  tab: 'text-tab',
+};
+
+interface TextProps extends NativeTextProps {
+  variant?: Variant;
+  tone?: ColorName;
+  /** Marks it as a heading of this level for screen readers. */
+  heading?: 1 | 2 | 3;
+}
+
+export function Text({ variant = 'body', tone, heading, className, style, ...text }: TextProps) {
+  const color = useColors()[tone ?? (variant === 'meta' ? 'quiet' : 'ink')];
+  return (
+    <NativeText
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...text}
+      className={clsx(CLASSES[variant], 'max-w-full', className)}
+      style={[fontFor(TYPE_SCALE[variant].weight), { color }, style]}
+    />
+  );
+}

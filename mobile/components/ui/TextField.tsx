@@ -1,0 +1,88 @@
+import { clsx } from 'clsx';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { type Ref, useState } from 'react';
+import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { fontFor } from '@/constants/fonts';
+import { useColors } from '@/hooks/theme';
+import { t } from '@/locales';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, hint, error, secureTextEntry, className, ...input }: TextFieldProps) {
+  const colors = useColors();
+  const [revealed, setRevealed] = useState(false);
+  return (
+    <View className="gap-1.5">
+      <Text variant="control" aria-hidden>
+        {label}
+      </Text>
+      <View className="justify-center">
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colors.quiet}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          {...input}
+          secureTextEntry={secureTextEntry && !revealed}
+          className={clsx(
+            'rounded-input border bg-card py-3 pl-3.5 text-[1rem] text-ink',
+            input.multiline ? 'min-h-28' : 'min-h-12.5',
+            secureTextEntry ? 'pr-12' : 'pr-3.5',
+            error ? 'border-danger' : 'border-field',
+            className,
+          )}
+          style={fontFor(400)}
+        />
+        {secureTextEntry ? (
+          <IconButton
+            icon={revealed ? EyeOff : Eye}
+            label={t(revealed ? 'common.hideTyping' : 'common.showTyping')}
+            tone="quiet"
+            className="absolute right-1"
+            onPress={() => setRevealed(!revealed)}
+          />
+        ) : null}
+      </View>
+      {error ? (
+        <Text role="alert" variant="meta" tone="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint ? <Text variant="meta">{hint}</Text> : null}
+    </View>
+  );
+}
+
+interface FormFieldProps<Values extends FieldValues, Parsed> extends TextFieldProps {
+  control: Control<Values, unknown, Parsed>;
+  name: FieldPath<Values>;
+}
+
+/** A text field bound to react-hook-form. */
+export function FormField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  ...props
+}: FormFieldProps<Values, Parsed>) {
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
+  return (
+    <TextField
+      {...props}
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { clsx } from 'clsx';
+import type { ComponentProps } from 'react';
+import { View } from 'react-native';
+import { Row } from './Row';
+
+type ToggleRowProps = Pick<ComponentProps<typeof Row>, 'title' | 'detail' | 'icon' | 'disabled'> & {
+  value: boolean;
+  onChange: (value: boolean) => void;
+};
+
+/** The whole row is the switch, which makes it an easy target. */
+export function ToggleRow({ value, onChange, ...row }: ToggleRowProps) {
+  return (
+    <Row
+      {...row}
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      trailing={
+        <View
+          className={clsx('w-12 rounded-full p-0.5', value ? 'items-end bg-accent' : 'items-start bg-field')}
+        >
+          <View className="h-6 w-6 rounded-full bg-card" />
+        </View>
+      }
+    />
+  );
+}

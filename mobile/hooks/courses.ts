@@ -1,0 +1,44 @@
+import { withWrites } from '@pathlamp/domain/completion';
+import { type CourseDetail, coursesApi } from '@pathlamp/domain/courses';
+import { enrollmentsApi } from '@pathlamp/domain/enrollments';
+import { homeApi } from '@pathlamp/domain/home';
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
+import type { Account } from '@/services/account';
+import { keyOf } from '@/services/account/queries';
+import type { QueuedWrite } from '@/stores/progressQueue';
+import { useUnsentProgress } from './progress';
+import { readOptions, useWrite } from './requests';
+import { useAccount } from './services';
+
+const KEEP_ENROLLED = { essential: (course: CourseDetail) => course.enrollment !== null };
+
+export function courseOptions(account: Account, courseId: string) {
+  return readOptions(account, coursesApi.get, { courseId }, { keep: KEEP_ENROLLED });
+}
+
+export function withUnsent(course: CourseDetail, waiting: QueuedWrite[]) {
+  const writes = waiting.filter(({ courseId }) => courseId === course.id).map(({ write }) => write);
+  return withWrites(course, writes);
+}
+
+/** A course with the progress that this device has yet to send. */
+export function useCourse(courseId: string) {
+  const query = useQuery({ ...courseOptions(useAccount(), courseId), subscribed: useIsFocused() });
+  const { waiting } = useUnsentProgress();
+  const data = useMemo(() => query.data && withUnsent(query.data, waiting), [query.data, waiting]);
+  return { ...query, data };
+}
+
+export function useEnroll() {
+  const { queryClient } = useAccount();
+  return useWrite(enrollmentsApi.enroll, {
+    refreshes: [homeApi.get],
+    onSuccess: (enrollment, { courseId }) =>
+      queryClient.setQueryData(
+        keyOf(coursesApi.get, { courseId }),
+        (course) => course && { ...course, enrollment },
+      ),
+  });
+}

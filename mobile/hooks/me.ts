@@ -1,0 +1,46 @@
+import type { Membership } from '@pathlamp/domain/churches';
+import { type Me, usersApi } from '@pathlamp/domain/users';
+import { useQuery } from '@tanstack/react-query';
+import { keyOf } from '@/services/account/queries';
+import { setPreferences, usePreferences } from '@/stores/preferences';
+import { KEEP_ALWAYS, readOptions, useWrite } from './requests';
+import { useAccount } from './services';
+
+export function useMeQuery() {
+  return useQuery(readOptions(useAccount(), usersApi.me, {}, { keep: KEEP_ALWAYS, staleTime: 30_000 }));
+}
+
+/** For signed-in screens, which open only once this has loaded. */
+export function useMe() {
+  const { data } = useMeQuery();
+  if (!data) throw new Error('This screen opened before its account had loaded.');
+  return data;
+}
+
+/** Applies what a write returned to the cached account, so that every screen shows it at once. */
+export function useChangeMe() {
+  const { queryClient } = useAccount();
+  return (change: (me: Me) => Me) =>
+    queryClient.setQueryData(keyOf(usersApi.me, {}), (me) => me && change(me));
+}
+
+export function useUpdateMe() {
+  const changeMe = useChangeMe();
+  return useWrite(usersApi.update, {
+    refreshes: [usersApi.me],
+    onSuccess: (user) => changeMe((me) => ({ ...me, user })),
+  });
+}
+
+/** The membership that the screens are about, or undefined for someone with no church. */
+export function useSelectedChurch(): Membership | undefined {
+  const { user, memberships } = useMe();
+  const chosen = usePreferences((preferences) => preferences.churchByUser[user.id]);
+  return memberships.find(({ churchId }) => churchId === chosen) ?? memberships[0];
+}
+
+export function useSelectChurch() {
+  const { userId } = useAccount();
+  return (churchId: string) =>
+    setPreferences({ churchByUser: { ...usePreferences.getState().churchByUser, [userId]: churchId } });
+}

@@ -1,0 +1,15 @@
+export const churches = {
+  yourChurch: 'Your church',
+  yourChurches: 'Your churches',
+  switch: 'Switch church',
+  switchFrom: '{{name}}. Switch church',
+  join: 'Join a church',
+  joinHelp: 'With the invite code from your leader',
+  create: 'Create a church',
+  createHelp: 'For your congregation, ministry or group',
+  add: 'Join or create a church',
+  code: 'Invite code',
+  name: 'Church name',
+  city: 'City (optional)',
+  roles: { disciple: 'Disciple', leader: 'Leader', admin: 'Admin' },
+} as const;

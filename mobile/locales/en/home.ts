@@ -1,0 +1,18 @@
+export const home = {
+  morning: 'Good morning',
+  afternoon: 'Good afternoon',
+  evening: 'Good evening',
+  independent: 'Learning on your own',
+  openProfile: 'Your profile',
+  inProgress: 'In progress',
+  points: 'Points',
+  certificates: 'Certificates',
+  continueLearning: 'Continue learning',
+  fromYourChurch: 'From your church',
+  lessonOf: 'Lesson {{position}} of {{total}}',
+  resumeAt: 'Resume at {{time}}',
+  empty: 'No courses yet – browse the marketplace',
+  emptyHelp: 'Churches everywhere share courses that anyone can take, at their own pace.',
+  caughtUp: 'You have finished all your courses',
+  browse: 'Browse the marketplace',
+} as const;

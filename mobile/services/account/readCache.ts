@@ -1,0 +1,85 @@
+import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { Shelf } from '../deviceStore';
+import { isPassing } from '../errors';
+
+// In UTF-16 units. At three bytes each this is still half of Android's 6 MB, leaving room for the queue.
+const BUDGET = 1_000_000;
+// Android can't read back an entry over 2 MB.
+const LARGEST_ENTRY = 650_000;
+
+export interface KeptRead {
+  queryKey: QueryKey;
+  data: unknown;
+  updatedAt: number;
+  essential: boolean;
+}
+
+/** Set on a query that should outlast the app. What is essential for learning offline is evicted last. */
+export interface Keeping<Data> {
+  essential: (data: Data) => boolean;
+}
+
+/** Restores an account's reads from the device, and from then on stores each one that asks to be kept. */
+export async function openReadCache(queryClient: QueryClient, shelf: Shelf<KeptRead>) {
+  const index = new Map<string, { size: number; updatedAt: number; essential: boolean }>();
+  let writing = Promise.resolve();
+
+  function describe(read: KeptRead) {
+    return { size: JSON.stringify(read).length, updatedAt: read.updatedAt, essential: read.essential };
+  }
+
+  async function forget(hashes: string[]) {
+    for (const hash of hashes) index.delete(hash);
+    await shelf.remove(hashes);
+  }
+
+  function overBudget() {
+    let total = 0;
+    return [...index]
+      .sort(([, a], [, b]) => Number(b.essential) - Number(a.essential) || b.updatedAt - a.updatedAt)
+      .filter(([, { size }]) => size > LARGEST_ENTRY || (total += size) > BUDGET)
+      .map(([hash]) => hash);
+  }
+
+  async function keep({ queryHash, queryKey, state, meta }: Query) {
+    const keeping = meta?.keep as Keeping<unknown> | undefined;
+    if (state.data === undefined || (!keeping && !index.has(queryHash))) return;
+    const essential = keeping?.essential(state.data) ?? index.get(queryHash)?.essential === true;
+    const read = { queryKey, data: state.data, updatedAt: state.dataUpdatedAt, essential };
+    index.set(queryHash, describe(read));
+    await forget(overBudget());
+    if (index.has(queryHash)) await shelf.write(queryHash, read);
+  }
+
+  function inTurn(work: () => Promise<void>) {
+    // A copy that can't be stored is only fetched again.
+    writing = writing.then(work).catch(() => undefined);
+    return writing;
+  }
+
+  for (const [hash, read] of await shelf.readAll()) {
+    index.set(hash, describe(read));
+    const query = queryClient
+      .getQueryCache()
+      .build(queryClient, { queryKey: read.queryKey, gcTime: Infinity });
+    query.setData(read.data, { updatedAt: read.updatedAt, manual: true });
+    query.invalidate();
+  }
+
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated') return;
+    const query = event.query as Query;
+    if (event.action.type === 'success') void inTurn(() => keep(query));
+    // What the server now refuses must not live on in a copy.
+    if (event.action.type === 'error' && !isPassing(event.action.error)) {
+      query.setState({ data: undefined });
+      void inTurn(() => forget([query.queryHash]));
+    }
+  });
+
+  return {
+    settled: () => writing,
+    clear: () => inTurn(() => forget([...index.keys()])),
+    close: unsubscribe,
+  };
+}

@@ -1,0 +1,37 @@
+import { API_HEADER, type ErrorReply } from '@pathlamp/domain/endpoint';
+import { t } from '@/locales';
+
+/** No answer came from our server: no network, a timeout, or someone else's page. */
+export class Unreachable extends Error {
+  constructor(readonly timedOut = false) {
+    super(t(timedOut ? 'common.timedOut' : 'common.unreachable'));
+  }
+}
+
+/** Our server answered with an error, whose message is fit to show. */
+export class Refused extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** Whether the same request may well succeed later. */
+export function isPassing(error: unknown) {
+  return !(error instanceof Refused) || error.status === 408 || error.status === 429 || error.status >= 500;
+}
+
+export function messageOf(error: unknown) {
+  return error instanceof Refused || error instanceof Unreachable ? error.message : t('common.unexpected');
+}
+
+/** Throws unless the reply is a success from our own API. */
+export function checkReply({ status, headers, data }: { status: number; headers: object; data: unknown }) {
+  if (!Object.keys(headers).some((name) => name.toLowerCase() === API_HEADER)) throw new Unreachable();
+  if (status < 400) return;
+  const error = (data as Partial<ErrorReply> | null)?.error;
+  throw error ? new Refused(status, error.code, error.message) : new Unreachable();
+}

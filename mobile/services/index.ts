@@ -1,0 +1,19 @@
+import { type Api, createHttpApi } from './api';
+import { createMedia, type Media } from './media';
+import { serverOrigin } from './origin';
+import { createSignIn, type SignIn } from './signIn';
+
+/** All that the app reaches outside the device. Its entry point hands these in. */
+export interface Services {
+  /** The server's public address, for links that leave the app. */
+  origin: string;
+  api: Api;
+  signIn: SignIn;
+  media: Media;
+}
+
+export function createServices(): Services {
+  const origin = serverOrigin();
+  const api = createHttpApi(origin);
+  return { origin, api, signIn: createSignIn(api, origin), media: createMedia(origin) };
+}

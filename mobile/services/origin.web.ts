@@ -1,0 +1,3 @@
+export function serverOrigin() {
+  return window.location.origin;
+}

@@ -1,0 +1,29 @@
+import { API_HEADER } from '@pathlamp/domain/endpoint';
+import { healthApi } from '@pathlamp/domain/health';
+import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
+import { create } from 'zustand';
+
+/** `online` means that our own server answers, which a Wi-Fi login page doesn't. */
+export const useConnection = create(() => ({ online: true, onMobileData: false }));
+
+export function watchConnection(origin: string) {
+  // Configured before any listener, or netinfo would probe a Google host.
+  NetInfo.configure({
+    reachabilityUrl: `${origin}/api${healthApi.check.path}`,
+    reachabilityTest: (response) => Promise.resolve(response.headers.has(API_HEADER)),
+    reachabilityShortTimeout: 3000,
+    reachabilityLongTimeout: 300_000,
+    useNativeReachability: false,
+  });
+  return NetInfo.addEventListener(({ isInternetReachable, type }) =>
+    useConnection.setState(({ online }) => ({
+      online: isInternetReachable ?? online,
+      onMobileData: type === NetInfoStateType.cellular,
+    })),
+  );
+}
+
+/** A call's outcome is fresher than the last probe. When they disagree, netinfo looks again. */
+export function reportContact(reached: boolean) {
+  if (reached !== useConnection.getState().online) void NetInfo.refresh();
+}

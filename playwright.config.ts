@@ -1,0 +1,29 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './dev/chromium';
+
+const scenes = { testDir: 'test/scenes', testMatch: '*.scenes.ts' };
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: Math.min(3, availableParallelism()),
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 20_000,
+    // A test that starts the app offline allows them.
+    serviceWorkers: 'block',
+    contextOptions: { reducedMotion: 'reduce' },
+  },
+  projects: [
+    { name: 'journeys', testDir: 'test/browser' },
+    { name: 'accessibility', ...scenes },
+    { name: 'pictures', ...scenes, timeout: 300_000 },
+  ],
+});

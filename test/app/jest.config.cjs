@@ -1,0 +1,28 @@
+const path = require('node:path');
+
+const rootDir = path.join(__dirname, '../..');
+
+function projectFor(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, options] = preset.transform['\\.[jt]sx?$'];
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    rootDir,
+    roots: ['<rootDir>/test/app', '<rootDir>/mobile'],
+    testMatch: ['<rootDir>/test/app/**/*.test.ts?(x)'],
+    setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
+    transform: {
+      '\\.[jt]sx?$': [transformer, { ...options, configFile: path.join(rootDir, 'mobile/babel.config.js') }],
+    },
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|@shopify/flash-list|@gorhom|standard-navigation))',
+    ],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/mobile/$1',
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 120_000 };

@@ -1,0 +1,19 @@
+import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { ServicesContext } from '@/hooks/services';
+import { usePreferences } from '@/stores/preferences';
+import { useSessionStore } from '@/stores/session';
+
+beforeEach(() => usePreferences.setState(usePreferences.getInitialState()));
+
+/** Starts the whole app on the given services, with their user signed in unless told otherwise. */
+export async function launch(services, { at = '/', signedIn = true } = {}) {
+  useSessionStore.setState({ session: signedIn ? await services.signIn.logIn() : null, destination: null });
+  return renderRouter('./mobile/app', {
+    initialUrl: at,
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+}
+
+export async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}

@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+import { setNetwork } from './doubles/netinfo';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('@react-native-async-storage/async-storage', () => require('./doubles/asyncStorage'));
+jest.mock('@react-native-community/netinfo', () => require('./doubles/netinfo'));
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: () => require('node:crypto').randomUUID(),
+}));
+
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(async () => {
+  setNetwork('wifi');
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { certificatesApi } from '@pathlamp/domain/certificates';
+import { pointsBetween, withWrites } from '@pathlamp/domain/completion';
+import { coursesApi } from '@pathlamp/domain/courses';
+import { enrollmentsApi } from '@pathlamp/domain/enrollments';
+import { homeApi, resumePointOf } from '@pathlamp/domain/home';
+import { lessonsApi } from '@pathlamp/domain/lessons';
+import { marketplaceApi } from '@pathlamp/domain/marketplace';
+import { progressApi } from '@pathlamp/domain/progress';
+import { usersApi } from '@pathlamp/domain/users';
+import { Refused, Unreachable } from '../../mobile/services/errors';
+import { aCourse, anEnrollment, aUser } from './records';
+
+const copy = (value) => value && JSON.parse(JSON.stringify(value));
+
+/** The API in memory, for one learner, on the shared schemas and rules. `on` teaches it more routes. */
+export function createFakeApi() {
+  const state = { user: aUser(), memberships: [], courses: new Map(), certificates: [] };
+  const switches = { delayMs: 0, failing: false, refusals: new Map() };
+  const handlers = new Map();
+  const calls = [];
+  const on = (endpoint, handler) => handlers.set(endpoint, handler);
+  const courses = () => [...state.courses.values()];
+
+  function courseWhere(matches) {
+    const course = courses().find(matches);
+    if (!course) throw new Refused(404, 'not_found', 'Course not found');
+    return course;
+  }
+  const courseWith = (lessonId) => courseWhere(({ lessons }) => lessons.some(({ id }) => id === lessonId));
+  const lessonOf = (lessonId) => courseWith(lessonId).lessons.find(({ id }) => id === lessonId);
+
+  function certify({ id, title, churchName, enrollment }) {
+    state.certificates.push({
+      id: randomUUID(),
+      enrollmentId: enrollment.id,
+      userId: state.user.id,
+      courseId: id,
+      courseTitle: title,
+      holderName: state.user.displayName,
+      churchName,
+      issuedAt: enrollment.completedAt,
+      issuedOn: enrollment.completedAt.slice(0, 10),
+      serial: '7K2M-9QXR-4TB8-HD3W',
+    });
+  }
+
+  on(usersApi.me, () => ({ user: state.user, memberships: state.memberships }));
+  on(usersApi.update, (change) => Object.assign(state.user, change));
+  on(coursesApi.get, ({ courseId }) => courseWhere(({ id }) => id === courseId));
+  on(lessonsApi.get, ({ lessonId }) => lessonOf(lessonId));
+  on(certificatesApi.list, () => ({ items: state.certificates, nextCursor: null }));
+  on(marketplaceApi.search, () => ({
+    items: courses().filter(({ visibility }) => visibility === 'public'),
+    nextCursor: null,
+  }));
+  on(
+    enrollmentsApi.enroll,
+    ({ courseId }) => (courseWhere(({ id }) => id === courseId).enrollment ??= anEnrollment(courseId)),
+  );
+  on(homeApi.get, () => ({
+    continueLearning: courses()
+      .filter(({ enrollment }) => enrollment?.status === 'active')
+      .map(({ lessons, enrollment, ...course }) => ({
+        ...enrollment,
+        course,
+        resume: resumePointOf(lessons),
+      })),
+    assigned: courses().filter(({ enrollment, visibility }) => !enrollment && visibility === 'church'),
+    pathways: [],
+    notice: null,
+    points: state.user.totalPoints,
+    certificateCount: state.certificates.length,
+  }));
+  on(progressApi.save, (write) => {
+    const before = courseWith(write.lessonId);
+    const after = withWrites(before, [write]);
+    const pointsAwarded = pointsBetween(before.enrollment, after.enrollment);
+    state.courses.set(after.id, after);
+    state.user.totalPoints += pointsAwarded;
+    if (after.enrollment.status !== before.enrollment.status) certify(after);
+    return { enrollment: after.enrollment, pointsAwarded, progress: lessonOf(write.lessonId) };
+  });
+
+  return {
+    state,
+    calls,
+    on,
+    lessonOf,
+    addCourse({ enrolled = false, ...fields } = {}) {
+      const course = aCourse(fields);
+      if (enrolled) course.enrollment = anEnrollment(course.id);
+      state.courses.set(course.id, course);
+      return course;
+    },
+    delay: (ms) => (switches.delayMs = ms),
+    fail: (failing = true) => (switches.failing = failing),
+    /** Refuses the endpoint's next call. */
+    refuse: (endpoint, status, message, code = 'refused') =>
+      switches.refusals.set(endpoint, new Refused(status, code, message)),
+
+    async call(endpoint, input, options) {
+      if (switches.delayMs) await new Promise((resolve) => setTimeout(resolve, switches.delayMs));
+      if (switches.failing) throw new Unreachable();
+      calls.push({ endpoint, input, ...options });
+      const refusal = switches.refusals.get(endpoint);
+      if (switches.refusals.delete(endpoint)) throw refusal;
+      const parsed = endpoint.input.safeParse(input);
+      if (!parsed.success) throw new Refused(400, 'invalid', parsed.error.issues[0].message);
+      if (!handlers.has(endpoint))
+        throw new Refused(404, 'not_found', `No fake for ${endpoint.method} ${endpoint.path}`);
+      return copy(await handlers.get(endpoint)(parsed.data));
+    },
+  };
+}
