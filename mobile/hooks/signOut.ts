@@ -1,3 +1,4 @@
+import { exportCache } from '@/services/exports/cache';
 import { endSession, useSessionStore } from '@/stores/session';
 import { useAccount, useServices } from './services';
 
@@ -8,6 +9,10 @@ export function useSignOut() {
   return async () => {
     const token = useSessionStore.getState().session?.token;
     if (token) endSession(token);
-    await Promise.allSettled([account.forgetContent(), ...(token ? [signIn.logOut(token)] : [])]);
+    await Promise.allSettled([
+      account.forgetContent(),
+      Promise.resolve().then(exportCache.clear),
+      ...(token ? [signIn.logOut(token)] : []),
+    ]);
   };
 }

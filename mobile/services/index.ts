@@ -1,4 +1,6 @@
 import { type Api, createHttpApi } from './api';
+import { shareFile } from './exports/shareFile';
+import type { ShareFile } from './exports/types';
 import { createMedia, type Media } from './media';
 import { serverOrigin } from './origin';
 import { createSignIn, type SignIn } from './signIn';
@@ -10,10 +12,11 @@ export interface Services {
   api: Api;
   signIn: SignIn;
   media: Media;
+  shareFile: ShareFile;
 }
 
 export function createServices(): Services {
   const origin = serverOrigin();
   const api = createHttpApi(origin);
-  return { origin, api, signIn: createSignIn(api, origin), media: createMedia(origin) };
+  return { origin, api, signIn: createSignIn(api, origin), media: createMedia(origin), shareFile };
 }

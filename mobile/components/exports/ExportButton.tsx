@@ -1,0 +1,13 @@
+import Share from 'lucide-react-native/icons/share';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { type ExportAction, ExportControl } from './ExportControl';
+
+type ExportButtonProps = ExportAction & Pick<ButtonProps, 'label' | 'icon' | 'look' | 'compact'>;
+
+export function ExportButton({ file, options, ...button }: ExportButtonProps) {
+  return (
+    <ExportControl title={button.label} file={file} options={options}>
+      {(control) => <Button icon={Share} {...button} {...control} />}
+    </ExportControl>
+  );
+}

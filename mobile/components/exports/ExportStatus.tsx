@@ -1,0 +1,45 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import type { ExportState } from '@/hooks/exports';
+import { formatSize } from '@/lib/format';
+import { t } from '@/locales';
+import { messageOf } from '@/services/errors';
+import type { ExportProgress } from '@/services/exports/types';
+
+function describeProgress(progress: ExportProgress | undefined) {
+  if (!progress) return t('reports.export.starting');
+  return 'bytes' in progress
+    ? t('reports.export.received', { size: formatSize(progress.bytes) })
+    : t('reports.page', progress);
+}
+
+export function ExportStatus({ state, onCancel }: { state: ExportState; onCancel: () => void }) {
+  return (
+    <>
+      {state.step === 'working' && (
+        <View role="status" className="flex-row items-center gap-4 rounded-input bg-accent-wash p-4">
+          <Spinner />
+          <View className="flex-1 gap-0.5">
+            <Text variant="strong">{t('reports.export.working')}</Text>
+            <Text variant="meta" tone="soft">
+              {describeProgress(state.progress)}
+            </Text>
+          </View>
+        </View>
+      )}
+      {state.step === 'failed' && (
+        <Notice tone="danger" title={t('reports.export.failed')} message={messageOf(state.error)} />
+      )}
+      <View className="gap-2">
+        {state.step === 'failed' && (
+          <Button label={t('common.retry')} icon={RotateCw} onPress={state.retry} />
+        )}
+        <Button label={t('common.cancel')} look="plain" onPress={onCancel} />
+      </View>
+    </>
+  );
+}

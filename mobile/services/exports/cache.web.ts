@@ -1,0 +1,32 @@
+import { Unreachable } from '../errors';
+import type { ExportCache, ExportJob } from './types';
+
+// A browser's cache is the page's memory, and holds the latest export alone.
+const files = new Map<string, BlobPart>();
+
+function store({ fileName, signal }: ExportJob, content: BlobPart) {
+  signal.throwIfAborted();
+  files.clear();
+  files.set(fileName, content);
+  return fileName;
+}
+
+export function readExport(path: string, mime: string) {
+  const content = files.get(path);
+  if (content === undefined) throw new Error('An export was shared before it was written.');
+  return new File([content], path, { type: mime });
+}
+
+function loadPdfWriter() {
+  return import('./pdfWriter').catch(() => Promise.reject(new Unreachable()));
+}
+
+export const exportCache: ExportCache = {
+  write: (text, job) => Promise.resolve(store(job, text)),
+  async print(document, job) {
+    const { writePdf } = await loadPdfWriter();
+    return store(job, await writePdf(document, job));
+  },
+  preparePrinting: () => void loadPdfWriter().catch(() => undefined),
+  clear: () => files.clear(),
+};

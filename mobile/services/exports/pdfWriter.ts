@@ -1,0 +1,45 @@
+import { toPng } from 'html-to-image';
+import { PDFDocument } from 'pdf-lib';
+import { t } from '@/locales';
+import { createTextLayer } from './pdfText';
+import type { ExportJob, PrintDocument } from './types';
+
+// 288 dots an inch, which is sharp on paper.
+const PIXEL_RATIO = 3;
+
+/** Lays the document out off screen, with the app's fonts but none of its styles. */
+function layOut(html: string) {
+  const host = document.createElement('div');
+  host.style.cssText = 'all: initial; position: fixed; top: 0; right: 200vw';
+  host.setAttribute('aria-hidden', 'true');
+  const root = host.attachShadow({ mode: 'closed' });
+  root.innerHTML = html;
+  document.body.append(host);
+  return { host, sheets: Array.from(root.querySelectorAll<HTMLElement>('.page')) };
+}
+
+/** A browser can't print to a file, so each page is its picture, with the same words laid invisibly over it. */
+export async function writePdf({ title, size, html }: PrintDocument, { signal, onProgress }: ExportJob) {
+  const pdf = await PDFDocument.create();
+  pdf.setTitle(title, { showInWindowTitleBar: true });
+  pdf.setCreator(t('common.appName'));
+  const textLayer = createTextLayer(pdf);
+  const { host, sheets } = layOut(html);
+  try {
+    for (const [index, sheet] of sheets.entries()) {
+      onProgress({ page: index + 1, pages: sheets.length });
+      const picture = await pdf.embedPng(
+        await toPng(sheet, { pixelRatio: PIXEL_RATIO, waitForFonts: true, signal }),
+      );
+      // Compressed now, or every page would wait in memory as raw pixels.
+      await picture.embed();
+      const page = pdf.addPage([size.width, size.height]);
+      page.drawImage(picture, size);
+      textLayer.copy(sheet, page);
+    }
+  } finally {
+    host.remove();
+  }
+  textLayer.embedFonts();
+  return new Uint8Array(await pdf.save());
+}

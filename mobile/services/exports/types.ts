@@ -1,0 +1,47 @@
+/** Where on the screen an iPad's share popover points. */
+export interface Anchor {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+/** Hands a file in the cache to the system's share sheet. It resolves when the person cancels, too. */
+export type ShareFile = (path: string, mime: string, anchor?: Anchor) => Promise<void>;
+
+export const MIME_TYPES = { pdf: 'application/pdf', csv: 'text/csv', json: 'application/json' };
+
+/** In points. */
+export interface PageSize {
+  width: number;
+  height: number;
+}
+
+/** A whole HTML document in which each `.page` element fills one sheet of paper. */
+export interface PrintDocument {
+  title: string;
+  size: PageSize;
+  html: string;
+}
+
+/** A file to make. The parts of its name are joined by hyphens, and its format is its extension. */
+export type ExportFile = { name: (string | null | undefined)[] } & (
+  { format: 'pdf'; document: PrintDocument } | { format: 'json'; text: string }
+);
+
+export type ExportProgress = { page: number; pages: number } | { bytes: number };
+
+export interface ExportJob {
+  fileName: string;
+  signal: AbortSignal;
+  onProgress: (progress: ExportProgress) => void;
+}
+
+/** Where exports wait to be shared. Each way of writing one resolves to its path once it is whole. */
+export interface ExportCache {
+  write: (text: string, job: ExportJob) => Promise<string>;
+  print: (document: PrintDocument, job: ExportJob) => Promise<string>;
+  /** Fetches what printing needs, so that it will work offline. */
+  preparePrinting: () => void;
+  clear: () => void;
+}
