@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import path from 'node:path';
 import * as z from 'zod';
 
@@ -12,7 +13,21 @@ function wholeNumber(min: number, max: number) {
   return z.coerce.number(hint).int(hint).min(min, hint).max(max, hint);
 }
 
-const schema = z.object({
+const issuer = address(/^https?:\/\//, 'https://accounts.example.org').transform((url) =>
+  url.replace(/\/$/, ''),
+);
+
+/** The text of a .p8 file. Its line breaks may be written as \n. */
+const signingKey = z.string().transform((pem, context) => {
+  try {
+    return createPrivateKey(pem.replaceAll('\\n', '\n'));
+  } catch {
+    context.addIssue('must hold the whole text of the .p8 file');
+    return z.NEVER;
+  }
+});
+
+const fields = z.object({
   DATABASE_URL: required.regex(
     /^postgres(ql)?:\/\//,
     'must look like postgres://user:password@host/database',
@@ -28,9 +43,26 @@ const schema = z.object({
   HOST: z.string().default('127.0.0.1'),
   OPERATOR_NAME: z.string().optional(),
   OPERATOR_EMAIL: z.email('must be an email address').optional(),
+  GOOGLE_CLIENT_ID: z.string().optional(),
+  GOOGLE_ISSUER: issuer.default('https://accounts.google.com'),
+  APPLE_CLIENT_ID: z.string().optional(),
+  APPLE_ISSUER: issuer.default('https://appleid.apple.com'),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY: signingKey.optional(),
   MEDIA_QUOTA_MB: wholeNumber(1, 100_000_000).default(20_480),
   TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error').default('info'),
+});
+
+const APPLE_KEY = ['APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'] as const;
+
+const schema = fields.superRefine((settings, context) => {
+  const given = APPLE_KEY.find((name) => settings[name]);
+  for (const name of APPLE_KEY) {
+    if (given && !settings[name])
+      context.addIssue({ code: 'custom', path: [name], message: `must be set with ${given}` });
+  }
 });
 
 export type Settings = z.output<typeof schema>;
