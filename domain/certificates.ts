@@ -1,19 +1,36 @@
+import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
 import { noInput } from './fields';
 
-export interface Certificate {
-  id: string;
-  enrollmentId: string;
-  userId: string;
-  courseId: string;
-  courseTitle: string;
+/** What is printed on a certificate, and all that its public page shows. */
+export interface CertificateFace {
   holderName: string;
+  courseTitle: string;
   churchName: string | null;
-  issuedAt: string;
   /** The learner's own calendar day, as YYYY-MM-DD. */
   issuedOn: string;
   serial: string;
 }
+
+export interface Certificate extends CertificateFace {
+  id: string;
+  enrollmentId: string;
+  userId: string;
+  courseId: string;
+  issuedAt: string;
+}
+
+/** As copied from paper: case, spaces and dashes don't matter. */
+const serial = z
+  .string()
+  .max(100)
+  .overwrite((typed) =>
+    typed
+      .normalize('NFKC')
+      .toUpperCase()
+      .replace(/[^A-Z0-9]/g, '')
+      .replace(/.{4}(?=.)/g, '$&-'),
+  );
 
 export const certificatesApi = {
   list: endpoint({
@@ -22,5 +39,12 @@ export const certificatesApi = {
     access: 'signedIn',
     input: noInput,
     reply: replies<Page<Certificate>>(),
+  }),
+  check: endpoint({
+    method: 'GET',
+    path: '/certificates/:serial',
+    access: 'anyone',
+    input: z.object({ serial }),
+    reply: replies<CertificateFace>(),
   }),
 };

@@ -1,13 +1,19 @@
-import type { Certificate } from '@pathlamp/domain/certificates';
+import type { Certificate, CertificateFace } from '@pathlamp/domain/certificates';
 import type { Database } from '../platform/database';
+
+const FACE = `c.holder_name AS "holderName", c.course_title AS "courseTitle", c.church_name AS "churchName",
+              c.issued_on AS "issuedOn", c.serial`;
 
 export function selectCertificates(db: Database, userId: string) {
   return db.rows<Certificate>(
     `SELECT c.id, c.enrollment_id AS "enrollmentId", c.user_id AS "userId", e.course_id AS "courseId",
-            c.course_title AS "courseTitle", c.holder_name AS "holderName", c.church_name AS "churchName",
-            c.issued_at AS "issuedAt", c.issued_on AS "issuedOn", c.serial
+            c.issued_at AS "issuedAt", ${FACE}
      FROM certificates c JOIN enrollments e ON e.id = c.enrollment_id
      WHERE c.user_id = $1 ORDER BY c.issued_at DESC, c.id`,
     [userId],
   );
+}
+
+export function selectCertificateFace(db: Database, serial: string) {
+  return db.maybe<CertificateFace>(`SELECT ${FACE} FROM certificates c WHERE c.serial = $1`, [serial]);
 }

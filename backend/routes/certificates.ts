@@ -1,5 +1,8 @@
 import { certificatesApi } from '@pathlamp/domain/certificates';
-import { listCertificates } from '../services/certificates';
+import { checkCertificate, listCertificates } from '../services/certificates';
 import { route } from './route';
 
-export const certificateRoutes = [route(certificatesApi.list, listCertificates)];
+export const certificateRoutes = [
+  route(certificatesApi.list, listCertificates),
+  route(certificatesApi.check, checkCertificate),
+];

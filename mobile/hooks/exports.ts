@@ -1,5 +1,7 @@
+import { getLocales } from 'expo-localization';
 import { type RefObject, useEffect, useRef, useState } from 'react';
 import type { View } from 'react-native';
+import { paperFor, type Stationery } from '@/documents/paper';
 import { exportCache } from '@/services/exports/cache';
 import { fileNameOf } from '@/services/exports/fileName';
 import {
@@ -15,7 +17,7 @@ const SLOW_AFTER_MS = 2000;
 // iOS drops a share sheet that is asked for while another sheet is still opening.
 const SHEET_OPENS_IN_MS = 500;
 
-export type DescribeFile = () => ExportFile | Promise<ExportFile>;
+export type DescribeFile = (stationery: Stationery) => ExportFile | Promise<ExportFile>;
 
 export type ExportState =
   | { step: 'resting' }
@@ -27,7 +29,7 @@ let underWay: AbortSignal | undefined;
 
 /** The one way out of the app for a file: it is written to the cache, then handed to `ShareFile`. */
 export function useExport(control: RefObject<View | null>, onShared: () => void) {
-  const { shareFile } = useServices();
+  const { origin, shareFile } = useServices();
   const [state, setState] = useState<ExportState>({ step: 'resting' });
   const attempt = useRef<AbortController>(undefined);
   useEffect(() => () => attempt.current?.abort(), []);
@@ -57,7 +59,7 @@ export function useExport(control: RefObject<View | null>, onShared: () => void)
     control.current?.measureInWindow((x, y, width, height) => (anchor = { x, y, width, height }));
 
     try {
-      const file = await describe();
+      const file = await describe({ origin, paper: paperFor(getLocales()[0]?.regionCode) });
       if (signal.aborted) return;
       const onProgress = (progress: ExportProgress) => update({ progress });
       const path = await write(file, { fileName: fileNameOf(file), signal, onProgress });

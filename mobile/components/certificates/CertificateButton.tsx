@@ -1,6 +1,25 @@
+import Award from 'lucide-react-native/icons/award';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { ExportButton } from '@/components/exports/ExportButton';
 import type { ButtonProps } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { certificateFile } from '@/documents/certificate';
+import { useFindCertificate, useWaitingCertificates } from '@/hooks/certificates';
+import { t } from '@/locales';
+import { useConnection } from '@/stores/connection';
 
 /** Shares the certificate of a finished course. */
-export function CertificateButton(_props: { courseId: string; look?: ButtonProps['look'] }) {
-  return null;
+export function CertificateButton({ courseId, look }: { courseId: string; look?: ButtonProps['look'] }) {
+  const findCertificate = useFindCertificate(courseId);
+  const waiting = useWaitingCertificates().some(({ id }) => id === courseId);
+  const online = useConnection((connection) => connection.online);
+  if (waiting && !online) return <Notice tone="idle" icon={Hourglass} message={t('certificates.waiting')} />;
+  return (
+    <ExportButton
+      label={t('certificates.one')}
+      icon={Award}
+      look={look}
+      file={async (stationery) => certificateFile(await findCertificate(), stationery)}
+    />
+  );
 }

@@ -1,40 +1,57 @@
-import { router } from 'expo-router';
+import type { Certificate } from '@pathlamp/domain/certificates';
 import Award from 'lucide-react-native/icons/award';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { ExportRow } from '@/components/exports/ExportRow';
 import { RowGroup } from '@/components/ui/Card';
-import { Loaded } from '@/components/ui/Loaded';
+import { Pending } from '@/components/ui/Loaded';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { useCertificates } from '@/hooks/certificates';
+import { certificateFile } from '@/documents/certificate';
+import { useCertificates, useWaitingCertificates } from '@/hooks/certificates';
 import { dotted, formatDay } from '@/lib/format';
 import { t } from '@/locales';
 
+function CertificateRow({ certificate }: { certificate: Certificate }) {
+  return (
+    <ExportRow
+      icon={Award}
+      tone="gold-ink"
+      title={certificate.courseTitle}
+      detail={dotted(formatDay(certificate.issuedOn), certificate.churchName)}
+      file={(stationery) => certificateFile(certificate, stationery)}
+    />
+  );
+}
+
 export function CertificateList() {
+  const certificates = useCertificates();
+  const issued = certificates.data?.items ?? [];
+  const waiting = useWaitingCertificates().filter(
+    ({ id }) => !issued.some(({ courseId }) => courseId === id),
+  );
+  const hasNone = issued.length + waiting.length === 0;
   return (
     <Section title={t('certificates.title')} icon={Award}>
-      <Loaded query={useCertificates()} skeletonCards={1}>
-        {({ items }) => (
-          <RowGroup>
-            {items.length === 0 && (
-              <Row
-                icon={Award}
-                tone="gold-ink"
-                title={t('certificates.empty')}
-                detail={t('certificates.emptyHelp')}
-              />
-            )}
-            {items.map((certificate) => (
-              <Row
-                key={certificate.id}
-                icon={Award}
-                tone="gold-ink"
-                title={certificate.courseTitle}
-                detail={dotted(certificate.churchName, formatDay(certificate.issuedOn))}
-                onPress={() => router.navigate(`/course/${certificate.courseId}`)}
-              />
-            ))}
-          </RowGroup>
-        )}
-      </Loaded>
+      {hasNone && !certificates.data ? (
+        <Pending query={certificates} skeletonCards={1} />
+      ) : (
+        <RowGroup>
+          {hasNone && (
+            <Row
+              icon={Award}
+              tone="gold-ink"
+              title={t('certificates.empty')}
+              detail={t('certificates.emptyHelp')}
+            />
+          )}
+          {waiting.map(({ id, title }) => (
+            <Row key={id} icon={Hourglass} title={title} detail={t('certificates.waiting')} />
+          ))}
+          {issued.map((certificate) => (
+            <CertificateRow key={certificate.id} certificate={certificate} />
+          ))}
+        </RowGroup>
+      )}
     </Section>
   );
 }

@@ -1,5 +1,27 @@
 export const certificates = {
   title: 'Certificates',
+  one: 'Certificate',
   empty: 'No certificates yet',
   emptyHelp: 'Finish every lesson of a course to earn one.',
+  waiting: 'Your certificate is waiting for a connection.',
+  notIssued: 'Your certificate isn’t ready yet. It is issued once all your lessons have been sent.',
+  heading: 'Certificate of completion',
+  hasCompleted: 'has completed the course',
+  serial: 'Serial {{serial}}',
+  check: 'Check this certificate',
+  genuine: 'This certificate is genuine',
+  genuineHelp: 'The copy you were shown should match these details.',
+  unknown: 'No certificate has this serial',
+  unknownHelp:
+    'Compare the address with the one printed beside the QR code. A certificate also ends when its holder deletes their account.',
+  openApp: 'Open Pathlamp',
+  name: {
+    line: 'Certificate for {{name}}',
+    change: 'Change',
+    changeLabel: 'Change the name on your certificate',
+    title: 'Name on your certificate',
+    label: 'Your name',
+    hint: 'This is your name everywhere in Pathlamp. A certificate keeps the name it was issued with.',
+    offline: 'To change your name, connect before you complete this lesson.',
+  },
 } as const;

@@ -1,0 +1,1 @@
+export { CertificateCheckScreen as default } from '@/components/certificates/CertificateCheckScreen';

@@ -1,0 +1,94 @@
+import { links } from '@/lib/links';
+import { t } from '@/locales';
+import { css, html } from './markup';
+import type { Stationery } from './paper';
+import { contentSize, fitted, INKS, lampMark, pdfFile, qrCode } from './parts';
+
+export interface Invite {
+  churchName: string;
+  inviteCode: string;
+  groupName?: string;
+}
+
+const styles = css`
+  .page {
+    font-size: 12pt;
+  }
+  .welcome {
+    font-size: 14pt;
+  }
+  .way-in {
+    gap: 6pt;
+    padding: 22pt 16pt 16pt;
+    border-radius: 14pt;
+    background: ${INKS['gold-wash']};
+  }
+  .way-in svg {
+    margin-bottom: 12pt;
+  }
+  .code {
+    color: ${INKS.navy};
+    font-size: 32pt;
+    letter-spacing: 0.1em;
+  }
+  .address {
+    font-size: 10pt;
+  }
+  ol {
+    display: flex;
+    gap: 16pt;
+    margin-top: 20pt;
+  }
+  ol .centred {
+    flex: 1;
+    justify-content: flex-start;
+    gap: 6pt;
+    font-size: 11pt;
+  }
+  .step {
+    width: 24pt;
+    border-radius: 12pt;
+    background: ${INKS.navy};
+    color: ${INKS.white};
+    line-height: 24pt;
+  }
+`;
+
+const STEPS = ['scan', 'signIn', 'start'] as const;
+
+export function inviteSheetFile(
+  { churchName, inviteCode, groupName }: Invite,
+  { paper, origin }: Stationery,
+) {
+  const { width } = contentSize(paper);
+  const link = links.invite(origin, inviteCode);
+  const steps = STEPS.map(
+    (step, index) =>
+      html`<li class="centred">
+        <span class="step strong">${index + 1}</span>
+        <p>${t(`reports.invite.${step}`)}</p>
+      </li>`,
+  );
+  const page = html`
+    <header class="centred">
+      ${lampMark(48)}
+      <p class="eyebrow">${t('reports.invite.heading')}</p>
+    </header>
+    <main class="centred grows">
+      ${fitted(churchName, 'display', { width, height: 100, largest: 38 })}
+      ${groupName && fitted(groupName, 'strong', { width, height: 48, largest: 20 })}
+      <div class="rule"></div>
+      <p class="welcome soft">${t('reports.invite.welcome')}</p>
+    </main>
+    <div class="way-in centred">
+      ${qrCode(link, 190)}
+      <p class="soft">${t('reports.invite.orCode')}</p>
+      <p class="code strong">${inviteCode.slice(0, 4)} ${inviteCode.slice(4)}</p>
+      <p class="address soft">${link}</p>
+    </div>
+    <ol>
+      ${steps}
+    </ol>
+  `;
+  return pdfFile([t('reports.invite.name'), churchName, groupName], { size: paper, styles, pages: [page] });
+}
