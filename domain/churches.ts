@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { endpoint, replies } from './endpoint';
-import { cleanLine, id, line } from './fields';
+import { endpoint, type Page, replies } from './endpoint';
+import { cleanLine, cursor, id, line } from './fields';
 
 export const ROLES = ['disciple', 'leader', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
@@ -29,6 +29,25 @@ export const churchFields = z.object({
   city: line('City', { max: 80 }).nullish(),
 });
 
+const PHONE_HINT = 'Enter a phone number such as +44 7700 900123.';
+
+/** A phone number as a dialler takes it. The "(0)" after a country code is only for callers at home. */
+export function dialable(phone: string) {
+  return phone.replace(/^(\+\d+) ?\(0\)/, '$1').replace(/[ ()./-]/g, '');
+}
+
+const phone = z
+  .string(PHONE_HINT)
+  .overwrite((typed) =>
+    cleanLine(typed.normalize('NFKC').replace(/[\u200E\u200F]/g, '')).replace(/[\u2010-\u2015\u2212]/g, '-'),
+  )
+  .max(30, PHONE_HINT)
+  .refine((typed) => typed === '' || /^\+?\d{5,15}$/.test(dialable(typed)), PHONE_HINT);
+
+/** Whether a church's leaders may have a member's email address and phone number. */
+export const contactFields = z.object({ sharesContact: z.boolean(), phone: phone.nullish() });
+export type ContactSharing = z.output<typeof contactFields>;
+
 export interface Church {
   id: string;
   name: string;
@@ -50,7 +69,23 @@ export interface Membership {
   leadsGroup: boolean;
 }
 
-const member = z.object({ churchId: id, userId: id });
+export interface InvitePreview {
+  churchId: string;
+  churchName: string;
+  churchCity: string | null;
+  groupName: string | null;
+  /** What using the code would do for the caller. */
+  outcome: 'joins-church' | 'joins-group' | 'already-in' | 'removed';
+}
+
+export interface RemovedMember {
+  userId: string;
+  displayName: string;
+  removedAt: string;
+}
+
+const church = z.object({ churchId: id });
+const member = church.extend({ userId: id });
 
 export const churchesApi = {
   create: endpoint({
@@ -61,11 +96,33 @@ export const churchesApi = {
     reply: replies<Church>(),
     status: 201,
   }),
+  get: endpoint({
+    method: 'GET',
+    path: '/churches/:churchId',
+    access: 'churchLeader',
+    input: church,
+    reply: replies<Church>(),
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/churches/:churchId',
+    access: 'churchAdmin',
+    input: church.extend(churchFields.partial().shape),
+    reply: replies<Church>(),
+    repeatable: true,
+  }),
+  previewInvite: endpoint({
+    method: 'GET',
+    path: '/invitation',
+    access: 'signedIn',
+    input: z.object({ code: inviteCode }),
+    reply: replies<InvitePreview>(),
+  }),
   join: endpoint({
     method: 'POST',
     path: '/churches/join',
     access: 'signedIn',
-    input: z.object({ code: inviteCode }),
+    input: z.object({ code: inviteCode, ...contactFields.partial().shape }),
     reply: replies<Membership>(),
     repeatable: true,
   }),
@@ -73,7 +130,7 @@ export const churchesApi = {
     method: 'POST',
     path: '/churches/:churchId/invite-code',
     access: 'churchAdmin',
-    input: z.object({ churchId: id }),
+    input: church,
     reply: replies<{ inviteCode: string }>(),
   }),
   changeRole: endpoint({
@@ -89,5 +146,34 @@ export const churchesApi = {
     access: 'selfOrChurchAdmin',
     input: member,
     reply: replies(),
+  }),
+  removedMembers: endpoint({
+    method: 'GET',
+    path: '/churches/:churchId/removed-members',
+    access: 'churchAdmin',
+    input: church.extend({ cursor }),
+    reply: replies<Page<RemovedMember>>(),
+  }),
+  letBackIn: endpoint({
+    method: 'DELETE',
+    path: '/churches/:churchId/removed-members/:userId',
+    access: 'churchAdmin',
+    input: member,
+    reply: replies(),
+  }),
+  contactSharing: endpoint({
+    method: 'GET',
+    path: '/churches/:churchId/my-contact',
+    access: 'churchMember',
+    input: church,
+    reply: replies<ContactSharing>(),
+  }),
+  shareContact: endpoint({
+    method: 'PUT',
+    path: '/churches/:churchId/my-contact',
+    access: 'churchMember',
+    input: church.extend(contactFields.shape),
+    reply: replies<ContactSharing>(),
+    repeatable: true,
   }),
 };

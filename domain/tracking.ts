@@ -1,14 +1,167 @@
+import { subHours } from 'date-fns/subHours';
 import * as z from 'zod';
-import { id, line } from './fields';
+import { type Role, ROLES } from './churches';
+import type { Course } from './courses';
+import { endpoint, type Page, replies } from './endpoint';
+import { cursor, id, line } from './fields';
+import type { FollowUp } from './followUps';
 
 export const MEMBER_STATUSES = ['on-track', 'idle', 'done'] as const;
 export type MemberStatus = (typeof MEMBER_STATUSES)[number];
 
+const IDLE_DAYS = 14;
+
+/** Whoever was last active at this moment or before it is idle. */
+export function idleCutoff(now: Date) {
+  return subHours(now, IDLE_DAYS * 24);
+}
+
+export const COURSE_STAGES = ['not-started', 'active', 'completed'] as const;
+export type CourseStage = (typeof COURSE_STAGES)[number];
+
 export const memberFilter = z.object({
   status: z.enum(MEMBER_STATUSES, 'Choose on-track, idle or done.').optional(),
   query: line('Search', { max: 100 }).optional(),
+  /** Alone, those enrolled in the course. */
   courseId: id.optional(),
+  /** With `courseId`. "not-started" is those who are meant to take it and have not enrolled. */
+  stage: z.enum(COURSE_STAGES, 'Choose not-started, active or completed.').optional(),
+  /** With `courseId`: those whose first incomplete lesson this is. */
+  lessonId: id.optional(),
   groupId: id.optional(),
   followUp: z.literal('due').optional(),
+  role: z.enum(ROLES, 'Choose disciple, leader or admin.').optional(),
 });
 export type MemberFilter = z.output<typeof memberFilter>;
+
+export interface MemberTotals {
+  onTrack: number;
+  idle: number;
+  done: number;
+}
+
+export function headcount({ onTrack, idle, done }: MemberTotals) {
+  return onTrack + idle + done;
+}
+
+export interface MemberCounts {
+  members: MemberTotals;
+  followUpsDue: number;
+}
+
+export interface CourseCounts extends Pick<
+  Course,
+  'id' | 'title' | 'topic' | 'coverKey' | 'visibility' | 'archived'
+> {
+  enrolled: number;
+  active: number;
+  completed: number;
+}
+
+export interface Dashboard extends MemberCounts {
+  /** Every published course, and any withdrawn one that still has learners. */
+  courses: CourseCounts[];
+}
+
+export interface ActivityWeek {
+  /** The first of seven UTC days, as YYYY-MM-DD. */
+  startsOn: string;
+  learners: number;
+}
+
+export interface Member {
+  userId: string;
+  displayName: string;
+  role: Role;
+  status: MemberStatus;
+  /** Null for someone who has not started. */
+  lastActivityAt: string | null;
+  joinedAt: string;
+  followedUpAt: string | null;
+  checkAgainOn: string | null;
+  /** Why they need a call: the day to check again has come, or nobody has been in touch since they stalled. */
+  due: 'check-again' | 'not-contacted' | null;
+}
+
+export interface MemberCourse {
+  courseId: string;
+  title: string;
+  status: MemberStatus;
+  percent: number;
+  /** Null for an assigned course that they have not started. */
+  lastActivityAt: string | null;
+  completedAt: string | null;
+  /** Their first incomplete lesson, while the course is open. */
+  lesson: { position: number; title: string } | null;
+  certificate: { serial: string; issuedOn: string } | null;
+}
+
+export interface MemberDetail extends Member {
+  /** Null until the member agrees to share it. */
+  contact: { email: string | null; phone: string | null } | null;
+  courses: MemberCourse[];
+  /** Newest first. Always empty when the caller asks about themselves. */
+  followUps: FollowUp[];
+}
+
+export interface LessonStop {
+  id: string;
+  position: number;
+  title: string;
+  /** Learners whose first incomplete lesson this is, by whether they have worked on the course lately. */
+  active: number;
+  stalled: number;
+}
+
+export interface CourseInsight extends CourseCounts {
+  notStarted: number;
+  lessons: LessonStop[];
+}
+
+const scope = z.object({ churchId: id, groupId: id.optional() });
+const filtered = memberFilter.extend({ churchId: id });
+
+export const trackingApi = {
+  dashboard: endpoint({
+    method: 'GET',
+    path: '/churches/:churchId/dashboard',
+    access: 'overseer',
+    input: scope,
+    reply: replies<Dashboard>(),
+  }),
+  activity: endpoint({
+    method: 'GET',
+    path: '/churches/:churchId/activity',
+    access: 'overseer',
+    input: scope,
+    reply: replies<{ weeks: ActivityWeek[] }>(),
+  }),
+  members: endpoint({
+    method: 'GET',
+    path: '/churches/:churchId/members',
+    access: 'overseer',
+    input: filtered.extend({ order: z.enum(['need', 'name'], 'Choose need or name.').optional(), cursor }),
+    reply: replies<Page<Member>>(),
+  }),
+  memberCounts: endpoint({
+    method: 'GET',
+    path: '/churches/:churchId/member-counts',
+    access: 'overseer',
+    input: filtered,
+    reply: replies<MemberCounts>(),
+  }),
+  member: endpoint({
+    method: 'GET',
+    path: '/churches/:churchId/members/:userId',
+    access: 'overseer',
+    input: scope.extend({ userId: id }),
+    reply: replies<MemberDetail>(),
+  }),
+  courseInsight: endpoint({
+    method: 'GET',
+    path: '/churches/:churchId/courses/:courseId/insight',
+    access: 'overseer',
+    input: scope.extend({ courseId: id }),
+    reply: replies<CourseInsight>(),
+  }),
+};

@@ -11,6 +11,19 @@ export function insertChurch(db: Database, church: Omit<Church, 'id' | 'createdA
   );
 }
 
+export function selectChurch(db: Database, churchId: string) {
+  return db.one<Church>(`SELECT ${churchColumns} FROM churches WHERE id = $1`, [churchId]);
+}
+
+/** An empty city clears it. */
+export function saveChurch(db: Database, churchId: string, change: { name?: string; city?: string }) {
+  return db.one<Church>(
+    `UPDATE churches SET name = coalesce($2, name), city = nullif(coalesce($3, city), '') WHERE id = $1
+     RETURNING ${churchColumns}`,
+    [churchId, change.name, change.city],
+  );
+}
+
 /** Makes changes of role and departures take turns. Joining waits for it, but not for other joining. */
 export async function lockChurch(db: Database, churchId: string) {
   await db.run('SELECT FROM churches WHERE id = $1 FOR NO KEY UPDATE', [churchId]);

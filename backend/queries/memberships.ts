@@ -1,4 +1,5 @@
-import type { Membership, Role } from '@pathlamp/domain/churches';
+import type { ContactSharing, Membership, RemovedMember, Role } from '@pathlamp/domain/churches';
+import { UNNAMED_LEARNER } from '@pathlamp/domain/users';
 import type { Database } from '../platform/database';
 import { ledGroups } from './standings';
 
@@ -6,6 +7,9 @@ export interface MemberKey {
   churchId: string;
   userId: string;
 }
+
+/** What leaders call the user `u`. */
+export const memberName = `coalesce(u.display_name, '${UNNAMED_LEARNER}')`;
 
 const currentMemberships = `
   SELECT m.id, m.church_id AS "churchId", m.user_id AS "userId", m.role, m.points, m.joined_at AS "joinedAt",
@@ -53,10 +57,10 @@ async function tieEnrollments(db: Database, { churchId, userId }: MemberKey, tie
   );
 }
 
-/** Adds a member, or brings a former one back with their points. A current member is left as they are. */
+/** Adds a member, or brings a former one back with their points. A current member is left as they are, and gives false. */
 export async function admitMember(db: Database, member: MemberKey, role: Role, now: Date) {
   await tieEnrollments(db, member, true);
-  await db.run(
+  const admitted = await db.run(
     `INSERT INTO memberships AS m (church_id, user_id, role, joined_at, last_activity_at, open_courses, completed_courses)
      SELECT $1, $2, $3, $4, max(last_activity_at), count(*) - count(completed_at), count(completed_at)
      FROM enrollments WHERE church_id = $1 AND user_id = $2
@@ -67,13 +71,17 @@ export async function admitMember(db: Database, member: MemberKey, role: Role, n
      WHERE m.left_at IS NOT NULL`,
     [member.churchId, member.userId, role, now],
   );
+  return admitted > 0;
 }
 
 export async function endMembership(db: Database, member: MemberKey, removed: boolean, now: Date) {
   const { churchId, userId } = member;
   await tieEnrollments(db, member, false);
   await db.run(
-    `UPDATE memberships SET left_at = $3, removed = $4, role = 'disciple' WHERE church_id = $1 AND user_id = $2`,
+    `UPDATE memberships
+     SET left_at = $3, removed = $4, role = 'disciple', shares_contact = false, phone = NULL,
+         check_again_on = NULL, check_again_at = NULL
+     WHERE church_id = $1 AND user_id = $2`,
     [churchId, userId, now, removed],
   );
   await db.run(
@@ -86,5 +94,49 @@ export async function addToGroup(db: Database, groupId: string, userId: string, 
   await db.run(
     'INSERT INTO group_members (group_id, user_id, joined_at) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',
     [groupId, userId, now],
+  );
+}
+
+export async function isInGroup(db: Database, groupId: string, userId: string) {
+  return (
+    (await db.run('SELECT FROM group_members WHERE group_id = $1 AND user_id = $2', [groupId, userId])) > 0
+  );
+}
+
+export function selectRemovedMembers(
+  db: Database,
+  churchId: string,
+  before: [removedAt: string, userId: string] | undefined,
+  limit: number,
+) {
+  return db.rows<RemovedMember>(
+    `SELECT m.user_id AS "userId", ${memberName} AS "displayName", m.left_at AS "removedAt"
+     FROM memberships m JOIN users u ON u.id = m.user_id
+     WHERE m.church_id = $1 AND m.removed AND ($2::text IS NULL OR (iso(m.left_at), m.user_id) < ($2, $3))
+     ORDER BY iso(m.left_at) DESC, m.user_id DESC LIMIT $4`,
+    [churchId, before?.[0], before?.[1], limit],
+  );
+}
+
+export async function liftRemoval(db: Database, { churchId, userId }: MemberKey) {
+  const sql = 'UPDATE memberships SET removed = false WHERE church_id = $1 AND user_id = $2 AND removed';
+  return (await db.run(sql, [churchId, userId])) > 0;
+}
+
+const contactColumns = 'shares_contact AS "sharesContact", phone';
+
+export function selectContactSharing(db: Database, { churchId, userId }: MemberKey) {
+  return db.one<ContactSharing>(
+    `SELECT ${contactColumns} FROM memberships WHERE church_id = $1 AND user_id = $2`,
+    [churchId, userId],
+  );
+}
+
+/** A phone number is kept only for as long as it is shared. */
+export function saveContactSharing(db: Database, { churchId, userId }: MemberKey, sharing: ContactSharing) {
+  return db.maybe<ContactSharing>(
+    `UPDATE memberships SET shares_contact = $3, phone = CASE WHEN $3 THEN nullif($4, '') END
+     WHERE church_id = $1 AND user_id = $2 AND left_at IS NULL RETURNING ${contactColumns}`,
+    [churchId, userId, sharing.sharesContact, sharing.phone],
   );
 }

@@ -1,13 +1,27 @@
 import { churchesApi } from '@pathlamp/domain/churches';
-import { createChurch, regenerateInviteCode } from '../services/churches';
-import { joinChurch } from '../services/joining';
-import { changeRole, removeMember } from '../services/memberships';
+import { createChurch, getChurch, regenerateInviteCode, updateChurch } from '../services/churches';
+import { joinChurch, previewInvite } from '../services/joining';
+import {
+  changeRole,
+  getContactSharing,
+  letBackIn,
+  listRemovedMembers,
+  removeMember,
+  shareContact,
+} from '../services/memberships';
 import { route } from './route';
 
 export const churchRoutes = [
   route(churchesApi.create, createChurch),
+  route(churchesApi.get, getChurch),
+  route(churchesApi.update, updateChurch),
+  route(churchesApi.previewInvite, previewInvite),
   route(churchesApi.join, joinChurch),
   route(churchesApi.regenerateCode, regenerateInviteCode),
   route(churchesApi.changeRole, changeRole),
   route(churchesApi.removeMember, removeMember),
+  route(churchesApi.removedMembers, listRemovedMembers),
+  route(churchesApi.letBackIn, letBackIn),
+  route(churchesApi.contactSharing, getContactSharing),
+  route(churchesApi.shareContact, shareContact),
 ];

@@ -1,3 +1,23 @@
-import type { Route } from './route';
+import { followUpsApi } from '@pathlamp/domain/followUps';
+import { trackingApi } from '@pathlamp/domain/tracking';
+import { followUp, followUpMany } from '../services/followUps';
+import {
+  countMembers,
+  getActivity,
+  getCourseInsight,
+  getDashboard,
+  getMember,
+  listMembers,
+} from '../services/tracking';
+import { route } from './route';
 
-export const trackingRoutes: Route[] = [];
+export const trackingRoutes = [
+  route(trackingApi.dashboard, getDashboard),
+  route(trackingApi.activity, getActivity),
+  route(trackingApi.members, listMembers),
+  route(trackingApi.memberCounts, countMembers),
+  route(trackingApi.member, getMember),
+  route(trackingApi.courseInsight, getCourseInsight),
+  route(followUpsApi.create, followUp),
+  route(followUpsApi.createMany, followUpMany),
+];

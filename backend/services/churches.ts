@@ -6,6 +6,8 @@ import type { Database } from '../platform/database';
 import {
   insertChurch,
   isCodeTaken,
+  saveChurch,
+  selectChurch,
   selectGroupIds,
   updateGroupCode,
   updateInviteCode,
@@ -33,6 +35,17 @@ export async function createChurch(call: UserCall, { name, city }: ParsedInputOf
     await admitMember(db, { churchId: church.id, userId }, 'admin', now);
     return church;
   });
+}
+
+export function getChurch({ db }: UserCall, { churchId }: { churchId: string }) {
+  return selectChurch(db, churchId);
+}
+
+export function updateChurch(
+  { db }: UserCall,
+  { churchId, name, city }: ParsedInputOf<typeof churchesApi.update>,
+) {
+  return saveChurch(db, churchId, { name, city: city === null ? '' : city });
 }
 
 /** A group's code opens the church too, so those are renewed with it. */

@@ -1,6 +1,17 @@
+import type { churchesApi, InvitePreview } from '@pathlamp/domain/churches';
+import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
 import type { UserCall } from '../context';
+import type { Database } from '../platform/database';
 import { selectInvitation } from '../queries/churches';
-import { addToGroup, admitMember, selectMembership, wasRemoved } from '../queries/memberships';
+import {
+  addToGroup,
+  admitMember,
+  isInGroup,
+  type MemberKey,
+  saveContactSharing,
+  selectMembership,
+  wasRemoved,
+} from '../queries/memberships';
 import { forbidden, found } from '../refusal';
 
 const CODES_PER_ACCOUNT = { name: 'invite-account', tries: 10, minutes: 15 };
@@ -17,7 +28,27 @@ export function guessingCode<Result>(call: UserCall, work: () => Promise<Result>
   );
 }
 
-export function joinChurch(call: UserCall, { code }: { code: string }) {
+async function outcomeOfJoining(db: Database, member: MemberKey, groupId: string | null) {
+  if (await wasRemoved(db, member)) return 'removed';
+  if (!(await selectMembership(db, member))) return 'joins-church';
+  return groupId && !(await isInGroup(db, groupId, member.userId)) ? 'joins-group' : 'already-in';
+}
+
+export function previewInvite(call: UserCall, { code }: { code: string }): Promise<InvitePreview> {
+  const { db, userId } = call;
+  return guessingCode(call, async () => {
+    const { groupId, ...invitation } = found(await selectInvitation(db, code), 'Code');
+    return {
+      ...invitation,
+      outcome: await outcomeOfJoining(db, { churchId: invitation.churchId, userId }, groupId),
+    };
+  });
+}
+
+export function joinChurch(
+  call: UserCall,
+  { code, sharesContact, phone }: ParsedInputOf<typeof churchesApi.join>,
+) {
   const { userId, now } = call;
   return guessingCode(call, () =>
     call.db.transaction(async (db) => {
@@ -26,7 +57,8 @@ export function joinChurch(call: UserCall, { code }: { code: string }) {
       if (await wasRemoved(db, member)) {
         throw forbidden('You were removed from this church. Ask one of its admins to let you back in.');
       }
-      await admitMember(db, member, 'disciple', now);
+      const admitted = await admitMember(db, member, 'disciple', now);
+      if (admitted && sharesContact) await saveContactSharing(db, member, { sharesContact, phone });
       if (groupId) await addToGroup(db, groupId, userId, now);
       return found(await selectMembership(db, member), 'Member');
     }),

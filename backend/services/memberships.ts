@@ -1,16 +1,26 @@
-import type { Role } from '@pathlamp/domain/churches';
+import type { ContactSharing, Role } from '@pathlamp/domain/churches';
+import { id } from '@pathlamp/domain/fields';
+import * as z from 'zod';
 import type { UserCall } from '../context';
 import type { Database } from '../platform/database';
 import { closeChurch, lockChurch } from '../queries/churches';
 import { archiveChurchCourses } from '../queries/courses';
 import {
   endMembership,
+  liftRemoval,
   type MemberKey,
+  saveContactSharing,
+  selectContactSharing,
   selectMembership,
   selectOthers,
+  selectRemovedMembers,
   updateRole,
 } from '../queries/memberships';
-import { conflict, found } from '../refusal';
+import { conflict, found, notFound } from '../refusal';
+import { pageOf, readCursor } from './paging';
+
+const PAGE_SIZE = 30;
+const removalKey = z.tuple([z.iso.datetime(), id]);
 
 /** The one guard for the last admin. It holds the church's lock, so two admins can't both step down. */
 async function guardLastAdmin(db: Database, member: MemberKey, becomes: Role | 'gone') {
@@ -46,4 +56,28 @@ export function removeMember(call: UserCall, member: MemberKey) {
     await closeChurch(db, member.churchId, call.now);
     await archiveChurchCourses(db, member.churchId, call.now);
   });
+}
+
+export async function listRemovedMembers(
+  { db }: UserCall,
+  { churchId, cursor }: { churchId: string; cursor?: string },
+) {
+  const rows = await selectRemovedMembers(db, churchId, readCursor(cursor, removalKey), PAGE_SIZE + 1);
+  return pageOf(rows, PAGE_SIZE, ({ removedAt, userId }) => [removedAt, userId]);
+}
+
+/** Lets an invite code work for them again. Whether to come back stays their own choice. */
+export async function letBackIn({ db }: UserCall, member: MemberKey) {
+  if (!(await liftRemoval(db, member))) throw notFound('Removed member');
+}
+
+export function getContactSharing({ db, userId }: UserCall, { churchId }: { churchId: string }) {
+  return selectContactSharing(db, { churchId, userId });
+}
+
+export async function shareContact(
+  { db, userId }: UserCall,
+  { churchId, ...sharing }: ContactSharing & { churchId: string },
+) {
+  return found(await saveContactSharing(db, { churchId, userId }, sharing), 'Church');
 }

@@ -12,4 +12,91 @@ export const churches = {
   name: 'Church name',
   city: 'City (optional)',
   roles: { disciple: 'Disciple', leader: 'Leader', admin: 'Admin' },
+  roleHelp: {
+    disciple: 'Takes courses',
+    leader: 'Also writes courses, invites people and follows up',
+    admin: 'Also changes roles, removes members and renews the code',
+  },
+
+  contact: {
+    leadersSee:
+      'Your leaders see your name, your progress and certificates in their courses, and when you last worked on one. They never see what you study elsewhere.',
+    share: 'Let my leaders contact me',
+    shareHelp: 'Shares your email address. You can change this in Profile.',
+    phone: 'Phone number (optional)',
+    phoneHint: 'Add it if they may call or text you too.',
+    title: 'Contact sharing',
+    rowHelp: 'What the leaders of {{name}} can see',
+    saved: 'Contact sharing saved',
+  },
+
+  leave: {
+    row: 'Leave {{name}}',
+    question: 'Leave {{name}}?',
+    help: 'You keep your progress, certificates and points. Its leaders stop seeing you, and its courses that aren’t public close to you until you rejoin.',
+    adminHelp: 'If you are its only member, leaving closes the church for good.',
+    confirm: 'Leave church',
+    done: 'You left {{name}}',
+  },
+
+  invitation: {
+    title: 'You’re invited',
+    group: 'With the group {{name}}',
+    join: 'Join {{name}}',
+    notNow: 'Not now',
+    welcome: 'Welcome to {{name}}',
+    groupSees:
+      'This group’s leaders will see your progress in the church’s courses, and any contact details that you share with the church.',
+    alreadyIn: 'You already belong here.',
+    removed: 'You were removed from this church. Ask one of its admins to let you back in.',
+    unknownHelp: 'The link may be mistyped, or the church may have a new one. Ask your leader for it.',
+  },
+
+  invite: {
+    title: 'Invite people',
+    copy: 'Copy code',
+    share: 'Share link',
+    enlarge: 'Show large QR',
+    qr: 'QR code to join {{name}}',
+    groupAt: '{{group}} at {{church}}',
+    message: 'Join {{name}} on Pathlamp: {{link}}\nOr enter the invite code {{code}} in the app.',
+    scan: 'Scan with your camera, or enter this code at {{address}}',
+    regenerate: 'Regenerate code',
+    regenerateQuestion: 'Regenerate the code?',
+    regenerateHelp:
+      'The old code stops working, with its links and printed QR codes, and so do those of your groups. Current members stay.',
+    regenerateConfirm: 'Regenerate',
+    regenerated: 'The new code is ready',
+  },
+
+  settings: {
+    title: 'Church settings',
+    rowHelp: 'Invite code, members and roles',
+    details: 'Name and city',
+    editDetails: 'Change name and city',
+    members: 'Members and roles',
+    you: 'You',
+    joined: 'Joined {{day}}',
+    role: 'Role',
+    saveRole: 'Save role',
+    ownRole: 'Only another admin can make you an admin again.',
+    roleSaved: 'Role saved',
+    remove: 'Remove from church',
+    removeQuestion: 'Remove {{name}}?',
+    removeHelp:
+      'They keep their progress and certificates. You stop seeing them, and no code lets them rejoin until an admin lets them back in.',
+    removeConfirm: 'Remove',
+    removeDone: '{{name}} was removed',
+  },
+
+  removed: {
+    title: 'Removed members',
+    rowHelp: 'Let someone back in',
+    none: 'Nobody has been removed',
+    noneHelp: 'Anyone you remove is listed here, so that you can let them back in.',
+    on: 'Removed {{day}}',
+    letBackIn: 'Let back in',
+    letNameBackIn: 'Let back in: {{name}}',
+    done: '{{name}} can join again with the invite code',
+  },
 } as const;

@@ -1,0 +1,88 @@
+import {
+  type ActivityWeek,
+  type CourseCounts,
+  idleCutoff,
+  type LessonStop,
+  type MemberCounts,
+  type MemberFilter,
+  type MemberTotals,
+} from '@pathlamp/domain/tracking';
+import type { Database } from '../platform/database';
+import { currentLesson, type MemberScope, scoped, trackedMembers } from './trackedMembers';
+
+export async function selectMemberCounts(
+  db: Database,
+  scope: MemberScope,
+  filter: MemberFilter,
+  now: Date,
+): Promise<MemberCounts> {
+  const { sql, values } = trackedMembers(scope, filter, now);
+  const { followUpsDue, ...members } = await db.one<MemberTotals & { followUpsDue: number }>(
+    `SELECT count(*) FILTER (WHERE status = 'on-track') AS "onTrack", count(*) FILTER (WHERE status = 'idle') AS idle,
+            count(*) FILTER (WHERE status = 'done') AS done, count(due) AS "followUpsDue"
+     FROM (${sql}) m`,
+    values,
+  );
+  return { members, followUpsDue };
+}
+
+const cutoffDay = `($2::timestamptz AT TIME ZONE 'UTC')::date`;
+
+// Tallies go by whole days, so the day on which the cutoff falls is counted from the enrollments themselves.
+const churchCounts = `
+  SELECT c.id AS course_id, t.* FROM courses c, LATERAL (
+    SELECT sum(enrolled) AS enrolled, sum(enrolled) FILTER (WHERE active_on > ${cutoffDay}) AS active,
+           sum(completed) AS completed
+    FROM enrollment_tallies WHERE course_id = c.id) t
+  WHERE c.church_id = $1
+  UNION ALL
+  SELECT course_id, 0, count(*), 0 FROM enrollments
+  WHERE church_id = $1 AND active_on = ${cutoffDay} AND last_activity_at > $2 GROUP BY course_id`;
+
+const countsAmong = (people: string) => `
+  SELECT course_id, count(*) AS enrolled, count(*) FILTER (WHERE last_activity_at > $2) AS active,
+         count(completed_at) AS completed
+  FROM enrollments e WHERE church_id = $1 AND ${people} GROUP BY course_id`;
+
+export function selectCourseCounts(db: Database, scope: MemberScope, now: Date) {
+  const { values, inScope } = scoped(scope, idleCutoff(now));
+  return db.rows<CourseCounts>(
+    `WITH counts AS MATERIALIZED (${scope.groupIds ? countsAmong(inScope('e.user_id')) : churchCounts})
+     SELECT c.id, c.title, c.topic, c.cover_key AS "coverKey", c.visibility, c.archived_at IS NOT NULL AS archived,
+            coalesce(sum(n.enrolled), 0)::int AS enrolled, coalesce(sum(n.active), 0)::int AS active,
+            coalesce(sum(n.completed), 0)::int AS completed
+     FROM courses c LEFT JOIN counts n ON n.course_id = c.id
+     WHERE c.church_id = $1 GROUP BY c.id HAVING c.visibility <> 'draft' OR sum(n.enrolled) > 0
+     ORDER BY c.visibility = 'draft', c.published_at, c.title, c.id`,
+    values,
+  );
+}
+
+/** How many current members learned in each run of seven UTC days, oldest first. The last run ends with `until`. */
+export function selectWeeklyActivity(db: Database, scope: MemberScope, until: Date, weeks: number) {
+  const { values, inScope } = scoped(scope, until.toISOString().slice(0, 10), weeks);
+  return db.rows<ActivityWeek>(
+    `WITH counts AS MATERIALIZED (
+       SELECT ago, count(*) AS learners FROM memberships m, LATERAL (
+         SELECT DISTINCT ($2::date - day) / 7 AS ago FROM activity_days
+         WHERE church_id = $1 AND user_id = m.user_id AND day > $2::date - 7 * $3::int AND day <= $2::date) seen
+       WHERE m.church_id = $1 AND m.left_at IS NULL AND ${inScope('m.user_id')} GROUP BY ago)
+     SELECT $2::date - 7 * ago - 6 AS "startsOn", coalesce(learners, 0) AS learners
+     FROM generate_series(0, $3::int - 1) ago LEFT JOIN counts USING (ago) ORDER BY ago DESC`,
+    values,
+  );
+}
+
+export function selectLessonStops(db: Database, scope: MemberScope, courseId: string, now: Date) {
+  const { values, inScope } = scoped(scope, idleCutoff(now), courseId);
+  return db.rows<LessonStop>(
+    `WITH stops AS MATERIALIZED (
+       SELECT ${currentLesson} AS id, count(*) FILTER (WHERE e.last_activity_at > $2) AS active,
+              count(*) FILTER (WHERE e.last_activity_at <= $2) AS stalled
+       FROM enrollments e
+       WHERE e.course_id = $3 AND e.church_id = $1 AND e.completed_at IS NULL AND ${inScope('e.user_id')} GROUP BY 1)
+     SELECT id, position, title, coalesce(active, 0) AS active, coalesce(stalled, 0) AS stalled
+     FROM lessons LEFT JOIN stops USING (id) WHERE course_id = $3 ORDER BY position`,
+    values,
+  );
+}

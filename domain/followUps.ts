@@ -1,0 +1,56 @@
+import * as z from 'zod';
+import { endpoint, replies } from './endpoint';
+import { id, paragraphs } from './fields';
+
+export const MAX_NOTE_LENGTH = 500;
+export const MAX_MARKED_AT_ONCE = 200;
+
+export const followUpFields = z.object({
+  note: paragraphs('The note', { max: MAX_NOTE_LENGTH }).nullish(),
+  checkAgainOn: z.iso.date('Give the day to check again as YYYY-MM-DD.').nullish(),
+});
+
+export interface FollowUp {
+  id: string;
+  churchId: string;
+  memberId: string;
+  /** Both are null once the leader has deleted their account. */
+  leaderId: string | null;
+  leaderName: string | null;
+  note: string;
+  checkAgainOn: string | null;
+  createdAt: string;
+  /** Whether the member has been active since. */
+  resumed: boolean;
+}
+
+const followUpInput = followUpFields.extend({
+  churchId: id,
+  /** The leader's minutes east of UTC, which say when the day to check again begins. */
+  utcOffsetMin: z.int().min(-840).max(840).optional(),
+});
+export type FollowUpInput = z.output<typeof followUpInput>;
+
+export const followUpsApi = {
+  create: endpoint({
+    method: 'POST',
+    path: '/followups',
+    access: 'overseer',
+    input: followUpInput.extend({ memberId: id }),
+    reply: replies<FollowUp>(),
+    status: 201,
+  }),
+  createMany: endpoint({
+    method: 'POST',
+    path: '/followups/batch',
+    access: 'overseer',
+    input: followUpInput.extend({
+      memberIds: z
+        .array(id)
+        .min(1, 'Choose at least one member.')
+        .max(MAX_MARKED_AT_ONCE, `Mark at most ${MAX_MARKED_AT_ONCE} members at once.`),
+    }),
+    reply: replies<{ marked: number }>(),
+    status: 201,
+  }),
+};

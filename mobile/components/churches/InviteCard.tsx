@@ -1,0 +1,121 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Maximize from 'lucide-react-native/icons/maximize';
+import Share from 'lucide-react-native/icons/share';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InviteSheetButton } from '@/components/reports/InviteSheetButton';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Overlay } from '@/components/ui/Dialog';
+import { IconButton } from '@/components/ui/IconButton';
+import { QrCode } from '@/components/ui/QrCode';
+import { Text } from '@/components/ui/Text';
+import { useServices } from '@/hooks/services';
+import { links } from '@/lib/links';
+import { copyText, shareText } from '@/lib/shareText';
+import { t } from '@/locales';
+
+interface Invite {
+  name: string;
+  link: string;
+  code: string;
+}
+
+/** Fills the screen, for a projector or a picture to put on a slide. */
+function Slide({ name, link, code, onClose }: Invite & { onClose: () => void }) {
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const size = Math.min(width * 0.72, height * 0.5);
+  const address = useServices().origin.replace(/^https?:\/\//, '');
+  return (
+    <View className="flex-1 bg-night" style={{ paddingTop: top, paddingBottom: bottom }}>
+      <IconButton
+        icon={X}
+        label={t('common.close')}
+        tone="white"
+        className="mr-2.5 mt-2.5 self-end"
+        onPress={onClose}
+      />
+      <ScrollView tabIndex={0} contentContainerClassName="grow items-center justify-center gap-5 px-5 pb-12">
+        <Text variant="title" tone="white" heading={2} className="text-center">
+          {t('churches.invitation.join', { name })}
+        </Text>
+        <QrCode link={link} label={t('churches.invite.qr', { name })} size={size} />
+        <Text
+          variant="title"
+          tone="gold"
+          allowFontScaling={false}
+          style={{ fontSize: size / 7.5, lineHeight: size / 6, letterSpacing: size / 80 }}
+        >
+          {code}
+        </Text>
+        <Text tone="mist" className="text-center">
+          {t('churches.invite.scan', { address })}
+        </Text>
+      </ScrollView>
+    </View>
+  );
+}
+
+interface InviteCardProps {
+  churchName: string;
+  inviteCode: string;
+  groupName?: string;
+  /** More actions, under the card's own. */
+  children?: ReactNode;
+}
+
+export function InviteCard({ children, ...invitation }: InviteCardProps) {
+  const { churchName, inviteCode, groupName } = invitation;
+  const [enlarged, setEnlarged] = useState(false);
+  const invite = {
+    name: groupName ? t('churches.invite.groupAt', { group: groupName, church: churchName }) : churchName,
+    link: links.invite(useServices().origin, inviteCode),
+    code: `${inviteCode.slice(0, 4)} ${inviteCode.slice(4)}`,
+  };
+  const action = { look: 'secondary', compact: true, className: 'grow' } as const;
+  return (
+    <Card className="gap-4 p-4">
+      <View className="items-center gap-1">
+        <QrCode link={invite.link} label={t('churches.invite.qr', invite)} size={148} />
+        <Text variant="meta">{t('churches.code')}</Text>
+        <Text variant="title" selectable className="text-center" style={{ letterSpacing: 3 }}>
+          {invite.code}
+        </Text>
+      </View>
+      <View className="gap-2">
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            {...action}
+            label={t('churches.invite.copy')}
+            icon={Copy}
+            onPress={() => copyText(inviteCode)}
+          />
+          <Button
+            {...action}
+            label={t('churches.invite.share')}
+            icon={Share}
+            onPress={() => shareText(t('churches.invite.message', invite))}
+          />
+        </View>
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            {...action}
+            label={t('churches.invite.enlarge')}
+            icon={Maximize}
+            onPress={() => setEnlarged(true)}
+          />
+          <View className="grow">
+            <InviteSheetButton {...invitation} />
+          </View>
+        </View>
+        {children}
+      </View>
+      <Overlay open={enlarged} title={t('churches.invite.qr', invite)} onClose={() => setEnlarged(false)}>
+        <Slide {...invite} onClose={() => setEnlarged(false)} />
+      </Overlay>
+    </Card>
+  );
+}

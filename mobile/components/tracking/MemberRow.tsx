@@ -1,0 +1,60 @@
+import type { Member, MemberStatus } from '@pathlamp/domain/tracking';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import type { ComponentProps } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { ChoiceRow } from '@/components/ui/ChoiceCard';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { t } from '@/locales';
+import { standingOf } from './wording';
+
+const LOOKS = { 'on-track': 'steady', idle: 'idle', done: 'done' } as const;
+
+export function StatusBadge({ status }: { status: MemberStatus }) {
+  return <Badge label={t(`tracking.statuses.${status}`)} look={LOOKS[status]} />;
+}
+
+/** A member and how they stand. Any of a `Row`'s props replaces its part. */
+export function MemberRow({ member, ...row }: { member: Member } & Partial<ComponentProps<typeof Row>>) {
+  return (
+    <Row
+      leading={<Avatar name={member.displayName} />}
+      title={member.displayName}
+      detail={standingOf(member)}
+      trailing={<StatusBadge status={member.status} />}
+      {...row}
+    >
+      {member.due === 'check-again' && row.detail === undefined && (
+        <View className="flex-row items-center gap-1.5">
+          <Icon as={BellRing} tone="gold-ink" size={13} />
+          <Text variant="tag" tone="gold-ink" className="shrink">
+            {t('tracking.timeToCheck')}
+          </Text>
+        </View>
+      )}
+    </Row>
+  );
+}
+
+/** A member as one of several who may be ticked. */
+export function MemberChoiceRow({
+  member,
+  ...choice
+}: {
+  member: Member;
+  chosen: boolean;
+  onPress: () => void;
+}) {
+  return (
+    <ChoiceRow
+      multiple
+      leading={<Avatar name={member.displayName} />}
+      title={member.displayName}
+      detail={standingOf(member)}
+      {...choice}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import type { Member } from '@pathlamp/domain/tracking';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { parseISO } from 'date-fns/parseISO';
+import { dotted, formatCount } from '@/lib/format';
+import { t } from '@/locales';
+
+const daysSince = (iso: string) => differenceInCalendarDays(new Date(), parseISO(iso));
+
+export function ago(iso: string) {
+  const days = daysSince(iso);
+  if (days < 1) return t('tracking.today');
+  return days === 1 ? t('tracking.yesterday') : t('tracking.daysAgo', { days: formatCount(days) });
+}
+
+/** As 15 Dec, with the year when it isn't this one. */
+export function shortDay(iso: string) {
+  const day = parseISO(iso);
+  return format(day, isThisYear(day) ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** What a string with a plural needs: the number that picks its form, and the number as it is shown. */
+export function counted(count: number) {
+  return { count, total: formatCount(count) };
+}
+
+/** How long a member has been quiet, and whether anyone has been in touch. */
+export function standingOf({ status, lastActivityAt, joinedAt, followedUpAt, due }: Member) {
+  const followedUp = followedUpAt && t('tracking.followedUpWhen', { when: ago(followedUpAt) });
+  if (!lastActivityAt) {
+    return dotted(t('tracking.notStarted'), t('tracking.joinedWhen', { when: ago(joinedAt) }), followedUp);
+  }
+  if (status !== 'idle') return dotted(t('tracking.activeWhen', { when: ago(lastActivityAt) }), followedUp);
+  const quiet = t('tracking.days', { days: formatCount(daysSince(lastActivityAt)) });
+  if (due !== 'not-contacted') return dotted(quiet, followedUp);
+  return dotted(
+    quiet,
+    followedUpAt
+      ? t('tracking.notContactedSince', { day: shortDay(followedUpAt) })
+      : t('tracking.notContacted'),
+  );
+}
