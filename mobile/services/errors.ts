@@ -1,15 +1,24 @@
 import { API_HEADER, type ErrorReply } from '@pathlamp/domain/endpoint';
 import { t } from '@/locales';
 
+/** A failure whose message is fit to show. */
+export class Explained extends Error {}
+
+export class DiskFull extends Explained {
+  constructor() {
+    super(t('common.diskFull'));
+  }
+}
+
 /** No answer came from our server: no network, a timeout, or someone else's page. */
-export class Unreachable extends Error {
+export class Unreachable extends Explained {
   constructor(readonly timedOut = false) {
     super(t(timedOut ? 'common.timedOut' : 'common.unreachable'));
   }
 }
 
-/** Our server answered with an error, whose message is fit to show. */
-export class Refused extends Error {
+/** Our server answered with an error. */
+export class Refused extends Explained {
   constructor(
     readonly status: number,
     readonly code: string,
@@ -25,7 +34,7 @@ export function isPassing(error: unknown) {
 }
 
 export function messageOf(error: unknown) {
-  return error instanceof Refused || error instanceof Unreachable ? error.message : t('common.unexpected');
+  return error instanceof Explained ? error.message : t('common.unexpected');
 }
 
 /** Throws unless the reply is a success from our own API. */

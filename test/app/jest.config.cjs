@@ -13,7 +13,14 @@ function projectFor(platform) {
     testMatch: ['<rootDir>/test/app/**/*.test.ts?(x)'],
     setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
     transform: {
-      '\\.[jt]sx?$': [transformer, { ...options, configFile: path.join(rootDir, 'mobile/babel.config.js') }],
+      '\\.[jt]sx?$': [
+        transformer,
+        {
+          ...options,
+          configFile: path.join(rootDir, 'mobile/babel.config.js'),
+          plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
+        },
+      ],
     },
     transformIgnorePatterns: [
       '/node_modules/(?!(@?react-native|@?expo|@shopify/flash-list|@gorhom|standard-navigation))',

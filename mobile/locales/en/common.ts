@@ -18,6 +18,8 @@ export const common = {
   unreachable: 'Pathlamp can’t be reached. Check your connection and try again.',
   timedOut: 'This is taking too long. Check your connection and try again.',
   unexpected: 'Something went wrong. Please try again.',
+  diskFull: 'There isn’t enough space on this device. Free some space and try again.',
+  downloadRefused: 'That file couldn’t be downloaded.',
   goHome: 'Go to Home',
   notFound: 'This path leads nowhere',
   notFoundHelp: 'The link may be mistyped, or what it pointed to may be gone.',
