@@ -1,26 +1,57 @@
 import type { Course } from '@pathlamp/domain/courses';
 import { router } from 'expo-router';
+import Church from 'lucide-react-native/icons/church';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { dotted, formatLength } from '@/lib/format';
 import { t } from '@/locales';
 import { Cover } from './Cover';
 
-export function authorOf(course: Course) {
-  return course.churchName ?? t('courses.independentAuthor');
+export function authorOf({ churchName }: Pick<Course, 'churchName'>) {
+  return churchName ?? t('courses.independentAuthor');
 }
 
 export function extentOf({ lessonCount, lengthSec }: Course) {
   return dotted(t('courses.lessonCount', { count: lessonCount }), lessonCount > 0 && formatLength(lengthSec));
 }
 
-/** A `listed` card also names the author and counts the learners. */
-export function CourseCard({ course, listed = false }: { course: Course; listed?: boolean }) {
-  const learners =
-    listed && course.learnerCount > 0 && t('courses.learnerCount', { count: course.learnerCount });
+function Listing({ course }: { course: Course }) {
+  const learners = course.learnerCount > 0 && t('courses.learnerCount', { count: course.learnerCount });
+  return (
+    <>
+      {/* A screen reader would read out all that the two lines cut off. */}
+      <View aria-hidden className="grow pb-1.5">
+        {course.description ? (
+          <Text variant="small" tone="soft" numberOfLines={2}>
+            {course.description.replace(/\n+/g, ' ')}
+          </Text>
+        ) : null}
+      </View>
+      <View className="flex-row items-center gap-1.5">
+        <Icon as={course.churchId ? Church : PenLine} tone="gold-ink" size={14} />
+        <Text variant="meta" tone="ink" className="shrink">
+          {authorOf(course)}
+        </Text>
+      </View>
+      <Text variant="meta">{dotted(extentOf(course), learners)}</Text>
+    </>
+  );
+}
+
+interface CourseCardProps {
+  course: Course;
+  /** Adds what a stranger to the course wants to know: its description, author and learners. */
+  listed?: boolean;
+  children?: ReactNode;
+}
+
+export function CourseCard({ course, listed = false, children }: CourseCardProps) {
   return (
     <Touchable className="grow rounded-card" onPress={() => router.navigate(`/course/${course.id}`)}>
       <Card className="grow">
@@ -28,14 +59,10 @@ export function CourseCard({ course, listed = false }: { course: Course; listed?
           <Cover course={course} size="card" />
           <Badge label={t(`courses.topics.${course.topic}`)} look="scrim" />
         </View>
-        <View className="gap-0.5 p-4">
+        <View className="grow gap-0.5 p-4">
           <Text variant="subhead">{course.title}</Text>
-          {listed && (
-            <Text variant="meta" tone="soft">
-              {authorOf(course)}
-            </Text>
-          )}
-          <Text variant="meta">{dotted(extentOf(course), learners)}</Text>
+          {listed ? <Listing course={course} /> : <Text variant="meta">{extentOf(course)}</Text>}
+          {children}
         </View>
       </Card>
     </Touchable>
