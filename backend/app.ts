@@ -2,9 +2,11 @@ import { API_HEADER } from '@pathlamp/domain/endpoint';
 import express, { type RequestHandler } from 'express';
 import type { Services } from './context';
 import { replyWithError } from './middleware/errors';
+import { logRequests } from './middleware/requestLog';
 import { securityHeaders } from './middleware/securityHeaders';
 import { notFound } from './refusal';
 import { routes } from './routes';
+import { openApiRoute } from './routes/openApi';
 import { mountRoutes } from './routes/route';
 
 export function createApp(services: Services, webApp?: RequestHandler) {
@@ -12,7 +14,7 @@ export function createApp(services: Services, webApp?: RequestHandler) {
   app.disable('x-powered-by');
   app.disable('etag');
   app.set('trust proxy', services.settings.TRUSTED_PROXIES);
-  app.use(securityHeaders(services.settings));
+  app.use(logRequests(services.log), securityHeaders(services.settings));
 
   const refuseUnknown = () => {
     throw notFound('Address');
@@ -23,11 +25,11 @@ export function createApp(services: Services, webApp?: RequestHandler) {
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
-  mountRoutes(api, routes, services);
+  mountRoutes(api, [...routes, openApiRoute(routes)], services);
   app.use('/api', api, refuseUnknown);
 
   if (webApp) app.use(webApp);
   app.use(refuseUnknown);
-  app.use(replyWithError(services.log));
+  app.use(replyWithError);
   return app;
 }

@@ -8,6 +8,8 @@ import type { Settings } from './settings';
 /** All that the server reaches outside itself. */
 export interface Services {
   db: Database;
+  /** The same database on a few connections of their own, so that exports can't crowd out other requests. */
+  exportDb: Database;
   mailer: Mailer;
   mediaStore: MediaStore;
   limiter: Limiter;

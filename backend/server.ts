@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { RequestHandler } from 'express';
-import { type DestinationStream, pino } from 'pino';
+import { type DestinationStream, pino, stdTimeFunctions } from 'pino';
 import { createApp } from './app';
 import type { Services } from './context';
 import { createDatabase, openPool } from './platform/database';
@@ -13,6 +13,14 @@ import { scheduleUpkeep } from './services/upkeep';
 import { type Settings, SetupError } from './settings';
 
 const DRAIN_MS = 20_000;
+const SILENCE_MS = 120_000;
+const TIMEOUTS = {
+  // A large upload may take an hour, so a request is timed only by how long it stays silent.
+  requestTimeout: 0,
+  headersTimeout: 60_000,
+  // Longer than a proxy keeps a spare connection, so that it never sends on one that we are closing.
+  keepAliveTimeout: 125_000,
+};
 
 export interface ServerParts {
   clock?: () => Date;
@@ -26,17 +34,29 @@ function blame(setting: string) {
   };
 }
 
+/** Stops listening, lets requests under way finish, and closes each connection as it falls idle. */
+async function drain(http: Server) {
+  http.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
+  const sweep = setInterval(() => http.closeIdleConnections(), 100);
+  const deadline = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
+  await once(http.close(), 'close');
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
 /** Applies migrations, builds the real services and listens. */
 export async function startServer(settings: Settings, { clock = () => new Date(), ...parts }: ServerParts) {
-  const log = pino({ level: settings.LOG_LEVEL }, parts.logOutput);
+  const log = pino({ level: settings.LOG_LEVEL, timestamp: stdTimeFunctions.isoTime }, parts.logOutput);
   const mediaStore = await openMediaFolder(settings.MEDIA_DIR).catch(blame('MEDIA_DIR'));
   await migrate(settings.DATABASE_URL, log).catch(blame('DATABASE_URL'));
 
   const pool = openPool(settings.DATABASE_URL, 10, log);
   // Tries are counted on connections of their own: a transaction must never wait for its own pool.
   const limiterPool = openPool(settings.DATABASE_URL, 2, log);
+  const exportPool = openPool(settings.DATABASE_URL, 2, log);
   const services: Services = {
     db: createDatabase(pool),
+    exportDb: createDatabase(exportPool),
     limiter: createLimiter(limiterPool),
     mailer: createMailer(settings),
     mediaStore,
@@ -45,18 +65,14 @@ export async function startServer(settings: Settings, { clock = () => new Date()
     settings,
   };
 
-  // A large upload may take an hour, so a request is timed only by how long it stays silent.
-  const http = createServer({ requestTimeout: 0, headersTimeout: 60_000 }, createApp(services, parts.webApp));
-  http.setTimeout(120_000);
+  const http = createServer(TIMEOUTS, createApp(services, parts.webApp)).setTimeout(SILENCE_MS);
   await once(http.listen(settings.PORT, settings.HOST), 'listening').catch(blame('HOST or PORT'));
   const stopUpkeep = scheduleUpkeep(services);
 
   async function stop() {
     stopUpkeep();
-    const deadline = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
-    await once(http.close(), 'close');
-    clearTimeout(deadline);
-    await Promise.all([pool.end(), limiterPool.end()]);
+    await drain(http);
+    await Promise.all([pool.end(), limiterPool.end(), exportPool.end()]);
   }
 
   return { http, services, stop };

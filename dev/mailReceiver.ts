@@ -20,6 +20,8 @@ export async function startMailReceiver(onMail: (mail: ReceivedMail) => void) {
       }, done);
     },
   });
+  // A server that is killed mid-send resets its connection.
+  smtp.on('error', () => undefined);
   const listener = smtp.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   return {

@@ -2,20 +2,12 @@ import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { createScratchDatabase } from './database';
 import { type ReceivedMail, startMailReceiver } from './mailReceiver';
-
-export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
+import { freePort } from './network';
 
 /** A database, media folder, mail receiver and port that last for one test file or benchmark run. */
 export async function createSandbox(purpose: string) {
@@ -46,10 +38,14 @@ export async function createSandbox(purpose: string) {
   };
 }
 
-/** Runs the built server as `npm start` does, and waits until it listens. */
-export async function startBuiltServer(environment: Record<string, string>) {
-  const main = fileURLToPath(new URL('../backend/dist/main.js', import.meta.url));
-  const child = spawn(process.execPath, [main], { env: { ...process.env, ...environment } });
+export const BUILT_SERVER = fileURLToPath(new URL('../backend/dist/main.js', import.meta.url));
+
+/** Runs the built server as `npm start` does, or by the given command, and waits until it listens. */
+export async function startBuiltServer(
+  environment: Record<string, string>,
+  [command, ...words]: [string, ...string[]] = [process.execPath, BUILT_SERVER],
+) {
+  const child = spawn(command, words, { env: { ...process.env, ...environment } });
   const exited = once(child, 'close');
   let output = '';
   await new Promise<void>((resolve, reject) => {

@@ -1,35 +1,47 @@
 import type { ErrorReply } from '@pathlamp/domain/endpoint';
 import type { ErrorRequestHandler } from 'express';
-import type { Logger } from 'pino';
-import { invalid, Refusal } from '../refusal';
+import { DatabaseUnavailable } from '../platform/database';
+import { TooManyTries } from '../platform/limiter';
+import { conflict, invalid, Refusal } from '../refusal';
+import { bodyTooLarge } from './jsonBody';
 
 /** Express and its body parser mark a faulty request with a 4xx status. */
-function asRefusal(error: Error & { status?: number }) {
+type Failure = Error & { status?: number; code?: string };
+
+const FOREIGN_KEY_VIOLATION = '23503';
+const NO_ROOM = ['ENOSPC', 'EDQUOT', 'EFBIG'];
+
+function asRefusal(error: Failure) {
   if (error instanceof Refusal) return error;
-  if (error.status === 413)
-    return new Refusal(413, 'too_large', 'That is too much to send at once. The limit is 1 MB.');
+  if (error.status === 413) return bodyTooLarge();
   if (error.status === 416) return new Refusal(416, 'bad_range', 'That part is outside the file.');
   if (error.status && error.status < 500) return invalid('The request could not be read.');
-  return undefined;
+  if (error.code === FOREIGN_KEY_VIOLATION) {
+    return conflict('just_removed', 'Something that this needs has just been removed. Reload and try again.');
+  }
+  if (NO_ROOM.includes(error.code ?? '')) {
+    return new Refusal(507, 'storage_full', 'The server has no room for more files. Tell whoever runs it.');
+  }
+  if (error instanceof DatabaseUnavailable) {
+    return new Refusal(503, 'unavailable', 'The server is busy just now. Please try again in a moment.');
+  }
+  return new Refusal(500, 'server_error', 'Something went wrong on our side. Please try again.');
 }
 
-export function replyWithError(log: Logger): ErrorRequestHandler {
-  return (error: Error, request, response, _next) => {
-    const refusal = asRefusal(error);
-    // The stack alone: a database error's other fields quote what people wrote.
-    if (!refusal)
-      log.error({ method: request.method, path: request.path, stack: error.stack }, 'A request failed');
-    if (response.headersSent) {
-      // Cutting the connection keeps a short file from looking whole.
-      response.destroy();
-      return;
-    }
-    const { status, code, message } =
-      refusal ?? new Refusal(500, 'server_error', 'Something went wrong on our side. Please try again.');
-    response
-      .status(status)
-      .type('json')
-      .set('Cache-Control', 'no-store')
-      .json({ error: { code, message } } satisfies ErrorReply);
-  };
-}
+export const replyWithError: ErrorRequestHandler = (error: Failure, _request, response, _next) => {
+  const { status, code, message } = asRefusal(error);
+  // The stack alone: a database error's other fields quote what people wrote.
+  if (status >= 500) response.locals.log.error({ stack: error.stack }, 'A request failed');
+  if (response.headersSent) {
+    // Cutting the connection keeps a short file from looking whole.
+    response.destroy();
+    return;
+  }
+  if (error instanceof TooManyTries) response.set('Retry-After', String(error.waitSec));
+  response.removeHeader('Content-Disposition');
+  response
+    .status(status)
+    .type('json')
+    .set('Cache-Control', 'no-store')
+    .json({ error: { code, message } } satisfies ErrorReply);
+};

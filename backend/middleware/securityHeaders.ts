@@ -5,6 +5,8 @@ export function securityHeaders({ PUBLIC_URL }: Settings) {
   const secure = PUBLIC_URL.startsWith('https:');
   return helmet({
     strictTransportSecurity: secure && { includeSubDomains: false },
+    // The window of a Google or Apple sign-in must be able to answer the page that opened it.
+    crossOriginOpenerPolicy: false,
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {

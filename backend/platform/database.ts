@@ -16,6 +16,28 @@ types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toIS
 types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
+const SESSION_SETTINGS = [
+  'timezone=UTC',
+  'datestyle=ISO',
+  // JIT compiling costs more than it saves on queries this short.
+  'jit=off',
+  // Neither a runaway query nor a frozen server keeps its locks for long.
+  'statement_timeout=60s',
+  'idle_in_transaction_session_timeout=60s',
+];
+
+/** The database could not be reached, or dropped the connection. The same request may well work soon. */
+export class DatabaseUnavailable extends Error {}
+
+// SQLSTATE classes: connection, resources, operator intervention.
+const OUTAGE = /^(08|53|57)/;
+
+function rethrow(error: NodeJS.ErrnoException): never {
+  const aboutTheQuery =
+    error instanceof pg.DatabaseError && error.severity !== 'FATAL' && !OUTAGE.test(error.code ?? '');
+  throw aboutTheQuery ? error : new DatabaseUnavailable(error.message || error.code);
+}
+
 export function openPool(connectionString: string, max: number, log: Logger) {
   const pool = new pg.Pool({
     connectionString,
@@ -23,8 +45,9 @@ export function openPool(connectionString: string, max: number, log: Logger) {
     types,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
-    // JIT compiling costs more than it saves on queries this short.
-    options: '-c jit=off -c timezone=UTC -c datestyle=ISO',
+    keepAlive: true,
+    application_name: 'pathlamp',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
   // Without listeners, a dropped connection would end the process.
   const report = (error: Error) => log.warn({ reason: error.message }, 'A database connection was lost');
@@ -43,8 +66,8 @@ function prepared(text: string, values: unknown[] = []) {
 }
 
 function queriesOn(connection: pg.Pool | pg.PoolClient): Omit<Database, 'transaction'> {
-  const rows = async <Row>(sql: string, values?: unknown[]) =>
-    (await connection.query(prepared(sql, values))).rows as Row[];
+  const query = (sql: string, values?: unknown[]) => connection.query(prepared(sql, values)).catch(rethrow);
+  const rows = async <Row>(sql: string, values?: unknown[]) => (await query(sql, values)).rows as Row[];
   return {
     rows,
     maybe: async <Row>(sql: string, values?: unknown[]) => (await rows<Row>(sql, values))[0],
@@ -53,7 +76,7 @@ function queriesOn(connection: pg.Pool | pg.PoolClient): Omit<Database, 'transac
       if (!row) throw new Error('A query that always gives a row gave none.');
       return row;
     },
-    run: async (sql, values) => (await connection.query(prepared(sql, values))).rowCount ?? 0,
+    run: async (sql, values) => (await query(sql, values)).rowCount ?? 0,
   };
 }
 
@@ -61,13 +84,16 @@ export function createDatabase(pool: pg.Pool): Database {
   return {
     ...queriesOn(pool),
     async transaction(work) {
-      const client = await pool.connect();
+      const client = await pool.connect().catch(rethrow);
       const db: Database = { ...queriesOn(client), transaction: (inner) => inner(db) };
       let broken = false;
       try {
-        await client.query('BEGIN');
+        await client.query('BEGIN').catch(rethrow);
         const result = await work(db);
-        await client.query('COMMIT');
+        // After a failed statement whose error was caught, COMMIT rolls back without complaint.
+        const { command } = await client.query('COMMIT').catch(rethrow);
+        if (command !== 'COMMIT')
+          throw new Error('A transaction went on after one of its statements failed.');
         return result;
       } catch (error) {
         await client.query('ROLLBACK').catch(() => (broken = true));

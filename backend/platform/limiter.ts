@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal } from '../refusal';
+import { DatabaseUnavailable } from './database';
 
 export interface Limit {
   name: string;
@@ -17,6 +18,13 @@ export interface Limiter {
   spend(...allowances: Allowance[]): Promise<void>;
   /** As `spend`, but a guess that proves right costs nothing. */
   guess<Result>(allowances: Allowance[], attempt: () => Promise<Result>): Promise<Result>;
+}
+
+export class TooManyTries extends Refusal {
+  constructor(readonly waitSec: number) {
+    const wait = waitSec > 60 ? `${Math.ceil(waitSec / 60)} minutes` : 'a minute';
+    super(429, 'too_many_tries', `Too many tries. Please wait ${wait} and try again.`);
+  }
 }
 
 export function createLimiter(pool: pg.Pool): Limiter {
@@ -36,10 +44,8 @@ export function createLimiter(pool: pg.Pool): Limiter {
     try {
       for (const [limit, subject] of allowances) await counterFor(limit).consume(hash('sha256', subject));
     } catch (error) {
-      if (!(error instanceof RateLimiterRes)) throw error;
-      const minutes = Math.ceil(error.msBeforeNext / 60_000);
-      const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';
-      throw new Refusal(429, 'too_many_tries', `Too many tries. Please wait ${wait} and try again.`);
+      if (error instanceof RateLimiterRes) throw new TooManyTries(Math.ceil(error.msBeforeNext / 1000));
+      throw new DatabaseUnavailable((error as Error).message);
     }
   }
 

@@ -1,6 +1,7 @@
 import { type Endpoint, type ParsedInputOf, type ReplyOf, takesBody } from '@pathlamp/domain/endpoint';
-import express, { type Request, type Response, type Router } from 'express';
+import type { Request, Response, Router } from 'express';
 import type { Call, Services, UserCall } from '../context';
+import { readJsonBody } from '../middleware/jsonBody';
 import { once } from '../services/idempotency';
 import { authorize, type GrantOf } from '../services/permissions';
 import { authenticate } from '../services/sessions';
@@ -29,14 +30,20 @@ export function route<E extends Endpoint>(endpoint: E, handler: Handler<E, Reply
   return { endpoint, handler: handler as Route['handler'], repliesItself: false };
 }
 
-/** For a file, a stream or a redirect: the handler writes the response. */
+/** For a file, a stream or a redirect: the handler writes the response, and reads on the export connections. */
 export function rawRoute<E extends Endpoint>(endpoint: E, handler: Handler<E, void>): Route {
-  return { endpoint, handler: handler as Route['handler'], repliesItself: true };
+  const handle = handler as Route['handler'];
+  return {
+    endpoint,
+    handler: (call, ...rest) => handle({ ...call, db: call.exportDb }, ...rest),
+    repliesItself: true,
+  };
 }
 
 async function perform({ endpoint, handler }: Route, services: Services, http: Http) {
-  const { request } = http;
-  const call: Call = { ...services, now: services.clock(), address: request.ip ?? '' };
+  const { request, response } = http;
+  const { log } = response.locals;
+  const call: Call = { ...services, log, now: services.clock(), address: request.ip ?? '' };
   if (endpoint.access === 'anyone') return handler(call, readInput(request, endpoint), undefined, http);
 
   const userCall = { ...call, ...(await authenticate(call, readToken(request, endpoint))) };
@@ -50,11 +57,11 @@ async function perform({ endpoint, handler }: Route, services: Services, http: H
 }
 
 export function mountRoutes(router: Router, routes: Route[], services: Services) {
-  const parseJson = express.json({ limit: '1mb' });
   for (const entry of routes) {
     const { method, path } = entry.endpoint;
     const verb = method.toLowerCase() as Lowercase<typeof method>;
-    router[verb](path, ...(takesBody(entry.endpoint) ? [parseJson] : []), async (request, response) => {
+    const readers = takesBody(entry.endpoint) && !entry.repliesItself ? [readJsonBody] : [];
+    router[verb](path, ...readers, async (request, response) => {
       const reply = await perform(entry, services, { request, response });
       if (entry.repliesItself) return;
       if (reply === undefined) response.status(204).end();
