@@ -2,7 +2,8 @@ import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
 import { noInput } from './fields';
 
-export type MediaKind = 'image' | 'video' | 'audio' | 'pdf';
+export const MEDIA_KINDS = ['image', 'video', 'audio', 'pdf'] as const;
+export type MediaKind = (typeof MEDIA_KINDS)[number];
 export type MediaType = MediaKind | 'none';
 
 export const MEDIA_FORMATS = {
@@ -31,6 +32,19 @@ export const WRONG_TYPE_MESSAGE =
 export const TOO_LARGE_MESSAGE =
   'That file is too large. A video can be up to 500 MB, other files up to 25 MB.';
 
+export const STORAGE_FULL_MESSAGE =
+  'Your media storage has no room for this file. Remove media from lessons you no longer need, or ask whoever runs this server for more space.';
+
+const OTHER_SPELLINGS: Record<string, MediaExtension> = { jpeg: 'jpg', jfif: 'jpg', m4v: 'mp4' };
+
+/** What a name and size alone show to be wrong with a file. The server goes on to judge its bytes. */
+export function problemWithFile({ name, bytes, kind }: { name: string; bytes: number; kind: MediaKind }) {
+  const ending = /\.([a-z][a-z\d]{2,4})$/.exec(name.trim().toLowerCase())?.[1];
+  const extension = ending && (OTHER_SPELLINGS[ending] ?? ending);
+  if (extension !== undefined && !isMediaExtension(extension)) return WRONG_TYPE_MESSAGE;
+  return bytes > maxBytes(extension ? MEDIA_FORMATS[extension].kind : kind) ? TOO_LARGE_MESSAGE : undefined;
+}
+
 export function isPlayable(type: MediaType) {
   return type === 'video' || type === 'audio';
 }
@@ -44,6 +58,18 @@ export interface UploadedMedia {
   key: string;
   mediaType: MediaKind;
   bytes: number;
+  durationSec: number | null;
+  /** False for a recording, such as an HEVC video, that some devices can't decode. */
+  playsEverywhere: boolean;
+}
+
+export interface StorageUse {
+  usedBytes: number;
+  quotaBytes: number;
+}
+
+export function hasRoom({ usedBytes, quotaBytes }: StorageUse, bytes: number) {
+  return usedBytes + bytes <= quotaBytes;
 }
 
 export const mediaApi = {
@@ -60,7 +86,23 @@ export const mediaApi = {
     method: 'GET',
     path: '/media/:key',
     access: 'mediaViewer',
+    input: z.object({ key: mediaKey, size: z.literal('small').optional() }),
+    reply: replies(),
+  }),
+  /** Gives back an upload of the caller's that was never saved in a course. */
+  discard: endpoint({
+    method: 'DELETE',
+    path: '/media/:key',
+    access: 'signedIn',
     input: z.object({ key: mediaKey }),
     reply: replies(),
+    repeatable: true,
+  }),
+  storage: endpoint({
+    method: 'GET',
+    path: '/me/storage',
+    access: 'signedIn',
+    input: noInput,
+    reply: replies<StorageUse>(),
   }),
 };

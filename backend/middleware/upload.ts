@@ -1,42 +1,68 @@
 import { createWriteStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
-import { maxBytes, TOO_LARGE_MESSAGE } from '@pathlamp/domain/media';
+import { finished, pipeline } from 'node:stream/promises';
+import { maxBytes, MEGABYTE, TOO_LARGE_MESSAGE } from '@pathlamp/domain/media';
 import busboy from 'busboy';
 import type { Request } from 'express';
-import type { MediaStore } from '../platform/mediaStore';
 import { invalid, Refusal } from '../refusal';
 
 const NO_FILE = 'Send one file, as multipart form data in the field “file”.';
+/** More than a form's boundaries and headers ever take. */
+const FORM_BYTES = 16 * 1024;
+/** By here, more is on disk than any file but a video may have. */
+const INSPECT_AT = maxBytes('pdf') + MEGABYTE;
+
+type Inspect = (file: string) => Promise<unknown>;
+
+const tooLarge = () => new Refusal(413, 'too_large', TOO_LARGE_MESSAGE);
+
+/** The least that the request's file can weigh, so that a hopeless upload is refused before it is read. */
+export function announcedFileBytes(request: Request) {
+  const bytes = Math.max(0, Number(request.get('Content-Length') ?? 0) - FORM_BYTES);
+  if (bytes > maxBytes('video')) throw tooLarge();
+  return bytes;
+}
 
 function openForm(request: Request) {
   try {
     // One byte over, because busboy reports a file of exactly its limit as cut.
     return busboy({
       headers: request.headers,
-      limits: { files: 1, parts: 10, fileSize: maxBytes('video') + 1 },
+      limits: { files: 1, parts: 10, fieldSize: FORM_BYTES, fileSize: maxBytes('video') + 1 },
     });
   } catch {
     throw invalid(NO_FILE);
   }
 }
 
-async function receive(request: Request, target: string) {
+function inspecting(target: string, inspect: Inspect) {
+  return async function* (chunks: AsyncIterable<Buffer>) {
+    let bytes = 0;
+    for await (const chunk of chunks) {
+      yield chunk;
+      if (bytes < INSPECT_AT && (bytes += chunk.length) >= INSPECT_AT) await inspect(target);
+    }
+  };
+}
+
+/** Streams a request's file to `target`. `inspect` sees the start of a large one, and may refuse the rest. */
+export async function receiveFile(request: Request, target: string, inspect: Inspect) {
   const form = openForm(request);
   let written: Promise<void> | undefined;
   try {
     await new Promise<void>((resolve, reject) => {
+      const cutShort = () => reject(invalid('The upload was cut short.'));
       form.on('file', (field, stream) => {
         if (field !== 'file') {
-          stream.on('error', reject).resume();
+          stream.on('error', cutShort).resume();
           return;
         }
-        stream.on('limit', () => reject(new Refusal(413, 'too_large', TOO_LARGE_MESSAGE)));
-        written = pipeline(stream, createWriteStream(target));
+        stream.on('limit', () => reject(tooLarge()));
+        written = pipeline(stream, inspecting(target, inspect), createWriteStream(target));
         written.catch(reject);
       });
-      form.on('finish', resolve);
-      for (const source of [request, form])
-        source.on('error', () => reject(invalid('The upload was cut short.')));
+      form.on('finish', resolve).on('error', cutShort);
+      // Unlike a listener, this also reports a caller who left before now.
+      finished(request).catch(cutShort);
       request.pipe(form);
     });
     await (written ?? Promise.reject(invalid(NO_FILE)));
@@ -46,16 +72,4 @@ async function receive(request: Request, target: string) {
     await Promise.allSettled([written]);
     throw error;
   }
-}
-
-/** Streams a request's file to disk and lends it to the work. */
-export function withUploadedFile<Result>(
-  request: Request,
-  store: MediaStore,
-  work: (file: string) => Promise<Result>,
-) {
-  return store.withScratchFile(async (file) => {
-    await receive(request, file);
-    return work(file);
-  });
 }

@@ -1,18 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rename, rm } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 export interface MediaStore {
-  pathOf(key: string): string;
+  pathOf(name: string): string;
   /** Lends a path to write to. Whatever has not been kept by the end of the work is removed. */
   withScratchFile<Result>(work: (file: string) => Promise<Result>): Promise<Result>;
-  keep(file: string, key: string): Promise<void>;
+  keep(file: string, name: string): Promise<void>;
+  /** Takes an image's small copy with it. A file that is already gone is no error. */
+  remove(key: string): Promise<void>;
+  /** Clears what a server that was killed left half-written. */
+  removeScratchFiles(untouchedSince: Date): Promise<void>;
 }
+
+export const smallCopyOf = (key: string) => `${key}.small.webp`;
 
 export async function openMediaFolder(folder: string): Promise<MediaStore> {
   const incoming = path.join(folder, 'incoming');
   await mkdir(incoming, { recursive: true });
-  const pathOf = (key: string) => path.join(folder, key);
+  const pathOf = (name: string) => path.join(folder, name);
   return {
     pathOf,
     async withScratchFile(work) {
@@ -23,6 +29,17 @@ export async function openMediaFolder(folder: string): Promise<MediaStore> {
         await rm(file, { force: true });
       }
     },
-    keep: (file, key) => rename(file, pathOf(key)),
+    keep: (file, name) => rename(file, pathOf(name)),
+    async remove(key) {
+      for (const name of [key, smallCopyOf(key)]) await rm(pathOf(name), { force: true });
+    },
+    async removeScratchFiles(untouchedSince) {
+      for (const name of await readdir(incoming)) {
+        const file = path.join(incoming, name);
+        // An upload may finish between the listing and this look.
+        const details = await stat(file).catch(() => undefined);
+        if (details && details.mtime < untouchedSince) await rm(file, { force: true });
+      }
+    },
   };
 }

@@ -9,7 +9,8 @@ const lessonColumns = `${outlineColumns}, l.body_html AS "bodyHtml", l.text_leng
 
 export type LessonContent = Omit<Lesson, 'id' | 'courseId' | 'position' | 'lengthSec' | 'version'>;
 
-const contentColumns = 'title, body_html, text_length, media_key, media_type, media_bytes, duration_sec';
+export const contentColumns =
+  'title, body_html, text_length, media_key, media_type, media_bytes, duration_sec';
 
 function contentValues(lesson: LessonContent) {
   const { title, bodyHtml, textLength, mediaKey, mediaType, mediaBytes, durationSec } = lesson;

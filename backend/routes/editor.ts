@@ -1,3 +1,8 @@
-import type { Route } from './route';
+import { editorApi } from '@pathlamp/domain/editor';
+import { getLessonImpact, listEditableCourses } from '../services/editor';
+import { route } from './route';
 
-export const editorRoutes: Route[] = [];
+export const editorRoutes = [
+  route(editorApi.courses, listEditableCourses),
+  route(editorApi.lessonImpact, getLessonImpact),
+];

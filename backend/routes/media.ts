@@ -1,8 +1,10 @@
 import { mediaApi } from '@pathlamp/domain/media';
 import type { Response } from 'express';
-import { withUploadedFile } from '../middleware/upload';
+import { announcedFileBytes, receiveFile } from '../middleware/upload';
 import { notFound } from '../refusal';
 import { locateMedia, storeUpload } from '../services/media';
+import { identifyMedia } from '../services/mediaFormat';
+import { assertRoom, discardUpload, getStorageUse } from '../services/mediaStorage';
 import { rawRoute, route } from './route';
 
 function sendFile(response: Response, { file, mime }: { file: string; mime: string }) {
@@ -18,10 +20,16 @@ function sendFile(response: Response, { file, mime }: { file: string; mime: stri
 }
 
 export const mediaRoutes = [
-  route(mediaApi.upload, (call, _input, _grant, { request }) =>
-    withUploadedFile(request, call.mediaStore, (file) => storeUpload(call, file)),
+  route(mediaApi.upload, async (call, _input, _grant, { request }) => {
+    await assertRoom(call, announcedFileBytes(request));
+    return call.mediaStore.withScratchFile(async (file) => {
+      await receiveFile(request, file, identifyMedia);
+      return storeUpload(call, file);
+    });
+  }),
+  rawRoute(mediaApi.download, (call, input, _grant, { response }) =>
+    sendFile(response, locateMedia(call, input)),
   ),
-  rawRoute(mediaApi.download, (call, { key }, _grant, { response }) =>
-    sendFile(response, locateMedia(call, key)),
-  ),
+  route(mediaApi.discard, discardUpload),
+  route(mediaApi.storage, getStorageUse),
 ];

@@ -3,7 +3,7 @@ import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
 import type { UserCall } from '../context';
 import { archiveCourse, deleteCourse, insertCourse, lockCourse, saveCourse } from '../queries/courses';
 import { conflict, found, invalid } from '../refusal';
-import { attachableMedia } from './media';
+import { attachMedia } from './media';
 
 /** Runs a change to a course or its lessons while no learner's write and no other change can cross it. */
 export function editingCourse<Result>(
@@ -27,7 +27,7 @@ export function assertCurrent(
 }
 
 async function assertCover(call: UserCall, key: string) {
-  const { mediaType } = await attachableMedia(call, key);
+  const { mediaType } = await attachMedia(call, key);
   if (mediaType !== 'image') throw invalid('A cover must be a jpg or png image.');
 }
 

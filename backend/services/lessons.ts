@@ -16,7 +16,7 @@ import type { CourseStanding } from '../queries/standings';
 import { conflict, found, invalid } from '../refusal';
 import { assertCurrent, editingCourse } from './courses';
 import { cleanLessonHtml } from './lessonHtml';
-import { attachableMedia } from './media';
+import { attachMedia } from './media';
 
 type LessonChange = Partial<Pick<LessonContent, 'title' | 'bodyHtml' | 'mediaKey' | 'durationSec'>>;
 
@@ -25,8 +25,8 @@ const BLANK: LessonContent = { title: '', bodyHtml: '', textLength: 0, ...NO_MED
 
 async function mediaFields(call: UserCall, mediaKey: string | null) {
   if (!mediaKey) return NO_MEDIA;
-  const { mediaType, bytes } = await attachableMedia(call, mediaKey);
-  return { mediaKey, mediaType, mediaBytes: bytes, durationSec: null };
+  const { mediaType, bytes, durationSec } = await attachMedia(call, mediaKey);
+  return { mediaKey, mediaType, mediaBytes: bytes, durationSec };
 }
 
 async function applyChange(

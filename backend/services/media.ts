@@ -1,53 +1,66 @@
 import { randomUUID } from 'node:crypto';
-import { stat } from 'node:fs/promises';
-import {
-  isMediaExtension,
-  maxBytes,
-  MEDIA_FORMATS,
-  type MediaExtension,
-  TOO_LARGE_MESSAGE,
-  type UploadedMedia,
-  WRONG_TYPE_MESSAGE,
-} from '@pathlamp/domain/media';
-import { fileTypeFromFile } from 'file-type';
-import sharp from 'sharp';
+import { writeFile } from 'node:fs/promises';
+import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
+import { isMediaExtension, MEDIA_FORMATS, type mediaApi, type UploadedMedia } from '@pathlamp/domain/media';
 import type { UserCall } from '../context';
-import { insertMedia, selectMedia } from '../queries/media';
-import { found, invalid, notFound, Refusal } from '../refusal';
+import { eraseMp4Location } from '../formats/mp4';
+import { preparePhoto } from '../formats/photo';
+import { smallCopyOf } from '../platform/mediaStore';
+import { markAttached } from '../queries/media';
+import { found, notFound, Refusal } from '../refusal';
+import { identifyMedia } from './mediaFormat';
+import { discardUpload, registerMedia } from './mediaStorage';
 import { assertMayAttach } from './permissions';
 
-async function keep(call: UserCall, file: string, extension: MediaExtension): Promise<UploadedMedia> {
-  const key = `${randomUUID()}.${extension}`;
-  const media = { key, mediaType: MEDIA_FORMATS[extension].kind, bytes: (await stat(file)).size };
-  await call.mediaStore.keep(file, key);
-  await insertMedia(call.db, media, call.userId, call.now);
+/** `files` maps each name in the store to the scratch file that takes it. */
+async function keep(call: UserCall, media: UploadedMedia, files: Record<string, string>) {
+  await registerMedia(call, media);
+  try {
+    for (const [name, file] of Object.entries(files)) await call.mediaStore.keep(file, name);
+  } catch (error) {
+    await discardUpload(call, media);
+    throw error;
+  }
   return media;
 }
 
 export async function storeUpload(call: UserCall, file: string) {
-  const extension = (await fileTypeFromFile(file))?.ext;
-  if (!isMediaExtension(extension)) throw new Refusal(415, 'wrong_type', WRONG_TYPE_MESSAGE);
-  const { kind } = MEDIA_FORMATS[extension];
-  if ((await stat(file)).size > maxBytes(kind)) throw new Refusal(413, 'too_large', TOO_LARGE_MESSAGE);
-  if (kind !== 'image') return keep(call, file, extension);
+  const { extension, ...facts } = await identifyMedia(file);
+  const key = `${randomUUID()}.${extension}`;
+  if (facts.mediaType === 'video') await eraseMp4Location(file);
+  if (facts.mediaType !== 'image') return keep(call, { key, ...facts }, { [key]: file });
 
-  // Encoding a photo again turns it upright and drops its location.
-  return call.mediaStore.withScratchFile(async (upright) => {
-    await sharp(file)
-      .autoOrient()
-      .toFile(upright)
-      .catch(() => Promise.reject(invalid('That image is damaged and can’t be opened.')));
-    return keep(call, upright, extension);
+  const { full, small } = await preparePhoto(file);
+  return call.mediaStore.withScratchFile(async (smallFile) => {
+    await writeFile(file, full);
+    await writeFile(smallFile, small);
+    return keep(call, { key, ...facts, bytes: full.length }, { [key]: file, [smallCopyOf(key)]: smallFile });
   });
 }
 
-export function locateMedia({ mediaStore }: UserCall, key: string) {
+export function locateMedia(
+  { mediaStore }: UserCall,
+  { key, size }: ParsedInputOf<typeof mediaApi.download>,
+) {
   const extension = key.split('.').at(-1);
   if (!isMediaExtension(extension)) throw notFound('File');
-  return { file: mediaStore.pathOf(key), mime: MEDIA_FORMATS[extension].mime };
+  const { kind, mime } = MEDIA_FORMATS[extension];
+  return size && kind === 'image'
+    ? { file: mediaStore.pathOf(smallCopyOf(key)), mime: 'image/webp' }
+    : { file: mediaStore.pathOf(key), mime };
 }
 
-export async function attachableMedia(call: UserCall, key: string) {
-  await assertMayAttach(call, key);
-  return found(await selectMedia(call.db, key), 'File');
+/** Someone else's file is refused in the same words as one that an old draft has outlived. */
+export async function attachMedia(call: UserCall, key: string) {
+  try {
+    await assertMayAttach(call, key);
+    return found(await markAttached(call.db, key), 'File');
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    throw new Refusal(
+      404,
+      'file_not_found',
+      'That file is no longer on the server. Remove it or add it again.',
+    );
+  }
 }

@@ -1,10 +1,14 @@
 import type { Services } from '../context';
 import { deleteExpiredRows } from '../queries/upkeep';
+import { sweepMedia } from './mediaStorage';
 
 const EVERY_MS = 60 * 60 * 1000;
 
 /** Each chore is safe to run on several servers at once. */
-const CHORES: ((services: Services) => Promise<void>)[] = [({ db, clock }) => deleteExpiredRows(db, clock())];
+const CHORES: ((services: Services) => Promise<void>)[] = [
+  ({ db, clock }) => deleteExpiredRows(db, clock()),
+  sweepMedia,
+];
 
 export async function runUpkeep(services: Services) {
   for (const chore of CHORES) {

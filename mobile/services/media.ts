@@ -10,13 +10,13 @@ export interface MediaSource {
 /** The backend's media storage. */
 export interface Media {
   /** One stable address per file, since players and image caches key on it. */
-  source: (key: string, token: string) => MediaSource;
+  source: (key: string, token: string, size?: 'small') => MediaSource;
 }
 
 export function createMedia(origin: string): Media {
   return {
-    source: (key, token) => ({
-      uri: `${origin}/api${locate(mediaApi.download, { key }).url}`,
+    source: (key, token, size) => ({
+      uri: `${origin}/api${locate(mediaApi.download, { key }).url}${size ? `?size=${size}` : ''}`,
       headers: mediaHeaders(token),
     }),
   };

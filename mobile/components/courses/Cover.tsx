@@ -21,7 +21,7 @@ function Halo({ diameter }: { diameter: number }) {
 
 /** Fills its parent with a course's picture, over its topic's artwork. */
 export function Cover({ course, size }: { course: CoverOf; size: keyof typeof EMBLEMS }) {
-  const picture = useMediaSource(course.coverKey);
+  const picture = useMediaSource(course.coverKey, size === 'hero' ? undefined : 'small');
   const emblem = EMBLEMS[size];
   return (
     <View aria-hidden className="absolute inset-0 overflow-hidden">

@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import type { Course } from './courses';
+import { endpoint, type Page, replies } from './endpoint';
+import { cursor, id, line } from './fields';
+
+/** What deleting a lesson would do to its course's learners. */
+export interface LessonImpact {
+  learners: number;
+  /** Those who have completed this lesson. */
+  completedIt: number;
+  /** Those who lack only this lesson, and so would be certified at once. */
+  wouldFinish: number;
+}
+
+export const editorApi = {
+  /** A church's courses or, without a church, the caller's own. Drafts and archived ones are included. */
+  courses: endpoint({
+    method: 'GET',
+    path: '/editor/courses',
+    access: 'courseCreator',
+    input: z.object({ churchId: id.optional(), query: line('Search', { max: 100 }).optional(), cursor }),
+    reply: replies<Page<Course>>(),
+  }),
+  lessonImpact: endpoint({
+    method: 'GET',
+    path: '/lessons/:lessonId/impact',
+    access: 'lessonEditor',
+    input: z.object({ lessonId: id }),
+    reply: replies<LessonImpact>(),
+  }),
+};

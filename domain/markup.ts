@@ -1,0 +1,52 @@
+import { Parser } from 'htmlparser2';
+
+export interface MarkupElement {
+  tag: string;
+  attributes: Record<string, string | undefined>;
+  children: MarkupNode[];
+}
+export type MarkupNode = MarkupElement | string;
+
+/** Several times what a word processor writes. Parsing slows with the square of the depth. */
+export const MAX_NESTING = 100;
+
+/** Gives nothing for markup that is nested too deeply. Comments are left out. */
+export function parseMarkup(html: string): MarkupNode[] | undefined {
+  const root: MarkupNode[] = [];
+  const open = [root];
+  let tooDeep = false;
+  const parser = new Parser({
+    onopentag(tag, attributes) {
+      const children: MarkupNode[] = [];
+      open.at(-1)?.push({ tag, attributes, children });
+      tooDeep ||= open.length > MAX_NESTING;
+      if (tooDeep) parser.pause();
+      open.push(children);
+    },
+    onclosetag: () => void open.pop(),
+    ontext(text) {
+      // The parser hands over each entity by itself.
+      const siblings = open.at(-1) ?? root;
+      const last = siblings.at(-1);
+      if (typeof last === 'string') siblings[siblings.length - 1] = last + text;
+      else siblings.push(text);
+    },
+  });
+  parser.end(html);
+  return tooDeep ? undefined : root;
+}
+
+/** An element's inline style, in lower case. */
+export function styleOf({ attributes }: MarkupElement) {
+  const declarations = attributes.style?.toLowerCase().split(';') ?? [];
+  return new Map(
+    declarations.map((declaration) => {
+      const [property = '', value = ''] = declaration.split(':');
+      return [property.trim(), value.trim()];
+    }),
+  );
+}
+
+export function textOf(node: MarkupNode): string {
+  return typeof node === 'string' ? node : node.children.map(textOf).join('');
+}

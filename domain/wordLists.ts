@@ -1,0 +1,50 @@
+import { type MarkupElement, type MarkupNode, styleOf, textOf } from './markup';
+
+/** The bullet or number that Word types out at the start of a list item. */
+export function isListMarker(style: Map<string, string>) {
+  return style.get('mso-list') === 'ignore';
+}
+
+function markerOf(node: MarkupNode): string {
+  if (typeof node === 'string') return '';
+  return isListMarker(styleOf(node)) ? textOf(node).trim() : node.children.map(markerOf).join('');
+}
+
+function levelOf(element: MarkupElement) {
+  const level = element.tag === 'p' && /level(\d)/.exec(styleOf(element).get('mso-list') ?? '')?.[1];
+  return level ? Number(level) : undefined;
+}
+
+function listFor(marker: string): MarkupElement {
+  const numbered = /^\(?(\d|[a-z]+[.)])/i.test(marker);
+  return {
+    tag: numbered ? 'ol' : 'ul',
+    attributes: { start: /^\d+(?=\W?$)/.exec(marker)?.[0] },
+    children: [],
+  };
+}
+
+/** Word writes a list as paragraphs that each name their level. This makes real lists of them. */
+export function withRealLists(siblings: MarkupNode[]) {
+  const result: MarkupNode[] = [];
+  let open: { level: number; list: MarkupElement }[] = [];
+  for (const node of siblings) {
+    const isText = typeof node === 'string';
+    const level = isText ? undefined : levelOf(node);
+    if (isText || level === undefined) {
+      if (!isText || node.trim()) open = [];
+      result.push(node);
+      continue;
+    }
+    const list = listFor(markerOf(node));
+    open = open.filter(
+      (outer) => outer.level < level || (outer.level === level && outer.list.tag === list.tag),
+    );
+    if (open.at(-1)?.level !== level) {
+      (open.at(-1)?.list.children ?? result).push(list);
+      open.push({ level, list });
+    }
+    open.at(-1)?.list.children.push({ ...node, tag: 'li' });
+  }
+  return result;
+}
