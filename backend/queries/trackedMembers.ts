@@ -65,7 +65,7 @@ function inCourse(course: string, { stage, lessonId }: MemberFilter, bind: Bind)
   return `m.user_id IN (${narrowed.filter(Boolean).join(' AND ')})`;
 }
 
-function named(query: string) {
+export function named(query: string) {
   return String.raw`m.folded_name LIKE ALL(ARRAY(
     SELECT '%' || regexp_replace(word, '[\\%_]', '\\\&', 'g') || '%' FROM string_to_table(fold_name(${query}), ' ') word))`;
 }

@@ -24,7 +24,7 @@ const PAGE_SIZE = 30;
 const CHART_WEEKS = 12;
 
 const needKey = z.tuple([z.int32(), z.int(), id]);
-const nameKey = z.tuple([z.string().refine((name) => !name.includes('\0')), id]);
+export const nameKey = z.tuple([z.string().refine((name) => !name.includes('\0')), id]);
 
 export async function getDashboard({ db, now }: UserCall, _input: unknown, oversight: Oversight) {
   const [counts, courses] = await Promise.all([
