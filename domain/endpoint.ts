@@ -9,12 +9,17 @@ export type Access =
   | 'churchLeader'
   | 'churchAdmin'
   | 'selfOrChurchAdmin'
+  | 'boardViewer'
+  | 'groupManager'
+  | 'pathwayOverseer'
+  | 'pathwayEditor'
   | 'courseCreator'
   | 'courseViewer'
   | 'courseEditor'
   | 'lessonReader'
   | 'lessonLearner'
   | 'lessonEditor'
+  | 'lessonOverseer'
   | 'mediaViewer';
 
 declare const replyType: unique symbol;

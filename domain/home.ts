@@ -4,6 +4,8 @@ import type { Course, CourseDetail, CourseLesson } from './courses';
 import { endpoint, replies } from './endpoint';
 import type { Enrollment } from './enrollments';
 import { id } from './fields';
+import type { Notice } from './notices';
+import { type MyPathway, withCourseDone } from './pathways';
 
 export interface ResumePoint {
   lessonId: string;
@@ -16,11 +18,16 @@ export interface ResumePoint {
 export interface OpenCourse extends Enrollment {
   course: Course;
   resume: ResumePoint | null;
+  dueOn: string | null;
 }
 
 export interface Home {
   continueLearning: OpenCourse[];
-  assigned: Course[];
+  assigned: (Course & { dueOn: string | null })[];
+  /** The church's optional courses that they haven't started. */
+  optional: Course[];
+  pathways: MyPathway[];
+  notice: Notice | null;
   certificateCount: number;
   points: number;
 }
@@ -53,6 +60,7 @@ export function withCourse(home: Home, { id: courseId, enrollment, lessons }: Co
     continueLearning: finished
       ? others
       : [{ ...shown, ...enrollment, resume: resumePointOf(lessons) }, ...others],
+    pathways: finished ? home.pathways.map((pathway) => withCourseDone(pathway, courseId)) : home.pathways,
     points: home.points + pointsBetween(shown, enrollment),
     certificateCount: home.certificateCount + Number(finished),
   };

@@ -7,31 +7,35 @@ export const enrollmentColumns = `
   iso(e.started_at) AS "startedAt", iso(e.last_activity_at) AS "lastActivityAt", iso(e.completed_at) AS "completedAt",
   e.completed_lessons AS "completedLessons", e.percent`;
 
-/** Takes the learner's lock and reads their enrollment as it stands under it. */
-export async function lockEnrollment(db: Database, userId: string, courseId: string) {
-  await db.run('SELECT lock_learner($1)', [userId]);
-  return db.maybe<Enrollment>(
-    `SELECT ${enrollmentColumns} FROM enrollments e WHERE user_id = $1 AND course_id = $2`,
-    [userId, courseId],
+/** Takes the learners' locks and reads their enrollments as they stand under them. */
+export async function lockEnrollments(db: Database, userIds: string[], courseId: string) {
+  await db.run('SELECT lock_learner(id) FROM unnest($1::uuid[]) id ORDER BY id', [userIds]);
+  return db.rows<Enrollment>(
+    `SELECT ${enrollmentColumns} FROM enrollments e WHERE user_id = ANY($1) AND course_id = $2
+     ORDER BY user_id FOR NO KEY UPDATE`,
+    [userIds, courseId],
   );
 }
 
-export async function insertEnrollment(db: Database, userId: string, courseId: string, now: Date) {
-  const enrollment = await db.one<Enrollment>(
+export async function insertEnrollments(db: Database, userIds: string[], courseId: string, now: Date) {
+  const enrollments = await db.rows<Enrollment>(
     `INSERT INTO enrollments AS e (user_id, course_id, church_id, started_at, last_activity_at)
-     SELECT $1, c.id, m.church_id, $3, $3
-     FROM courses c LEFT JOIN memberships m ON m.church_id = c.church_id AND m.user_id = $1 AND m.left_at IS NULL
+     SELECT learner, c.id, m.church_id, $3, $3
+     FROM courses c CROSS JOIN unnest($1::uuid[]) learner
+     LEFT JOIN memberships m ON m.church_id = c.church_id AND m.user_id = learner AND m.left_at IS NULL
      WHERE c.id = $2 RETURNING ${enrollmentColumns}`,
-    [userId, courseId, now],
+    [userIds, courseId, now],
   );
-  if (enrollment.churchId) {
-    const member = [enrollment.churchId, userId];
+  for (const { churchId, userId } of enrollments.filter((enrollment) => enrollment.churchId)) {
     await db.run(
       'UPDATE memberships SET open_courses = open_courses + 1 WHERE church_id = $1 AND user_id = $2',
-      member,
+      [churchId, userId],
     );
-    await db.run('SELECT record_activity($1, $2, $3, 0)', [...member, now]);
+    await db.run('SELECT record_activity($1, $2, $3, 0)', [churchId, userId, now]);
   }
-  await db.run('UPDATE courses SET learner_count = learner_count + 1 WHERE id = $1', [courseId]);
-  return enrollment;
+  await db.run('UPDATE courses SET learner_count = learner_count + $2 WHERE id = $1', [
+    courseId,
+    enrollments.length,
+  ]);
+  return enrollments;
 }

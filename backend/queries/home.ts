@@ -3,6 +3,8 @@ import type { Database } from '../platform/database';
 import { courseColumns } from './courses';
 import { enrollmentColumns } from './enrollments';
 import { objectOf } from './json';
+import { noticeColumns } from './notices';
+import { isPublished, stepsOf } from './pathways';
 import { shutOut } from './standings';
 
 const resumePoint = `
@@ -12,23 +14,49 @@ const resumePoint = `
     FROM lessons l LEFT JOIN lesson_progress p ON p.enrollment_id = e.id AND p.lesson_id = l.id
     WHERE l.course_id = e.course_id AND p.completed_at IS NULL ORDER BY l.position LIMIT 1) next`;
 
-const enrolled = `enrollments e JOIN courses c ON c.id = e.course_id WHERE e.user_id = $1 AND NOT ${shutOut}`;
+const chosenChurch = 'user_id = $1 AND church_id = coalesce($2, church_id)';
+
+const continueLearning = `
+  SELECT ${enrollmentColumns}, ${objectOf(courseColumns)} AS course, (${resumePoint}) AS resume,
+         CASE WHEN c.id = ANY(me.assigned) THEN c.due_on END AS "dueOn"
+  FROM enrollments e JOIN courses c ON c.id = e.course_id
+  WHERE e.user_id = $1 AND e.completed_at IS NULL AND NOT ${shutOut} ORDER BY e.last_activity_at DESC, e.id`;
+
+const unstarted = (condition: string) => `
+  SELECT ${courseColumns}, c.due_on AS "dueOn" FROM courses c
+  WHERE ${condition} AND c.id <> ALL(me.started) ORDER BY c.due_on, c.published_at, c.id`;
+
+const stepIsDone = `
+  EXISTS (SELECT FROM enrollments WHERE user_id = $1 AND course_id = s.id AND completed_at IS NOT NULL
+          UNION ALL SELECT FROM milestones_reached WHERE user_id = $1 AND milestone_id = s.id)`;
+
+const pathways = `
+  SELECT p.id, p.title, p.due_on AS "dueOn", p.audience = 'optional' AS optional, shown.steps
+  FROM pathways p, LATERAL ${stepsOf(`${stepIsDone} AS done`, isPublished)} shown (steps)
+  WHERE p.church_id = ANY(me.churches) AND json_array_length(shown.steps) > 0
+    AND (p.audience <> 'groups' OR p.group_ids && ARRAY(SELECT group_id FROM group_members WHERE user_id = $1))
+  ORDER BY optional, p.created_at, p.id`;
+
+const listOf = (rows: string) => `(SELECT coalesce(json_agg(item), '[]') FROM (${rows}) item)`;
 
 const home = `
-  SELECT
-    (SELECT coalesce(json_agg(item), '[]') FROM (
-       SELECT ${enrollmentColumns}, ${objectOf(courseColumns)} AS course, (${resumePoint}) AS resume
-       FROM ${enrolled} AND e.completed_at IS NULL ORDER BY e.last_activity_at DESC, e.id) item) AS "continueLearning",
-    (SELECT coalesce(json_agg(item), '[]') FROM (
-       SELECT ${courseColumns} FROM assignments a JOIN courses c ON c.id = a.course_id
-       WHERE a.user_id = $1 AND ($2::uuid IS NULL OR a.church_id = $2)
-         AND NOT EXISTS (SELECT FROM enrollments WHERE user_id = $1 AND course_id = c.id)
-       ORDER BY c.published_at, c.id) item) AS assigned,
-    (SELECT count(*) FROM certificates WHERE user_id = $1) AS "certificateCount",
-    total_points AS points
-  FROM users WHERE id = $1`;
+  WITH me AS MATERIALIZED (
+    SELECT total_points,
+           ARRAY(SELECT church_id FROM memberships WHERE ${chosenChurch} AND left_at IS NULL) AS churches,
+           ARRAY(SELECT course_id FROM assignments WHERE ${chosenChurch}) AS assigned,
+           ARRAY(SELECT course_id FROM enrollments WHERE user_id = $1) AS started
+    FROM users WHERE id = $1)
+  SELECT ${listOf(continueLearning)} AS "continueLearning",
+         ${listOf(unstarted('c.id = ANY(me.assigned)'))} AS assigned,
+         ${listOf(unstarted(`c.church_id = ANY(me.churches) AND c.audience = 'optional' AND ${isPublished}`))} AS optional,
+         ${listOf(pathways)} AS pathways,
+         (SELECT ${objectOf(noticeColumns)} FROM notices n WHERE n.church_id = ANY(me.churches)
+          ORDER BY n.posted_at DESC LIMIT 1) AS notice,
+         (SELECT count(*) FROM certificates WHERE user_id = $1) AS "certificateCount",
+         total_points AS points
+  FROM me`;
 
-/** Without a church, the assigned courses are those of all the person's churches. */
+/** Without a church, it holds what all the person's churches offer, and the latest of their notices. */
 export function selectHome(db: Database, userId: string, churchId: string | undefined) {
   return db.one<Home>(home, [userId, churchId]);
 }

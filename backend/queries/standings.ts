@@ -26,6 +26,15 @@ export async function isChurchGroup(db: Database, churchId: string, groupId: str
   return (await db.run('SELECT FROM groups WHERE id = $1 AND church_id = $2', [groupId, churchId])) > 0;
 }
 
+/** The church that a group or pathway belongs to, if the person is a member there. */
+export function selectOwnChurchOf(db: Database, userId: string, table: 'groups' | 'pathways', id: string) {
+  return db.maybe<{ churchId: string }>(
+    `SELECT church_id AS "churchId" FROM ${table} thing JOIN memberships m USING (church_id)
+     WHERE thing.id = $2 AND m.user_id = $1 AND m.left_at IS NULL`,
+    [userId, id],
+  );
+}
+
 /** The facts that decide what one person may do with one course. */
 export interface CourseStanding {
   courseId: string;

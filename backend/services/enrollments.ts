@@ -1,15 +1,30 @@
+import type { Course } from '@pathlamp/domain/courses';
+import type { Enrollment } from '@pathlamp/domain/enrollments';
 import type { UserCall } from '../context';
 import { lockCourse } from '../queries/courses';
-import { insertEnrollment, lockEnrollment } from '../queries/enrollments';
+import { insertEnrollments, lockEnrollments } from '../queries/enrollments';
 import { conflict, found } from '../refusal';
+
+/** Enrolls those who aren't yet. The caller holds the course's and the learners' locks. */
+export async function enrollMissing(
+  { db, now }: UserCall,
+  course: Course,
+  userIds: string[],
+  existing: Enrollment[],
+) {
+  const enrolled = new Set(existing.map(({ userId }) => userId));
+  const missing = userIds.filter((userId) => !enrolled.has(userId));
+  if (missing.length === 0) return [];
+  if (course.visibility === 'draft')
+    throw conflict('not_published', 'This course is not open for enrolling.');
+  return insertEnrollments(db, missing, course.id, now);
+}
 
 export function enroll(call: UserCall, { courseId }: { courseId: string }) {
   return call.db.transaction(async (db) => {
     const course = found(await lockCourse(db, courseId, 'shared'), 'Course');
-    const existing = await lockEnrollment(db, call.userId, courseId);
-    if (existing) return existing;
-    if (course.visibility === 'draft')
-      throw conflict('not_published', 'This course is not open for enrolling.');
-    return insertEnrollment(db, call.userId, courseId, call.now);
+    const existing = await lockEnrollments(db, [call.userId], courseId);
+    const added = await enrollMissing({ ...call, db }, course, [call.userId], existing);
+    return found(existing[0] ?? added[0], 'Enrollment');
   });
 }

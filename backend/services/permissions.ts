@@ -10,6 +10,7 @@ import {
   selectCourseStanding,
   selectLessonStanding,
   selectMediaStandings,
+  selectOwnChurchOf,
 } from '../queries/standings';
 import { forbidden, found, invalid, notFound } from '../refusal';
 
@@ -90,6 +91,20 @@ async function overseer(call: UserCall, input: { churchId?: string; groupId?: st
   return { churchId, role, groupIds: [input.groupId] };
 }
 
+async function groupManager(call: UserCall, { groupId }: { groupId: string }) {
+  return churchLeader(call, found(await selectOwnChurchOf(call.db, call.userId, 'groups', groupId), 'Group'));
+}
+
+async function churchOfPathway({ db, userId }: UserCall, { pathwayId }: { pathwayId: string }) {
+  return found(await selectOwnChurchOf(db, userId, 'pathways', pathwayId), 'Pathway');
+}
+
+async function lessonOverseer(call: UserCall, input: { lessonId: string }) {
+  const { churchId, courseId, role } = await onLesson(mayView, '')(call, input);
+  if (!churchId || !role) throw forbidden('Only lessons of your own church can be marked for its members.');
+  return { ...(await overseer(call, { churchId })), courseId };
+}
+
 async function mediaViewer({ db, userId }: UserCall, { key }: { key: string }) {
   const uses = await selectMediaStandings(db, userId, key);
   const admitted = uses.some((course) => (course.asCover ? mayView(course) : mayRead(course)));
@@ -113,6 +128,13 @@ const RULES = {
   churchAdmin,
   selfOrChurchAdmin: (call: UserCall, input: { churchId: string; userId: string }) =>
     (input.userId === call.userId ? churchMember : churchAdmin)(call, input),
+  boardViewer: async (call: UserCall, input: { scope: string; churchId?: string }) =>
+    input.scope === 'church' ? churchMember(call, input) : undefined,
+  groupManager,
+  pathwayOverseer: async (call: UserCall, input: { pathwayId: string; groupId?: string }) =>
+    overseer(call, { ...input, ...(await churchOfPathway(call, input)) }),
+  pathwayEditor: async (call: UserCall, input: { pathwayId: string }) =>
+    churchLeader(call, await churchOfPathway(call, input)),
   courseCreator: async (call: UserCall, { churchId }: { churchId?: string | null }) => {
     if (churchId) await churchLeader(call, { churchId });
   },
@@ -121,6 +143,7 @@ const RULES = {
   lessonReader: onLesson(mayRead, ENROLL_FIRST),
   lessonLearner: onLesson(isLearner, ENROLL_FIRST),
   lessonEditor: onLesson(mayEdit, EDITORS_ONLY),
+  lessonOverseer,
   mediaViewer,
 } satisfies Record<Access, (call: UserCall, input: never) => Promise<unknown>>;
 

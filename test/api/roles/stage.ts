@@ -1,3 +1,5 @@
+import { makeGroup } from '../../support/groups';
+
 export const ADMINS = ['admin'];
 export const LEADERS = [...ADMINS, 'leader'];
 export const OVERSEERS = [...LEADERS, 'groupLeader'];
@@ -28,14 +30,6 @@ export async function buildStage(world) {
   for (const enrolled of [member, callers.learner, callers.removedLeader]) await enrolled.enroll(course);
   await church.admin.delete(`/churches/${church.id}/members/${callers.removedLeader.id}`);
 
-  const [group] = await world.sql(
-    `INSERT INTO groups (church_id, name, invite_code, created_at)
-     VALUES ($1, 'Tuesday', gen_random_uuid(), now()) RETURNING id`,
-    [church.id],
-  );
-  await world.sql(
-    `INSERT INTO group_members (group_id, user_id, leads, joined_at) VALUES ($1, $2, true, now()), ($1, $3, false, now())`,
-    [group.id, callers.groupLeader.id, member.id],
-  );
+  const group = await makeGroup(church, 'Tuesday', { leaders: [callers.groupLeader], members: [member] });
   return { world, church, otherChurch, course, lesson: course.lessons[0], member, group, callers };
 }

@@ -1,0 +1,77 @@
+import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
+import { type groupsApi, MAX_GROUPS } from '@pathlamp/domain/groups';
+import type { UserCall } from '../context';
+import { lockChurch, selectGroupIds } from '../queries/churches';
+import {
+  deleteGroup,
+  deleteGroupMember,
+  insertGroup,
+  saveGroupMember,
+  selectCandidates,
+  selectGroup,
+  selectGroups,
+  updateGroupName,
+} from '../queries/groups';
+import type { ChurchStanding } from '../queries/standings';
+import { found, invalid } from '../refusal';
+import { newInviteCode } from './churches';
+import { assertMembers, pageOfPeople } from './people';
+import type { Oversight } from './permissions';
+
+type Input<Name extends keyof typeof groupsApi> = ParsedInputOf<(typeof groupsApi)[Name]>;
+
+/** Runs a change while nobody can join or leave the church, and no other leader can rearrange it. */
+export function arrangingChurch<Result>(
+  call: UserCall,
+  churchId: string,
+  change: (call: UserCall) => Promise<Result>,
+) {
+  return call.db.transaction(async (db) => {
+    await lockChurch(db, churchId);
+    return change({ ...call, db });
+  });
+}
+
+export async function listGroups({ db }: UserCall, _input: unknown, oversight: Oversight) {
+  return { items: await selectGroups(db, oversight), nextCursor: null };
+}
+
+export async function getGroup({ db }: UserCall, { groupId }: Input<'get'>) {
+  return found(await selectGroup(db, groupId), 'Group');
+}
+
+export function createGroup(outer: UserCall, { churchId, name }: Input<'create'>) {
+  return arrangingChurch(outer, churchId, async (call) => {
+    const { db, now } = call;
+    if ((await selectGroupIds(db, churchId)).length >= MAX_GROUPS)
+      throw invalid(`A church can have at most ${MAX_GROUPS} groups.`);
+    return getGroup(
+      call,
+      await insertGroup(db, { churchId, name, inviteCode: await newInviteCode(db) }, now),
+    );
+  });
+}
+
+export async function renameGroup(call: UserCall, { groupId, name }: Input<'rename'>) {
+  await updateGroupName(call.db, groupId, name);
+  return getGroup(call, { groupId });
+}
+
+export function removeGroup(call: UserCall, { groupId }: Input<'remove'>, { churchId }: ChurchStanding) {
+  return arrangingChurch(call, churchId, ({ db }) => deleteGroup(db, churchId, groupId));
+}
+
+export function listCandidates({ db }: UserCall, input: Input<'candidates'>, { churchId }: ChurchStanding) {
+  return pageOfPeople(input, (page) => selectCandidates(db, churchId, input.groupId, page));
+}
+
+export function putGroupMember(call: UserCall, input: Input<'putMember'>, { churchId }: ChurchStanding) {
+  return arrangingChurch(call, churchId, async ({ db, now }) => {
+    await assertMembers(db, { churchId, groupIds: null }, [input.userId]);
+    await saveGroupMember(db, input, input.leads, now);
+  });
+}
+
+export function removeGroupMember({ db }: UserCall, input: Input<'removeMember'>) {
+  return deleteGroupMember(db, input);
+}

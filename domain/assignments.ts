@@ -1,0 +1,47 @@
+import * as z from 'zod';
+import { endpoint, replies } from './endpoint';
+import { id } from './fields';
+import { MAX_GROUPS } from './groups';
+
+export const AUDIENCES = ['everyone', 'groups', 'optional'] as const;
+/** Until a leader chooses, a course follows its pathways or, with none, is for everyone. */
+export const COURSE_AUDIENCES = ['pathways', ...AUDIENCES] as const;
+export type CourseAudience = (typeof COURSE_AUDIENCES)[number];
+
+export interface Assignment<Audience = (typeof AUDIENCES)[number]> {
+  audience: Audience;
+  groupIds: string[];
+  /** A calendar day, as YYYY-MM-DD. */
+  dueOn: string | null;
+}
+
+export interface CourseAssignment extends Assignment<CourseAudience> {
+  pathwayTitles: string[];
+}
+
+const AUDIENCE_HINT = 'Choose everyone, groups or optional.';
+const DUE_HINT = 'Choose a due date between the years 2000 and 2099.';
+
+export const assignmentFields = z.object({
+  audience: z.enum(AUDIENCES, AUDIENCE_HINT),
+  groupIds: z.array(id).max(MAX_GROUPS).optional(),
+  dueOn: z.iso.date(DUE_HINT).startsWith('20', DUE_HINT).nullish(),
+});
+
+export const assignmentsApi = {
+  get: endpoint({
+    method: 'GET',
+    path: '/courses/:courseId/assignment',
+    access: 'courseEditor',
+    input: z.object({ courseId: id }),
+    reply: replies<CourseAssignment>(),
+  }),
+  save: endpoint({
+    method: 'PUT',
+    path: '/courses/:courseId/assignment',
+    access: 'courseEditor',
+    input: assignmentFields.extend({ courseId: id, audience: z.enum(COURSE_AUDIENCES, AUDIENCE_HINT) }),
+    reply: replies<CourseAssignment>(),
+    repeatable: true,
+  }),
+};

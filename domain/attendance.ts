@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import { endpoint, type Page, replies } from './endpoint';
+import { id } from './fields';
+import { churchScope } from './groups';
+import { progressApi } from './progress';
+
+export const MAX_PRESENT = 200;
+
+/** One marking of a lesson for those who did it together. */
+export interface Gathering {
+  lessonId: string;
+  lessonTitle: string;
+  courseId: string;
+  courseTitle: string;
+  markedAt: string;
+  /** Null once that leader's account is deleted. */
+  markedBy: string | null;
+  names: string[];
+}
+
+export const attendanceApi = {
+  mark: endpoint({
+    method: 'POST',
+    path: '/attendance',
+    access: 'lessonOverseer',
+    input: progressApi.save.input.pick({ lessonId: true, utcOffsetMin: true }).extend({
+      memberIds: z
+        .array(id)
+        .min(1, 'Choose who was there.')
+        .max(MAX_PRESENT, `Mark at most ${MAX_PRESENT} people at a time.`),
+    }),
+    reply: replies<{ marked: number }>(),
+  }),
+  recent: endpoint({
+    method: 'GET',
+    path: '/churches/:churchId/attendance',
+    access: 'overseer',
+    input: churchScope,
+    reply: replies<Page<Gathering>>(),
+  }),
+};

@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import { endpoint, replies } from './endpoint';
+import { id, paragraphs } from './fields';
+
+export const MAX_NOTICE_LENGTH = 280;
+
+export interface Notice {
+  text: string;
+  postedAt: string;
+}
+
+export const noticeFields = z.object({ text: paragraphs('Notice', { min: 1, max: MAX_NOTICE_LENGTH }) });
+
+export const noticesApi = {
+  post: endpoint({
+    method: 'PUT',
+    path: '/churches/:churchId/notice',
+    access: 'churchLeader',
+    input: noticeFields.extend({ churchId: id }),
+    reply: replies<Notice>(),
+    repeatable: true,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/churches/:churchId/notice',
+    access: 'churchLeader',
+    input: z.object({ churchId: id }),
+    reply: replies(),
+    repeatable: true,
+  }),
+};
