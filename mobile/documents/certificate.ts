@@ -63,7 +63,7 @@ export function certificateFile(certificate: CertificateFace, { paper, origin }:
   return pdfFile([t('certificates.one'), courseTitle], {
     size,
     ground: INKS['gold-wash'],
-    styles,
+    styles: [styles],
     pages: [page],
   });
 }

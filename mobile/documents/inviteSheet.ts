@@ -90,5 +90,9 @@ export function inviteSheetFile(
       ${steps}
     </ol>
   `;
-  return pdfFile([t('reports.invite.name'), churchName, groupName], { size: paper, styles, pages: [page] });
+  return pdfFile([t('reports.invite.name'), churchName, groupName], {
+    size: paper,
+    styles: [styles],
+    pages: [page],
+  });
 }

@@ -17,6 +17,6 @@ export function html(texts: TemplateStringsArray, ...parts: Part[]): Markup {
 }
 
 /** Takes only the app's own colours and lengths. */
-export function css(texts: TemplateStringsArray, ...parts: (Markup | string | number)[]) {
+export function css(texts: TemplateStringsArray, ...parts: (string | number)[]) {
   return html(texts, ...parts);
 }

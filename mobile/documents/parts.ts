@@ -112,7 +112,7 @@ function sharedStyles({ width, height }: PageSize, ground: string) {
 interface DocumentParts {
   size: PageSize;
   ground?: string;
-  styles: Markup;
+  styles: Markup[];
   pages: Markup[];
 }
 
@@ -133,7 +133,7 @@ export function pdfFile(
         <meta charset="utf-8" />
         <title>${title}</title>
         <style>
-          ${[sharedStyles(size, ground), styles]}
+          ${[sharedStyles(size, ground), ...styles]}
         </style>
       </head>
       <body>

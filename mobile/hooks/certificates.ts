@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { t } from '@/locales';
 import { keyOf } from '@/services/account/queries';
-import { Refused } from '@/services/errors';
+import { Explained } from '@/services/errors';
 import { exportCache } from '@/services/exports/cache';
 import { courseOptions, withUnsent } from './courses';
 import { useUnsentProgress } from './progress';
@@ -40,7 +40,7 @@ export function useFindCertificate(courseId: string) {
     if (held) return held;
     await sync.run();
     const issued = findIn(await certificates.refetch({ throwOnError: true }));
-    if (!issued) throw new Refused(404, 'not_found', t('certificates.notIssued'));
+    if (!issued) throw new Explained(t('certificates.notIssued'));
     return issued;
   };
 }

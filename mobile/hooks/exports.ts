@@ -11,7 +11,7 @@ import {
   type ExportProgress,
   MIME_TYPES,
 } from '@/services/exports/types';
-import { useServices } from './services';
+import { useAccount, useServices } from './services';
 
 const SLOW_AFTER_MS = 2000;
 // iOS drops a share sheet that is asked for while another sheet is still opening.
@@ -30,12 +30,14 @@ let underWay: AbortSignal | undefined;
 /** The one way out of the app for a file: it is written to the cache, then handed to `ShareFile`. */
 export function useExport(control: RefObject<View | null>, onShared: () => void) {
   const { origin, shareFile } = useServices();
+  const { withToken } = useAccount();
   const [state, setState] = useState<ExportState>({ step: 'resting' });
   const attempt = useRef<AbortController>(undefined);
   useEffect(() => () => attempt.current?.abort(), []);
 
   function write(file: ExportFile, job: ExportJob) {
     if (file.format === 'pdf') return exportCache.print(file.document, job);
+    if (file.format === 'csv') return withToken((token) => exportCache.downloadCsv(file.url, token, job));
     return exportCache.write(file.text, job);
   }
 

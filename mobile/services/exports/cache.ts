@@ -1,5 +1,8 @@
+import { CSV_HEADER } from '@pathlamp/domain/reports';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
+import { bearer } from '../api';
+import { downloadFile } from '../downloadFile';
 import type { ExportCache, ExportJob } from './types';
 
 // The receiving app may still be reading a file well after the share sheet has closed.
@@ -29,8 +32,24 @@ async function store({ fileName, signal }: ExportJob, fill: (file: File) => unkn
   }
 }
 
+function opensAsCsv(file: File) {
+  const header = new TextEncoder().encode(CSV_HEADER);
+  const handle = file.open();
+  const opening = handle.readBytes(header.length);
+  handle.close();
+  return header.every((byte, index) => opening[index] === byte);
+}
+
 export const exportCache: ExportCache = {
   write: (text, job) => store(job, (file) => file.write(text)),
+  downloadCsv(uri, token, job) {
+    const options = {
+      signal: job.signal,
+      isRight: opensAsCsv,
+      onProgress: (bytes: number) => job.onProgress({ bytes }),
+    };
+    return store(job, (file) => downloadFile({ uri, headers: bearer(token) }, file, options));
+  },
   async print({ html, size }, job) {
     // Android would otherwise enlarge the text by the system's setting, and overflow the page.
     const { uri } = await printToFileAsync({ html, ...size, textZoom: 100 });

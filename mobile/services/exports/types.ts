@@ -26,7 +26,9 @@ export interface PrintDocument {
 
 /** A file to make. The parts of its name are joined by hyphens, and its format is its extension. */
 export type ExportFile = { name: (string | null | undefined)[] } & (
-  { format: 'pdf'; document: PrintDocument } | { format: 'json'; text: string }
+  | { format: 'pdf'; document: PrintDocument }
+  | { format: 'csv'; url: string }
+  | { format: 'json'; text: string }
 );
 
 export type ExportProgress = { page: number; pages: number } | { bytes: number };
@@ -40,6 +42,7 @@ export interface ExportJob {
 /** Where exports wait to be shared. Each way of writing one resolves to its path once it is whole. */
 export interface ExportCache {
   write: (text: string, job: ExportJob) => Promise<string>;
+  downloadCsv: (url: string, token: string, job: ExportJob) => Promise<string>;
   print: (document: PrintDocument, job: ExportJob) => Promise<string>;
   /** Fetches what printing needs, so that it will work offline. */
   preparePrinting: () => void;

@@ -1,4 +1,4 @@
-import { EVERYONE } from './stage';
+import { EVERYONE, OVERSEERS } from './stage';
 
 /** Earned apart from the stage's church, which other rows read. */
 async function earnCertificate(world) {
@@ -10,6 +10,11 @@ async function earnCertificate(world) {
 }
 
 export default {
+  'GET /reports/members.csv': [OVERSEERS, ({ church }) => [`/reports/members.csv?churchId=${church.id}`]],
+  'GET /reports/church': [
+    OVERSEERS,
+    ({ church }) => [`/reports/church?churchId=${church.id}&from=2026-01-01T00:00:00Z`],
+  ],
   'GET /certificates/:serial': [
     EVERYONE,
     async (stage) => {

@@ -1,0 +1,57 @@
+import * as z from 'zod';
+import { endpoint, replies } from './endpoint';
+import { id } from './fields';
+import { type ActivityWeek, type CourseCounts, memberFilter, type MemberTotals } from './tracking';
+
+/** Without the byte-order mark, Excel reads a file in the computer's own code page. */
+export const CSV_HEADER = '\uFEFFname,course,percent,lastActivityAt,status\r\n';
+
+/** What happened within a report's period. */
+export interface PeriodCounts {
+  started: number;
+  finished: number;
+}
+
+export interface ChurchReport {
+  churchName: string;
+  /** The groups that it is limited to, or none for the whole church. */
+  groupNames: string[];
+  preparedAt: string;
+  /** Each person counts once, however many courses or follow-ups they had. */
+  people: PeriodCounts & { followedUp: number };
+  /** As they stand today, whatever the period. */
+  members: MemberTotals;
+  courses: (CourseCounts & PeriodCounts)[];
+  weeks: ActivityWeek[];
+}
+
+const NOT_A_MOMENT = 'Give a time from the year 2000 on, such as 2027-07-01T00:00:00-07:00.';
+const moment = z.iso.datetime({ offset: true, error: NOT_A_MOMENT }).startsWith('2', NOT_A_MOMENT);
+
+export const reportsApi = {
+  membersCsv: endpoint({
+    method: 'GET',
+    path: '/reports/members.csv',
+    access: 'overseer',
+    input: memberFilter.extend({ churchId: id.optional() }),
+    reply: replies(),
+  }),
+  church: endpoint({
+    method: 'GET',
+    path: '/reports/church',
+    access: 'overseer',
+    // Both ends belong to the period, and a missing one leaves it open.
+    input: z
+      .object({
+        churchId: id.optional(),
+        groupId: id.optional(),
+        from: moment.optional(),
+        to: moment.optional(),
+      })
+      .refine(
+        ({ from, to }) => !(from && to && new Date(from) > new Date(to)),
+        'A period can’t end before it starts.',
+      ),
+    reply: replies<ChurchReport>(),
+  }),
+};

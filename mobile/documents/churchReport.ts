@@ -1,0 +1,128 @@
+import type { ChurchReport } from '@pathlamp/domain/reports';
+import { type ActivityWeek, headcount } from '@pathlamp/domain/tracking';
+import { dotted, formatCount, formatDay } from '@/lib/format';
+import { t } from '@/locales';
+import { css, html } from './markup';
+import type { Stationery } from './paper';
+import { INKS } from './parts';
+import { dayStamp, describePeriod, type Period } from './periods';
+import { type Block, figuresBlock, heading, reportFile } from './report';
+import type { Table } from './table';
+
+const TALLEST_BAR = 76;
+// With more bars than this, only the tallest has room for its figure.
+const MOST_LABELLED_BARS = 14;
+
+const styles = css`
+  .chart {
+    display: flex;
+    align-items: flex-end;
+    height: 90pt;
+    margin-bottom: 5pt;
+    border-bottom: 0.75pt solid ${INKS.field};
+  }
+  .chart > p {
+    flex: 1;
+    align-self: center;
+    text-align: center;
+  }
+  .week {
+    display: flex;
+    flex: 1;
+    flex-direction: column;
+    align-items: center;
+    gap: 2pt;
+    min-width: 0;
+    font-size: 8pt;
+    white-space: nowrap;
+  }
+  .bar {
+    width: 76%;
+    border-radius: 3pt 3pt 0 0;
+    background: ${INKS.navy};
+  }
+  .week:last-child .bar {
+    background: ${INKS.gold};
+  }
+`;
+
+function peopleBlock({ people, members }: ChurchReport) {
+  const count = headcount(members);
+  return figuresBlock(
+    t('reports.church.people'),
+    [
+      [t('reports.church.started'), people.started],
+      [t('reports.church.finished'), people.finished],
+      [t('reports.church.idle'), members.idle],
+      [t('reports.church.followedUp'), people.followedUp],
+    ],
+    t('reports.church.today', {
+      count,
+      total: formatCount(count),
+      onTrack: formatCount(members.onTrack),
+      idle: formatCount(members.idle),
+      done: formatCount(members.done),
+    }),
+  );
+}
+
+function chartBlock(weeks: ActivityWeek[]): Block {
+  const counts = weeks.map(({ learners }) => learners);
+  const most = Math.max(...counts);
+  const bars = counts.map((count, index) => {
+    const labelled = counts.length <= MOST_LABELLED_BARS || index === counts.lastIndexOf(most);
+    return html`<div class="week">
+      ${labelled && html`<p>${formatCount(count)}</p>`}
+      <div class="bar" style="height: ${Math.ceil((count / most) * TALLEST_BAR)}pt"></div>
+    </div>`;
+  });
+  const ends = [...weeks.slice(0, 1), ...weeks.slice(1).slice(-1)].map(
+    ({ startsOn, learners }) =>
+      html`<p>${t('reports.church.weekOf', { day: formatDay(startsOn), total: formatCount(learners) })}</p>`,
+  );
+  const content = html`${heading(t('tracking.weekly.title'))}
+    <div class="chart soft">${most > 0 ? bars : html`<p>${t('reports.church.noActivity')}</p>`}</div>
+    <div class="ends small soft">${ends}</div>`;
+  return { height: 146, content };
+}
+
+function courseTable({ courses }: ChurchReport, allTime: boolean): Table {
+  const counts = allTime
+    ? (['enrolled', 'active', 'completed'] as const)
+    : (['started', 'finished', 'enrolled', 'completed'] as const);
+  return {
+    columns: counts.map((count) => ({ label: t(`reports.church.columns.${count}`), width: 58 })),
+    rows: courses.map((course) => ({
+      title: course.title,
+      detail:
+        course.visibility === 'draft'
+          ? t(`tracking.courses.${course.archived ? 'archived' : 'withdrawn'}`)
+          : undefined,
+      cells: counts.map((count) => formatCount(course[count])),
+    })),
+    whenEmpty: t('reports.church.noCourses'),
+  };
+}
+
+export function churchReportFile(report: ChurchReport, period: Period, { paper }: Stationery) {
+  const { churchName, groupNames, preparedAt } = report;
+  const kind = t(groupNames.length > 0 ? 'reports.church.groupTitle' : 'reports.church.title');
+  const allTime = !period.from;
+  const to = dayStamp(period.to ?? preparedAt);
+  const days = period.from ? t('reports.church.span', { from: dayStamp(period.from), to }) : to;
+  const groups = groupNames.join(', ');
+  return reportFile(
+    [kind, groups || churchName, days],
+    {
+      kind,
+      subject: churchName,
+      subtitle: dotted(describePeriod(period, preparedAt), groups),
+      preparedAt,
+      blocks: [peopleBlock(report), chartBlock(report.weeks)],
+      table: courseTable(report, allTime),
+      key: t(allTime ? 'reports.church.allTimeKey' : 'reports.church.periodKey'),
+      styles,
+    },
+    paper,
+  );
+}
