@@ -3,6 +3,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { APP_FOLDER, runExpo } from './expo';
+import { addServiceWorker } from './serviceWorker';
 
 const OUTPUT = path.join(APP_FOLDER, 'dist');
 
@@ -15,5 +16,6 @@ async function compress(name: string) {
 }
 
 runExpo('export', '--platform', 'web', '--output-dir', OUTPUT);
+await addServiceWorker(OUTPUT);
 const files = await readdir(OUTPUT, { recursive: true });
 await Promise.all(files.filter((name) => /\.(js|css|html|wasm)$/.test(name)).map(compress));

@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { type Account, openAccount } from '@/services/account';
 import { openShelf } from '@/services/deviceStore';
+import { openDeviceFiles } from '@/services/library/openDeviceFiles';
 import { reportContact } from '@/stores/connection';
 import { endSession, useSessionStore } from '@/stores/session';
 import { useServices } from './services';
@@ -26,7 +27,7 @@ function useSyncTriggers(account: Account | undefined) {
 }
 
 export function useOpenAccount(userId: string) {
-  const { api } = useServices();
+  const { api, media } = useServices();
   const [opening, setOpening] = useState<{ attempt: number; data?: Account; error?: unknown }>({
     attempt: 0,
   });
@@ -38,9 +39,10 @@ export function useOpenAccount(userId: string) {
       userId,
       api,
       shelf: (name) => openShelf(userId, name),
-      token: () => tokenOf(userId),
-      onTokenRefused: endSession,
-      onContact: reportContact,
+      media,
+      files: openDeviceFiles(userId),
+      clock: () => new Date(),
+      session: { token: () => tokenOf(userId), onTokenRefused: endSession, onContact: reportContact },
     });
     opened.then(
       (account) => wanted && setOpening({ attempt, data: account }),
@@ -50,7 +52,7 @@ export function useOpenAccount(userId: string) {
       wanted = false;
       opened.then((account) => account.close()).catch(() => undefined);
     };
-  }, [api, userId, attempt]);
+  }, [api, media, userId, attempt]);
 
   useSyncTriggers(data);
   return { data, error, isFetching: !data && !error, refetch: () => setOpening({ attempt: attempt + 1 }) };

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { FIXED_COLORS, type PaletteName, PALETTES, WIDE_FROM } from '@/constants/theme';
 
 export const PaletteContext = createContext<PaletteName>('light');
@@ -13,4 +13,18 @@ export function useColors() {
 
 export function useIsWide() {
   return useWindowDimensions().width >= WIDE_FROM;
+}
+
+/** The system's text size on a phone, and the browser's in a browser. */
+export function useFontScale() {
+  const { fontScale } = useWindowDimensions();
+  return Platform.OS === 'web'
+    ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16
+    : fontScale;
+}
+
+/** A phone on its side: wide enough for two columns, and too low for much else. */
+export function useIsLow() {
+  const { width, height } = useWindowDimensions();
+  return height < 500 && width > height;
 }

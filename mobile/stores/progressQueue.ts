@@ -38,7 +38,10 @@ export function isWaiting(entry: QueuedWrite) {
 }
 
 /** An account's unsent progress. Each change is on the device before it shows in `state`. */
-export async function openProgressQueue(shelf: Shelf<QueuedWrite>, makeRoom: () => Promise<void>) {
+export async function openProgressQueue(
+  shelf: Shelf<QueuedWrite>,
+  waysToMakeRoom: (() => Promise<unknown>)[],
+) {
   const stored = (await shelf.readAll()).map(([, entry]) => entry).sort((a, b) => a.order - b.order);
   const state = createStore(() => ({ entries: stored }));
   let lastChange: Promise<unknown> = Promise.resolve();
@@ -52,12 +55,13 @@ export async function openProgressQueue(shelf: Shelf<QueuedWrite>, makeRoom: () 
     return done;
   }
 
-  async function store(entry: QueuedWrite) {
+  async function store(entry: QueuedWrite, [makeRoom, ...furtherWays] = waysToMakeRoom) {
     try {
       await shelf.write(entry.key, entry);
-    } catch {
-      await makeRoom();
-      await shelf.write(entry.key, entry);
+    } catch (error) {
+      if (!makeRoom) throw error;
+      await makeRoom().catch(() => undefined);
+      await store(entry, furtherWays);
     }
   }
 

@@ -5,6 +5,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PublicCourseActions } from '@/components/marketplace/PublicCourseActions';
+import { CourseDownload } from '@/components/offline/CourseDownload';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -80,7 +81,11 @@ export function CourseHeader({ course }: { course: CourseDetail }) {
           />
         )}
         {course.visibility === 'public' && <PublicCourseActions course={course} />}
-        <Section title={t('courses.lessons')} icon={ListChecks}>
+        <Section
+          title={t('courses.lessons')}
+          icon={ListChecks}
+          action={enrollment && <CourseDownload course={course} />}
+        >
           {lessons.length === 0 && <Text tone="soft">{t('courses.noLessons')}</Text>}
         </Section>
       </View>

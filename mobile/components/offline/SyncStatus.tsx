@@ -26,9 +26,11 @@ export function WaitingMarker() {
   );
 }
 
-export function RefusedWrites() {
+/** Writes that the server turned down: all of them, or those of one lesson. */
+export function RefusedWrites({ lessonId }: { lessonId?: string }) {
   const { queue, sync } = useAccount();
-  return useUnsentProgress().refused.map(({ key, lessonTitle, refusal = '' }) => (
+  const refused = useUnsentProgress().refused.filter(({ write }) => !lessonId || write.lessonId === lessonId);
+  return refused.map(({ key, lessonTitle, refusal = '' }) => (
     <Notice key={key} tone="danger" title={t('offline.refused', { title: lessonTitle })} message={refusal}>
       <Button
         label={t('offline.tryAgain')}

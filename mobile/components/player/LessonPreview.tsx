@@ -1,12 +1,30 @@
-import type { Lesson } from '@pathlamp/domain/lessons';
-import type { Course } from '@pathlamp/domain/courses';
+import { NO_PROGRESS } from '@pathlamp/domain/progress';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { createLessonTracker } from '@/services/lessonTracker';
+import { LessonView, type LessonViewProps } from './LessonView';
 
 interface LessonPreviewProps {
-  course: Pick<Course, 'title' | 'topic' | 'coverKey'>;
-  lesson: Pick<Lesson, 'title' | 'bodyHtml' | 'mediaKey' | 'mediaType' | 'durationSec'>;
+  course: LessonViewProps['course'];
+  lesson: Omit<LessonViewProps['lesson'], 'textLength'>;
 }
 
-/** Fills its parent with a lesson as a learner sees it, and records nothing. */
-export function LessonPreview(_props: LessonPreviewProps) {
-  return null;
+/** Fills its parent with an unsaved lesson as a learner will see it, and records nothing. */
+export function LessonPreview({ course, lesson }: LessonPreviewProps) {
+  const [tracker] = useState(() =>
+    createLessonTracker({
+      progress: NO_PROGRESS,
+      durationSec: lesson.durationSec,
+      save: () => Promise.resolve(true),
+    }),
+  );
+  return (
+    <View className="flex-1 bg-card">
+      <LessonView
+        course={course}
+        lesson={{ ...lesson, textLength: lesson.bodyHtml.length }}
+        tracker={tracker}
+      />
+    </View>
+  );
 }

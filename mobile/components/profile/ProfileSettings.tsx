@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
+import Download from 'lucide-react-native/icons/download';
 import Globe from 'lucide-react-native/icons/globe';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -49,6 +50,12 @@ export function ProfileSettings() {
           title={t('profile.myCourses')}
           detail={t('profile.myCoursesHelp')}
           onPress={open('/editor')}
+        />
+        <Row
+          icon={Download}
+          title={t('offline.downloads')}
+          detail={t('offline.downloadsHelp')}
+          onPress={open('/downloads')}
         />
       </RowGroup>
       <RowGroup>

@@ -7,6 +7,7 @@ import { NightScreen } from '@/components/ui/NightScreen';
 import { Spinner } from '@/components/ui/Spinner';
 import { useOpenAccount } from '@/hooks/account';
 import { useMeQuery } from '@/hooks/me';
+import { useOfflineCopies } from '@/hooks/offlineCopies';
 import { AccountContext } from '@/hooks/services';
 import { t } from '@/locales';
 import { setDestination, useSessionStore } from '@/stores/session';
@@ -28,6 +29,7 @@ function Opening({ query }: { query: Loadable<unknown> }) {
 }
 
 function Named({ children }: { children: ReactNode }) {
+  useOfflineCopies();
   const me = useMeQuery();
   const onboarding = usePathname() === ONBOARDING;
   const named = Boolean(me.data?.user.displayName);

@@ -29,4 +29,7 @@ export const courses = {
   enroll: 'Enroll',
   resume: 'Resume',
   review: 'Review',
+  finished: 'Course complete',
+  wellDone: 'Well done, {{name}}',
+  bonus: '{{points}} bonus points',
 } as const;

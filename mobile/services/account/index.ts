@@ -1,9 +1,11 @@
-import type { Endpoint, InputOf } from '@pathlamp/domain/endpoint';
 import { progressApi } from '@pathlamp/domain/progress';
 import { openProgressQueue } from '@/stores/progressQueue';
 import type { Api } from '../api';
 import type { Shelf } from '../deviceStore';
-import { Refused, Unreachable } from '../errors';
+import { openLibrary } from '../library';
+import type { DeviceFiles } from '../library/deviceFiles';
+import type { Media } from '../media';
+import { createCaller, type SessionLink } from './caller';
 import { createQueryClient } from './queries';
 import { openReadCache } from './readCache';
 import { applySavedProgress } from './savedProgress';
@@ -12,41 +14,32 @@ import { createSync } from './sync';
 interface AccountParts {
   userId: string;
   api: Api;
+  media: Media;
+  session: SessionLink;
   shelf: <Value>(name: string) => Shelf<Value>;
-  /** This account's token, or nothing once someone else, or nobody, is signed in. */
-  token: () => string | undefined;
-  onTokenRefused: (token: string) => void;
-  onContact: (reached: boolean) => void;
+  files: DeviceFiles;
+  clock: () => Date;
 }
 
-/** All that belongs to one signed-in person on this device: their calls, cached reads and unsent progress. */
-export async function openAccount({ userId, api, shelf, ...session }: AccountParts) {
+/** All that belongs to one signed-in person on this device: their calls, copies and unsent progress. */
+export async function openAccount({ userId, api, media, session, shelf, files, clock }: AccountParts) {
+  const caller = createCaller(api, session);
   const queryClient = createQueryClient();
-  const cache = await openReadCache(queryClient, shelf('reads'));
-  const queue = await openProgressQueue(shelf('queue'), cache.clear);
+  const [cache, library] = await Promise.all([
+    openReadCache(queryClient, shelf('reads')),
+    openLibrary(caller, media, files, shelf('downloads')),
+  ]);
 
-  /** Lends the token to a request or transfer, and acts on what its outcome says about the session. */
-  async function withToken<Result>(request: (token: string) => Promise<Result>) {
-    const token = session.token();
-    if (!token) throw new Unreachable();
-    try {
-      const result = await request(token);
-      session.onContact(true);
-      return result;
-    } catch (error) {
-      if (error instanceof Unreachable) session.onContact(false);
-      if (error instanceof Refused && error.status === 401) session.onTokenRefused(token);
-      throw error;
-    }
-  }
-
-  function call<E extends Endpoint>(endpoint: E, input: InputOf<E>, idempotencyKey?: string) {
-    return withToken((token) => api.call(endpoint, input, { token, idempotencyKey }));
-  }
+  // Progress outranks every copy: on a full device, they go so that it can be stored.
+  const queue = await openProgressQueue(shelf('queue'), [
+    cache.clear,
+    () => library.media.trimPlayed(0),
+    () => Promise.all(library.downloads.state.getState().wanted.map(library.downloads.remove)),
+  ]);
 
   const sync = createSync({
     queue,
-    send: ({ write, key }) => call(progressApi.save, { ...write, sentAt: new Date().toISOString() }, key),
+    send: ({ write, key }) => caller.call(progressApi.save, { ...write, sentAt: clock().toISOString() }, key),
     async onSaved(entry, saved) {
       await applySavedProgress(queryClient, entry, saved);
       await cache.settled();
@@ -57,16 +50,17 @@ export async function openAccount({ userId, api, shelf, ...session }: AccountPar
 
   function close() {
     sync.stop();
+    library.downloads.allow(false);
     cache.close();
     queryClient.clear();
   }
 
   async function forgetContent() {
     cache.close();
-    await cache.clear();
+    await Promise.all([cache.clear(), library.clear()]);
   }
 
-  return { userId, queryClient, queue, sync, call, withToken, close, forgetContent };
+  return { ...caller, userId, clock, queryClient, queue, sync, library, close, forgetContent };
 }
 
 export type Account = Awaited<ReturnType<typeof openAccount>>;

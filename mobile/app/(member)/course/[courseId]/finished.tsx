@@ -1,0 +1,1 @@
+export { CelebrationScreen as default } from '@/components/courses/CelebrationScreen';

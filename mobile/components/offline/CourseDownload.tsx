@@ -1,0 +1,34 @@
+import type { CourseDetail } from '@pathlamp/domain/courses';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Download from 'lucide-react-native/icons/download';
+import { useMemo, useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { useDownloadStatus } from '@/hooks/downloads';
+import { dotted, formatSize } from '@/lib/format';
+import { t } from '@/locales';
+import { downloadOf } from '@/services/library/downloads';
+import { DownloadSheet } from './DownloadSheet';
+
+export function CourseDownload({ course }: { course: CourseDetail }) {
+  const download = useMemo(() => downloadOf(course), [course]);
+  const { stage, totalBytes, percent } = useDownloadStatus(download);
+  const [open, setOpen] = useState(false);
+  // A course of text alone is kept without asking.
+  if (totalBytes === 0) return null;
+  return (
+    <>
+      <Button
+        label={dotted(
+          t(`offline.stages.${stage}`),
+          stage === 'absent' && formatSize(totalBytes),
+          stage === 'running' && `${percent}%`,
+        )}
+        icon={stage === 'whole' ? CircleCheck : Download}
+        look="plain"
+        compact
+        onPress={() => setOpen(true)}
+      />
+      <DownloadSheet download={download} open={open} onClose={() => setOpen(false)} />
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import DownloadIcon from 'lucide-react-native/icons/download';
+import Wifi from 'lucide-react-native/icons/wifi';
+import { useMutation } from '@tanstack/react-query';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { ToggleRow } from '@/components/ui/ToggleRow';
+import { useDownloadStatus } from '@/hooks/downloads';
+import { useAccount } from '@/hooks/services';
+import { dotted, formatSize } from '@/lib/format';
+import { t } from '@/locales';
+import type { Download } from '@/services/library/downloads';
+import { setPreferences, usePreferences } from '@/stores/preferences';
+
+export function WifiOnlySwitch() {
+  return (
+    <ToggleRow
+      icon={Wifi}
+      title={t('offline.wifiOnly')}
+      detail={t('offline.wifiOnlyHelp')}
+      value={usePreferences((preferences) => preferences.wifiOnly)}
+      onChange={(wifiOnly) => setPreferences({ wifiOnly })}
+    />
+  );
+}
+
+export function DownloadProgress({ download }: { download: Download }) {
+  const { stage, doneBytes, totalBytes, percent } = useDownloadStatus(download);
+  const total = formatSize(totalBytes);
+  const label = t(`offline.stages.${stage}`);
+  if (stage === 'whole')
+    return (
+      <Text variant="meta" tone="done">
+        {dotted(label, total)}
+      </Text>
+    );
+  return (
+    <View className="gap-0.5">
+      <Text variant="meta">{dotted(label, t('offline.sizeOf', { done: formatSize(doneBytes), total }))}</Text>
+      <ProgressBar percent={percent} label={label} caption={`${percent}%`} />
+    </View>
+  );
+}
+
+export function DownloadSheet({
+  download,
+  open,
+  onClose,
+}: {
+  download: Download;
+  open: boolean;
+  onClose: () => void;
+}) {
+  const { downloads } = useAccount().library;
+  const { stage, totalBytes, failure } = useDownloadStatus(download);
+  const start = useMutation({ mutationFn: () => downloads.want(download) });
+  const remove = useMutation({ mutationFn: () => downloads.remove(download), onMutate: onClose });
+  return (
+    <Sheet
+      open={open}
+      title={stage === 'absent' ? t('offline.downloadCourse') : download.title}
+      onClose={onClose}
+    >
+      <Text tone="soft">{t('offline.downloadHelp', { size: formatSize(totalBytes) })}</Text>
+      {stage !== 'absent' && <DownloadProgress download={download} />}
+      {stage !== 'whole' && (
+        <View className="rounded-card border border-line">
+          <WifiOnlySwitch />
+        </View>
+      )}
+      <ErrorNotice error={stage === 'failed' ? failure : start.error} />
+      {(stage === 'absent' || stage === 'failed') && (
+        <Button
+          label={t(stage === 'absent' ? 'offline.download' : 'common.retry')}
+          icon={DownloadIcon}
+          onPress={() => start.mutate()}
+        />
+      )}
+      {stage !== 'absent' && (
+        <Button
+          label={t(stage === 'whole' ? 'offline.removeDownload' : 'offline.cancelDownload')}
+          look="outline"
+          onPress={() => remove.mutate()}
+        />
+      )}
+    </Sheet>
+  );
+}

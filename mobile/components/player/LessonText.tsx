@@ -1,0 +1,63 @@
+import { useRef, useState } from 'react';
+import { Linking } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { useRelocations } from '@/hooks/lessonTracker';
+import { type Scroll, useReading } from '@/hooks/reading';
+import { useColors, useFontScale, usePaletteName } from '@/hooks/theme';
+import { usePreferences } from '@/stores/preferences';
+import { lessonDocument, type LessonTextProps } from './lessonDocument';
+
+/** Scrolls to the place, then reports from inside the page: a page that fits never scrolls for the app to see. */
+function watchFrom(ratio: number) {
+  return `(function () {
+    var page = document.documentElement;
+    var placed = false;
+    function report() {
+      if (!page.clientHeight) return;
+      var range = page.scrollHeight - page.clientHeight;
+      if (!placed) scrollTo(0, ${ratio} * range);
+      placed = true;
+      ReactNativeWebView.postMessage(JSON.stringify({ top: scrollY, range: range }));
+    }
+    onscroll = onresize = report;
+    report();
+  })(); true;`;
+}
+
+function openOutside(url: string) {
+  if (/^(https?|mailto|tel):/i.test(url)) Linking.openURL(url).catch(() => undefined);
+}
+
+export function LessonText({ tracker, onEnd, ...words }: LessonTextProps) {
+  const view = useRef<WebView>(null);
+  const reading = useReading(tracker, onEnd);
+  const [crashes, setCrashes] = useState(0);
+  // iOS ignores the system's text size here, so the page applies it and Android's own zoom is off.
+  const scale = usePreferences((preferences) => preferences.readingScale) * useFontScale();
+  const goToPlace = () => view.current?.injectJavaScript(watchFrom(reading.ratio()));
+  const revive = () => setCrashes(crashes + 1);
+  useRelocations(tracker, goToPlace);
+
+  return (
+    <WebView
+      key={crashes}
+      ref={view}
+      source={{ html: lessonDocument(words, { palette: usePaletteName(), scale }) }}
+      style={{ backgroundColor: useColors().card }}
+      textZoom={100}
+      originWhitelist={['*']}
+      allowsLinkPreview={false}
+      setSupportMultipleWindows={false}
+      onLoadEnd={goToPlace}
+      onMessage={({ nativeEvent }) => reading.onScroll(JSON.parse(nativeEvent.data) as Scroll)}
+      onOpenWindow={({ nativeEvent }) => openOutside(nativeEvent.targetUrl)}
+      onShouldStartLoadWithRequest={({ url }) => {
+        openOutside(url);
+        return url === 'about:blank';
+      }}
+      // The system ends a web view's process when memory runs short.
+      onContentProcessDidTerminate={revive}
+      onRenderProcessGone={revive}
+    />
+  );
+}

@@ -1,0 +1,125 @@
+import type { Course } from '@pathlamp/domain/courses';
+import type { Lesson } from '@pathlamp/domain/lessons';
+import { readingUnlocks } from '@pathlamp/domain/playback';
+import { clsx } from 'clsx';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { WIDTHS } from '@/constants/theme';
+import { useIsLow, useIsWide } from '@/hooks/theme';
+import { t } from '@/locales';
+import type { LessonTracker } from '@/services/lessonTracker';
+import type { StoredFile } from '@/services/library/deviceFiles';
+import type { LessonTextProps } from './lessonDocument';
+import { LessonText } from './LessonText';
+import { PdfReader } from './PdfReader';
+import { Picture } from './Picture';
+import { Recording } from './Recording';
+
+const CONTROLS_HEIGHT = 44;
+
+interface WithFile {
+  text: LessonTextProps;
+  file: StoredFile;
+  hasText: boolean;
+}
+
+/** Media above the text or, on a phone on its side, beside it. A `tall` stage has little text to leave room for. */
+function Staged({ stage, tall, children }: { stage: ReactNode; tall?: boolean; children: ReactNode }) {
+  const low = useIsLow();
+  const framed = useIsWide() && !low;
+  const { width } = useWindowDimensions();
+  const pictureHeight = (Math.min(width, WIDTHS.reading) * 9) / 16;
+  const stacked: ViewStyle = tall
+    ? { height: '72%' }
+    : { height: pictureHeight + CONTROLS_HEIGHT, maxHeight: '56%' };
+  return (
+    <View className={clsx('flex-1', low && 'flex-row')}>
+      <View style={low ? { width: '50%' } : stacked}>
+        <View className={clsx('w-full max-w-reading flex-1 self-center', framed && 'px-5 pt-5')}>
+          <View className={clsx('flex-1 overflow-hidden bg-page', framed && 'rounded-card')}>{stage}</View>
+        </View>
+      </View>
+      <View className="flex-1">{children}</View>
+    </View>
+  );
+}
+
+function PictureLesson({ text, file, hasText }: WithFile) {
+  const [shown, setShown] = useState(false);
+  const [read, setRead] = useState(!hasText);
+  const { unlock } = text.tracker;
+  useEffect(() => {
+    if (shown && read) unlock();
+  }, [shown, read, unlock]);
+  return (
+    <Staged tall={!hasText} stage={<Picture file={file} title={text.title} onShown={() => setShown(true)} />}>
+      <LessonText {...text} onEnd={() => setRead(true)} />
+    </Staged>
+  );
+}
+
+function PdfLesson({ text, file, hasText }: WithFile) {
+  const [notes, setNotes] = useState(false);
+  return (
+    <>
+      <View className="min-h-11 flex-row items-center gap-3 border-b border-line px-5">
+        <Text variant="strong" heading={2} numberOfLines={2} className="flex-1 py-1.5">
+          {text.title}
+        </Text>
+        {hasText && (
+          <Button
+            label={t(notes ? 'player.document' : 'player.notes')}
+            look="plain"
+            compact
+            onPress={() => setNotes(!notes)}
+          />
+        )}
+      </View>
+      <View className="flex-1">
+        {notes ? (
+          <LessonText {...text} />
+        ) : (
+          <PdfReader file={file} title={text.title} tracker={text.tracker} />
+        )}
+      </View>
+    </>
+  );
+}
+
+export interface LessonViewProps {
+  course: Pick<Course, 'title' | 'topic' | 'coverKey'>;
+  lesson: Pick<
+    Lesson,
+    'title' | 'bodyHtml' | 'textLength' | 'mediaKey' | 'mediaType' | 'mediaBytes' | 'durationSec'
+  >;
+  tracker: LessonTracker;
+}
+
+/** Fills its parent with a lesson of any kind. */
+export function LessonView({ course, lesson, tracker }: LessonViewProps) {
+  const { title, bodyHtml, mediaKey, mediaType } = lesson;
+  const text = { courseTitle: course.title, title, bodyHtml, tracker };
+  if (!mediaKey) return <LessonText {...text} onEnd={tracker.unlock} />;
+
+  const parts = { text, file: { name: mediaKey, bytes: lesson.mediaBytes }, hasText: lesson.textLength > 0 };
+  if (mediaType === 'image') return <PictureLesson key={mediaKey} {...parts} />;
+  if (mediaType === 'pdf') return <PdfLesson key={mediaKey} {...parts} />;
+  return (
+    <Staged
+      stage={
+        <Recording
+          key={mediaKey}
+          course={course}
+          title={title}
+          file={parts.file}
+          isAudio={mediaType === 'audio'}
+          tracker={tracker}
+        />
+      }
+    >
+      <LessonText {...text} onEnd={readingUnlocks(lesson) ? tracker.unlock : undefined} />
+    </Staged>
+  );
+}

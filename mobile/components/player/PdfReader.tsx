@@ -1,0 +1,85 @@
+import { useQuery } from '@tanstack/react-query';
+import { fromByteArray } from 'base64-js';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { FOR_THE_VISIT, useKeptFile } from '@/hooks/lessons';
+import { useRelocations } from '@/hooks/lessonTracker';
+import { useAccount } from '@/hooks/services';
+import { t } from '@/locales';
+import type { LessonTracker } from '@/services/lessonTracker';
+import type { StoredFile } from '@/services/library/deviceFiles';
+import { loadPdfPage } from './loadPdfPage';
+import { StageFailure, StagePending } from './StageMessage';
+import { ZoomButtons } from './ZoomButtons';
+
+export function PdfReader({
+  file,
+  title,
+  tracker,
+}: {
+  file: StoredFile;
+  title: string;
+  tracker: LessonTracker;
+}) {
+  const { files } = useAccount().library;
+  const kept = useKeptFile(file);
+  const code = useQuery({ queryKey: ['pdf-reader'], queryFn: loadPdfPage, ...FOR_THE_VISIT });
+  const [page, setPage] = useState(tracker.place().page);
+  const [total, setTotal] = useState(0);
+  const [zoom, setZoom] = useState(1);
+  const [failed, setFailed] = useState(false);
+  useRelocations(tracker, () => setPage(tracker.place().page));
+
+  if (!kept.data || !code.data) return <StagePending file={kept.data ? code : kept} />;
+  if (failed) return <StageFailure message={t('player.pdfFailed')} onRetry={() => setFailed(false)} />;
+
+  // A place past the end of a replaced file starts over.
+  const shown = total > 0 && page > total ? 1 : page;
+  function turnTo(next: number) {
+    setPage(next);
+    tracker.moveTo({ page: next });
+  }
+
+  const PdfPage = code.data.default;
+  return (
+    <>
+      <View className="flex-1 bg-page">
+        <PdfPage
+          bytes={file.bytes}
+          page={shown}
+          zoom={zoom}
+          label={title}
+          readRange={async (begin, end) => fromByteArray(await files.readRange(file.name, begin, end))}
+          onOpened={setTotal}
+          onFootSeen={(seen) => seen === total && tracker.unlock()}
+          onFailure={() => setFailed(true)}
+          dom={{ style: { flex: 1 }, scrollEnabled: false, contentInsetAdjustmentBehavior: 'never' }}
+        />
+      </View>
+      <View className="flex-row flex-wrap items-center justify-center border-t border-line px-2">
+        <IconButton
+          icon={ArrowLeft}
+          label={t('player.previousPage')}
+          disabled={total === 0 || shown <= 1}
+          onPress={() => turnTo(shown - 1)}
+        />
+        <Text variant="control" aria-live="polite" className="text-center">
+          {total > 0 ? t('player.pageOf', { page: shown, total }) : t('common.loading')}
+        </Text>
+        <IconButton
+          icon={ArrowRight}
+          label={t('player.nextPage')}
+          disabled={shown >= total}
+          onPress={() => turnTo(shown + 1)}
+        />
+        <View className="ml-auto flex-row">
+          <ZoomButtons zoom={zoom} onZoom={setZoom} />
+        </View>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import type { CourseDetail, CourseLesson } from '@pathlamp/domain/courses';
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { goBack } from '@/lib/navigation';
+import { t } from '@/locales';
+import { ReadingSheet } from './ReadingSheet';
+
+export function PlayerBar({ course, lesson }: { course: CourseDetail; lesson: CourseLesson }) {
+  const [adjusting, setAdjusting] = useState(false);
+  return (
+    <>
+      <View className="min-h-13 flex-row items-center px-2.5">
+        <IconButton icon={X} label={t('player.close')} onPress={() => goBack(`/course/${course.id}`)} />
+        <Text variant="control" heading={1} className="flex-1 text-center">
+          {t('player.position', { position: lesson.position, total: course.lessons.length })}
+        </Text>
+        <IconButton icon={ALargeSmall} label={t('player.reading')} onPress={() => setAdjusting(true)} />
+      </View>
+      <View className="h-[3px] bg-line">
+        <View className="h-full bg-accent" style={{ width: `${course.enrollment?.percent ?? 0}%` }} />
+      </View>
+      <ReadingSheet open={adjusting} onClose={() => setAdjusting(false)} />
+    </>
+  );
+}

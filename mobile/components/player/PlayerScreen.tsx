@@ -1,0 +1,117 @@
+import { FlashList } from '@shopify/flash-list';
+import { router, useLocalSearchParams } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LessonRow } from '@/components/courses/LessonRow';
+import { RefusedWrites } from '@/components/offline/SyncStatus';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState, Loaded } from '@/components/ui/Loaded';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenChrome } from '@/components/ui/ScreenChrome';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import { ThemeScope } from '@/components/ui/ThemeScope';
+import { useCourse } from '@/hooks/courses';
+import { useLessonText } from '@/hooks/lessons';
+import { useLessonTracker } from '@/hooks/lessonTracker';
+import { useIsLow, useIsWide } from '@/hooks/theme';
+import { t } from '@/locales';
+import { usePreferences } from '@/stores/preferences';
+import { LessonView } from './LessonView';
+import { PlayerBar } from './PlayerBar';
+import { PlayerFooter, showLesson, type Visit } from './PlayerFooter';
+
+/** The list opens this many rows above the current lesson. */
+const ROWS_BEFORE = 5;
+
+function LessonList({ course, lesson }: Visit) {
+  return (
+    <View className="w-72 border-r border-line">
+      <Text variant="subhead" heading={2} numberOfLines={3} className="p-4">
+        {course.title}
+      </Text>
+      <FlashList
+        data={course.lessons}
+        keyExtractor={({ id }) => id}
+        initialScrollIndex={lesson.position > ROWS_BEFORE ? lesson.position - ROWS_BEFORE : undefined}
+        renderItem={({ item }) => (
+          <LessonRow lesson={item} current={item === lesson} onPress={() => showLesson(item)} />
+        )}
+      />
+    </View>
+  );
+}
+
+function LessonVisit(visit: Visit) {
+  const tracker = useLessonTracker(visit.lesson, visit.preview);
+  const text = useLessonText(visit.lesson);
+  return (
+    <View className="flex-1">
+      <View className="flex-1">
+        {text.data ? (
+          <LessonView course={visit.course} lesson={text.data} tracker={tracker} />
+        ) : (
+          <ScrollView contentContainerClassName="grow justify-center">
+            {text.isFetching ? (
+              <Spinner large />
+            ) : (
+              <ErrorState
+                error={text.error}
+                offlineMessage={t('player.notOnDevice')}
+                onRetry={() => text.refetch()}
+              />
+            )}
+          </ScrollView>
+        )}
+      </View>
+      <RefusedWrites lessonId={visit.lesson.id} />
+      <PlayerFooter {...visit} tracker={tracker} />
+    </View>
+  );
+}
+
+function Player(visit: Visit) {
+  const { top, left, right } = useSafeAreaInsets();
+  const page = usePreferences((preferences) => preferences.readingPage);
+  const [wide, low] = [useIsWide(), useIsLow()];
+  return (
+    <ThemeScope palette={page ?? undefined} className="flex-1">
+      <View className="flex-1 bg-card" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
+        <ScreenChrome title={visit.lesson.title} />
+        <PlayerBar {...visit} />
+        <View className="flex-1 flex-row">
+          {wide && !low && <LessonList {...visit} />}
+          <LessonVisit key={visit.lesson.id} {...visit} />
+        </View>
+      </View>
+    </ThemeScope>
+  );
+}
+
+export function PlayerScreen() {
+  const params = useLocalSearchParams<{ courseId: string; lessonId: string; preview?: string }>();
+  const query = useCourse(params.courseId);
+  const course = query.data;
+  const lesson = course?.lessons.find(({ id }) => id === params.lessonId);
+  const preview = Boolean(params.preview && course?.canEdit);
+  if (course && lesson && (course.enrollment || preview))
+    return <Player course={course} lesson={lesson} preview={preview} />;
+
+  return (
+    <Screen title={t('player.lesson')}>
+      {/* The copy on the device may just be too old to know the lesson. */}
+      <Loaded
+        query={{ ...query, data: query.isFetching ? undefined : course }}
+        offlineMessage={t('player.notOnDevice')}
+      >
+        {({ id }) => (
+          <EmptyState icon={BookOpen} title={t(lesson ? 'player.enrollFirst' : 'player.removed')}>
+            <Button label={t('player.backToCourse')} onPress={() => router.dismissTo(`/course/${id}`)} />
+          </EmptyState>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

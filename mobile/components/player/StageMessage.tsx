@@ -1,0 +1,39 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { ScrollView, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import type { Loadable } from '@/components/ui/Loaded';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import { t } from '@/locales';
+import { messageOf, Unreachable } from '@/services/errors';
+
+/** Takes the place of media that can't be shown. */
+export function StageFailure({ message, onRetry }: { message: string; onRetry: () => unknown }) {
+  return (
+    <ScrollView
+      role="alert"
+      className="absolute inset-0 bg-dusk"
+      contentContainerClassName="grow items-center justify-center gap-3 p-5"
+    >
+      <Text tone="white" className="text-center">
+        {message}
+      </Text>
+      <Button label={t('common.retry')} icon={RotateCw} look="glass" compact onPress={onRetry} />
+    </ScrollView>
+  );
+}
+
+/** Takes the place of a file that isn't on the device yet. */
+export function StagePending({ file }: { file: Loadable<unknown> & { percent?: number } }) {
+  if (file.error && !file.isFetching) {
+    const message = file.error instanceof Unreachable ? t('player.fileOffline') : messageOf(file.error);
+    return <StageFailure message={message} onRetry={() => file.refetch()} />;
+  }
+  return (
+    <View className="w-48 flex-1 justify-center gap-4 self-center">
+      <Spinner large />
+      {file.percent ? <ProgressBar percent={file.percent} label={t('player.fileArriving')} /> : null}
+    </View>
+  );
+}

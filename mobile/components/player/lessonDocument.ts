@@ -1,0 +1,45 @@
+import { type PaletteName, PALETTES, WIDTHS } from '@/constants/theme';
+import type { LessonTracker } from '@/services/lessonTracker';
+import { proseCss } from './prose';
+
+export interface LessonWords {
+  courseTitle: string;
+  title: string;
+  bodyHtml: string;
+}
+
+export interface LessonTextProps extends LessonWords {
+  tracker: LessonTracker;
+  /** Called whenever the end of the text is on screen. */
+  onEnd?: () => void;
+}
+
+interface PageLook {
+  palette: PaletteName;
+  scale: number;
+  fontFaces?: string;
+}
+
+const escapeText = (text: string) => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+
+/** A lesson as a page that can run no script and load nothing but the app's own font. */
+export function lessonDocument(
+  { courseTitle, title, bodyHtml }: LessonWords,
+  { palette, scale, fontFaces = '' }: PageLook,
+) {
+  const colors = PALETTES[palette];
+  return `<!doctype html><html lang="en"><head>
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; font-src 'self'; form-action 'none'">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="referrer" content="no-referrer">
+<base target="_blank">
+<style>${fontFaces}
+  html { background: ${colors.card}; color-scheme: ${palette === 'dark' ? 'dark' : 'light'}; font-size: ${scale * 100}%; -webkit-text-size-adjust: 100%; }
+  body { box-sizing: border-box; max-width: ${WIDTHS.reading}px; margin: 0 auto; padding: 20px; }
+  header p { margin: 0 !important; color: ${colors['gold-ink']}; font-size: 0.72em; font-weight: 600; line-height: 1.4; letter-spacing: 1px; text-transform: uppercase; }
+  h1 { margin: 0.2em 0 0.55em; font-size: 1.34em; line-height: 1.25; letter-spacing: -0.3px; }
+  ${proseCss(palette)}
+</style></head>
+<body class="prose"><header><p dir="auto">${escapeText(courseTitle)}</p><h1 dir="auto">${escapeText(title)}</h1></header>${bodyHtml}</body></html>`;
+}

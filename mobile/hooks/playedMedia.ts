@@ -1,0 +1,29 @@
+import { maxBytes } from '@pathlamp/domain/media';
+import { secondsToUnlock } from '@pathlamp/domain/playback';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { useStore } from 'zustand';
+import type { LessonTracker } from '@/services/lessonTracker';
+import type { StoredFile } from '@/services/library/deviceFiles';
+import { useDownloadHold } from './downloads';
+import { useAccount } from './services';
+
+/** Whether the player itself keeps what it streams. A browser's can't, and iOS's refuses audio. */
+export function playerCaches(isAudio: boolean) {
+  return Platform.OS === 'android' || (Platform.OS === 'ios' && !isAudio);
+}
+
+/** Copies a recording to the device once it plays. A large one must first be played through, where downloads may run. */
+export function useKeepPlayed({ name, bytes }: StoredFile, tracker: LessonTracker, playing: boolean) {
+  const { media } = useAccount().library;
+  const playedThrough = useStore(
+    tracker.state,
+    ({ played, durationSec }) => durationSec !== null && secondsToUnlock(played, durationSec) === 0,
+  );
+  const hold = useDownloadHold();
+  const wanted = playing && (bytes <= maxBytes('audio') || (playedThrough && !hold));
+  useEffect(() => {
+    // It streams just as well without the copy.
+    if (wanted) media.keep({ name, bytes }).catch(() => undefined);
+  }, [media, name, bytes, wanted]);
+}

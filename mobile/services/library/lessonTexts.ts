@@ -1,0 +1,72 @@
+import type { Lesson } from '@pathlamp/domain/lessons';
+import { DiskFull, isPassing } from '../errors';
+import type { DeviceFiles, StoredFile } from './deviceFiles';
+
+type LessonVersion = Pick<Lesson, 'id' | 'version'>;
+
+const nameOf = ({ id, version }: LessonVersion) => `${id}.${version}.json`;
+
+export const isLessonText = ({ name }: StoredFile) => name.endsWith('.json');
+
+/** Lessons' texts on the device, one file each. A version that is here is never fetched again. */
+export function createLessonTexts(
+  files: DeviceFiles,
+  stored: StoredFile[],
+  fetchLesson: (id: string) => Promise<Lesson>,
+) {
+  const versions = new Map(
+    stored.map(({ name }) => {
+      const [id = '', version] = name.split('.');
+      return [id, Number(version)];
+    }),
+  );
+  let keeping: Promise<unknown> = Promise.resolve();
+
+  const has = ({ id, version }: LessonVersion) => (versions.get(id) ?? 0) >= version;
+
+  async function readStored(id: string) {
+    const version = versions.get(id);
+    if (!version) return undefined;
+    try {
+      return JSON.parse(await files.readText(nameOf({ id, version }))) as Lesson;
+    } catch {
+      // Cut short by a crash or a full disk.
+      versions.delete(id);
+      return undefined;
+    }
+  }
+
+  async function store(lesson: Lesson) {
+    const older = versions.get(lesson.id);
+    await files.writeText(nameOf(lesson), JSON.stringify(lesson)).catch(() => Promise.reject(new DiskFull()));
+    versions.set(lesson.id, lesson.version);
+    if (older && older !== lesson.version) await files.remove(nameOf({ id: lesson.id, version: older }));
+  }
+
+  async function read(wanted: LessonVersion) {
+    const copy = await readStored(wanted.id);
+    if (copy && has(wanted)) return copy;
+    try {
+      const lesson = await fetchLesson(wanted.id);
+      // A full disk doesn't stop the reading.
+      await store(lesson).catch(() => undefined);
+      return lesson;
+    } catch (error) {
+      if (copy && isPassing(error)) return copy;
+      throw error;
+    }
+  }
+
+  /** Fetches what is missing, one lesson at a time, so that a thin connection stays free for the learner. */
+  function keep(lessons: LessonVersion[]) {
+    const kept = keeping.then(async () => {
+      for (const lesson of lessons) if (!has(lesson)) await store(await fetchLesson(lesson.id));
+    });
+    keeping = kept.catch(() => undefined);
+    return kept;
+  }
+
+  return { has, read, keep };
+}
+
+export type LessonTexts = ReturnType<typeof createLessonTexts>;
