@@ -1,6 +1,8 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) } },
   test: {
     include: ['test/{domain,api,operations}/**/*.test.ts'],
     setupFiles: ['test/support/seed.ts'],

@@ -35,33 +35,38 @@ export function usePlayback(
     }),
   );
   const savedSecond = () => startingSecond(tracker.place().positionSec, tracker.state.getState().durationSec);
-  const [second, setSecond] = useState(savedSecond);
+  const [second = savedSecond(), setSecond] = useState<number>();
   const [status, setStatus] = useState<VideoPlayerStatus>('loading');
   const [playing, setPlaying] = useState(false);
   const [started, setStarted] = useState(false);
   const loaded = useRef<VideoPlayer>(undefined);
 
-  function goTo(target: number) {
-    setSecond(target);
-    if (loaded.current !== player) return;
+  function movePlayhead(target: number) {
     tracker.seeking(target);
     steer(player, { currentTime: target });
+  }
+
+  function goTo(target: number) {
+    setSecond(target);
+    if (loaded.current === player) movePlayhead(target);
   }
 
   function report(currentTime: number, isPlaying: boolean) {
     if (tracker.reportPlayhead(currentTime, isPlaying ? player.playbackRate : 0)) setSecond(currentTime);
   }
 
-  function onStatus(next: VideoPlayerStatus) {
-    setStatus(next);
+  function resumeIfReady(next: VideoPlayerStatus) {
     // It is ready again after each seek, but resumes only once.
     if (next !== 'readyToPlay' || loaded.current === player) return;
     loaded.current = player;
     if (player.duration > 0 && Number.isFinite(player.duration)) tracker.setDuration(player.duration);
-    goTo(savedSecond());
+    movePlayhead(savedSecond());
   }
 
-  useEventListener(player, 'statusChange', (event) => onStatus(event.status));
+  useEventListener(player, 'statusChange', (event) => {
+    setStatus(event.status);
+    resumeIfReady(event.status);
+  });
   useEventListener(player, 'timeUpdate', ({ currentTime }) => report(currentTime, player.playing));
   useEventListener(player, 'playingChange', ({ isPlaying }) => {
     setPlaying(isPlaying);
@@ -70,7 +75,7 @@ export function usePlayback(
   });
 
   // A file on the device can be ready before the listeners are.
-  const catchUp = useEffectEvent(() => onStatus(player.status));
+  const catchUp = useEffectEvent(() => resumeIfReady(player.status));
   useEffect(() => {
     catchUp();
     // A phone's player is released by now and would throw. A browser's is never released, and would tick on.
@@ -91,6 +96,7 @@ export function usePlayback(
     if (playing) return player.pause();
     if (duration && second >= duration - 0.5) seek(0);
     setStarted(true);
+    setStatus(player.status === 'idle' ? 'loading' : player.status);
     player.play();
   }
 

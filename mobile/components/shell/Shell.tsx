@@ -5,6 +5,7 @@ import { AppState, useColorScheme } from 'react-native';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { Toasts } from '@/components/ui/Toasts';
 import { useFontsSettled } from '@/constants/fonts';
+import { useSystemPartsAppearance } from '@/hooks/appearance';
 import { useServices } from '@/hooks/services';
 import { createQueryClient } from '@/services/account/queries';
 import { useConnection, watchConnection } from '@/stores/connection';
@@ -40,6 +41,7 @@ export function Shell({ children }: { children: ReactNode }) {
   const [signedOutQueries] = useState(createQueryClient);
   const ready = [useFontsSettled(), useStoresRestored()].every(Boolean);
 
+  useSystemPartsAppearance();
   useEffect(() => watchConnection(origin), [origin]);
   useEffect(() => {
     if (ready) SplashScreen.hide();

@@ -1,0 +1,127 @@
+import { withWrites } from '@pathlamp/domain/completion';
+import { coursesApi } from '@pathlamp/domain/courses';
+import fc from 'fast-check';
+import { expect, test, vi } from 'vitest';
+import { openAccount } from '@/services/account';
+import { keyOf } from '@/services/account/queries';
+import { createHttpApi } from '@/services/api';
+import { Unreachable } from '@/services/errors';
+import { DAY, MINUTE, startWorld } from '../support/server';
+
+vi.mock('expo-crypto', () => import('node:crypto'));
+
+const world = await startWorld();
+const church = await world.church();
+const ruth = await church.member();
+const http = createHttpApi(world.origin);
+
+function memoryShelf(entries) {
+  return {
+    readAll: async () => structuredClone([...entries]),
+    write: async (name, value) => void entries.set(name, structuredClone(value)),
+    remove: async (names) => names.forEach((name) => entries.delete(name)),
+  };
+}
+
+/** The app's real cache, queue and sync, against the real server, over a network that misbehaves on request. */
+async function createDevice(courseId, clockError) {
+  const shelves = { reads: new Map(), queue: new Map(), downloads: new Map() };
+  const stragglers = [];
+  const clock = () => new Date(world.clock.now().getTime() + clockError);
+  const queryKey = keyOf(coursesApi.get, { courseId });
+  let network = 'good';
+  let account;
+
+  async function call(...request) {
+    const send = () => http.call(...request);
+    if (network === 'repeats' || network === 'loses the reply') await send();
+    if (network === 'delays') stragglers.push(send);
+    if (network === 'good' || network === 'repeats') return send();
+    throw new Unreachable();
+  }
+
+  const device = {
+    async restart() {
+      account?.close();
+      account = await openAccount({
+        userId: ruth.id,
+        api: { call },
+        clock,
+        shelf: (name) => memoryShelf(shelves[name]),
+        files: { list: async () => [] },
+        session: { token: () => ruth.token, onTokenRefused() {}, onContact() {} },
+      });
+    },
+    sync(conditions) {
+      network = conditions;
+      return account.sync.run();
+    },
+    learn(write) {
+      const time = clock().toISOString();
+      return account.queue.add({ courseId, write: { ...write, occurredAt: time, completedAt: time } });
+    },
+    read: () =>
+      account.queryClient.prefetchQuery({
+        queryKey,
+        queryFn: () => account.call(coursesApi.get, { courseId }),
+        meta: { keep: { essential: () => true } },
+        staleTime: 0,
+      }),
+    deliverStragglers: () => Promise.all(stragglers.splice(0).map((send) => send())),
+    unsent: () => account.queue.state.getState().entries.map(({ write }) => write),
+    shown: () => withWrites(account.queryClient.getQueryData(queryKey), device.unsent()),
+    close: () => account.close(),
+  };
+  await device.restart();
+  await device.read();
+  return device;
+}
+
+const step = fc.record({
+  device: fc.nat(1),
+  lesson: fc.nat(2),
+  positionSec: fc.nat(600),
+  completed: fc.boolean(),
+  network: fc.constantFrom('good', 'drops', 'repeats', 'loses the reply', 'delays'),
+  afterwards: fc.constantFrom('restart', 'read', 'deliverStragglers', undefined),
+});
+const clockError = fc.constantFrom(0, 5 * MINUTE, -3 * DAY, 400 * DAY, -9000 * DAY);
+
+async function bothEndAtTheServersState(steps, clockErrors) {
+  const course = await church.course({ lessons: 3 });
+  await ruth.enroll(course);
+  const pointsBefore = await ruth.points();
+  const devices = await Promise.all(clockErrors.map((error) => createDevice(course.id, error)));
+  const truth = course.lessons.map(() => ({ positionSec: 0, completed: false }));
+  const ticks = [new Set(), new Set()];
+
+  for (const { device: which, lesson, positionSec, completed, network, afterwards } of steps) {
+    const device = devices[which];
+    world.clock.advance(3000);
+    await device.learn({ lessonId: course.lessons[lesson].id, positionSec, completed });
+    truth[lesson] = { positionSec, completed: completed || truth[lesson].completed };
+    if (completed) ticks[which].add(lesson);
+    await device.sync(network);
+    await device[afterwards]?.();
+    for (const ticked of ticks[which]) expect(device.shown().lessons[ticked].completed).toBe(true);
+  }
+
+  for (const device of devices) await device.sync('good');
+  for (const device of devices) await device.deliverStragglers();
+  const onServer = await ruth.get(`/courses/${course.id}`);
+  const done = truth.filter(({ completed }) => completed).length;
+  expect(onServer.lessons).toMatchObject(truth);
+  expect((await ruth.points()) - pointsBefore).toBe(done * 10 + (done === 3 ? 50 : 0));
+  for (const device of devices) {
+    await device.read();
+    expect([device.unsent(), device.shown()]).toEqual([[], onServer]);
+    device.close();
+  }
+}
+
+test('two devices with dropped, repeated and delayed requests, restarts and wrong clocks end at the server’s state', async () => {
+  const steps = fc.array(step, { minLength: 4, maxLength: 20 });
+  await fc.assert(fc.asyncProperty(steps, fc.tuple(clockError, clockError), bothEndAtTheServersState), {
+    numRuns: 30,
+  });
+});

@@ -1,0 +1,146 @@
+import { button, expect, openAs, setTextSize, test, text } from '../support/browser';
+import { longText } from '../support/learner';
+import {
+  completeAndGoOn,
+  lessonText,
+  markComplete,
+  playhead,
+  playUntil,
+  scrollTextTo,
+} from '../support/player';
+
+async function enrolledIn(world, lessons) {
+  const church = await world.church();
+  const [course, ruth] = await Promise.all([church.course({ lessons }), church.member()]);
+  await ruth.enroll(course);
+  return {
+    ruth,
+    lessons: course.lessons,
+    pathOf: (index) => `/course/${course.id}/lesson/${course.lessons[index].id}`,
+    onServer: async (index) => (await ruth.get(`/courses/${course.id}`)).lessons[index],
+  };
+}
+
+test('a video unlocks by what has played across restarts, and not by dragging', async ({ page, world }) => {
+  const { ruth, pathOf } = await enrolledIn(world, [{ file: 'video-100s.mp4', durationSec: 100 }]);
+  await openAs(page, ruth, pathOf(0));
+  const slider = page.getByRole('slider');
+  await slider.hover();
+  const { x, y, width, height } = await slider.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + 10 + (width - 20) * 0.955, y + height / 2, { steps: 5 });
+  await page.mouse.up();
+  await expect.poll(() => playhead(page)).toBe(95);
+  await expect(text(page, 'Watch 90 more seconds to complete this lesson')).toBeVisible();
+
+  await slider.press('Home');
+  await playUntil(page, 50);
+  await expect(markComplete(page)).toBeDisabled();
+  await page.reload();
+  await expect.poll(() => playhead(page)).toBeGreaterThanOrEqual(50);
+  await playUntil(page, 91);
+  await expect(markComplete(page)).toBeEnabled();
+  await page.reload();
+  await expect(markComplete(page)).toBeEnabled();
+  await button(page, 'Full screen').click();
+  await expect(page.locator('video:fullscreen')).toHaveAttribute('controls');
+});
+
+test('a place past the end of a replaced file starts from the beginning', async ({ page, world }) => {
+  const { ruth, lessons, pathOf } = await enrolledIn(world, [
+    { file: 'audio-4s.mp3' },
+    { file: 'one-page.pdf' },
+  ]);
+  for (const lesson of lessons) await ruth.stopAt(lesson, 250, { page: 12 });
+  await openAs(page, ruth, pathOf(0));
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', '0:00 of 0:04');
+  await button(page, 'Play').click();
+  await completeAndGoOn(page);
+  await expect(text(page, 'Page 1 of 1')).toBeVisible();
+});
+
+test('one line of text on a tablet, an image alone and a one-page PDF can each be completed', async ({
+  page,
+  world,
+}) => {
+  const { ruth, pathOf } = await enrolledIn(world, [
+    {},
+    { file: 'image.png', bodyHtml: '' },
+    { file: 'one-page.pdf', bodyHtml: '' },
+  ]);
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await openAs(page, ruth, pathOf(0));
+  await completeAndGoOn(page);
+  await expect(button(page, /Completed Lesson 1/)).toBeVisible();
+
+  await button(page, 'Enlarge the picture').click();
+  await button(page, 'Zoom in').click();
+  await expect
+    .poll(async () => (await page.getByRole('dialog').locator('img').boundingBox()).width)
+    .toBe(820 * 1.75);
+  await page.keyboard.press('Escape');
+  await completeAndGoOn(page);
+  await markComplete(page).click();
+  await expect.poll(ruth.points).toBe(80);
+});
+
+test('text and PDF resume at their place on another device, and links open outside the lesson', async ({
+  page,
+  context,
+  browser,
+  world,
+}) => {
+  const bodyHtml = `<p><a href="${world.origin}/api/health">Further reading</a></p>${longText(60)}`;
+  const { ruth, pathOf, onServer } = await enrolledIn(world, [{ bodyHtml }, { file: 'forty-pages.pdf' }]);
+  await openAs(page, ruth, pathOf(0));
+  const [outside] = await Promise.all([
+    context.waitForEvent('page'),
+    lessonText(page).getByText('Further reading').click(),
+  ]);
+  await expect(outside).toHaveURL(/health/);
+  await outside.close();
+
+  await scrollTextTo(page, 0.6);
+  await expect(markComplete(page)).toBeDisabled();
+  await button(page, 'Next').click();
+  for (let turns = 0; turns < 2; turns++) await button(page, 'Next page').click();
+  await expect(page.locator('canvas')).toHaveText(/Reading plan, day 3/);
+  await button(page, 'Close lesson').click();
+  await expect.poll(async () => (await onServer(1)).page).toBe(3);
+
+  const tablet = await (await browser.newContext({ viewport: { width: 820, height: 1180 } })).newPage();
+  await openAs(tablet, ruth);
+  await button(tablet, 'Resume').click();
+  const ratio = () =>
+    lessonText(tablet)
+      .locator('html')
+      .evaluate((html) => html.scrollTop / (html.scrollHeight - html.clientHeight));
+  await expect.poll(ratio).toBeCloseTo(0.6, 2);
+  await button(tablet, 'Text size and page').click();
+  await button(tablet, 'Larger text').click();
+  await tablet.getByRole('radio', { name: 'Sepia' }).click();
+  await button(tablet, 'Close').click();
+  await expect(lessonText(tablet).locator('html')).toHaveCSS('background-color', 'rgb(248, 241, 224)');
+  await expect.poll(ratio).toBeCloseTo(0.6, 2);
+  await scrollTextTo(tablet, 1);
+  await completeAndGoOn(tablet);
+  await expect(text(tablet, 'Page 3 of 40')).toBeVisible();
+  await expect(markComplete(tablet)).toBeDisabled();
+  await tablet.context().close();
+});
+
+test('at 200% text on a screen 320 wide, the body scales and "Mark complete" can be reached', async ({
+  page,
+  world,
+}) => {
+  const { ruth, pathOf } = await enrolledIn(world, [{ bodyHtml: longText(3) }]);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await setTextSize(page, 200);
+  await openAs(page, ruth, pathOf(0));
+  await expect(lessonText(page).getByText('Part 1.')).toHaveCSS('font-size', '36px');
+  await scrollTextTo(page, 1);
+  await expect(markComplete(page)).toBeEnabled();
+  await expect(markComplete(page)).toBeInViewport({ ratio: 1 });
+  await markComplete(page).click();
+  await expect.poll(ruth.points).toBe(60);
+});
