@@ -40,8 +40,9 @@ export interface MemberTotals {
   done: number;
 }
 
-export function headcount({ onTrack, idle, done }: MemberTotals) {
-  return onTrack + idle + done;
+/** How many have the status or, without one, how many there are in all. */
+export function headcount({ onTrack, idle, done }: MemberTotals, status?: MemberStatus) {
+  return status ? { 'on-track': onTrack, idle, done }[status] : onTrack + idle + done;
 }
 
 export interface MemberCounts {

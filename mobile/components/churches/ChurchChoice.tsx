@@ -10,19 +10,21 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { FormField } from '@/components/ui/TextField';
 import { useCreateChurch, useJoinChurch } from '@/hooks/churches';
 import { t } from '@/locales';
+import { ChurchFields, useChurchForm } from './ChurchDetails';
+import { ContactConsent, useContactForm } from './ContactConsent';
 
 export function useChurchChoice() {
   const [way, setWay] = useState<'join' | 'create'>('join');
   const joinForm = useForm({ resolver: zodResolver(churchesApi.join.input), defaultValues: { code: '' } });
-  const createForm = useForm({
-    resolver: zodResolver(churchesApi.create.input),
-    defaultValues: { name: '', city: '' },
-  });
+  const createForm = useChurchForm();
+  const contactForm = useContactForm();
   const join = useJoinChurch();
   const create = useCreateChurch();
 
   function submit(onSuccess: () => void) {
-    if (way === 'join') void joinForm.handleSubmit((input) => join.mutate(input, { onSuccess }))();
+    const joinWith = ({ code }: { code: string }) =>
+      contactForm.handleSubmit((contact) => join.mutate({ code, ...contact }, { onSuccess }))();
+    if (way === 'join') void joinForm.handleSubmit(joinWith)();
     else void createForm.handleSubmit((input) => create.mutate(input, { onSuccess }))();
   }
 
@@ -30,6 +32,7 @@ export function useChurchChoice() {
     way,
     setWay,
     joinForm,
+    contactForm,
     createForm,
     join,
     create,
@@ -65,6 +68,7 @@ export function ChurchChoice({ choice, onSubmit }: ChurchChoiceProps) {
           onSubmitEditing={onSubmit}
         />
         <ErrorNotice error={choice.join.error} />
+        <ContactConsent form={choice.contactForm} />
       </ChoiceCard>
       <ChoiceCard
         icon={Church}
@@ -73,19 +77,7 @@ export function ChurchChoice({ choice, onSubmit }: ChurchChoiceProps) {
         chosen={way === 'create'}
         onPress={() => setWay('create')}
       >
-        <FormField
-          control={createForm.control}
-          name="name"
-          label={t('churches.name')}
-          autoCapitalize="words"
-        />
-        <FormField
-          control={createForm.control}
-          name="city"
-          label={t('churches.city')}
-          autoCapitalize="words"
-          onSubmitEditing={onSubmit}
-        />
+        <ChurchFields form={createForm} onSubmit={onSubmit} />
         <ErrorNotice error={choice.create.error} />
       </ChoiceCard>
     </View>

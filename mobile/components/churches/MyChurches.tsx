@@ -6,11 +6,14 @@ import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
+import { useSelectedChurch } from '@/hooks/me';
 import { t } from '@/locales';
 import { ChurchChoice, useChurchChoice } from './ChurchChoice';
 import { ChurchList } from './ChurchSwitcher';
+import { ContactSharingRow } from './ContactSharingRow';
+import { LeaveChurchRow } from './LeaveChurchRow';
 
-function AddChurch({ onDone }: { onDone: () => void }) {
+export function AddChurch({ onDone }: { onDone: () => void }) {
   const choice = useChurchChoice();
   const submit = () => choice.submit(onDone);
   return (
@@ -22,12 +25,15 @@ function AddChurch({ onDone }: { onDone: () => void }) {
 }
 
 export function MyChurches() {
+  const church = useSelectedChurch();
   const [adding, setAdding] = useState(false);
   return (
     <Section title={t('churches.yourChurches')} icon={Church}>
       <ChurchList />
       <RowGroup>
         <Row icon={Plus} title={t('churches.add')} onPress={() => setAdding(true)} />
+        {church && <ContactSharingRow church={church} />}
+        {church && <LeaveChurchRow key={church.churchId} church={church} />}
       </RowGroup>
       <Sheet open={adding} title={t('churches.add')} onClose={() => setAdding(false)}>
         <AddChurch onDone={() => setAdding(false)} />

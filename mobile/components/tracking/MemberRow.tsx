@@ -1,14 +1,12 @@
 import type { Member, MemberStatus } from '@pathlamp/domain/tracking';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ComponentProps } from 'react';
-import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { ChoiceRow } from '@/components/ui/ChoiceCard';
-import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
 import { t } from '@/locales';
+import { Remark } from './Remark';
 import { standingOf } from './wording';
 
 const LOOKS = { 'on-track': 'steady', idle: 'idle', done: 'done' } as const;
@@ -28,12 +26,7 @@ export function MemberRow({ member, ...row }: { member: Member } & Partial<Compo
       {...row}
     >
       {member.due === 'check-again' && row.detail === undefined && (
-        <View className="flex-row items-center gap-1.5">
-          <Icon as={BellRing} tone="gold-ink" size={13} />
-          <Text variant="tag" tone="gold-ink" className="shrink">
-            {t('tracking.timeToCheck')}
-          </Text>
-        </View>
+        <Remark icon={BellRing} tone="gold-ink" text={t('tracking.timeToCheck')} />
       )}
     </Row>
   );

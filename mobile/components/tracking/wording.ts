@@ -1,4 +1,4 @@
-import type { Member } from '@pathlamp/domain/tracking';
+import type { CourseCounts, Member } from '@pathlamp/domain/tracking';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
@@ -39,5 +39,16 @@ export function standingOf({ status, lastActivityAt, joinedAt, followedUpAt, due
     followedUpAt
       ? t('tracking.notContactedSince', { day: shortDay(followedUpAt) })
       : t('tracking.notContacted'),
+  );
+}
+
+export function countsOf({ enrolled, active, completed, visibility, archived }: CourseCounts) {
+  return dotted(
+    visibility === 'draft' && t(archived ? 'tracking.courses.archived' : 'tracking.courses.withdrawn'),
+    t('tracking.courses.counts', {
+      enrolled: formatCount(enrolled),
+      active: formatCount(active),
+      completed: formatCount(completed),
+    }),
   );
 }

@@ -22,7 +22,7 @@ export const churches = {
     leadersSee:
       'Your leaders see your name, your progress and certificates in their courses, and when you last worked on one. They never see what you study elsewhere.',
     share: 'Let my leaders contact me',
-    shareHelp: 'Shares your email address. You can change this in Profile.',
+    shareHelp: 'Shares your email address. You can change this at any time in Profile.',
     phone: 'Phone number (optional)',
     phoneHint: 'Add it if they may call or text you too.',
     title: 'Contact sharing',
@@ -43,7 +43,6 @@ export const churches = {
     title: 'You’re invited',
     group: 'With the group {{name}}',
     join: 'Join {{name}}',
-    notNow: 'Not now',
     welcome: 'Welcome to {{name}}',
     groupSees:
       'This group’s leaders will see your progress in the church’s courses, and any contact details that you share with the church.',
@@ -76,6 +75,8 @@ export const churches = {
     editDetails: 'Change name and city',
     members: 'Members and roles',
     you: 'You',
+    leaders: 'Leaders',
+    admins: 'Admins',
     joined: 'Joined {{day}}',
     role: 'Role',
     saveRole: 'Save role',

@@ -1,0 +1,1 @@
+export { CourseInsightScreen as default } from '@/components/tracking/CourseInsightScreen';

@@ -1,0 +1,1 @@
+export { RemovedMembersScreen as default } from '@/components/churches/RemovedMembersScreen';

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type Church, churchFields } from '@pathlamp/domain/churches';
+import ChurchIcon from 'lucide-react-native/icons/church';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { FormField } from '@/components/ui/TextField';
+import { useUpdateChurch } from '@/hooks/churches';
+import { t } from '@/locales';
+
+export function useChurchForm(saved?: Church) {
+  return useForm({
+    resolver: zodResolver(churchFields),
+    defaultValues: { name: '', city: '' },
+    values: saved && { name: saved.name, city: saved.city },
+  });
+}
+
+export function ChurchFields({
+  form,
+  onSubmit,
+}: {
+  form: ReturnType<typeof useChurchForm>;
+  onSubmit: () => void;
+}) {
+  return (
+    <>
+      <FormField control={form.control} name="name" label={t('churches.name')} autoCapitalize="words" />
+      <FormField
+        control={form.control}
+        name="city"
+        label={t('churches.city')}
+        autoCapitalize="words"
+        onSubmitEditing={onSubmit}
+      />
+    </>
+  );
+}
+
+export function ChurchDetails({ church, canEdit }: { church: Church; canEdit: boolean }) {
+  const [editing, setEditing] = useState(false);
+  const form = useChurchForm(church);
+  const update = useUpdateChurch();
+  const close = () => setEditing(false);
+  const save = () =>
+    void form.handleSubmit((fields) =>
+      update.mutate({ churchId: church.id, ...fields }, { onSuccess: close }),
+    )();
+  const edit = (
+    <IconButton
+      icon={Pencil}
+      label={t('churches.settings.editDetails')}
+      tone="accent"
+      className="-mr-2"
+      onPress={() => setEditing(true)}
+    />
+  );
+  return (
+    <Card>
+      <Row icon={ChurchIcon} title={church.name} detail={church.city} trailing={canEdit && edit} />
+      <Sheet open={editing} title={t('churches.settings.details')} onClose={close}>
+        <ChurchFields form={form} onSubmit={save} />
+        <ErrorNotice error={update.error} />
+        <Button label={t('common.save')} busy={update.isPending} onPress={save} />
+      </Sheet>
+    </Card>
+  );
+}

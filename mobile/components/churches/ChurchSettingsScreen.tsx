@@ -1,0 +1,139 @@
+import type { Membership } from '@pathlamp/domain/churches';
+import type { Member } from '@pathlamp/domain/tracking';
+import { router } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserX from 'lucide-react-native/icons/user-x';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { LeadersOnly } from '@/components/tracking/LeadersOnly';
+import { MemberRow } from '@/components/tracking/MemberRow';
+import { openMember } from '@/components/tracking/navigation';
+import { PeopleList } from '@/components/tracking/PeopleList';
+import { shortDay } from '@/components/tracking/wording';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Chips } from '@/components/ui/Chips';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Loaded } from '@/components/ui/Loaded';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { Section } from '@/components/ui/Section';
+import { useChurch } from '@/hooks/churches';
+import { useDebounced } from '@/hooks/debounce';
+import { useIsWide } from '@/hooks/theme';
+import { useMembers } from '@/hooks/tracking';
+import { dotted } from '@/lib/format';
+import { t } from '@/locales';
+import { ChurchDetails } from './ChurchDetails';
+import { InviteCard } from './InviteCard';
+import { RegenerateCode } from './RegenerateCode';
+import { RoleSheet } from './RoleSheet';
+
+const ROLE_OPTIONS = [
+  { value: undefined, label: t('tracking.filters.all') },
+  { value: 'leader' as const, label: t('churches.settings.leaders') },
+  { value: 'admin' as const, label: t('churches.settings.admins') },
+];
+
+function About({ churchId, isAdmin }: { churchId: string; isAdmin: boolean }) {
+  return (
+    <Loaded query={useChurch(churchId)} skeletonCards={2}>
+      {(church) => (
+        <>
+          <ChurchDetails church={church} canEdit={isAdmin} />
+          <Section title={t('churches.invite.title')} icon={UserPlus}>
+            <InviteCard churchName={church.name} inviteCode={church.inviteCode}>
+              {isAdmin && <RegenerateCode churchId={churchId} />}
+            </InviteCard>
+          </Section>
+          {isAdmin && (
+            <Card>
+              <Row
+                icon={UserX}
+                title={t('churches.removed.title')}
+                detail={t('churches.removed.rowHelp')}
+                onPress={() => router.navigate('/lead/removed')}
+              />
+            </Card>
+          )}
+        </>
+      )}
+    </Loaded>
+  );
+}
+
+function Settings({ church }: { church: Membership }) {
+  const { churchId } = church;
+  const isAdmin = church.role === 'admin';
+  const [typed, setTyped] = useState('');
+  const [role, setRole] = useState<Member['role']>();
+  const [editing, setEditing] = useState<Member>();
+  const members = useMembers({ churchId, role, order: 'name', query: useDebounced(typed.trim()) });
+  const wide = useIsWide();
+  const about = <About churchId={churchId} isAdmin={isAdmin} />;
+
+  const header = (
+    <View className="gap-6 pb-3">
+      {!wide && about}
+      <Section title={t('churches.settings.members')} icon={Users}>
+        <SearchField label={t('tracking.filters.search')} value={typed} onChange={setTyped} />
+        <Chips label={t('churches.settings.role')} options={ROLE_OPTIONS} value={role} onChange={setRole} />
+      </Section>
+    </View>
+  );
+
+  const row = (member: Member) => (
+    <MemberRow
+      member={member}
+      detail={dotted(
+        member.userId === church.userId && t('churches.settings.you'),
+        t('churches.settings.joined', { day: shortDay(member.joinedAt) }),
+      )}
+      trailing={
+        <Badge
+          label={t(`churches.roles.${member.role}`)}
+          look={member.role === 'disciple' ? 'neutral' : 'gold'}
+        />
+      }
+      onPress={() => (isAdmin ? setEditing(member) : openMember(member.userId))}
+    />
+  );
+
+  return (
+    <Screen title={t('churches.settings.title')} parent="/lead" scrolls={false}>
+      <View className="w-full max-w-page flex-1 flex-row self-center">
+        {wide && (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            className="flex-1"
+            contentContainerClassName="gap-6 pb-10 pl-5 pr-1 pt-2"
+          >
+            {about}
+          </ScrollView>
+        )}
+        <View className="flex-1">
+          <PeopleList
+            query={members}
+            header={header}
+            row={row}
+            empty={
+              <EmptyState
+                icon={SearchX}
+                title={t('tracking.filters.noMatch')}
+                message={t('tracking.filters.noMatchHelp')}
+              />
+            }
+          />
+        </View>
+      </View>
+      {editing && <RoleSheet church={church} member={editing} onClose={() => setEditing(undefined)} />}
+    </Screen>
+  );
+}
+
+export function ChurchSettingsScreen() {
+  return <LeadersOnly screen={Settings} />;
+}

@@ -1,0 +1,90 @@
+import { type Membership, ROLES } from '@pathlamp/domain/churches';
+import type { Member } from '@pathlamp/domain/tracking';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { toast } from '@/components/ui/Toasts';
+import { useChangeRole, useRemoveMember } from '@/hooks/churches';
+import { t } from '@/locales';
+
+interface RoleSheetProps {
+  church: Membership;
+  member: Member;
+  onClose: () => void;
+}
+
+/** Removal is confirmed within this sheet, since iOS can't open one modal while another closes. */
+export function RoleSheet({ church, member, onClose }: RoleSheetProps) {
+  const [role, setRole] = useState(member.role);
+  const [removing, setRemoving] = useState(false);
+  const changeRole = useChangeRole();
+  const remove = useRemoveMember();
+  const key = { churchId: church.churchId, userId: member.userId };
+  const name = member.displayName;
+  const own = member.userId === church.userId;
+
+  const thenSay = (message: string) => ({
+    onSuccess() {
+      onClose();
+      toast(message);
+    },
+  });
+
+  if (removing) {
+    return (
+      <Sheet open title={t('churches.settings.removeQuestion', { name })} onClose={onClose}>
+        <Text tone="soft">{t('churches.settings.removeHelp')}</Text>
+        <ErrorNotice error={remove.error} />
+        <View className="gap-2">
+          <Button
+            label={t('churches.settings.removeConfirm')}
+            look="danger"
+            busy={remove.isPending}
+            onPress={() => remove.mutate(key, thenSay(t('churches.settings.removeDone', { name })))}
+          />
+          <Button label={t('common.cancel')} look="plain" onPress={() => setRemoving(false)} />
+        </View>
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet open title={name} onClose={onClose}>
+      <View role="radiogroup" aria-label={t('churches.settings.role')} className="gap-2">
+        {ROLES.map((each) => (
+          <ChoiceCard
+            key={each}
+            title={t(`churches.roles.${each}`)}
+            detail={t(`churches.roleHelp.${each}`)}
+            chosen={each === role}
+            onPress={() => setRole(each)}
+          />
+        ))}
+      </View>
+      {own && role !== 'admin' && !changeRole.error && (
+        <Notice tone="idle" message={t('churches.settings.ownRole')} />
+      )}
+      <ErrorNotice error={changeRole.error} />
+      <View className="gap-2">
+        <Button
+          label={t('churches.settings.saveRole')}
+          disabled={role === member.role}
+          busy={changeRole.isPending}
+          onPress={() => changeRole.mutate({ ...key, role }, thenSay(t('churches.settings.roleSaved')))}
+        />
+        {!own && (
+          <Button
+            label={t('churches.settings.remove')}
+            icon={UserMinus}
+            look="danger"
+            onPress={() => setRemoving(true)}
+          />
+        )}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { characterCount } from '@pathlamp/domain/fields';
+import { followUpFields, MAX_NOTE_LENGTH } from '@pathlamp/domain/followUps';
+import type { Member } from '@pathlamp/domain/tracking';
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { FormField } from '@/components/ui/TextField';
+import { toast } from '@/components/ui/Toasts';
+import { useFollowUp } from '@/hooks/tracking';
+import { t } from '@/locales';
+import { CheckAgainField } from './CheckAgainField';
+
+interface FollowUpButtonProps {
+  churchId: string;
+  members: Member[];
+  onSaved?: () => void;
+}
+
+/** The form lives outside its sheet, so that neither closing the sheet nor a failed save loses the note. */
+export function FollowUpButton({ churchId, members, onSaved }: FollowUpButtonProps) {
+  const [open, setOpen] = useState(false);
+  const followUp = useFollowUp();
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(followUpFields),
+    defaultValues: { note: '', checkAgainOn: null },
+  });
+  const used = characterCount(useWatch({ control, name: 'note' }) ?? '');
+  const label =
+    members.length > 1
+      ? t('tracking.selection.mark', { total: members.length })
+      : t('tracking.followUp.mark');
+
+  function onSuccess({ marked }: { marked: number }) {
+    setOpen(false);
+    reset();
+    toast(t('tracking.followUp.saved', { count: marked }));
+    onSaved?.();
+  }
+
+  const save = handleSubmit((fields) => {
+    const memberIds = members.map(({ userId }) => userId);
+    followUp.mutate(
+      { ...fields, churchId, memberIds, utcOffsetMin: -new Date().getTimezoneOffset() },
+      { onSuccess },
+    );
+  });
+
+  return (
+    <>
+      <Button label={label} icon={Check} disabled={members.length === 0} onPress={() => setOpen(true)} />
+      <Sheet open={open} title={label} onClose={() => setOpen(false)}>
+        <Text tone="soft" numberOfLines={2} className="-mt-4">
+          {members.map(({ displayName }) => displayName).join(', ')}
+        </Text>
+        <View className="gap-1.5">
+          <FormField control={control} name="note" label={t('tracking.followUp.note')} multiline />
+          <View className="flex-row gap-4">
+            <Text variant="meta" className="flex-1">
+              {t('tracking.followUp.privacy')}
+            </Text>
+            <Text variant="meta" tone={used > MAX_NOTE_LENGTH ? 'danger' : 'quiet'}>
+              {t('tracking.followUp.length', { used, max: MAX_NOTE_LENGTH })}
+            </Text>
+          </View>
+        </View>
+        <Controller
+          control={control}
+          name="checkAgainOn"
+          render={({ field }) => <CheckAgainField value={field.value} onChange={field.onChange} />}
+        />
+        <ErrorNotice error={followUp.error} />
+        <Button label={t('common.save')} busy={followUp.isPending} onPress={() => save()} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,128 @@
+import { leads, type Membership } from '@pathlamp/domain/churches';
+import { type Dashboard, headcount, MEMBER_STATUSES, type MemberFilter } from '@pathlamp/domain/tracking';
+import { router } from 'expo-router';
+import Church from 'lucide-react-native/icons/church';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import Settings from 'lucide-react-native/icons/settings';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { ChurchSwitcher } from '@/components/churches/ChurchSwitcher';
+import { GroupFilter } from '@/components/groups/GroupFilter';
+import { LeadTools } from '@/components/groups/LeadTools';
+import { ChurchReportRow } from '@/components/reports/ChurchReportRow';
+import { DashboardExports } from '@/components/reports/DashboardExports';
+import { RowGroup } from '@/components/ui/Card';
+import { FigureStrip } from '@/components/ui/FigureStrip';
+import { Hero, HeroFold, useFold } from '@/components/ui/Hero';
+import { Loaded } from '@/components/ui/Loaded';
+import { OfflineNotice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useIsWide } from '@/hooks/theme';
+import { useDashboard, useMembers } from '@/hooks/tracking';
+import { t } from '@/locales';
+import { CourseCountsList } from './CourseCountsList';
+import { FirstSteps } from './FirstSteps';
+import { LeadersOnly } from './LeadersOnly';
+import { MemberPane } from './MemberScreen';
+import { NeediestMembers } from './NeediestMembers';
+import { useOpenMember } from './useOpenMember';
+import { WeeklyChart } from './WeeklyChart';
+
+const STATUS_ICONS = { 'on-track': TrendingUp, idle: Clock, done: CircleCheck };
+
+function Lead({ church: { churchId, role } }: { church: Membership }) {
+  const [filter, setFilter] = useState<Pick<MemberFilter, 'status' | 'groupId'>>({});
+  const scope = { churchId, groupId: filter.groupId };
+  const dashboard = useDashboard(scope);
+  const members = useMembers({ churchId, ...filter });
+  const { openId, open, close } = useOpenMember(members);
+  const { scrolled, onScroll } = useFold();
+  const wide = useIsWide();
+
+  function narrow(change: typeof filter) {
+    setFilter({ ...filter, ...change });
+    close();
+  }
+
+  const figures = MEMBER_STATUSES.map((status) => ({
+    icon: STATUS_ICONS[status],
+    label: t(`tracking.statuses.${status}`),
+    value: dashboard.data && headcount(dashboard.data.members, status),
+    chosen: filter.status === status,
+    onPress: () => narrow({ status: filter.status === status ? undefined : status }),
+  }));
+
+  const tools = (
+    <>
+      <LeadTools {...scope} />
+      <Section title={t('churches.yourChurch')} icon={Church}>
+        <RowGroup>
+          {leads(role) && (
+            <Row
+              icon={Settings}
+              title={t('churches.settings.title')}
+              detail={t('churches.settings.rowHelp')}
+              onPress={() => router.navigate('/lead/settings')}
+            />
+          )}
+          <ChurchReportRow {...scope} />
+        </RowGroup>
+      </Section>
+    </>
+  );
+
+  const sections = (data: Dashboard) => (
+    <>
+      <OfflineNotice message={t('tracking.offline')} />
+      <View className="flex-row gap-5">
+        <View className="flex-1 gap-6">
+          {leads(role) && !filter.groupId && <FirstSteps churchId={churchId} dashboard={data} />}
+          {wide && <WeeklyChart scope={scope} />}
+          <NeediestMembers dashboard={data} filter={filter} members={members} openId={openId} onOpen={open} />
+          <CourseCountsList scope={scope} courses={data.courses} canEdit={leads(role)} />
+          {!wide && <WeeklyChart scope={scope} />}
+          {!wide && tools}
+        </View>
+        {wide && (
+          <View className="flex-1 gap-6">
+            {openId && <MemberPane key={openId} churchId={churchId} userId={openId} />}
+            {tools}
+          </View>
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <View className="flex-1">
+      <Hero title={t('common.tabs.lead')} continues>
+        <View className="flex-row flex-wrap items-center gap-3">
+          <View className="min-w-[6rem] flex-1">
+            <Text variant="title" tone="white" heading={1}>
+              {t('common.tabs.lead')}
+            </Text>
+            <ChurchSwitcher />
+          </View>
+          <DashboardExports churchId={churchId} filter={filter} />
+        </View>
+      </Hero>
+      <ScrollView keyboardShouldPersistTaps="handled" onScroll={onScroll} scrollEventThrottle={16}>
+        <HeroFold scrolled={scrolled}>
+          <FigureStrip figures={figures} />
+        </HeroFold>
+        <View className="w-full max-w-page gap-5 self-center p-5">
+          <GroupFilter {...scope} onChange={(groupId) => narrow({ groupId })} />
+          <Loaded query={dashboard}>{sections}</Loaded>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+export function LeadScreen() {
+  return <LeadersOnly orGroupLeaders screen={Lead} />;
+}

@@ -1,0 +1,38 @@
+import { MEMBER_STATUSES } from '@pathlamp/domain/tracking';
+import { View } from 'react-native';
+import { GroupFilter } from '@/components/groups/GroupFilter';
+import { Chip, Chips } from '@/components/ui/Chips';
+import { t } from '@/locales';
+import { CourseFilter, type FilterProps } from './CourseFilter';
+
+const STATUS_OPTIONS = [
+  { value: undefined, label: t('tracking.filters.all') },
+  ...MEMBER_STATUSES.map((value) => ({ value, label: t(`tracking.statuses.${value}`) })),
+];
+
+export function MemberFilters(props: FilterProps) {
+  const { churchId, filter, onChange } = props;
+  return (
+    <View className="gap-2">
+      <Chips
+        label={t('tracking.filters.status')}
+        options={STATUS_OPTIONS}
+        value={filter.status}
+        onChange={(status) => onChange({ status })}
+      />
+      <View className="flex-row flex-wrap gap-2">
+        <Chip
+          label={t('tracking.filters.due')}
+          chosen={Boolean(filter.followUp)}
+          onPress={() => onChange({ followUp: filter.followUp ? undefined : 'due' })}
+        />
+        <CourseFilter {...props} />
+      </View>
+      <GroupFilter
+        churchId={churchId}
+        groupId={filter.groupId}
+        onChange={(groupId) => onChange({ groupId })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import type { Membership } from '@pathlamp/domain/churches';
+import type { MemberDetail } from '@pathlamp/domain/tracking';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { MemberReportButton } from '@/components/reports/MemberReportButton';
+import { Loaded } from '@/components/ui/Loaded';
+import { OfflineNotice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { useMember } from '@/hooks/tracking';
+import { t } from '@/locales';
+import { FollowUpButton } from './FollowUpButton';
+import { FollowUpHistory } from './FollowUpHistory';
+import { LeadersOnly } from './LeadersOnly';
+import { MemberCard } from './MemberCard';
+import { MemberProgress } from './MemberProgress';
+
+function Sections({
+  churchId,
+  member,
+  action,
+}: {
+  churchId: string;
+  member: MemberDetail;
+  action?: ReactNode;
+}) {
+  return (
+    <>
+      <MemberCard member={member} />
+      <MemberProgress courses={member.courses} />
+      <FollowUpHistory member={member} />
+      <View className="gap-3">
+        {action}
+        <MemberReportButton churchId={churchId} userId={member.userId} />
+      </View>
+    </>
+  );
+}
+
+/** A member's detail beside a list. */
+export function MemberPane({ churchId, userId }: { churchId: string; userId: string }) {
+  return (
+    <Loaded query={useMember(churchId, userId)}>
+      {(member) => (
+        <Sections
+          churchId={churchId}
+          member={member}
+          action={<FollowUpButton churchId={churchId} members={[member]} />}
+        />
+      )}
+    </Loaded>
+  );
+}
+
+function Member({ church: { churchId } }: { church: Membership }) {
+  const { userId } = useLocalSearchParams<{ userId: string }>();
+  const query = useMember(churchId, userId);
+  return (
+    <Screen
+      title={t('tracking.member.title')}
+      parent="/lead"
+      footer={query.data && <FollowUpButton key={userId} churchId={churchId} members={[query.data]} />}
+    >
+      {query.data && <OfflineNotice message={t('tracking.offline')} />}
+      <Loaded query={query}>{(member) => <Sections churchId={churchId} member={member} />}</Loaded>
+    </Screen>
+  );
+}
+
+export function MemberScreen() {
+  return <LeadersOnly orGroupLeaders screen={Member} />;
+}

@@ -1,0 +1,74 @@
+import { type Dashboard, headcount, type Member, type MemberFilter } from '@pathlamp/domain/tracking';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
+import PhoneOutgoing from 'lucide-react-native/icons/phone-outgoing';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { type Loadable, Loaded } from '@/components/ui/Loaded';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { formatCount } from '@/lib/format';
+import { t } from '@/locales';
+import { MemberRow } from './MemberRow';
+import { openMembers } from './navigation';
+import { counted } from './wording';
+
+const SHOWN = 5;
+
+interface NeediestMembersProps {
+  dashboard: Dashboard;
+  filter: MemberFilter;
+  members: Loadable<Member[]>;
+  openId: string | undefined;
+  onOpen: (userId: string) => void;
+}
+
+/** The head of the member list, with the ways into the rest of it. */
+export function NeediestMembers({ dashboard, filter, members, openId, onOpen }: NeediestMembersProps) {
+  const { status, groupId } = filter;
+  const total = formatCount(headcount(dashboard.members, status));
+  const showsDue = dashboard.followUpsDue > 0 && (!status || status === 'idle');
+  return (
+    <Section
+      title={t(`tracking.lists.${status ?? 'all'}`)}
+      icon={HandHeart}
+      action={
+        <Button
+          label={t('tracking.seeAll', { total })}
+          look="plain"
+          compact
+          onPress={() => openMembers(filter)}
+        />
+      }
+    >
+      <Loaded query={members} skeletonCards={2}>
+        {(items) => (
+          <RowGroup>
+            {items.slice(0, SHOWN).map((member) => (
+              <MemberRow
+                key={member.userId}
+                member={member}
+                highlighted={member.userId === openId}
+                onPress={() => onOpen(member.userId)}
+              />
+            ))}
+            {items.length === 0 && (
+              <Text tone="soft" className="p-6 text-center">
+                {t(`tracking.nobody.${status ?? 'all'}`)}
+              </Text>
+            )}
+            {showsDue && (
+              <Button
+                label={t('tracking.dueCount', counted(dashboard.followUpsDue))}
+                icon={PhoneOutgoing}
+                look="plain"
+                compact
+                className="mx-4 my-1"
+                onPress={() => openMembers({ groupId, followUp: 'due' })}
+              />
+            )}
+          </RowGroup>
+        )}
+      </Loaded>
+    </Section>
+  );
+}
