@@ -6,10 +6,11 @@ import { useUnsentProgress } from './progress';
 import { KEEP_ALWAYS, useRead } from './requests';
 import { useAccount } from './services';
 
-/** Home for the selected church, with the progress that this device has yet to send. */
-export function useHome() {
+/** Home for a church, by default the selected one, with the progress that this device has yet to send. */
+export function useHome(churchId?: string) {
   const account = useAccount();
-  const query = useRead(homeApi.get, { churchId: useSelectedChurch()?.churchId }, { keep: KEEP_ALWAYS });
+  const selected = useSelectedChurch()?.churchId;
+  const query = useRead(homeApi.get, { churchId: churchId ?? selected }, { keep: KEEP_ALWAYS });
   const { waiting } = useUnsentProgress();
 
   const data = useMemo(() => {

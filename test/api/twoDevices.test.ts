@@ -93,13 +93,19 @@ async function bothEndAtTheServersState(steps, clockErrors) {
   const pointsBefore = await ruth.points();
   const devices = await Promise.all(clockErrors.map((error) => createDevice(course.id, error)));
   const truth = course.lessons.map(() => ({ positionSec: 0, completed: false }));
+  const undatable = new Set();
   const ticks = [new Set(), new Set()];
 
   for (const { device: which, lesson, positionSec, completed, network, afterwards } of steps) {
     const device = devices[which];
     world.clock.advance(3000);
     await device.learn({ lessonId: course.lessons[lesson].id, positionSec, completed });
-    truth[lesson] = { positionSec, completed: completed || truth[lesson].completed };
+    // The server can't tell a request's delay from its clock's error, so such a place may count as newer.
+    if (network === 'delays' && clockErrors[which]) undatable.add(lesson);
+    truth[lesson] = {
+      completed: completed || truth[lesson].completed,
+      ...(!undatable.has(lesson) && { positionSec }),
+    };
     if (completed) ticks[which].add(lesson);
     await device.sync(network);
     await device[afterwards]?.();

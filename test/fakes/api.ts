@@ -67,6 +67,7 @@ export function createFakeApi() {
         resume: resumePointOf(lessons),
       })),
     assigned: courses().filter(({ enrollment, visibility }) => !enrollment && visibility === 'church'),
+    optional: [],
     pathways: [],
     notice: null,
     points: state.user.totalPoints,
