@@ -1,0 +1,23 @@
+import type { Topic, Visibility } from '@pathlamp/domain/courses';
+
+interface SampleLesson {
+  title: string;
+  bodyHtml: string;
+  /** In dev/sample/media. */
+  file?: string;
+  durationSec?: number;
+}
+
+export interface SampleCourse {
+  title: string;
+  description: string;
+  topic: Topic;
+  visibility: Visibility;
+  cover?: string;
+  lessons: SampleLesson[];
+}
+
+/** Every quotation is from the World English Bible, which is in the public domain. */
+export function verse(reference: string, text: string) {
+  return `<blockquote><p>${text}</p><cite>${reference}, World English Bible</cite></blockquote>`;
+}

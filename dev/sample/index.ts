@@ -1,0 +1,42 @@
+import type { AddressInfo } from 'node:net';
+import { startServer } from '../../backend/server';
+import { readSettings } from '../../backend/settings';
+import { startMailReceiver } from '../mailReceiver';
+import { LOOPBACK } from '../network';
+import { register } from './actions';
+import { startHillside } from './hillside';
+import { INVITE_CODE } from './people';
+import { startRiverside } from './riverside';
+import { createTimeline } from './timeline';
+
+const FOUNDED_DAYS_AGO = 90;
+
+/** Lives through two churches' last three months, by the API of a private server whose clock is moved. */
+export async function seedSample(environment: Record<string, string>) {
+  const timeline = createTimeline(new Date());
+  const unread = await startMailReceiver(() => undefined);
+  const settings = readSettings({
+    ...environment,
+    SMTP_URL: unread.url,
+    HOST: LOOPBACK,
+    PORT: '0',
+    LOG_LEVEL: 'error',
+  });
+  const server = await startServer(settings, { clock: timeline.clock });
+  const origin = `http://${LOOPBACK}:${(server.http.address() as AddressInfo).port}`;
+
+  timeline.at(FOUNDED_DAYS_AGO, async () => {
+    const grace = await register(origin, 'Grace Mensah');
+    await startRiverside(origin, timeline, grace);
+    await startHillside(origin, timeline, grace);
+  });
+  try {
+    await timeline.play();
+    const { db } = server.services;
+    await db.run('UPDATE users SET email_verified_at = created_at');
+    await db.run(`UPDATE churches SET invite_code = $1 WHERE name = 'Riverside Chapel'`, [INVITE_CODE]);
+  } finally {
+    await server.stop();
+    await unread.stop();
+  }
+}
