@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import manifest from './package.json' with { type: 'json' };
 
 await build({
-  entryPoints: ['main.ts'],
+  entryPoints: ['main.ts', 'moderate.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -1,14 +1,29 @@
 import * as z from 'zod';
 import { type Course, topic } from './courses';
 import { endpoint, type Page, replies } from './endpoint';
-import { cursor } from './fields';
+import { cursor, id, line } from './fields';
+
+/** As long as the longest title. */
+export const MAX_QUERY_LENGTH = 100;
 
 export const marketplaceApi = {
   search: endpoint({
     method: 'GET',
     path: '/courses',
     access: 'signedIn',
-    input: z.object({ topic: topic.optional(), cursor }),
+    input: z.object({
+      query: line('A search', { max: MAX_QUERY_LENGTH }).optional(),
+      topic: topic.optional(),
+      cursor,
+    }),
     reply: replies<Page<Course>>(),
+  }),
+  copy: endpoint({
+    method: 'POST',
+    path: '/churches/:churchId/copies',
+    access: 'churchLeader',
+    input: z.object({ churchId: id, courseId: id }),
+    reply: replies<Course>(),
+    status: 201,
   }),
 };

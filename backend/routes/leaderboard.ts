@@ -1,3 +1,5 @@
-import type { Route } from './route';
+import { leaderboardApi } from '@pathlamp/domain/leaderboard';
+import { getBoard } from '../services/leaderboard';
+import { route } from './route';
 
-export const leaderboardRoutes: Route[] = [];
+export const leaderboardRoutes = [route(leaderboardApi.get, getBoard)];

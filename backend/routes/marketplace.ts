@@ -1,5 +1,8 @@
 import { marketplaceApi } from '@pathlamp/domain/marketplace';
-import { searchMarketplace } from '../services/marketplace';
+import { copyCourse, searchMarketplace } from '../services/marketplace';
 import { route } from './route';
 
-export const marketplaceRoutes = [route(marketplaceApi.search, searchMarketplace)];
+export const marketplaceRoutes = [
+  route(marketplaceApi.search, searchMarketplace),
+  route(marketplaceApi.copy, copyCourse),
+];

@@ -3,16 +3,34 @@ import { id } from '@pathlamp/domain/fields';
 import type { marketplaceApi } from '@pathlamp/domain/marketplace';
 import * as z from 'zod';
 import type { UserCall } from '../context';
-import { selectMostTaken } from '../queries/marketplace';
+import { lockCourse } from '../queries/courses';
+import { insertCopy, selectPublicCourses } from '../queries/marketplace';
+import { forbidden, notFound } from '../refusal';
 import { pageOf, readCursor } from './paging';
 
 const PAGE_SIZE = 24;
-const position = z.tuple([z.int32(), id]);
+const COPIES_PER_ACCOUNT = { name: 'course-copy', tries: 100, minutes: 60 };
+const position = z.tuple([z.int().min(1).max(4), z.int32(), id]);
 
 export async function searchMarketplace(
-  { db }: UserCall,
-  { topic, cursor }: ParsedInputOf<typeof marketplaceApi.search>,
+  { db, userId }: UserCall,
+  { cursor, ...filters }: ParsedInputOf<typeof marketplaceApi.search>,
 ) {
-  const rows = await selectMostTaken(db, topic, readCursor(cursor, position), PAGE_SIZE + 1);
-  return pageOf(rows, PAGE_SIZE, (course) => [course.learnerCount, course.id]);
+  const after = readCursor(cursor, position);
+  const hits = await selectPublicCourses(db, { ...filters, viewerId: userId, after, limit: PAGE_SIZE + 1 });
+  const { items, nextCursor } = pageOf(hits, PAGE_SIZE, (hit) => [hit.tier, hit.learnerCount, hit.id]);
+  return { items: items.map(({ tier, ...course }) => course), nextCursor };
+}
+
+export async function copyCourse(
+  call: UserCall,
+  { churchId, courseId }: ParsedInputOf<typeof marketplaceApi.copy>,
+) {
+  await call.limiter.spend([COPIES_PER_ACCOUNT, call.userId]);
+  return call.db.transaction(async (db) => {
+    const source = await lockCourse(db, courseId, 'shared');
+    if (source?.visibility !== 'public') throw notFound('Course');
+    if (!source.allowsCopies) throw forbidden('The author of this course doesn’t allow copies.');
+    return insertCopy(db, source, { churchId, authorId: call.userId }, call.now);
+  });
 }

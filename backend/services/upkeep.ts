@@ -1,6 +1,8 @@
 import type { Services } from '../context';
+import { tallyScores } from '../queries/leaderboard';
 import { deleteExpiredRows } from '../queries/upkeep';
 import { sweepMedia } from './mediaStorage';
+import { tellOperator } from './moderation';
 
 const EVERY_MS = 60 * 60 * 1000;
 
@@ -8,6 +10,8 @@ const EVERY_MS = 60 * 60 * 1000;
 const CHORES: ((services: Services) => Promise<void>)[] = [
   ({ db, clock }) => deleteExpiredRows(db, clock()),
   sweepMedia,
+  ({ db }) => tallyScores(db),
+  tellOperator,
 ];
 
 export async function runUpkeep(services: Services) {

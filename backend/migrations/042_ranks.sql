@@ -1,0 +1,77 @@
+-- Set by the operator.
+ALTER TABLE users ADD hidden_from_board boolean NOT NULL DEFAULT false;
+
+CREATE INDEX users_by_rank ON users (total_points DESC, created_at, id) WHERE NOT hidden_from_board;
+CREATE INDEX memberships_by_rank ON memberships (church_id, points DESC, joined_at, user_id) WHERE left_at IS NULL;
+
+-- A church's board goes by the church's id.
+CREATE FUNCTION global_board() RETURNS uuid LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN '00000000-0000-0000-0000-000000000000'::uuid;
+
+CREATE FUNCTION entry_day(entered_at timestamptz) RETURNS timestamptz LANGUAGE sql STABLE PARALLEL SAFE
+RETURN date_trunc('day', entered_at, 'UTC');
+
+-- Counting everyone ahead of the last of a million takes too long, so each board's people are tallied by score,
+-- and within a score by the day on which they signed up or joined.
+CREATE TABLE score_tallies (
+  board uuid NOT NULL,
+  points integer NOT NULL,
+  people integer NOT NULL,
+  PRIMARY KEY (board, points)
+) WITH (fillfactor = 70);
+
+CREATE TABLE score_day_tallies (
+  LIKE score_tallies,
+  day timestamptz NOT NULL,
+  PRIMARY KEY (board, points, day)
+) WITH (fillfactor = 85);
+
+-- What the tallies don't hold yet. Writers only append here, so they never wait for each other.
+CREATE TABLE score_changes (LIKE score_day_tallies);
+
+-- In both triggers, OLD is null on an insert and NEW on a delete.
+CREATE FUNCTION note_global_score() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO score_changes
+  SELECT global_board(), OLD.total_points, -1, entry_day(OLD.created_at) WHERE NOT OLD.hidden_from_board
+  UNION ALL
+  SELECT global_board(), NEW.total_points, 1, entry_day(NEW.created_at) WHERE NOT NEW.hidden_from_board;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER note_score AFTER INSERT OR DELETE OR UPDATE OF total_points, created_at, hidden_from_board ON users
+FOR EACH ROW EXECUTE FUNCTION note_global_score();
+
+CREATE FUNCTION note_church_score() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO score_changes
+  SELECT OLD.church_id, OLD.points, -1, entry_day(OLD.joined_at) WHERE TG_OP <> 'INSERT' AND OLD.left_at IS NULL
+  UNION ALL
+  SELECT NEW.church_id, NEW.points, 1, entry_day(NEW.joined_at) WHERE TG_OP <> 'DELETE' AND NEW.left_at IS NULL;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER note_member AFTER INSERT OR DELETE ON memberships FOR EACH ROW EXECUTE FUNCTION note_church_score();
+CREATE TRIGGER note_score AFTER UPDATE ON memberships FOR EACH ROW
+WHEN ((OLD.points, OLD.joined_at, OLD.left_at) IS DISTINCT FROM (NEW.points, NEW.joined_at, NEW.left_at))
+EXECUTE FUNCTION note_church_score();
+
+-- Moves the changes into the tallies, unless someone else is doing so. No rank differs before and after.
+CREATE FUNCTION tally_scores() RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+  IF NOT pg_try_advisory_xact_lock(40, 0) THEN RETURN; END IF;
+  WITH moved AS (DELETE FROM score_changes RETURNING *),
+  by_day AS (
+    INSERT INTO score_day_tallies AS tally
+    SELECT board, points, sum(people), day FROM moved GROUP BY board, points, day HAVING sum(people) <> 0
+    ORDER BY board, points, day
+    ON CONFLICT (board, points, day) DO UPDATE SET people = tally.people + excluded.people)
+  INSERT INTO score_tallies AS tally
+  SELECT board, points, sum(people) FROM moved GROUP BY board, points HAVING sum(people) <> 0 ORDER BY board, points
+  ON CONFLICT (board, points) DO UPDATE SET people = tally.people + excluded.people;
+END $$;
+
+INSERT INTO score_changes
+SELECT global_board(), total_points, 1, entry_day(created_at) FROM users
+UNION ALL
+SELECT church_id, points, 1, entry_day(joined_at) FROM memberships WHERE left_at IS NULL;
