@@ -1,7 +1,34 @@
 import type { Topic } from '@pathlamp/domain/courses';
-import { marketplaceApi } from '@pathlamp/domain/marketplace';
-import { usePages } from './requests';
+import { cleanLine } from '@pathlamp/domain/fields';
+import { marketplaceApi, MAX_QUERY_LENGTH } from '@pathlamp/domain/marketplace';
+import { useMemo } from 'react';
+import { Unreachable } from '@/services/errors';
+import { useConnection } from '@/stores/connection';
+import { useDebounced } from './debounce';
+import { usePages, useWrite } from './requests';
+import { useKeepMostTaken, useSavedCourses, withoutRepeats } from './savedCourses';
+import { useAccount } from './services';
 
-export function useMarketplace(topic: Topic | undefined) {
-  return usePages(marketplaceApi.search, { topic });
+/** The courses for what is being typed: the server's or, offline, those on this device. */
+export function useMarketplace(typed: string, topic: Topic | undefined) {
+  const query = useDebounced(Array.from(cleanLine(typed)).slice(0, MAX_QUERY_LENGTH).join(''));
+  const pages = usePages(marketplaceApi.search, { query, topic });
+  const online = useConnection((connection) => connection.online);
+  const offline = !online || (!pages.data && pages.error instanceof Unreachable && !pages.error.timedOut);
+
+  // A course moves down the list, and so onto a second page, when it loses learners meanwhile.
+  const listed = useMemo(() => pages.data && withoutRepeats(pages.data), [pages.data]);
+  useKeepMostTaken(query || topic || pages.isPlaceholderData ? undefined : listed);
+  const saved = useSavedCourses(offline, query, topic);
+  return { query, topic, offline, pages, courses: offline ? saved : { ...pages, data: listed } };
+}
+
+export type MarketplaceSearch = ReturnType<typeof useMarketplace>;
+
+export function useCopyCourse() {
+  const { queryClient } = useAccount();
+  // A new course can belong in any of a leader's lists.
+  return useWrite(marketplaceApi.copy, {
+    onSuccess: () => queryClient.invalidateQueries({ refetchType: 'none' }),
+  });
 }

@@ -1,1 +1,25 @@
-export const leaderboard = {} as const;
+export const leaderboard = {
+  scope: 'Which leaderboard',
+  church: 'Church',
+  global: 'Global',
+  you: 'You',
+  youUnnamed: 'You · name hidden',
+  yourPlace: 'Your place',
+  row: 'Rank {{rank, number}}, {{name}}, {{points, number}} points',
+  standing: 'Rank {{rank, number}} · {{points, number}} points',
+  offline: 'These places may have changed.',
+  removed: 'The people who run Pathlamp have hidden your account from this board. Your points still count.',
+  noChurch: 'Grow alongside your church',
+  noChurchHelp: 'Join with the invite code from your leader to see your church’s leaderboard.',
+  guide: {
+    title: 'How points work',
+    lesson: '{{points}} for each lesson',
+    lessonHelp: 'The first time you complete it',
+    course: '{{points}} for each course',
+    courseHelp: 'When you finish all its lessons',
+    church: 'Only your church’s own courses count here. In a tie, whoever joined first is ahead.',
+    global:
+      'Every course counts here. In a tie, whoever signed up first is ahead. You can hide your name in Profile.',
+    report: 'To report a name, select it.',
+  },
+} as const;

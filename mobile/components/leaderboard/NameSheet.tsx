@@ -1,0 +1,45 @@
+import type { BoardKey, BoardRow } from '@pathlamp/domain/leaderboard';
+import Flag from 'lucide-react-native/icons/flag';
+import { useState } from 'react';
+import { ReportForm, useReportForm } from '@/components/moderation/ReportForm';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useReportName } from '@/hooks/moderation';
+import { t } from '@/locales';
+
+interface NameSheetProps {
+  board: BoardKey;
+  row: BoardRow;
+  open: boolean;
+  onClose: () => void;
+}
+
+export function NameSheet({ board, row: { rank, name, points }, open, onClose }: NameSheetProps) {
+  const [reporting, setReporting] = useState(false);
+  const form = useReportForm();
+  const report = useReportName();
+
+  function close() {
+    setReporting(false);
+    onClose();
+  }
+
+  return (
+    <Sheet open={open} title={name} onClose={close}>
+      {reporting ? (
+        <ReportForm form={form} subject={{ ...board, rank, name }} report={report} onSent={close} />
+      ) : (
+        <>
+          <Text tone="soft">{t('leaderboard.standing', { rank, points })}</Text>
+          <Button
+            label={t('marketplace.report.name')}
+            icon={Flag}
+            look="outline"
+            onPress={() => setReporting(true)}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,74 @@
+import { leads } from '@pathlamp/domain/churches';
+import type { Course } from '@pathlamp/domain/courses';
+import { router } from 'expo-router';
+import Church from 'lucide-react-native/icons/church';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { toast } from '@/components/ui/Toasts';
+import { useCopyCourse } from '@/hooks/marketplace';
+import { useMe, useSelectChurch, useSelectedChurch } from '@/hooks/me';
+import { t } from '@/locales';
+
+/** Offered to someone who leads a church other than the course's own. */
+export function CopyCourse({ course }: { course: Course }) {
+  const churches = useMe().memberships.filter(
+    ({ role, churchId }) => leads(role) && churchId !== course.churchId,
+  );
+  const [chosenId, setChosenId] = useState(useSelectedChurch()?.churchId);
+  const [open, setOpen] = useState(false);
+  const selectChurch = useSelectChurch();
+  const copy = useCopyCourse();
+  const target = churches.find(({ churchId }) => churchId === chosenId) ?? churches[0];
+  if (!target) return null;
+
+  const openCopy = ({ id }: Course) => {
+    setOpen(false);
+    selectChurch(target.churchId);
+    toast(t('marketplace.copy.done', { church: target.churchName }));
+    router.navigate(`/editor/${id}`);
+  };
+
+  return (
+    <>
+      <Button
+        label={t('marketplace.copy.action')}
+        icon={CopyPlus}
+        look="secondary"
+        compact
+        className="max-w-full"
+        onPress={() => setOpen(true)}
+      />
+      <Sheet open={open} title={t('marketplace.copy.action')} onClose={() => setOpen(false)}>
+        {churches.length > 1 && (
+          <View role="radiogroup" aria-label={t('marketplace.copy.church')} className="gap-2">
+            {churches.map(({ churchId, churchName }) => (
+              <ChoiceCard
+                key={churchId}
+                icon={Church}
+                title={churchName}
+                chosen={churchId === target.churchId}
+                onPress={() => setChosenId(churchId)}
+              />
+            ))}
+          </View>
+        )}
+        <Text tone="soft">{t('marketplace.copy.help', { church: target.churchName })}</Text>
+        <Text variant="meta">{t('marketplace.copy.terms')}</Text>
+        <ErrorNotice error={copy.error} />
+        <Button
+          label={t('marketplace.copy.confirm')}
+          busy={copy.isPending}
+          onPress={() =>
+            copy.mutate({ churchId: target.churchId, courseId: course.id }, { onSuccess: openCopy })
+          }
+        />
+      </Sheet>
+    </>
+  );
+}
