@@ -46,13 +46,14 @@ export function selectMembersByNeed(
   const { sql, values, bind } = trackedMembers(scope, filter, now);
   const [tier, micros, userId] = after?.map(bind) ?? [];
   const viewer = bind(viewerId);
+  // OFFSET 0 has each status worked out once, however often the ranking reads it.
   const ranked = `
     SELECT *,
       CASE WHEN due = 'check-again' AND user_id <> ${viewer} THEN 0
            WHEN due = 'not-contacted' AND user_id <> ${viewer} THEN 1
            WHEN status = 'idle' THEN 2 WHEN status = 'on-track' THEN 3 ELSE 4 END AS tier,
       greatest(quiet_since, followed_up_at) AS waiting_since
-    FROM (${sql}) m`;
+    FROM (${sql} OFFSET 0) m`;
   return db.rows<Member & { key: NeedKey }>(
     `SELECT ${memberColumns},
             json_build_array(m.tier, (extract(epoch FROM m.waiting_since) * 1e6)::bigint, m.user_id) AS key

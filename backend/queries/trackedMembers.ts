@@ -1,4 +1,4 @@
-import { idleCutoff, type MemberFilter } from '@pathlamp/domain/tracking';
+import { idleCutoff, type MemberFilter, type MemberStatus } from '@pathlamp/domain/tracking';
 
 /** A whole church when `groupIds` is null, else those groups' members. An `Oversight` is one. */
 export interface MemberScope {
@@ -35,20 +35,26 @@ export const currentLesson = `(
 // Asking `assignments` about each member would cost more than all the rest. So the courses meant for
 // everyone are listed once, and it is asked only about people in a group with courses of its own.
 const isDone = `
-  m.open_courses = 0 AND m.completed_courses > 0
-  AND (m.joined_at > $2 OR m.completed_course_ids @> ARRAY(
-    SELECT course_id FROM course_audiences WHERE church_id = $1 AND group_id IS NULL AND since <= $2))
-  AND NOT (
-    m.user_id IN (SELECT user_id FROM group_members WHERE group_id = ANY(ARRAY(
-      SELECT group_id FROM course_audiences WHERE church_id = $1 AND group_id IS NOT NULL AND since <= $2)))
-    AND EXISTS (SELECT FROM assignments a WHERE a.church_id = $1 AND a.user_id = m.user_id
-                AND a.assigned_at <= $2 AND a.course_id <> ALL(m.completed_course_ids)))`;
+  CASE WHEN m.open_courses > 0 OR m.completed_courses = 0 THEN false
+       WHEN m.joined_at > $2 THEN true
+       WHEN NOT m.completed_course_ids @> (SELECT courses_for_everyone($1, $2)) THEN false
+       WHEN m.user_id IN (SELECT user_id FROM group_members WHERE group_id = ANY((SELECT groups_with_courses($1, $2))::uuid[]))
+         THEN m.completed_course_ids @> assigned_courses($1, m.user_id, $2)
+       ELSE true END`;
 
 const quietSince = 'coalesce(m.last_activity_at, m.joined_at)';
 
-const due = `
+const HAS_STATUS: Record<MemberStatus, string> = {
+  done: isDone,
+  idle: `${quietSince} <= $2 AND NOT (${isDone})`,
+  'on-track': `${quietSince} > $2 AND NOT (${isDone})`,
+};
+
+const anyStatus = `CASE WHEN ${isDone} THEN 'done' WHEN ${quietSince} <= $2 THEN 'idle' ELSE 'on-track' END`;
+
+const dueWhen = (idle: string) => `
   CASE WHEN m.check_again_at <= $3 THEN 'check-again'
-       WHEN s.status = 'idle' AND coalesce(m.followed_up_at < ${quietSince}, true) THEN 'not-contacted' END`;
+       WHEN (m.followed_up_at IS NULL OR m.followed_up_at < ${quietSince}) AND ${idle} THEN 'not-contacted' END`;
 
 function inCourse(course: string, { stage, lessonId }: MemberFilter, bind: Bind) {
   const learners = `SELECT e.user_id FROM enrollments e WHERE e.course_id = ${course} AND e.church_id = $1`;
@@ -77,21 +83,20 @@ export function named(query: string) {
  */
 export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Date) {
   const { values, bind, inScope } = scoped(scope, idleCutoff(now), now);
+  // Under a status filter, no row's status needs working out a second time.
+  const status = filter.status ? `${bind(filter.status)}::text` : anyStatus;
+  const due = dueWhen(filter.status ? `${status} = 'idle'` : HAS_STATUS.idle);
   const conditions = [
     'm.church_id = $1 AND m.left_at IS NULL',
     inScope('m.user_id'),
-    filter.status && `s.status = ${bind(filter.status)}`,
+    filter.status && HAS_STATUS[filter.status],
     filter.followUp && `${due} IS NOT NULL`,
     filter.role && `m.role = ${bind(filter.role)}`,
     filter.query && named(bind(filter.query)),
     filter.courseId && inCourse(bind(filter.courseId), filter, bind),
   ];
-  // OFFSET 0 has the status worked out once a row, however often it is used.
   const sql = `
-    SELECT m.*, s.status, ${due} AS due, ${quietSince} AS quiet_since
-    FROM memberships m, LATERAL (
-      SELECT CASE WHEN ${isDone} THEN 'done' WHEN ${quietSince} <= $2 THEN 'idle' ELSE 'on-track' END AS status
-      OFFSET 0) s
-    WHERE ${conditions.filter(Boolean).join(' AND ')}`;
+    SELECT m.*, ${status} AS status, ${due} AS due, ${quietSince} AS quiet_since
+    FROM memberships m WHERE ${conditions.filter(Boolean).join(' AND ')}`;
   return { sql, values, bind };
 }

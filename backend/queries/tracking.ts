@@ -17,10 +17,11 @@ export async function selectMemberCounts(
   now: Date,
 ): Promise<MemberCounts> {
   const { sql, values } = trackedMembers(scope, filter, now);
+  // OFFSET 0 has each status worked out once, and not once for every count.
   const { followUpsDue, ...members } = await db.one<MemberTotals & { followUpsDue: number }>(
     `SELECT count(*) FILTER (WHERE status = 'on-track') AS "onTrack", count(*) FILTER (WHERE status = 'idle') AS idle,
             count(*) FILTER (WHERE status = 'done') AS done, count(due) AS "followUpsDue"
-     FROM (${sql}) m`,
+     FROM (SELECT status, due FROM (${sql}) m OFFSET 0) m`,
     values,
   );
   return { members, followUpsDue };
@@ -66,7 +67,9 @@ export function selectWeeklyActivity(db: Database, scope: MemberScope, until: Da
        SELECT ago, count(*) AS learners FROM memberships m, LATERAL (
          SELECT DISTINCT ($2::date - day) / 7 AS ago FROM activity_days
          WHERE church_id = $1 AND user_id = m.user_id AND day > $2::date - 7 * $3::int AND day <= $2::date) seen
-       WHERE m.church_id = $1 AND m.left_at IS NULL AND ${inScope('m.user_id')} GROUP BY ago)
+       WHERE m.church_id = $1 AND m.left_at IS NULL AND m.last_activity_at > $2::date - 7 * $3::int
+         AND ${inScope('m.user_id')}
+       GROUP BY ago)
      SELECT $2::date - 7 * ago - 6 AS "startsOn", coalesce(learners, 0) AS learners
      FROM generate_series(0, $3::int - 1) ago LEFT JOIN counts USING (ago) ORDER BY ago DESC`,
     values,
