@@ -69,6 +69,11 @@ export interface Membership {
   leadsGroup: boolean;
 }
 
+/** Whether a member tracks anyone: the whole church, or a group of it. */
+export function oversees({ role, leadsGroup }: Membership) {
+  return leads(role) || leadsGroup;
+}
+
 export interface InvitePreview {
   churchId: string;
   churchName: string;

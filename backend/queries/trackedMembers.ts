@@ -1,4 +1,5 @@
 import { idleCutoff, type MemberFilter, type MemberStatus } from '@pathlamp/domain/tracking';
+import { invalid } from '../refusal';
 
 /** A whole church when `groupIds` is null, else those groups' members. An `Oversight` is one. */
 export interface MemberScope {
@@ -82,6 +83,8 @@ export function named(query: string) {
  * The enclosing statement may use `$1` (the church), `$2` (the idle cutoff) and `$3` (now), and `bind` more.
  */
 export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Date) {
+  if ((filter.stage || filter.lessonId) && !filter.courseId)
+    throw invalid('Say which course with “courseId”.');
   const { values, bind, inScope } = scoped(scope, idleCutoff(now), now);
   // Under a status filter, no row's status needs working out a second time.
   const status = filter.status ? `${bind(filter.status)}::text` : anyStatus;

@@ -1,6 +1,6 @@
-import { leads, type Membership } from '@pathlamp/domain/churches';
+import { leads, type Membership, oversees } from '@pathlamp/domain/churches';
 import { type Dashboard, headcount, MEMBER_STATUSES, type MemberFilter } from '@pathlamp/domain/tracking';
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import Church from 'lucide-react-native/icons/church';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -21,12 +21,12 @@ import { OfflineNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useSelectedChurch } from '@/hooks/me';
 import { useIsWide } from '@/hooks/theme';
 import { useDashboard, useMembers } from '@/hooks/tracking';
 import { t } from '@/locales';
 import { CourseCountsList } from './CourseCountsList';
 import { FirstSteps } from './FirstSteps';
-import { LeadersOnly } from './LeadersOnly';
 import { MemberPane } from './MemberScreen';
 import { NeediestMembers } from './NeediestMembers';
 import { useOpenMember } from './useOpenMember';
@@ -124,5 +124,6 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
 }
 
 export function LeadScreen() {
-  return <LeadersOnly orGroupLeaders screen={Lead} />;
+  const church = useSelectedChurch();
+  return church && oversees(church) ? <Lead key={church.churchId} church={church} /> : <Redirect href="/" />;
 }

@@ -1,4 +1,4 @@
-import { leads, type Membership } from '@pathlamp/domain/churches';
+import { leads, type Membership, oversees } from '@pathlamp/domain/churches';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ComponentType } from 'react';
@@ -17,7 +17,7 @@ interface LeadersOnlyProps {
 /** Shows a screen about the selected church, and starts it afresh when another is selected. */
 export function LeadersOnly({ screen: Content, orGroupLeaders }: LeadersOnlyProps) {
   const church = useSelectedChurch();
-  if (church && (leads(church.role) || (orGroupLeaders && church.leadsGroup))) {
+  if (church && (orGroupLeaders ? oversees(church) : leads(church.role))) {
     return <Content key={church.churchId} church={church} />;
   }
   return (
