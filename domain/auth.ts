@@ -15,12 +15,64 @@ export const email = z
 export const newPassword = secret('Password', { min: 8, max: 128 });
 export const knownPassword = secret('Password', { min: 1, max: 128 });
 
+export const CODE_DIGITS = 6;
+export const CODE_MINUTES = 30;
+const CODE_HINT = `Enter the ${CODE_DIGITS} digits from the email.`;
+
+/** Arabic and Persian keypads have digits of their own, in runs that start at a multiple of 16. */
+function plainDigits(text: string) {
+  return cleanLine(text)
+    .normalize('NFKC')
+    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[ -]/g, '');
+}
+
+export const emailedCode = z
+  .string(CODE_HINT)
+  .overwrite(plainDigits)
+  .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), CODE_HINT);
+
+/** What the link in a recovery mail carries in place of the code. */
+const linkKey = z.string().regex(/^[0-9a-f]{32}$/);
+
+export const PROVIDERS = ['google', 'apple'] as const;
+export type Provider = (typeof PROVIDERS)[number];
+export const PROVIDER_NAMES: Record<Provider, string> = { google: 'Google', apple: 'Apple' };
+const provider = z.enum(PROVIDERS, 'Choose google or apple.');
+
+/** The only places to which the server hands a provider's answer. */
+export function returnAddresses(origin: string) {
+  return { phone: 'pathlamp://signing-in', web: `${origin}/signing-in` };
+}
+
+export const providerAnswer = z.object({
+  provider,
+  idToken: z.string().min(1).max(8000),
+  /** The app's secret. The token holds only its SHA-256, in hex. */
+  nonce: z.string().min(16).max(200),
+  authorizationCode: z.string().max(1000).optional(),
+});
+export type ProviderAnswer = z.output<typeof providerAnswer>;
+
+/** Either shows that someone is an account's owner. */
+export const proof = z.object({ password: knownPassword.optional(), code: emailedCode.optional() });
+export type Proof = z.output<typeof proof>;
+
+/** The code of a refusal that a proof will lift. */
+export const PROOF_NEEDED = 'proof_needed';
+
+export interface About {
+  operator: { name: string; email: string };
+  providers: Provider[];
+}
+
 export interface SignedIn {
   token: string;
   user: User;
 }
 
 export const authApi = {
+  about: endpoint({ method: 'GET', path: '/about', access: 'anyone', input: noInput, reply: replies<About>() }),
   register: endpoint({
     method: 'POST',
     path: '/auth/register',
@@ -43,5 +95,53 @@ export const authApi = {
     input: noInput,
     reply: replies(),
     repeatable: true,
+  }),
+  sendRecoveryCode: endpoint({
+    method: 'POST',
+    path: '/auth/recovery/code',
+    access: 'anyone',
+    input: z.object({ email }),
+    reply: replies(),
+  }),
+  recover: endpoint({
+    method: 'POST',
+    path: '/auth/recovery',
+    access: 'anyone',
+    input: z.object({ email, code: z.union([emailedCode, linkKey], CODE_HINT), password: newPassword }),
+    reply: replies<SignedIn>(),
+  }),
+  goToProvider: endpoint({
+    method: 'GET',
+    path: '/auth/social/:provider/start',
+    access: 'anyone',
+    input: z.object({
+      provider,
+      redirect_uri: z.string().max(500),
+      state: z.string().regex(/^[\w-]{8,128}$/),
+      nonce: z.string().regex(/^[0-9a-f]{64}$/),
+    }),
+    reply: replies(),
+  }),
+  /** The provider's page posts a form here, so its fields are not JSON. */
+  returnFromProvider: endpoint({
+    method: 'POST',
+    path: '/auth/social/return',
+    access: 'anyone',
+    input: noInput,
+    reply: replies(),
+  }),
+  social: endpoint({
+    method: 'POST',
+    path: '/auth/social',
+    access: 'anyone',
+    input: providerAnswer.extend(proof.shape),
+    reply: replies<SignedIn>(),
+  }),
+  sendLinkingCode: endpoint({
+    method: 'POST',
+    path: '/auth/social/code',
+    access: 'anyone',
+    input: providerAnswer,
+    reply: replies<{ email: string }>(),
   }),
 };

@@ -2,8 +2,8 @@ import type { Database } from '../platform/database';
 
 export async function claimKey(db: Database, userId: string, key: string, requestDigest: Buffer, now: Date) {
   const claimed = await db.run(
-    `INSERT INTO idempotency_keys (user_id, key, request_digest, created_at) VALUES ($1, $2, $3, $4)
-     ON CONFLICT DO NOTHING`,
+    `INSERT INTO idempotency_keys (user_id, key, request_digest, created_at)
+     SELECT $1, $2, $3, $4 FROM lock_account($1, false) ON CONFLICT DO NOTHING`,
     [userId, key, requestDigest, now],
   );
   return claimed > 0;
@@ -22,4 +22,11 @@ export function selectKeyUse(db: Database, userId: string, key: string) {
     'SELECT request_digest AS "requestDigest", reply FROM idempotency_keys WHERE user_id = $1 AND key = $2',
     [userId, key],
   );
+}
+
+/** The keys stay, so that a retry still doesn't repeat its write. */
+export async function forgetRepliesMentioning(db: Database, ids: string[]) {
+  await db.run('UPDATE idempotency_keys SET reply = NULL WHERE reply::text LIKE ANY ($1)', [
+    ids.map((id) => `%${id}%`),
+  ]);
 }

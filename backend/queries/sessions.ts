@@ -16,7 +16,7 @@ export async function insertSession(
 
 export function selectSession(db: Database, digest: Buffer, now: Date) {
   return db.maybe<Session>(
-    `SELECT user_id AS "userId", token_digest AS "tokenDigest", created_at AS "signedInAt"
+    `SELECT user_id AS "userId", token_digest AS "tokenDigest", coalesce(proven_at, created_at) AS "signedInAt"
      FROM sessions WHERE token_digest = $1 AND expires_at > $2`,
     [digest, now],
   );
@@ -24,4 +24,12 @@ export function selectSession(db: Database, digest: Buffer, now: Date) {
 
 export async function deleteSession(db: Database, digest: Buffer) {
   await db.run('DELETE FROM sessions WHERE token_digest = $1', [digest]);
+}
+
+export async function deleteSessionsOf(db: Database, userId: string, except?: Buffer) {
+  await db.run('DELETE FROM sessions WHERE user_id = $1 AND token_digest IS DISTINCT FROM $2', [userId, except]);
+}
+
+export async function markSessionProven(db: Database, digest: Buffer, now: Date) {
+  await db.run('UPDATE sessions SET proven_at = $2 WHERE token_digest = $1', [digest, now]);
 }

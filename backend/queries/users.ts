@@ -8,7 +8,7 @@ const userColumns = `
 
 export function insertUser(
   db: Database,
-  user: { email: string; passwordHash: string; displayName?: string },
+  user: { email?: string; passwordHash?: string; displayName?: string },
   now: Date,
 ) {
   return db.maybe<User>(
@@ -18,10 +18,34 @@ export function insertUser(
   );
 }
 
+interface Credentials {
+  user: User;
+  passwordHash: string | null;
+}
+
+const credentials = `SELECT ${objectOf(userColumns)} AS "user", u.password_hash AS "passwordHash" FROM users u`;
+
 export function selectCredentials(db: Database, email: string) {
-  return db.maybe<{ user: User; passwordHash: string | null }>(
-    `SELECT ${objectOf(userColumns)} AS "user", u.password_hash AS "passwordHash" FROM users u WHERE u.email = $1`,
-    [email],
+  return db.maybe<Credentials>(`${credentials} WHERE u.email = $1`, [email]);
+}
+
+/** Makes sign-ins and changes to the ways of signing in take turns. */
+export function lockCredentials(db: Database, account: { email: string } | { userId: string }) {
+  return 'email' in account
+    ? db.maybe<Credentials>(`${credentials} WHERE u.email = $1 FOR NO KEY UPDATE`, [account.email])
+    : db.maybe<Credentials>(`${credentials} WHERE u.id = $1 FOR NO KEY UPDATE`, [account.userId]);
+}
+
+export async function updatePasswordHash(db: Database, userId: string, passwordHash: string | null) {
+  await db.run('UPDATE users SET password_hash = $2 WHERE id = $1', [userId, passwordHash]);
+}
+
+/** Gives nothing when another account has the address. */
+export function setVerifiedEmail(db: Database, userId: string, email: string, now: Date) {
+  return db.maybe<User>(
+    `UPDATE users u SET email = $2, email_verified_at = $3
+     WHERE u.id = $1 AND NOT EXISTS (SELECT FROM users WHERE email = $2 AND id <> $1) RETURNING ${userColumns}`,
+    [userId, email, now],
   );
 }
 

@@ -1,3 +1,18 @@
-import type { Route } from './route';
+import { accountApi } from '@pathlamp/domain/account';
+import { confirmEmail, getAccountDetails, getPersonalData, sendEmailCode, setPassword } from '../services/account';
+import { deleteAccount } from '../services/accountDeletion';
+import { prove, sendProofCode } from '../services/proof';
+import { endOtherSessions } from '../services/sessions';
+import { route } from './route';
 
-export const accountRoutes: Route[] = [];
+export const accountRoutes = [
+  route(accountApi.details, getAccountDetails),
+  route(accountApi.data, getPersonalData),
+  route(accountApi.sendProofCode, sendProofCode),
+  route(accountApi.prove, prove),
+  route(accountApi.sendEmailCode, sendEmailCode),
+  route(accountApi.confirmEmail, confirmEmail),
+  route(accountApi.setPassword, setPassword),
+  route(accountApi.signOutOthers, endOtherSessions),
+  route(accountApi.remove, deleteAccount),
+];

@@ -4,10 +4,13 @@ import type { User } from '@pathlamp/domain/users';
 import { addDays } from 'date-fns/addDays';
 import { SignJWT } from 'jose/jwt/sign';
 import type { Call, Session, UserCall } from '../context';
-import { deleteSession, insertSession, selectSession } from '../queries/sessions';
+import { deleteSession, deleteSessionsOf, insertSession, selectSession } from '../queries/sessions';
+import { lockCredentials } from '../queries/users';
 import { Refusal } from '../refusal';
 
 const SESSION_DAYS = 730;
+
+const signedOut = () => new Refusal(401, 'signed_out', 'Please sign in again.');
 
 /** Keyed, so that the database alone gives nothing away and a new SECRET_KEY voids every digest. */
 export function digestOf({ settings }: Pick<Call, 'settings'>, text: string) {
@@ -30,10 +33,23 @@ export async function startSession(call: Call, user: User): Promise<SignedIn> {
 /** Finding the whole token's digest proves that we issued it, so its signature needs no second check. */
 export async function authenticate(call: Call, token: string | undefined): Promise<Session> {
   const session = token && (await selectSession(call.db, digestOf(call, token), call.now));
-  if (!session) throw new Refusal(401, 'signed_out', 'Please sign in again.');
+  if (!session) throw signedOut();
   return session;
 }
 
 export function endSession({ db, tokenDigest }: UserCall) {
   return deleteSession(db, tokenDigest);
+}
+
+/** Runs a change under the account's lock, unless a change that came first has ended the caller's session. */
+export function whileSignedIn<Result>(call: UserCall, change: (call: UserCall, user: User) => Promise<Result>) {
+  return call.db.transaction(async (db) => {
+    const account = await lockCredentials(db, { userId: call.userId });
+    if (!account || !(await selectSession(db, call.tokenDigest, call.now))) throw signedOut();
+    return change({ ...call, db }, account.user);
+  });
+}
+
+export function endOtherSessions(call: UserCall) {
+  return whileSignedIn(call, ({ db, userId, tokenDigest }) => deleteSessionsOf(db, userId, tokenDigest));
 }

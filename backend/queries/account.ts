@@ -1,0 +1,13 @@
+import type { AccountDetails } from '@pathlamp/domain/account';
+import type { Session } from '../context';
+import type { Database } from '../platform/database';
+
+export function selectWaysIn(db: Database, { userId, tokenDigest }: Session, now: Date) {
+  return db.one<Omit<AccountDetails, 'soleAdminOf'>>(
+    `SELECT EXISTS (SELECT FROM users WHERE id = $1 AND password_hash IS NOT NULL) AS "hasPassword",
+            ARRAY(SELECT DISTINCT provider FROM identities WHERE user_id = $1 ORDER BY provider DESC) AS providers,
+            (SELECT count(*) FROM sessions WHERE user_id = $1 AND token_digest <> $2 AND expires_at > $3)
+              AS "otherDevices"`,
+    [userId, tokenDigest, now],
+  );
+}

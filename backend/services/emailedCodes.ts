@@ -1,0 +1,59 @@
+import { randomBytes, randomInt } from 'node:crypto';
+import { CODE_DIGITS, CODE_MINUTES } from '@pathlamp/domain/auth';
+import { addMinutes } from 'date-fns/addMinutes';
+import type { Call } from '../context';
+import { countTry, saveCode, takeCode } from '../queries/emailedCodes';
+import { Refusal } from '../refusal';
+import { digestOf } from './sessions';
+
+/** What a code is for. It is good for nothing else. */
+export interface Errand {
+  purpose: 'address' | 'recovery' | 'linking' | 'proof';
+  email: string;
+  userId?: string;
+}
+
+const MOST_TRIES = { perCode: 5, perDay: 20 };
+// No longer than a code lives, so that whoever is refused a new mail already has one that works.
+const MAILS_PER_ERRAND = { name: 'code-errand', tries: 5, minutes: CODE_MINUTES };
+const MAILS_PER_ADDRESS = { name: 'code-address', tries: 1000, minutes: 15 };
+
+const nameOf = ({ purpose, email, userId = '' }: Errand) => `${purpose} ${email} ${userId}`;
+const slotOf = (call: Call, errand: Errand) => digestOf(call, nameOf(errand));
+const sealed = (call: Call, errand: Errand, secret: string) => digestOf(call, `${nameOf(errand)} ${secret}`);
+
+export async function createCode(call: Call, errand: Errand) {
+  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+  const linkKey = randomBytes(16).toString('hex');
+  await saveCode(call.db, {
+    slot: slotOf(call, errand),
+    codeDigest: sealed(call, errand, code),
+    linkDigest: sealed(call, errand, linkKey),
+    expiresAt: addMinutes(call.now, CODE_MINUTES),
+  });
+  return { code, linkKey };
+}
+
+/** A code that someone asked for, under the limits on mail. */
+export async function requestCode(call: Call, errand: Errand) {
+  await call.limiter.spend([MAILS_PER_ADDRESS, call.address], [MAILS_PER_ERRAND, nameOf(errand)]);
+  return createCode(call, errand);
+}
+
+/**
+ * Uses up a code or its link's key, or refuses. Call it outside a transaction, so that a wrong try stays counted.
+ * A key is too long to guess and needs no limit, which is why guessing never shuts the owner out.
+ */
+export async function redeemCode(call: Call, errand: Errand, secret: string) {
+  const { db, now } = call;
+  const slot = slotOf(call, errand);
+  const mayTry = secret.length > CODE_DIGITS || (await countTry(db, slot, MOST_TRIES, now));
+  if (mayTry && (await takeCode(db, slot, sealed(call, errand, secret), now))) return;
+  throw new Refusal(
+    400,
+    'wrong_code',
+    errand.purpose === 'recovery'
+      ? 'That code is wrong or no longer works. Open the link in the newest email, or ask for a new code.'
+      : 'That code is wrong or no longer works. Check the newest email, or ask for a new code.',
+  );
+}

@@ -1,0 +1,36 @@
+import { hash, verify } from '@node-rs/argon2';
+import type { User } from '@pathlamp/domain/users';
+import type { Call } from '../context';
+import { lockCredentials, selectCredentials } from '../queries/users';
+import { Refusal } from '../refusal';
+
+// Loose per address, because a whole congregation shares one Wi-Fi.
+const PASSWORDS_PER_ADDRESS = { name: 'password-address', tries: 1000, minutes: 15 };
+const PASSWORDS_PER_ACCOUNT = { name: 'password-account', tries: 10, minutes: 15 };
+
+/** Runs work in a transaction, if the password is the account's and for as long as it stays so. */
+export async function withPassword<Result>(
+  call: Call,
+  { email, password }: { email: string; password: string },
+  work: (call: Call, user: User) => Promise<Result>,
+  mismatch = new Refusal(400, 'wrong_password', 'That password isn’t right.'),
+) {
+  const stored = (await selectCredentials(call.db, email))?.passwordHash;
+  await call.limiter.guess(
+    [
+      // Counted per password, so that guesses at an old one don't hold up the new one.
+      [PASSWORDS_PER_ACCOUNT, `${email} ${stored ?? ''}`],
+      [PASSWORDS_PER_ADDRESS, call.address],
+    ],
+    async () => {
+      // Hashing for an unknown address too keeps the reply's timing from revealing who has an account.
+      const matches = stored ? await verify(stored, password) : await hash(password).then(() => false);
+      if (!matches) throw mismatch;
+    },
+  );
+  return call.db.transaction(async (db) => {
+    const account = await lockCredentials(db, { email });
+    if (!account || account.passwordHash !== stored) throw mismatch;
+    return work({ ...call, db }, account.user);
+  });
+}
