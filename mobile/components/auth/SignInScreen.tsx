@@ -1,27 +1,50 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { authApi } from '@pathlamp/domain/auth';
+import { clsx } from 'clsx';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { NightScreen } from '@/components/ui/NightScreen';
-import { ErrorNotice } from '@/components/ui/Notice';
+import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
-import { RADII } from '@/constants/theme';
-import { useEmailSignIn } from '@/hooks/auth';
+import { type Unproven, useEmailSignIn, useLinking, useSocialSignIn } from '@/hooks/auth';
 import { t } from '@/locales';
-import { Brand } from './Brand';
+import { useSessionStore } from '@/stores/session';
+import { AuthFrame } from './AuthFrame';
+import { FIELDS } from './fields';
+import { ProofForm } from './ProofForm';
+import { ProviderButtons } from './ProviderButtons';
+
+function Linking({ answer, message, onCancel }: Unproven & { onCancel: () => void }) {
+  return (
+    <AuthFrame title={t('auth.proof.title')}>
+      <Text tone="soft">{message}</Text>
+      <ProofForm hasPassword {...useLinking(answer)} />
+      <Button label={t('auth.recovery.back')} look="plain" compact className="-my-2" onPress={onCancel} />
+    </AuthFrame>
+  );
+}
+
+/** Says why a link led here. */
+function DestinationNotice() {
+  const destination = useSessionStore((state) => state.destination);
+  if (destination?.startsWith('/join/')) return <Notice message={t('auth.invited')} />;
+  return destination === '/account/delete' ? <Notice message={t('auth.toDelete')} /> : null;
+}
 
 export function SignInScreen() {
   const [mode, setMode] = useState<'logIn' | 'register'>('logIn');
   const registering = mode === 'register';
   const signIn = useEmailSignIn(mode);
+  const social = useSocialSignIn();
   const form = useForm({
     resolver: zodResolver(authApi[mode].input),
     defaultValues: { email: '', password: '' },
   });
   const submit = () => void form.handleSubmit((credentials) => signIn.mutate(credentials))();
+  const recover = () => router.push({ pathname: '/reset-password', params: { email: form.getValues('email') } });
 
   function switchMode() {
     setMode(registering ? 'logIn' : 'register');
@@ -29,40 +52,36 @@ export function SignInScreen() {
     form.clearErrors();
   }
 
+  if (social.data) return <Linking {...social.data} onCancel={social.reset} />;
   return (
-    <NightScreen title={t(`auth.${mode}.submit`)}>
-      <Brand title={t('common.appName')} line={t('auth.tagline')} />
-      <Card className="gap-4 p-6" style={{ borderRadius: RADII.dialog }}>
-        <Text variant="heading" heading={2}>
-          {t(`auth.${mode}.title`)}
-        </Text>
-        <FormField
-          control={form.control}
-          name="email"
-          label={t('auth.email')}
-          inputMode="email"
-          autoComplete="username"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <FormField
-          control={form.control}
-          name="password"
-          label={t('auth.password')}
-          hint={registering ? t('auth.passwordHint') : undefined}
-          secureTextEntry
-          autoComplete={registering ? 'new-password' : 'current-password'}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="go"
-          onSubmitEditing={submit}
-        />
-        <ErrorNotice error={signIn.error} />
+    <AuthFrame title={t(`auth.${mode}.submit`)} heading={t(`auth.${mode}.title`)}>
+      <DestinationNotice />
+      <FormField
+        {...FIELDS.email}
+        control={form.control}
+        name="email"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormField
+        {...FIELDS[registering ? 'newPassword' : 'password']}
+        label={t('auth.password')}
+        control={form.control}
+        name="password"
+        onSubmitEditing={submit}
+      />
+      <ErrorNotice error={signIn.error} />
+      <View className="-mb-3 gap-1">
         <Button label={t(`auth.${mode}.submit`)} busy={signIn.isPending} onPress={submit} />
-        <Button label={t(`auth.${mode}.other`)} look="plain" compact className="-my-2" onPress={switchMode} />
-      </Card>
-    </NightScreen>
+        <View className={clsx('flex-row flex-wrap gap-x-4', registering ? 'justify-center' : 'justify-between')}>
+          <Button label={t(`auth.${mode}.other`)} look="plain" compact className="max-w-full" onPress={switchMode} />
+          {!registering && (
+            <Button label={t('auth.recovery.title')} look="plain" compact className="max-w-full" onPress={recover} />
+          )}
+        </View>
+      </View>
+      <ProviderButtons ask={social} />
+    </AuthFrame>
   );
 }

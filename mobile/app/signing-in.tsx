@@ -1,0 +1,1 @@
+export { ProviderReturnScreen as default } from '@/components/auth/ProviderReturnScreen';

@@ -1,0 +1,18 @@
+import { CodeForm } from '@/components/auth/CodeForm';
+import { useConfirmEmail, useSendEmailCode } from '@/hooks/accountSettings';
+import { t } from '@/locales';
+
+export function EmailCodeForm({ email, onConfirmed }: { email: string; onConfirmed: () => void }) {
+  const resend = useSendEmailCode();
+  const confirm = useConfirmEmail(onConfirmed);
+  return (
+    <CodeForm
+      email={email}
+      submitLabel={t('accounts.email.confirm')}
+      submitting={confirm}
+      onSubmit={(code) => confirm.mutate({ email, code })}
+      resending={resend}
+      onResend={() => resend.mutate({ email }, { onSuccess: confirm.reset })}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { accountApi } from '@pathlamp/domain/account';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { FIELDS } from '@/components/auth/fields';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { FormField } from '@/components/ui/TextField';
+import { useSendEmailCode } from '@/hooks/accountSettings';
+import { useMe } from '@/hooks/me';
+import { t } from '@/locales';
+import { ChangeScreen, finishChange } from './ChangeScreen';
+import { EmailCodeForm } from './EmailCodeForm';
+import { ProofGate } from './ProofGate';
+
+export function EmailScreen() {
+  const current = useMe().user.email;
+  const [sentTo, setSentTo] = useState<string>();
+  const sendCode = useSendEmailCode(setSentTo);
+  const different = accountApi.sendEmailCode.input.refine(({ email }) => email !== current, {
+    path: ['email'],
+    error: t('accounts.email.same'),
+  });
+  const form = useForm({ resolver: zodResolver(different), defaultValues: { email: '' } });
+  const submit = () => void form.handleSubmit((input) => sendCode.mutate(input))();
+
+  return (
+    <ChangeScreen title={t(current ? 'accounts.email.change' : 'accounts.email.add')}>
+      {sentTo ? (
+        <>
+          <EmailCodeForm email={sentTo} onConfirmed={() => finishChange(t('accounts.email.changed'))} />
+          <Button label={t('accounts.email.other')} look="plain" compact className="-my-2" onPress={() => setSentTo(undefined)} />
+        </>
+      ) : (
+        <>
+          <Text tone="soft">{t('accounts.email.intro')}</Text>
+          <FormField
+            {...FIELDS.email}
+            label={t('accounts.email.label')}
+            hint={current ? t('accounts.email.current', { email: current }) : undefined}
+            autoComplete="email"
+            control={form.control}
+            name="email"
+            onSubmitEditing={submit}
+          />
+          <ProofGate write={sendCode} />
+          <Button label={t('auth.recovery.send')} busy={sendCode.isPending} onPress={submit} />
+        </>
+      )}
+    </ChangeScreen>
+  );
+}

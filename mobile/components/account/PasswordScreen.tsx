@@ -1,0 +1,30 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { accountApi } from '@pathlamp/domain/account';
+import { useForm } from 'react-hook-form';
+import { FIELDS } from '@/components/auth/fields';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { FormField, TextField } from '@/components/ui/TextField';
+import { useAccountDetails, useSetPassword } from '@/hooks/accountSettings';
+import { useMe } from '@/hooks/me';
+import { t } from '@/locales';
+import { ChangeScreen, finishChange } from './ChangeScreen';
+import { ProofGate } from './ProofGate';
+
+export function PasswordScreen() {
+  const { email } = useMe().user;
+  const hasPassword = useAccountDetails().data?.hasPassword ?? true;
+  const save = useSetPassword(() => finishChange(t('accounts.password.saved')));
+  const form = useForm({ resolver: zodResolver(accountApi.setPassword.input), defaultValues: { password: '' } });
+  const submit = () => void form.handleSubmit((input) => save.mutate(input))();
+  return (
+    <ChangeScreen title={t(hasPassword ? 'accounts.password.change' : 'accounts.password.set')}>
+      <Text tone="soft">{t('accounts.password.intro')}</Text>
+      {/* Tells a password manager whose password this is. */}
+      {email ? <TextField {...FIELDS.ownEmail} value={email} /> : null}
+      <FormField {...FIELDS.newPassword} control={form.control} name="password" onSubmitEditing={submit} />
+      <ProofGate write={save} />
+      <Button label={t('accounts.password.save')} busy={save.isPending} onPress={submit} />
+    </ChangeScreen>
+  );
+}

@@ -1,0 +1,75 @@
+import type { AccountDetails } from '@pathlamp/domain/account';
+import { PROVIDER_NAMES } from '@pathlamp/domain/auth';
+import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { ProviderMark } from '@/components/auth/ProviderMark';
+import { Badge } from '@/components/ui/Badge';
+import { RowGroup } from '@/components/ui/Card';
+import { Confirm } from '@/components/ui/Confirm';
+import { Row } from '@/components/ui/Row';
+import { toast } from '@/components/ui/Toasts';
+import { useSignOutOthers } from '@/hooks/accountSettings';
+import { useMe } from '@/hooks/me';
+import { t } from '@/locales';
+
+function DevicesRow({ count }: { count: number }) {
+  const [asking, setAsking] = useState(false);
+  const signOutOthers = useSignOutOthers(() => {
+    setAsking(false);
+    toast(t('accounts.devices.done'));
+  });
+  if (count === 0)
+    return <Row icon={MonitorSmartphone} title={t('accounts.devices.none')} detail={t('accounts.devices.noneHelp')} />;
+  return (
+    <>
+      <Row
+        icon={MonitorSmartphone}
+        title={t('accounts.devices.title')}
+        detail={t('accounts.devices.count', { count })}
+        onPress={() => setAsking(true)}
+      />
+      <Confirm
+        open={asking}
+        title={t('accounts.devices.question')}
+        message={t('accounts.devices.help')}
+        confirmLabel={t('accounts.devices.confirm')}
+        busy={signOutOthers.isPending}
+        error={signOutOthers.error}
+        onConfirm={() => signOutOthers.mutate({})}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
+export function WaysIn({ hasPassword, providers, otherDevices }: AccountDetails) {
+  const { email } = useMe().user;
+  return (
+    <RowGroup>
+      {email ? (
+        <Row
+          icon={KeyRound}
+          title={t(hasPassword ? 'accounts.password.change' : 'accounts.password.set')}
+          detail={hasPassword ? null : t('accounts.password.setHelp')}
+          onPress={() => router.navigate('/account/password')}
+        />
+      ) : null}
+      {providers.map((provider) => (
+        <Row
+          key={provider}
+          title={PROVIDER_NAMES[provider]}
+          leading={
+            <View className="h-10 w-10 items-center justify-center rounded-input border border-line">
+              <ProviderMark provider={provider} />
+            </View>
+          }
+          trailing={<Badge look="done" label={t('accounts.linked')} />}
+        />
+      ))}
+      <DevicesRow count={otherDevices} />
+    </RowGroup>
+  );
+}

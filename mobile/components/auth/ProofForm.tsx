@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { knownPassword, type Proof } from '@pathlamp/domain/auth';
+import type { UseMutationResult } from '@tanstack/react-query';
+import Mail from 'lucide-react-native/icons/mail';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod';
+import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { FormField } from '@/components/ui/TextField';
+import { t } from '@/locales';
+import { CodeForm } from './CodeForm';
+import { FIELDS } from './fields';
+
+interface ProofFormProps {
+  hasPassword: boolean;
+  sendCode: UseMutationResult<{ email: string }, Error, void>;
+  prove: UseMutationResult<void, Error, Proof>;
+}
+
+const passwordOnly = z.object({ password: knownPassword });
+
+function PasswordProof({ prove }: Pick<ProofFormProps, 'prove'>) {
+  const form = useForm({ resolver: zodResolver(passwordOnly), defaultValues: { password: '' } });
+  const submit = () => void form.handleSubmit((proof) => prove.mutate(proof))();
+  return (
+    <>
+      <FormField
+        {...FIELDS.password}
+        label={t('auth.proof.password')}
+        control={form.control}
+        name="password"
+        onSubmitEditing={submit}
+      />
+      <ErrorNotice error={prove.error} />
+      <Button label={t('auth.proof.confirm')} busy={prove.isPending} onPress={submit} />
+    </>
+  );
+}
+
+/** Asks for the account's password or, from someone who has none or forgot it, for an emailed code. */
+export function ProofForm({ hasPassword, sendCode, prove }: ProofFormProps) {
+  const [sentTo, setSentTo] = useState<string>();
+
+  function askForCode({ email }: { email: string }) {
+    setSentTo(email);
+    sendCode.reset();
+    prove.reset();
+  }
+
+  if (sentTo) {
+    return (
+      <CodeForm
+        email={sentTo}
+        submitLabel={t('auth.proof.confirm')}
+        submitting={prove}
+        onSubmit={(code) => prove.mutate({ code })}
+        resending={sendCode}
+        onResend={() => sendCode.mutate(undefined, { onSuccess: prove.reset })}
+      />
+    );
+  }
+  return (
+    <>
+      {hasPassword && <PasswordProof prove={prove} />}
+      <ErrorNotice error={sendCode.error} />
+      <Button
+        label={t('auth.proof.emailCode')}
+        icon={Mail}
+        look={hasPassword ? 'secondary' : 'primary'}
+        busy={sendCode.isPending}
+        onPress={() => sendCode.mutate(undefined, { onSuccess: askForCode })}
+      />
+    </>
+  );
+}

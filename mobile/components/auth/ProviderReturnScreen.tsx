@@ -1,0 +1,23 @@
+import { useFocusEffect } from 'expo-router';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { NightScreen } from '@/components/ui/NightScreen';
+import { Spinner } from '@/components/ui/Spinner';
+import { goBack } from '@/lib/navigation';
+import { t } from '@/locales';
+
+function handOver() {
+  if (maybeCompleteAuthSession().type === 'failed') goBack();
+}
+
+/**
+ * Where a provider's answer arrives. A browser's pop-up passes it to the page that asked, which closes the pop-up.
+ * On Android the screen that asked has it already, so this one steps aside.
+ */
+export function ProviderReturnScreen() {
+  useFocusEffect(handOver);
+  return (
+    <NightScreen title={t('auth.returning')}>
+      <Spinner tone="gold" large />
+    </NightScreen>
+  );
+}

@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { authApi } from '@pathlamp/domain/auth';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { FormField, TextField } from '@/components/ui/TextField';
+import { useRecovery } from '@/hooks/auth';
+import { t } from '@/locales';
+import { AuthFrame } from './AuthFrame';
+import { ResendButton } from './CodeForm';
+import { FIELDS } from './fields';
+
+/** Sign-in sends whoever is signed in by now on to where they were going. */
+const leave = () => router.dismissTo('/sign-in');
+
+function AskForCode({ email, onAsked }: { email: string; onAsked: (email: string) => void }) {
+  const { sendCode } = useRecovery();
+  const form = useForm({ resolver: zodResolver(authApi.sendRecoveryCode.input), defaultValues: { email } });
+  const send = () =>
+    void form.handleSubmit((input) => sendCode.mutate(input, { onSuccess: () => onAsked(input.email) }))();
+  const skip = () => void form.handleSubmit((input) => onAsked(input.email))();
+  return (
+    <AuthFrame title={t('auth.recovery.title')}>
+      <Text tone="soft">{t('auth.recovery.intro')}</Text>
+      <FormField {...FIELDS.email} control={form.control} name="email" onSubmitEditing={send} />
+      <ErrorNotice error={sendCode.error} />
+      <Button label={t('auth.recovery.send')} busy={sendCode.isPending} onPress={send} />
+      <View className="-my-3 flex-row flex-wrap justify-between gap-x-4">
+        <Button label={t('auth.recovery.back')} look="plain" compact className="max-w-full" onPress={leave} />
+        <Button label={t('auth.recovery.haveCode')} look="plain" compact className="max-w-full" onPress={skip} />
+      </View>
+    </AuthFrame>
+  );
+}
+
+/** The link in the mail brings a key, which takes the place of the code. */
+function ChoosePassword({ email, linkKey = '' }: { email: string; linkKey?: string }) {
+  const [linked, setLinked] = useState(linkKey !== '');
+  const { sendCode, recover } = useRecovery();
+  const form = useForm({
+    resolver: zodResolver(authApi.recover.input),
+    defaultValues: { email, code: linkKey, password: '' },
+  });
+  const submit = () => void form.handleSubmit((input) => recover.mutate(input, { onSuccess: leave }))();
+
+  function awaitNewCode() {
+    form.setValue('code', '');
+    recover.reset();
+    setLinked(false);
+  }
+
+  return (
+    <AuthFrame title={t(linked ? 'auth.recovery.choose' : 'auth.recovery.checkEmail')}>
+      {linked ? (
+        <TextField {...FIELDS.ownEmail} value={email} />
+      ) : (
+        <>
+          <Text tone="soft">{t('auth.recovery.sentTo', { email })}</Text>
+          <FormField
+            {...FIELDS.code}
+            control={form.control}
+            name="code"
+            enterKeyHint="next"
+            onSubmitEditing={() => form.setFocus('password')}
+          />
+        </>
+      )}
+      <FormField {...FIELDS.newPassword} control={form.control} name="password" onSubmitEditing={submit} />
+      <ErrorNotice error={recover.error} />
+      <Button label={t('auth.recovery.submit')} busy={recover.isPending} onPress={submit} />
+      {(!linked || recover.isError) && (
+        <ResendButton resending={sendCode} onResend={() => sendCode.mutate({ email }, { onSuccess: awaitNewCode })} />
+      )}
+      <Button label={t('auth.recovery.back')} look="plain" compact className="-my-2" onPress={leave} />
+    </AuthFrame>
+  );
+}
+
+const mailedLink = authApi.recover.input.omit({ password: true });
+
+export function RecoveryScreen() {
+  const { email = '', '#': code } = useLocalSearchParams<{ email?: string; '#'?: string }>();
+  const [askedFor, setAskedFor] = useState<string>();
+  const link = mailedLink.safeParse({ email, code }).data;
+  if (link) return <ChoosePassword key={link.code} email={link.email} linkKey={link.code} />;
+  return askedFor ? <ChoosePassword email={askedFor} /> : <AskForCode email={email} onAsked={setAskedFor} />;
+}

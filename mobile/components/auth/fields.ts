@@ -1,0 +1,28 @@
+import type { TextInputProps } from 'react-native';
+import { t } from '@/locales';
+
+const verbatim = { autoCapitalize: 'none', autoCorrect: false, enterKeyHint: 'go' } as const;
+const email = { ...verbatim, label: t('auth.email'), inputMode: 'email', autoComplete: 'username' } as const;
+
+/** What keyboards, password managers and code autofill need to know about each kind of field. */
+export const FIELDS = {
+  email,
+  ownEmail: { ...email, readOnly: true, className: '!border-line !bg-page' },
+  password: { ...verbatim, label: t('auth.password'), secureTextEntry: true, autoComplete: 'current-password' },
+  newPassword: {
+    ...verbatim,
+    label: t('auth.newPassword'),
+    hint: t('auth.passwordHint'),
+    secureTextEntry: true,
+    autoComplete: 'new-password',
+    passwordRules: 'minlength: 8; maxlength: 128;',
+  },
+  code: {
+    ...verbatim,
+    label: t('auth.code.label'),
+    hint: t('auth.code.hint'),
+    inputMode: 'numeric',
+    autoComplete: 'one-time-code',
+    className: 'text-center !text-[1.5rem] tracking-[8px]',
+  },
+} as const satisfies Record<string, TextInputProps & { label: string; hint?: string }>;
