@@ -72,7 +72,13 @@ export interface SignedIn {
 }
 
 export const authApi = {
-  about: endpoint({ method: 'GET', path: '/about', access: 'anyone', input: noInput, reply: replies<About>() }),
+  about: endpoint({
+    method: 'GET',
+    path: '/about',
+    access: 'anyone',
+    input: noInput,
+    reply: replies<About>(),
+  }),
   register: endpoint({
     method: 'POST',
     path: '/auth/register',

@@ -23,7 +23,10 @@ export async function askProvider(url: string, fields?: Record<string, string>) 
 async function fetchConfiguration(issuer: string) {
   const response = await askProvider(`${issuer}/.well-known/openid-configuration`);
   const addresses = published.parse(await response.json());
-  return { ...addresses, keys: createRemoteJWKSet(new URL(addresses.jwks_uri), { timeoutDuration: TIMEOUT_MS }) };
+  return {
+    ...addresses,
+    keys: createRemoteJWKSet(new URL(addresses.jwks_uri), { timeoutDuration: TIMEOUT_MS }),
+  };
 }
 
 const known = new Map<string, Awaited<ReturnType<typeof fetchConfiguration>>>();

@@ -19,7 +19,12 @@ export async function saveCode(db: Database, { slot, codeDigest, linkDigest, exp
 }
 
 /** False when the slot has no live code with a try left. */
-export async function countTry(db: Database, slot: Buffer, most: { perCode: number; perDay: number }, now: Date) {
+export async function countTry(
+  db: Database,
+  slot: Buffer,
+  most: { perCode: number; perDay: number },
+  now: Date,
+) {
   const counted = await db.run(
     `UPDATE emailed_codes SET tries = tries + 1, tries_today = tries_today + 1
      WHERE slot = $1 AND tries < $2 AND tries_today < $3 AND expires_at > $4`,
@@ -29,6 +34,7 @@ export async function countTry(db: Database, slot: Buffer, most: { perCode: numb
 }
 
 export async function takeCode(db: Database, slot: Buffer, digest: Buffer, now: Date) {
-  const sql = 'DELETE FROM emailed_codes WHERE slot = $1 AND $2 IN (code_digest, link_digest) AND expires_at > $3';
+  const sql =
+    'DELETE FROM emailed_codes WHERE slot = $1 AND $2 IN (code_digest, link_digest) AND expires_at > $3';
   return (await db.run(sql, [slot, digest, now])) > 0;
 }

@@ -13,7 +13,12 @@ export async function lockIdentityOwner(db: Database, { provider, subject }: Ide
   return (await db.maybe<{ userId: string }>(sql, [provider, subject]))?.userId;
 }
 
-export async function insertIdentity(db: Database, { provider, subject }: Identity, userId: string, now: Date) {
+export async function insertIdentity(
+  db: Database,
+  { provider, subject }: Identity,
+  userId: string,
+  now: Date,
+) {
   const sql = 'INSERT INTO identities (provider, subject, user_id, linked_at) VALUES ($1, $2, $3, $4)';
   await db.run(sql, [provider, subject, userId, now]);
 }

@@ -7,6 +7,7 @@ const SECTIONS = {
     SELECT created_at AS "signedInAt", expires_at AS "expiresAt" FROM sessions WHERE user_id = $1 ORDER BY created_at`,
   churches: `
     SELECT ch.name, ch.city, ch.created_by IS NOT DISTINCT FROM $1 AS "createdByMe", m.role, m.points,
+           m.shares_contact AS "sharesContact", m.phone,
            m.joined_at AS "joinedAt", m.left_at AS "leftAt", m.removed, m.last_activity_at AS "lastActivityAt",
            ARRAY(SELECT day::text FROM activity_days WHERE church_id = m.church_id AND user_id = $1 ORDER BY day)
              AS "activeDays"

@@ -27,7 +27,10 @@ export async function deleteSession(db: Database, digest: Buffer) {
 }
 
 export async function deleteSessionsOf(db: Database, userId: string, except?: Buffer) {
-  await db.run('DELETE FROM sessions WHERE user_id = $1 AND token_digest IS DISTINCT FROM $2', [userId, except]);
+  await db.run('DELETE FROM sessions WHERE user_id = $1 AND token_digest IS DISTINCT FROM $2', [
+    userId,
+    except,
+  ]);
 }
 
 export async function markSessionProven(db: Database, digest: Buffer, now: Date) {

@@ -1,5 +1,11 @@
 import { accountApi } from '@pathlamp/domain/account';
-import { confirmEmail, getAccountDetails, getPersonalData, sendEmailCode, setPassword } from '../services/account';
+import {
+  confirmEmail,
+  getAccountDetails,
+  getPersonalData,
+  sendEmailCode,
+  setPassword,
+} from '../services/account';
 import { deleteAccount } from '../services/accountDeletion';
 import { prove, sendProofCode } from '../services/proof';
 import { endOtherSessions } from '../services/sessions';

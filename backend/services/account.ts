@@ -28,7 +28,11 @@ export async function getAccountDetails(call: UserCall): Promise<AccountDetails>
 
 export async function getPersonalData({ db, limiter, userId, now }: UserCall): Promise<PersonalData> {
   await limiter.spend([DOWNLOADS_PER_ACCOUNT, userId]);
-  return { downloadedAt: now, account: await selectUser(db, userId), ...(await selectPersonalData(db, userId)) };
+  return {
+    downloadedAt: now,
+    account: await selectUser(db, userId),
+    ...(await selectPersonalData(db, userId)),
+  };
 }
 
 /** Whether the address has another account is told only to someone who can read its mail. */

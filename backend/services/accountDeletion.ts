@@ -1,6 +1,11 @@
 import type { User } from '@pathlamp/domain/users';
 import type { UserCall } from '../context';
-import { deleteEnrollmentsOf, deleteUser, lockBelongings, selectOwnCourses } from '../queries/accountDeletion';
+import {
+  deleteEnrollmentsOf,
+  deleteUser,
+  lockBelongings,
+  selectOwnCourses,
+} from '../queries/accountDeletion';
 import { forgetRepliesMentioning } from '../queries/idempotency';
 import { deleteIdentitiesOf } from '../queries/identities';
 import { selectMemberships } from '../queries/memberships';
@@ -14,7 +19,8 @@ import { whileSignedIn } from './sessions';
 /** Foreign keys erase the rest, or take the person's name off what a church keeps. */
 async function erase(call: UserCall, user: User) {
   const { db, userId } = call;
-  for (const { churchId } of await selectMemberships(db, userId)) await removeMember(call, { churchId, userId });
+  for (const { churchId } of await selectMemberships(db, userId))
+    await removeMember(call, { churchId, userId });
   await deleteEnrollmentsOf(db, userId);
   for (const { id } of await selectOwnCourses(db, userId)) await removeCourse(call, { courseId: id });
   const appleTokens = await deleteIdentitiesOf(db, userId);

@@ -16,7 +16,9 @@ export const letters = {
   }),
   recovery: (code: string, url: string) => ({
     subject: 'Reset your Pathlamp password',
-    paragraphs: ['Enter this code in Pathlamp, or use the link under it. All your progress is waiting for you.'],
+    paragraphs: [
+      'Enter this code in Pathlamp, or use the link under it. All your progress is waiting for you.',
+    ],
     code,
     link: { label: 'Choose a new password', url },
     postscript: `${LIFE} If you didn’t ask for it, ignore this email and your password stays as it is.`,
@@ -36,7 +38,8 @@ export const letters = {
   passwordChanged: {
     subject: 'Your Pathlamp password was changed',
     paragraphs: ['Your account has a new password, and your other devices were signed out.'],
-    postscript: 'If this wasn’t you, choose “Forgot password?” on the sign-in screen to take your account back.',
+    postscript:
+      'If this wasn’t you, choose “Forgot password?” on the sign-in screen to take your account back.',
   },
   emailChanged: (email: string) => ({
     subject: 'Your Pathlamp email was changed',

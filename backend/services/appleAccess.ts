@@ -34,14 +34,15 @@ export async function keepAppleAccess(call: Call, identity: Identity, code: stri
       code,
       redirect_uri: providerReturnUrl(call.settings),
     });
-    if (response) await saveRefreshToken(call.db, identity, granted.parse(await response.json()).refresh_token);
+    if (response)
+      await saveRefreshToken(call.db, identity, granted.parse(await response.json()).refresh_token);
   } catch (error) {
     logProviderFailure(call, 'apple', error);
   }
 }
 
 export async function revokeAppleAccess(call: Call, token: string) {
-  await askApple(call, 'revocation_endpoint', { token, token_type_hint: 'refresh_token' }).catch((error: unknown) =>
-    logProviderFailure(call, 'apple', error),
+  await askApple(call, 'revocation_endpoint', { token, token_type_hint: 'refresh_token' }).catch(
+    (error: unknown) => logProviderFailure(call, 'apple', error),
   );
 }

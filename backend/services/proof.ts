@@ -40,10 +40,14 @@ async function checkAnswer(call: UserCall, answer: ProviderAnswer) {
     throw invalid(`That isn’t the ${PROVIDER_NAMES[token.provider]} account that you sign in with here.`);
 }
 
-export async function prove(call: UserCall, { password, code, answer }: ParsedInputOf<typeof accountApi.prove>) {
+export async function prove(
+  call: UserCall,
+  { password, code, answer }: ParsedInputOf<typeof accountApi.prove>,
+) {
   const accept = ({ db }: Pick<UserCall, 'db'>) => markSessionProven(db, call.tokenDigest, call.now);
   if (password) return withPassword(call, { email: await ownEmail(call), password }, accept);
-  if (code) await redeemCode(call, { purpose: 'proof', email: await ownEmail(call), userId: call.userId }, code);
+  if (code)
+    await redeemCode(call, { purpose: 'proof', email: await ownEmail(call), userId: call.userId }, code);
   else if (answer) await checkAnswer(call, answer);
   else throw invalid('Enter your password or an emailed code.');
   return accept(call);

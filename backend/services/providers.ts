@@ -64,7 +64,10 @@ export async function addressOfProvider(
   { provider, redirect_uri, state, nonce }: ParsedInputOf<typeof authApi.goToProvider>,
 ) {
   const { clientId, issuer, asks } = clientFor(call, provider);
-  const [app] = Object.entries(returnAddresses(call.settings.PUBLIC_URL)).find(([, address]) => address === redirect_uri) ?? [];
+  const [app] =
+    Object.entries(returnAddresses(call.settings.PUBLIC_URL)).find(
+      ([, address]) => address === redirect_uri,
+    ) ?? [];
   if (!app) throw invalid(`Open Pathlamp at ${call.settings.PUBLIC_URL} to sign in.`);
   const question = new URLSearchParams({
     ...asks,
@@ -83,7 +86,10 @@ export async function addressOfProvider(
 }
 
 const postedAnswer = z.object({
-  state: z.string().transform((state) => state.split('.')).pipe(z.tuple([z.enum(['phone', 'web']), z.string().max(128)])),
+  state: z
+    .string()
+    .transform((state) => state.split('.'))
+    .pipe(z.tuple([z.enum(['phone', 'web']), z.string().max(128)])),
   id_token: z.string().max(8000).exactOptional(),
   code: z.string().max(1000).exactOptional(),
   error: z.string().max(100).exactOptional(),
@@ -105,11 +111,18 @@ const claims = z.object({
 });
 
 function badToken(provider: Provider) {
-  return new Refusal(400, 'bad_id_token', `That ${PROVIDER_NAMES[provider]} sign-in is no longer valid. Please start again.`);
+  return new Refusal(
+    400,
+    'bad_id_token',
+    `That ${PROVIDER_NAMES[provider]} sign-in is no longer valid. Please start again.`,
+  );
 }
 
 function isTokensFault(error: unknown) {
-  return error instanceof JOSEError && ![JOSEError, JWKSTimeout, JWKSInvalid].some(({ code }) => code === error.code);
+  return (
+    error instanceof JOSEError &&
+    ![JOSEError, JWKSTimeout, JWKSInvalid].some(({ code }) => code === error.code)
+  );
 }
 
 /** Who a provider says this is, provided that the caller holds the secret with which the sign-in began. */
@@ -126,7 +139,11 @@ export async function readIdToken(call: Call, { provider, idToken, nonce }: Prov
     .catch((error: unknown) => {
       if (isTokensFault(error)) throw badToken(provider);
       logProviderFailure(call, provider, error);
-      throw new Refusal(503, 'provider_unreachable', `${PROVIDER_NAMES[provider]} can’t be reached. Please try again.`);
+      throw new Refusal(
+        503,
+        'provider_unreachable',
+        `${PROVIDER_NAMES[provider]} can’t be reached. Please try again.`,
+      );
     });
   const { data } = claims.safeParse(payload);
   if (data?.nonce !== hash('sha256', nonce)) throw badToken(provider);

@@ -42,7 +42,10 @@ export function endSession({ db, tokenDigest }: UserCall) {
 }
 
 /** Runs a change under the account's lock, unless a change that came first has ended the caller's session. */
-export function whileSignedIn<Result>(call: UserCall, change: (call: UserCall, user: User) => Promise<Result>) {
+export function whileSignedIn<Result>(
+  call: UserCall,
+  change: (call: UserCall, user: User) => Promise<Result>,
+) {
   return call.db.transaction(async (db) => {
     const account = await lockCredentials(db, { userId: call.userId });
     if (!account || !(await selectSession(db, call.tokenDigest, call.now))) throw signedOut();

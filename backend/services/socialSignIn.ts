@@ -52,7 +52,9 @@ async function admit(outer: Call, token: IdToken, { password, code }: SocialInpu
   if (!email) return enter(outer, token, ({ db, now }) => insertUser(db, {}, now));
   if (password) {
     return withPassword(outer, { email, password }, (call, user) =>
-      enter(call, token, async ({ db, now }) => (emailVerified ? setVerifiedEmail(db, user.id, email, now) : user)),
+      enter(call, token, async ({ db, now }) =>
+        emailVerified ? setVerifiedEmail(db, user.id, email, now) : user,
+      ),
     );
   }
   if (!code) return enter(outer, token, (call) => onProvidersWord(call, email, emailVerified));
@@ -63,7 +65,8 @@ async function admit(outer: Call, token: IdToken, { password, code }: SocialInpu
 export async function signInWithProvider(call: Call, input: SocialInput) {
   const token = await readIdToken(call, input);
   const signedIn = await admit(call, token, input);
-  if (token.provider === 'apple' && input.authorizationCode) await keepAppleAccess(call, token, input.authorizationCode);
+  if (token.provider === 'apple' && input.authorizationCode)
+    await keepAppleAccess(call, token, input.authorizationCode);
   return signedIn;
 }
 

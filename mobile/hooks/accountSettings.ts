@@ -18,7 +18,9 @@ export function useProof(onProven: () => void) {
   const account = useAccount();
   return {
     sendCode: useMutation({ mutationFn: () => account.call(accountApi.sendProofCode, {}) }),
-    prove: useMutation({ mutationFn: (proof: Proof) => account.call(accountApi.prove, proof).then(onProven) }),
+    prove: useMutation({
+      mutationFn: (proof: Proof) => account.call(accountApi.prove, proof).then(onProven),
+    }),
     askProvider: useMutation({
       async mutationFn(provider: Provider) {
         const answer = await signIn.askProvider(provider);

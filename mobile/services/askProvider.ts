@@ -1,9 +1,15 @@
-import { authApi, type Provider, PROVIDER_NAMES, type ProviderAnswer, returnAddresses } from '@pathlamp/domain/auth';
+import {
+  authApi,
+  type Provider,
+  PROVIDER_NAMES,
+  type ProviderAnswer,
+  returnAddresses,
+} from '@pathlamp/domain/auth';
 import { AuthRequest, ResponseType } from 'expo-auth-session';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { t } from '@/locales';
-import { Refused } from './errors';
+import { Explained } from './errors';
 
 const CANCELLATIONS = ['access_denied', 'user_cancelled_authorize'];
 
@@ -20,7 +26,7 @@ export async function askProvider(origin: string, provider: Provider): Promise<P
     extraParams: { nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce) },
   });
   const failure = (reason: 'providerFailed' | 'windowBlocked') =>
-    new Refused(400, reason, t(`auth.${reason}`, { provider: PROVIDER_NAMES[provider] }));
+    new Explained(t(`auth.${reason}`, { provider: PROVIDER_NAMES[provider] }));
 
   const authorizationEndpoint = `${origin}/api${authApi.goToProvider.path.replace(':provider', provider)}`;
   const result = await request.promptAsync({ authorizationEndpoint }).catch((error: { code?: string }) => {

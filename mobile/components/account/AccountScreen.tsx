@@ -29,7 +29,12 @@ export function AccountScreen() {
       <OfflineNotice message={t('accounts.offline')} />
       <Section title={t('accounts.details')} icon={User}>
         <RowGroup>
-          <Row icon={User} title={t('accounts.name.row')} detail={displayName} onPress={() => setRenaming(true)} />
+          <Row
+            icon={User}
+            title={t('accounts.name.row')}
+            detail={displayName}
+            onPress={() => setRenaming(true)}
+          />
           <Row
             icon={Mail}
             title={t('auth.email')}
@@ -50,10 +55,20 @@ export function AccountScreen() {
       <Section title={t('accounts.data.title')} icon={Database}>
         <RowGroup>
           <DownloadDataRow />
-          <Row icon={Trash} tone="danger" title={t('accounts.deletion.title')} onPress={() => router.navigate('/account/delete')} />
+          <Row
+            icon={Trash}
+            tone="danger"
+            title={t('accounts.deletion.title')}
+            onPress={() => router.navigate('/account/delete')}
+          />
         </RowGroup>
       </Section>
-      <NameSheet open={renaming} onClose={() => setRenaming(false)} />
+      <NameSheet
+        open={renaming}
+        title={t('accounts.name.change')}
+        offlineMessage={t('accounts.needsConnection')}
+        onClose={() => setRenaming(false)}
+      />
     </Screen>
   );
 }

@@ -34,7 +34,11 @@ function Miniature({ palette }: { palette: PaletteName }) {
 export function AppearancePicker() {
   const current = usePreferences((preferences) => preferences.appearance);
   return (
-    <Card role="radiogroup" aria-label={t('accounts.appearance.title')} className="flex-row flex-wrap justify-evenly gap-y-4 py-4">
+    <Card
+      role="radiogroup"
+      aria-label={t('accounts.appearance.title')}
+      className="flex-row flex-wrap justify-evenly gap-y-4 py-4"
+    >
       {CHOICES.map(({ appearance, palettes }) => {
         const chosen = appearance === current;
         return (
@@ -45,7 +49,12 @@ export function AppearancePicker() {
             onPress={() => setPreferences({ appearance })}
             className="items-center gap-2"
           >
-            <View className={clsx('w-21 flex-row overflow-hidden rounded-input border-2', chosen ? 'border-gold' : 'border-line')}>
+            <View
+              className={clsx(
+                'w-21 flex-row overflow-hidden rounded-input border-2',
+                chosen ? 'border-gold' : 'border-line',
+              )}
+            >
               {palettes.map((palette) => (
                 <Miniature key={palette} palette={palette} />
               ))}

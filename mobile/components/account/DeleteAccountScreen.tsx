@@ -37,7 +37,13 @@ function SoleAdminNotice({ churchId, churchName, hasOtherMembers }: AccountDetai
       message={t(`accounts.deletion.${outcome}Help`)}
     >
       {hasOtherMembers && (
-        <Button label={t('accounts.deletion.chooseAdmin')} look="plain" compact className="max-w-full" onPress={chooseAdmin} />
+        <Button
+          label={t('accounts.deletion.chooseAdmin')}
+          look="plain"
+          compact
+          className="max-w-full"
+          onPress={chooseAdmin}
+        />
       )}
     </Notice>
   );
@@ -53,7 +59,7 @@ export function DeleteAccountScreen() {
       <OfflineNotice message={t('accounts.needsConnection')} />
       <View className="gap-2">
         <Text variant="hero">{t('accounts.deletion.headline')}</Text>
-        <Text tone="soft">{t('accounts.deletion.intro', { account: email ?? displayName })}</Text>
+        <Text tone="soft">{t('accounts.deletion.intro', { account: email ?? displayName ?? '' })}</Text>
       </View>
       {soleAdminOf.map((church) => (
         <SoleAdminNotice key={church.churchId} {...church} />
@@ -69,7 +75,12 @@ export function DeleteAccountScreen() {
       </Card>
       <View className="gap-3">
         <Card>
-          <ChoiceRow multiple title={t('accounts.deletion.understood')} chosen={understood} onPress={() => setUnderstood(!understood)} />
+          <ChoiceRow
+            multiple
+            title={t('accounts.deletion.understood')}
+            chosen={understood}
+            onPress={() => setUnderstood(!understood)}
+          />
         </Card>
         <ProofGate write={remove} />
         <Button

@@ -12,7 +12,11 @@ export function DownloadDataRow() {
       icon={Download}
       title={t('accounts.data.download')}
       detail={t('accounts.data.downloadHelp')}
-      file={async () => ({ name: [t('accounts.data.file'), displayName], format: 'json', text: await fetchData() })}
+      file={async () => ({
+        name: [t('accounts.data.file'), displayName],
+        format: 'json',
+        text: await fetchData(),
+      })}
     />
   );
 }

@@ -29,7 +29,13 @@ export function EmailScreen() {
       {sentTo ? (
         <>
           <EmailCodeForm email={sentTo} onConfirmed={() => finishChange(t('accounts.email.changed'))} />
-          <Button label={t('accounts.email.other')} look="plain" compact className="-my-2" onPress={() => setSentTo(undefined)} />
+          <Button
+            label={t('accounts.email.other')}
+            look="plain"
+            compact
+            className="-my-2"
+            onPress={() => setSentTo(undefined)}
+          />
         </>
       ) : (
         <>

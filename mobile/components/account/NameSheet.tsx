@@ -2,7 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { usersApi } from '@pathlamp/domain/users';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
-import { ErrorNotice } from '@/components/ui/Notice';
+import type { SheetProps } from '@/components/ui/Dialog';
+import { ErrorNotice, OfflineNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { FormField } from '@/components/ui/TextField';
 import { useMe, useUpdateMe } from '@/hooks/me';
@@ -33,10 +34,14 @@ function NameForm({ onSaved }: { onSaved: () => void }) {
   );
 }
 
-export function NameSheet({ open, onClose }: { open: boolean; onClose: () => void }) {
+export function NameSheet({
+  offlineMessage,
+  ...sheet
+}: Omit<SheetProps, 'children'> & { offlineMessage: string }) {
   return (
-    <Sheet open={open} title={t('accounts.name.change')} onClose={onClose}>
-      <NameForm onSaved={onClose} />
+    <Sheet {...sheet}>
+      <OfflineNotice message={offlineMessage} />
+      <NameForm onSaved={sheet.onClose} />
     </Sheet>
   );
 }

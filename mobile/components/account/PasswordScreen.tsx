@@ -15,7 +15,10 @@ export function PasswordScreen() {
   const { email } = useMe().user;
   const hasPassword = useAccountDetails().data?.hasPassword ?? true;
   const save = useSetPassword(() => finishChange(t('accounts.password.saved')));
-  const form = useForm({ resolver: zodResolver(accountApi.setPassword.input), defaultValues: { password: '' } });
+  const form = useForm({
+    resolver: zodResolver(accountApi.setPassword.input),
+    defaultValues: { password: '' },
+  });
   const submit = () => void form.handleSubmit((input) => save.mutate(input))();
   return (
     <ChangeScreen title={t(hasPassword ? 'accounts.password.change' : 'accounts.password.set')}>

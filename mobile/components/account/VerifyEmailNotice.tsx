@@ -17,8 +17,18 @@ export function VerifyEmailNotice() {
   return (
     <>
       <Notice icon={Mail} title={t('accounts.verify.title')} message={t('accounts.verify.why', { email })}>
-        <Button label={t('accounts.verify.enterCode')} look="plain" compact onPress={() => setEntering(true)} />
-        <Button label={t('accounts.email.change')} look="plain" compact onPress={() => router.navigate('/account/email')} />
+        <Button
+          label={t('accounts.verify.enterCode')}
+          look="plain"
+          compact
+          onPress={() => setEntering(true)}
+        />
+        <Button
+          label={t('accounts.email.change')}
+          look="plain"
+          compact
+          onPress={() => router.navigate('/account/email')}
+        />
       </Notice>
       <Sheet open={entering} title={t('accounts.verify.title')} onClose={() => setEntering(false)}>
         <EmailCodeForm email={email} onConfirmed={() => toast(t('accounts.verify.done'))} />

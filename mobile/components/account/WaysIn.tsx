@@ -22,7 +22,13 @@ function DevicesRow({ count }: { count: number }) {
     toast(t('accounts.devices.done'));
   });
   if (count === 0)
-    return <Row icon={MonitorSmartphone} title={t('accounts.devices.none')} detail={t('accounts.devices.noneHelp')} />;
+    return (
+      <Row
+        icon={MonitorSmartphone}
+        title={t('accounts.devices.none')}
+        detail={t('accounts.devices.noneHelp')}
+      />
+    );
   return (
     <>
       <Row

@@ -13,7 +13,15 @@ import { Brand } from './Brand';
 const DOCUMENTS = ['terms', 'privacy'] as const;
 
 /** Every step on the way in: the brand, one card, and the terms. */
-export function AuthFrame({ title, heading = title, children }: { title: string; heading?: string; children: ReactNode }) {
+export function AuthFrame({
+  title,
+  heading = title,
+  children,
+}: {
+  title: string;
+  heading?: string;
+  children: ReactNode;
+}) {
   return (
     <NightScreen title={title}>
       <Brand title={t('common.appName')} line={t('auth.tagline')} />

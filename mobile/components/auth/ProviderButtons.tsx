@@ -39,7 +39,11 @@ export function ProviderButtons<Outcome>({ ask, among = PROVIDERS }: ProviderBut
             className="min-h-13 grow items-center justify-center rounded-button border border-field p-2"
           >
             <View aria-hidden className="min-w-22 flex-row items-center justify-center gap-2">
-              {ask.isPending && ask.variables === provider ? <Spinner /> : <ProviderMark provider={provider} />}
+              {ask.isPending && ask.variables === provider ? (
+                <Spinner />
+              ) : (
+                <ProviderMark provider={provider} />
+              )}
               <Text variant="strong">{PROVIDER_NAMES[provider]}</Text>
             </View>
           </Touchable>

@@ -31,7 +31,13 @@ function AskForCode({ email, onAsked }: { email: string; onAsked: (email: string
       <Button label={t('auth.recovery.send')} busy={sendCode.isPending} onPress={send} />
       <View className="-my-3 flex-row flex-wrap justify-between gap-x-4">
         <Button label={t('auth.recovery.back')} look="plain" compact className="max-w-full" onPress={leave} />
-        <Button label={t('auth.recovery.haveCode')} look="plain" compact className="max-w-full" onPress={skip} />
+        <Button
+          label={t('auth.recovery.haveCode')}
+          look="plain"
+          compact
+          className="max-w-full"
+          onPress={skip}
+        />
       </View>
     </AuthFrame>
   );
@@ -73,7 +79,10 @@ function ChoosePassword({ email, linkKey = '' }: { email: string; linkKey?: stri
       <ErrorNotice error={recover.error} />
       <Button label={t('auth.recovery.submit')} busy={recover.isPending} onPress={submit} />
       {(!linked || recover.isError) && (
-        <ResendButton resending={sendCode} onResend={() => sendCode.mutate({ email }, { onSuccess: awaitNewCode })} />
+        <ResendButton
+          resending={sendCode}
+          onResend={() => sendCode.mutate({ email }, { onSuccess: awaitNewCode })}
+        />
       )}
       <Button label={t('auth.recovery.back')} look="plain" compact className="-my-2" onPress={leave} />
     </AuthFrame>

@@ -44,7 +44,8 @@ export function SignInScreen() {
     defaultValues: { email: '', password: '' },
   });
   const submit = () => void form.handleSubmit((credentials) => signIn.mutate(credentials))();
-  const recover = () => router.push({ pathname: '/reset-password', params: { email: form.getValues('email') } });
+  const recover = () =>
+    router.push({ pathname: '/reset-password', params: { email: form.getValues('email') } });
 
   function switchMode() {
     setMode(registering ? 'logIn' : 'register');
@@ -74,10 +75,24 @@ export function SignInScreen() {
       <ErrorNotice error={signIn.error} />
       <View className="-mb-3 gap-1">
         <Button label={t(`auth.${mode}.submit`)} busy={signIn.isPending} onPress={submit} />
-        <View className={clsx('flex-row flex-wrap gap-x-4', registering ? 'justify-center' : 'justify-between')}>
-          <Button label={t(`auth.${mode}.other`)} look="plain" compact className="max-w-full" onPress={switchMode} />
+        <View
+          className={clsx('flex-row flex-wrap gap-x-4', registering ? 'justify-center' : 'justify-between')}
+        >
+          <Button
+            label={t(`auth.${mode}.other`)}
+            look="plain"
+            compact
+            className="max-w-full"
+            onPress={switchMode}
+          />
           {!registering && (
-            <Button label={t('auth.recovery.title')} look="plain" compact className="max-w-full" onPress={recover} />
+            <Button
+              label={t('auth.recovery.title')}
+              look="plain"
+              compact
+              className="max-w-full"
+              onPress={recover}
+            />
           )}
         </View>
       </View>

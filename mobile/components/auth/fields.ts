@@ -8,7 +8,12 @@ const email = { ...verbatim, label: t('auth.email'), inputMode: 'email', autoCom
 export const FIELDS = {
   email,
   ownEmail: { ...email, readOnly: true, className: '!border-line !bg-page' },
-  password: { ...verbatim, label: t('auth.password'), secureTextEntry: true, autoComplete: 'current-password' },
+  password: {
+    ...verbatim,
+    label: t('auth.password'),
+    secureTextEntry: true,
+    autoComplete: 'current-password',
+  },
   newPassword: {
     ...verbatim,
     label: t('auth.newPassword'),

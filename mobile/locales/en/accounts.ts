@@ -7,7 +7,12 @@ export const accounts = {
   needsConnection: 'Connect to the internet to do this.',
   proofIntro: 'You signed in a while ago, so we need to check before changing your account.',
   details: 'Your details',
-  name: { row: 'Name', change: 'Change name', label: 'Your name', hint: 'Certificates that you already hold keep their name.' },
+  name: {
+    row: 'Name',
+    change: 'Change name',
+    label: 'Your name',
+    hint: 'This is your name everywhere in Pathlamp. A certificate keeps the name it was issued with.',
+  },
   email: {
     none: 'None yet. Add one so that you can always get back in.',
     change: 'Change email',

@@ -6,6 +6,8 @@ import { DEVICE_FORMAT } from '../deviceStore';
 export async function eraseFromDevice(userId: string) {
   const { [userId]: _forgotten, ...churchByUser } = usePreferences.getState().churchByUser;
   setPreferences({ churchByUser });
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(`${DEVICE_FORMAT}/${userId}/`));
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
+    key.startsWith(`${DEVICE_FORMAT}/${userId}/`),
+  );
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }
