@@ -31,6 +31,14 @@ const SECTIONS = {
            coalesce((SELECT title FROM lessons WHERE id = source_id), (SELECT title FROM courses WHERE id = source_id))
              AS "for"
     FROM awards WHERE user_id = $1 ORDER BY awarded_at, points`,
+  attendance: `
+    SELECT l.title AS lesson, ch.name AS church, a.marked_at AS "markedAt"
+    FROM attendance a JOIN lessons l ON l.id = a.lesson_id JOIN churches ch ON ch.id = a.church_id
+    WHERE a.user_id = $1 ORDER BY a.marked_at`,
+  stepsReached: `
+    SELECT s.title, ch.name AS church, r.marked_at AS "markedAt"
+    FROM milestones_reached r JOIN milestones s ON s.id = r.milestone_id JOIN churches ch ON ch.id = s.church_id
+    WHERE r.user_id = $1 ORDER BY r.marked_at`,
   certificates: `
     SELECT serial, course_title AS course, holder_name AS "holderName", church_name AS church, issued_at AS "issuedAt"
     FROM certificates WHERE user_id = $1 ORDER BY issued_at`,

@@ -97,9 +97,10 @@ const postedAnswer = z.object({
 
 export function addressOfApp({ settings }: Call, form: unknown) {
   const { data } = postedAnswer.safeParse(form);
-  if (!data) throw invalid('This sign-in didn’t start in Pathlamp. Go back to the app and try again.');
+  const addresses = returnAddresses(settings.PUBLIC_URL);
+  if (!data) return handOver(addresses.web, { error: 'invalid_request' });
   const [app, state] = data.state;
-  return handOver(returnAddresses(settings.PUBLIC_URL)[app], { ...data, state });
+  return handOver(addresses[app], { ...data, state });
 }
 
 const claims = z.object({

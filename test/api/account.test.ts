@@ -157,9 +157,9 @@ test('no password, code, token or follow-up note appears in a log, even when req
 
   await church.admin.post('/followups', followUp);
   await world.visitor.send('POST', '/auth/login', { email, password: NEW_PASSWORD });
-  await world.visitor.send('POST', '/auth/social/return', {
-    state: 'web.abcdefgh',
-    id_token: answer.idToken,
+  await fetch(`${world.origin}/api/auth/social/return`, {
+    method: 'POST',
+    body: new URLSearchParams({ state: 'web.abcdefgh', id_token: answer.idToken }),
   });
   await world.visitor.send('POST', '/auth/social', { ...answer, provider: 'apple' });
   await fetch(`${world.origin}/api/auth/login`, {

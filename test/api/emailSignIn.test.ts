@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { operatorOf } from '../../backend/operator';
 import { readSettings } from '../../backend/settings';
-import { freePort } from '../../dev/sandbox';
+import { freePort } from '../../dev/network';
 import { isSignedIn, newEmail, openMail, outcome, tablesMentioning } from '../support/accounts';
 import { DAY, startWorld } from '../support/server';
 import { PASSWORD } from '../support/world';

@@ -72,7 +72,8 @@ describe('the way to the provider and back', () => {
       `${world.origin}/signing-in/..`,
     ]) {
       expect((await start('google', address)).status).toBe(400);
-      expect((await post({ state: `${address}.my-state`, id_token: 'a.b.c' })).status).toBe(400);
+      const back = await post({ state: `${address}.my-state`, id_token: 'a.b.c' });
+      expect(back.headers.get('Location')).toBe(`${world.origin}/signing-in#error=invalid_request`);
     }
   });
 

@@ -35,7 +35,7 @@ export default {
       ];
     },
   ],
-  'POST /auth/social/return': [EVERYONE, () => ['/auth/social/return', { state: 'web.abcdefgh' }]],
+  'POST /auth/social/return': [EVERYONE, () => ['/auth/social/return']],
   'POST /auth/social': [EVERYONE, async ({ world }) => ['/auth/social', await answer(world)]],
   'POST /auth/social/code': [EVERYONE, async ({ world }) => ['/auth/social/code', await answer(world)]],
 
