@@ -23,6 +23,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'test/browser' },
+    { name: 'native', testDir: 'test/native' },
     { name: 'accessibility', ...scenes },
     { name: 'pictures', ...scenes, timeout: 300_000 },
   ],

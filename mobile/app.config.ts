@@ -1,19 +1,68 @@
 import type { ExpoConfig } from 'expo/config';
 
-const NAVY = '#16213E';
+const DUSK = '#16213E';
+
+// The server that the phone apps talk to. The web app talks to the one that served it.
+const { PUBLIC_URL, APP_ID = 'org.pathlamp.app' } = process.env;
+const linkHost = PUBLIC_URL?.startsWith('https:') ? new URL(PUBLIC_URL).hostname : undefined;
 
 const config: ExpoConfig = {
   name: 'Pathlamp',
   slug: 'pathlamp',
+  description: 'Grow in faith, one step at a time.',
   scheme: 'pathlamp',
   version: '1.0.0',
+  orientation: 'default',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'org.pathlamp.app', supportsTablet: true },
-  android: { package: 'org.pathlamp.app' },
-  web: { output: 'single', themeColor: NAVY },
-  plugins: ['expo-router', ['expo-video', { supportsBackgroundPlayback: true }]],
-  // The server that the phone apps talk to. The web app talks to the one that served it.
-  extra: { publicUrl: process.env.PUBLIC_URL },
+  backgroundColor: DUSK,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`, `webcredentials:${linkHost}`] : [],
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    // A backup would carry the sign-in token off the phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-foreground.png',
+      backgroundImage: './assets/adaptive-background.png',
+      monochromeImage: './assets/adaptive-monochrome.png',
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: ['/join/', '/course/'].map((pathPrefix) => ({
+              scheme: 'https',
+              host: linkHost,
+              pathPrefix,
+            })),
+          },
+        ]
+      : [],
+  },
+  web: { output: 'single', themeColor: DUSK, favicon: './assets/favicon.png' },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: DUSK }],
+    ['expo-video', { supportsBackgroundPlayback: true }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Pathlamp opens your photos only when you choose one for a course or lesson.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+  ],
+  extra: { publicUrl: PUBLIC_URL },
 };
 
 export default config;

@@ -8,7 +8,8 @@ export function useUnsentProgress() {
   const entries = useStore(useAccount().queue.state, (state) => state.entries);
   return useMemo(() => {
     const waiting = entries.filter(isWaiting);
-    const waitingLessons = new Set(waiting.map(({ write }) => write.lessonId)).size;
+    const completions = waiting.filter(({ write }) => write.completed);
+    const waitingLessons = new Set(completions.map(({ write }) => write.lessonId)).size;
     return { waiting, waitingLessons, refused: entries.filter((entry) => !isWaiting(entry)) };
   }, [entries]);
 }

@@ -6,6 +6,7 @@ import { openAccount } from '@/services/account';
 import { keyOf } from '@/services/account/queries';
 import { createHttpApi } from '@/services/api';
 import { Unreachable } from '@/services/errors';
+import { memoryShelf } from '../fakes/shelf';
 import { DAY, MINUTE, startWorld } from '../support/server';
 
 vi.mock('expo-crypto', () => import('node:crypto'));
@@ -14,14 +15,6 @@ const world = await startWorld();
 const church = await world.church();
 const ruth = await church.member();
 const http = createHttpApi(world.origin);
-
-function memoryShelf(entries) {
-  return {
-    readAll: async () => structuredClone([...entries]),
-    write: async (name, value) => void entries.set(name, structuredClone(value)),
-    remove: async (names) => names.forEach((name) => entries.delete(name)),
-  };
-}
 
 /** The app's real cache, queue and sync, against the real server, over a network that misbehaves on request. */
 async function createDevice(courseId, clockError) {

@@ -13,9 +13,9 @@ import { t } from '@/locales';
 const NOTICEABLE_MS = 1500;
 
 export function WaitingMarker() {
-  const { waitingLessons } = useUnsentProgress();
-  const lingering = useDebounced(waitingLessons > 0, NOTICEABLE_MS);
-  if (!lingering || waitingLessons === 0) return null;
+  const { waiting, waitingLessons } = useUnsentProgress();
+  const lingering = useDebounced(waiting.length > 0, NOTICEABLE_MS);
+  if (!lingering || waiting.length === 0) return null;
   return (
     <View className="flex-row items-center justify-center gap-1.5">
       <Icon as={CloudUpload} tone="quiet" size={15} />

@@ -9,7 +9,7 @@ import { t } from '@/locales';
 
 export function SignOutRow() {
   const [asking, setAsking] = useState(false);
-  const { waitingLessons } = useUnsentProgress();
+  const { waiting, waitingLessons } = useUnsentProgress();
   return (
     <Card>
       <Row
@@ -23,7 +23,7 @@ export function SignOutRow() {
         open={asking}
         title={t('profile.signOutQuestion')}
         message={
-          waitingLessons > 0 ? t('profile.unsent', { count: waitingLessons }) : t('profile.signOutHelp')
+          waiting.length > 0 ? t('profile.unsent', { count: waitingLessons }) : t('profile.signOutHelp')
         }
         confirmLabel={t('profile.signOut')}
         destructive

@@ -13,6 +13,8 @@ export const profile = {
   signOutQuestion: 'Sign out?',
   signOutHelp:
     'Saved lessons and downloads are removed from this device. Your progress stays with your account.',
+  unsent_zero:
+    'Your place hasn’t been sent yet. It stays on this device and is sent when you next sign in here.',
   unsent_one:
     'Your progress in 1 lesson hasn’t been sent yet. It stays on this device and is sent when you next sign in here.',
   unsent_other:

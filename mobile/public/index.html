@@ -1,0 +1,32 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>Pathlamp</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #16213e;
+      }
+      #root {
+        display: flex;
+      }
+      noscript {
+        color: white;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Pathlamp needs JavaScript. Please turn it on in your browser.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
