@@ -15,5 +15,6 @@ export async function launch(services, { at = '/', signedIn = true } = {}) {
 }
 
 export async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
 }

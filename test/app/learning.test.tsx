@@ -103,8 +103,8 @@ test('a video resumes, and saves on pause, in the background and on leaving, nev
   const toBackground = () =>
     AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background'));
   const stops = [
-    [85, () => act(player.pause)],
-    [87, () => act(toBackground)],
+    [85, () => act(async () => player.pause())],
+    [87, () => act(async () => toBackground())],
     [89, () => press('Next')],
   ];
   for (const [second, stop] of stops) {
