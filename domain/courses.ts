@@ -45,6 +45,13 @@ export interface CourseDetail extends Course {
   canEdit: boolean;
 }
 
+export const ONLY_LESSON_MESSAGE =
+  'A course that is published or has learners needs a lesson. Add another one first.';
+
+export function needsItsOnlyLesson({ lessonCount, visibility, learnerCount }: Course) {
+  return lessonCount === 1 && (visibility !== 'draft' || learnerCount > 0);
+}
+
 export const courseFields = z.object({
   title: line('Title', { min: 3, max: 100 }),
   description: paragraphs('Description', { max: 2000 }),

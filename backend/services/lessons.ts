@@ -1,3 +1,4 @@
+import { needsItsOnlyLesson, ONLY_LESSON_MESSAGE } from '@pathlamp/domain/courses';
 import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
 import { type lessonsApi, MAX_LESSONS } from '@pathlamp/domain/lessons';
 import { isPlayable } from '@pathlamp/domain/media';
@@ -85,12 +86,7 @@ export function removeLesson(
   return editingCourse(outer, courseId, async (call, course) => {
     const lesson = await getLesson(call, input);
     assertCurrent('lesson', lesson, input.version);
-    if (course.lessonCount === 1 && (course.visibility !== 'draft' || course.learnerCount > 0)) {
-      throw conflict(
-        'only_lesson',
-        'A course that is published or has learners needs a lesson. Add another one first.',
-      );
-    }
+    if (needsItsOnlyLesson(course)) throw conflict('only_lesson', ONLY_LESSON_MESSAGE);
     await deleteLesson(call.db, lesson);
     await recountCourse(call.db, courseId, call.now);
     return lesson;

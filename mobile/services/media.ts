@@ -1,6 +1,11 @@
 import { locate } from '@pathlamp/domain/endpoint';
-import { mediaApi } from '@pathlamp/domain/media';
+import { mediaApi, type UploadedMedia } from '@pathlamp/domain/media';
+import { bearer } from './api';
+import { checkReply, Unreachable } from './errors';
 import { mediaHeaders } from './mediaAccess';
+import { type TransferOptions, withStallTimeout } from './transfer';
+import type { PickedFile } from './uploads/pickDocument';
+import { sendFile } from './uploads/sendFile';
 
 export interface MediaSource {
   uri: string;
@@ -11,6 +16,8 @@ export interface MediaSource {
 export interface Media {
   /** One stable address per file, since players and image caches key on it. */
   source: (key: string, token: string, size?: 'small') => MediaSource;
+  /** Rejects with `Unreachable`, `Refused` or `Cancelled`. */
+  upload: (file: PickedFile, token: string, options: TransferOptions) => Promise<UploadedMedia>;
 }
 
 export function createMedia(origin: string): Media {
@@ -19,5 +26,13 @@ export function createMedia(origin: string): Media {
       uri: `${origin}/api${locate(mediaApi.download, { key }).url}${size ? `?size=${size}` : ''}`,
       headers: mediaHeaders(token),
     }),
+    async upload(file, token, options) {
+      const target = { url: `${origin}/api${mediaApi.upload.path}`, headers: bearer(token) };
+      const reply = await withStallTimeout(options, (transfer) =>
+        sendFile(file, { ...target, ...transfer }).catch(() => Promise.reject(new Unreachable())),
+      );
+      checkReply(reply);
+      return reply.data as UploadedMedia;
+    },
   };
 }

@@ -1,0 +1,68 @@
+import type { FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { changesBetween, type DraftForm } from '@/hooks/draftForm';
+import { t } from '@/locales';
+import { Refused } from '@/services/errors';
+
+/** Each field's name, and how it now reads. */
+export type Describe<Values> = (values: Values, before: Values) => Record<keyof Values, [string, string]>;
+
+interface ConflictSheetProps<Values extends FieldValues> {
+  draft: DraftForm<Values>;
+  saving: { error: unknown; reset: () => void };
+  describe: Describe<Values>;
+  /** Saves the draft over this newer version. */
+  onOverwrite: (version: number) => unknown;
+}
+
+/** Opens once a save has been refused as stale and the newer version has arrived. */
+export function ConflictSheet<Values extends FieldValues>({
+  draft,
+  saving,
+  describe,
+  onOverwrite,
+}: ConflictSheetProps<Values>) {
+  const { base, saved } = draft;
+  const refused = saving.error instanceof Refused && saving.error.code === 'stale_version';
+  if (!refused || saved.version === base.version) return null;
+
+  function changesIn(values: Values, title: string) {
+    const changes = changesBetween(base.values, values);
+    const lines = Object.entries(describe(values, base.values)).filter(([field]) => field in changes);
+    return (
+      <View className="gap-2 rounded-input border border-line p-3">
+        <Text variant="label" tone="gold-ink" heading={3}>
+          {title}
+        </Text>
+        {lines.length === 0 && <Text tone="soft">{t('editor.conflict.nothing')}</Text>}
+        {lines.map(([field, [label, text]]) => (
+          <View key={field}>
+            <Text variant="meta">{label}</Text>
+            <Text>{text}</Text>
+          </View>
+        ))}
+      </View>
+    );
+  }
+
+  function takeTheirs() {
+    saving.reset();
+    draft.discard();
+  }
+
+  return (
+    <Sheet open title={t('editor.conflict.title')} onClose={saving.reset}>
+      <Text tone="soft">{t('editor.conflict.help')}</Text>
+      {changesIn(saved.values, t('editor.conflict.theirs'))}
+      {changesIn(draft.values, t('editor.conflict.yours'))}
+      <View className="gap-2">
+        <Button label={t('editor.conflict.keepMine')} onPress={() => onOverwrite(saved.version)} />
+        <Button label={t('editor.conflict.takeTheirs')} look="danger" onPress={takeTheirs} />
+        <Button label={t('editor.conflict.keepEditing')} look="plain" onPress={saving.reset} />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,121 @@
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import Eye from 'lucide-react-native/icons/eye';
+import Send from 'lucide-react-native/icons/send';
+import { useCallback, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { CourseAudience } from '@/components/groups/CourseAudience';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { OfflineNotice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { toast } from '@/components/ui/Toasts';
+import { changesBetween, useDraftForm } from '@/hooks/draftForm';
+import { draftNames } from '@/hooks/drafts';
+import { useUpdateCourse } from '@/hooks/editor';
+import { useIsWide } from '@/hooks/theme';
+import { useUpload } from '@/hooks/upload';
+import { t } from '@/locales';
+import { courseListAddress, previewLesson } from './addresses';
+import { ConflictSheet } from './ConflictSheet';
+import { CourseDetails } from './CourseDetails';
+import { COURSE_FORM, type CourseValues, describeCourse, savedCourse } from './courseValues';
+import { Editable, type Editing } from './Editable';
+import { LessonList } from './LessonList';
+import { type Part, PartTabs } from './PartTabs';
+import { RemoveCourse } from './RemoveCourse';
+import { SaveBar } from './SaveBar';
+import { VisibilityFields } from './VisibilityFields';
+
+function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
+  const wide = useIsWide();
+  const [part, setPart] = useState<Part>(stored.draft ? 'details' : 'lessons');
+  const shows = (wanted: Part) => wide || part === wanted;
+  const draft = useDraftForm({ ...COURSE_FORM, saved: savedCourse(course), stored });
+  const upload = useUpload(({ key }) => draft.form.setValue('coverKey', key));
+  const saving = useUpdateCourse(draft.markSaved);
+  const { reset, isPending: locked } = saving;
+  // A refusal such as "add a lesson first" may no longer hold on coming back.
+  useFocusEffect(useCallback(() => reset, [reset]));
+
+  const [firstLesson] = course.lessons;
+  const unpublished = course.visibility === 'draft';
+  const publishes = unpublished && draft.values.visibility !== 'draft';
+  const awaitsPublishing = unpublished && firstLesson && !draft.dirty && !upload.busy && !shows('visibility');
+
+  function save(version: number) {
+    return draft.form.handleSubmit(
+      (valid) =>
+        saving.mutate(
+          { ...changesBetween(draft.base.values, valid), courseId: course.id, version },
+          {
+            onSuccess: () => toast(t(publishes ? 'editor.course.published' : 'editor.course.saved')),
+            onError: () => void reloadCourse(),
+          },
+        ),
+      () => setPart('details'),
+    )();
+  }
+
+  const footer = awaitsPublishing ? (
+    <Button label={t('editor.course.toPublishing')} icon={Send} onPress={() => setPart('visibility')} />
+  ) : (
+    <SaveBar
+      draft={draft}
+      upload={upload}
+      saving={saving}
+      label={publishes ? t('editor.course.publish') : undefined}
+      onSave={() => save(draft.base.version)}
+    />
+  );
+
+  return (
+    <Screen
+      title={course.title}
+      parent={courseListAddress(course.churchId)}
+      scrolls={false}
+      action={
+        firstLesson && (
+          <IconButton icon={Eye} label={t('editor.preview')} onPress={() => previewLesson(firstLesson)} />
+        )
+      }
+      footer={footer}
+    >
+      <View className="w-full max-w-page flex-1 self-center">
+        <View className="gap-2 px-5 pb-2">
+          {!wide && <PartTabs value={part} onChange={setPart} />}
+          <OfflineNotice message={t('editor.draft.offline')} />
+        </View>
+        <View className="flex-1 flex-row">
+          {(wide || part !== 'lessons') && (
+            <View className="flex-1">
+              <ScrollView key={wide ? 'all' : part} keyboardShouldPersistTaps="handled">
+                <View className="gap-6 px-5 pb-6 pt-2">
+                  {shows('details') && <CourseDetails draft={draft} upload={upload} locked={locked} />}
+                  {shows('visibility') && <VisibilityFields course={course} draft={draft} locked={locked} />}
+                  {shows('visibility') && course.churchId && <CourseAudience course={course} />}
+                  {shows('details') && <RemoveCourse course={course} />}
+                </View>
+              </ScrollView>
+            </View>
+          )}
+          {shows('lessons') && <LessonList course={course} />}
+        </View>
+      </View>
+      <ConflictSheet draft={draft} saving={saving} describe={describeCourse} onOverwrite={save} />
+    </Screen>
+  );
+}
+
+export function CourseEditorScreen() {
+  const { courseId } = useLocalSearchParams<{ courseId: string }>();
+  return (
+    <Editable<CourseValues>
+      key={courseId}
+      title={t('courses.edit')}
+      courseId={courseId}
+      draftName={draftNames.course(courseId)}
+    >
+      {(editing) => <CourseForm {...editing} />}
+    </Editable>
+  );
+}

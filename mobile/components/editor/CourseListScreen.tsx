@@ -1,0 +1,151 @@
+import { leads } from '@pathlamp/domain/churches';
+import type { Course } from '@pathlamp/domain/courses';
+import { FlashList } from '@shopify/flash-list';
+import { router, useLocalSearchParams } from 'expo-router';
+import Church from 'lucide-react-native/icons/church';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { CoverThumb } from '@/components/courses/Cover';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { RowGroup, RowSlice } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Pending } from '@/components/ui/Loaded';
+import { OfflineNotice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useDebounced } from '@/hooks/debounce';
+import { useEditableCourses, useStorageUse } from '@/hooks/editor';
+import { useMe } from '@/hooks/me';
+import { dotted, formatSize } from '@/lib/format';
+import { t } from '@/locales';
+import { courseListAddress } from './addresses';
+
+const COLUMN = 'w-full max-w-reading self-center px-5';
+const SEARCH_FROM = 8;
+const BADGES = { draft: 'idle', church: 'steady', public: 'done' } as const;
+
+function CourseRow({ course }: { course: Course }) {
+  const { id, title, visibility, archived, lessonCount, learnerCount } = course;
+  return (
+    <Row
+      title={title}
+      leading={<CoverThumb course={course} size={56} />}
+      onPress={() => router.navigate(`/editor/${id}`)}
+    >
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-0.5">
+        {archived ? (
+          <Badge label={t('courses.archived')} />
+        ) : (
+          <Badge label={t(`editor.visibility.${visibility}`)} look={BADGES[visibility]} />
+        )}
+        <Text variant="meta">
+          {dotted(
+            t('courses.lessonCount', { count: lessonCount }),
+            learnerCount > 0 && t('courses.learnerCount', { count: learnerCount }),
+          )}
+        </Text>
+      </View>
+    </Row>
+  );
+}
+
+/** For a leader who looks for their church's courses among their own. */
+function LedChurches() {
+  const led = useMe().memberships.filter(({ role }) => leads(role));
+  if (led.length === 0) return null;
+  return (
+    <Section title={t('editor.list.ofChurch')} icon={Church}>
+      <RowGroup>
+        {led.map(({ churchId, churchName }) => (
+          <Row
+            key={churchId}
+            icon={Church}
+            title={churchName}
+            onPress={() => router.push(courseListAddress(churchId))}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function StorageUse() {
+  const { data } = useStorageUse();
+  if (!data?.usedBytes) return null;
+  return (
+    <Text variant="meta" className="text-center">
+      {t('editor.list.storage', { used: formatSize(data.usedBytes), quota: formatSize(data.quotaBytes) })}
+    </Text>
+  );
+}
+
+export function CourseListScreen() {
+  const churchId = useLocalSearchParams<{ churchId?: string }>().churchId || undefined;
+  const [typed, setTyped] = useState<string>();
+  const query = useDebounced(typed?.trim());
+  const courses = useEditableCourses({ churchId, query });
+  const count = courses.data?.length ?? 0;
+
+  function whenEmpty() {
+    if (!courses.data) return <Pending query={courses} />;
+    if (query)
+      return (
+        <EmptyState icon={Search} title={t('editor.list.noMatch')} message={t('editor.list.noMatchHelp')} />
+      );
+    const message = t(churchId ? 'editor.list.noneForChurch' : 'editor.list.noneForAuthor');
+    return <EmptyState icon={NotebookPen} title={t('editor.list.none')} message={message} />;
+  }
+
+  return (
+    <Screen
+      title={t(churchId ? 'editor.list.ofChurch' : 'profile.myCourses')}
+      parent={churchId ? '/lead' : '/profile'}
+      scrolls={false}
+      footer={
+        <Button
+          label={t('editor.course.new')}
+          icon={Plus}
+          onPress={() => router.navigate({ pathname: '/editor/new', params: { churchId } })}
+        />
+      }
+    >
+      <FlashList
+        data={courses.data}
+        tabIndex={0}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={courses.loadMore}
+        ListHeaderComponent={
+          <View className={`${COLUMN} gap-3 pb-3 pt-1`}>
+            {courses.data && <OfflineNotice message={t('editor.draft.offline')} />}
+            {(count >= SEARCH_FROM || typed !== undefined) && (
+              <SearchField label={t('editor.list.search')} value={typed ?? ''} onChange={setTyped} />
+            )}
+            {count === 0 && whenEmpty()}
+          </View>
+        }
+        ListFooterComponent={
+          <View className={`${COLUMN} gap-6 py-6`}>
+            {!churchId && <LedChurches />}
+            <StorageUse />
+          </View>
+        }
+        renderItem={({ item, index }) => (
+          <View className={COLUMN}>
+            <RowSlice index={index} count={count}>
+              <CourseRow course={item} />
+            </RowSlice>
+          </View>
+        )}
+      />
+    </Screen>
+  );
+}

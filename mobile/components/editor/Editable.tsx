@@ -1,0 +1,48 @@
+import type { CourseDetail } from '@pathlamp/domain/courses';
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Pending } from '@/components/ui/Loaded';
+import { Screen } from '@/components/ui/Screen';
+import { useCourse } from '@/hooks/courses';
+import { type StoredDraft, useStoredDraft } from '@/hooks/drafts';
+import { t } from '@/locales';
+
+export interface Editing<Values> {
+  course: CourseDetail;
+  reloadCourse: () => unknown;
+  stored: StoredDraft<Values>;
+}
+
+interface EditableProps<Values> {
+  title: string;
+  courseId: string;
+  draftName: string;
+  children: (editing: Editing<Values>) => ReactNode;
+}
+
+/** Opens an editor once its course and its draft are at hand, for those who may change that course. */
+export function Editable<Values>({ title, courseId, draftName, children }: EditableProps<Values>) {
+  const course = useCourse(courseId);
+  const stored = useStoredDraft<Values>(draftName);
+  if (course.data?.canEdit && stored.data) {
+    return children({ course: course.data, reloadCourse: course.refetch, stored: stored.data });
+  }
+  return (
+    <Screen title={title}>
+      {course.data?.canEdit === false ? (
+        <EmptyState icon={Lock} title={t('editor.course.notYours')}>
+          <Button
+            label={t('editor.course.view')}
+            look="secondary"
+            onPress={() => router.replace(`/course/${courseId}`)}
+          />
+        </EmptyState>
+      ) : (
+        <Pending query={course.data ? stored : course} />
+      )}
+    </Screen>
+  );
+}

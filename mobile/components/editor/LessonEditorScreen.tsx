@@ -1,0 +1,58 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { Pending } from '@/components/ui/Loaded';
+import { Screen } from '@/components/ui/Screen';
+import { draftNames, NEW_LESSON } from '@/hooks/drafts';
+import { useLessonToEdit } from '@/hooks/editor';
+import { t } from '@/locales';
+import { Refused } from '@/services/errors';
+import { Editable, type Editing } from './Editable';
+import { LessonForm } from './LessonForm';
+import { BLANK_LESSON, type LessonValues, savedLesson } from './lessonValues';
+
+/** Unsaved work stays within reach when its lesson can't be fetched, or has been deleted. */
+function SavedLesson({ lessonId, ...editing }: Editing<LessonValues> & { lessonId: string }) {
+  const lesson = useLessonToEdit(lessonId);
+  const [lastSeen, setLastSeen] = useState(lesson.data);
+  if (lesson.data && lesson.data !== lastSeen) setLastSeen(lesson.data);
+  const [deleted, setDeleted] = useState(false);
+  if (!deleted && lesson.error instanceof Refused && lesson.error.status === 404) setDeleted(true);
+
+  const saved = lastSeen ? savedLesson(lastSeen) : editing.stored.draft?.base;
+  if (!saved) {
+    return (
+      <Screen title={t('editor.lesson.edit')} parent={`/editor/${editing.course.id}`}>
+        <Pending query={lesson} />
+      </Screen>
+    );
+  }
+  return (
+    <LessonForm
+      {...editing}
+      saved={saved}
+      existing={deleted ? undefined : { lessonId, reload: lesson.refetch }}
+    />
+  );
+}
+
+export function LessonEditorScreen() {
+  const { courseId, lessonId } = useLocalSearchParams<{ courseId: string; lessonId: string }>();
+  const draftName = draftNames.lesson(courseId, lessonId);
+  const isNew = lessonId === NEW_LESSON;
+  return (
+    <Editable<LessonValues>
+      key={draftName}
+      title={t(isNew ? 'editor.lesson.new' : 'editor.lesson.edit')}
+      courseId={courseId}
+      draftName={draftName}
+    >
+      {(editing) =>
+        isNew ? (
+          <LessonForm {...editing} saved={BLANK_LESSON} />
+        ) : (
+          <SavedLesson {...editing} lessonId={lessonId} />
+        )
+      }
+    </Editable>
+  );
+}

@@ -1,0 +1,107 @@
+import Eye from 'lucide-react-native/icons/eye';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice, OfflineNotice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { FormField } from '@/components/ui/TextField';
+import { toast } from '@/components/ui/Toasts';
+import { changesBetween, useDraftForm } from '@/hooks/draftForm';
+import type { Saved } from '@/hooks/drafts';
+import { useSaveLesson } from '@/hooks/editor';
+import { useUpload } from '@/hooks/upload';
+import { goBack } from '@/lib/navigation';
+import { t } from '@/locales';
+import { ConflictSheet } from './ConflictSheet';
+import type { Editing } from './Editable';
+import { LessonText } from './LessonText';
+import { BLANK_LESSON, describeLesson, LESSON_FORM, lessonInput, type LessonValues } from './lessonValues';
+import { MediaField } from './MediaField';
+import { PreviewDialog } from './PreviewDialog';
+import { SaveBar } from './SaveBar';
+import { WritingLayout } from './WritingLayout';
+
+interface LessonFormProps extends Editing<LessonValues> {
+  saved: Saved<LessonValues>;
+  /** The lesson on the server. Without one, saving adds a lesson. */
+  existing?: { lessonId: string; reload: () => unknown };
+}
+
+export function LessonForm({ course, reloadCourse, stored, saved, existing }: LessonFormProps) {
+  const draft = useDraftForm({ ...LESSON_FORM, saved, stored });
+  const { form, values, base } = draft;
+  const upload = useUpload((media) => form.setValue('media', media));
+  const { create, update } = useSaveLesson(draft.markSaved);
+  const saving = existing ? update : create;
+  const [writing, setWriting] = useState(false);
+  const [previewing, setPreviewing] = useState(false);
+  const parent = `/editor/${course.id}` as const;
+
+  function onSuccess() {
+    toast(t('editor.lesson.saved'));
+    goBack(parent);
+  }
+
+  function save(version: number) {
+    return form.handleSubmit((valid) => {
+      if (!existing) return create.mutate({ ...lessonInput(valid), courseId: course.id }, { onSuccess });
+      update.mutate(
+        { ...lessonInput(changesBetween(base.values, valid)), lessonId: existing.lessonId, version },
+        { onSuccess, onError: () => void Promise.all([existing.reload(), reloadCourse()]) },
+      );
+    })();
+  }
+
+  const fields = (
+    <View className="gap-3 px-5 pb-4 pt-1" style={{ pointerEvents: saving.isPending ? 'none' : 'auto' }}>
+      <OfflineNotice message={t('editor.draft.offline')} />
+      {!existing && saved !== BLANK_LESSON && (
+        <Notice tone="idle" message={t('editor.lesson.deletedMeanwhile')} />
+      )}
+      {course.learnerCount > 0 && (
+        <Notice
+          icon={Users}
+          message={t(existing ? 'editor.impact.edit' : 'editor.impact.add', { count: course.learnerCount })}
+        />
+      )}
+      <FormField control={form.control} name="title" label={t('editor.title')} readOnly={saving.isPending} />
+      <MediaField
+        media={values.media}
+        upload={upload}
+        onPreview={() => setPreviewing(true)}
+        onRemove={() => form.setValue('media', null)}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      title={t(existing ? 'editor.lesson.edit' : 'editor.lesson.new')}
+      parent={parent}
+      scrolls={false}
+      action={<IconButton icon={Eye} label={t('editor.preview')} onPress={() => setPreviewing(true)} />}
+      footer={
+        <SaveBar
+          draft={draft}
+          upload={upload}
+          saving={saving}
+          isNew={!existing}
+          onSave={() => save(base.version)}
+        />
+      }
+    >
+      <WritingLayout fields={fields} writing={writing}>
+        <LessonText
+          html={values.bodyHtml}
+          revision={draft.revision}
+          locked={saving.isPending}
+          onChange={(html) => form.setValue('bodyHtml', html)}
+          onFocusChange={setWriting}
+        />
+      </WritingLayout>
+      <ConflictSheet draft={draft} saving={saving} describe={describeLesson} onOverwrite={save} />
+      {previewing && <PreviewDialog course={course} values={values} onClose={() => setPreviewing(false)} />}
+    </Screen>
+  );
+}

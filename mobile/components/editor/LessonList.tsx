@@ -1,0 +1,105 @@
+import type { CourseDetail } from '@pathlamp/domain/courses';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+import DragList from 'react-native-draglist';
+import { Button } from '@/components/ui/Button';
+import { Card, RowSlice } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { toast } from '@/components/ui/Toasts';
+import { NEW_LESSON, useLessonDrafts } from '@/hooks/drafts';
+import { useMoveLesson } from '@/hooks/editor';
+import { t } from '@/locales';
+import { messageOf } from '@/services/errors';
+import { editLesson } from './addresses';
+import { DraggableLesson } from './DraggableLesson';
+import { LessonOptions } from './LessonOptions';
+
+interface HeaderProps {
+  course: CourseDetail;
+  /** Drafts with no lesson in the list: a new one, or one whose lesson someone has deleted. */
+  unlisted: ReturnType<typeof useLessonDrafts>;
+}
+
+function Header({ course: { id, lessons, learnerCount }, unlisted }: HeaderProps) {
+  const add = { label: t('editor.lesson.add'), icon: Plus, onPress: () => editLesson(id, NEW_LESSON) };
+  return (
+    <View className="gap-3 pb-3 pt-3">
+      {lessons.length > 0 && (
+        <Section
+          title={t('courses.lessonCount', { count: lessons.length })}
+          icon={ListChecks}
+          action={<Button {...add} look="plain" compact />}
+        />
+      )}
+      {learnerCount > 0 && lessons.length > 1 && (
+        <Text variant="meta">{t('editor.impact.reorder', { count: learnerCount })}</Text>
+      )}
+      {unlisted.map(({ lessonId, title }) => (
+        <Card key={lessonId}>
+          <Row
+            icon={PencilLine}
+            tone="gold-ink"
+            title={title.trim() || t('editor.lesson.untitled')}
+            detail={t('editor.lesson.onlyHere')}
+            onPress={() => editLesson(id, lessonId)}
+          />
+        </Card>
+      ))}
+      {lessons.length === 0 && (
+        <EmptyState icon={NotebookPen} title={t('editor.lesson.none')} message={t('editor.lesson.noneHelp')}>
+          <Button {...add} />
+        </EmptyState>
+      )}
+    </View>
+  );
+}
+
+/** Memoised, so that typing in the form beside it doesn't redraw its rows. */
+export const LessonList = memo(function LessonList({ course }: { course: CourseDetail }) {
+  const { lessons } = course;
+  const drafts = useLessonDrafts(course.id);
+  const unlisted = drafts.filter(({ lessonId }) => !lessons.some(({ id }) => id === lessonId));
+  const move = useMoveLesson(course, (error) => toast(messageOf(error), 'error'));
+  const [chosenId, setChosenId] = useState<string>();
+  const chosen = lessons.find(({ id }) => id === chosenId);
+
+  return (
+    <View className="flex-1">
+      <DragList
+        // In a browser, rows aren't measured again when the header above them changes height.
+        key={`${unlisted.length}.${course.learnerCount > 0}`}
+        data={lessons}
+        keyExtractor={({ id }) => id}
+        onReordered={move}
+        initialNumToRender={10}
+        windowSize={5}
+        containerStyle={{ flex: 1 }}
+        contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: 24 }}
+        ListHeaderComponent={<Header course={course} unlisted={unlisted} />}
+        renderItem={({ item: lesson, index, isActive, onDragStart, onDragEnd }) => (
+          <RowSlice index={index} count={lessons.length}>
+            <DraggableLesson
+              lesson={lesson}
+              number={index + 1}
+              unsaved={drafts.some(({ lessonId }) => lessonId === lesson.id)}
+              dragged={isActive}
+              onGrab={onDragStart}
+              onRelease={onDragEnd}
+              onOptions={() => setChosenId(lesson.id)}
+            />
+          </RowSlice>
+        )}
+      />
+      {chosen && (
+        <LessonOptions course={course} lesson={chosen} onMove={move} onClose={() => setChosenId(undefined)} />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,44 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ComponentProps } from 'react';
+import { Platform, useWindowDimensions, View } from 'react-native';
+import { ErrorState } from '@/components/ui/Loaded';
+import { Spinner } from '@/components/ui/Spinner';
+import { toast } from '@/components/ui/Toasts';
+import { usePaletteName } from '@/hooks/theme';
+import { Unreachable } from '@/services/errors';
+import type RichTextEditor from './richText/RichTextEditor';
+
+type LessonTextProps = Omit<ComponentProps<typeof RichTextEditor>, 'palette' | 'fontScale' | 'onWarning'>;
+
+/** Fetches the rich-text editor, which is large, only when someone writes. */
+export function LessonText(props: LessonTextProps) {
+  const palette = usePaletteName();
+  const { fontScale } = useWindowDimensions();
+  const {
+    data: code,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['rich text editor'],
+    queryFn: () => import('./richText/RichTextEditor').catch(() => Promise.reject(new Unreachable())),
+    staleTime: 'static',
+    gcTime: Infinity,
+  });
+  if (!code) {
+    return (
+      <View className="grow justify-center">
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <Spinner />}
+      </View>
+    );
+  }
+  return (
+    <code.default
+      {...props}
+      palette={palette}
+      // Browsers and Android's web view follow the system's text size by themselves.
+      fontScale={Platform.OS === 'ios' ? fontScale : 1}
+      onWarning={(message) => toast(message, 'error')}
+      dom={{ hideKeyboardAccessoryView: true, contentInsetAdjustmentBehavior: 'never', bounces: false }}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { Pending } from '@/components/ui/Loaded';
+import { OfflineNotice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useDraftForm } from '@/hooks/draftForm';
+import { draftNames, type StoredDraft, useStoredDraft } from '@/hooks/drafts';
+import { useCreateCourse } from '@/hooks/editor';
+import { useUpload } from '@/hooks/upload';
+import { t } from '@/locales';
+import { courseListAddress } from './addresses';
+import { CourseDetails } from './CourseDetails';
+import { BLANK_COURSE, COURSE_FORM, type CourseValues } from './courseValues';
+import { SaveBar } from './SaveBar';
+
+function NewCourseForm({ churchId, stored }: { churchId?: string; stored: StoredDraft<CourseValues> }) {
+  const draft = useDraftForm({ ...COURSE_FORM, saved: BLANK_COURSE, stored });
+  const upload = useUpload(({ key }) => draft.form.setValue('coverKey', key));
+  const create = useCreateCourse(draft.markSaved);
+  const save = draft.form.handleSubmit(({ visibility, allowsCopies, ...fields }) =>
+    create.mutate({ ...fields, churchId }, { onSuccess: ({ id }) => router.replace(`/editor/${id}`) }),
+  );
+  return (
+    <Screen
+      title={t('editor.course.new')}
+      parent={courseListAddress(churchId)}
+      footer={
+        <SaveBar
+          draft={draft}
+          upload={upload}
+          saving={create}
+          isNew
+          label={t('editor.course.create')}
+          onSave={save}
+        />
+      }
+    >
+      <OfflineNotice message={t('editor.draft.offline')} />
+      <CourseDetails draft={draft} upload={upload} locked={create.isPending} />
+      <Text variant="small" tone="soft" className="text-center">
+        {t(churchId ? 'editor.course.nextForChurch' : 'editor.course.nextForAuthor')}
+      </Text>
+    </Screen>
+  );
+}
+
+export function NewCourseScreen() {
+  const churchId = useLocalSearchParams<{ churchId?: string }>().churchId || undefined;
+  const stored = useStoredDraft<CourseValues>(draftNames.newCourse(churchId));
+  if (stored.data) return <NewCourseForm key={stored.data.name} churchId={churchId} stored={stored.data} />;
+  return (
+    <Screen title={t('editor.course.new')}>
+      <Pending query={stored} />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Course } from '@pathlamp/domain/courses';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LessonPreview } from '@/components/player/LessonPreview';
+import { Overlay } from '@/components/ui/Dialog';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { t } from '@/locales';
+import type { LessonValues } from './lessonValues';
+
+interface PreviewDialogProps {
+  course: Course;
+  values: LessonValues;
+  onClose: () => void;
+}
+
+/** The lesson as it stands in the form, saved or not. */
+export function PreviewDialog({ course, values: { title, bodyHtml, media }, onClose }: PreviewDialogProps) {
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const lesson = {
+    title: title.trim() || t('editor.lesson.untitled'),
+    bodyHtml,
+    mediaKey: media?.key ?? null,
+    mediaType: media?.mediaType ?? ('none' as const),
+    mediaBytes: media?.bytes ?? 0,
+    durationSec: media?.durationSec ?? null,
+  };
+  return (
+    <Overlay open title={t('editor.preview')} onClose={onClose}>
+      <View
+        className="flex-1 bg-card"
+        style={{ paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: bottom }}
+      >
+        <View className="min-h-14 flex-row items-center border-b border-line pl-2.5 pr-13.5">
+          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          <Text variant="control" className="flex-1 text-center">
+            {t('editor.preview')}
+          </Text>
+        </View>
+        <LessonPreview course={course} lesson={lesson} />
+      </View>
+    </Overlay>
+  );
+}

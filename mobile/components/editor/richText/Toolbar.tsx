@@ -1,0 +1,92 @@
+import { type ChainedCommands, type Editor, useEditorState } from '@tiptap/react';
+import type { LucideIcon } from 'lucide-react-native';
+import Bold from 'lucide-react-native/icons/bold';
+import Heading1 from 'lucide-react-native/icons/heading-1';
+import Heading2 from 'lucide-react-native/icons/heading-2';
+import Italic from 'lucide-react-native/icons/italic';
+import Link from 'lucide-react-native/icons/link';
+import List from 'lucide-react-native/icons/list';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Quote from 'lucide-react-native/icons/quote';
+import Redo from 'lucide-react-native/icons/redo-2';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+import { t } from '@/locales';
+import type { editor as wording } from '@/locales/en/editor';
+import { LinkBar } from './LinkBar';
+import { toggleScripture } from './scripture';
+import { Tool } from './Tool';
+
+interface Format {
+  name: keyof typeof wording.formats;
+  icon: LucideIcon;
+  toggle: (chain: ChainedCommands) => ChainedCommands;
+  headingLevel?: number;
+}
+
+const FORMATS: Format[] = [
+  { name: 'heading', icon: Heading1, headingLevel: 2, toggle: (chain) => chain.toggleHeading({ level: 2 }) },
+  {
+    name: 'subheading',
+    icon: Heading2,
+    headingLevel: 3,
+    toggle: (chain) => chain.toggleHeading({ level: 3 }),
+  },
+  { name: 'bold', icon: Bold, toggle: (chain) => chain.toggleBold() },
+  { name: 'italic', icon: Italic, toggle: (chain) => chain.toggleItalic() },
+  { name: 'blockquote', icon: Quote, toggle: (chain) => chain.command(toggleScripture) },
+  { name: 'bulletList', icon: List, toggle: (chain) => chain.toggleBulletList() },
+  { name: 'orderedList', icon: ListOrdered, toggle: (chain) => chain.toggleOrderedList() },
+];
+
+export function Toolbar({ editor }: { editor: Editor }) {
+  const [linking, setLinking] = useState(false);
+  const { active, linked, canUndo, canRedo } = useEditorState({
+    editor,
+    selector: () => ({
+      active: FORMATS.map(({ name, headingLevel: level }) =>
+        level ? editor.isActive('heading', { level }) : editor.isActive(name),
+      ),
+      linked: editor.isActive('link'),
+      canUndo: editor.can().undo(),
+      canRedo: editor.can().redo(),
+    }),
+  });
+  const run = (command: Format['toggle']) => () => command(editor.chain().focus()).run();
+
+  return (
+    <>
+      <div role="group" aria-label={t('editor.text.tools')} className="writer-tools">
+        <Tool
+          icon={Undo}
+          label={t('editor.text.undo')}
+          disabled={!canUndo}
+          onClick={run((chain) => chain.undo())}
+        />
+        {FORMATS.map(({ name, icon, toggle }, index) => (
+          <Tool
+            key={name}
+            icon={icon}
+            label={t(`editor.formats.${name}`)}
+            aria-pressed={active[index]}
+            onClick={run(toggle)}
+          />
+        ))}
+        <Tool
+          icon={Link}
+          label={t('editor.link.tool')}
+          aria-pressed={linked || linking}
+          onClick={() => setLinking(!linking)}
+        />
+        <span />
+        <Tool
+          icon={Redo}
+          label={t('editor.text.redo')}
+          disabled={!canRedo}
+          onClick={run((chain) => chain.redo())}
+        />
+      </div>
+      {linking && <LinkBar editor={editor} onClose={() => setLinking(false)} />}
+    </>
+  );
+}

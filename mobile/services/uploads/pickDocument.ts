@@ -1,0 +1,22 @@
+import { MEDIA_FORMATS, type MediaKind } from '@pathlamp/domain/media';
+import { getDocumentAsync } from 'expo-document-picker';
+
+export interface PickedFile {
+  uri: string;
+  name: string;
+  bytes: number;
+  kind: MediaKind;
+  /** Only in a browser. */
+  blob?: Blob;
+}
+
+/** Needs no permission. Asked for these types alone, Safari turns a HEIC photo into a jpg. */
+export async function pickDocument(kind: MediaKind): Promise<PickedFile | undefined> {
+  const types = Object.values(MEDIA_FORMATS).flatMap((format) => (format.kind === kind ? [format.mime] : []));
+  const { assets } = await getDocumentAsync({
+    type: kind === 'audio' ? [...types, 'audio/x-m4a'] : types,
+    base64: false,
+  });
+  const asset = assets?.[0];
+  return asset && { uri: asset.uri, name: asset.name, bytes: asset.size ?? 0, kind, blob: asset.file };
+}

@@ -1,0 +1,1 @@
+export { postForm as sendFile } from './postForm';
