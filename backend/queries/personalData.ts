@@ -53,6 +53,10 @@ const SECTIONS = {
   uploads: `
     SELECT key, media_type AS "mediaType", bytes, created_at AS "uploadedAt"
     FROM media WHERE owner_id = $1 ORDER BY created_at`,
+  blockedAuthors: `
+    SELECT course_title AS "authorOf", created_at AS "blockedAt" FROM blocks WHERE user_id = $1 ORDER BY created_at`,
+  reportsMade: `
+    SELECT subject, reason, note, created_at AS "madeAt" FROM content_reports WHERE reporter_id = $1 ORDER BY id`,
   followUpsMade: `
     SELECT ch.name AS church, f.created_at AS "madeAt"
     FROM follow_ups f JOIN churches ch ON ch.id = f.church_id WHERE f.leader_id = $1 ORDER BY f.created_at`,
