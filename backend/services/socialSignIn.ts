@@ -38,13 +38,16 @@ async function claimOrCreate(call: Call, email: string) {
  * refusal reveals nothing. It also rolls back the spending of the token, which can come again with a proof.
  */
 async function onProvidersWord(call: Call, email: string, verified: boolean) {
-  if (verified) {
-    const created = await insertUser(call.db, { email }, call.now);
-    if (created) return setVerifiedEmail(call.db, created.id, email, call.now);
-    const account = await lockCredentials(call.db, { email });
-    if (account?.user.emailVerified) return account.user;
-  }
-  throw conflict(PROOF_NEEDED, `Show that ${email} is yours. You only need to do this once.`);
+  if (!verified)
+    throw conflict(PROOF_NEEDED, `Confirm that ${email} is yours. You only need to do this once.`);
+  const created = await insertUser(call.db, { email }, call.now);
+  if (created) return setVerifiedEmail(call.db, created.id, email, call.now);
+  const account = await lockCredentials(call.db, { email });
+  if (account?.user.emailVerified) return account.user;
+  throw conflict(
+    PROOF_NEEDED,
+    `${email} already has a Pathlamp account. Confirm once that it’s yours to carry on with it.`,
+  );
 }
 
 async function admit(outer: Call, token: IdToken, { password, code }: SocialInput) {

@@ -18,7 +18,8 @@ test('someone with no password deletes their account, and is then on no board an
   await as('patch', '/me', { displayName: 'Naomi Park' });
   await as('post', '/churches/join', { code: church.inviteCode });
   await as('post', '/enrollments', { courseId: course.id });
-  for (const { id } of course.lessons) await as('put', '/progress', { lessonId: id, positionSec: 0, completed: true });
+  for (const { id } of course.lessons)
+    await as('put', '/progress', { lessonId: id, positionSec: 0, completed: true });
   const [{ serial }] = (await as('get', '/certificates')).items;
 
   const places = [
@@ -48,7 +49,10 @@ test('someone with no password deletes their account, and is then on no board an
   expect((await church.admin.get(`/courses/${course.id}`)).learnerCount).toBe(0);
   expect(await isSignedIn(world, naomi)).toBe(false);
   await openMail(world, claims.email, /was deleted/);
-  expect((await world.signInWith({ ...claims, exp: 2 ** 31 })).user).toMatchObject({ displayName: null, totalPoints: 0 });
+  expect((await world.signInWith({ ...claims, exp: 2 ** 31 })).user).toMatchObject({
+    displayName: null,
+    totalPoints: 0,
+  });
 });
 
 test('a last admin is told to hand over first and loses nothing, and a sole member’s church closes', async () => {
@@ -62,7 +66,9 @@ test('a last admin is told to hand over first and loses nothing, and a sole memb
     { churchName: 'Hillside', hasOtherMembers: true },
   ]);
 
-  await expect(grace.delete('/me')).rejects.toThrow('409 Hillside needs an admin. Make someone else an admin first.');
+  await expect(grace.delete('/me')).rejects.toThrow(
+    '409 Hillside needs an admin. Make someone else an admin first.',
+  );
   expect((await grace.get('/me')).memberships).toHaveLength(2);
   await grace.patch(`/churches/${shared.id}/members/${ruth.id}`, { role: 'admin' });
   await grace.delete('/me');
@@ -81,7 +87,11 @@ test('what a church owns and what others are taking stay, and the rest goes with
   const church = await world.church();
   const [author, learner] = [await church.member('Author', 'leader'), await world.person()];
   const write = (fields = {}) => world.course(author, { lessons: [{ file: 'one-page.pdf' }], ...fields });
-  const [draft, taken, untaken] = [await write({ churchId: church.id, visibility: 'draft' }), await write(), await write()];
+  const [draft, taken, untaken] = [
+    await write({ churchId: church.id, visibility: 'draft' }),
+    await write(),
+    await write(),
+  ];
   const fileOf = (course) => course.lessons[0].mediaKey;
   await learner.enroll(taken);
   await author.enroll(untaken);
@@ -94,14 +104,17 @@ test('what a church owns and what others are taking stay, and the rest goes with
   await learner.get(`/media/${fileOf(taken)}`);
   expect((await learner.complete(taken.lessons[0])).pointsAwarded).toBe(60);
   expect(await world.sql('SELECT FROM courses WHERE id = $1', [untaken.id])).toEqual([]);
-  expect((await readdir(world.environment.MEDIA_DIR, { recursive: true })).join()).not.toContain(fileOf(untaken));
+  expect((await readdir(world.environment.MEDIA_DIR, { recursive: true })).join()).not.toContain(
+    fileOf(untaken),
+  );
 });
 
 test('another leader’s retried write is not repeated after the person in its reply has gone', async () => {
   const church = await world.church();
   const author = await church.member('Author', 'leader');
   const { id } = await world.course(author, { churchId: church.id, lessons: 1 });
-  const rename = () => church.admin.send('PATCH', `/courses/${id}`, { title: 'Renamed' }, { 'Idempotency-Key': id });
+  const rename = () =>
+    church.admin.send('PATCH', `/courses/${id}`, { title: 'Renamed' }, { 'Idempotency-Key': id });
   const { version } = (await rename()).body;
   await author.delete('/me');
   expect(await outcome(rename())).toBe('204');
@@ -113,7 +126,11 @@ test('accounts deleted while they learn and lessons change cause no deadlock, an
   const course = await church.course({ lessons: 3 });
   const people = await Promise.all(Array.from({ length: 8 }, () => church.member()));
   const written = await Promise.all(people.map((person) => world.course(person, { lessons: 1 })));
-  await Promise.all(people.map((person) => finish(person, { ...course, lessons: [course.lessons[0]] }, ...written.slice(0, 4))));
+  await Promise.all(
+    people.map((person) =>
+      finish(person, { ...course, lessons: [course.lessons[0]] }, ...written.slice(0, 4)),
+    ),
+  );
 
   const keyed = () => ({ 'Idempotency-Key': randomUUID() });
   const replies = await Promise.all([
@@ -125,9 +142,13 @@ test('accounts deleted while they learn and lessons change cause no deadlock, an
     ]),
   ]);
   expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
-  expect((await church.admin.get(`/churches/${church.id}/dashboard`)).courses).toMatchObject([{ enrolled: 2, completed: 2 }]);
+  expect((await church.admin.get(`/churches/${church.id}/dashboard`)).courses).toMatchObject([
+    { enrolled: 2, completed: 2 },
+  ]);
   expect(
-    await world.sql('SELECT id FROM courses c WHERE learner_count <> (SELECT count(*) FROM enrollments WHERE course_id = c.id)'),
+    await world.sql(
+      'SELECT id FROM courses c WHERE learner_count <> (SELECT count(*) FROM enrollments WHERE course_id = c.id)',
+    ),
   ).toEqual([]);
 });
 
@@ -150,5 +171,7 @@ test('deletion revokes the app’s access to an Apple ID, under a secret signed 
     aud: APPLE_ISSUER,
   });
   const key = { key: createPublicKey(APPLE_PRIVATE_KEY), dsaEncoding: 'ieee-p1363' };
-  expect(verify('sha256', Buffer.from(`${header}.${payload}`), key, Buffer.from(signature, 'base64url'))).toBe(true);
+  expect(
+    verify('sha256', Buffer.from(`${header}.${payload}`), key, Buffer.from(signature, 'base64url')),
+  ).toBe(true);
 });

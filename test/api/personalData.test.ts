@@ -48,7 +48,10 @@ async function startBusyLeader() {
   const daniel = await church.member('Daniel Okoro');
   await world.signInWith({ email: tabitha.email });
   await tabitha.post('/churches', { name: 'House church' }, keyed());
-  await world.sql('UPDATE memberships SET shares_contact = true, phone = $2 WHERE user_id = $1', [tabitha.id, PHONE]);
+  await world.sql('UPDATE memberships SET shares_contact = true, phone = $2 WHERE user_id = $1', [
+    tabitha.id,
+    PHONE,
+  ]);
   await makeGroup(church, 'Tuesday', { members: [tabitha, daniel] });
 
   const course = await world.course(tabitha, { churchId, visibility: 'church' });
@@ -56,7 +59,10 @@ async function startBusyLeader() {
   const pathway = await makePathway(church, ['Baptised']);
   await finish(tabitha, course);
   await daniel.enroll(own);
-  for (const [leader, member, note] of [[admin, tabitha, NOTES.aboutHer], [tabitha, daniel, NOTES.byHer]]) {
+  for (const [leader, member, note] of [
+    [admin, tabitha, NOTES.aboutHer],
+    [tabitha, daniel, NOTES.byHer],
+  ]) {
     await leader.post('/followups', { churchId, memberId: member.id, note }, keyed());
     await leader.post('/attendance', { lessonId: course.lessons[0].id, memberIds: [member.id] }, keyed());
     await leader.put(tickPath(pathway, 'Baptised', member), { done: true }, keyed());
@@ -66,7 +72,11 @@ async function startBusyLeader() {
   await tabitha.post(`/courses/${unwanted.id}/reports`, { reason: 'spam' });
   await tabitha.post('/blocks', { courseId: unwanted.id });
   await admin.post('/blocks', { courseId: own.id }, keyed());
-  await daniel.post('/leaderboard/reports', { scope: 'church', churchId, rank: 1, name: NAME, reason: 'spam' }, keyed());
+  await daniel.post(
+    '/leaderboard/reports',
+    { scope: 'church', churchId, rank: 1, name: NAME, reason: 'spam' },
+    keyed(),
+  );
   return { tabitha, daniel };
 }
 
@@ -88,7 +98,8 @@ test('the download holds all that is a person’s own, and deletion leaves no tr
   expect(new Set([...(await tablesMentioning(world, tabitha.id)), 'lesson_progress'])).toEqual(tables);
 
   const data = await tabitha.get('/me/data');
-  for (const [, section] of Object.values(REFERENCES)) if (section) expect(data[section], section).not.toHaveLength(0);
+  for (const [, section] of Object.values(REFERENCES))
+    if (section) expect(data[section], section).not.toHaveLength(0);
   expect(data).toMatchObject({
     account: { displayName: NAME, email: tabitha.email, totalPoints: 70 },
     churches: [{ name: 'Riverside Chapel', role: 'leader', phone: PHONE, points: 70 }, { createdByMe: true }],

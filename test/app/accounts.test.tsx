@@ -105,3 +105,19 @@ test('a member sets the appearance, shares their data, and deletes their account
   await waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).not.toContain(user.id));
   expect(await openShelf('someone-else', 'notes').read('draft')).toBe('Grace');
 });
+
+test('someone who comes to confirm their email days later is sent a fresh code', async () => {
+  const services = createFakeServices();
+  const { user } = services.api.state;
+  const sendCode = jest.fn();
+  user.emailVerified = false;
+  services.api.on(accountApi.sendEmailCode, sendCode);
+  services.api.on(accountApi.confirmEmail, () => Object.assign(user, { emailVerified: true }));
+  await launch(services, { at: '/profile' });
+
+  await press('Confirm now');
+  fireEvent.changeText(await screen.findByLabelText('Code'), '123 456');
+  expect(sendCode).toHaveBeenCalledWith({ email: user.email });
+  await press('Confirm email');
+  await waitFor(() => expect(screen.queryAllByText('Confirm your email').length).toBe(0));
+});

@@ -42,6 +42,7 @@ test('a first social sign-in leads to Onboarding, and that account is deleted wi
   await continueWith(page, 'Google', email);
   await expect(text(page, 'Your account is deleted')).toBeVisible();
   await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(text(page, /want to delete/)).toHaveCount(0);
   expect(await world.sql('SELECT FROM users WHERE id = $1', [account.id])).toEqual([]);
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(account.id);
 });
@@ -111,7 +112,7 @@ test('a member registers, verifies, and changes their name, appearance, email an
   await field(page, 'Your name').fill('Ruth');
   await button(page, 'Skip').click();
   await tab(page, 'Profile').click();
-  await button(page, 'Enter code').click();
+  await button(page, 'Confirm now').click();
   await field(page, 'Code').fill((await openMail(world, email, /Confirm your email/)).code);
   await button(page, 'Confirm email').click();
   await expect(text(page, 'Confirm your email')).toHaveCount(0);

@@ -52,7 +52,7 @@ scene('account settings', async ({ page, world, capture }) => {
   await openAs(page, admin, '/account');
   await expect(text(page, 'No other devices')).toBeVisible();
   await capture('account-unverified');
-  await button(page, 'Enter code').click();
+  await button(page, 'Confirm now').click();
   await capture('account-verify');
 
   await verifyEmail(world, admin);
@@ -78,13 +78,16 @@ scene('account settings', async ({ page, world, capture }) => {
   await capture('account-delete');
 });
 
-scene('account settings offline, with the longest name and large text', async ({ page, world, capture }) => {
+scene('large text, the longest name, and no connection', async ({ page, world, capture }) => {
   const account = {
     email: 'oluwadamilola.featherstonehaugh-adeyemi@riverside-chapel.example.org',
     password: PASSWORD,
     displayName: 'Oluwadamilola Featherstonehaugh-Adeyemii',
   };
   await setTextSize(page, 200);
+  await page.goto('/');
+  await button(page, 'Continue with Apple').scrollIntoViewIfNeeded();
+  await capture('sign-in-large-text');
   await openAs(page, await world.visitor.post('/auth/register', account), '/account');
   await expect(text(page, 'No other devices')).toBeVisible();
   await page.context().setOffline(true);

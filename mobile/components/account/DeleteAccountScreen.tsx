@@ -87,7 +87,6 @@ export function DeleteAccountScreen() {
           label={t('accounts.deletion.title')}
           icon={Trash}
           look="danger"
-          className={understood ? 'border border-danger' : undefined}
           disabled={!understood}
           busy={remove.isPending}
           onPress={() => remove.mutate({})}

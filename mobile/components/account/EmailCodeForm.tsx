@@ -12,7 +12,7 @@ export function EmailCodeForm({ email, onConfirmed }: { email: string; onConfirm
       submitting={confirm}
       onSubmit={(code) => confirm.mutate({ email, code })}
       resending={resend}
-      onResend={() => resend.mutate({ email }, { onSuccess: confirm.reset })}
+      onResend={() => resend.mutate({ email })}
     />
   );
 }

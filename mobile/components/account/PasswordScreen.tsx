@@ -23,7 +23,6 @@ export function PasswordScreen() {
   return (
     <ChangeScreen title={t(hasPassword ? 'accounts.password.change' : 'accounts.password.set')}>
       <Text tone="soft">{t('accounts.password.intro')}</Text>
-      {/* Tells a password manager whose password this is. */}
       {email ? <TextField {...FIELDS.ownEmail} value={email} /> : null}
       <FormField {...FIELDS.newPassword} control={form.control} name="password" onSubmitEditing={submit} />
       <ProofGate write={save} />

@@ -1,9 +1,11 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { NightScreen } from '@/components/ui/NightScreen';
+import { OfflineNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { RADII } from '@/constants/theme';
@@ -24,11 +26,12 @@ export function AuthFrame({
 }) {
   return (
     <NightScreen title={title}>
-      <Brand title={t('common.appName')} line={t('auth.tagline')} />
+      <Brand />
       <Card className="gap-4 p-6" style={{ borderRadius: RADII.dialog }}>
         <Text variant="heading" heading={2}>
           {heading}
         </Text>
+        <OfflineNotice message={t('auth.offline')} />
         {children}
       </Card>
       <ThemeScope palette="dark" className="-mb-5 -mt-2">
@@ -49,5 +52,22 @@ export function AuthFrame({
         </View>
       </ThemeScope>
     </NightScreen>
+  );
+}
+
+/** The lesser choices under a card's main button. */
+export function SideSteps({ steps }: { steps: (ButtonProps | false)[] }) {
+  const shown = steps.filter((step) => step !== false);
+  return (
+    <View
+      className={clsx(
+        '-my-3 flex-row flex-wrap justify-center gap-x-4',
+        shown.length > 1 && 'min-[360px]:justify-between',
+      )}
+    >
+      {shown.map((step, index) => (
+        <Button key={index} {...step} look="plain" compact className="max-w-full" />
+      ))}
+    </View>
   );
 }

@@ -1,18 +1,26 @@
-import { View } from 'react-native';
+import { clsx } from 'clsx';
+import { useWindowDimensions, View } from 'react-native';
 import { LampMark } from '@/components/ui/LampMark';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/locales';
 
-export function Brand({ title, line }: { title: string; line: string }) {
+// On a shorter screen the lamp moves beside the name, which keeps the form's buttons in view.
+const TALL_FROM = 780;
+
+export function Brand() {
+  const tall = useWindowDimensions().height >= TALL_FROM;
   return (
-    <View className="items-center">
-      <View className="mb-3 h-22 w-22 items-center justify-center rounded-sheet border border-glass-strong bg-glass">
-        <LampMark size={54} />
+    <View className="-mx-4">
+      <View className={clsx('items-center justify-center', !tall && 'flex-row flex-wrap gap-x-2.5')}>
+        <View className={clsx(tall && 'mb-3 rounded-sheet border border-glass-strong bg-glass p-4')}>
+          <LampMark size={tall ? 54 : 40} />
+        </View>
+        <Text variant="title" tone="white" heading={1} className="text-center">
+          {t('common.appName')}
+        </Text>
       </View>
-      <Text variant="title" tone="white" heading={1} className="text-center">
-        {title}
-      </Text>
       <Text tone="mist" className="text-center">
-        {line}
+        {t('auth.tagline')}
       </Text>
     </View>
   );

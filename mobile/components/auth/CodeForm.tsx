@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { emailedCode } from '@pathlamp/domain/auth';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { Button } from '@/components/ui/Button';
@@ -9,46 +10,39 @@ import { FormField } from '@/components/ui/TextField';
 import { t } from '@/locales';
 import { FIELDS } from './fields';
 
-interface RequestState {
-  isPending: boolean;
-  isSuccess: boolean;
-  error: unknown;
-}
+type RequestState = Pick<UseMutationResult, 'isPending' | 'isSuccess' | 'error' | 'submittedAt'>;
 
-interface ResendProps {
+interface CodeRequests {
   resending: RequestState;
-  onResend: () => void;
+  submitting: RequestState;
 }
 
-export function ResendButton({ resending, onResend }: ResendProps) {
-  return (
-    <>
-      <ErrorNotice error={resending.error} />
-      {resending.isSuccess && <Notice tone="done" message={t('auth.code.resent')} />}
-      <Button label={t('auth.code.resend')} look="secondary" busy={resending.isPending} onPress={onResend} />
-    </>
-  );
+/** How the later of the two requests went. */
+export function CodeOutcome({ resending, submitting }: CodeRequests) {
+  if (submitting.submittedAt > resending.submittedAt) return <ErrorNotice error={submitting.error} />;
+  if (resending.isSuccess) return <Notice tone="done" message={t('auth.code.resent')} />;
+  return <ErrorNotice error={resending.error} />;
 }
 
-interface CodeFormProps extends ResendProps {
+interface CodeFormProps extends CodeRequests {
   email: string;
   submitLabel: string;
-  submitting: RequestState;
   onSubmit: (code: string) => void;
+  onResend: () => void;
 }
 
 const codeOnly = z.object({ code: emailedCode });
 
-export function CodeForm({ email, submitLabel, submitting, onSubmit, ...resend }: CodeFormProps) {
+export function CodeForm({ email, submitLabel, submitting, onSubmit, resending, onResend }: CodeFormProps) {
   const form = useForm({ resolver: zodResolver(codeOnly), defaultValues: { code: '' } });
   const submit = () => void form.handleSubmit(({ code }) => onSubmit(code))();
   return (
     <>
       <Text tone="soft">{t('auth.code.sentTo', { email })}</Text>
       <FormField {...FIELDS.code} control={form.control} name="code" onSubmitEditing={submit} />
-      <ErrorNotice error={submitting.error} />
+      <CodeOutcome resending={resending} submitting={submitting} />
       <Button label={submitLabel} busy={submitting.isPending} onPress={submit} />
-      <ResendButton {...resend} />
+      <Button label={t('auth.code.resend')} look="secondary" busy={resending.isPending} onPress={onResend} />
     </>
   );
 }

@@ -56,7 +56,7 @@ export function ProofForm({ hasPassword, sendCode, prove }: ProofFormProps) {
         submitting={prove}
         onSubmit={(code) => prove.mutate({ code })}
         resending={sendCode}
-        onResend={() => sendCode.mutate(undefined, { onSuccess: prove.reset })}
+        onResend={() => sendCode.mutate()}
       />
     );
   }

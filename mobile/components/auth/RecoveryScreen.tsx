@@ -3,19 +3,19 @@ import { authApi } from '@pathlamp/domain/auth';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { FormField, TextField } from '@/components/ui/TextField';
 import { useRecovery } from '@/hooks/auth';
 import { t } from '@/locales';
-import { AuthFrame } from './AuthFrame';
-import { ResendButton } from './CodeForm';
+import { AuthFrame, SideSteps } from './AuthFrame';
+import { CodeOutcome } from './CodeForm';
 import { FIELDS } from './fields';
 
 /** Sign-in sends whoever is signed in by now on to where they were going. */
 const leave = () => router.dismissTo('/sign-in');
+const BACK = { label: t('auth.recovery.back'), onPress: leave };
 
 function AskForCode({ email, onAsked }: { email: string; onAsked: (email: string) => void }) {
   const { sendCode } = useRecovery();
@@ -29,16 +29,7 @@ function AskForCode({ email, onAsked }: { email: string; onAsked: (email: string
       <FormField {...FIELDS.email} control={form.control} name="email" onSubmitEditing={send} />
       <ErrorNotice error={sendCode.error} />
       <Button label={t('auth.recovery.send')} busy={sendCode.isPending} onPress={send} />
-      <View className="-my-3 flex-row flex-wrap justify-between gap-x-4">
-        <Button label={t('auth.recovery.back')} look="plain" compact className="max-w-full" onPress={leave} />
-        <Button
-          label={t('auth.recovery.haveCode')}
-          look="plain"
-          compact
-          className="max-w-full"
-          onPress={skip}
-        />
-      </View>
+      <SideSteps steps={[BACK, { label: t('auth.recovery.haveCode'), onPress: skip }]} />
     </AuthFrame>
   );
 }
@@ -55,36 +46,31 @@ function ChoosePassword({ email, linkKey = '' }: { email: string; linkKey?: stri
 
   function awaitNewCode() {
     form.setValue('code', '');
-    recover.reset();
     setLinked(false);
   }
+  const resend = {
+    label: t('auth.code.resend'),
+    busy: sendCode.isPending,
+    onPress: () => sendCode.mutate({ email }, { onSuccess: awaitNewCode }),
+  };
 
   return (
     <AuthFrame title={t(linked ? 'auth.recovery.choose' : 'auth.recovery.checkEmail')}>
-      {linked ? (
-        <TextField {...FIELDS.ownEmail} value={email} />
-      ) : (
-        <>
-          <Text tone="soft">{t('auth.recovery.sentTo', { email })}</Text>
-          <FormField
-            {...FIELDS.code}
-            control={form.control}
-            name="code"
-            enterKeyHint="next"
-            onSubmitEditing={() => form.setFocus('password')}
-          />
-        </>
-      )}
-      <FormField {...FIELDS.newPassword} control={form.control} name="password" onSubmitEditing={submit} />
-      <ErrorNotice error={recover.error} />
-      <Button label={t('auth.recovery.submit')} busy={recover.isPending} onPress={submit} />
-      {(!linked || recover.isError) && (
-        <ResendButton
-          resending={sendCode}
-          onResend={() => sendCode.mutate({ email }, { onSuccess: awaitNewCode })}
+      {!linked && <Text tone="soft">{t('auth.recovery.sent')}</Text>}
+      <TextField {...FIELDS.ownEmail} value={email} />
+      {!linked && (
+        <FormField
+          {...FIELDS.code}
+          control={form.control}
+          name="code"
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('password')}
         />
       )}
-      <Button label={t('auth.recovery.back')} look="plain" compact className="-my-2" onPress={leave} />
+      <FormField {...FIELDS.newPassword} control={form.control} name="password" onSubmitEditing={submit} />
+      <CodeOutcome resending={sendCode} submitting={recover} />
+      <Button label={t('auth.recovery.submit')} busy={recover.isPending} onPress={submit} />
+      <SideSteps steps={[BACK, (!linked || recover.isError) && resend]} />
     </AuthFrame>
   );
 }

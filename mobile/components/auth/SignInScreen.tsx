@@ -1,10 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { authApi } from '@pathlamp/domain/auth';
-import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +10,7 @@ import { FormField } from '@/components/ui/TextField';
 import { type Unproven, useEmailSignIn, useLinking, useSocialSignIn } from '@/hooks/auth';
 import { t } from '@/locales';
 import { useSessionStore } from '@/stores/session';
-import { AuthFrame } from './AuthFrame';
+import { AuthFrame, SideSteps } from './AuthFrame';
 import { FIELDS } from './fields';
 import { ProofForm } from './ProofForm';
 import { ProviderButtons } from './ProviderButtons';
@@ -22,7 +20,7 @@ function Linking({ answer, message, onCancel }: Unproven & { onCancel: () => voi
     <AuthFrame title={t('auth.proof.title')}>
       <Text tone="soft">{message}</Text>
       <ProofForm hasPassword {...useLinking(answer)} />
-      <Button label={t('auth.recovery.back')} look="plain" compact className="-my-2" onPress={onCancel} />
+      <SideSteps steps={[{ label: t('auth.recovery.back'), onPress: onCancel }]} />
     </AuthFrame>
   );
 }
@@ -73,29 +71,13 @@ export function SignInScreen() {
         onSubmitEditing={submit}
       />
       <ErrorNotice error={signIn.error} />
-      <View className="-mb-3 gap-1">
-        <Button label={t(`auth.${mode}.submit`)} busy={signIn.isPending} onPress={submit} />
-        <View
-          className={clsx('flex-row flex-wrap gap-x-4', registering ? 'justify-center' : 'justify-between')}
-        >
-          <Button
-            label={t(`auth.${mode}.other`)}
-            look="plain"
-            compact
-            className="max-w-full"
-            onPress={switchMode}
-          />
-          {!registering && (
-            <Button
-              label={t('auth.recovery.title')}
-              look="plain"
-              compact
-              className="max-w-full"
-              onPress={recover}
-            />
-          )}
-        </View>
-      </View>
+      <Button label={t(`auth.${mode}.submit`)} busy={signIn.isPending} onPress={submit} />
+      <SideSteps
+        steps={[
+          { label: t(`auth.${mode}.other`), onPress: switchMode },
+          !registering && { label: t('auth.recovery.title'), onPress: recover },
+        ]}
+      />
       <ProviderButtons ask={social} />
     </AuthFrame>
   );

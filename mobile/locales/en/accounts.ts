@@ -3,7 +3,7 @@ import { legal } from './legal';
 export const accounts = {
   legal,
   title: 'Account',
-  offline: 'You can change the appearance. Everything else here needs a connection.',
+  offline: 'Only the appearance can be changed.',
   needsConnection: 'Connect to the internet to do this.',
   proofIntro: 'You signed in a while ago, so we need to check before changing your account.',
   details: 'Your details',
@@ -27,8 +27,8 @@ export const accounts = {
   },
   verify: {
     title: 'Confirm your email',
-    why: 'So that you can always get back in, check that our mail reaches {{email}}.',
-    enterCode: 'Enter code',
+    why: 'If you ever forget your password, {{email}} is your way back in.',
+    start: 'Confirm now',
     done: 'Your email is confirmed',
   },
   security: 'Signing in',

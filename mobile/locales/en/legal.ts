@@ -25,7 +25,7 @@ export const legal = {
         'They see your email and phone number only if you say yes. You can change that in your Profile.',
         'They can write follow-up notes about you, which only leaders read.',
         'Other members see your name and points on the church’s leaderboard.',
-        'When you leave a church, it stops seeing you.',
+        'When you leave a church, it stops seeing you. If you are removed, its admins keep your name, so that they can let you back in.',
       ],
     },
     others: {
@@ -49,7 +49,7 @@ export const legal = {
       title: 'Your choices',
       points: [
         'Under Account in your Profile, you can correct your details, download your data and delete your account. Your data is kept until you do.',
-        'Deleting erases your details, progress, certificates and the notes about you at once. What you made for a church, and any course that others are taking, stays without your name.',
+        'Deleting erases your details, progress, certificates and the notes about you at once. What you made for a church, reports that you made, and any course that others are taking stay without your name.',
         'Backups, and files that a leader has already exported, are not changed by deleting.',
         'For anything else about your data, write to the address below.',
       ],

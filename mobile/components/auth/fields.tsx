@@ -7,6 +7,7 @@ const email = { ...verbatim, label: t('auth.email'), inputMode: 'email', autoCom
 /** What keyboards, password managers and code autofill need to know about each kind of field. */
 export const FIELDS = {
   email,
+  /** Tells a password manager whose password is being changed. */
   ownEmail: { ...email, readOnly: true, className: '!border-line !bg-page' },
   password: {
     ...verbatim,
