@@ -2,7 +2,7 @@ import type { Person } from '@pathlamp/domain/groups';
 import type { Database } from '../platform/database';
 import { objectOf } from './json';
 import { memberName } from './memberships';
-import { type Bind, type MemberScope, scoped } from './trackedMembers';
+import { type Bind, type MemberScope, named, scoped } from './trackedMembers';
 
 export interface PeoplePage {
   query: string | undefined;
@@ -22,11 +22,6 @@ export function peopleOf(scope: MemberScope, narrow: (bind: Bind) => string): Pe
   const { values, bind, inScope } = scoped(scope);
   const where = `m.church_id = $1 AND m.left_at IS NULL AND ${inScope('m.user_id')} AND ${narrow(bind)}`;
   return { where, values, bind };
-}
-
-function named(query: string) {
-  return String.raw`m.folded_name LIKE ALL(ARRAY(
-    SELECT '%' || regexp_replace(word, '[\\%_]', '\\\&', 'g') || '%' FROM string_to_table(fold_name(${query}), ' ') word))`;
 }
 
 export function nameOf(userId: string) {

@@ -5,10 +5,7 @@ import { areAllIn, type PeoplePage } from '../queries/people';
 import type { MemberScope } from '../queries/trackedMembers';
 import { notFound } from '../refusal';
 import { pageOf, readCursor } from './paging';
-import { id } from '@pathlamp/domain/fields';
-import * as z from 'zod';
-
-const nameKey = z.tuple([z.string().refine((name) => !name.includes('\0')), id]);
+import { nameKey } from './tracking';
 
 const PAGE_SIZE = 50;
 
