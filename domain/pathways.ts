@@ -59,11 +59,11 @@ export function stepKey(title: string) {
   return title.toLowerCase().replaceAll('’', "'");
 }
 
-export const stepFields = z.object({ title: line('Step name', { min: 1, max: 100 }) });
+export const stepTitle = line('Step name', { min: 1, max: 100 });
 
 /** A course or a real-life step. With the `id` of a real-life step, a new title renames it. */
 const step = z
-  .object({ id: id.optional(), courseId: id.nullish(), title: stepFields.shape.title.optional() })
+  .object({ id: id.optional(), courseId: id.nullish(), title: stepTitle.optional() })
   .refine(({ courseId, title }) => courseId ?? title, 'Each step needs a course or a name.');
 export type StepInput = z.output<typeof step>;
 

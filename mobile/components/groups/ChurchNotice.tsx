@@ -1,6 +1,24 @@
 import type { Home } from '@pathlamp/domain/home';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import { View } from 'react-native';
+import { shortDay } from '@/components/tracking/wording';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { dotted } from '@/lib/format';
+import { t } from '@/locales';
 
 /** The leaders’ notice on Home. */
-export function ChurchNotice(_props: { home: Home }) {
-  return null;
+export function ChurchNotice({ home: { notice } }: { home: Home }) {
+  if (!notice) return null;
+  return (
+    <View role="note" className="flex-row gap-3 rounded-card border border-gold bg-gold-wash p-4">
+      <Icon as={Megaphone} tone="gold-ink" />
+      <View className="max-w-reading flex-1 gap-1">
+        <Text variant="meta" tone="gold-ink">
+          {dotted(t('groups.notice.from'), shortDay(notice.postedAt))}
+        </Text>
+        <Text selectable>{notice.text}</Text>
+      </View>
+    </View>
+  );
 }

@@ -1,15 +1,18 @@
 import type { Home } from '@pathlamp/domain/home';
+import { nextStep } from '@pathlamp/domain/pathways';
 import { router } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Church from 'lucide-react-native/icons/church';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
+import Signpost from 'lucide-react-native/icons/signpost';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Star from 'lucide-react-native/icons/star';
 import Store from 'lucide-react-native/icons/store';
 import { ScrollView, View } from 'react-native';
 import { CourseCard } from '@/components/courses/CourseCard';
 import { ChurchNotice } from '@/components/groups/ChurchNotice';
+import { DueBadge } from '@/components/groups/DueBadge';
 import { RefusedWrites, WaitingMarker } from '@/components/offline/SyncStatus';
 import { MyPathways } from '@/components/pathways/MyPathways';
 import { Button } from '@/components/ui/Button';
@@ -38,10 +41,13 @@ function NothingOpen({ caughtUp }: { caughtUp: boolean }) {
 }
 
 function HomeSections({ home }: { home: Home }) {
-  const { continueLearning, assigned } = home;
+  const { continueLearning, pathways } = home;
+  // A course on a pathway is shown there, in its turn.
+  const offPathway = ({ id }: { id: string }) =>
+    !pathways.some(({ steps }) => steps.some((step) => step.courseId === id));
+  const [assigned, optional] = [home.assigned.filter(offPathway), home.optional.filter(offPathway)];
   return (
     <>
-      <ChurchNotice home={home} />
       {continueLearning.length > 0 && (
         <Section title={t('home.continueLearning')} icon={CirclePlay}>
           <Grid>
@@ -52,17 +58,29 @@ function HomeSections({ home }: { home: Home }) {
         </Section>
       )}
       <WaitingMarker />
+      <ChurchNotice home={home} />
       <MyPathways home={home} />
       {assigned.length > 0 && (
         <Section title={t('home.fromYourChurch')} icon={Church}>
           <Grid>
             {assigned.map((course) => (
+              <CourseCard key={course.id} course={course}>
+                <DueBadge dueOn={course.dueOn} />
+              </CourseCard>
+            ))}
+          </Grid>
+        </Section>
+      )}
+      {optional.length > 0 && (
+        <Section title={t('groups.audience.optionalCourses')} icon={Signpost}>
+          <Grid>
+            {optional.map((course) => (
               <CourseCard key={course.id} course={course} />
             ))}
           </Grid>
         </Section>
       )}
-      {continueLearning.length + assigned.length === 0 && (
+      {continueLearning.length + assigned.length + optional.length === 0 && !pathways.some(nextStep) && (
         <NothingOpen caughtUp={home.certificateCount > 0} />
       )}
     </>

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import { View } from 'react-native';
 import { CoverThumb } from '@/components/courses/Cover';
+import { DueBadge } from '@/components/groups/DueBadge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -13,7 +14,7 @@ import { dotted, formatClock } from '@/lib/format';
 import { openLesson } from '@/lib/navigation';
 import { t } from '@/locales';
 
-export function OpenCourseCard({ open: { course, resume, percent } }: { open: OpenCourse }) {
+export function OpenCourseCard({ open: { course, resume, percent, dueOn } }: { open: OpenCourse }) {
   const second = resume ? startingSecond(resume.positionSec, resume.durationSec) : 0;
   return (
     <Card className="grow justify-between gap-3 p-4">
@@ -39,6 +40,7 @@ export function OpenCourseCard({ open: { course, resume, percent } }: { open: Op
             label={t('courses.progressOf', { title: course.title })}
             caption={`${percent}%`}
           />
+          <DueBadge dueOn={dueOn} />
         </View>
       </Touchable>
       {resume && (

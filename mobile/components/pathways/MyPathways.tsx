@@ -1,6 +1,110 @@
 import type { Home } from '@pathlamp/domain/home';
+import { type MyPathway, nextStep } from '@pathlamp/domain/pathways';
+import { router } from 'expo-router';
+import Route from 'lucide-react-native/icons/route';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { DueBadge } from '@/components/groups/DueBadge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Grid } from '@/components/ui/Grid';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { dotted } from '@/lib/format';
+import { t } from '@/locales';
+import { StepRow } from './StepRow';
+
+const STEPS_AT_A_GLANCE = 4;
+
+interface Walk {
+  pathway: MyPathway;
+  home: Home;
+}
+
+function MyStep({ step, pathway, home }: Walk & { step: MyPathway['steps'][number] }) {
+  const { courseId, lessonCount, done } = step;
+  const open = home.continueLearning.find((course) => course.courseId === courseId);
+  const isNext = step === nextStep(pathway);
+  const unfinished = isNext ? 'current' : 'ahead';
+
+  function detail() {
+    if (open) return t('groups.pathway.percentDone', { percent: open.percent });
+    if (lessonCount !== null) return t('courses.lessonCount', { count: lessonCount });
+    return t(done ? 'groups.pathway.realLife' : 'groups.pathway.leaderTicks');
+  }
+
+  return (
+    <StepRow
+      step={step}
+      state={done ? 'done' : unfinished}
+      first={step === pathway.steps[0]}
+      last={step === pathway.steps.at(-1)}
+      detail={dotted(isNext && t('groups.pathway.next'), detail())}
+      onPress={courseId ? () => router.navigate(`/course/${courseId}`) : undefined}
+    >
+      <DueBadge dueOn={home.assigned.find(({ id }) => id === courseId)?.dueOn} />
+    </StepRow>
+  );
+}
+
+/** The next step with its neighbours. A finished pathway folds away. */
+function stepsAtAGlance(pathway: MyPathway) {
+  const { steps } = pathway;
+  const next = nextStep(pathway);
+  if (!next) return [];
+  const from = Math.max(0, Math.min(steps.indexOf(next) - 1, steps.length - STEPS_AT_A_GLANCE));
+  return steps.slice(from, from + STEPS_AT_A_GLANCE);
+}
+
+function PathwayCard({ pathway, home }: Walk) {
+  const [whole, setWhole] = useState(false);
+  const { title, steps, optional, dueOn } = pathway;
+  const [done, total] = [steps.filter((step) => step.done).length, steps.length];
+  const glance = stepsAtAGlance(pathway);
+  return (
+    <Card>
+      <View className="gap-1 border-b border-line p-4">
+        <Text variant="subhead" heading={3}>
+          {title}
+        </Text>
+        {optional && <Text variant="meta">{t('groups.audience.optional')}</Text>}
+        <ProgressBar
+          percent={(done / total) * 100}
+          done={done === total}
+          label={t('courses.progressOf', { title })}
+          caption={
+            done === total ? t('groups.pathway.finished') : t('groups.pathway.progress', { done, total })
+          }
+        />
+        {done < total && <DueBadge dueOn={dueOn} />}
+      </View>
+      {(whole ? steps : glance).map((step) => (
+        <MyStep key={step.id} step={step} pathway={pathway} home={home} />
+      ))}
+      {glance.length < total && (
+        <Button
+          label={t(whole ? 'groups.pathway.showFewer' : 'groups.pathway.showAll')}
+          look="plain"
+          compact
+          aria-expanded={whole}
+          onPress={() => setWhole(!whole)}
+        />
+      )}
+    </Card>
+  );
+}
 
 /** The learner’s pathways on Home. */
-export function MyPathways(_props: { home: Home }) {
-  return null;
+export function MyPathways({ home }: { home: Home }) {
+  if (home.pathways.length === 0) return null;
+  return (
+    <Section title={t('groups.pathway.yours', { count: home.pathways.length })} icon={Route}>
+      <Grid>
+        {home.pathways.map((pathway) => (
+          <PathwayCard key={pathway.id} pathway={pathway} home={home} />
+        ))}
+      </Grid>
+    </Section>
+  );
 }

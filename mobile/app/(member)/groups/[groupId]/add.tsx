@@ -1,0 +1,1 @@
+export { AddPeopleScreen as default } from '@/components/groups/AddPeopleScreen';

@@ -1,0 +1,1 @@
+export { GroupInviteScreen as default } from '@/components/groups/GroupInviteScreen';

@@ -1,0 +1,1 @@
+export { EditPathwayScreen as default } from '@/components/pathways/PathwayEditorScreen';

@@ -1,0 +1,1 @@
+export { PathwayScreen as default } from '@/components/pathways/PathwayScreen';

@@ -1,0 +1,1 @@
+export { StepPeopleScreen as default } from '@/components/pathways/StepPeopleScreen';

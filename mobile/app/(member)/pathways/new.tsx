@@ -1,0 +1,1 @@
+export { NewPathwayScreen as default } from '@/components/pathways/PathwayEditorScreen';

@@ -1,0 +1,121 @@
+import type { Membership } from '@pathlamp/domain/churches';
+import type { Person } from '@pathlamp/domain/groups';
+import { useLocalSearchParams } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import FileText from 'lucide-react-native/icons/file-text';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { LeadersOnly } from '@/components/tracking/LeadersOnly';
+import { MemberChoiceRow } from '@/components/tracking/MemberRow';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Pending } from '@/components/ui/Loaded';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useLessonChoice } from '@/hooks/attendance';
+import { useRoll } from '@/hooks/groups';
+import { t } from '@/locales';
+import { GroupFilter } from './GroupFilter';
+import { MarkPresentButton } from './MarkPresentButton';
+import { PeopleSearch } from './PeopleSearch';
+import { PickRow } from './PickRow';
+import { RecentGatherings } from './RecentGatherings';
+
+function LessonChoice({
+  courses,
+  course,
+  lessons,
+  lesson,
+  choose,
+  awaited,
+}: ReturnType<typeof useLessonChoice>) {
+  if (courses?.length === 0)
+    return (
+      <EmptyState
+        icon={BookOpen}
+        title={t('groups.attendance.noCourses')}
+        message={t('groups.attendance.noCoursesHelp')}
+      />
+    );
+  if (!courses || !course || !lesson) return <Pending query={awaited} skeletonCards={1} />;
+  return (
+    <RowGroup>
+      <PickRow
+        icon={BookOpen}
+        label={t('groups.attendance.course')}
+        options={courses}
+        chosen={course}
+        onChange={(courseId) => choose({ courseId })}
+      />
+      <PickRow
+        icon={FileText}
+        label={t('groups.attendance.lesson')}
+        detail={t('home.lessonOf', { position: lesson.position, total: lessons.length })}
+        options={lessons}
+        chosen={lesson}
+        onChange={(lessonId) => choose({ courseId: course.id, lessonId })}
+      />
+    </RowGroup>
+  );
+}
+
+function Attendance({ church: { churchId } }: { church: Membership }) {
+  const [groupId, setGroupId] = useState(useLocalSearchParams<{ groupId?: string }>().groupId);
+  const [search, setSearch] = useState('');
+  const [present, setPresent] = useState<Person[]>([]);
+  const choice = useLessonChoice({ churchId, groupId });
+  const roll = useRoll(churchId, groupId, search);
+
+  const isPresent = ({ userId }: Person) => present.some((person) => person.userId === userId);
+  const toggle = (person: Person) =>
+    setPresent(
+      isPresent(person) ? present.filter(({ userId }) => userId !== person.userId) : [...present, person],
+    );
+  // "All" is offered only once the whole list has been read.
+  const absent = roll.hasNextPage ? [] : (roll.data ?? []).filter((person) => !isPresent(person));
+  const shortcut =
+    absent.length > 0
+      ? { label: t('groups.attendance.selectAll'), onPress: () => setPresent([...present, ...absent]) }
+      : present.length > 0 && { label: t('groups.attendance.selectNone'), onPress: () => setPresent([]) };
+
+  return (
+    <Screen
+      title={t('groups.attendance.title')}
+      parent="/lead"
+      scrolls={!choice.course}
+      action={<RecentGatherings gatherings={choice.gatherings} />}
+      footer={choice.lesson && <MarkPresentButton lesson={choice.lesson} present={present} />}
+    >
+      {choice.course ? (
+        <PeopleSearch
+          query={roll}
+          search={search}
+          onSearch={setSearch}
+          empty={{ title: t('groups.noMembers'), message: t('groups.noMembersHelp') }}
+          row={(member) => (
+            <MemberChoiceRow member={member} chosen={isPresent(member)} onPress={() => toggle(member)} />
+          )}
+        >
+          <LessonChoice {...choice} />
+          <View className="mt-2">
+            <Section
+              title={t('groups.attendance.whoWasThere')}
+              icon={Users}
+              action={shortcut && <Button {...shortcut} look="plain" compact />}
+            >
+              <GroupFilter churchId={churchId} groupId={groupId} onChange={setGroupId} />
+            </Section>
+          </View>
+        </PeopleSearch>
+      ) : (
+        <LessonChoice {...choice} />
+      )}
+    </Screen>
+  );
+}
+
+export function AttendanceScreen() {
+  return <LeadersOnly orGroupLeaders screen={Attendance} />;
+}

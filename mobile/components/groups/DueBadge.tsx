@@ -1,0 +1,18 @@
+import { View } from 'react-native';
+import { shortDay } from '@/components/tracking/wording';
+import { Badge } from '@/components/ui/Badge';
+import { isoDay } from '@/components/ui/DayPicker';
+import { t } from '@/locales';
+
+export function DueBadge({ dueOn }: { dueOn: string | null | undefined }) {
+  if (!dueOn) return null;
+  const past = dueOn < isoDay(new Date());
+  return (
+    <View className="mt-1 items-start">
+      <Badge
+        label={t(past ? 'groups.wasDue' : 'groups.due', { day: shortDay(dueOn) })}
+        look={past ? 'idle' : 'neutral'}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import { useLocalSearchParams } from 'expo-router';
+import { InviteCard } from '@/components/churches/InviteCard';
+import { Loaded } from '@/components/ui/Loaded';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useGroup, useMembership } from '@/hooks/groups';
+import { t } from '@/locales';
+
+export function GroupInviteScreen() {
+  const { groupId } = useLocalSearchParams<{ groupId: string }>();
+  const group = useGroup(groupId);
+  const church = useMembership(group.data?.churchId)?.churchName ?? '';
+  return (
+    <Screen title={t('groups.inviteTitle')} parent={`/groups/${groupId}`}>
+      <Loaded query={group} skeletonCards={1}>
+        {({ name, inviteCode }) => (
+          <>
+            <InviteCard churchName={church} groupName={name} inviteCode={inviteCode} />
+            <Text variant="small" tone="soft" className="text-center">
+              {t('groups.inviteHelp', { church, group: name })}
+            </Text>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import type { Group, Person } from '@pathlamp/domain/groups';
+import { router, useLocalSearchParams } from 'expo-router';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { MemberRow } from '@/components/tracking/MemberRow';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Loaded } from '@/components/ui/Loaded';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useGroup, useRoll } from '@/hooks/groups';
+import { t } from '@/locales';
+import { GroupActions } from './GroupActions';
+import { GroupMemberSheet, isLeaderOf } from './GroupMemberSheet';
+import { describeGroup } from './GroupSearch';
+import { PeopleSearch } from './PeopleSearch';
+
+function Summary({ group }: { group: Group }) {
+  const open = (page: string) => () => router.navigate(`/groups/${group.id}/${page}`);
+  return (
+    <Card className="gap-4 p-4">
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1 gap-0.5">
+          <Text variant="heading" heading={2}>
+            {group.name}
+          </Text>
+          <Text variant="meta">{describeGroup(group)}</Text>
+        </View>
+        <GroupActions group={group} />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label={t('groups.addPeople')}
+          icon={UserPlus}
+          compact
+          className="grow"
+          onPress={open('add')}
+        />
+        <Button
+          label={t('groups.invite')}
+          icon={QrCode}
+          look="secondary"
+          compact
+          className="grow"
+          onPress={open('invite')}
+        />
+      </View>
+    </Card>
+  );
+}
+
+function Members({ group }: { group: Group }) {
+  const [search, setSearch] = useState('');
+  const [chosen, setChosen] = useState<Person>();
+  return (
+    <>
+      <PeopleSearch
+        query={useRoll(group.churchId, group.id, search)}
+        search={search}
+        onSearch={setSearch}
+        empty={{ title: t('groups.noMembers'), message: t('groups.noMembersHelp') }}
+        row={(member) => (
+          <MemberRow
+            member={member}
+            onPress={() => setChosen(member)}
+            {...(isLeaderOf(group, member) && {
+              detail: t('groups.leader'),
+              leading: <Avatar name={member.displayName} gold />,
+            })}
+          />
+        )}
+      >
+        <Summary group={group} />
+      </PeopleSearch>
+      {chosen && <GroupMemberSheet group={group} person={chosen} onClose={() => setChosen(undefined)} />}
+    </>
+  );
+}
+
+export function GroupScreen() {
+  const group = useGroup(useLocalSearchParams<{ groupId: string }>().groupId);
+  return (
+    <Screen title={t('groups.group')} parent="/groups" scrolls={!group.data}>
+      <Loaded query={group}>{(data) => <Members group={data} />}</Loaded>
+    </Screen>
+  );
+}

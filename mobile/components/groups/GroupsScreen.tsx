@@ -1,0 +1,79 @@
+import type { Membership } from '@pathlamp/domain/churches';
+import { groupFields } from '@pathlamp/domain/groups';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { LeadersOnly } from '@/components/tracking/LeadersOnly';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Loaded } from '@/components/ui/Loaded';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { useCreateGroup, useGroups } from '@/hooks/groups';
+import { t } from '@/locales';
+import { describeGroup, GroupSearch } from './GroupSearch';
+import { NameSheet } from './NameSheet';
+
+const openGroup = ({ id }: { id: string }) => router.navigate(`/groups/${id}`);
+
+function NewGroupButton({ churchId }: { churchId: string }) {
+  const create = useCreateGroup();
+  const [open, setOpen] = useState(false);
+  function onSuccess(group: { id: string }) {
+    setOpen(false);
+    openGroup(group);
+  }
+  return (
+    <>
+      <Button label={t('groups.newGroup')} icon={Plus} onPress={() => setOpen(true)} />
+      <NameSheet
+        open={open}
+        title={t('groups.newGroup')}
+        onClose={() => setOpen(false)}
+        rule={groupFields.shape.name}
+        label={t('groups.name')}
+        placeholder={t('groups.namePlaceholder')}
+        submitLabel={t('groups.create')}
+        busy={create.isPending}
+        error={create.error}
+        onSubmit={(name) => create.mutate({ churchId, name }, { onSuccess })}
+      />
+    </>
+  );
+}
+
+function Groups({ church: { churchId } }: { church: Membership }) {
+  return (
+    <Screen title={t('groups.groups')} parent="/lead" footer={<NewGroupButton churchId={churchId} />}>
+      <Loaded query={useGroups(churchId)}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState icon={Users} title={t('groups.none')} message={t('groups.noneHelp')} />
+          ) : (
+            <GroupSearch groups={items}>
+              {(shown) => (
+                <RowGroup>
+                  {shown.map((group) => (
+                    <Row
+                      key={group.id}
+                      icon={Users}
+                      title={group.name}
+                      detail={describeGroup(group)}
+                      onPress={() => openGroup(group)}
+                    />
+                  ))}
+                </RowGroup>
+              )}
+            </GroupSearch>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+export function GroupsScreen() {
+  return <LeadersOnly screen={Groups} />;
+}

@@ -1,0 +1,57 @@
+import type { Course } from '@pathlamp/domain/courses';
+import { useState } from 'react';
+import { extentOf } from '@/components/courses/CourseCard';
+import { CoverThumb } from '@/components/courses/Cover';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { Loaded } from '@/components/ui/Loaded';
+import { Row } from '@/components/ui/Row';
+import { SearchField } from '@/components/ui/SearchField';
+import { Text } from '@/components/ui/Text';
+import { useChurchCourses } from '@/hooks/pathways';
+import { dotted } from '@/lib/format';
+import { t } from '@/locales';
+
+interface CoursePickerProps {
+  churchId: string;
+  takenIds: (string | null)[];
+  onPick: (course: Course) => void;
+}
+
+export function CoursePicker({ churchId, takenIds, onPick }: CoursePickerProps) {
+  const [search, setSearch] = useState('');
+  const courses = useChurchCourses(churchId, search);
+  const offered = courses.data?.filter(({ id, archived }) => !archived && !takenIds.includes(id)) ?? [];
+  return (
+    <>
+      <SearchField label={t('groups.pathway.searchCourses')} value={search} onChange={setSearch} />
+      <Loaded query={courses} skeletonCards={2}>
+        {() =>
+          offered.length === 0 ? (
+            <Text tone="soft">{t(search ? 'groups.noMatch' : 'groups.pathway.noCourses')}</Text>
+          ) : (
+            <RowGroup className="border border-line">
+              {offered.map((course) => (
+                <Row
+                  key={course.id}
+                  leading={<CoverThumb course={course} size={40} />}
+                  title={course.title}
+                  detail={dotted(course.visibility === 'draft' && t('courses.draft'), extentOf(course))}
+                  onPress={() => onPick(course)}
+                />
+              ))}
+            </RowGroup>
+          )
+        }
+      </Loaded>
+      {courses.hasNextPage && (
+        <Button
+          label={t('groups.pathway.moreCourses')}
+          look="plain"
+          busy={courses.isFetching}
+          onPress={courses.loadMore}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,136 @@
+import { button, expect, openAs, tab, test, text } from '../support/browser';
+import { forGroups, makePathway, startGroups } from '../support/groups';
+import { completeAndGoOn, figure, fillCredentials, markComplete } from '../support/player';
+
+const sheet = (page) => page.getByRole('dialog');
+const checkbox = (page, name) => page.getByRole('checkbox', { name });
+const radio = (page, name) => page.getByRole('radio', { name });
+
+test('a leader builds a pathway for one group, and a newcomer on its link sees the first step', async ({
+  page,
+  world,
+}) => {
+  const { church, admin, daniel } = await startGroups(world);
+  await openAs(page, admin, '/lead');
+  await button(page, /^Groups/).click();
+  await button(page, 'New group').click();
+  await page.getByLabel('Group name').fill('Newcomers');
+  await button(page, 'Create group').click();
+  await button(page, 'Add people').click();
+  await checkbox(page, 'Mei Lin').click();
+  await button(page, 'Done').click();
+  await button(page, /Mei Lin/).click();
+  await page.getByRole('switch', { name: 'Group leader' }).click();
+  await button(page, 'Close').click();
+  await expect(text(page, '1 person · led by Mei Lin')).toBeVisible();
+  await button(page, 'Invite').click();
+  const code = (await text(page, /^[A-Z\d]{4} [A-Z\d]{4}$/).innerText()).replace(' ', '');
+
+  await page.goto('/lead');
+  await button(page, /New pathway/).click();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Add at least one step.')).toBeVisible();
+  await page.getByLabel('Pathway name').fill('First steps');
+  for (const course of [/Preparing for Baptism/, /Foundations of Faith/]) {
+    await button(page, 'Add a course').click();
+    await button(sheet(page), course).click();
+  }
+  await button(page, /Foundations of Faith/).click();
+  await button(page, 'Move up').click();
+  await button(page, 'Add a real-life step').click();
+  await page.getByLabel('Step name').fill('Baptised');
+  await button(page, 'Add step').click();
+  await button(page, /^Everyone/).click();
+  await radio(page, 'Chosen groups').click();
+  await checkbox(page, 'Newcomers').click();
+  await button(page, 'Done').click();
+  await button(page, 'Back').click();
+  await expect(text(page, 'Discard your changes?')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await button(page, 'Save').click();
+  await expect(button(page, /Foundations of Faith.*1 person/)).toBeVisible();
+
+  await page.evaluate(() => localStorage.clear());
+  await page.goto(`/join/${code}`);
+  await expect(page.getByLabel('Email')).toBeVisible();
+  if (await button(page, 'Create an account').isVisible()) await button(page, 'Create an account').click();
+  await fillCredentials(page, `amara-${church.id}@example.org`);
+  await button(page, 'Create account').click();
+  await page.getByLabel('Your name').fill('Amara Eze');
+  await button(page, 'Continue').click();
+  await button(page, 'Join Riverside Chapel').click();
+  await expect(text(page, 'Baptised')).toBeVisible();
+  await button(page, /Foundations of Faith.*Next step/).click();
+  await button(page, 'Enroll').click();
+  await button(page, /Lesson 1/).click();
+  await completeAndGoOn(page);
+  await markComplete(page).click();
+  await button(page, 'Go to the next course').click();
+  await expect(page.getByRole('heading', { name: 'Preparing for Baptism' })).toBeVisible();
+
+  await openAs(page, daniel);
+  await expect(text(page, 'No courses yet – browse the marketplace')).toBeVisible();
+  await expect(text(page, /Foundations|First steps/)).toHaveCount(0);
+});
+
+test('a group leader marks who was there, lesson after lesson, and ticks a real-life step', async ({
+  page,
+  world,
+}) => {
+  const { church, foundations, joel, ruth, tuesday } = await startGroups(world);
+  await makePathway(church, [foundations, 'Baptised'], forGroups(tuesday));
+  await openAs(page, joel, '/lead');
+  for (const lesson of ['Lesson 1 of 2', 'Lesson 2 of 2']) {
+    await button(page, /We did this together/).click();
+    await expect(text(page, lesson)).toBeVisible();
+    await checkbox(page, 'Ruth Adeyemi').click();
+    await expect(page.getByRole('checkbox')).toHaveCount(2);
+    await button(page, 'Mark complete for 1 person').click();
+    await markComplete(sheet(page)).click();
+  }
+  await expect(button(page, /First steps/)).toBeVisible();
+  await expect(button(page, /^(New pathway|Groups|Notice)/)).toHaveCount(0);
+  await button(page, /First steps/).click();
+  await button(page, /Baptised.*1 person/).click();
+
+  const tick = checkbox(page, 'Ruth Adeyemi');
+  await page.route('**/steps/**', (route) => route.abort(), { times: 1 });
+  await tick.click();
+  await expect(text(page, /can’t be reached/)).toBeVisible();
+  await expect(tick).not.toBeChecked();
+  await tick.click();
+  await button(page, 'Back').click();
+  await expect(button(page, /Finished.*1 person/)).toBeVisible();
+
+  await openAs(page, ruth);
+  await expect(figure(page, '70 Points')).toBeVisible();
+  await expect(text(page, 'Finished')).toBeVisible();
+});
+
+test('a church that uses none of this finds one quiet way in, and posts and removes a notice', async ({
+  page,
+  world,
+}) => {
+  const church = await world.church();
+  await church.admin.enroll(await church.course());
+  const notice = 'Baptisms are on Sunday. Bring a towel! '.repeat(7).trim();
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openAs(page, church.admin, '/lead');
+  await button(page, 'Pathways, groups and notices').click();
+  await button(page, /^Notice/).click();
+  await page.getByLabel('What should everyone know?').fill(notice);
+  await button(page, 'Close').click();
+  await button(page, /^Notice/).click();
+  await button(page, 'Post notice').click();
+
+  await tab(page, 'Home').click();
+  await expect(page.getByRole('note')).toContainText(notice);
+  await expect(button(page, 'Resume')).toBeInViewport({ ratio: 1 });
+
+  await tab(page, 'Lead').click();
+  await button(page, /^Notice/).click();
+  await button(page, 'Remove notice').click();
+  await tab(page, 'Home').click();
+  await expect(button(page, 'Resume')).toBeVisible();
+  await expect(page.getByRole('note')).toHaveCount(0);
+});
