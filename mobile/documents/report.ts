@@ -54,12 +54,6 @@ const reportStyles = css`
   .small {
     font-size: 9pt;
   }
-  .running {
-    overflow: hidden;
-    font-size: 13pt;
-    white-space: nowrap;
-    text-overflow: ellipsis;
-  }
   footer {
     margin-top: auto;
     font-size: 8pt;
@@ -117,7 +111,7 @@ export function reportFile(name: ExportFile['name'], report: Report, paper: Page
     {
       height: 48,
       content: html`${heading(report.kind)}
-        <p class="running display"><bdi>${report.subject}</bdi></p>`,
+        ${fitted(report.subject, 'display', { width, height: 22, largest: 13 })}`,
     },
   ];
   const blocksOn = (page: number) => (page === 0 ? opening : runningHead);

@@ -1,0 +1,84 @@
+import { createRequire } from 'node:module';
+
+// To Node, the app's workspace is CommonJS.
+const fromApp = createRequire(new URL('../../mobile/documents/', import.meta.url));
+const { certificateFile } = fromApp('./certificate');
+const { churchReportFile } = fromApp('./churchReport');
+const { inviteSheetFile } = fromApp('./inviteSheet');
+const { memberReportFile } = fromApp('./memberReport');
+const { paperFor } = fromApp('./paper');
+
+const preparedAt = '2027-07-05T12:00:00Z';
+const SOME_DAY = '2027-06-12T12:00:00Z';
+
+function aCertificate({ name, titles, churchName }) {
+  return { holderName: name, courseTitle: titles[0], churchName, issuedOn: '2027-07-03', serial: '7K2M-9QXR-4TB8-HD3W' };
+}
+
+export function aChurchReport({ titles, churchName, groupName, scale = 1, weeks = 13 }) {
+  return {
+    churchName,
+    groupNames: groupName ? [groupName] : [],
+    preparedAt,
+    people: { started: 64 * scale, finished: 37 * scale, followedUp: 18 * scale },
+    members: { onTrack: 96 * scale, idle: 21 * scale, done: 31 * scale },
+    courses: titles.map((title, index) => ({
+      title,
+      visibility: index % 7 === 4 ? 'draft' : 'church',
+      enrolled: (112 - index) * scale,
+      active: (64 - index) * scale,
+      completed: (70 - index) * scale,
+      started: 24 * scale,
+      finished: 9 * scale,
+    })),
+    weeks: Array.from({ length: weeks }, (_, week) => ({
+      startsOn: new Date(Date.UTC(2027, 6, 6 - 7 * (weeks - week))).toISOString().slice(0, 10),
+      learners: (38 + 2 * week + ((week * 7) % 11)) * scale,
+    })),
+  };
+}
+
+export function aMemberDetail({ name, titles }) {
+  const standings = (title) => [
+    { status: 'idle', percent: 40, lastActivityAt: SOME_DAY, lesson: { position: 3, title } },
+    { status: 'on-track', percent: 0, lastActivityAt: null },
+    { status: 'done', percent: 100, lastActivityAt: SOME_DAY, completedAt: SOME_DAY },
+  ];
+  return {
+    displayName: name,
+    status: 'idle',
+    joinedAt: '2026-09-20T12:00:00Z',
+    lastActivityAt: SOME_DAY,
+    courses: titles.map((title, index) => ({ title, ...standings(title)[index % 3] })),
+  };
+}
+
+/** Each kind of document with these words in it, as a phone hands it to its printer. */
+export function documentsWith(words, region = 'GB') {
+  const stationery = { paper: paperFor(region), origin: 'https://learn.riverside.example' };
+  const { churchName, groupName } = words;
+  return {
+    certificate: certificateFile(aCertificate(words), stationery).document,
+    church: churchReportFile(aChurchReport(words), { from: '2027-04-07T12:00:00Z' }, stationery).document,
+    member: memberReportFile({ member: aMemberDetail(words), churchName, preparedAt }, stationery).document,
+    invite: inviteSheetFile({ churchName, groupName, inviteCode: 'K7MW4QXR' }, stationery).document,
+  };
+}
+
+export const USUAL_WORDS = {
+  name: 'Ruth Adeyemi',
+  churchName: 'Riverside Chapel',
+  titles: ['Foundations of Faith', 'Preparing for Baptism', 'Faith at Home', 'The Story of the Bible', 'Lent'],
+};
+
+/** Every text at its limit, made by repeating a piece. */
+export function longestWords(piece, courses = 12) {
+  const filled = (length) => [...piece.repeat(length)].slice(0, length).join('').trim();
+  const titles = Array(courses).fill(filled(100));
+  return { name: filled(40), churchName: filled(80), groupName: filled(80), titles, scale: 150, weeks: 53 };
+}
+
+export async function printAsPhone(page, { html, size }) {
+  await page.setContent(html);
+  return page.pdf({ width: `${size.width / 72}in`, height: `${size.height / 72}in` });
+}
