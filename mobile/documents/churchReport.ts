@@ -13,6 +13,14 @@ const TALLEST_BAR = 76;
 // With more bars than this, only the tallest has room for its figure.
 const MOST_LABELLED_BARS = 14;
 
+const COUNTED_OVER = {
+  started: 'period',
+  finished: 'period',
+  enrolled: 'allTime',
+  active: 'fortnight',
+  completed: 'allTime',
+} as const;
+
 const styles = css`
   .chart {
     display: flex;
@@ -91,7 +99,11 @@ function courseTable({ courses }: ChurchReport, allTime: boolean): Table {
     ? (['enrolled', 'active', 'completed'] as const)
     : (['started', 'finished', 'enrolled', 'completed'] as const);
   return {
-    columns: counts.map((count) => ({ label: t(`reports.church.columns.${count}`), width: 58 })),
+    columns: counts.map((count) => ({
+      label: t(`reports.church.columns.${count}`),
+      when: t(`reports.church.counted.${COUNTED_OVER[count]}`),
+      width: 62,
+    })),
     rows: courses.map((course) => ({
       title: course.title,
       detail:
@@ -107,7 +119,6 @@ function courseTable({ courses }: ChurchReport, allTime: boolean): Table {
 export function churchReportFile(report: ChurchReport, period: Period, { paper }: Stationery) {
   const { churchName, groupNames, preparedAt } = report;
   const kind = t(groupNames.length > 0 ? 'reports.church.groupTitle' : 'reports.church.title');
-  const allTime = !period.from;
   const to = dayStamp(period.to ?? preparedAt);
   const days = period.from ? t('reports.church.span', { from: dayStamp(period.from), to }) : to;
   const groups = groupNames.join(', ');
@@ -119,8 +130,8 @@ export function churchReportFile(report: ChurchReport, period: Period, { paper }
       subtitle: dotted(describePeriod(period, preparedAt), groups),
       preparedAt,
       blocks: [peopleBlock(report), chartBlock(report.weeks)],
-      table: courseTable(report, allTime),
-      key: t(allTime ? 'reports.church.allTimeKey' : 'reports.church.periodKey'),
+      table: courseTable(report, !period.from),
+      key: t('reports.church.key'),
       styles,
     },
     paper,

@@ -15,6 +15,7 @@ const styles = css`
     font-size: 12pt;
   }
   .welcome {
+    margin-bottom: 16pt;
     font-size: 14pt;
   }
   .way-in {
@@ -70,12 +71,10 @@ export function inviteSheetFile(
       </li>`,
   );
   const page = html`
-    <header class="centred">
+    <main class="centred grows">
       ${lampMark(48)}
       <p class="eyebrow">${t('reports.invite.heading')}</p>
-    </header>
-    <main class="centred grows">
-      ${fitted(churchName, 'display', { width, height: 100, largest: 38 })}
+      ${fitted(churchName, 'display', { width, height: 88, largest: 44 })}
       ${groupName && fitted(groupName, 'strong', { width, height: 48, largest: 20 })}
       <div class="rule"></div>
       <p class="welcome soft">${t('reports.invite.welcome')}</p>

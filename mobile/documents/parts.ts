@@ -98,6 +98,7 @@ function sharedStyles({ width, height }: PageSize, ground: string) {
     }
     .centred > p {
       width: 100%;
+      text-wrap: balance;
     }
     .grows {
       flex-grow: 1;

@@ -111,7 +111,7 @@ export function reportFile(name: ExportFile['name'], report: Report, paper: Page
     {
       height: 48,
       content: html`${heading(report.kind)}
-        ${fitted(report.subject, 'display', { width, height: 22, largest: 13 })}`,
+      ${fitted(report.subject, 'display', { width, height: 22, largest: 13 })}`,
     },
   ];
   const blocksOn = (page: number) => (page === 0 ? opening : runningHead);

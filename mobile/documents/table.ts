@@ -12,12 +12,12 @@ export interface CourseRow {
 
 /** A table of courses. Their titles take the width that the other columns leave. */
 export interface Table {
-  columns: { label: string; width: number }[];
+  columns: { label: string; when?: string; width: number }[];
   rows: CourseRow[];
   whenEmpty: string;
 }
 
-const HEAD_HEIGHT = 24;
+const HEAD_HEIGHT = 34;
 const PADDING = { across: 8, down: 6 };
 const TITLE_SIZE = 10;
 const DETAIL_SIZE = 8.5;
@@ -52,6 +52,11 @@ export const tableStyles = css`
     text-align: left;
     white-space: normal;
   }
+  .when {
+    color: ${INKS.mist};
+    font-size: 7.5pt;
+    font-weight: 400;
+  }
   .detail {
     font-size: ${DETAIL_SIZE}pt;
   }
@@ -77,7 +82,7 @@ function drawTable({ columns, rows, whenEmpty }: Table) {
     <thead>
       <tr>
         <th>${t('reports.course')}</th>
-        ${columns.map(({ label, width }) => html`<th style="width: ${width}pt">${label}</th>`)}
+        ${columns.map(({ label, when, width }) => html`<th style="width: ${width}pt">${label}${when && html`<p class="when">${when}</p>`}</th>`)}
       </tr>
     </thead>
     <tbody>

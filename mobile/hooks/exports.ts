@@ -13,6 +13,7 @@ import {
 } from '@/services/exports/types';
 import { useAccount, useServices } from './services';
 
+const DOUBLE_TAP_MS = 400;
 const SLOW_AFTER_MS = 2000;
 // iOS drops a share sheet that is asked for while another sheet is still opening.
 const SHEET_OPENS_IN_MS = 500;
@@ -33,6 +34,7 @@ export function useExport(control: RefObject<View | null>, onShared: () => void)
   const { withToken } = useAccount();
   const [state, setState] = useState<ExportState>({ step: 'resting' });
   const attempt = useRef<AbortController>(undefined);
+  const pressedAt = useRef(0);
   useEffect(() => () => attempt.current?.abort(), []);
 
   function write(file: ExportFile, job: ExportJob) {
@@ -80,10 +82,17 @@ export function useExport(control: RefObject<View | null>, onShared: () => void)
     }
   }
 
+  /** A small file can be out before the second tap of a double tap lands. */
+  function share(describe: DescribeFile) {
+    if (Math.abs(Date.now() - pressedAt.current) < DOUBLE_TAP_MS) return;
+    pressedAt.current = Date.now();
+    void run(describe, false);
+  }
+
   function cancel() {
     attempt.current?.abort();
     setState({ step: 'resting' });
   }
 
-  return { state, share: (describe: DescribeFile) => run(describe, false), cancel };
+  return { state, share, cancel };
 }

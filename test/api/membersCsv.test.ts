@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { exportMembers } from '../../backend/services/membersCsv';
 import { addCourses, addMembers, parseCsv } from '../support/exports';
+import { assign, forGroups, makeGroup } from '../support/groups';
 import { DAY, startWorld } from '../support/server';
 
 const world = await startWorld();
@@ -67,15 +68,14 @@ test('a course not meant for someone has a row only once they start it, and whoe
   const church = await world.church();
   const { admin } = church;
   const [ann, leaver] = [await church.member('Ann'), await church.member('Leaver')];
-  const group = await admin.post(`/churches/${church.id}/groups`, { name: 'Tuesday' });
-  await admin.put(`/groups/${group.id}/members/${(await church.member('Ben')).id}`, { leads: false });
+  const group = await makeGroup(church, 'Tuesday', { members: [await church.member('Ben')] });
   const [withdrawn, optional, forGroup] = await Promise.all(
     ['Withdrawn', 'Optional', 'For Tuesday'].map((title) => church.course({ title })),
   );
   for (const member of [admin, leaver]) await member.enroll(withdrawn);
   await admin.patch(`/courses/${withdrawn.id}`, { visibility: 'draft' });
-  await admin.put(`/courses/${optional.id}/assignment`, { audience: 'optional' });
-  await admin.put(`/courses/${forGroup.id}/assignment`, { audience: 'groups', groupIds: [group.id] });
+  await assign(church, optional, { audience: 'optional' });
+  await assign(church, forGroup, forGroups(group));
   await ann.enroll(optional);
   await leaver.delete(`/churches/${church.id}/members/${leaver.id}`);
 
@@ -94,11 +94,8 @@ test('a filter picks the same people as the member list, and a group leader gets
   const [jose] = await addMembers(world, church, ['José', 'Zoe']);
   const host = await church.member('Host');
   await host.enroll(prayer);
-  const [tuesday, friday] = await Promise.all(
-    ['Tuesday', 'Friday'].map((name) => admin.post(`/churches/${church.id}/groups`, { name })),
-  );
-  await admin.put(`/groups/${tuesday.id}/members/${host.id}`, { leads: true });
-  await admin.put(`/groups/${tuesday.id}/members/${jose}`, { leads: false });
+  const tuesday = await makeGroup(church, 'Tuesday', { leaders: [host], members: [{ id: jose }] });
+  const friday = await makeGroup(church, 'Friday');
 
   const names = async (leader, query) => [
     ...new Set(parseCsv(await download(leader, query)).map(({ name }) => name)),

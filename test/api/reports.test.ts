@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { parseCsv } from '../support/exports';
+import { finish, makeGroup } from '../support/groups';
 import { startWorld } from '../support/server';
 
 const world = await startWorld();
@@ -22,10 +23,6 @@ const [ann, ben, cho, leaver] = await Promise.all(
 );
 const followUp = (member) =>
   admin.post('/followups', { churchId: church.id, memberId: member.id, note: NOTE });
-async function finish(member, course) {
-  await member.enroll(course);
-  await member.complete(course.lessons[0]);
-}
 
 for (const member of [ann, ben, cho]) await member.enroll(baptism);
 for (const outsider of [leaver, await world.person()]) await finish(outsider, baptism);
@@ -87,8 +84,7 @@ test('it names no member and holds no note', async () => {
 });
 
 test('a group leader’s report covers their own group alone', async () => {
-  const group = await admin.post(`/churches/${church.id}/groups`, { name: 'Tuesday' });
-  await admin.put(`/groups/${group.id}/members/${ben.id}`, { leads: true });
+  const group = await makeGroup(church, 'Tuesday', { leaders: [ben] });
   const theirs = await report({}, ben);
   expect(theirs).toMatchObject({
     groupNames: ['Tuesday'],

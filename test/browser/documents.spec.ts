@@ -17,14 +17,17 @@ function findCollisions() {
         const down = Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
         return across > SLACK && down > SLACK && !part.contains(other);
       };
-      const outside = a.left < frame.left || a.right > frame.right || a.top < frame.top || a.bottom > frame.bottom;
+      const outside =
+        a.left < frame.left || a.right > frame.right || a.top < frame.top || a.bottom > frame.bottom;
       const spills = part.tagName !== 'svg' && part.scrollWidth > part.clientWidth + SLACK;
       return outside || spills || parts.slice(index + 1).some(overlaps) ? [part.outerHTML.slice(0, 120)] : [];
     });
   });
 }
 
-test('the longest names and titles fit on A4 and Letter, with nothing cut or overlapping', async ({ page }) => {
+test('the longest names and titles fit on A4 and Letter, with nothing cut or overlapping', async ({
+  page,
+}) => {
   for (const region of ['GB', 'US'])
     for (const piece of ['W', 'WWWWWWWWWWWWW ', 'Щ', '김', 'Grace upon grace '])
       for (const [kind, { html }] of Object.entries(documentsWith(longestWords(piece), region))) {
@@ -33,11 +36,19 @@ test('the longest names and titles fit on A4 and Letter, with nothing cut or ove
       }
 });
 
-test('a phone’s certificate is one landscape page, with every name and title exact', async ({ page, context }) => {
+test('a phone’s certificate is one landscape page, with every name and title exact', async ({
+  page,
+  context,
+}) => {
   const cases = NAMES.map((name, index) => ({ ...USUAL_WORDS, name, titles: [TITLES[index % 2]] }));
   for (const words of cases) {
     await page.setContent(documentsWith(words).certificate.html);
-    await expect(page.locator('main p')).toHaveText([words.name, 'has completed the course', words.titles[0], 'Riverside Chapel']);
+    await expect(page.locator('main p')).toHaveText([
+      words.name,
+      'has completed the course',
+      words.titles[0],
+      'Riverside Chapel',
+    ]);
   }
 
   const printed = await printAsPhone(page, documentsWith(longestWords('W'), 'US').certificate);
@@ -46,15 +57,23 @@ test('a phone’s certificate is one landscape page, with every name and title e
   expect(pages[0].text.replaceAll(' ', '')).toMatch(/NW{40}hascompletedthecourseW{180}3July2027/);
 });
 
-test('a phone’s report of 60 courses breaks between rows and repeats its table header', async ({ page, context }) => {
-  const titles = Array.from({ length: 60 }, (_, index) => `Course ${index + 1} of${' grace upon grace'.repeat(index % 6)} ends`);
+test('a phone’s report of 60 courses breaks between rows and repeats its table header', async ({
+  page,
+  context,
+}) => {
+  const titles = Array.from(
+    { length: 60 },
+    (_, index) => `Course ${index + 1} of${' grace upon grace'.repeat(index % 6)} ends`,
+  );
   const { church } = documentsWith({ ...USUAL_WORDS, titles });
   const { pages } = await readPdf(context, await printAsPhone(page, church));
 
   expect(await page.evaluate(findCollisions)).toEqual([]);
   expect(pages.length).toBeGreaterThan(2);
   for (const [index, { text }] of pages.entries()) {
-    expect(text).toContain('Course Started Finished Enrolled Completed');
+    expect(text).toContain(
+      'Course Started this period Finished this period Enrolled all time Completed all time',
+    );
     expect(text).toContain(`Page ${index + 1} of ${pages.length}`);
   }
   expect(pages.flatMap(({ text }) => text.match(/Course \d+ of.*? ends/g))).toEqual(titles);

@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { aChurchReport } from '../fakes/reports';
 
 // To Node, the app's workspace is CommonJS.
 const fromApp = createRequire(new URL('../../mobile/documents/', import.meta.url));
@@ -12,33 +13,16 @@ const preparedAt = '2027-07-05T12:00:00Z';
 const SOME_DAY = '2027-06-12T12:00:00Z';
 
 function aCertificate({ name, titles, churchName }) {
-  return { holderName: name, courseTitle: titles[0], churchName, issuedOn: '2027-07-03', serial: '7K2M-9QXR-4TB8-HD3W' };
-}
-
-export function aChurchReport({ titles, churchName, groupName, scale = 1, weeks = 13 }) {
   return {
+    holderName: name,
+    courseTitle: titles[0],
     churchName,
-    groupNames: groupName ? [groupName] : [],
-    preparedAt,
-    people: { started: 64 * scale, finished: 37 * scale, followedUp: 18 * scale },
-    members: { onTrack: 96 * scale, idle: 21 * scale, done: 31 * scale },
-    courses: titles.map((title, index) => ({
-      title,
-      visibility: index % 7 === 4 ? 'draft' : 'church',
-      enrolled: (112 - index) * scale,
-      active: (64 - index) * scale,
-      completed: (70 - index) * scale,
-      started: 24 * scale,
-      finished: 9 * scale,
-    })),
-    weeks: Array.from({ length: weeks }, (_, week) => ({
-      startsOn: new Date(Date.UTC(2027, 6, 6 - 7 * (weeks - week))).toISOString().slice(0, 10),
-      learners: (38 + 2 * week + ((week * 7) % 11)) * scale,
-    })),
+    issuedOn: '2027-07-03',
+    serial: '7K2M-9QXR-4TB8-HD3W',
   };
 }
 
-export function aMemberDetail({ name, titles }) {
+function aMemberDetail({ name, titles }) {
   const standings = (title) => [
     { status: 'idle', percent: 40, lastActivityAt: SOME_DAY, lesson: { position: 3, title } },
     { status: 'on-track', percent: 0, lastActivityAt: null },
@@ -68,7 +52,13 @@ export function documentsWith(words, region = 'GB') {
 export const USUAL_WORDS = {
   name: 'Ruth Adeyemi',
   churchName: 'Riverside Chapel',
-  titles: ['Foundations of Faith', 'Preparing for Baptism', 'Faith at Home', 'The Story of the Bible', 'Lent'],
+  titles: [
+    'Foundations of Faith',
+    'Preparing for Baptism',
+    'Faith at Home',
+    'The Story of the Bible',
+    'Lent',
+  ],
 };
 
 /** Every text at its limit, made by repeating a piece. */

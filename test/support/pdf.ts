@@ -17,7 +17,10 @@ export async function readPdf(context, bytes) {
       for (let number = 1; number <= pdf.numPages; number++) {
         const page = await pdf.getPage(number);
         const { items } = await page.getTextContent();
-        const text = items.map(({ str }) => str).join(' ').replace(/\s+/g, ' ');
+        const text = items
+          .map(({ str }) => str)
+          .join(' ')
+          .replace(/\s+/g, ' ');
         pages.push({ size: page.view.slice(2).map(Math.round), text });
       }
       return { title: (await pdf.getMetadata()).info.Title, pages };

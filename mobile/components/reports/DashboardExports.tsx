@@ -17,8 +17,7 @@ interface CsvProps {
   filter: MemberFilter;
 }
 
-function describeFilter({ status, groupId, ...others }: MemberFilter) {
-  if (isFiltering(others)) return t('reports.csv.filteredHelp');
+function describeFilter({ status, groupId }: MemberFilter) {
   return dotted(status && t(`tracking.lists.${status}`), groupId && t('reports.csv.oneGroup'));
 }
 

@@ -16,7 +16,6 @@ export const reports = {
     everyone: 'Everyone',
     everyoneHelp: 'One row for each member and course',
     filtered: 'Current filter',
-    filteredHelp: 'Only the members you have picked out',
     filteredName: 'Filtered',
     oneGroup: 'The chosen group',
     share: 'Share CSV',
@@ -56,8 +55,8 @@ export const reports = {
       active: 'Active',
       completed: 'Completed',
     },
-    periodKey: 'Started and Finished count this period. Enrolled and Completed count all time.',
-    allTimeKey: 'Active counts those who worked on the course in the last 14 days.',
+    counted: { period: 'this period', allTime: 'all time', fortnight: 'last 14 days' },
+    key: 'Only current members are counted, and only in this church’s own courses.',
   },
   member: {
     action: 'Share progress report',
