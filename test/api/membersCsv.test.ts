@@ -139,7 +139,7 @@ const largeIds = await addMembers(world, large, people);
 
 /** Counts the batches that the server reads, and lets a test fail one. */
 function watchBatches(failAt = Infinity) {
-  const { db } = world.services;
+  const db = world.services.exportDb;
   const { rows } = db;
   const watch = { read: 0 };
   const spy = vi.spyOn(db, 'rows').mockImplementation(async (sql, values) => {
@@ -158,7 +158,7 @@ test('a failure half-way breaks the download, so that a short file never looks w
 
 test('a long file is read as it is taken, and someone renamed meanwhile is in it once', async () => {
   const batches = watchBatches();
-  const call = { ...world.services, now: new Date() };
+  const call = { db: world.services.exportDb, now: new Date() };
   const lines = await exportMembers(call, {}, { churchId: large.id, groupIds: null });
   const chunks = [(await lines.next()).value, (await lines.next()).value];
   await world.sql(`UPDATE users SET display_name = 'Aaron' WHERE id = $1`, [largeIds.at(-1)]);

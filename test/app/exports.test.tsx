@@ -1,5 +1,6 @@
 import { CSV_HEADER, reportsApi } from '@pathlamp/domain/reports';
 import { progressApi } from '@pathlamp/domain/progress';
+import { trackingApi } from '@pathlamp/domain/tracking';
 import { printToFileAsync } from 'expo-print';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
@@ -98,6 +99,7 @@ test('a slow export can be cancelled, a failed one retried, and old ones are cle
     (page) => new Promise((done) => (finishPrinting = () => done(print(page)))),
   );
   await press(/Foundations of Faith/);
+  await pass(2000);
   await screen.findByText('Preparing your file');
   await press('Cancel');
   finishPrinting();
@@ -151,6 +153,7 @@ test('neither a Wi-Fi login page nor a stalled download is shared as the CSV', a
 
   disk.serve = (_url, { onProgress }) => new Promise(() => onProgress({ bytesWritten: 3 * 1024 * 1024 }));
   await press('Export CSV');
+  await pass(2000);
   await screen.findByText('3 MB so far');
   await pass(15_000);
   expect(screen.getByText(/This is taking too long/)).toBeOnTheScreen();
@@ -161,6 +164,7 @@ test('a church report is asked for by the device’s calendar, and printed uprig
   const services = aLeader();
   const answer = jest.fn(() => aChurchReport({ churchName: 'Riverside Chapel', titles: ['Prayer'] }));
   services.api.on(reportsApi.church, answer);
+  services.api.on(trackingApi.dashboard, () => ({ members: { onTrack: 1, idle: 0, done: 0 }, followUpsDue: 0, courses: [] }));
   await launch(services, { at: '/lead' });
   jest.setSystemTime(new Date(2027, 2, 31, 0, 30));
   await press(/Church report/);

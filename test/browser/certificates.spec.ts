@@ -72,7 +72,7 @@ test.describe('in Los Angeles, in a browser with a share sheet', () => {
 
     await button(page, 'Certificate').click();
     await expect
-      .poll(() => offered, { timeout: 60_000 })
+      .poll(() => offered)
       .toEqual([{ name: 'Certificate - Foundations of Faith.pdf', type: 'application/pdf' }]);
     const file = await receiveFile(page, () => button(page, 'Certificate').click());
     const { pages } = await readPdf(context, file.bytes);

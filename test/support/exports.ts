@@ -31,6 +31,6 @@ export function addCourses(world, church, titles) {
 
 /** Does something in a browser that has no share sheet, and gives the file that it downloads. */
 export async function receiveFile(page, act) {
-  const [download] = await Promise.all([page.waitForEvent('download', { timeout: 60_000 }), act()]);
+  const [download] = await Promise.all([page.waitForEvent('download', { timeout: 40_000 }), act()]);
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }

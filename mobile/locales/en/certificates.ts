@@ -20,8 +20,6 @@ export const certificates = {
     change: 'Change',
     changeLabel: 'Change the name on your certificate',
     title: 'Name on your certificate',
-    label: 'Your name',
-    hint: 'This is your name everywhere in Pathlamp. A certificate keeps the name it was issued with.',
     offline: 'To change your name, connect before you complete this lesson.',
   },
 } as const;

@@ -8,7 +8,7 @@ import {
   setFontAndSize,
   setTextMatrix,
   showText,
-} from 'pdf-lib';
+} from 'pdf-lib/cjs';
 
 // The most that one block of a character map may hold.
 const CHARACTERS_PER_FONT = 100;

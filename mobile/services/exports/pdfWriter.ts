@@ -1,5 +1,6 @@
 import { toPng } from 'html-to-image';
-import { PDFDocument } from 'pdf-lib';
+// Its ES build imports tslib 1 in a way that throws under Metro.
+import { PDFDocument } from 'pdf-lib/cjs';
 import { t } from '@/locales';
 import { createTextLayer } from './pdfText';
 import type { ExportJob, PrintDocument } from './types';
