@@ -1,4 +1,4 @@
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { ServicesContext } from '@/hooks/services';
 import { usePreferences } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
