@@ -1,5 +1,5 @@
 import type { Config } from 'tailwindcss';
-import { FIXED_COLORS, PALETTES, RADII, TYPE_SCALE, WIDTHS } from './constants/theme';
+import { FIXED_COLORS, maxTextScale, PALETTES, RADII, TYPE_SCALE, WIDTHS } from './constants/theme';
 
 function mapValues<Value, Mapped>(
   source: Record<string, Value>,
@@ -9,8 +9,13 @@ function mapValues<Value, Mapped>(
 }
 
 const pixels = (size: number) => `${size}px`;
-const rem = (size: number) => `${size / 16}rem`;
 const SPACING_STEPS = Array.from({ length: 193 }, (_, half) => half / 2);
+
+/** On a phone the `Text` primitive sets the ceiling. */
+function scalable(length: number, maxScale: number) {
+  const rem = `${length / 16}rem`;
+  return process.env.NATIVEWIND_OS === 'web' ? `min(${rem}, ${pixels(Math.round(length * maxScale))})` : rem;
+}
 
 export default {
   content: ['./app/**/*.tsx', './components/**/*.tsx'],
@@ -24,7 +29,10 @@ export default {
       transparent: 'transparent',
     },
     // Type is in rem and space in pixels, so that a browser's text size acts as a phone's does.
-    fontSize: mapValues(TYPE_SCALE, ({ size, leading }): [string, string] => [rem(size), rem(leading)]),
+    fontSize: mapValues(TYPE_SCALE, ({ size, leading }): [string, string] => [
+      scalable(size, maxTextScale(size)),
+      scalable(leading, maxTextScale(size)),
+    ]),
     spacing: { px: '1px', ...Object.fromEntries(SPACING_STEPS.map((step) => [step, pixels(step * 4)])) },
     extend: { borderRadius: mapValues(RADII, pixels), maxWidth: mapValues(WIDTHS, pixels) },
   },

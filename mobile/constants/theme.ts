@@ -104,6 +104,11 @@ export const TYPE_SCALE = {
   tab: { size: 11, leading: 14, weight: 600 },
 } as const satisfies Record<string, { size: number; leading: number; weight: FontWeight }>;
 
+/** Large type grows less with the system's text size than small type does, so that a title's words stay whole. */
+export function maxTextScale(size: number) {
+  return 42 / size;
+}
+
 export const RADII = { tag: 8, input: 12, button: 14, card: 18, sheet: 24, dialog: 28 };
 
 export const WIDTHS = { dialog: 480, reading: 680, page: 1180 };

@@ -62,6 +62,7 @@ function CoursePage({ course }: { course: CourseDetail }) {
       <FlashList
         data={lessons}
         tabIndex={0}
+        keyboardShouldPersistTaps="handled"
         keyExtractor={({ id }) => id}
         onScroll={onScroll}
         scrollEventThrottle={16}

@@ -19,8 +19,8 @@ import { t } from '@/locales';
 import type { LessonTracker } from '@/services/lessonTracker';
 import { whatIsLeft } from './whatIsLeft';
 
-/** Screen widths, at ordinary text size, below which the main button loses its icon, and then takes a row of its own. */
-const FITS_ICON = 360;
+/** Screen widths, at ordinary text size, below which the footer says less, and then the main button takes a row of its own. */
+const ROOMY = 360;
 const FITS_ONE_ROW = 310;
 
 export interface Visit {
@@ -59,10 +59,17 @@ function mainAction(visit: Visit, tracker: LessonTracker, unlocked: boolean): Bu
   };
 }
 
-function Status({ lesson, preview, tracker }: Visit & { tracker: LessonTracker }) {
-  const left = useStore(tracker.state, (state) => whatIsLeft(lesson.mediaType, state));
+function Status({ lesson, preview, tracker, brief }: Visit & { tracker: LessonTracker; brief: boolean }) {
+  const task = useStore(tracker.state, (state) => whatIsLeft(lesson.mediaType, state));
   const done = lesson.completed && !preview;
-  const pending = preview ? t('player.preview') : left;
+
+  function wording() {
+    if (preview) return t('player.preview');
+    if (done) return t('player.complete');
+    if (!task) return t('player.left.nothing');
+    return brief ? task : t('player.left.toComplete', { task });
+  }
+
   return (
     <View className="shrink grow flex-row items-center justify-center gap-1.5">
       {done && <Icon as={CircleCheck} tone="done" size={16} />}
@@ -72,7 +79,7 @@ function Status({ lesson, preview, tracker }: Visit & { tracker: LessonTracker }
         aria-live={done ? 'polite' : 'off'}
         className="shrink text-center"
       >
-        {done ? t('player.complete') : pending}
+        {wording()}
       </Text>
     </View>
   );
@@ -88,10 +95,8 @@ export function PlayerFooter({ tracker, ...visit }: Visit & { tracker: LessonTra
   const room = useWindowDimensions().width / useFontScale();
   const action = mainAction(visit, tracker, unlocked);
 
-  const status = <Status {...visit} tracker={tracker} />;
-  const main = (
-    <Button {...action} icon={room >= FITS_ICON ? action.icon : undefined} className="shrink grow" />
-  );
+  const status = <Status {...visit} tracker={tracker} brief={room < ROOMY} />;
+  const main = <Button {...action} icon={room >= ROOMY ? action.icon : undefined} className="shrink grow" />;
   const oneRow = room >= FITS_ONE_ROW;
   return (
     <Footer>

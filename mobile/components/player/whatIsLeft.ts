@@ -13,7 +13,7 @@ export function whatIsLeft(
   type: MediaType,
   visit: { unlocked: boolean; played: Span[]; durationSec: number | null },
 ) {
-  if (visit.unlocked) return t('player.left.nothing');
+  if (visit.unlocked) return undefined;
   if (type === 'none') return t('player.left.text');
   if (type === 'image' || type === 'pdf') return t(`player.left.${type}`);
   const amount = visit.durationSec

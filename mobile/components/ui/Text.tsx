@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { fontFor } from '@/constants/fonts';
-import { type ColorName, TYPE_SCALE } from '@/constants/theme';
+import { type ColorName, maxTextScale, TYPE_SCALE } from '@/constants/theme';
 import { useColors } from '@/hooks/theme';
 
 type Variant = keyof typeof TYPE_SCALE;
@@ -30,12 +30,14 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', tone, heading, className, style, ...text }: TextProps) {
   const color = useColors()[tone ?? (variant === 'meta' ? 'quiet' : 'ink')];
+  const { size, weight } = TYPE_SCALE[variant];
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
+      maxFontSizeMultiplier={maxTextScale(size)}
       {...text}
       className={clsx(CLASSES[variant], 'max-w-full', className)}
-      style={[fontFor(TYPE_SCALE[variant].weight), { color }, style]}
+      style={[fontFor(weight), { color }, style]}
     />
   );
 }
