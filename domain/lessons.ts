@@ -4,8 +4,6 @@ import { id, line, version } from './fields';
 import { mediaKey, type MediaType } from './media';
 
 export const MAX_BODY_BYTES = 50 * 1024;
-export const BODY_TOO_LONG_MESSAGE =
-  'This lesson’s text is over the limit of 50 KB. Split it into two lessons.';
 export const MAX_LESSONS = 1000;
 export const MAX_DURATION_SEC = 24 * 60 * 60;
 

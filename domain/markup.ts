@@ -9,18 +9,20 @@ export type MarkupNode = MarkupElement | string;
 
 /** Several times what a word processor writes. Parsing slows with the square of the depth. */
 export const MAX_NESTING = 100;
+export const MAX_ELEMENTS = 20_000;
 
-/** Gives nothing for markup that is nested too deeply. Comments are left out. */
+/** Gives nothing for markup that is past those limits. Comments are left out. */
 export function parseMarkup(html: string): MarkupNode[] | undefined {
   const root: MarkupNode[] = [];
   const open = [root];
-  let tooDeep = false;
+  let elements = 0;
+  let tooMuch = false;
   const parser = new Parser({
     onopentag(tag, attributes) {
       const children: MarkupNode[] = [];
       open.at(-1)?.push({ tag, attributes, children });
-      tooDeep ||= open.length > MAX_NESTING;
-      if (tooDeep) parser.pause();
+      tooMuch ||= open.length > MAX_NESTING || ++elements > MAX_ELEMENTS;
+      if (tooMuch) parser.pause();
       open.push(children);
     },
     onclosetag: () => void open.pop(),
@@ -33,7 +35,7 @@ export function parseMarkup(html: string): MarkupNode[] | undefined {
     },
   });
   parser.end(html);
-  return tooDeep ? undefined : root;
+  return tooMuch ? undefined : root;
 }
 
 /** An element's inline style, in lower case. */

@@ -45,6 +45,17 @@ function indents(tag: string) {
   return LISTS.has(tag) || tag === 'blockquote';
 }
 
+function isBlock(tag: string) {
+  return BLOCKS.has(tag) || OTHER_BLOCKS.has(tag);
+}
+
+function holdsBlock({ children }: MarkupElement, setting: Setting): boolean {
+  return children.some(
+    (child) =>
+      typeof child !== 'string' && (isBlock(lessonTagOf(child, setting)) || holdsBlock(child, setting)),
+  );
+}
+
 function write(blocks: Block[]) {
   const written = blocks.map(({ tag, html, start }) => {
     if (tag === 'hr') return '<hr>';
@@ -96,15 +107,12 @@ function readBlocks(content: MarkupNode[], around: Setting) {
     if (NOT_TEXT.has(element.tag) || style.get('display') === 'none') return;
     if (isListMarker(style) && setting.parent === 'li') return;
     const marks = marksInside(element, style, setting.marks);
+    // Its address would be written again in each of any number of paragraphs.
+    if (marks.a !== setting.marks.a && holdsBlock(element, setting)) marks.a = undefined;
     if (tag === 'br') runs.push({ text: '\n', marks });
-    if (!BLOCKS.has(tag) && !OTHER_BLOCKS.has(tag)) return read(element.children, { ...setting, marks });
+    if (!isBlock(tag)) return read(element.children, { ...setting, marks });
     endText();
-    // A link ends at a block, or its address would be written again in each of any number of paragraphs.
-    const inside = {
-      marks: { ...marks, a: undefined },
-      parent: tag,
-      indent: setting.indent + Number(indents(tag)),
-    };
+    const inside = { marks, parent: tag, indent: setting.indent + Number(indents(tag)) };
     for (const block of enclose(tag, element, readBlocks(element.children, inside))) blocks.push(block);
   }
 
@@ -122,7 +130,7 @@ function readBlocks(content: MarkupNode[], around: Setting) {
 
 /**
  * Rewrites any HTML, such as a paste from Word or Google Docs, in the few tags that a lesson has.
- * Gives nothing for markup that is nested too deeply to read.
+ * Gives nothing for markup that is too intricate to read.
  */
 export function tidyRichText(html: string) {
   const nodes = parseMarkup(html);

@@ -27,7 +27,7 @@ export function marksInside(
   };
   const address = attributes.href?.trim() ?? '';
   return {
-    a: tag === 'a' && isLessonLink(address) ? address : outer.a,
+    a: outer.a ?? (tag === 'a' && isLessonLink(address) ? address : undefined),
     strong: styled('font-weight', /^(bold|[6-9]00)/) ?? (tag === 'b' || tag === 'strong' || outer.strong),
     em: styled('font-style', /^(italic|oblique)/) ?? (tag === 'i' || tag === 'em' || outer.em),
     sup: tag === 'sup' || styled('vertical-align', /^super/) || outer.sup,
@@ -35,7 +35,7 @@ export function marksInside(
 }
 
 function escapeText(text: string) {
-  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;').replace(/"/g, '&quot;');
+  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
 }
 
 /** Neighbours that share a mark share its tag, however many spans they came in. */
@@ -49,7 +49,8 @@ function wrap(runs: Run[], [mark, ...inner]: (keyof Marks)[]): string {
   }
   return groups
     .map(({ value, runs: grouped }) => {
-      const attribute = typeof value === 'string' ? ` href="${escapeText(value)}"` : '';
+      const attribute =
+        typeof value === 'string' ? ` href="${escapeText(value).replace(/"/g, '&quot;')}"` : '';
       return value ? `<${mark}${attribute}>${wrap(grouped, inner)}</${mark}>` : wrap(grouped, inner);
     })
     .join('');

@@ -66,7 +66,13 @@ export function describeMp4(path: string) {
       if (handler === 'vide') video.push(codec);
       if (handler === 'soun') audio.push(codec);
     }
-    return { video, audio, seconds: await secondsIn(file, await descend(file, movie, 'mvhd')) };
+    const hasLabel = (await descend(file, { start: 0, end: size }, 'ftyp')) !== undefined;
+    return {
+      isMovie: hasLabel || movie !== undefined,
+      video,
+      audio,
+      seconds: await secondsIn(file, await descend(file, movie, 'mvhd')),
+    };
   });
 }
 

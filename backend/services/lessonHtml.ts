@@ -1,6 +1,6 @@
 import { characterCount, cleanLine } from '@pathlamp/domain/fields';
-import { BODY_TOO_LONG_MESSAGE, MAX_BODY_BYTES } from '@pathlamp/domain/lessons';
-import { MAX_NESTING } from '@pathlamp/domain/markup';
+import { MAX_BODY_BYTES } from '@pathlamp/domain/lessons';
+import { MAX_ELEMENTS, MAX_NESTING } from '@pathlamp/domain/markup';
 import { tidyRichText } from '@pathlamp/domain/richText';
 import { decodeHTML } from 'entities';
 import sanitizeHtml from 'sanitize-html';
@@ -13,14 +13,20 @@ const ALLOWED: sanitizeHtml.IOptions = {
   allowProtocolRelative: false,
 };
 
+function withinLimit(html: string) {
+  if (Buffer.byteLength(html) <= MAX_BODY_BYTES) return html;
+  throw invalid('This lesson’s text is over the limit of 50 KB. Split it into two lessons.');
+}
+
 /** Tidying keeps what the author meant. The allow-list has the last word on what is safe. */
 export function cleanLessonHtml(sent: string) {
   const tidy = tidyRichText(sent.replaceAll('\0', '').toWellFormed());
   if (tidy === undefined) {
-    throw invalid(`This lesson’s formatting is nested more than ${MAX_NESTING} levels deep.`);
+    throw invalid(
+      `This lesson’s formatting is over the limit of ${MAX_ELEMENTS} tags, or of ${MAX_NESTING} levels.`,
+    );
   }
-  const bodyHtml = sanitizeHtml(tidy, ALLOWED);
-  if (Buffer.byteLength(bodyHtml) > MAX_BODY_BYTES) throw invalid(BODY_TOO_LONG_MESSAGE);
+  const bodyHtml = withinLimit(sanitizeHtml(withinLimit(tidy), ALLOWED));
   const text = decodeHTML(sanitizeHtml(bodyHtml, { allowedTags: [] }));
   return { bodyHtml, textLength: characterCount(cleanLine(text)) };
 }

@@ -24,7 +24,9 @@ const COMMON_CODECS = ['avc1', 'avc3', 'mp4a'];
 
 /** The label at the start of these files misleads: Android's recorders call their m4a an mp4 or a 3gp. */
 async function formatByTracks(file: string, label: string): Promise<Format> {
-  const { video, audio, seconds } = await describeMp4(file);
+  const { isMovie, video, audio, seconds } = await describeMp4(file);
+  // Notes that begin “The free gift” have the first bytes of an old QuickTime film.
+  if (!isMovie) return { extension: undefined };
   const isAudio = label === 'm4a' || (video.length === 0 && audio.includes('mp4a'));
   const codecs = isAudio ? [audio[0]] : [video[0], ...audio.slice(0, 1)];
   return {

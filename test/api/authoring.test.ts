@@ -184,6 +184,7 @@ describe('text', async () => {
     expect(await add(full.replace('a', 'é'))).toMatchObject(refusal(400, '50 KB'));
     expect(await asLearnerReads(`${'<span>'.repeat(100)}Amen`)).toBe('Amen');
     expect(await add('<b>'.repeat(300_000))).toMatchObject(refusal(400, '100 levels'));
+    expect(await add('<p>x'.repeat(200_000))).toMatchObject(refusal(400, '20000 tags'));
   });
 
   test('titles are trimmed, in any script, and counted in characters', async () => {

@@ -82,7 +82,7 @@ describe('what a file is', () => {
 
   test('a raw HEIC, a text file named .mp4 and an empty file are refused with the allowed types', async () => {
     const before = await filesOnDisk();
-    for (const bytes of [await sampleFile('image.heic'), 'Sunday’s notes', '']) {
+    for (const bytes of [await sampleFile('image.heic'), 'Sunday’s notes', 'The free gift of God', '']) {
       const { status, body } = await upload(bytes, 'sermon.mp4');
       expect([status, body.error.message]).toEqual([
         415,

@@ -66,6 +66,14 @@ test('tidying loses no word, and indents at most six times', () => {
   expect(tidyRichText(`${'<blockquote>'.repeat(40)}deep`).match(/<blockquote>/g)).toHaveLength(6);
 });
 
+test.each(['x<hr>', '<p>x</p>', 'x<a href="tel:1">y</a>'])(
+  'a link around many of %s is not multiplied',
+  (piece) => {
+    const pasted = `<a href="https://example.org/${'a'.repeat(1000)}">${piece.repeat(500)}</a>`;
+    expect(tidyRichText(pasted).length).toBeLessThanOrEqual(pasted.length);
+  },
+);
+
 test.each([
   [' Example.org/john?v=3 ', 'https://Example.org/john?v=3'],
   ['HTTP://example.org', 'HTTP://example.org'],

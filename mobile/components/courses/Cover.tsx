@@ -13,6 +13,7 @@ const EMBLEMS = {
   thumb: { size: 26, place: 'left-1/2 top-1/2' },
   card: { size: 44, place: 'right-[20%] top-[34%]' },
   hero: { size: 72, place: 'right-[22%] top-[34%]' },
+  stage: { size: 30, place: 'right-[10%] top-[18%]' },
 };
 
 function Halo({ diameter }: { diameter: number }) {
@@ -21,7 +22,7 @@ function Halo({ diameter }: { diameter: number }) {
 
 /** Fills its parent with a course's picture, over its topic's artwork. */
 export function Cover({ course, size }: { course: CoverOf; size: keyof typeof EMBLEMS }) {
-  const picture = useMediaSource(course.coverKey, size === 'hero' ? undefined : 'small');
+  const picture = useMediaSource(course.coverKey, size === 'thumb' || size === 'card' ? 'small' : undefined);
   const emblem = EMBLEMS[size];
   return (
     <View aria-hidden className="absolute inset-0 overflow-hidden">

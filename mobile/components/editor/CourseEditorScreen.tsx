@@ -1,7 +1,7 @@
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Send from 'lucide-react-native/icons/send';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { CourseAudience } from '@/components/groups/CourseAudience';
 import { Button } from '@/components/ui/Button';
@@ -30,6 +30,8 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
   const wide = useIsWide();
   const [part, setPart] = useState<Part>(stored.draft ? 'details' : 'lessons');
   const shows = (wanted: Part) => wide || part === wanted;
+  const fields = useRef<ScrollView>(null);
+  const detailsHeight = useRef(0);
   const draft = useDraftForm({ ...COURSE_FORM, saved: savedCourse(course), stored });
   const upload = useUpload(({ key }) => draft.form.setValue('coverKey', key));
   const saving = useUpdateCourse(draft.markSaved);
@@ -40,7 +42,11 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
   const [firstLesson] = course.lessons;
   const unpublished = course.visibility === 'draft';
   const publishes = unpublished && draft.values.visibility !== 'draft';
-  const awaitsPublishing = unpublished && firstLesson && !draft.dirty && !upload.busy && !shows('visibility');
+
+  function showVisibility() {
+    setPart('visibility');
+    if (wide) fields.current?.scrollTo({ y: detailsHeight.current });
+  }
 
   function save(version: number) {
     return draft.form.handleSubmit(
@@ -56,17 +62,23 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
     )();
   }
 
-  const footer = awaitsPublishing ? (
-    <Button label={t('editor.course.toPublishing')} icon={Send} onPress={() => setPart('visibility')} />
-  ) : (
-    <SaveBar
-      draft={draft}
-      upload={upload}
-      saving={saving}
-      label={publishes ? t('editor.course.publish') : undefined}
-      onSave={() => save(draft.base.version)}
-    />
-  );
+  function footer() {
+    const settled = !draft.dirty && !upload.busy;
+    if (settled && unpublished && firstLesson && part !== 'visibility') {
+      return <Button label={t('editor.course.toPublishing')} icon={Send} onPress={showVisibility} />;
+    }
+    if (settled && !wide && part === 'lessons') return null;
+    const label = publishes ? t('editor.course.publish') : undefined;
+    return (
+      <SaveBar
+        draft={draft}
+        upload={upload}
+        saving={saving}
+        label={label}
+        onSave={() => save(draft.base.version)}
+      />
+    );
+  }
 
   return (
     <Screen
@@ -78,7 +90,7 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
           <IconButton icon={Eye} label={t('editor.preview')} onPress={() => previewLesson(firstLesson)} />
         )
       }
-      footer={footer}
+      footer={footer()}
     >
       <View className="w-full max-w-page flex-1 self-center">
         <View className="gap-2 px-5 pb-2">
@@ -90,7 +102,11 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
             <View className="flex-1">
               <ScrollView key={wide ? 'all' : part} keyboardShouldPersistTaps="handled">
                 <View className="gap-6 px-5 pb-6 pt-2">
-                  {shows('details') && <CourseDetails draft={draft} upload={upload} locked={locked} />}
+                  {shows('details') && (
+                    <View onLayout={({ nativeEvent }) => (detailsHeight.current = nativeEvent.layout.height)}>
+                      <CourseDetails draft={draft} upload={upload} locked={locked} />
+                    </View>
+                  )}
                   {shows('visibility') && <VisibilityFields course={course} draft={draft} locked={locked} />}
                   {shows('visibility') && course.churchId && <CourseAudience course={course} />}
                   {shows('details') && <RemoveCourse course={course} />}

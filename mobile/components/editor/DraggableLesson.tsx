@@ -57,7 +57,9 @@ export function DraggableLesson({
         className="flex-1 gap-0.5 py-3 web:-outline-offset-2"
         onPress={() => editLesson(courseId, id)}
       >
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" numberOfLines={3}>
+          {title}
+        </Text>
         <View className="flex-row items-center gap-1.5">
           <Icon as={MEDIA_ICONS[mediaType]} tone="quiet" size={14} />
           <Text variant="meta" className="shrink">

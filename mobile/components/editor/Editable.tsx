@@ -8,6 +8,7 @@ import { Pending } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { useCourse } from '@/hooks/courses';
 import { type StoredDraft, useStoredDraft } from '@/hooks/drafts';
+import { useLastKnown } from '@/hooks/lastKnown';
 import { t } from '@/locales';
 
 export interface Editing<Values> {
@@ -20,15 +21,20 @@ interface EditableProps<Values> {
   title: string;
   courseId: string;
   draftName: string;
+  /** Once open, it outlasts the course or the right to edit it, so that its words can still be copied. */
+  staysOpen?: boolean;
   children: (editing: Editing<Values>) => ReactNode;
 }
 
 /** Opens an editor once its course and its draft are at hand, for those who may change that course. */
-export function Editable<Values>({ title, courseId, draftName, children }: EditableProps<Values>) {
+export function Editable<Values>({ title, courseId, draftName, staysOpen, children }: EditableProps<Values>) {
   const course = useCourse(courseId);
   const stored = useStoredDraft<Values>(draftName);
-  if (course.data?.canEdit && stored.data) {
-    return children({ course: course.data, reloadCourse: course.refetch, stored: stored.data });
+  const editable = course.data?.canEdit ? course.data : undefined;
+  const lastEditable = useLastKnown(editable);
+  const shown = staysOpen ? lastEditable : editable;
+  if (shown && stored.data) {
+    return children({ course: shown, reloadCourse: course.refetch, stored: stored.data });
   }
   return (
     <Screen title={title}>

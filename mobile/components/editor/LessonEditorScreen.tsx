@@ -4,6 +4,7 @@ import { Pending } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { draftNames, NEW_LESSON } from '@/hooks/drafts';
 import { useLessonToEdit } from '@/hooks/editor';
+import { useLastKnown } from '@/hooks/lastKnown';
 import { t } from '@/locales';
 import { Refused } from '@/services/errors';
 import { Editable, type Editing } from './Editable';
@@ -13,8 +14,7 @@ import { BLANK_LESSON, type LessonValues, savedLesson } from './lessonValues';
 /** Unsaved work stays within reach when its lesson can't be fetched, or has been deleted. */
 function SavedLesson({ lessonId, ...editing }: Editing<LessonValues> & { lessonId: string }) {
   const lesson = useLessonToEdit(lessonId);
-  const [lastSeen, setLastSeen] = useState(lesson.data);
-  if (lesson.data && lesson.data !== lastSeen) setLastSeen(lesson.data);
+  const lastSeen = useLastKnown(lesson.data);
   const [deleted, setDeleted] = useState(false);
   if (!deleted && lesson.error instanceof Refused && lesson.error.status === 404) setDeleted(true);
 
@@ -45,6 +45,7 @@ export function LessonEditorScreen() {
       title={t(isNew ? 'editor.lesson.new' : 'editor.lesson.edit')}
       courseId={courseId}
       draftName={draftName}
+      staysOpen
     >
       {(editing) =>
         isNew ? (

@@ -38,7 +38,12 @@ export function LessonText(props: LessonTextProps) {
       // Browsers and Android's web view follow the system's text size by themselves.
       fontScale={Platform.OS === 'ios' ? fontScale : 1}
       onWarning={(message) => toast(message, 'error')}
-      dom={{ hideKeyboardAccessoryView: true, contentInsetAdjustmentBehavior: 'never', bounces: false }}
+      dom={{
+        hideKeyboardAccessoryView: true,
+        contentInsetAdjustmentBehavior: 'never',
+        bounces: false,
+        nestedScrollEnabled: true,
+      }}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
@@ -16,7 +16,10 @@ function LeaveQuestion({ loss }: { loss: string | undefined }) {
   usePreventRemove(loss !== undefined, ({ data }) =>
     setAsked({ leave: () => navigation.dispatch(data.action) }),
   );
-  if (asked && !loss) setAsked(undefined);
+  // The upload may end, or the save succeed, while the question is open.
+  useEffect(() => {
+    if (!loss) asked?.leave();
+  }, [asked, loss]);
   if (!asked || !loss) return null;
   return (
     <Confirm
@@ -34,7 +37,7 @@ function LeaveQuestion({ loss }: { loss: string | undefined }) {
 interface SaveBarProps {
   draft: { dirty: boolean; onDevice: boolean; discard: () => void };
   upload: Upload;
-  saving: { isPending: boolean; error: unknown; reset: () => void };
+  saving: { isPending: boolean; isSuccess: boolean; error: unknown; reset: () => void };
   /** Something that the server doesn't have yet, and so can be saved unchanged. */
   isNew?: boolean;
   label?: string;
@@ -77,7 +80,8 @@ export function SaveBar({ draft, upload, saving, isNew, label = t('common.save')
         <Button
           label={label}
           className="min-w-24"
-          busy={saving.isPending}
+          // Until the screen has slid away, another press would make a second one.
+          busy={saving.isPending || (isNew && saving.isSuccess)}
           disabled={upload.busy || !(draft.dirty || isNew)}
           onPress={onSave}
         />

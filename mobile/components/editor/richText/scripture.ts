@@ -6,6 +6,8 @@ const quoteAround = findParentNode(({ type }) => type.name === 'blockquote');
 /** Sets the chosen paragraphs as a quotation with a line for its reference, or makes one plain again. */
 export const toggleScripture: Command = ({ tr, state, commands }) => {
   const { schema } = state;
+  // “Select all” starts outside every block, and so outside the quotation.
+  tr.setSelection(TextSelection.between(tr.selection.$from, tr.selection.$to));
   const quote = quoteAround(tr.selection);
   if (quote) {
     const plain = quote.node.children.flatMap((block) => {
@@ -40,14 +42,23 @@ const stepOn: Command = ({ tr, state }) => {
   return true;
 };
 
+/** Backspace at a quotation's start makes all of it plain, so that its reference isn't left alone. */
+const backOut: Command = ({ tr: { selection }, commands }) =>
+  selection.empty &&
+  quoteAround(selection)?.start === selection.from - 1 &&
+  commands.command(toggleScripture);
+
 /** The line under a quotation that says where it is from. */
 export const Reference = Node.create({
   name: 'reference',
   group: 'block',
   content: 'inline*',
-  // Ahead of the usual meaning of Enter, but behind the paragraph, which stays the default block.
+  // Ahead of the usual meaning of keys, but behind the paragraph, which stays the default block.
   priority: 200,
   parseHTML: () => [{ tag: 'cite' }],
   renderHTML: () => ['cite', 0],
-  addKeyboardShortcuts: () => ({ Enter: ({ editor }) => editor.commands.command(stepOn) }),
+  addKeyboardShortcuts: () => ({
+    Enter: ({ editor }) => editor.commands.command(stepOn),
+    Backspace: ({ editor }) => editor.commands.command(backOut),
+  }),
 });

@@ -24,7 +24,12 @@ export function editorCss(palette: PaletteName) {
     .writer button[aria-pressed='true'], .writer button[type='submit'] { background-color: ${colors.accent}; color: ${colors['on-accent']}; }
     .writer button:disabled { background-color: transparent; opacity: 0.35; cursor: default; }
 
-    .writer-tools { display: flex; flex: none; padding: 2px 6px; overflow-x: auto; scrollbar-width: none; border-bottom: 1px solid ${colors.line}; }
+    .writer-tools { display: flex; flex: none; padding: 2px clamp(0px, 100% - 440px, 8px); overflow-x: auto; scrollbar-width: none; border-bottom: 1px solid ${colors.line}; }
+    /* A shadow at the edge shows that more tools lie beyond it. The first layer covers it at the end. */
+    .writer-tools {
+      background: linear-gradient(${colors.card}, ${colors.card}) right / 16px 100% no-repeat local,
+        linear-gradient(to left, ${colors.field}66, ${colors.field}00) right / 14px 100% no-repeat;
+    }
     .writer-tools > span { flex: 1 0 0; }
 
     .writer-link { display: flex; flex-wrap: wrap; align-items: center; gap: 4px; padding: 8px 12px; border-bottom: 1px solid ${colors.line}; }
