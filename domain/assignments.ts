@@ -5,7 +5,7 @@ import { MAX_GROUPS } from './groups';
 
 export const AUDIENCES = ['everyone', 'groups', 'optional'] as const;
 /** Until a leader chooses, a course follows its pathways or, with none, is for everyone. */
-export const COURSE_AUDIENCES = ['pathways', ...AUDIENCES] as const;
+const COURSE_AUDIENCES = ['pathways', ...AUDIENCES] as const;
 export type CourseAudience = (typeof COURSE_AUDIENCES)[number];
 
 export interface Assignment<Audience = (typeof AUDIENCES)[number]> {

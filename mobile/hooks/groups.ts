@@ -40,7 +40,7 @@ export function useCandidates(groupId: string, search: string) {
 
 export function useAdmissions(groupId: string) {
   const { call } = useAccount();
-  return useTicks((userId, added) =>
+  return useTicks(groupsApi.candidates, (userId, added) =>
     added
       ? call(groupsApi.putMember, { groupId, userId, leads: false })
       : call(groupsApi.removeMember, { groupId, userId }),

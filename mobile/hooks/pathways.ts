@@ -1,4 +1,3 @@
-import { editorApi } from '@pathlamp/domain/editor';
 import type { InputOf } from '@pathlamp/domain/endpoint';
 import { pathwaysApi } from '@pathlamp/domain/pathways';
 import { useDebounced } from './debounce';
@@ -22,9 +21,7 @@ export function usePathwayPeople(input: InputOf<typeof pathwaysApi.people>, sear
 
 export function useStepTicks(pathwayId: string, stepId: string) {
   const { call } = useAccount();
-  return useTicks((userId, done) => call(pathwaysApi.tick, { pathwayId, stepId, userId, done }));
-}
-
-export function useChurchCourses(churchId: string, search: string) {
-  return usePages(editorApi.courses, { churchId, query: useDebounced(search) });
+  return useTicks(pathwaysApi.people, (userId, done) =>
+    call(pathwaysApi.tick, { pathwayId, stepId, userId, done }),
+  );
 }

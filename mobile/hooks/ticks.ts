@@ -1,3 +1,4 @@
+import type { Endpoint } from '@pathlamp/domain/endpoint';
 import { useMutation } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 import { toast } from '@/components/ui/Toasts';
@@ -10,14 +11,17 @@ interface Tick {
 }
 
 /** Ticks in a list of people. Each shows at once, is saved in its turn, and is taken back if that fails. */
-export function useTicks(save: (userId: string, ticked: boolean) => Promise<unknown>) {
+export function useTicks(list: Endpoint, save: (userId: string, ticked: boolean) => Promise<unknown>) {
   const { queryClient } = useAccount();
   const [ticks, setTicks] = useState<Tick[]>([]);
   const { mutate } = useMutation({
     scope: { id: useId() },
     mutationFn: ({ userId, ticked }: Tick) => save(userId, ticked),
-    // The list on screen isn't read again, so a row stays where a slip can be undone.
-    onSuccess: () => queryClient.invalidateQueries({ refetchType: 'none' }),
+    onSuccess() {
+      // The list itself isn't read again yet, so a row stays where a slip can be undone.
+      void queryClient.invalidateQueries({ queryKey: [list.path], refetchType: 'none' });
+      void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== list.path });
+    },
     onError(error, failed) {
       setTicks((all) => all.filter((tick) => tick !== failed));
       toast(messageOf(error), 'error');

@@ -45,15 +45,14 @@ test('a leader builds a pathway for one group, and a newcomer on its link sees t
   await checkbox(page, 'Newcomers').click();
   await button(page, 'Done').click();
   await button(page, 'Back').click();
-  await expect(text(page, 'Discard your changes?')).toBeVisible();
+  await expect(text(page, 'Your changes haven’t been saved.')).toBeVisible();
   await button(page, 'Cancel').click();
   await button(page, 'Save').click();
   await expect(button(page, /Foundations of Faith.*1 person/)).toBeVisible();
 
   await page.evaluate(() => localStorage.clear());
   await page.goto(`/join/${code}`);
-  await expect(page.getByLabel('Email')).toBeVisible();
-  if (await button(page, 'Create an account').isVisible()) await button(page, 'Create an account').click();
+  await button(page, 'Create an account').click();
   await fillCredentials(page, `amara-${church.id}@example.org`);
   await button(page, 'Create account').click();
   await page.getByLabel('Your name').fill('Amara Eze');
@@ -71,6 +70,12 @@ test('a leader builds a pathway for one group, and a newcomer on its link sees t
   await openAs(page, daniel);
   await expect(text(page, 'No courses yet – browse the marketplace')).toBeVisible();
   await expect(text(page, /Foundations|First steps/)).toHaveCount(0);
+
+  await openAs(page, admin, '/lead');
+  for (const name of [/^First steps/, 'Edit pathway', 'Delete pathway', 'Delete'])
+    await button(page, name).click();
+  await expect(button(page, /^Groups/)).toBeVisible();
+  await expect(button(page, /^First steps/)).toHaveCount(0);
 });
 
 test('a group leader marks who was there, lesson after lesson, and ticks a real-life step', async ({
@@ -119,8 +124,6 @@ test('a church that uses none of this finds one quiet way in, and posts and remo
   await button(page, 'Pathways, groups and notices').click();
   await button(page, /^Notice/).click();
   await page.getByLabel('What should everyone know?').fill(notice);
-  await button(page, 'Close').click();
-  await button(page, /^Notice/).click();
   await button(page, 'Post notice').click();
 
   await tab(page, 'Home').click();
@@ -133,4 +136,35 @@ test('a church that uses none of this finds one quiet way in, and posts and remo
   await tab(page, 'Home').click();
   await expect(button(page, 'Resume')).toBeVisible();
   await expect(page.getByRole('note')).toHaveCount(0);
+});
+
+test('a course goes to one group with a due date, and is for nobody once that group is deleted', async ({
+  page,
+  world,
+}) => {
+  const { admin, baptism, ruth, daniel, tuesday } = await startGroups(world);
+  await openAs(page, admin, `/editor/${baptism.id}`);
+  await tab(page, 'Visibility').click();
+  await button(page, /^Everyone/).click();
+  await radio(page, 'Chosen groups').click();
+  await checkbox(page, 'Tuesday evening').click();
+  await button(page, /^Due date/).click();
+  await button(page, /^\w+ \d{4}$/).last().click();
+  await radio(page, /^21 /).click();
+  await button(page, 'Save assignment').click();
+  await expect(button(page, /Tuesday evening.*Due 21 /)).toBeVisible();
+  expect((await daniel.get('/home')).assigned).toHaveLength(1);
+
+  await openAs(page, ruth);
+  await expect(button(page, /Preparing for Baptism.*Due 21 /)).toBeVisible();
+
+  await openAs(page, admin, `/groups/${tuesday.id}`);
+  await button(page, 'Rename group').click();
+  await page.getByLabel('Group name').fill('Last year');
+  await button(page, 'Save').click();
+  await button(page, 'Delete group').click();
+  await expect(text(page, 'Delete Last year?')).toBeVisible();
+  await button(page, 'Delete').click();
+  await expect(text(page, 'Friday youth')).toBeVisible();
+  expect((await ruth.get('/home')).assigned).toHaveLength(1);
 });

@@ -1,38 +1,50 @@
 import type { Assignment, CourseAudience } from '@pathlamp/domain/assignments';
 import type { Group } from '@pathlamp/domain/groups';
-import { addMonths } from 'date-fns/addMonths';
+import { addYears } from 'date-fns/addYears';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chips';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { DayPicker, isoDay } from '@/components/ui/DayPicker';
+import { Icon } from '@/components/ui/Icon';
 import { ErrorNotice } from '@/components/ui/Notice';
-import { ToggleRow } from '@/components/ui/ToggleRow';
+import { Row } from '@/components/ui/Row';
 import { formatDay } from '@/lib/format';
 import { t } from '@/locales';
 import { GroupSearch } from './GroupSearch';
 
-const monthsAhead = (months: number) => isoDay(addMonths(new Date(), months));
+const YEARS_AHEAD = 5;
 
 function DueDate({ value, onChange }: { value: string | null; onChange: (day: string | null) => void }) {
+  const [open, setOpen] = useState(false);
+  function choose(day: string | null) {
+    setOpen(false);
+    onChange(day);
+  }
   return (
     <View className="overflow-hidden rounded-card border-2 border-line">
-      <ToggleRow
+      <Row
+        icon={Calendar}
         title={t('groups.audience.dueDate')}
-        detail={value && formatDay(value)}
-        value={value !== null}
-        onChange={(on) => onChange(on ? monthsAhead(1) : null)}
+        detail={value ? formatDay(value) : t('groups.audience.noDueDate')}
+        aria-expanded={open}
+        trailing={<Icon as={open ? ChevronUp : ChevronDown} tone="quiet" size={18} />}
+        onPress={() => setOpen(!open)}
       />
-      {value !== null && (
-        <View className="px-4 pb-2">
+      {open && (
+        <View className="px-5 pb-2">
           <DayPicker
             label={t('groups.audience.dueDate')}
             value={value}
-            earliest={monthsAhead(0)}
-            latest={monthsAhead(60)}
-            onChange={onChange}
+            earliest={isoDay(new Date())}
+            latest={isoDay(addYears(new Date(), YEARS_AHEAD))}
+            onChange={choose}
           />
+          {value !== null && <Button label={t('groups.audience.noDueDate')} look="plain" compact onPress={() => choose(null)} />}
         </View>
       )}
     </View>

@@ -6,43 +6,46 @@ import { useAssignment, useSaveAssignment } from '@/hooks/groups';
 import { t } from '@/locales';
 import { AUDIENCE_OPTIONS, AudienceRow, AudienceSection } from './AudienceSection';
 
-/** Following its pathways is offered only to a course that is on one. For any other it means everyone. */
-function choicesFor({ pathwayTitles, ...value }: CourseAssignment) {
-  if (pathwayTitles.length > 0)
-    return {
-      value,
-      options: [{ audience: 'pathways' as const, detail: pathwayTitles.join(', ') }, ...AUDIENCE_OPTIONS],
-    };
-  const audience = value.audience === 'pathways' ? 'everyone' : value.audience;
-  return { value: { ...value, audience }, options: AUDIENCE_OPTIONS };
+interface ChurchCourse {
+  churchId: string;
+  courseId: string;
 }
 
-function Assignment({ churchId, courseId }: { churchId: string; courseId: string }) {
-  const assignment = useAssignment(courseId);
+function Choice({ churchId, courseId, stored }: ChurchCourse & { stored: CourseAssignment }) {
   const save = useSaveAssignment();
+  const { pathwayTitles, ...value } = stored;
+  const onPathway = pathwayTitles.length > 0;
+  // On no pathway, the default reads as "Everyone". Keeping it lets a later pathway take the course over.
+  const shownDefault = onPathway ? 'pathways' : 'everyone';
+  const following = onPathway ? [{ audience: 'pathways' as const, detail: pathwayTitles.join(', ') }] : [];
+
+  function submit(chosen: typeof value, close: () => void) {
+    const audience = chosen.audience === shownDefault ? 'pathways' : chosen.audience;
+    function onSuccess() {
+      close();
+      toast(t('groups.audience.saved'));
+    }
+    save.mutate({ ...chosen, courseId, audience }, { onSuccess });
+  }
+
+  return (
+    <AudienceRow
+      churchId={churchId}
+      options={[...following, ...AUDIENCE_OPTIONS]}
+      value={value.audience === 'pathways' ? { ...value, audience: shownDefault } : value}
+      submitLabel={t('groups.audience.save')}
+      busy={save.isPending}
+      error={save.error}
+      onSubmit={submit}
+    />
+  );
+}
+
+function Assignment(course: ChurchCourse) {
   return (
     <AudienceSection>
-      <Loaded query={assignment} skeletonCards={1}>
-        {(stored) => (
-          <AudienceRow
-            {...choicesFor(stored)}
-            churchId={churchId}
-            submitLabel={t('groups.audience.save')}
-            busy={save.isPending}
-            error={save.error}
-            onSubmit={(chosen, close) =>
-              save.mutate(
-                { courseId, ...chosen },
-                {
-                  onSuccess() {
-                    close();
-                    toast(t('groups.audience.saved'));
-                  },
-                },
-              )
-            }
-          />
-        )}
+      <Loaded query={useAssignment(course.courseId)} skeletonCards={1}>
+        {(stored) => <Choice {...course} stored={stored} />}
       </Loaded>
     </AudienceSection>
   );

@@ -19,7 +19,7 @@ export function GroupActions({ group: { id: groupId, name } }: { group: Group })
     goBack('/groups');
   }
   return (
-    <View className="-mr-2 -mt-2 flex-row">
+    <View className="-mr-2.5 flex-row">
       <IconButton icon={Pencil} label={t('groups.rename')} tone="soft" onPress={() => setOpen('rename')} />
       <IconButton icon={Trash} label={t('groups.remove')} tone="soft" onPress={() => setOpen('remove')} />
       <NameSheet

@@ -7,7 +7,6 @@ import { View } from 'react-native';
 import { MemberRow } from '@/components/tracking/MemberRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -21,14 +20,14 @@ import { PeopleSearch } from './PeopleSearch';
 function Summary({ group }: { group: Group }) {
   const open = (page: string) => () => router.navigate(`/groups/${group.id}/${page}`);
   return (
-    <Card className="gap-4 p-4">
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1 gap-0.5">
-          <Text variant="heading" heading={2}>
-            {group.name}
-          </Text>
-          <Text variant="meta">{describeGroup(group)}</Text>
-        </View>
+    <View className="mb-2">
+      <Text variant="hero" heading={2}>
+        {group.name}
+      </Text>
+      <View className="mb-2 flex-row items-center gap-2">
+        <Text variant="small" tone="soft" className="flex-1">
+          {describeGroup(group)}
+        </Text>
         <GroupActions group={group} />
       </View>
       <View className="flex-row flex-wrap gap-2">
@@ -48,7 +47,7 @@ function Summary({ group }: { group: Group }) {
           onPress={open('invite')}
         />
       </View>
-    </Card>
+    </View>
   );
 }
 

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import Users from 'lucide-react-native/icons/users';
@@ -8,13 +9,13 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { useGroups, useLeadsChurch } from '@/hooks/groups';
 import { useHome } from '@/hooks/home';
 import { usePathways } from '@/hooks/pathways';
 import { dotted } from '@/lib/format';
 import { t } from '@/locales';
 import { describeAudience } from './AudienceSection';
-import { NoticeRow } from './NoticeRow';
 
 const newPathway = () => router.navigate('/pathways/new');
 
@@ -95,7 +96,13 @@ export function LeadTools({ churchId, groupId }: { churchId: string; groupId: st
             detail={t('groups.tools.attendanceHelp')}
             onPress={inGroup('/attendance')}
           />
-          {leadsChurch && <NoticeRow key={churchId} churchId={churchId} />}
+          {leadsChurch && (
+            <Row icon={Megaphone} title={t('groups.notice.title')} onPress={() => router.navigate('/notice')}>
+              <Text variant="meta" numberOfLines={2}>
+                {notice?.text ?? t('groups.tools.noticeHelp')}
+              </Text>
+            </Row>
+          )}
         </RowGroup>
       </Section>
     </>

@@ -8,7 +8,8 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
-import { useChurchCourses } from '@/hooks/pathways';
+import { useDebounced } from '@/hooks/debounce';
+import { useEditableCourses } from '@/hooks/editor';
 import { dotted } from '@/lib/format';
 import { t } from '@/locales';
 
@@ -20,7 +21,7 @@ interface CoursePickerProps {
 
 export function CoursePicker({ churchId, takenIds, onPick }: CoursePickerProps) {
   const [search, setSearch] = useState('');
-  const courses = useChurchCourses(churchId, search);
+  const courses = useEditableCourses({ churchId, query: useDebounced(search) });
   const offered = courses.data?.filter(({ id, archived }) => !archived && !takenIds.includes(id)) ?? [];
   return (
     <>

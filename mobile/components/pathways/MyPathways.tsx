@@ -7,13 +7,13 @@ import { View } from 'react-native';
 import { DueBadge } from '@/components/groups/DueBadge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Grid } from '@/components/ui/Grid';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useIsWide } from '@/hooks/theme';
 import { dotted } from '@/lib/format';
 import { t } from '@/locales';
-import { StepRow } from './StepRow';
+import { StepColumn, StepRow } from './StepRow';
 
 const STEPS_AT_A_GLANCE = 4;
 
@@ -25,6 +25,7 @@ interface Walk {
 function MyStep({ step, pathway, home }: Walk & { step: MyPathway['steps'][number] }) {
   const { courseId, lessonCount, done } = step;
   const open = home.continueLearning.find((course) => course.courseId === courseId);
+  const Stop = useIsWide() ? StepColumn : StepRow;
   const isNext = step === nextStep(pathway);
   const unfinished = isNext ? 'current' : 'ahead';
 
@@ -35,7 +36,7 @@ function MyStep({ step, pathway, home }: Walk & { step: MyPathway['steps'][numbe
   }
 
   return (
-    <StepRow
+    <Stop
       step={step}
       state={done ? 'done' : unfinished}
       first={step === pathway.steps[0]}
@@ -44,7 +45,7 @@ function MyStep({ step, pathway, home }: Walk & { step: MyPathway['steps'][numbe
       onPress={courseId ? () => router.navigate(`/course/${courseId}`) : undefined}
     >
       <DueBadge dueOn={home.assigned.find(({ id }) => id === courseId)?.dueOn} />
-    </StepRow>
+    </Stop>
   );
 }
 
@@ -61,6 +62,7 @@ function PathwayCard({ pathway, home }: Walk) {
   const [whole, setWhole] = useState(false);
   const { title, steps, optional, dueOn } = pathway;
   const [done, total] = [steps.filter((step) => step.done).length, steps.length];
+  const wide = useIsWide();
   const glance = stepsAtAGlance(pathway);
   return (
     <Card>
@@ -79,9 +81,10 @@ function PathwayCard({ pathway, home }: Walk) {
         />
         {done < total && <DueBadge dueOn={dueOn} />}
       </View>
-      {(whole ? steps : glance).map((step) => (
+<View className={wide ? 'flex-row flex-wrap' : 'flex-col'}>{(whole ? steps : glance).map((step) => (
         <MyStep key={step.id} step={step} pathway={pathway} home={home} />
       ))}
+</View>
       {glance.length < total && (
         <Button
           label={t(whole ? 'groups.pathway.showFewer' : 'groups.pathway.showAll')}
@@ -100,11 +103,9 @@ export function MyPathways({ home }: { home: Home }) {
   if (home.pathways.length === 0) return null;
   return (
     <Section title={t('groups.pathway.yours', { count: home.pathways.length })} icon={Route}>
-      <Grid>
         {home.pathways.map((pathway) => (
           <PathwayCard key={pathway.id} pathway={pathway} home={home} />
         ))}
-      </Grid>
     </Section>
   );
 }

@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Confirm } from '@/components/ui/Confirm';
 import { IconButton } from '@/components/ui/IconButton';
+import { LeaveQuestion } from '@/components/ui/LeaveQuestion';
 import { Pending } from '@/components/ui/Loaded';
 import { ErrorNotice, OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -19,7 +20,6 @@ import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
 import { usePathway } from '@/hooks/pathways';
 import { t } from '@/locales';
-import { LeaveGuard } from './LeaveGuard';
 import { StepsField } from './StepsField';
 import { usePathwayForm } from './usePathwayForm';
 
@@ -110,9 +110,9 @@ function PathwayEditor({ churchId, stored }: { churchId: string; stored?: Pathwa
         </>
       }
     >
-      <OfflineNotice message={t('groups.pathway.offline')} />
+      <OfflineNotice message={t('groups.connectToSave')} />
       <Fields churchId={churchId} control={form.control} />
-      <LeaveGuard unsaved={form.unsaved} />
+      <LeaveQuestion loss={form.unsaved ? t('groups.unsaved') : undefined} />
     </Screen>
   );
 }

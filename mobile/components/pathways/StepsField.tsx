@@ -142,7 +142,7 @@ export function StepsField({ churchId, steps, onChange }: StepsProps & { churchI
         rule={stepTitle.refine(isFree, t('groups.pathway.repeatedStep'))}
         label={t('groups.pathway.stepName')}
         placeholder={t('groups.pathway.stepPlaceholder')}
-        hint={t('groups.pathway.stepHint')}
+        hint={t(renamed ? 'groups.pathway.renameHint' : 'groups.pathway.stepHint')}
         initial={renamed?.title}
         submitLabel={t(renamed ? 'groups.done' : 'groups.pathway.addStep')}
         onSubmit={name}

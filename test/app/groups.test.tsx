@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { attendanceApi } from '@pathlamp/domain/attendance';
+import { editorApi } from '@pathlamp/domain/editor';
+import { groupsApi } from '@pathlamp/domain/groups';
+import { pathwaysApi } from '@pathlamp/domain/pathways';
+import { trackingApi } from '@pathlamp/domain/tracking';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { aMembership } from '../fakes/records';
+import { createFakeServices } from '../fakes/services';
+import { launch, press } from './launch';
+
+const page =
+  (...items) =>
+  () => ({ items, nextCursor: null });
+
+function startLeader() {
+  const services = createFakeServices();
+  const { api } = services;
+  const course = api.addCourse();
+  api.state.memberships.push(aMembership({ role: 'leader' }));
+  api.on(groupsApi.list, page());
+  const sent = (endpoint) => api.calls.filter((call) => call.endpoint === endpoint).map(({ input }) => input);
+  return { services, api, course, sent };
+}
+
+test('a leader’s changes to a pathway outlast someone else’s newer save', async () => {
+  const { services, api, course, sent } = startLeader();
+  const baptised = {
+    id: randomUUID(),
+    courseId: null,
+    title: 'Baptised',
+    lessonCount: null,
+    published: true,
+  };
+  const pathway = {
+    id: randomUUID(),
+    churchId: course.churchId,
+    title: 'First steps',
+    audience: 'everyone',
+    groupIds: [],
+    dueOn: null,
+    version: 1,
+    steps: [{ ...baptised, standing: 0 }],
+    finished: 0,
+  };
+  api.on(editorApi.courses, page(course));
+  api.on(pathwaysApi.get, () => pathway);
+  api.on(pathwaysApi.update, () => pathway);
+  await launch(services, { at: `/pathways/${pathway.id}/edit` });
+
+  await press('Add a real-life step');
+  fireEvent.changeText(await screen.findByLabelText('Step name'), ' BAPTISED');
+  await press('Add step');
+  expect(await screen.findByText('This pathway already has that step.')).toBeOnTheScreen();
+  await press('Close');
+  await press('Add a course');
+  await press(/Foundations of Faith/);
+  await press(/Baptised/);
+  await press('Move down');
+
+  api.refuse(
+    pathwaysApi.update,
+    409,
+    'Someone else saved this pathway after you opened it.',
+    'stale_version',
+  );
+  await press('Save');
+  await press('Save mine instead');
+  expect(await screen.findByText('Where people stand')).toBeOnTheScreen();
+  expect(sent(pathwaysApi.update)).toMatchObject([
+    { version: 1 },
+    { version: undefined, steps: [{ courseId: course.id }, { id: baptised.id, title: 'Baptised' }] },
+  ]);
+});
+
+test('attendance that fails to send is kept for another try, and carries the phone’s time zone', async () => {
+  const { services, api, course, sent } = startLeader();
+  const daniel = {
+    userId: randomUUID(),
+    displayName: 'Daniel Okoro',
+    status: 'idle',
+    joinedAt: course.updatedAt,
+  };
+  const counts = { enrolled: 0, active: 0, completed: 0 };
+  const members = { onTrack: 0, idle: 1, done: 0 };
+  api.on(trackingApi.dashboard, () => ({ members, followUpsDue: 0, courses: [{ ...course, ...counts }] }));
+  api.on(trackingApi.members, page(daniel));
+  api.on(attendanceApi.recent, page());
+  api.on(attendanceApi.mark, () => ({ marked: 1 }));
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(480);
+  await launch(services, { at: '/attendance' });
+
+  await press(/Daniel Okoro/, 'checkbox');
+  await press('Mark complete for 1 person');
+  api.fail();
+  await press('Mark complete');
+  expect(await screen.findByText(/can’t be reached/)).toBeOnTheScreen();
+  api.fail(false);
+  await press('Mark complete');
+  await waitFor(() => expect(screen).toHavePathname('/lead'));
+  expect(sent(attendanceApi.mark)).toEqual([
+    { lessonId: course.lessons[0].id, memberIds: [daniel.userId], utcOffsetMin: -480 },
+  ]);
+});
