@@ -36,6 +36,11 @@ export async function emptyCourses(db: Database, courseIds: string[]) {
     courseIds,
   ]);
   await db.run(
+    `SELECT FROM memberships m JOIN enrollments e USING (church_id, user_id)
+     WHERE e.course_id = ANY ($1) ORDER BY user_id FOR NO KEY UPDATE OF m`,
+    [courseIds],
+  );
+  await db.run(
     `WITH gone AS (
        DELETE FROM enrollments WHERE course_id = ANY ($1) AND completed_at IS NULL RETURNING church_id, user_id)
      UPDATE memberships m SET open_courses = open_courses - closed.courses

@@ -43,9 +43,7 @@ function Below({ search: { offline, pages } }: { search: MarketplaceSearch }) {
   if (offline || !pages.hasNextPage) return null;
   if (pages.error && !pages.isFetching) return <ErrorState error={pages.error} onRetry={pages.loadMore} />;
   return (
-    <View className="p-4">
-      <Spinner />
-    </View>
+    <Button label={t('marketplace.showMore')} look="plain" busy={pages.isFetching} onPress={pages.loadMore} />
   );
 }
 

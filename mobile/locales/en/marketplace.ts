@@ -2,6 +2,7 @@ export const marketplace = {
   search: 'Search courses',
   topic: 'Topic',
   all: 'All',
+  showMore: 'More courses',
   empty: 'No public courses here yet',
   emptyHelp: 'When a church shares a course with everyone, it appears here. Yours could be the first.',
   write: 'Write a course',
