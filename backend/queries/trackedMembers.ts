@@ -33,15 +33,18 @@ export const currentLesson = `(
     SELECT lesson_id FROM lesson_progress WHERE enrollment_id = e.id AND completed_at IS NOT NULL))
   ORDER BY l.position LIMIT 1)`;
 
-// Asking `assignments` about each member would cost more than all the rest. So the courses meant for
-// everyone are listed once, and it is asked only about people in a group with courses of its own.
+// Asking `assignments` member by member would cost more than all the rest. This gives the same answer
+// from the church's `course_audiences`, with the cheapest tests first.
 const isDone = `
   CASE WHEN m.open_courses > 0 OR m.completed_courses = 0 THEN false
        WHEN m.joined_at > $2 THEN true
+       WHEN m.completed_courses < (SELECT cardinality(courses_for_everyone($1, $2))) THEN false
        WHEN NOT m.completed_course_ids @> (SELECT courses_for_everyone($1, $2)) THEN false
-       WHEN m.user_id IN (SELECT user_id FROM group_members WHERE group_id = ANY((SELECT groups_with_courses($1, $2))::uuid[]))
-         THEN m.completed_course_ids @> assigned_courses($1, m.user_id, $2)
-       ELSE true END`;
+       WHEN m.user_id NOT IN (SELECT people_with_group_courses($1, $2)) THEN true
+       ELSE NOT EXISTS (
+         SELECT FROM group_members gm, LATERAL (SELECT * FROM course_audiences WHERE group_id = gm.group_id OFFSET 0) a
+         WHERE gm.user_id = m.user_id AND a.church_id = $1 AND greatest(a.since, gm.joined_at) <= $2
+           AND a.course_id <> ALL(m.completed_course_ids)) END`;
 
 const quietSince = 'coalesce(m.last_activity_at, m.joined_at)';
 

@@ -6,7 +6,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { LeadersOnly } from '@/components/tracking/LeadersOnly';
 import { MemberRow } from '@/components/tracking/MemberRow';
 import { openMember } from '@/components/tracking/navigation';
@@ -23,7 +23,6 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
 import { useChurch } from '@/hooks/churches';
 import { useDebounced } from '@/hooks/debounce';
-import { useIsWide } from '@/hooks/theme';
 import { useMembers } from '@/hooks/tracking';
 import { dotted } from '@/lib/format';
 import { t } from '@/locales';
@@ -72,12 +71,10 @@ function Settings({ church }: { church: Membership }) {
   const [role, setRole] = useState<Member['role']>();
   const [editing, setEditing] = useState<Member>();
   const members = useMembers({ churchId, role, order: 'name', query: useDebounced(typed.trim()) });
-  const wide = useIsWide();
-  const about = <About churchId={churchId} isAdmin={isAdmin} />;
 
   const header = (
     <View className="gap-6 pb-3">
-      {!wide && about}
+      <About churchId={churchId} isAdmin={isAdmin} />
       <Section title={t('churches.settings.members')} icon={Users}>
         <SearchField label={t('tracking.filters.search')} value={typed} onChange={setTyped} />
         <Chips label={t('churches.settings.role')} options={ROLE_OPTIONS} value={role} onChange={setRole} />
@@ -104,30 +101,19 @@ function Settings({ church }: { church: Membership }) {
 
   return (
     <Screen title={t('churches.settings.title')} parent="/lead" scrolls={false}>
-      <View className="w-full max-w-page flex-1 flex-row self-center">
-        {wide && (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            className="flex-1"
-            contentContainerClassName="gap-6 pb-10 pl-5 pr-1 pt-2"
-          >
-            {about}
-          </ScrollView>
-        )}
-        <View className="flex-1">
-          <PeopleList
-            query={members}
-            header={header}
-            row={row}
-            empty={
-              <EmptyState
-                icon={SearchX}
-                title={t('tracking.filters.noMatch')}
-                message={t('tracking.filters.noMatchHelp')}
-              />
-            }
-          />
-        </View>
+      <View className="w-full max-w-reading flex-1 self-center">
+        <PeopleList
+          query={members}
+          header={header}
+          row={row}
+          empty={
+            <EmptyState
+              icon={SearchX}
+              title={t('tracking.filters.noMatch')}
+              message={t('tracking.filters.noMatchHelp')}
+            />
+          }
+        />
       </View>
       {editing && <RoleSheet church={church} member={editing} onClose={() => setEditing(undefined)} />}
     </Screen>

@@ -77,15 +77,15 @@ export function InviteCard({ children, ...invitation }: InviteCardProps) {
   };
   const action = { look: 'secondary', compact: true, className: 'grow' } as const;
   return (
-    <Card className="gap-4 p-4">
-      <View className="items-center gap-1">
-        <QrCode link={invite.link} label={t('churches.invite.qr', invite)} size={148} />
-        <Text variant="meta">{t('churches.code')}</Text>
-        <Text variant="title" selectable className="text-center" style={{ letterSpacing: 3 }}>
-          {invite.code}
-        </Text>
-      </View>
-      <View className="gap-2">
+    <Card className="flex-row flex-wrap items-center justify-center gap-x-5 gap-y-2 p-4">
+      <QrCode link={invite.link} label={t('churches.invite.qr', invite)} size={156} />
+      <View className="max-w-full grow basis-72 gap-2">
+        <View className="mb-2 items-center">
+          <Text variant="meta">{t('churches.code')}</Text>
+          <Text variant="title" selectable className="text-center" style={{ letterSpacing: 3 }}>
+            {invite.code}
+          </Text>
+        </View>
         <View className="flex-row flex-wrap gap-2">
           <Button
             {...action}

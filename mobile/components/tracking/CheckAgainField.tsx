@@ -18,19 +18,15 @@ interface CheckAgainFieldProps {
 }
 
 export function CheckAgainField({ value, onChange }: CheckAgainFieldProps) {
-  const [picking, setPicking] = useState(false);
+  const [choice, setChoice] = useState<Choice>(() =>
+    value === inDays(7) ? 'week' : value ? 'chosen' : 'none',
+  );
   const label = t('tracking.followUp.checkAgain');
-  const settled = value === inDays(7) ? 'week' : value ? 'chosen' : 'none';
 
-  function settle(day: string | null) {
-    setPicking(false);
-    onChange(day);
-  }
-
-  function choose(choice: Choice) {
-    if (choice !== 'chosen') return settle(choice === 'week' ? inDays(7) : null);
+  function choose(chosen: Choice) {
     Keyboard.dismiss();
-    setPicking(true);
+    setChoice(chosen);
+    onChange({ none: null, week: inDays(7), chosen: value ?? inDays(14) }[chosen]);
   }
 
   return (
@@ -38,22 +34,19 @@ export function CheckAgainField({ value, onChange }: CheckAgainFieldProps) {
       <Text variant="control">{label}</Text>
       <Chips
         label={label}
-        options={CHOICES.map((choice) => ({
-          value: choice,
-          label: t(`tracking.followUp.reminders.${choice}`),
-        }))}
-        value={picking ? 'chosen' : settled}
+        options={CHOICES.map((each) => ({ value: each, label: t(`tracking.followUp.reminders.${each}`) }))}
+        value={choice}
         onChange={choose}
       />
-      {picking && (
+      {value && choice === 'chosen' ? (
         <DayPicker
           label={t('tracking.followUp.reminders.chosen')}
           value={value}
           earliest={inDays(1)}
           latest={inDays(365)}
-          onChange={settle}
+          onChange={onChange}
         />
-      )}
+      ) : null}
       {value ? <Text variant="meta">{t('tracking.followUp.returns', { day: formatDay(value) })}</Text> : null}
     </View>
   );

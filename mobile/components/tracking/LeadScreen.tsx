@@ -1,5 +1,6 @@
 import { leads, type Membership, oversees } from '@pathlamp/domain/churches';
 import { type Dashboard, headcount, MEMBER_STATUSES, type MemberFilter } from '@pathlamp/domain/tracking';
+import { clsx } from 'clsx';
 import { Redirect, router } from 'expo-router';
 import Church from 'lucide-react-native/icons/church';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -42,6 +43,7 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
   const { openId, open, close } = useOpenMember(members);
   const { scrolled, onScroll } = useFold();
   const wide = useIsWide();
+  const column = clsx('gap-6', wide && 'flex-1');
 
   function narrow(change: typeof filter) {
     setFilter({ ...filter, ...change });
@@ -78,21 +80,18 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
   const sections = (data: Dashboard) => (
     <>
       <OfflineNotice message={t('tracking.offline')} />
-      <View className="flex-row gap-5">
-        <View className="flex-1 gap-6">
+      <View className={wide ? 'flex-row gap-5' : 'gap-6'}>
+        <View className={column}>
           {leads(role) && !filter.groupId && <FirstSteps churchId={churchId} dashboard={data} />}
           {wide && <WeeklyChart scope={scope} />}
           <NeediestMembers dashboard={data} filter={filter} members={members} openId={openId} onOpen={open} />
           <CourseCountsList scope={scope} courses={data.courses} canEdit={leads(role)} />
           {!wide && <WeeklyChart scope={scope} />}
-          {!wide && tools}
         </View>
-        {wide && (
-          <View className="flex-1 gap-6">
-            {openId && <MemberPane key={openId} churchId={churchId} userId={openId} />}
-            {tools}
-          </View>
-        )}
+        <View className={column}>
+          {openId && <MemberPane key={openId} churchId={churchId} userId={openId} />}
+          {tools}
+        </View>
       </View>
     </>
   );

@@ -13,7 +13,7 @@ import { toast } from '@/components/ui/Toasts';
 import { dotted } from '@/lib/format';
 import { t } from '@/locales';
 import { StatusBadge } from './MemberRow';
-import { ago } from './wording';
+import { ago, shortDay } from './wording';
 
 function Reach({ url, ...button }: Pick<ButtonProps, 'label' | 'icon'> & { url: string }) {
   const open = () => openURL(url).catch(() => toast(t('tracking.member.noApp'), 'error'));
@@ -40,9 +40,13 @@ function Contact({ contact }: Pick<MemberDetail, 'contact'>) {
           />
         ) : null}
       </View>
-      <Text variant="meta" selectable className="text-center">
-        {dotted(phone, email)}
-      </Text>
+      <View className="flex-row flex-wrap justify-center gap-x-4">
+        {[phone, email].filter(Boolean).map((address) => (
+          <Text key={address} variant="meta" selectable>
+            {address}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }
@@ -66,7 +70,7 @@ export function MemberCard({ member }: { member: MemberDetail }) {
               : t('tracking.notStarted')}
           </Text>
           <Text variant="meta">
-            {dotted(t(`churches.roles.${role}`), t('tracking.joinedWhen', { when: ago(joinedAt) }))}
+            {dotted(t(`churches.roles.${role}`), t('tracking.joinedWhen', { when: shortDay(joinedAt) }))}
           </Text>
         </View>
       </View>

@@ -14,12 +14,15 @@ export function MemberFilters(props: FilterProps) {
   const { churchId, filter, onChange } = props;
   return (
     <View className="gap-2">
-      <Chips
-        label={t('tracking.filters.status')}
-        options={STATUS_OPTIONS}
-        value={filter.status}
-        onChange={(status) => onChange({ status })}
-      />
+      <View className="-mx-5">
+        <Chips
+          scrolls
+          label={t('tracking.filters.status')}
+          options={STATUS_OPTIONS}
+          value={filter.status}
+          onChange={(status) => onChange({ status })}
+        />
+      </View>
       <View className="flex-row flex-wrap gap-2">
         <Chip
           label={t('tracking.filters.due')}
@@ -27,12 +30,12 @@ export function MemberFilters(props: FilterProps) {
           onPress={() => onChange({ followUp: filter.followUp ? undefined : 'due' })}
         />
         <CourseFilter {...props} />
+        <GroupFilter
+          churchId={churchId}
+          groupId={filter.groupId}
+          onChange={(groupId) => onChange({ groupId })}
+        />
       </View>
-      <GroupFilter
-        churchId={churchId}
-        groupId={filter.groupId}
-        onChange={(groupId) => onChange({ groupId })}
-      />
     </View>
   );
 }

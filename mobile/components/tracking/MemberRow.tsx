@@ -1,6 +1,7 @@
 import type { Member, MemberStatus } from '@pathlamp/domain/tracking';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ComponentProps } from 'react';
+import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { ChoiceRow } from '@/components/ui/ChoiceCard';
@@ -22,7 +23,11 @@ export function MemberRow({ member, ...row }: { member: Member } & Partial<Compo
       leading={<Avatar name={member.displayName} />}
       title={member.displayName}
       detail={standingOf(member)}
-      trailing={<StatusBadge status={member.status} />}
+      trailing={
+        <View className="max-w-[31%]">
+          <StatusBadge status={member.status} />
+        </View>
+      }
       {...row}
     >
       {member.due === 'check-again' && row.detail === undefined && (

@@ -26,13 +26,13 @@ function Sections({
 }) {
   return (
     <>
-      <MemberCard member={member} />
+      <View className="gap-3">
+        <MemberCard member={member} />
+        {action}
+      </View>
       <MemberProgress courses={member.courses} />
       <FollowUpHistory member={member} />
-      <View className="gap-3">
-        {action}
-        <MemberReportButton churchId={churchId} userId={member.userId} />
-      </View>
+      <MemberReportButton churchId={churchId} userId={member.userId} />
     </>
   );
 }

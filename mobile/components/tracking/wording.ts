@@ -1,7 +1,6 @@
 import type { CourseCounts, Member } from '@pathlamp/domain/tracking';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
 import { dotted, formatCount } from '@/lib/format';
 import { t } from '@/locales';
@@ -14,10 +13,9 @@ export function ago(iso: string) {
   return days === 1 ? t('tracking.yesterday') : t('tracking.daysAgo', { days: formatCount(days) });
 }
 
-/** As 15 Dec, with the year when it isn't this one. */
+/** As 15 Dec, with the year when it is over half a year away. */
 export function shortDay(iso: string) {
-  const day = parseISO(iso);
-  return format(day, isThisYear(day) ? 'd MMM' : 'd MMM yyyy');
+  return format(parseISO(iso), Math.abs(daysSince(iso)) > 182 ? 'd MMM yyyy' : 'd MMM');
 }
 
 /** What a string with a plural needs: the number that picks its form, and the number as it is shown. */
@@ -29,7 +27,8 @@ export function counted(count: number) {
 export function standingOf({ status, lastActivityAt, joinedAt, followedUpAt, due }: Member) {
   const followedUp = followedUpAt && t('tracking.followedUpWhen', { when: ago(followedUpAt) });
   if (!lastActivityAt) {
-    return dotted(t('tracking.notStarted'), t('tracking.joinedWhen', { when: ago(joinedAt) }), followedUp);
+    const when = status === 'idle' ? ago(joinedAt) : shortDay(joinedAt);
+    return dotted(t('tracking.notStarted'), t('tracking.joinedWhen', { when }), followedUp);
   }
   if (status !== 'idle') return dotted(t('tracking.activeWhen', { when: ago(lastActivityAt) }), followedUp);
   const quiet = t('tracking.days', { days: formatCount(daysSince(lastActivityAt)) });

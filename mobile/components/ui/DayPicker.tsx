@@ -1,100 +1,28 @@
-import { clsx } from 'clsx';
-import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
-import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
-import { endOfMonth } from 'date-fns/endOfMonth';
+import { endOfDay } from 'date-fns/endOfDay';
 import { format } from 'date-fns/format';
-import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
-import { startOfMonth } from 'date-fns/startOfMonth';
-import { startOfWeek } from 'date-fns/startOfWeek';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
-import { View } from 'react-native';
-import { formatDay } from '@/lib/format';
-import { IconButton } from './IconButton';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Calendar } from './Calendar';
 
 /** A day on the device's calendar, as YYYY-MM-DD. */
 export const isoDay = (date: Date) => format(date, 'yyyy-MM-dd');
 
-const monthName = (date: Date) => format(date, 'MMMM yyyy');
-const daysFrom = (first: Date) => Array.from({ length: 7 }, (_, index) => addDays(first, index));
-
 interface DayPickerProps {
   label: string;
   /** This and the limits are days as YYYY-MM-DD. */
-  value: string | null | undefined;
+  value: string;
   earliest: string;
   latest: string;
   onChange: (day: string) => void;
 }
 
-/** A month's calendar, drawn in place so that it can sit in a sheet. */
 export function DayPicker({ label, value, earliest, latest, onChange }: DayPickerProps) {
-  const [month, setMonth] = useState(() => startOfMonth(parseISO(value ?? earliest)));
-  const [previous, next] = [addMonths(month, -1), addMonths(month, 1)];
-
-  function cell(date: Date) {
-    const day = isoDay(date);
-    if (!isSameMonth(date, month)) return <View key={day} className="flex-1" />;
-    const barred = day < earliest || day > latest;
-    const tone = barred ? 'field' : 'ink';
-    return (
-      <Touchable
-        key={day}
-        role="radio"
-        aria-label={formatDay(day)}
-        aria-checked={day === value}
-        disabled={barred}
-        onPress={() => onChange(day)}
-        className={clsx(
-          'min-h-11 flex-1 items-center justify-center rounded-input',
-          day === value && 'bg-accent',
-        )}
-      >
-        <Text variant={barred ? 'small' : 'control'} tone={day === value ? 'on-accent' : tone}>
-          {date.getDate()}
-        </Text>
-      </Touchable>
-    );
-  }
-
   return (
-    <View className="-mx-3.5">
-      <View className="flex-row items-center">
-        <IconButton
-          icon={ChevronLeft}
-          label={monthName(previous)}
-          disabled={isoDay(month) <= earliest}
-          onPress={() => setMonth(previous)}
-        />
-        <Text variant="strong" aria-live="polite" className="flex-1 text-center">
-          {monthName(month)}
-        </Text>
-        <IconButton
-          icon={ChevronRight}
-          label={monthName(next)}
-          disabled={isoDay(next) > latest}
-          onPress={() => setMonth(next)}
-        />
-      </View>
-      <View aria-hidden className="flex-row py-1">
-        {daysFrom(startOfWeek(month)).map((date) => (
-          <Text key={date.getDay()} variant="meta" className="flex-1 text-center">
-            {format(date, 'EEEEE')}
-          </Text>
-        ))}
-      </View>
-      <View role="radiogroup" aria-label={label}>
-        {eachWeekOfInterval({ start: month, end: endOfMonth(month) }).map((week) => (
-          <View key={isoDay(week)} className="flex-row">
-            {daysFrom(week).map(cell)}
-          </View>
-        ))}
-      </View>
-    </View>
+    <Calendar
+      label={label}
+      value={parseISO(value)}
+      minimumDate={parseISO(earliest)}
+      maximumDate={endOfDay(parseISO(latest))}
+      onChange={(date) => onChange(isoDay(date))}
+    />
   );
 }
