@@ -1,5 +1,6 @@
 import { build } from 'esbuild';
-import manifest from './package.json' with { type: 'json' };
+import domain from '../domain/package.json' with { type: 'json' };
+import backend from './package.json' with { type: 'json' };
 
 await build({
   entryPoints: ['main.ts', 'moderate.ts'],
@@ -9,5 +10,7 @@ await build({
   format: 'esm',
   target: 'node20',
   // The domain workspace is TypeScript source, so it is the one dependency that goes into the bundle.
-  external: Object.keys(manifest.dependencies).filter((name) => name !== '@pathlamp/domain'),
+  external: Object.keys({ ...backend.dependencies, ...domain.dependencies }).filter(
+    (name) => name !== domain.name,
+  ),
 });

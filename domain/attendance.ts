@@ -4,7 +4,7 @@ import { id } from './fields';
 import { churchScope } from './groups';
 import { progressApi } from './progress';
 
-export const MAX_PRESENT = 200;
+const MAX_PRESENT = 200;
 
 /** One marking of a lesson for those who did it together. */
 export interface Gathering {

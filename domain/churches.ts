@@ -15,7 +15,7 @@ export const INVITE_CODE_LENGTH = 8;
 
 const CODE_HINT = 'Enter the invite code from your church.';
 
-export const inviteCode = z
+const inviteCode = z
   .string(CODE_HINT)
   .overwrite((typed) =>
     cleanLine(typed.normalize('NFKC'))

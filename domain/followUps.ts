@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { Membership } from './churches';
 import { endpoint, replies } from './endpoint';
 import { id, paragraphs } from './fields';
 
@@ -22,6 +23,10 @@ export interface FollowUp {
   createdAt: string;
   /** Whether the member has been active since. */
   resumed: boolean;
+}
+
+export function mayDelete({ leaderId }: FollowUp, { userId, role }: Pick<Membership, 'userId' | 'role'>) {
+  return leaderId === userId || role === 'admin';
 }
 
 const followUpInput = followUpFields.extend({
@@ -52,5 +57,12 @@ export const followUpsApi = {
     }),
     reply: replies<{ marked: number }>(),
     status: 201,
+  }),
+  delete: endpoint({
+    method: 'DELETE',
+    path: '/churches/:churchId/members/:userId/followups/:followUpId',
+    access: 'overseer',
+    input: z.object({ churchId: id, userId: id, followUpId: id }),
+    reply: replies(),
   }),
 };

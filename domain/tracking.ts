@@ -17,7 +17,7 @@ export function idleCutoff(now: Date) {
 }
 
 export const COURSE_STAGES = ['not-started', 'active', 'completed'] as const;
-export type CourseStage = (typeof COURSE_STAGES)[number];
+type CourseStage = (typeof COURSE_STAGES)[number];
 
 export const memberFilter = z.object({
   status: z.enum(MEMBER_STATUSES, 'Choose on-track, idle or done.').optional(),

@@ -11,6 +11,7 @@ ALTER TABLE memberships
   ADD CHECK (shares_contact OR phone IS NULL);
 
 ALTER TABLE follow_ups
+  ADD check_again_at timestamptz,
   ADD check_again_on date,
   -- Orders follow-ups that share a moment.
   ADD sequence bigint GENERATED ALWAYS AS IDENTITY;

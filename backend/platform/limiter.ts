@@ -4,7 +4,7 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal } from '../refusal';
 import { DatabaseUnavailable } from './database';
 
-export interface Limit {
+interface Limit {
   name: string;
   tries: number;
   minutes: number;

@@ -3,7 +3,7 @@ import { operatorOf } from '../operator';
 import type { Settings } from '../settings';
 import { asHtml, asText, type Letter } from './mailLayout';
 
-export interface Mail extends Letter {
+interface Mail extends Letter {
   to: string;
 }
 

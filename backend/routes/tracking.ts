@@ -1,6 +1,6 @@
 import { followUpsApi } from '@pathlamp/domain/followUps';
 import { trackingApi } from '@pathlamp/domain/tracking';
-import { followUp, followUpMany } from '../services/followUps';
+import { deleteFollowUp, followUp, followUpMany } from '../services/followUps';
 import {
   countMembers,
   getActivity,
@@ -20,4 +20,5 @@ export const trackingRoutes = [
   route(trackingApi.courseInsight, getCourseInsight),
   route(followUpsApi.create, followUp),
   route(followUpsApi.createMany, followUpMany),
+  route(followUpsApi.delete, deleteFollowUp),
 ];

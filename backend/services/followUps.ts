@@ -1,7 +1,9 @@
-import type { FollowUpInput } from '@pathlamp/domain/followUps';
+import { type FollowUpInput, mayDelete } from '@pathlamp/domain/followUps';
 import type { UserCall } from '../context';
-import { insertFollowUps, lockMembers } from '../queries/followUps';
-import { found, invalid, notFound } from '../refusal';
+import type { Database } from '../platform/database';
+import { eraseFollowUp, insertFollowUps, lockMembers, selectFollowUps } from '../queries/followUps';
+import type { MemberKey } from '../queries/memberships';
+import { forbidden, found, invalid, Refusal } from '../refusal';
 import type { Oversight } from './permissions';
 
 const MINUTE = 60_000;
@@ -16,6 +18,11 @@ function startOfCheckDay({ checkAgainOn, utcOffsetMin = 0 }: FollowUpInput, now:
   return new Date(start);
 }
 
+async function lockOverseen(db: Database, oversight: Oversight, memberIds: string[]) {
+  if ((await lockMembers(db, oversight, memberIds)) < memberIds.length)
+    throw new Refusal(404, 'not_found', 'Someone you chose is not among your members. They may have left.');
+}
+
 /** Marks all of the members, or none of them if any is not the caller's to see. */
 function record(call: UserCall, input: FollowUpInput, memberIds: string[], oversight: Oversight) {
   const followUps = {
@@ -27,7 +34,7 @@ function record(call: UserCall, input: FollowUpInput, memberIds: string[], overs
     checkAgainAt: startOfCheckDay(input, call.now),
   };
   return call.db.transaction(async (db) => {
-    if ((await lockMembers(db, oversight, memberIds)) < memberIds.length) throw notFound('Member');
+    await lockOverseen(db, oversight, memberIds);
     return insertFollowUps(db, followUps, call.now);
   });
 }
@@ -47,4 +54,27 @@ export async function followUpMany(
   oversight: Oversight,
 ) {
   return { marked: (await record(call, input, [...new Set(input.memberIds)], oversight)).length };
+}
+
+/** Nobody reads the follow-ups that are about themselves. */
+export async function readFollowUps({ db, userId }: UserCall, member: MemberKey) {
+  return member.userId === userId ? [] : selectFollowUps(db, member);
+}
+
+export function deleteFollowUp(
+  call: UserCall,
+  { followUpId, ...member }: MemberKey & { followUpId: string },
+  oversight: Oversight,
+) {
+  return call.db.transaction(async (db) => {
+    await lockOverseen(db, oversight, [member.userId]);
+    const history = await readFollowUps({ ...call, db }, member);
+    const mistaken = found(
+      history.find(({ id }) => id === followUpId),
+      'Follow-up',
+    );
+    if (!mayDelete(mistaken, { userId: call.userId, role: oversight.role }))
+      throw forbidden('Only its writer or an admin can delete a follow-up.');
+    await eraseFollowUp(db, mistaken);
+  });
 }

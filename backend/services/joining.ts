@@ -18,7 +18,7 @@ const CODES_PER_ACCOUNT = { name: 'invite-account', tries: 10, minutes: 15 };
 const CODES_PER_ADDRESS = { name: 'invite-address', tries: 2000, minutes: 15 };
 
 /** Runs work that looks up an invite code, under the limits on guessing. */
-export function guessingCode<Result>(call: UserCall, work: () => Promise<Result>) {
+function guessingCode<Result>(call: UserCall, work: () => Promise<Result>) {
   return call.limiter.guess(
     [
       [CODES_PER_ACCOUNT, call.userId],

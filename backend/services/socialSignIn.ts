@@ -46,7 +46,7 @@ async function onProvidersWord(call: Call, email: string, verified: boolean) {
   if (account?.user.emailVerified) return account.user;
   throw conflict(
     PROOF_NEEDED,
-    `${email} already has a Pathlamp account. Confirm once that it’s yours to carry on with it.`,
+    `${email} already has a Pathlamp account. Confirm that it’s yours, just this once.`,
   );
 }
 

@@ -3,7 +3,6 @@ import { id } from '@pathlamp/domain/fields';
 import { headcount, type MemberFilter, type trackingApi } from '@pathlamp/domain/tracking';
 import * as z from 'zod';
 import type { UserCall } from '../context';
-import { selectFollowUps } from '../queries/followUps';
 import {
   selectMember,
   selectMemberCourses,
@@ -17,6 +16,7 @@ import {
   selectWeeklyActivity,
 } from '../queries/tracking';
 import { found } from '../refusal';
+import { readFollowUps } from './followUps';
 import { pageOf, readCursor } from './paging';
 import type { Oversight } from './permissions';
 
@@ -62,7 +62,7 @@ export async function getMember(call: UserCall, { userId }: { userId: string }, 
   const key = { churchId: oversight.churchId, userId };
   const [courses, followUps] = await Promise.all([
     selectMemberCourses(db, key, now),
-    userId === call.userId ? [] : selectFollowUps(db, key),
+    readFollowUps(call, key),
   ]);
   return { ...member, courses, followUps };
 }

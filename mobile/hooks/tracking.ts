@@ -36,7 +36,17 @@ export function useCourseInsight(scope: Scope, courseId: string | undefined) {
   return unlessRefused(useRead(trackingApi.courseInsight, input, { enabled: Boolean(courseId) }));
 }
 
+const SHOW_FOLLOW_UPS = [
+  trackingApi.dashboard,
+  trackingApi.members,
+  trackingApi.memberCounts,
+  trackingApi.member,
+];
+
 export function useFollowUp() {
-  const { dashboard, members, memberCounts, member } = trackingApi;
-  return useWrite(followUpsApi.createMany, { refreshes: [dashboard, members, memberCounts, member] });
+  return useWrite(followUpsApi.createMany, { refreshes: SHOW_FOLLOW_UPS });
+}
+
+export function useDeleteFollowUp() {
+  return useWrite(followUpsApi.delete, { refreshes: SHOW_FOLLOW_UPS });
 }

@@ -4,7 +4,7 @@ import { checkReply, Unreachable } from './errors';
 
 export const TIMEOUT_MS = 15_000;
 
-export interface CallOptions {
+interface CallOptions {
   token?: string;
   idempotencyKey?: string;
 }

@@ -113,3 +113,21 @@ test('a note outlives the account of the leader who wrote it', async () => {
   await world.sql('DELETE FROM users WHERE id = $1', [sam.id]);
   expect((await lead.member(daniel)).followUps).toMatchObject([{ leaderName: null, note: 'Visited.' }]);
 });
+
+test('its writer or an admin deletes a follow-up, and the member stands as they did before it', async () => {
+  const { church, lead, daniel } = await start();
+  const sam = await church.member('Sam', 'leader');
+  const bySam = trackingAs(sam, church).followUp;
+  const erase = (person, { id, memberId }) => person.delete(lead.at(`members/${memberId}/followups/${id}`));
+  const untouched = await lead.member(daniel);
+  const first = await lead.followUp(daniel, { checkAgainOn: '2027-03-22' });
+  world.clock.advance(DAY);
+  const reminded = await lead.member(daniel);
+  for (const person of [sam, church.admin]) await erase(person, await bySam(daniel));
+  expect(await lead.member(daniel)).toEqual({ ...reminded, due: 'check-again' });
+
+  await expect(erase(sam, first)).rejects.toThrow('403');
+  await expect(erase(church.admin, await bySam(church.admin))).rejects.toThrow('404');
+  await erase(church.admin, first);
+  expect(await lead.member(daniel)).toEqual(untouched);
+});

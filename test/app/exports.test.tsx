@@ -164,7 +164,11 @@ test('a church report is asked for by the device’s calendar, and printed uprig
   const services = aLeader();
   const answer = jest.fn(() => aChurchReport({ churchName: 'Riverside Chapel', titles: ['Prayer'] }));
   services.api.on(reportsApi.church, answer);
-  services.api.on(trackingApi.dashboard, () => ({ members: { onTrack: 1, idle: 0, done: 0 }, followUpsDue: 0, courses: [] }));
+  services.api.on(trackingApi.dashboard, () => ({
+    members: { onTrack: 1, idle: 0, done: 0 },
+    followUpsDue: 0,
+    courses: [],
+  }));
   await launch(services, { at: '/lead' });
   jest.setSystemTime(new Date(2027, 2, 31, 0, 30));
   await press(/Church report/);

@@ -34,7 +34,9 @@ test('offline, the marketplace searches the public courses on the phone, less th
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   fireEvent.changeText(screen.getByLabelText('Search courses'), ' CHRETIEN batpeme');
   await waitFor(() => expect(screen.queryByText('Faith at Home')).not.toBeOnTheScreen());
-  expect((await screen.findAllByText(/Baptême/)).map(({ props }) => props.children)).toEqual(['Le Baptême chrétien']);
+  expect((await screen.findAllByText(/Baptême/)).map(({ props }) => props.children)).toEqual([
+    'Le Baptême chrétien',
+  ]);
 });
 
 test('a refused search says why, and Retry brings the courses', async () => {
@@ -65,7 +67,9 @@ test('a course’s link goes to the share sheet, and a report keeps its note thr
   await press('Send report');
   await screen.findByText('Pathlamp is busy.');
   for (const step of ['Close', 'Report or block', /Report this course/, 'Send report']) await press(step);
-  await waitFor(() => expect(received).toHaveBeenCalledWith({ courseId, reason: 'spam', note: 'It sells coins.' }));
+  await waitFor(() =>
+    expect(received).toHaveBeenCalledWith({ courseId, reason: 'spam', note: 'It sells coins.' }),
+  );
 });
 
 test('the leaderboard pins the viewer however far down, and tells someone who was hidden', async () => {

@@ -29,7 +29,15 @@ test('the longest names and titles fit on A4 and Letter, with nothing cut or ove
   page,
 }) => {
   for (const region of ['GB', 'US'])
-    for (const piece of ['W', 'WWWWWWWWWWWWW ', 'Щ', '김', 'Grace upon grace '])
+    for (const piece of [
+      'W',
+      'WWWWWWWWWWWWW ',
+      'Щ',
+      '김',
+      'விசுவாசத்தின் அடிப்படைகள் ',
+      '🙏',
+      'Grace upon grace ',
+    ])
       for (const [kind, { html }] of Object.entries(documentsWith(longestWords(piece), region))) {
         await page.setContent(html);
         expect.soft(await page.evaluate(findCollisions), `${kind}, ${region}, ${piece}`).toEqual([]);

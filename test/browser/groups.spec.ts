@@ -148,8 +148,7 @@ test('a course goes to one group with a due date, and is for nobody once that gr
   await button(page, /^Everyone/).click();
   await radio(page, 'Chosen groups').click();
   await checkbox(page, 'Tuesday evening').click();
-  await button(page, /^Due date/).click();
-  await button(page, /^\w+ \d{4}$/).last().click();
+  await page.getByRole('switch', { name: /^Due date/ }).click();
   await radio(page, /^21 /).click();
   await button(page, 'Save assignment').click();
   await expect(button(page, /Tuesday evening.*Due 21 /)).toBeVisible();

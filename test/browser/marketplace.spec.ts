@@ -18,7 +18,9 @@ test('Acceptance check 7: Marketplace', async ({ page, world }) => {
   const { ruth } = await crowdBoards(world);
   await openAs(page, ruth, '/marketplace');
   await page.getByRole('searchbox').pressSequentially('bibel sto');
-  await expect(cards(page)).toHaveText([/The Story of the Bible.*Hillside Fellowship.*2 lessons · 2 min · 1,204 learners/]);
+  await expect(cards(page)).toHaveText([
+    /The Story of the Bible.*Hillside Fellowship.*2 lessons · 2 min · 1,204 learners/,
+  ]);
   await cards(page).click();
   await expect(button(page, 'Share')).toBeVisible();
   await expect(button(page, 'Copy to my church')).toBeHidden();
@@ -41,9 +43,15 @@ test('Acceptance check 7: Marketplace', async ({ page, world }) => {
   await expect(myPlace(page)).toHaveAccessibleName(/A learner, 10 points/);
 });
 
-test('the marketplace pages to its end, filters by topic, and searches saved courses offline', async ({ page, world }) => {
+test('the marketplace pages to its end, filters by topic, and searches saved courses offline', async ({
+  page,
+  world,
+}) => {
   await stockMarketplace(world);
-  const psalms = Array.from({ length: 60 }, (_, index) => ({ title: `Psalm ${index + 1}`, learners: 60 - index }));
+  const psalms = Array.from({ length: 60 }, (_, index) => ({
+    title: `Psalm ${index + 1}`,
+    learners: 60 - index,
+  }));
   await listCourses(world, psalms);
   await openAs(page, await world.person(), '/marketplace');
   await cards(page).first().hover();
@@ -68,7 +76,11 @@ test('the marketplace pages to its end, filters by topic, and searches saved cou
   await expect(cards(page)).toHaveText([/Psalm 60/]);
 });
 
-test('a shared link opens its course after sign-in, and a leader copies it', async ({ page, context, world }) => {
+test('a shared link opens its course after sign-in, and a leader copies it', async ({
+  page,
+  context,
+  world,
+}) => {
   const { story } = await stockMarketplace(world);
   const { admin, id: churchId } = await world.church();
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
@@ -92,7 +104,10 @@ test('a shared link opens its course after sign-in, and a leader copies it', asy
   await expect(text(page, 'Adapted from “The Story of the Bible” by Hillside Fellowship.')).toBeVisible();
 });
 
-test('a learner reports a course, blocks its author, joins a church and reports a name', async ({ page, world }) => {
+test('a learner reports a course, blocks its author, joins a church and reports a name', async ({
+  page,
+  world,
+}) => {
   const { hillside } = await stockMarketplace(world);
   await openAs(page, await world.person(), '/marketplace');
   await button(page, /The Story of the Bible/).click();

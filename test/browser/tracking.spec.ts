@@ -16,7 +16,10 @@ test('Acceptance check 8: Idle members', async ({ page, world }) => {
   const note = page.getByLabel('Note (optional)');
   await button(page, 'Mark followed up').click();
   await note.fill('New baby at home. <3');
-  await page.getByRole('radio', { name: 'In a week' }).click();
+  await page.getByRole('radio', { name: 'Pick a day' }).click();
+  const day = page.getByRole('radio', { name: /^\d/, checked: false, disabled: false }).last();
+  const checkAgainOn = new Date(`${await day.getAttribute('aria-label')} UTC`).toISOString().slice(0, 10);
+  await day.click();
 
   await test.step('neither a lost reply nor closing the sheet loses the note, and trying again saves it once', async () => {
     await page.route('**/api/followups/batch', (route) => route.fetch().then(() => route.abort()), {
@@ -32,9 +35,7 @@ test('Acceptance check 8: Idle members', async ({ page, world }) => {
 
   await expect(text(page, 'No activity since')).toBeVisible();
   await expect(text(page, 'New baby at home. <3')).toBeVisible();
-  expect((await lead.member(jose)).followUps).toMatchObject([
-    { note: 'New baby at home. <3', checkAgainOn: expect.any(String) },
-  ]);
+  expect((await lead.member(jose)).followUps).toMatchObject([{ note: 'New baby at home. <3', checkAgainOn }]);
   await button(page, 'Back').click();
   await expect(button(page, /José Álvarez.*followed up today.*Idle/)).toBeVisible();
   const stored = JSON.stringify(await page.context().storageState({ indexedDB: true }));
@@ -82,6 +83,9 @@ test('at a desk, a bar opens its people beside their detail, and several are mar
   expect(await lead.names({ followUp: 'due' })).toEqual(['Mei Lin']);
 
   await button(page, 'Show everyone').click();
+  await button(page, 'Delete follow-up').click();
+  await button(page, 'Delete').click();
+  await expect(button(page, /José Álvarez.*not contacted/)).toBeVisible();
   await expect(text(page, '6 people')).toBeVisible();
   await page.getByRole('searchbox').pressSequentially('kim HANN');
   await expect(text(page, '1 person')).toBeVisible();

@@ -28,7 +28,7 @@ const NUMBERS = [0, -1, 0.5, 2 ** 31 - 1, 2 ** 31, 2 ** 53 - 1, 1e308, -1e308, 5
 const IDS = [NOBODY, `${NOBODY}.exe`, `${NOBODY}.mp4`, NOBODY.slice(1)];
 const SHAPES = [undefined, null, true, [], [null], [NOBODY, NOBODY], [[9, 1]], [{}], {}, { toString: 1 }];
 
-export const BAD_VALUES = [
+const BAD_VALUES = [
   ...TEXTS,
   ...DATES,
   ...NUMBERS,

@@ -1,3 +1,4 @@
+import { API_HEADER } from '@pathlamp/domain/endpoint';
 import { button, expect, openAs, setTextSize, tab, text } from '../support/browser';
 import { addRivals, emptyMarketplace, listCourses } from '../support/catalogue';
 import { crowdBoards, stockMarketplace } from '../support/marketplace';
@@ -9,8 +10,17 @@ scene('the marketplace', async ({ page, context, world, capture }) => {
   await expect(button(page, 'Write a course')).toBeVisible();
   await capture('marketplace-empty');
 
-  await stockMarketplace(world);
+  const busy = { error: { code: 'unavailable', message: 'Pathlamp is busy. Please try again.' } };
+  await page.route('**/api/courses?*', (request) =>
+    request.fulfill({ status: 503, headers: { [API_HEADER]: '1' }, json: busy }),
+  );
   await page.reload();
+  await expect(text(page, busy.error.message)).toBeVisible();
+  await capture('marketplace-error');
+
+  await stockMarketplace(world);
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
   await expect(button(page, /The Story of the Bible/)).toBeVisible();
   await capture('marketplace');
   await page.getByRole('radio', { name: 'Baptism' }).click();
@@ -77,10 +87,18 @@ scene('the leaderboards', async ({ page, context, world, capture }) => {
 
 scene('the longest titles and names, in the largest text', async ({ page, world, capture }) => {
   await emptyMarketplace(world);
-  const church = await world.church('The Evangelical Congregation of Saint Bartholomew and All Angels, Wolverhampton');
-  const title = 'Rechtfertigungslehre and sanctification: a patient introduction for households, elders and friends';
-  await listCourses(world, [{ title, description: title, churchId: church.id, learners: 123456, lessons: 120 }]);
-  await addRivals(world, church, [['Maximiliana Wolfeschlegelsteinhausen-Ade', 128450], ...Array(1200).fill(['Jo Li', 10])]);
+  const church = await world.church(
+    'The Evangelical Congregation of Saint Bartholomew and All Angels, Wolverhampton',
+  );
+  const title =
+    'Rechtfertigungslehre and sanctification: a patient introduction for households, elders and friends';
+  await listCourses(world, [
+    { title, description: title, churchId: church.id, learners: 123456, lessons: 120 },
+  ]);
+  await addRivals(world, church, [
+    ['Maximiliana Wolfeschlegelsteinhausen-Ade', 128450],
+    ...Array(1200).fill(['Jo Li', 10]),
+  ]);
   await setTextSize(page, 200);
   await openAs(page, church.admin, '/marketplace');
   await expect(button(page, /Rechtfertigungslehre/)).toBeVisible();

@@ -3,7 +3,11 @@ import { addRivals, emptyMarketplace, listCourses } from './catalogue';
 const SHELF = [
   ['Faith at Home', 'family', 'Small habits of prayer and Scripture for busy households.'],
   ['Preparing for Baptism', 'baptism', 'What baptism means, and how to tell your story on the day.'],
-  ['Leading a Small Group', 'leadership', 'Ask good questions, share the load, and care for people between meetings.'],
+  [
+    'Leading a Small Group',
+    'leadership',
+    'Ask good questions, share the load, and care for people between meetings.',
+  ],
   ['First Steps with Jesus', 'foundations', 'Grace, prayer and church, for someone who has just begun.'],
   ['Rest and Work', 'other', ''],
 ];

@@ -25,7 +25,12 @@ export function CertificateName() {
         compact
         onPress={() => setEditing(true)}
       />
-      <NameSheet open={editing} title={t('certificates.name.title')} offlineMessage={t('certificates.name.offline')} onClose={() => setEditing(false)} />
+      <NameSheet
+        open={editing}
+        title={t('certificates.name.title')}
+        offlineMessage={t('certificates.name.offline')}
+        onClose={() => setEditing(false)}
+      />
     </View>
   );
 }

@@ -100,7 +100,7 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
         <View className="flex-1 flex-row">
           {(wide || part !== 'lessons') && (
             <View className="flex-1">
-              <ScrollView key={wide ? 'all' : part} keyboardShouldPersistTaps="handled">
+              <ScrollView ref={fields} key={wide ? 'all' : part} keyboardShouldPersistTaps="handled">
                 <View className="gap-6 px-5 pb-6 pt-2">
                   {shows('details') && (
                     <View onLayout={({ nativeEvent }) => (detailsHeight.current = nativeEvent.layout.height)}>

@@ -1,18 +1,16 @@
 import type { Assignment, CourseAudience } from '@pathlamp/domain/assignments';
 import type { Group } from '@pathlamp/domain/groups';
+import { addMonths } from 'date-fns/addMonths';
 import { addYears } from 'date-fns/addYears';
 import Calendar from 'lucide-react-native/icons/calendar';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chips';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { DayPicker, isoDay } from '@/components/ui/DayPicker';
-import { Icon } from '@/components/ui/Icon';
 import { ErrorNotice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
+import { ToggleRow } from '@/components/ui/ToggleRow';
 import { formatDay } from '@/lib/format';
 import { t } from '@/locales';
 import { GroupSearch } from './GroupSearch';
@@ -20,31 +18,25 @@ import { GroupSearch } from './GroupSearch';
 const YEARS_AHEAD = 5;
 
 function DueDate({ value, onChange }: { value: string | null; onChange: (day: string | null) => void }) {
-  const [open, setOpen] = useState(false);
-  function choose(day: string | null) {
-    setOpen(false);
-    onChange(day);
-  }
+  const today = new Date();
   return (
     <View className="overflow-hidden rounded-card border-2 border-line">
-      <Row
+      <ToggleRow
         icon={Calendar}
         title={t('groups.audience.dueDate')}
         detail={value ? formatDay(value) : t('groups.audience.noDueDate')}
-        aria-expanded={open}
-        trailing={<Icon as={open ? ChevronUp : ChevronDown} tone="quiet" size={18} />}
-        onPress={() => setOpen(!open)}
+        value={value !== null}
+        onChange={(due) => onChange(due ? isoDay(addMonths(today, 1)) : null)}
       />
-      {open && (
-        <View className="px-5 pb-2">
+      {value !== null && (
+        <View className="px-5 pb-3">
           <DayPicker
             label={t('groups.audience.dueDate')}
             value={value}
-            earliest={isoDay(new Date())}
-            latest={isoDay(addYears(new Date(), YEARS_AHEAD))}
-            onChange={choose}
+            earliest={isoDay(today)}
+            latest={isoDay(addYears(today, YEARS_AHEAD))}
+            onChange={onChange}
           />
-          {value !== null && <Button label={t('groups.audience.noDueDate')} look="plain" compact onPress={() => choose(null)} />}
         </View>
       )}
     </View>

@@ -7,16 +7,22 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFontScale } from '@/hooks/theme';
 import { dotted, formatCount } from '@/lib/format';
 import { t } from '@/locales';
 
 const MEDALS = 3;
+const MEDAL_SIZE = 30;
+/** From this text size, the words need the avatar's room. */
+const LARGE_TEXT = 1.3;
 
-function Rank({ rank }: { rank: number }) {
+function Rank({ rank, scale }: { rank: number; scale: number }) {
   const medal = rank <= MEDALS;
+  const size = MEDAL_SIZE * Math.sqrt(scale);
   return (
     <View
-      className={clsx('min-h-7.5 min-w-7.5 items-center justify-center rounded-full', medal && 'bg-gold')}
+      className={clsx('items-center justify-center rounded-full', medal && 'bg-gold')}
+      style={{ minWidth: size, minHeight: size }}
     >
       <Text variant="control" tone={medal ? 'night' : 'soft'}>
         {formatCount(rank)}
@@ -40,7 +46,9 @@ function Face({ name, isMe }: BoardRow) {
 export function PlaceRow({ row, onOpen }: { row: BoardRow; onOpen?: (row: BoardRow) => void }) {
   const { rank, name, points, isMe } = row;
   const named = name !== UNNAMED_LEARNER;
-  const you = isMe && t(named ? 'leaderboard.you' : 'leaderboard.youUnnamed');
+  const you = isMe && t('leaderboard.you');
+  const scale = useFontScale();
+  const roomy = scale < LARGE_TEXT;
   const frame = {
     'aria-label': dotted(you, t('leaderboard.row', { rank, name, points })),
     className: clsx(
@@ -49,18 +57,16 @@ export function PlaceRow({ row, onOpen }: { row: BoardRow; onOpen?: (row: BoardR
     ),
     children: (
       <>
-        <View className="max-w-[50%] flex-row flex-wrap items-center justify-center gap-x-2.5">
-          <Rank rank={rank} />
-          <Face {...row} />
-        </View>
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-          <View className="shrink grow basis-[5.5rem]">
-            <Text variant="strong" tone={named || isMe ? 'ink' : 'soft'} numberOfLines={2}>
-              {name}
+        <Rank rank={rank} scale={scale} />
+        {roomy && <Face {...row} />}
+        <View className={clsx('flex-1 flex-row items-center gap-x-3', !roomy && 'flex-wrap')}>
+          <View className="shrink grow">
+            <Text variant="strong" tone={named || isMe ? 'ink' : 'soft'} numberOfLines={isMe ? 1 : undefined}>
+              {isMe && !roomy ? you : name}
             </Text>
-            {you && (
+            {isMe && roomy && (
               <Text variant="meta" tone="soft" numberOfLines={1}>
-                {you}
+                {named ? you : t('leaderboard.youUnnamed')}
               </Text>
             )}
           </View>

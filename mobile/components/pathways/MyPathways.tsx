@@ -81,10 +81,11 @@ function PathwayCard({ pathway, home }: Walk) {
         />
         {done < total && <DueBadge dueOn={dueOn} />}
       </View>
-<View className={wide ? 'flex-row flex-wrap' : 'flex-col'}>{(whole ? steps : glance).map((step) => (
-        <MyStep key={step.id} step={step} pathway={pathway} home={home} />
-      ))}
-</View>
+      <View className={wide ? 'flex-row flex-wrap' : 'flex-col'}>
+        {(whole ? steps : glance).map((step) => (
+          <MyStep key={step.id} step={step} pathway={pathway} home={home} />
+        ))}
+      </View>
       {glance.length < total && (
         <Button
           label={t(whole ? 'groups.pathway.showFewer' : 'groups.pathway.showAll')}
@@ -103,9 +104,9 @@ export function MyPathways({ home }: { home: Home }) {
   if (home.pathways.length === 0) return null;
   return (
     <Section title={t('groups.pathway.yours', { count: home.pathways.length })} icon={Route}>
-        {home.pathways.map((pathway) => (
-          <PathwayCard key={pathway.id} pathway={pathway} home={home} />
-        ))}
+      {home.pathways.map((pathway) => (
+        <PathwayCard key={pathway.id} pathway={pathway} home={home} />
+      ))}
     </Section>
   );
 }

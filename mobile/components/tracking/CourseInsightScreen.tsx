@@ -17,7 +17,6 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useCourseInsight } from '@/hooks/tracking';
-import { dotted, formatCount } from '@/lib/format';
 import { t } from '@/locales';
 import { LeadersOnly } from './LeadersOnly';
 import { LessonChart } from './LessonChart';

@@ -1,24 +1,58 @@
-import type { FollowUp } from '@pathlamp/domain/followUps';
+import { type FollowUp, mayDelete } from '@pathlamp/domain/followUps';
 import type { MemberDetail } from '@pathlamp/domain/tracking';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Trash from 'lucide-react-native/icons/trash';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { RowGroup } from '@/components/ui/Card';
+import { Confirm } from '@/components/ui/Confirm';
+import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useMe } from '@/hooks/me';
+import { useMe, useSelectedChurch } from '@/hooks/me';
+import { useDeleteFollowUp } from '@/hooks/tracking';
 import { dotted } from '@/lib/format';
 import { t } from '@/locales';
 import { Remark } from './Remark';
 import { shortDay } from './wording';
 
+function Delete({ followUp: { id, churchId, memberId } }: { followUp: FollowUp }) {
+  const [asking, setAsking] = useState(false);
+  const erase = useDeleteFollowUp();
+  const close = () => setAsking(false);
+  return (
+    <>
+      <IconButton
+        icon={Trash}
+        label={t('tracking.followUp.delete')}
+        tone="quiet"
+        className="absolute right-1 top-1"
+        onPress={() => setAsking(true)}
+      />
+      <Confirm
+        open={asking}
+        onClose={close}
+        title={t('tracking.followUp.deleteQuestion')}
+        message={t('tracking.followUp.deleteHelp')}
+        confirmLabel={t('tracking.followUp.deleteConfirm')}
+        destructive
+        busy={erase.isPending}
+        error={erase.error}
+        onConfirm={() => erase.mutate({ churchId, userId: memberId, followUpId: id }, { onSuccess: close })}
+      />
+    </>
+  );
+}
+
 function Entry({ followUp, checkAgainOn }: { followUp: FollowUp; checkAgainOn: string | null }) {
+  const church = useSelectedChurch();
   const { leaderName, createdAt, note, resumed } = followUp;
   return (
     <View className="gap-1 p-4">
-      <Text variant="meta">
+      <Text variant="meta" className="pr-8">
         {dotted(leaderName ?? t('tracking.followUp.formerLeader'), shortDay(createdAt))}
       </Text>
       <Text selectable tone={note ? 'ink' : 'soft'}>
@@ -38,6 +72,7 @@ function Entry({ followUp, checkAgainOn }: { followUp: FollowUp; checkAgainOn: s
           />
         ) : null}
       </View>
+      {church && mayDelete(followUp, church) && <Delete followUp={followUp} />}
     </View>
   );
 }

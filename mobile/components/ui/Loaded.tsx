@@ -10,7 +10,7 @@ import { Card } from './Card';
 import { EmptyState } from './EmptyState';
 import { Spinner } from './Spinner';
 
-export function Skeleton({ cards = 3 }: { cards?: number }) {
+function Skeleton({ cards = 3 }: { cards?: number }) {
   return (
     <View className="gap-4">
       {Array.from({ length: cards }, (_, index) => (

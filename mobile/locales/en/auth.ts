@@ -26,6 +26,7 @@ export const auth = {
     title: 'Forgot password?',
     intro: 'Enter your email and we’ll send you a code to choose a new one. Your progress is safe.',
     send: 'Send code',
+    useEarlier: 'If an email from us has already arrived, the link in the newest one still works.',
     haveCode: 'I already have a code',
     checkEmail: 'Check your email',
     sent: 'If this address has an account, we’ve sent it a 6-digit code.',

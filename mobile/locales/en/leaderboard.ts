@@ -3,7 +3,7 @@ export const leaderboard = {
   church: 'Church',
   global: 'Global',
   you: 'You',
-  youUnnamed: 'You · name hidden',
+  youUnnamed: 'You, unnamed',
   yourPlace: 'Your place',
   row: 'Rank {{rank, number}}, {{name}}, {{points, number}} points',
   standing: 'Rank {{rank, number}} · {{points, number}} points',
@@ -14,9 +14,9 @@ export const leaderboard = {
   guide: {
     title: 'How points work',
     lesson: '{{points}} for each lesson',
-    lessonHelp: 'The first time you complete it',
+    lessonHelp: 'Counted once',
     course: '{{points}} for each course',
-    courseHelp: 'When you finish all its lessons',
+    courseHelp: 'When you finish it',
     church: 'Only your church’s own courses count here. In a tie, whoever joined first is ahead.',
     global:
       'Every course counts here. In a tie, whoever signed up first is ahead. You can hide your name in Profile.',

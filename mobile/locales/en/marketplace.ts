@@ -32,10 +32,10 @@ export const marketplace = {
     name: 'Report this name',
     question: 'What is wrong?',
     reasons: {
-      abusive: 'Hateful or abusive',
-      explicit: 'Sexual or violent',
+      abusive: 'Abuse or hate',
+      explicit: 'Explicit',
       spam: 'Spam or a scam',
-      stolen: 'Belongs to someone else',
+      stolen: 'Stolen or fake',
       other: 'Something else',
     },
     note: 'Anything to add? (optional)',

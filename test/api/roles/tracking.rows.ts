@@ -31,6 +31,14 @@ export default {
     OVERSEERS,
     ({ church, course }) => [`/churches/${church.id}/courses/${course.id}/insight`],
   ],
+  'DELETE /churches/:churchId/members/:userId/followups/:followUpId': [
+    OVERSEERS,
+    async ({ church, member }, caller) => {
+      const write = (writer) => writer.post('/followups', { churchId: church.id, memberId: member.id });
+      const { id } = await write(caller).catch(() => write(church.admin));
+      return [`/churches/${church.id}/members/${member.id}/followups/${id}`];
+    },
+  ],
   'POST /followups': [
     OVERSEERS,
     ({ church, member }) => ['/followups', { churchId: church.id, memberId: member.id, note: 'Called.' }],
