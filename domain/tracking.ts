@@ -17,7 +17,6 @@ export function idleCutoff(now: Date) {
 }
 
 export const COURSE_STAGES = ['not-started', 'active', 'completed'] as const;
-type CourseStage = (typeof COURSE_STAGES)[number];
 
 export const memberFilter = z.object({
   status: z.enum(MEMBER_STATUSES, 'Choose on-track, idle or done.').optional(),

@@ -55,7 +55,10 @@ export function createLimiter(pool: pg.Pool): Limiter {
       // Paid in advance, so that guesses sent side by side are counted too.
       await spend(...allowances);
       const result = await attempt();
-      for (const [limit, subject] of allowances) await counterFor(limit).reward(hash('sha256', subject));
+      // The work is done by now, so a refund that fails must not fail the request.
+      await Promise.allSettled(
+        allowances.map(([limit, subject]) => counterFor(limit).reward(hash('sha256', subject))),
+      );
       return result;
     },
   };

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+import './doubles/androidCalendar';
 import { disk } from './doubles/fileSystem';
 import { setNetwork } from './doubles/netinfo';
 

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { churchesApi } from '@pathlamp/domain/churches';
 import { followUpsApi } from '@pathlamp/domain/followUps';
 import { trackingApi } from '@pathlamp/domain/tracking';
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Linking, Platform, Share } from 'react-native';
 import { aMembership } from '../fakes/records';
 import { createFakeServices } from '../fakes/services';
+import { calendarDialog } from './doubles/androidCalendar';
 import { launch, press } from './launch';
 
 const daniel = {
@@ -62,9 +62,8 @@ async function pickDay(date) {
     return fireEvent(screen.getByLabelText('Pick a day'), 'change', {
       nativeEvent: { timestamp: date.getTime() },
     });
-  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => undefined);
+  calendarDialog.mockResolvedValueOnce({ action: 'dateSetAction', timestamp: date.getTime(), utcOffset: 0 });
   await press(/^\d+ \w+ \d{4}$/);
-  await act(async () => open.mock.calls[0][0].onValueChange({}, date));
 }
 
 test('a leader reaches a member through the phone’s own apps, and a refused save keeps the note', async () => {

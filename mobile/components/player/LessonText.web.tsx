@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { FONT_FACES } from '@/constants/fonts.web';
 import { useRelocations } from '@/hooks/lessonTracker';
 import { useReading } from '@/hooks/reading';
@@ -34,9 +34,13 @@ export function LessonText({ tracker, onEnd, ...words }: LessonTextProps) {
   }
 
   const look = useEffectEvent(report);
-  useEffect(() => {
+  // A layout effect, so that the last look comes while the frame is still in the page.
+  useLayoutEffect(() => {
     const timer = setInterval(() => look(), LOOK_EVERY_MS);
-    return () => clearInterval(timer);
+    return () => {
+      clearInterval(timer);
+      look();
+    };
   }, []);
   useRelocations(tracker, goToPlace);
 

@@ -63,7 +63,7 @@ function Player({
           onFullscreenExit={() => setFullScreen(false)}
           style={{ position: 'absolute', width: '100%', height: '100%' }}
         />
-        {(isAudio || !(playback.started || playback.playing)) && <Cover course={course} size="card" />}
+        {(isAudio || !(playback.started || playback.playing)) && <Cover course={course} size="stage" />}
         {!playback.failed && <PlayButtons playback={playback} fades={!isAudio} />}
       </View>
       {playback.failed ? (
@@ -101,7 +101,7 @@ function Player({
 export function Recording(props: RecordingProps) {
   const copy = useHeldFile(props.file);
   const [attempt, setAttempt] = useState(0);
-  if (copy.isPending) return <Cover course={props.course} size="card" />;
+  if (copy.isPending) return <Cover course={props.course} size="stage" />;
   const retry = () => void copy.refetch().then(() => setAttempt(attempt + 1));
   return <Player key={attempt} {...props} copy={copy.data} onRetry={retry} />;
 }
