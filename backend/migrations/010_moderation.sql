@@ -1,6 +1,15 @@
--- No foreign key: the operator can trace copies after their source is deleted.
-ALTER TABLE courses ADD copied_from_id uuid;
-CREATE INDEX courses_by_source ON courses (copied_from_id) WHERE copied_from_id IS NOT NULL;
+-- A block is of a church, or of the author of an independent course.
+CREATE TABLE blocks (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  church_id uuid REFERENCES churches ON DELETE CASCADE,
+  author_id uuid REFERENCES users ON DELETE CASCADE,
+  publisher_id uuid NOT NULL GENERATED ALWAYS AS (coalesce(church_id, author_id)) STORED,
+  -- An independent author's name is never shown, so they are listed by the course that led to the block.
+  course_title text NOT NULL,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (user_id, publisher_id)
+);
+CREATE INDEX blocks_by_author ON blocks (author_id);
 
 CREATE TYPE report_reason AS ENUM ('abusive', 'explicit', 'spam', 'stolen', 'other');
 

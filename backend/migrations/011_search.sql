@@ -1,3 +1,31 @@
+-- Every search reads the list of pending entries whole, so it is kept short.
+CREATE INDEX courses_by_title_word ON courses USING gin (title_words) WITH (gin_pending_list_limit = 64)
+  WHERE visibility = 'public';
+CREATE INDEX courses_by_word ON courses USING gin (all_words) WITH (gin_pending_list_limit = 256)
+  WHERE visibility = 'public';
+CREATE INDEX courses_most_taken ON courses (learner_count, id) WHERE visibility = 'public';
+CREATE INDEX courses_most_taken_by_topic ON courses (topic, learner_count, id) WHERE visibility = 'public';
+
+-- Every word that a public course has used. It only proposes spellings and is never shown, so an old word is harmless.
+CREATE TABLE known_words (word text COLLATE "C" PRIMARY KEY);
+
+-- A word's first four letters, less each in turn. Two words that are one typo apart share one of these.
+CREATE FUNCTION typo_keys(word text) RETURNS text[] LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN ARRAY[substr(word, 2, 3), left(word, 1) || substr(word, 3, 2), left(word, 2) || substr(word, 4, 1), left(word, 3)];
+
+CREATE INDEX known_words_by_typo_key ON known_words USING gin (typo_keys(word)) WITH (fastupdate = off);
+
+-- A tsvector is sorted, so two authors who publish the same new words can't deadlock.
+CREATE FUNCTION learn_words() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO known_words SELECT word FROM unnest(tsvector_to_array(NEW.all_words)) word WHERE length(word) >= 3
+  ON CONFLICT DO NOTHING;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER learn_words AFTER INSERT OR UPDATE OF title, description, visibility ON courses
+FOR EACH ROW WHEN (NEW.visibility = 'public') EXECUTE FUNCTION learn_words();
+
 -- The eight longest words of a search. Punctuation counts only when nothing else was typed.
 CREATE FUNCTION sought_words(typed text) RETURNS text[] LANGUAGE plpgsql IMMUTABLE STRICT AS $$
 DECLARE
@@ -30,19 +58,6 @@ BEGIN
          LATERAL (SELECT length(replace(shape, '_', '')) >= 4) kept (unfinished))
   SELECT DISTINCT search_term(left(word, letters), unfinished) FROM nearby JOIN shapes ON word LIKE pattern COLLATE "C";
 END $$;
-
--- A block is of a church, or of the author of an independent course.
-CREATE TABLE blocks (
-  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  church_id uuid REFERENCES churches ON DELETE CASCADE,
-  author_id uuid REFERENCES users ON DELETE CASCADE,
-  publisher_id uuid NOT NULL GENERATED ALWAYS AS (coalesce(church_id, author_id)) STORED,
-  -- An independent author's name is never shown, so they are listed by the course that led to the block.
-  course_title text NOT NULL,
-  created_at timestamptz NOT NULL,
-  PRIMARY KEY (user_id, publisher_id)
-);
-CREATE INDEX blocks_by_author ON blocks (author_id);
 
 -- The most taken public courses in one tier of a search.
 --   1: the title has every word    3: the title has every word, allowing for typos

@@ -1,6 +1,11 @@
 -- Progress is recorded by functions so that a write takes one round trip.
--- Every transaction locks in this order: church, course, learner, enrollments, users by id,
+-- Every transaction locks in this order: account, church, course, learner, enrollments, users by id,
 -- memberships, the course's counters.
+
+-- Shared by a person's keyed writes, and exclusive while their account is deleted.
+CREATE FUNCTION lock_account(account uuid, exclusive boolean) RETURNS void LANGUAGE sql
+RETURN CASE WHEN exclusive THEN pg_advisory_xact_lock(50, uuid_hash(account))
+            ELSE pg_advisory_xact_lock_shared(50, uuid_hash(account)) END;
 
 -- Shared for learners' writes, exclusive for changes to the course or its lessons.
 CREATE FUNCTION lock_course(course uuid, exclusive boolean) RETURNS void LANGUAGE sql

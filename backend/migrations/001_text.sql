@@ -11,6 +11,10 @@ RETURN normalize(
     'øđðłħıςیىک‘’ʼʻ“”„«»‐–—', 'oddlhiσييك''''''''"""""---'),
   'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), NFC);
 
+-- A name is also found without its apostrophes and punctuation.
+CREATE FUNCTION fold_name(name text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN translate(fold_text(coalesce(name, '')), '-,.''', '   ');
+
 -- Each symbol is a word of its own. Scripts that put no spaces between words (Chinese, Japanese, Thai and
 -- their neighbours, and Korean compounds) become overlapping pairs: ABC gives A, AB, BC and C.
 CREATE FUNCTION split_words(folded text) RETURNS text[] LANGUAGE sql IMMUTABLE PARALLEL SAFE
@@ -28,33 +32,6 @@ RETURN ARRAY(
 CREATE FUNCTION words_of(content text) RETURNS tsvector LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN array_to_tsvector(split_words(regexp_replace(fold_text(content) COLLATE "C", '([^ '']+)''([^ '']+)', '\& \1\2', 'g')));
 
-ALTER TABLE courses
-  ADD title_words tsvector NOT NULL GENERATED ALWAYS AS (words_of(title)) STORED,
-  ADD all_words tsvector NOT NULL GENERATED ALWAYS AS (words_of(title || ' ' || description)) STORED;
-
--- Every search reads the list of pending entries whole, so it is kept short.
-CREATE INDEX courses_by_title_word ON courses USING gin (title_words) WITH (gin_pending_list_limit = 64)
-  WHERE visibility = 'public';
-CREATE INDEX courses_by_word ON courses USING gin (all_words) WITH (gin_pending_list_limit = 256)
-  WHERE visibility = 'public';
-CREATE INDEX courses_most_taken_by_topic ON courses (topic, learner_count, id) WHERE visibility = 'public';
-
--- Every word that a public course has used. It only proposes spellings and is never shown, so an old word is harmless.
-CREATE TABLE known_words (word text COLLATE "C" PRIMARY KEY);
-
--- A word's first four letters, less each in turn. Two words that are one typo apart share one of these.
-CREATE FUNCTION typo_keys(word text) RETURNS text[] LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN ARRAY[substr(word, 2, 3), left(word, 1) || substr(word, 3, 2), left(word, 2) || substr(word, 4, 1), left(word, 3)];
-
-CREATE INDEX known_words_by_typo_key ON known_words USING gin (typo_keys(word)) WITH (fastupdate = off);
-
--- A tsvector is sorted, so two authors who publish the same new words can't deadlock.
-CREATE FUNCTION learn_words() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  INSERT INTO known_words SELECT word FROM unnest(tsvector_to_array(NEW.all_words)) word WHERE length(word) >= 3
-  ON CONFLICT DO NOTHING;
-  RETURN NULL;
-END $$;
-
-CREATE TRIGGER learn_words AFTER INSERT OR UPDATE OF title, description, visibility ON courses
-FOR EACH ROW WHEN (NEW.visibility = 'public') EXECUTE FUNCTION learn_words();
+-- Timestamps nested in JSON get the same form as those that the driver parses.
+CREATE FUNCTION iso(moment timestamptz) RETURNS text LANGUAGE sql STABLE PARALLEL SAFE
+RETURN to_char(moment AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');

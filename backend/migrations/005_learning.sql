@@ -6,12 +6,15 @@ CREATE TABLE enrollments (
   church_id uuid REFERENCES churches,
   started_at timestamptz NOT NULL,
   last_activity_at timestamptz NOT NULL,
+  -- Indexing the day and not the moment leaves every index alone on all but a learner's first write of a day.
+  active_on date NOT NULL GENERATED ALWAYS AS ((last_activity_at AT TIME ZONE 'UTC')::date) STORED,
   completed_at timestamptz,
   completed_lessons integer NOT NULL DEFAULT 0,
   percent integer NOT NULL DEFAULT 0,
   UNIQUE (user_id, course_id)
 ) WITH (fillfactor = 85);
 CREATE INDEX enrollments_by_course ON enrollments (course_id, church_id);
+CREATE INDEX enrollments_by_day ON enrollments (church_id, active_on) WHERE church_id IS NOT NULL;
 
 CREATE TABLE lesson_progress (
   enrollment_id uuid NOT NULL REFERENCES enrollments ON DELETE CASCADE,
@@ -70,9 +73,25 @@ CREATE TABLE activity_days (
   FOREIGN KEY (church_id, user_id) REFERENCES memberships ON DELETE CASCADE
 );
 
--- Which courses each current member is meant to take, and since when.
-CREATE VIEW assignments AS
-SELECT m.church_id, m.user_id, c.id AS course_id, greatest(m.joined_at, c.published_at) AS assigned_at
-FROM memberships m
-JOIN courses c ON c.church_id = m.church_id
-WHERE m.left_at IS NULL AND c.visibility <> 'draft';
+-- The rows of one gathering share their lesson, marker and moment.
+CREATE TABLE attendance (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  lesson_id uuid NOT NULL REFERENCES lessons ON DELETE CASCADE,
+  church_id uuid NOT NULL REFERENCES churches,
+  marked_by uuid REFERENCES users ON DELETE SET NULL,
+  marked_at timestamptz NOT NULL,
+  PRIMARY KEY (user_id, lesson_id, marked_at)
+);
+CREATE INDEX attendance_by_church ON attendance (church_id, marked_at, lesson_id, marked_by);
+CREATE INDEX attendance_by_lesson ON attendance (lesson_id);
+CREATE INDEX attendance_by_marker ON attendance (marked_by);
+
+CREATE FUNCTION list_completed_courses() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.completed_course_ids := ARRAY(
+    SELECT course_id FROM enrollments
+    WHERE user_id = NEW.user_id AND church_id = NEW.church_id AND completed_at IS NOT NULL);
+  RETURN NEW;
+END $$;
+CREATE TRIGGER completed_courses_counted BEFORE INSERT OR UPDATE OF completed_courses ON memberships
+FOR EACH ROW WHEN (NEW.completed_courses > 0) EXECUTE FUNCTION list_completed_courses();

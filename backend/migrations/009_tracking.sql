@@ -1,8 +1,3 @@
--- Indexing the day and not the moment leaves every index alone on all but a learner's first write of a day.
-ALTER TABLE enrollments
-  ADD active_on date NOT NULL GENERATED ALWAYS AS ((last_activity_at AT TIME ZONE 'UTC')::date) STORED;
-CREATE INDEX enrollments_by_day ON enrollments (church_id, active_on) WHERE church_id IS NOT NULL;
-
 -- A church's enrollments, counted by course and by the day of their last activity.
 -- A count may be spread over several rows: only their sum means anything.
 CREATE TABLE enrollment_tallies (
@@ -39,3 +34,18 @@ CREATE TRIGGER retallied AFTER UPDATE ON enrollments FOR EACH ROW
 WHEN (OLD.active_on <> NEW.active_on OR OLD.church_id IS DISTINCT FROM NEW.church_id
       OR OLD.completed_at IS DISTINCT FROM NEW.completed_at)
 EXECUTE FUNCTION retally();
+
+-- The parts of a member's status that are the same for a whole church. As functions they are planned
+-- once, and set up only when a row needs them.
+
+CREATE FUNCTION courses_for_everyone(church uuid, cutoff timestamptz) RETURNS uuid[] LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN ARRAY(SELECT DISTINCT course_id FROM course_audiences
+               WHERE church_id = church AND group_id IS NULL AND since <= cutoff);
+END $$;
+
+CREATE FUNCTION people_with_group_courses(church uuid, cutoff timestamptz) RETURNS SETOF uuid LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN QUERY SELECT user_id FROM group_members WHERE group_id = ANY(ARRAY(
+    SELECT group_id FROM course_audiences WHERE church_id = church AND group_id IS NOT NULL AND since <= cutoff));
+END $$;

@@ -1,11 +1,3 @@
-ALTER TABLE courses
-  -- Null until a leader chooses: the course then follows its pathways or, with none, is for everyone.
-  ADD audience audience,
-  ADD group_ids uuid[] NOT NULL DEFAULT '{}',
-  ADD due_on date,
-  -- This and course_reach hold whom those choices reach, and since when. Null if not everyone.
-  ADD for_everyone_since timestamptz DEFAULT '-infinity';
-
 CREATE TABLE course_reach (
   course_id uuid NOT NULL REFERENCES courses ON DELETE CASCADE,
   group_id uuid NOT NULL REFERENCES groups ON DELETE CASCADE,
@@ -39,13 +31,14 @@ CREATE FUNCTION spread_assignments(church uuid, moment timestamptz) RETURNS void
   WHERE c.id = chosen.course_id AND chosen.for_everyone = (c.for_everyone_since IS NULL)
 $$;
 
-CREATE OR REPLACE VIEW course_audiences AS
+-- Whom each published course is meant for, and since when. A null group stands for everyone.
+CREATE VIEW course_audiences AS
 SELECT c.church_id, c.id AS course_id, r.group_id, greatest(c.published_at, c.for_everyone_since, r.since) AS since
 FROM courses c LEFT JOIN course_reach r ON r.course_id = c.id AND c.for_everyone_since IS NULL
 WHERE c.visibility <> 'draft' AND coalesce(c.for_everyone_since, r.since) IS NOT NULL;
 
 -- The same, member by member. It has no GROUP BY, so a question about one member reads only their rows.
-CREATE OR REPLACE VIEW assignments AS
+CREATE VIEW assignments AS
 SELECT m.church_id, m.user_id, c.id AS course_id, greatest(m.joined_at, c.published_at, reach.since) AS assigned_at
 FROM memberships m
 JOIN courses c ON c.church_id = m.church_id,

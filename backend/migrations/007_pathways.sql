@@ -1,5 +1,3 @@
-CREATE TYPE audience AS ENUM ('everyone', 'groups', 'optional');
-
 CREATE TABLE pathways (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   church_id uuid NOT NULL REFERENCES churches,
@@ -33,8 +31,7 @@ CREATE INDEX milestones_reached_by_marker ON milestones_reached (marked_by);
 
 CREATE TABLE pathway_steps (
   pathway_id uuid NOT NULL REFERENCES pathways ON DELETE CASCADE,
-  -- Counts from 1. Where people stand is reckoned with one bit of a bigint for each step.
-  position integer NOT NULL CHECK (position BETWEEN 1 AND 62),
+  position integer NOT NULL,
   course_id uuid REFERENCES courses ON DELETE CASCADE,
   milestone_id uuid REFERENCES milestones,
   id uuid NOT NULL GENERATED ALWAYS AS (coalesce(course_id, milestone_id)) STORED,

@@ -1,6 +1,3 @@
--- Set by the operator.
-ALTER TABLE users ADD hidden_from_board boolean NOT NULL DEFAULT false;
-
 CREATE INDEX users_by_rank ON users (total_points DESC, created_at, id) WHERE NOT hidden_from_board;
 CREATE INDEX memberships_by_rank ON memberships (church_id, points DESC, joined_at, user_id) WHERE left_at IS NULL;
 
@@ -70,8 +67,3 @@ BEGIN
   SELECT board, points, sum(people) FROM moved GROUP BY board, points HAVING sum(people) <> 0 ORDER BY board, points
   ON CONFLICT (board, points) DO UPDATE SET people = tally.people + excluded.people;
 END $$;
-
-INSERT INTO score_changes
-SELECT global_board(), total_points, 1, entry_day(created_at) FROM users
-UNION ALL
-SELECT church_id, points, 1, entry_day(joined_at) FROM memberships WHERE left_at IS NULL;

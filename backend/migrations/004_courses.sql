@@ -1,15 +1,22 @@
 CREATE TYPE media_type AS ENUM ('none', 'image', 'video', 'audio', 'pdf');
 CREATE TYPE course_topic AS ENUM ('foundations', 'baptism', 'leadership', 'theology', 'family', 'other');
 CREATE TYPE course_visibility AS ENUM ('draft', 'church', 'public');
+CREATE TYPE audience AS ENUM ('everyone', 'groups', 'optional');
 
 CREATE TABLE media (
   key text PRIMARY KEY,
   owner_id uuid REFERENCES users ON DELETE SET NULL,
   media_type media_type NOT NULL,
   bytes integer NOT NULL,
-  created_at timestamptz NOT NULL
+  duration_sec integer,
+  created_at timestamptz NOT NULL,
+  -- Until a file has been saved in a course, only a draft on its owner's device points to it.
+  was_attached boolean NOT NULL DEFAULT false,
+  -- Since when no course or lesson has used it, as far as the hourly sweep has seen.
+  unused_since timestamptz
 );
 CREATE INDEX media_by_owner ON media (owner_id);
+CREATE INDEX media_unused ON media (unused_since) WHERE unused_since IS NOT NULL;
 
 CREATE TABLE courses (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -23,6 +30,16 @@ CREATE TABLE courses (
   allows_copies boolean NOT NULL DEFAULT false,
   -- The credit on a copy is a snapshot, so that it outlives the source.
   copied_from jsonb,
+  -- No foreign key: the operator can trace copies after their source is deleted.
+  copied_from_id uuid,
+  -- Null until a leader chooses: the course then follows its pathways or, with none, is for everyone.
+  audience audience,
+  group_ids uuid[] NOT NULL DEFAULT '{}',
+  due_on date,
+  -- This and course_reach hold whom those choices reach, and since when. Null if not everyone.
+  for_everyone_since timestamptz DEFAULT '-infinity',
+  title_words tsvector NOT NULL GENERATED ALWAYS AS (words_of(title)) STORED,
+  all_words tsvector NOT NULL GENERATED ALWAYS AS (words_of(title || ' ' || description)) STORED,
   lesson_count integer NOT NULL DEFAULT 0,
   length_sec integer NOT NULL DEFAULT 0,
   learner_count integer NOT NULL DEFAULT 0,
@@ -37,7 +54,7 @@ CREATE TABLE courses (
 CREATE INDEX courses_by_church ON courses (church_id);
 CREATE INDEX courses_by_author ON courses (author_id);
 CREATE INDEX courses_by_cover ON courses (cover_key) WHERE cover_key IS NOT NULL;
-CREATE INDEX courses_most_taken ON courses (learner_count, id) WHERE visibility = 'public';
+CREATE INDEX courses_by_source ON courses (copied_from_id) WHERE copied_from_id IS NOT NULL;
 
 CREATE TABLE lessons (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -1,26 +1,3 @@
--- Timestamps nested in JSON get the same form as those that the driver parses.
-CREATE FUNCTION iso(moment timestamptz) RETURNS text LANGUAGE sql STABLE PARALLEL SAFE
-RETURN to_char(moment AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
-
-CREATE TABLE users (
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  email text UNIQUE,
-  email_verified_at timestamptz,
-  password_hash text,
-  display_name text,
-  shows_name_globally boolean NOT NULL DEFAULT true,
-  total_points integer NOT NULL DEFAULT 0,
-  created_at timestamptz NOT NULL
-);
-
-CREATE TABLE sessions (
-  token_digest bytea PRIMARY KEY,
-  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  created_at timestamptz NOT NULL,
-  expires_at timestamptz NOT NULL
-);
-CREATE INDEX sessions_by_user ON sessions (user_id);
-
 CREATE TABLE churches (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL,
@@ -45,11 +22,19 @@ CREATE TABLE memberships (
   joined_at timestamptz NOT NULL,
   left_at timestamptz,
   removed boolean NOT NULL DEFAULT false,
-  -- These three sum up the member's enrollments in this church, so that status needs no join.
+  shares_contact boolean NOT NULL DEFAULT false,
+  phone text,
+  -- A member list is filtered and sorted with no join, so the rest repeats what it needs from other tables.
+  folded_name text COLLATE "C" NOT NULL DEFAULT '',
   last_activity_at timestamptz,
   open_courses integer NOT NULL DEFAULT 0,
   completed_courses integer NOT NULL DEFAULT 0,
-  PRIMARY KEY (church_id, user_id)
+  completed_course_ids uuid[] NOT NULL DEFAULT '{}',
+  followed_up_at timestamptz,
+  check_again_on date,
+  check_again_at timestamptz,
+  PRIMARY KEY (church_id, user_id),
+  CHECK (shares_contact OR phone IS NULL)
 ) WITH (fillfactor = 85);
 CREATE INDEX memberships_by_user ON memberships (user_id);
 
@@ -77,23 +62,33 @@ CREATE TABLE follow_ups (
   leader_id uuid REFERENCES users ON DELETE SET NULL,
   member_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   note text NOT NULL,
-  created_at timestamptz NOT NULL
+  check_again_on date,
+  -- When that day begins for the leader who chose it.
+  check_again_at timestamptz,
+  created_at timestamptz NOT NULL,
+  -- Orders follow-ups that share a moment.
+  sequence bigint GENERATED ALWAYS AS IDENTITY
 );
 CREATE INDEX follow_ups_by_member ON follow_ups (member_id, church_id, created_at);
 CREATE INDEX follow_ups_by_leader ON follow_ups (leader_id);
 
-CREATE TABLE idempotency_keys (
-  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  key text NOT NULL,
-  request_digest bytea NOT NULL,
-  reply json,
-  created_at timestamptz NOT NULL,
-  PRIMARY KEY (user_id, key)
-);
+CREATE FUNCTION name_membership() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.folded_name := fold_name((SELECT display_name FROM users WHERE id = NEW.user_id));
+  RETURN NEW;
+END $$;
+CREATE TRIGGER named BEFORE INSERT ON memberships FOR EACH ROW EXECUTE FUNCTION name_membership();
 
--- The columns are those that rate-limiter-flexible expects, in its order.
-CREATE UNLOGGED TABLE rate_limits (
-  key varchar(255) PRIMARY KEY,
-  points integer NOT NULL DEFAULT 0,
-  expire bigint
+CREATE FUNCTION rename_memberships() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE memberships SET folded_name = fold_name(NEW.display_name) WHERE user_id = NEW.id;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER renamed AFTER UPDATE OF display_name ON users
+FOR EACH ROW WHEN (OLD.display_name IS DISTINCT FROM NEW.display_name) EXECUTE FUNCTION rename_memberships();
+
+CREATE TABLE notices (
+  church_id uuid PRIMARY KEY REFERENCES churches,
+  text text NOT NULL,
+  posted_at timestamptz NOT NULL
 );
