@@ -1,6 +1,7 @@
 import { API_HEADER } from '@pathlamp/domain/endpoint';
 import express, { type RequestHandler } from 'express';
 import type { Services } from './context';
+import { appLinks } from './middleware/appLinks';
 import { replyWithError } from './middleware/errors';
 import { logRequests } from './middleware/requestLog';
 import { securityHeaders } from './middleware/securityHeaders';
@@ -28,6 +29,7 @@ export function createApp(services: Services, webApp?: RequestHandler) {
   mountRoutes(api, [...routes, openApiRoute(routes)], services);
   app.use('/api', api, refuseUnknown);
 
+  app.use('/.well-known', appLinks(services.settings), refuseUnknown);
   if (webApp) app.use(webApp);
   app.use(refuseUnknown);
   app.use(replyWithError);

@@ -27,6 +27,19 @@ const signingKey = z.string().transform((pem, context) => {
   }
 });
 
+const fingerprints = z
+  .string()
+  .transform((list) =>
+    list
+      .toUpperCase()
+      .split(/[\s,]+/)
+      .filter(Boolean),
+  )
+  .refine(
+    (list) => list.every((fingerprint) => /^([\dA-F]{2}:){31}[\dA-F]{2}$/.test(fingerprint)),
+    'must be SHA-256 fingerprints such as 14:6D:…:E5, parted by commas',
+  );
+
 const fields = z.object({
   DATABASE_URL: required.regex(
     /^postgres(ql)?:\/\//,
@@ -50,6 +63,13 @@ const fields = z.object({
   APPLE_TEAM_ID: z.string().optional(),
   APPLE_KEY_ID: z.string().optional(),
   APPLE_PRIVATE_KEY: signingKey.optional(),
+  APP_ID: z.string().default('org.pathlamp.app'),
+  IOS_TEAM_ID: z
+    .string()
+    .toUpperCase()
+    .regex(/^[A-Z\d]{10}$/, 'must be 10 letters and digits')
+    .optional(),
+  ANDROID_CERT_SHA256: fingerprints.optional(),
   MEDIA_QUOTA_MB: wholeNumber(1, 100_000_000).default(20_480),
   TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error').default('info'),

@@ -1,11 +1,11 @@
-import { type Html, html } from '../backend/platform/html';
+import { html, type Markup } from '@pathlamp/domain/html';
 
 export interface Person {
   name: string;
   email: string;
 }
 
-function page(title: string, content: Html) {
+function page(title: string, content: Markup) {
   return html`<!doctype html>
     <html lang="en">
       <meta charset="utf-8" />

@@ -4,6 +4,7 @@ import { type Role, ROLES } from './churches';
 import type { Course } from './courses';
 import { endpoint, type Page, replies } from './endpoint';
 import { cursor, id, line } from './fields';
+import { churchScope } from './groups';
 import type { FollowUp } from './followUps';
 
 export const MEMBER_STATUSES = ['on-track', 'idle', 'done'] as const;
@@ -118,7 +119,6 @@ export interface CourseInsight extends CourseCounts {
   lessons: LessonStop[];
 }
 
-const scope = z.object({ churchId: id, groupId: id.optional() });
 const filtered = memberFilter.extend({ churchId: id });
 
 export const trackingApi = {
@@ -126,14 +126,14 @@ export const trackingApi = {
     method: 'GET',
     path: '/churches/:churchId/dashboard',
     access: 'overseer',
-    input: scope,
+    input: churchScope,
     reply: replies<Dashboard>(),
   }),
   activity: endpoint({
     method: 'GET',
     path: '/churches/:churchId/activity',
     access: 'overseer',
-    input: scope,
+    input: churchScope,
     reply: replies<{ weeks: ActivityWeek[] }>(),
   }),
   members: endpoint({
@@ -154,14 +154,14 @@ export const trackingApi = {
     method: 'GET',
     path: '/churches/:churchId/members/:userId',
     access: 'overseer',
-    input: scope.extend({ userId: id }),
+    input: churchScope.extend({ userId: id }),
     reply: replies<MemberDetail>(),
   }),
   courseInsight: endpoint({
     method: 'GET',
     path: '/churches/:churchId/courses/:courseId/insight',
     access: 'overseer',
-    input: scope.extend({ courseId: id }),
+    input: churchScope.extend({ courseId: id }),
     reply: replies<CourseInsight>(),
   }),
 };

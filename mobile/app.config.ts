@@ -1,4 +1,7 @@
+// Lets this file import a plugin written in TypeScript.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { withoutMediaBackup } from './plugins/withoutMediaBackup';
 
 const DUSK = '#16213E';
 
@@ -65,4 +68,4 @@ const config: ExpoConfig = {
   extra: { publicUrl: PUBLIC_URL },
 };
 
-export default config;
+export default withoutMediaBackup(config);

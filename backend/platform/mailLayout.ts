@@ -1,4 +1,4 @@
-import { html } from './html';
+import { html } from '@pathlamp/domain/html';
 
 export interface Letter {
   subject: string;

@@ -1,11 +1,11 @@
+import { css, html } from '@pathlamp/domain/html';
 import type { ChurchReport } from '@pathlamp/domain/reports';
 import { type ActivityWeek, headcount } from '@pathlamp/domain/tracking';
-import { dotted, formatCount, formatDay } from '@/lib/format';
+import { dotted, formatCount, formatDay, isoDay } from '@/lib/format';
 import { t } from '@/locales';
-import { css, html } from './markup';
 import type { Stationery } from './paper';
 import { INKS } from './parts';
-import { dayStamp, describePeriod, type Period } from './periods';
+import { describePeriod, type Period } from './periods';
 import { type Block, figuresBlock, heading, reportFile } from './report';
 import type { Table } from './table';
 
@@ -119,8 +119,8 @@ function courseTable({ courses }: ChurchReport, allTime: boolean): Table {
 export function churchReportFile(report: ChurchReport, period: Period, { paper }: Stationery) {
   const { churchName, groupNames, preparedAt } = report;
   const kind = t(groupNames.length > 0 ? 'reports.church.groupTitle' : 'reports.church.title');
-  const to = dayStamp(period.to ?? preparedAt);
-  const days = period.from ? t('reports.church.span', { from: dayStamp(period.from), to }) : to;
+  const to = isoDay(period.to ?? preparedAt);
+  const days = period.from ? t('reports.church.span', { from: isoDay(period.from), to }) : to;
   const groups = groupNames.join(', ');
   return reportFile(
     [kind, groups || churchName, days],

@@ -1,10 +1,9 @@
+import { css, html } from '@pathlamp/domain/html';
 import type { MemberCourse, MemberDetail } from '@pathlamp/domain/tracking';
-import { dotted, formatDay } from '@/lib/format';
+import { dotted, formatDay, isoDay } from '@/lib/format';
 import { t } from '@/locales';
-import { css, html } from './markup';
 import type { Stationery } from './paper';
 import { INKS } from './parts';
-import { dayStamp } from './periods';
 import { figuresBlock, reportFile } from './report';
 import type { CourseRow } from './table';
 
@@ -96,7 +95,7 @@ export function memberReportFile({ member, churchName, preparedAt }: MemberRepor
     { label: t('reports.member.status'), width: 62 },
   ];
   return reportFile(
-    [kind, member.displayName, dayStamp(preparedAt)],
+    [kind, member.displayName, isoDay(preparedAt)],
     {
       kind,
       subject: member.displayName,

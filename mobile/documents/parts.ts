@@ -1,8 +1,8 @@
+import { css, html, type Markup } from '@pathlamp/domain/html';
 import { create as createQr } from 'qrcode';
 import { LAMP_PATHS } from '@/constants/lamp';
 import { FIXED_COLORS, PALETTES } from '@/constants/theme';
 import type { ExportFile, PageSize } from '@/services/exports/types';
-import { css, html, type Markup } from './markup';
 import { fontSizeFor, LEADING, type TextBox } from './measure';
 
 export const INKS = { ...PALETTES.light, ...FIXED_COLORS };

@@ -47,6 +47,3 @@ export function describePeriod({ from, to }: Period, now: string) {
 }
 
 /** As 2027-07-03, so that files sort by date. */
-export function dayStamp(moment: Date | string) {
-  return format(moment, 'yyyy-MM-dd');
-}

@@ -1,7 +1,7 @@
+import { css, html, type Markup } from '@pathlamp/domain/html';
 import { formatCount, formatDay } from '@/lib/format';
 import { t } from '@/locales';
 import type { ExportFile, PageSize } from '@/services/exports/types';
-import { css, html, type Markup } from './markup';
 import { contentSize, fitted, INKS, lampMark, pdfFile } from './parts';
 import { splitTable, type Table, tableStyles } from './table';
 

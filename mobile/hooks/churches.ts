@@ -5,7 +5,6 @@ import { keyOf, refresh } from '@/services/account/queries';
 import { useChangeMe, useSelectChurch } from './me';
 import { usePages, useRead, useWrite } from './requests';
 import { useAccount } from './services';
-import { unlessRefused } from './tracking';
 
 /** A change of membership can change any screen. */
 function useRefreshEverything() {
@@ -47,11 +46,11 @@ export function useLeaveChurch() {
 }
 
 export function useInvitePreview(code: string) {
-  return unlessRefused(useRead(churchesApi.previewInvite, { code }));
+  return useRead(churchesApi.previewInvite, { code });
 }
 
 export function useChurch(churchId: string) {
-  return unlessRefused(useRead(churchesApi.get, { churchId }));
+  return useRead(churchesApi.get, { churchId });
 }
 
 export function useUpdateChurch() {
@@ -85,7 +84,7 @@ export function useRemoveMember() {
 }
 
 export function useRemovedMembers(churchId: string) {
-  return unlessRefused(usePages(churchesApi.removedMembers, { churchId }));
+  return usePages(churchesApi.removedMembers, { churchId });
 }
 
 export function useLetBackIn() {

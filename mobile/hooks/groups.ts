@@ -8,7 +8,7 @@ import { useMe } from './me';
 import { usePages, useRead, useWrite } from './requests';
 import { useAccount } from './services';
 import { useTicks } from './ticks';
-import { unlessRefused, useMembers } from './tracking';
+import { useMembers } from './tracking';
 
 /** A write that rearranges a church, which can change any screen. */
 export function useRearrange<E extends Endpoint>(endpoint: E) {
@@ -22,8 +22,8 @@ export function useMembership(churchId: string | undefined) {
 
 export const useLeadsChurch = (churchId: string | undefined) => leads(useMembership(churchId)?.role);
 
-export const useGroups = (churchId: string) => unlessRefused(useRead(groupsApi.list, { churchId }));
-export const useGroup = (groupId: string) => unlessRefused(useRead(groupsApi.get, { groupId }));
+export const useGroups = (churchId: string) => useRead(groupsApi.list, { churchId });
+export const useGroup = (groupId: string) => useRead(groupsApi.get, { groupId });
 export const useCreateGroup = () => useRearrange(groupsApi.create);
 export const useRenameGroup = () => useRearrange(groupsApi.rename);
 export const useRemoveGroup = () => useRearrange(groupsApi.remove);
@@ -35,7 +35,7 @@ export function useRoll(churchId: string, groupId: string | undefined, search: s
 }
 
 export function useCandidates(groupId: string, search: string) {
-  return unlessRefused(usePages(groupsApi.candidates, { groupId, query: useDebounced(search) }));
+  return usePages(groupsApi.candidates, { groupId, query: useDebounced(search) });
 }
 
 export function useAdmissions(groupId: string) {

@@ -5,12 +5,11 @@ import { useRearrange } from './groups';
 import { usePages, useRead } from './requests';
 import { useAccount } from './services';
 import { useTicks } from './ticks';
-import { unlessRefused } from './tracking';
 
 export const usePathways = (churchId: string, groupId?: string) =>
   useRead(pathwaysApi.list, { churchId, groupId });
 export const usePathway = (pathwayId: string, groupId?: string) =>
-  unlessRefused(useRead(pathwaysApi.get, { pathwayId, groupId }));
+  useRead(pathwaysApi.get, { pathwayId, groupId });
 export const useCreatePathway = () => useRearrange(pathwaysApi.create);
 export const useUpdatePathway = () => useRearrange(pathwaysApi.update);
 export const useRemovePathway = () => useRearrange(pathwaysApi.remove);

@@ -17,6 +17,12 @@ function steer(player: VideoPlayer, properties: Partial<VideoPlayer>) {
   Object.assign(player, properties);
 }
 
+/** On iOS, setting a rate also starts the player. */
+function setRate(player: VideoPlayer, playbackRate: number, { paused }: { paused: boolean }) {
+  steer(player, { playbackRate });
+  if (paused) player.pause();
+}
+
 /** Plays a recording from the tracker's place, and tells the tracker what plays. */
 export function usePlayback(
   source: VideoSource,
@@ -25,15 +31,15 @@ export function usePlayback(
 ) {
   const rate = usePreferences((preferences) => preferences.playbackRate);
   const duration = useStore(tracker.state, (state) => state.durationSec);
-  const player = useVideoPlayer(source, (created) =>
+  const player = useVideoPlayer(source, (created) => {
     steer(created, {
       timeUpdateEventInterval: 0.5,
-      playbackRate: rate,
       preservesPitch: true,
       staysActiveInBackground: inBackground,
       showNowPlayingNotification: inBackground,
-    }),
-  );
+    });
+    setRate(created, rate, { paused: true });
+  });
   const savedSecond = () => startingSecond(tracker.place().positionSec, tracker.state.getState().durationSec);
   const [second = savedSecond(), setSecond] = useState<number>();
   const [status, setStatus] = useState<VideoPlayerStatus>('loading');
@@ -70,6 +76,8 @@ export function usePlayback(
   useEventListener(player, 'timeUpdate', ({ currentTime }) => report(currentTime, player.playing));
   useEventListener(player, 'playingChange', ({ isPlaying }) => {
     setPlaying(isPlaying);
+    // The lock screen and full screen have Play buttons of their own.
+    if (isPlaying) setStarted(true);
     report(player.currentTime, isPlaying);
     if (!isPlaying) tracker.flush();
   });
@@ -101,9 +109,9 @@ export function usePlayback(
   }
 
   function changeRate() {
-    const playbackRate = RATES[(RATES.indexOf(rate) + 1) % RATES.length];
+    const playbackRate = RATES[(RATES.indexOf(rate) + 1) % RATES.length] ?? 1;
     setPreferences({ playbackRate });
-    steer(player, { playbackRate });
+    setRate(player, playbackRate, { paused: !playing && !waiting });
   }
 
   // Mobile Safari loads nothing until Play is pressed, so only then is loading a wait.

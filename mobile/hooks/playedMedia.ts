@@ -8,9 +8,12 @@ import type { StoredFile } from '@/services/library/deviceFiles';
 import { useDownloadHold } from './downloads';
 import { useAccount } from './services';
 
-/** Whether the player itself keeps what it streams. A browser's can't, and iOS's refuses audio. */
-export function playerCaches(isAudio: boolean) {
-  return Platform.OS === 'android' || (Platform.OS === 'ios' && !isAudio);
+/**
+ * Whether the player itself keeps what it streams. A browser's can't. iOS's refuses audio, and stores an
+ * error reply as if it were video, so a try `afresh` goes round it.
+ */
+export function playerCaches({ isAudio, afresh }: { isAudio: boolean; afresh: boolean }) {
+  return Platform.OS === 'android' || (Platform.OS === 'ios' && !isAudio && !afresh);
 }
 
 /** Copies a recording to the device once it plays. A large one must first be played through, where downloads may run. */

@@ -4,7 +4,8 @@ import { type MemberFilter, trackingApi } from '@pathlamp/domain/tracking';
 import axios from 'axios';
 import { churchReportFile } from '@/documents/churchReport';
 import { memberReportFile } from '@/documents/memberReport';
-import { dayStamp, type PeriodName, periodOf } from '@/documents/periods';
+import { type PeriodName, periodOf } from '@/documents/periods';
+import { isoDay } from '@/lib/format';
 import { t } from '@/locales';
 import type { DescribeFile } from './exports';
 import { useMe } from './me';
@@ -29,7 +30,7 @@ export function useReports(churchId: string) {
   function membersCsv(filter: MemberFilter): DescribeFile {
     const { url, fields } = locate(reportsApi.membersCsv, { ...filter, churchId });
     return ({ origin }) => ({
-      name: [t('reports.csv.name'), filterName(filter), churchName, dayStamp(new Date())],
+      name: [t('reports.csv.name'), filterName(filter), churchName, isoDay(new Date())],
       format: 'csv',
       url: axios.getUri({ baseURL: `${origin}/api`, url, params: fields }),
     });

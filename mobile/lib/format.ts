@@ -1,4 +1,5 @@
 import { MEGABYTE } from '@pathlamp/domain/media';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from '@/locales';
@@ -29,6 +30,16 @@ export function formatSize(bytes: number) {
 export function formatDay(iso: string) {
   return format(parseISO(iso), 'd MMMM yyyy');
 }
+
+export const daysSince = (iso: string) => differenceInCalendarDays(new Date(), parseISO(iso));
+
+/** As 15 Dec, with the year when it is over half a year away. */
+export function shortDay(iso: string) {
+  return format(parseISO(iso), Math.abs(daysSince(iso)) > 182 ? 'd MMM yyyy' : 'd MMM');
+}
+
+/** A day on the device's calendar, as YYYY-MM-DD. */
+export const isoDay = (moment: Date | string) => format(moment, 'yyyy-MM-dd');
 
 export function formatCount(count: number) {
   return count.toLocaleString('en');

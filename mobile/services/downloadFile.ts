@@ -13,13 +13,16 @@ function explain({ message }: Error) {
     : new Unreachable();
 }
 
+const PARTIAL = '.part';
+export const isPartial = ({ name }: File) => name.endsWith(PARTIAL);
+
 /** Streams a file to a phone's disk. It takes the target's name only once it is whole and passes `isRight`. */
 export async function downloadFile(
   { uri, headers }: MediaSource,
   target: File,
   { isRight, ...options }: TransferOptions & { isRight: (file: File) => boolean },
 ) {
-  const partial = () => new File(`${target.uri}.part`);
+  const partial = () => new File(target.uri + PARTIAL);
   try {
     await withStallTimeout(options, ({ signal, onProgress }) =>
       File.downloadFileAsync(uri, partial(), {

@@ -1,6 +1,9 @@
 import { TIMEOUT_MS } from './api';
 import { Unreachable } from './errors';
 
+/** A timer this late slept with the app, while iOS may have carried the transfer on. */
+const OVERSLEPT_MS = 2000;
+
 /** The person stopped a transfer. */
 export class Cancelled extends Error {}
 
@@ -17,7 +20,14 @@ export async function withStallTimeout<Result>(
   if (signal?.aborted) throw new Cancelled();
   const controller = new AbortController();
   const abort = () => controller.abort();
-  let stall = setTimeout(abort, TIMEOUT_MS);
+  function watch(): ReturnType<typeof setTimeout> {
+    const due = Date.now() + TIMEOUT_MS;
+    return setTimeout(() => {
+      if (Date.now() - due > OVERSLEPT_MS) stall = watch();
+      else abort();
+    }, TIMEOUT_MS);
+  }
+  let stall = watch();
   let running = true;
   signal?.addEventListener('abort', abort);
   try {
@@ -27,7 +37,7 @@ export async function withStallTimeout<Result>(
         // A throttled report can arrive after the end.
         if (!running) return;
         clearTimeout(stall);
-        stall = setTimeout(abort, TIMEOUT_MS);
+        stall = watch();
         onProgress?.(bytes);
       },
     });

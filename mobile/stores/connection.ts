@@ -10,7 +10,12 @@ export function watchConnection(origin: string) {
   // Configured before any listener, or netinfo would probe a Google host.
   NetInfo.configure({
     reachabilityUrl: `${origin}/api${healthApi.check.path}`,
-    reachabilityTest: (response) => Promise.resolve(response.headers.has(API_HEADER)),
+    reachabilityTest(response) {
+      const online = response.headers.has(API_HEADER);
+      // Listeners never hear of this on a network that Android itself takes for offline.
+      useConnection.setState({ online });
+      return Promise.resolve(online);
+    },
     reachabilityShortTimeout: 3000,
     reachabilityLongTimeout: 300_000,
     useNativeReachability: false,

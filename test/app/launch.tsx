@@ -14,7 +14,16 @@ export async function launch(services, { at = '/', signedIn = true } = {}) {
   });
 }
 
+/** Strings outside a `Text`, which a browser shows and a phone doesn't. */
+export function strayText(nodes = screen.toJSON()) {
+  return [nodes ?? []].flat().flatMap((node) => {
+    if (typeof node === 'string') return [node];
+    return node.type === 'Text' ? [] : strayText(node.children);
+  });
+}
+
 export async function press(name, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
   await act(async () => fireEvent.press(control));
+  expect(strayText()).toEqual([]);
 }

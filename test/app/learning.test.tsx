@@ -75,7 +75,7 @@ test('a text opens at its place, is saved after 10 s, unlocks at its end, and se
   const view = await screen.findByTestId('web-view');
   fireEvent(view, 'loadEnd');
   expect(injectJavaScript).toHaveBeenLastCalledWith(expect.stringContaining('0.4 * range'));
-  expect(view.props.source.html).toMatch(/default-src 'none'.*Faith &amp; &lt;Works>/s);
+  expect(view.props.source.html).toMatch(/default-src 'none'.*Faith &#38; &#60;Works/s);
 
   await reportScroll(700, 1000);
   await act(() => jest.advanceTimersByTimeAsync(10_000));
@@ -89,6 +89,27 @@ test('a text opens at its place, is saved after 10 s, unlocks at its end, and se
     view.props.onShouldStartLoadWithRequest({ url }),
   );
   expect([loads, openURL.mock.calls]).toEqual([[true, false, false], [['https://example.org/']]]);
+});
+
+test('a recording waits for Play, also after a change of speed, and a retry on iOS goes round its cache', async () => {
+  await enrolledIn((media) => [media.add('video-100s.mp4')]).open();
+  const player = await loadRecording(100);
+  await press(/speed/i);
+  expect(player).toMatchObject({ playbackRate: 1.25, playing: false });
+
+  act(() => player.setStatus('error'));
+  await press('Retry');
+  await waitFor(() => expect(players.at(-1)).not.toBe(player));
+  expect(players.at(-1).source.useCaching).toBe(Platform.OS === 'android');
+});
+
+test('a network that the system takes for offline counts as online once our server answers', async () => {
+  await launch(createFakeServices());
+  act(() => setNetwork('none'));
+  expect(await screen.findByText(/You.re offline/)).toBeOnTheScreen();
+  const [{ reachabilityTest }] = NetInfo.configure.mock.lastCall;
+  await act(() => reachabilityTest({ headers: new Set(['pathlamp-api']) }));
+  expect(screen.queryByText(/You.re offline/)).toBeNull();
 });
 
 test('a video resumes, and saves on pause, in the background and on leaving, never touching a released player', async () => {

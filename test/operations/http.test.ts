@@ -7,7 +7,24 @@ import { PASSWORD } from '../support/world';
 import { bearer, begin } from './support';
 
 const world = await startWorld();
-const proxied = await startWorld({ TRUSTED_PROXIES: '1', PUBLIC_URL: 'https://learn.example.org' });
+const FINGERPRINT = Array(32).fill('A4').join(':');
+const proxied = await startWorld({
+  TRUSTED_PROXIES: '1',
+  PUBLIC_URL: 'https://learn.example.org',
+  IOS_TEAM_ID: 'abcde12345',
+  ANDROID_CERT_SHA256: ` ${FINGERPRINT.toLowerCase()}, `,
+});
+
+test('it vouches for the phone apps only once they are named in its settings', async () => {
+  const claim = ({ environment }, name) => fetch(`http://127.0.0.1:${environment.PORT}/.well-known/${name}`);
+  expect((await claim(world, 'assetlinks.json')).status).toBe(404);
+  expect(await (await claim(proxied, 'assetlinks.json')).json()).toMatchObject([
+    { target: { package_name: 'org.pathlamp.app', sha256_cert_fingerprints: [FINGERPRINT] } },
+  ]);
+  expect((await (await claim(proxied, 'apple-app-site-association')).json()).applinks.details).toEqual([
+    { appIDs: ['ABCDE12345.org.pathlamp.app'], components: [{ '/': '/join/*' }, { '/': '/course/*' }] },
+  ]);
+});
 
 test('each request is logged as JSON under the id in its reply, without its address or query', async () => {
   const ruth = await world.person();

@@ -17,8 +17,12 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
   baseURL: ({ world }, use) => use(world.origin),
-  page: async ({ page }, use) => {
+  page: async ({ page, world }, use) => {
     const faults = [];
+    page.on('request', (request) => {
+      const { protocol, origin } = new URL(request.url());
+      if (protocol.startsWith('http') && origin !== world.origin) faults.push(`It contacted ${origin}`);
+    });
     page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
     page.on('console', (message) => {
       // Chromium logs every refused or failed request, which many tests cause on purpose.
@@ -26,7 +30,7 @@ export const test = base.extend({
       if (message.type() === 'error' && !noisy) faults.push(message.text());
     });
     await use(page);
-    expect(faults, 'the console is clean').toEqual([]);
+    expect(faults, 'the console is clean, and no other host was contacted').toEqual([]);
   },
 });
 

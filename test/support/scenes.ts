@@ -18,14 +18,28 @@ async function takePictures(page, name) {
   await page.setViewportSize(viewport);
 }
 
+/** Runs in the page. Axe settles for targets of 24 points. */
+function findSmallTargets() {
+  const controls =
+    'button, input, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], [role=link]';
+  return [...document.querySelectorAll(controls)]
+    .filter(
+      (control) => control.checkVisibility() && Math.min(control.offsetWidth, control.offsetHeight) < 44,
+    )
+    .map((control) => `under 44 points: ${control.ariaLabel ?? control.textContent}`);
+}
+
 async function checkAccessibility(page, name) {
   // A lesson's frame runs no scripts, so axe can't enter it.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ iframes: false }).withTags(WCAG_22_AA);
-  const { violations } = await axe.analyze();
-  const findings = violations.flatMap(({ id, nodes }) =>
+  const axe = () => new AxeBuilder({ page }).setLegacyMode().options({ iframes: false });
+  const inLight = await axe().withTags(WCAG_22_AA).analyze();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  const inDark = await axe().withRules('color-contrast').analyze();
+  await page.emulateMedia({ colorScheme: 'light' });
+  const findings = [...inLight.violations, ...inDark.violations].flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
   );
-  expect.soft(findings, `axe on ${name}`).toEqual([]);
+  expect.soft([...findings, ...(await page.evaluate(findSmallTargets))], name).toEqual([]);
 }
 
 /** A scene brings a screen to a state and calls `capture`: a picture for `npm run screens`, axe for `npm test`. */

@@ -17,7 +17,7 @@ import { useMe } from '@/hooks/me';
 import { t } from '@/locales';
 import { AppearancePicker } from './AppearancePicker';
 import { DownloadDataRow } from './DownloadDataRow';
-import { NameSheet } from './NameSheet';
+import { OwnNameSheet } from './OwnNameSheet';
 import { VerifyEmailNotice } from './VerifyEmailNotice';
 import { WaysIn } from './WaysIn';
 
@@ -63,7 +63,7 @@ export function AccountScreen() {
           />
         </RowGroup>
       </Section>
-      <NameSheet
+      <OwnNameSheet
         open={renaming}
         title={t('accounts.name.change')}
         offlineMessage={t('accounts.needsConnection')}

@@ -1,7 +1,7 @@
 import Award from 'lucide-react-native/icons/award';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { NameSheet } from '@/components/account/NameSheet';
+import { OwnNameSheet } from '@/components/account/OwnNameSheet';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -25,7 +25,7 @@ export function CertificateName() {
         compact
         onPress={() => setEditing(true)}
       />
-      <NameSheet
+      <OwnNameSheet
         open={editing}
         title={t('certificates.name.title')}
         offlineMessage={t('certificates.name.offline')}

@@ -3,7 +3,6 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import { View } from 'react-native';
 import { LeadersOnly } from '@/components/tracking/LeadersOnly';
 import { PeopleList } from '@/components/tracking/PeopleList';
-import { shortDay } from '@/components/tracking/wording';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { toast } from '@/components/ui/Toasts';
 import { useLetBackIn, useRemovedMembers } from '@/hooks/churches';
+import { shortDay } from '@/lib/format';
 import { t } from '@/locales';
 import { messageOf } from '@/services/errors';
 

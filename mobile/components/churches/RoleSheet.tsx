@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import { Answers } from '@/components/ui/Confirm';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -39,16 +40,14 @@ export function RoleSheet({ church, member, onClose }: RoleSheetProps) {
     return (
       <Sheet open title={t('churches.settings.removeQuestion', { name })} onClose={onClose}>
         <Text tone="soft">{t('churches.settings.removeHelp')}</Text>
-        <ErrorNotice error={remove.error} />
-        <View className="gap-2">
-          <Button
-            label={t('churches.settings.removeConfirm')}
-            look="danger"
-            busy={remove.isPending}
-            onPress={() => remove.mutate(key, thenSay(t('churches.settings.removeDone', { name })))}
-          />
-          <Button label={t('common.cancel')} look="plain" onPress={() => setRemoving(false)} />
-        </View>
+        <Answers
+          destructive
+          confirmLabel={t('churches.settings.removeConfirm')}
+          busy={remove.isPending}
+          error={remove.error}
+          onConfirm={() => remove.mutate(key, thenSay(t('churches.settings.removeDone', { name })))}
+          onClose={() => setRemoving(false)}
+        />
       </Sheet>
     );
   }

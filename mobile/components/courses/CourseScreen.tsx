@@ -7,7 +7,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RowSlice } from '@/components/ui/Card';
-import { useFold } from '@/components/ui/Hero';
+import { useScrollOffset } from '@/components/ui/Hero';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pending } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
@@ -52,7 +52,7 @@ function TopBar({ course, scrolled }: { course: CourseDetail; scrolled: Animated
 }
 
 function CoursePage({ course }: { course: CourseDetail }) {
-  const { scrolled, onScroll } = useFold();
+  const { scrolled, onScroll } = useScrollOffset();
   const { enrollment, lessons } = course;
   const next = enrollment && nextLesson(lessons);
   return (

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
 import { toast } from '@/components/ui/Toasts';
 import { changesBetween, useDraftForm } from '@/hooks/draftForm';
 import { draftNames } from '@/hooks/drafts';
@@ -21,10 +22,16 @@ import { CourseDetails } from './CourseDetails';
 import { COURSE_FORM, type CourseValues, describeCourse, savedCourse } from './courseValues';
 import { Editable, type Editing } from './Editable';
 import { LessonList } from './LessonList';
-import { type Part, PartTabs } from './PartTabs';
 import { RemoveCourse } from './RemoveCourse';
 import { SaveBar } from './SaveBar';
 import { VisibilityFields } from './VisibilityFields';
+
+/** A phone shows one part of a course at a time, so that a long list of lessons buries nothing. */
+const PARTS = (['details', 'lessons', 'visibility'] as const).map((value) => ({
+  value,
+  label: t(`editor.parts.${value}`),
+}));
+type Part = (typeof PARTS)[number]['value'];
 
 function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
   const wide = useIsWide();
@@ -94,7 +101,9 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
     >
       <View className="w-full max-w-page flex-1 self-center">
         <View className="gap-2 px-5 pb-2">
-          {!wide && <PartTabs value={part} onChange={setPart} />}
+          {!wide && (
+            <Segments on="page" label={t('courses.edit')} options={PARTS} value={part} onChange={setPart} />
+          )}
           <OfflineNotice message={t('editor.draft.offline')} />
         </View>
         <View className="flex-1 flex-row">

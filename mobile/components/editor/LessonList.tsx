@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import DragList from 'react-native-draglist';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { Card, RowSlice } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -64,6 +65,7 @@ function Header({ course: { id, lessons, learnerCount }, unlisted }: HeaderProps
 /** Memoised, so that typing in the form beside it doesn't redraw its rows. */
 export const LessonList = memo(function LessonList({ course }: { course: CourseDetail }) {
   const { lessons } = course;
+  const { bottom } = useSafeAreaInsets();
   const drafts = useLessonDrafts(course.id);
   const unlisted = drafts.filter(({ lessonId }) => !lessons.some(({ id }) => id === lessonId));
   const move = useMoveLesson(course, (error) => toast(messageOf(error), 'error'));
@@ -81,7 +83,7 @@ export const LessonList = memo(function LessonList({ course }: { course: CourseD
         initialNumToRender={10}
         windowSize={5}
         containerStyle={{ flex: 1 }}
-        contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: 24 }}
+        contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: 24 + bottom }}
         ListHeaderComponent={<Header course={course} unlisted={unlisted} />}
         renderItem={({ item: lesson, index, isActive, onDragStart, onDragEnd }) => (
           <RowSlice index={index} count={lessons.length}>

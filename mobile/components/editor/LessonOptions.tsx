@@ -15,8 +15,9 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Answers } from '@/components/ui/Confirm';
 import { Pending } from '@/components/ui/Loaded';
-import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -49,17 +50,15 @@ function DeleteQuestion({ lesson, onClose }: Pick<LessonOptionsProps, 'lesson' |
       <Text tone="soft">{t('editor.lesson.deleteHelp', { title: lesson.title })}</Text>
       {!impact && <Pending query={query} skeletonCards={1} />}
       {impact && impact.learners > 0 && <Notice tone="idle" icon={Users} message={describeImpact(impact)} />}
-      <ErrorNotice error={remove.error} />
-      <View className="gap-2">
-        <Button
-          label={t('editor.delete.confirm')}
-          look="danger"
-          disabled={!impact}
-          busy={remove.isPending}
-          onPress={() => remove.mutate({ lessonId: lesson.id })}
-        />
-        <Button label={t('common.cancel')} look="plain" onPress={onClose} />
-      </View>
+      <Answers
+        destructive
+        confirmLabel={t('editor.delete.confirm')}
+        disabled={!impact}
+        busy={remove.isPending}
+        error={remove.error}
+        onConfirm={() => remove.mutate({ lessonId: lesson.id })}
+        onClose={onClose}
+      />
     </>
   );
 }

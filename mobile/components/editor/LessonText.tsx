@@ -39,7 +39,6 @@ export function LessonText(props: LessonTextProps) {
       fontScale={Platform.OS === 'ios' ? fontScale : 1}
       onWarning={(message) => toast(message, 'error')}
       dom={{
-        hideKeyboardAccessoryView: true,
         contentInsetAdjustmentBehavior: 'never',
         bounces: false,
         nestedScrollEnabled: true,

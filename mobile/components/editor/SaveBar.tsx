@@ -1,38 +1,12 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
+import { LeaveQuestion } from '@/components/ui/LeaveQuestion';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { Upload } from '@/hooks/upload';
 import { t } from '@/locales';
-
-/** A draft makes leaving safe. This asks only when something would be lost all the same. */
-function LeaveQuestion({ loss }: { loss: string | undefined }) {
-  const navigation = useNavigation();
-  const [asked, setAsked] = useState<{ leave: () => void }>();
-  usePreventRemove(loss !== undefined, ({ data }) =>
-    setAsked({ leave: () => navigation.dispatch(data.action) }),
-  );
-  // The upload may end, or the save succeed, while the question is open.
-  useEffect(() => {
-    if (!loss) asked?.leave();
-  }, [asked, loss]);
-  if (!asked || !loss) return null;
-  return (
-    <Confirm
-      open
-      destructive
-      title={t('editor.draft.leaveQuestion')}
-      message={loss}
-      confirmLabel={t('editor.draft.leave')}
-      onConfirm={asked.leave}
-      onClose={() => setAsked(undefined)}
-    />
-  );
-}
 
 interface SaveBarProps {
   draft: { dirty: boolean; onDevice: boolean; discard: () => void };

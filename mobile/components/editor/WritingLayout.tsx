@@ -31,8 +31,8 @@ export function WritingLayout({ fields, writing, children }: WritingLayoutProps)
         {fields}
         <View
           className={clsx(
-            'grow overflow-hidden border-line bg-card',
-            wide ? 'mx-5 mb-5 rounded-card border' : 'border-t',
+            'grow overflow-hidden border-t border-line bg-card',
+            wide ? 'mx-5 mb-5 rounded-card border-x border-b' : 'border-x-0 border-b-0',
           )}
           style={{ minHeight: Math.min(height, COMFORTABLE_HEIGHT) }}
         >

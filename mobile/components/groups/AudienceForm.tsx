@@ -8,10 +8,10 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chips';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
-import { DayPicker, isoDay } from '@/components/ui/DayPicker';
+import { DayPicker } from '@/components/ui/DayPicker';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { ToggleRow } from '@/components/ui/ToggleRow';
-import { formatDay } from '@/lib/format';
+import { formatDay, isoDay } from '@/lib/format';
 import { t } from '@/locales';
 import { GroupSearch } from './GroupSearch';
 

@@ -1,10 +1,9 @@
 import type { Home } from '@pathlamp/domain/home';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { View } from 'react-native';
-import { shortDay } from '@/components/tracking/wording';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { dotted } from '@/lib/format';
+import { dotted, shortDay } from '@/lib/format';
 import { t } from '@/locales';
 
 /** The leaders’ notice on Home. */

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
-import { shortDay } from '@/components/tracking/wording';
 import { Badge } from '@/components/ui/Badge';
-import { isoDay } from '@/components/ui/DayPicker';
+import { isoDay, shortDay } from '@/lib/format';
 import { t } from '@/locales';
 
 export function DueBadge({ dueOn }: { dueOn: string | null | undefined }) {

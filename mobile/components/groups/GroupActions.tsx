@@ -5,10 +5,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Confirm } from '@/components/ui/Confirm';
 import { IconButton } from '@/components/ui/IconButton';
+import { NameSheet } from '@/components/ui/NameSheet';
 import { useRemoveGroup, useRenameGroup } from '@/hooks/groups';
 import { goBack } from '@/lib/navigation';
 import { t } from '@/locales';
-import { NameSheet } from './NameSheet';
 
 export function GroupActions({ group: { id: groupId, name } }: { group: Group }) {
   const [rename, remove] = [useRenameGroup(), useRemoveGroup()];

@@ -9,12 +9,12 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
+import { NameSheet } from '@/components/ui/NameSheet';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { useCreateGroup, useGroups } from '@/hooks/groups';
 import { t } from '@/locales';
 import { describeGroup, GroupSearch } from './GroupSearch';
-import { NameSheet } from './NameSheet';
 
 const openGroup = ({ id }: { id: string }) => router.navigate(`/groups/${id}`);
 

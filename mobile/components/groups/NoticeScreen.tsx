@@ -56,7 +56,7 @@ function NoticeEditor({ church: { churchId, churchName } }: { church: Membership
           label={t('groups.notice.label')}
           hint={t('groups.notice.counter', { length, max: MAX_NOTICE_LENGTH })}
           multiline
-          className="h-48"
+          className="!min-h-48"
         />
       </Card>
       {notice && (

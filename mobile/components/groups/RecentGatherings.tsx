@@ -1,13 +1,12 @@
 import type { Gathering } from '@pathlamp/domain/attendance';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useState } from 'react';
-import { shortDay } from '@/components/tracking/wording';
 import { RowGroup } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { dotted } from '@/lib/format';
+import { dotted, shortDay } from '@/lib/format';
 import { t } from '@/locales';
 
 export function RecentGatherings({ gatherings }: { gatherings: Gathering[] }) {

@@ -9,7 +9,7 @@ import Signpost from 'lucide-react-native/icons/signpost';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Star from 'lucide-react-native/icons/star';
 import Store from 'lucide-react-native/icons/store';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { CourseCard } from '@/components/courses/CourseCard';
 import { ChurchNotice } from '@/components/groups/ChurchNotice';
 import { DueBadge } from '@/components/groups/DueBadge';
@@ -17,9 +17,8 @@ import { RefusedWrites, WaitingMarker } from '@/components/offline/SyncStatus';
 import { MyPathways } from '@/components/pathways/MyPathways';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FigureStrip } from '@/components/ui/FigureStrip';
 import { Grid } from '@/components/ui/Grid';
-import { HeroFold, useFold } from '@/components/ui/Hero';
+import { FoldingPage } from '@/components/ui/Hero';
 import { Loaded } from '@/components/ui/Loaded';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
@@ -89,26 +88,21 @@ function HomeSections({ home }: { home: Home }) {
 
 export function HomeScreen() {
   const home = useHome();
-  const { scrolled, onScroll } = useFold();
   return (
     <View className="flex-1">
       <HomeHeader />
-      <ScrollView tabIndex={0} onScroll={onScroll} scrollEventThrottle={16}>
-        <HeroFold scrolled={scrolled}>
-          <FigureStrip
-            figures={[
-              { icon: BookOpen, label: t('home.inProgress'), value: home.data?.continueLearning.length },
-              { icon: Star, label: t('home.points'), value: home.data?.points },
-              { icon: Award, label: t('home.certificates'), value: home.data?.certificateCount },
-            ]}
-          />
-        </HeroFold>
-        <View className="w-full max-w-page gap-6 self-center p-5">
-          <OfflineNotice message={t('offline.keepLearning')} />
-          <RefusedWrites />
-          <Loaded query={home}>{(data) => <HomeSections home={data} />}</Loaded>
-        </View>
-      </ScrollView>
+      <FoldingPage
+        onRefresh={home.refetch}
+        figures={[
+          { icon: BookOpen, label: t('home.inProgress'), value: home.data?.continueLearning.length },
+          { icon: Star, label: t('home.points'), value: home.data?.points },
+          { icon: Award, label: t('home.certificates'), value: home.data?.certificateCount },
+        ]}
+      >
+        <OfflineNotice message={t('offline.keepLearning')} />
+        <RefusedWrites />
+        <Loaded query={home}>{(data) => <HomeSections home={data} />}</Loaded>
+      </FoldingPage>
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { useBoard } from '@/hooks/leaderboard';
 import { usePullToRefresh } from '@/hooks/pullToRefresh';
 import { useIsWide } from '@/hooks/theme';
 import { t } from '@/locales';
-import { NameSheet } from './NameSheet';
+import { PlaceSheet } from './PlaceSheet';
 import { PlaceRow } from './PlaceRow';
 import { PointsGuide } from './PointsGuide';
 
@@ -71,7 +71,7 @@ export function BoardList({ board }: { board: BoardKey }) {
         </View>
       )}
       {sheet && (
-        <NameSheet
+        <PlaceSheet
           key={sheet.row.name}
           {...sheet}
           board={board}

@@ -32,7 +32,13 @@ export function LeaderboardScreen() {
           </Text>
           {memberships.length > 1 && <ChurchSwitcher />}
         </View>
-        <Segments label={t('leaderboard.scope')} options={SCOPES} value={scope} onChange={setChosen} />
+        <Segments
+          on="header"
+          label={t('leaderboard.scope')}
+          options={SCOPES}
+          value={scope}
+          onChange={setChosen}
+        />
       </Hero>
       {scope === 'church' && !churchId ? (
         <JoinInvitation />

@@ -3,7 +3,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { PeopleSearch } from '@/components/groups/PeopleSearch';
 import { openMember } from '@/components/tracking/navigation';
-import { shortDay } from '@/components/tracking/wording';
 import { Avatar } from '@/components/ui/Avatar';
 import { Chips } from '@/components/ui/Chips';
 import { ChoiceRow } from '@/components/ui/ChoiceCard';
@@ -13,7 +12,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { usePathway, usePathwayPeople, useStepTicks } from '@/hooks/pathways';
-import { dotted } from '@/lib/format';
+import { dotted, shortDay } from '@/lib/format';
 import { t } from '@/locales';
 
 type Place = { pathwayId: string; stepId?: string; groupId?: string };

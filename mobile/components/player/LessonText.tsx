@@ -7,6 +7,9 @@ import { useColors, useFontScale, usePaletteName } from '@/hooks/theme';
 import { usePreferences } from '@/stores/preferences';
 import { lessonDocument, type LessonTextProps } from './lessonDocument';
 
+// As a number, since Android's web view takes no name for it. Without one, a flick stops short on iOS.
+const NORMAL_DECELERATION = 0.998;
+
 /** Scrolls to the place, then reports from inside the page: a page that fits never scrolls for the app to see. */
 function watchFrom(ratio: number) {
   return `(function () {
@@ -47,7 +50,7 @@ export function LessonText({ tracker, onEnd, ...words }: LessonTextProps) {
       textZoom={100}
       originWhitelist={['*']}
       allowsLinkPreview={false}
-      setSupportMultipleWindows={false}
+      decelerationRate={NORMAL_DECELERATION}
       onLoadEnd={goToPlace}
       onMessage={({ nativeEvent }) => reading.onScroll(JSON.parse(nativeEvent.data) as Scroll)}
       onOpenWindow={({ nativeEvent }) => openOutside(nativeEvent.targetUrl)}

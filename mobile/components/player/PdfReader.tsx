@@ -3,7 +3,7 @@ import { fromByteArray } from 'base64-js';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { FOR_THE_VISIT, useKeptFile } from '@/hooks/lessons';
@@ -57,7 +57,13 @@ export function PdfReader({
           onOpened={setTotal}
           onFootSeen={(seen) => seen === total && tracker.unlock()}
           onFailure={() => setFailed(true)}
-          dom={{ style: { flex: 1 }, scrollEnabled: false, contentInsetAdjustmentBehavior: 'never' }}
+          dom={{
+            // Expo's own web view on iOS can't read the decoders for scanned pages from the disk.
+            useExpoDOMWebView: Platform.OS !== 'ios',
+            style: { flex: 1 },
+            scrollEnabled: false,
+            contentInsetAdjustmentBehavior: 'never',
+          }}
         />
       </View>
       <View className="flex-row flex-wrap items-center justify-center border-t border-line px-2">

@@ -34,19 +34,21 @@ function Player({
   isAudio,
   tracker,
   copy,
+  retried,
   onRetry,
-}: RecordingProps & { copy?: string | null; onRetry: () => void }) {
+}: RecordingProps & { copy?: string | null; retried: boolean; onRetry: () => void }) {
+  const online = useConnection((connection) => connection.online);
+  const [useCaching] = useState(playerCaches({ isAudio, afresh: retried && online }));
   const remote = useMediaSource(file.name);
   // Fixed for the player's life: any change would build a new one.
   const [source] = useState({
-    ...(copy ? { uri: copy } : { ...remote, useCaching: playerCaches(isAudio) }),
+    ...(copy ? { uri: copy } : { ...remote, useCaching }),
     metadata: { title, artist: course.title },
   });
   const playback = usePlayback(source, tracker, { inBackground: isAudio });
   const view = useRef<VideoView>(null);
   const [fullScreen, setFullScreen] = useState(false);
-  const online = useConnection((connection) => connection.online);
-  useKeepPlayed(file, tracker, playback.started && !playerCaches(isAudio));
+  useKeepPlayed(file, tracker, playback.started && !useCaching);
 
   return (
     <>
@@ -63,7 +65,7 @@ function Player({
           onFullscreenExit={() => setFullScreen(false)}
           style={{ position: 'absolute', width: '100%', height: '100%' }}
         />
-        {(isAudio || !(playback.started || playback.playing)) && <Cover course={course} size="stage" />}
+        {(isAudio || !playback.started) && <Cover course={course} size="stage" />}
         {!playback.failed && <PlayButtons playback={playback} fades={!isAudio} />}
       </View>
       {playback.failed ? (
@@ -103,5 +105,5 @@ export function Recording(props: RecordingProps) {
   const [attempt, setAttempt] = useState(0);
   if (copy.isPending) return <Cover course={props.course} size="stage" />;
   const retry = () => void copy.refetch().then(() => setAttempt(attempt + 1));
-  return <Player key={attempt} {...props} copy={copy.data} onRetry={retry} />;
+  return <Player key={attempt} {...props} copy={copy.data} retried={attempt > 0} onRetry={retry} />;
 }

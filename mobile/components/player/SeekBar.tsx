@@ -49,6 +49,13 @@ export function SeekBar({ playback }: { playback: Playback }) {
   const { second, duration, seek } = playback;
   const [drag, setDrag] = useState<{ from: number; to: number }>();
   const roomy = useFontScale() < 1.5;
+
+  function moveThumb(to: number) {
+    // TalkBack and keyboards move it with no drag around the change.
+    if (!drag && Platform.OS === 'android') seek(to);
+    else setDrag((current) => current && { ...current, to });
+  }
+
   return (
     <View className="flex-1 flex-row items-center gap-2">
       <Clock seconds={drag?.to ?? second} />
@@ -66,7 +73,7 @@ export function SeekBar({ playback }: { playback: Playback }) {
           thumbTintColor={FIXED_COLORS.gold}
           style={{ height: 44 }}
           onSlidingStart={() => setDrag({ from: second, to: second })}
-          onValueChange={(to) => setDrag((current) => current && { ...current, to })}
+          onValueChange={moveThumb}
           onSlidingComplete={(to) => {
             setDrag(undefined);
             seek(to);

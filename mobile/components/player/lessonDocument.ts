@@ -1,3 +1,4 @@
+import { html } from '@pathlamp/domain/html';
 import { type PaletteName, PALETTES, WIDTHS } from '@/constants/theme';
 import type { LessonTracker } from '@/services/lessonTracker';
 import { proseCss } from './prose';
@@ -20,14 +21,16 @@ interface PageLook {
   fontFaces?: string;
 }
 
-const escapeText = (text: string) => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
-
 /** A lesson as a page that can run no script and load nothing but the app's own font. */
 export function lessonDocument(
   { courseTitle, title, bodyHtml }: LessonWords,
   { palette, scale, fontFaces = '' }: PageLook,
 ) {
   const colors = PALETTES[palette];
+  const header = html`<header>
+    <p dir="auto">${courseTitle}</p>
+    <h1 dir="auto">${title}</h1>
+  </header>`;
   return `<!doctype html><html lang="en"><head>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; font-src 'self'; form-action 'none'">
@@ -41,5 +44,5 @@ export function lessonDocument(
   h1 { margin: 0.2em 0 0.55em; font-size: 1.34em; line-height: 1.25; letter-spacing: -0.3px; }
   ${proseCss(palette)}
 </style></head>
-<body class="prose"><header><p dir="auto">${escapeText(courseTitle)}</p><h1 dir="auto">${escapeText(title)}</h1></header>${bodyHtml}</body></html>`;
+<body class="prose">${header.markup}${bodyHtml}</body></html>`;
 }

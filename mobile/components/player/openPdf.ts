@@ -1,4 +1,7 @@
-// First, so that pdf.js finds its worker in the page and fetches none.
+// Even pdf.js's legacy build needs these, which iOS lacks before 17.4.
+import 'core-js/actual/array-buffer/transfer-to-fixed-length';
+import 'core-js/actual/promise/with-resolvers';
+// Before pdf.js, so that it finds its worker in the page and fetches none.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import { toByteArray } from 'base64-js';
 import { fetchData, getDocument, PDFDataRangeTransport } from 'pdfjs-dist/legacy/build/pdf.mjs';

@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Redirect, usePathname, useUnstableGlobalHref } from 'expo-router';
+import { Redirect, usePathname, useSegments, useUnstableGlobalHref } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Card } from '@/components/ui/Card';
 import { ErrorState, type Loadable } from '@/components/ui/Loaded';
@@ -9,6 +9,8 @@ import { useOpenAccount } from '@/hooks/account';
 import { useMeQuery } from '@/hooks/me';
 import { useOfflineCopies } from '@/hooks/offlineCopies';
 import { AccountContext } from '@/hooks/services';
+import { useSystemBackToHome } from '@/hooks/systemBack';
+import { launchPath } from '@/lib/navigation';
 import { t } from '@/locales';
 import { setDestination, useSessionStore } from '@/stores/session';
 
@@ -37,6 +39,8 @@ function Named({ children }: { children: ReactNode }) {
     if (named && !onboarding) setDestination(null);
   }, [named, onboarding]);
 
+  const onTab = useSegments().some((segment) => segment === '(tabs)');
+  useSystemBackToHome(named && !onTab);
   if (!me.data) return <Opening query={me} />;
   return (
     <>
@@ -61,7 +65,8 @@ function Opened({ userId, children }: { userId: string; children: ReactNode }) {
 /** Shows its screens once someone is signed in and their account is open. A link outlasts the detour. */
 export function AccountGate({ children }: { children: ReactNode }) {
   const userId = useSessionStore(({ session }) => session?.user.id);
-  const href = useUnstableGlobalHref();
+  // On Android the router has no address until a screen has rendered.
+  const href = useUnstableGlobalHref() || launchPath();
   const [openedLink] = useState(userId || ['/', ONBOARDING].includes(href) ? null : href);
   useEffect(() => {
     if (openedLink) setDestination(openedLink);

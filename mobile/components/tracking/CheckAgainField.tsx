@@ -2,9 +2,9 @@ import { addDays } from 'date-fns/addDays';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Chips } from '@/components/ui/Chips';
-import { DayPicker, isoDay } from '@/components/ui/DayPicker';
+import { DayPicker } from '@/components/ui/DayPicker';
 import { Text } from '@/components/ui/Text';
-import { formatDay } from '@/lib/format';
+import { formatDay, isoDay } from '@/lib/format';
 import { t } from '@/locales';
 
 const CHOICES = ['none', 'week', 'chosen'] as const;

@@ -14,10 +14,9 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useMe, useSelectedChurch } from '@/hooks/me';
 import { useDeleteFollowUp } from '@/hooks/tracking';
-import { dotted } from '@/lib/format';
+import { dotted, shortDay } from '@/lib/format';
 import { t } from '@/locales';
 import { Remark } from './Remark';
-import { shortDay } from './wording';
 
 function Delete({ followUp: { id, churchId, memberId } }: { followUp: FollowUp }) {
   const [asking, setAsking] = useState(false);

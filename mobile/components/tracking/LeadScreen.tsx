@@ -8,21 +8,21 @@ import Clock from 'lucide-react-native/icons/clock';
 import Settings from 'lucide-react-native/icons/settings';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { ChurchSwitcher } from '@/components/churches/ChurchSwitcher';
 import { GroupFilter } from '@/components/groups/GroupFilter';
 import { LeadTools } from '@/components/groups/LeadTools';
 import { ChurchReportRow } from '@/components/reports/ChurchReportRow';
 import { DashboardExports } from '@/components/reports/DashboardExports';
 import { RowGroup } from '@/components/ui/Card';
-import { FigureStrip } from '@/components/ui/FigureStrip';
-import { Hero, HeroFold, useFold } from '@/components/ui/Hero';
+import { FoldingPage, Hero } from '@/components/ui/Hero';
 import { Loaded } from '@/components/ui/Loaded';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useSelectedChurch } from '@/hooks/me';
+import { useAccount } from '@/hooks/services';
 import { useIsWide } from '@/hooks/theme';
 import { useDashboard, useMembers } from '@/hooks/tracking';
 import { t } from '@/locales';
@@ -41,7 +41,7 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
   const dashboard = useDashboard(scope);
   const members = useMembers({ churchId, ...filter });
   const { openId, open, close } = useOpenMember(members);
-  const { scrolled, onScroll } = useFold();
+  const { queryClient } = useAccount();
   const wide = useIsWide();
   const column = clsx('gap-6', wide && 'flex-1');
 
@@ -109,15 +109,10 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
           <DashboardExports churchId={churchId} filter={filter} />
         </View>
       </Hero>
-      <ScrollView keyboardShouldPersistTaps="handled" onScroll={onScroll} scrollEventThrottle={16}>
-        <HeroFold scrolled={scrolled}>
-          <FigureStrip figures={figures} />
-        </HeroFold>
-        <View className="w-full max-w-page gap-5 self-center p-5">
-          <GroupFilter {...scope} onChange={(groupId) => narrow({ groupId })} />
-          <Loaded query={dashboard}>{sections}</Loaded>
-        </View>
-      </ScrollView>
+      <FoldingPage figures={figures} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+        <GroupFilter {...scope} onChange={(groupId) => narrow({ groupId })} />
+        <Loaded query={dashboard}>{sections}</Loaded>
+      </FoldingPage>
     </View>
   );
 }

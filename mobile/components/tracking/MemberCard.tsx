@@ -10,10 +10,10 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toasts';
-import { dotted } from '@/lib/format';
+import { dotted, shortDay } from '@/lib/format';
 import { t } from '@/locales';
 import { StatusBadge } from './MemberRow';
-import { ago, shortDay } from './wording';
+import { ago } from './wording';
 
 function Reach({ url, ...button }: Pick<ButtonProps, 'label' | 'icon'> & { url: string }) {
   const open = () => openURL(url).catch(() => toast(t('tracking.member.noApp'), 'error'));

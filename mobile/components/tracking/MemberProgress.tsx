@@ -6,10 +6,9 @@ import { RowGroup } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { dotted } from '@/lib/format';
+import { dotted, shortDay } from '@/lib/format';
 import { t } from '@/locales';
 import { Remark } from './Remark';
-import { shortDay } from './wording';
 
 function placeIn({ status, lesson, lastActivityAt, completedAt, certificate }: MemberCourse) {
   if (completedAt)

@@ -8,9 +8,8 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TYPE_SCALE } from '@/constants/theme';
 import { type Scope, useWeeklyActivity } from '@/hooks/tracking';
-import { formatCount } from '@/lib/format';
+import { formatCount, shortDay } from '@/lib/format';
 import { t } from '@/locales';
-import { shortDay } from './wording';
 
 const BAR_HEIGHT = { least: 3, most: 84 };
 /** A larger figure is wider than its bar. */

@@ -1,21 +1,11 @@
 import type { CourseCounts, Member } from '@pathlamp/domain/tracking';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-import { dotted, formatCount } from '@/lib/format';
+import { daysSince, dotted, formatCount, shortDay } from '@/lib/format';
 import { t } from '@/locales';
-
-const daysSince = (iso: string) => differenceInCalendarDays(new Date(), parseISO(iso));
 
 export function ago(iso: string) {
   const days = daysSince(iso);
   if (days < 1) return t('tracking.today');
   return days === 1 ? t('tracking.yesterday') : t('tracking.daysAgo', { days: formatCount(days) });
-}
-
-/** As 15 Dec, with the year when it is over half a year away. */
-export function shortDay(iso: string) {
-  return format(parseISO(iso), Math.abs(daysSince(iso)) > 182 ? 'd MMM yyyy' : 'd MMM');
 }
 
 /** What a string with a plural needs: the number that picks its form, and the number as it is shown. */

@@ -20,7 +20,7 @@ export function RowGroup({ children, ...card }: ViewProps) {
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, index) => (
-          <View key={row.key} className={clsx('border-line', index > 0 && 'border-t')}>
+          <View key={row.key} className={clsx('border-line', index > 0 ? 'border-t' : 'border-t-0')}>
             {row}
           </View>
         ))}
@@ -34,7 +34,8 @@ export function RowSlice({ index, count, children }: ViewProps & { index: number
     <View
       className={clsx(
         'overflow-hidden border-line bg-card',
-        index === 0 ? 'rounded-t-card' : 'border-t',
+        // Android clips away the content of a view whose border width is unset again, so it is always given.
+        index === 0 ? 'rounded-t-card border-t-0' : 'border-t',
         index === count - 1 && 'rounded-b-card',
       )}
     >

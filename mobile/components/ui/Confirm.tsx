@@ -6,37 +6,41 @@ import { ErrorNotice } from './Notice';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-interface ConfirmProps extends Omit<SheetProps, 'children'> {
-  message: string;
+interface AnswersProps {
   confirmLabel: string;
   onConfirm: () => unknown;
+  onClose: () => void;
   destructive?: boolean;
+  disabled?: boolean;
   busy?: boolean;
   error?: unknown;
 }
 
-export function Confirm({
-  message,
-  confirmLabel,
-  onConfirm,
-  destructive,
-  busy,
-  error,
-  ...sheet
-}: ConfirmProps) {
+/** The end of a question, for one that is asked within another sheet. */
+export function Answers({ confirmLabel, onConfirm, onClose, destructive, error, ...state }: AnswersProps) {
   return (
-    <Sheet {...sheet}>
-      <Text tone="soft">{message}</Text>
+    <>
       <ErrorNotice error={error} />
       <View className="gap-2">
         <Button
+          {...state}
           label={confirmLabel}
           look={destructive ? 'danger' : 'primary'}
-          busy={busy}
           onPress={onConfirm}
         />
-        <Button label={t('common.cancel')} look="plain" onPress={sheet.onClose} />
+        <Button label={t('common.cancel')} look="plain" onPress={onClose} />
       </View>
+    </>
+  );
+}
+
+type ConfirmProps = AnswersProps & Omit<SheetProps, 'children'> & { message: string };
+
+export function Confirm({ open, title, message, ...answers }: ConfirmProps) {
+  return (
+    <Sheet open={open} title={title} onClose={answers.onClose}>
+      <Text tone="soft">{message}</Text>
+      <Answers {...answers} />
     </Sheet>
   );
 }

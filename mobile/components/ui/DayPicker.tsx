@@ -1,10 +1,7 @@
 import { endOfDay } from 'date-fns/endOfDay';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { isoDay } from '@/lib/format';
 import { Calendar } from './Calendar';
-
-/** A day on the device's calendar, as YYYY-MM-DD. */
-export const isoDay = (date: Date) => format(date, 'yyyy-MM-dd');
 
 interface DayPickerProps {
   label: string;

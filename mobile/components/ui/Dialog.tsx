@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useIsWide } from '@/hooks/theme';
 import { t } from '@/locales';
 import { useReducedMotion } from '@/stores/motion';
@@ -19,6 +19,10 @@ export interface SheetProps {
 /** The dimmed layer. Escape, Android's back button and a tap outside all close it. */
 export function Overlay({ open, title, onClose, children }: SheetProps) {
   const still = useReducedMotion();
+  // The layer makes room only for a keyboard that opens after it.
+  useEffect(() => {
+    if (open && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [open]);
   if (!open) return null;
   return (
     <Modal
@@ -30,7 +34,7 @@ export function Overlay({ open, title, onClose, children }: SheetProps) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <ThemeScope className="flex-1 bg-scrim">
+      <ThemeScope className="flex-1 bg-scrim" onAccessibilityEscape={onClose}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           {children}
         </KeyboardAvoidingView>

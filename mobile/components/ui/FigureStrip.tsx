@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface Figure {
+export interface Figure {
   icon: LucideIcon;
   label: string;
   value: number | undefined;
@@ -16,7 +16,10 @@ interface Figure {
 }
 
 function Cell({ icon, label, value, onPress, chosen, onCard }: Figure & { onCard: boolean }) {
-  const frame = clsx('min-w-[30%] grow items-center gap-0.5 rounded-input p-2', chosen && 'bg-glass-strong');
+  const frame = clsx(
+    'min-w-[5.25rem] grow items-center gap-0.5 rounded-input p-2',
+    chosen && 'bg-glass-strong',
+  );
   const shown = value === undefined ? '–' : formatCount(value);
   const content = (
     <>

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { t } from '@/locales';
 import { Confirm } from './Confirm';
 
@@ -11,7 +11,10 @@ export function LeaveQuestion({ loss }: { loss: string | undefined }) {
   usePreventRemove(loss !== undefined, ({ data }) =>
     setAsked({ leave: () => navigation.dispatch(data.action) }),
   );
-  if (asked && !loss) setAsked(undefined);
+  // An upload may end, or a save succeed, while the question is open.
+  useEffect(() => {
+    if (!loss) asked?.leave();
+  }, [asked, loss]);
   if (!asked || !loss) return null;
   return (
     <Confirm

@@ -3,6 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/announcement';
 import { t } from '@/locales';
 import { messageOf, Unreachable } from '@/services/errors';
 import { Button } from './Button';
@@ -38,6 +39,7 @@ export function ErrorState({
   offlineMessage?: string;
 }) {
   const offline = error instanceof Unreachable && !error.timedOut;
+  useAnnouncement(messageOf(error));
   return (
     <View role="alert">
       <EmptyState

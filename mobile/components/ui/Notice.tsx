@@ -5,6 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/announcement';
 import { t } from '@/locales';
 import { messageOf } from '@/services/errors';
 import { useConnection } from '@/stores/connection';
@@ -28,6 +29,7 @@ interface NoticeProps {
 }
 
 export function Notice({ tone = 'steady', icon, title, message, children }: NoticeProps) {
+  useAnnouncement(tone === 'danger' && message);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

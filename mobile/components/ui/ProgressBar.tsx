@@ -14,6 +14,7 @@ export function ProgressBar({ percent, label, caption, done }: ProgressBarProps)
   return (
     <View className="flex-row items-center gap-2.5">
       <View
+        accessible
         role="progressbar"
         aria-label={label}
         aria-valuemin={0}

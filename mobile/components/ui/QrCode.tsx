@@ -6,6 +6,7 @@ import { FIXED_COLORS } from '@/constants/theme';
 export function QrCode({ link, label, size }: { link: string; label: string; size: number }) {
   return (
     <View
+      accessible
       role="img"
       aria-label={label}
       className="self-center rounded-input bg-white"

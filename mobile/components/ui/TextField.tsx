@@ -5,6 +5,7 @@ import { type Ref, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { fontFor } from '@/constants/fonts';
+import { useAnnouncement } from '@/hooks/announcement';
 import { useColors } from '@/hooks/theme';
 import { t } from '@/locales';
 import { IconButton } from './IconButton';
@@ -20,6 +21,7 @@ interface TextFieldProps extends TextInputProps {
 export function TextField({ label, hint, error, secureTextEntry, className, ...input }: TextFieldProps) {
   const colors = useColors();
   const [revealed, setRevealed] = useState(false);
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       <Text variant="control" aria-hidden>
@@ -31,6 +33,8 @@ export function TextField({ label, hint, error, secureTextEntry, className, ...i
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.quiet}
           textAlignVertical={input.multiline ? 'top' : 'center'}
+          // Unless a long text grows instead of scrolling, iOS leaves its caret under the keyboard.
+          scrollEnabled={!input.multiline}
           {...input}
           secureTextEntry={secureTextEntry && !revealed}
           className={clsx(

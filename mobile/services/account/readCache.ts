@@ -70,7 +70,7 @@ export async function openReadCache(queryClient: QueryClient, shelf: Shelf<KeptR
     if (event.type !== 'updated') return;
     const query = event.query as Query;
     if (event.action.type === 'success') void inTurn(() => keep(query));
-    // What the server now refuses must not live on in a copy.
+    // What the server now refuses must not live on, on screen or in a copy.
     if (event.action.type === 'error' && !isPassing(event.action.error)) {
       query.setState({ data: undefined });
       void inTurn(() => forget([query.queryHash]));

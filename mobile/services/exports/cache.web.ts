@@ -1,7 +1,6 @@
-import axios from 'axios';
 import { bearer } from '../api';
-import { checkReply, Unreachable } from '../errors';
-import { type TransferOptions, withStallTimeout } from '../transfer';
+import { Unreachable } from '../errors';
+import { fetchBlob } from '../fetchBlob';
 import type { ExportCache, ExportJob } from './types';
 
 // A browser's cache is the page's memory, and holds the latest export alone.
@@ -20,30 +19,15 @@ export function readExport(path: string, mime: string) {
   return new File([content], path, { type: mime });
 }
 
-/** Kept as bytes, since reading it as text would drop a byte-order mark. */
-async function fetchBlob(url: string, token: string, { signal, onProgress }: Required<TransferOptions>) {
-  const { status, headers, data } = await axios
-    .get<Blob>(url, {
-      headers: bearer(token),
-      responseType: 'blob',
-      validateStatus: null,
-      signal,
-      onDownloadProgress: ({ loaded }) => onProgress(loaded),
-    })
-    .catch(() => Promise.reject(new Unreachable()));
-  checkReply({ status, headers, data: data.type.includes('json') ? JSON.parse(await data.text()) : null });
-  return data;
-}
-
 function loadPdfWriter() {
   return import('./pdfWriter').catch(() => Promise.reject(new Unreachable()));
 }
 
 export const exportCache: ExportCache = {
   write: (text, job) => Promise.resolve(store(job, text)),
-  async downloadCsv(url, token, job) {
+  async downloadCsv(uri, token, job) {
     const options = { signal: job.signal, onProgress: (bytes: number) => job.onProgress({ bytes }) };
-    return store(job, await withStallTimeout(options, (transfer) => fetchBlob(url, token, transfer)));
+    return store(job, await fetchBlob({ uri, headers: bearer(token) }, options));
   },
   async print(document, job) {
     const { writePdf } = await loadPdfWriter();

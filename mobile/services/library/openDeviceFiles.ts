@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { clearVideoCacheAsync } from 'expo-video';
 import { DEVICE_FORMAT } from '../deviceStore';
-import { downloadFile } from '../downloadFile';
+import { downloadFile, isPartial } from '../downloadFile';
 import type { DeviceFiles } from './deviceFiles';
 
 /** The library's calls are synchronous. This turns what they throw into a rejection. */
@@ -18,11 +18,17 @@ export function openDeviceFiles(userId: string): DeviceFiles {
     return fileOf(name);
   }
 
+  /** Clears what was half downloaded when the app was last killed. */
+  function wholeFiles() {
+    const files = (folder.exists ? folder.list() : []).filter((entry) => entry instanceof File);
+    for (const file of files.filter(isPartial)) file.delete();
+    return files.filter((file) => !isPartial(file));
+  }
+
   return {
     list: () =>
       attempt(() =>
-        (folder.exists ? folder.list() : [])
-          .filter((entry) => entry instanceof File)
+        wholeFiles()
           .map(({ name, size, lastModified }) => ({ name, bytes: size, savedAt: lastModified ?? 0 }))
           .sort((a, b) => a.savedAt - b.savedAt),
       ),

@@ -1,25 +1,8 @@
-import axios from 'axios';
 import { clear, createStore, del, get, set, values } from 'idb-keyval';
 import { DEVICE_FORMAT } from '../deviceStore';
-import { checkReply, DiskFull, Unreachable } from '../errors';
-import { type TransferOptions, withStallTimeout } from '../transfer';
+import { DiskFull, Unreachable } from '../errors';
+import { fetchBlob } from '../fetchBlob';
 import type { DeviceFiles } from './deviceFiles';
-
-async function fetchBlob(uri: string, options: TransferOptions) {
-  const reply = await withStallTimeout(options, ({ signal, onProgress }) =>
-    axios
-      .get<Blob>(uri, {
-        responseType: 'blob',
-        validateStatus: null,
-        signal,
-        onDownloadProgress: ({ loaded }) => onProgress(loaded),
-      })
-      .catch(() => Promise.reject(new Unreachable())),
-  );
-  const isJson = reply.data.type.startsWith('application/json');
-  checkReply({ ...reply, data: isJson && (JSON.parse(await reply.data.text()) as unknown) });
-  return reply.data;
-}
 
 export function openDeviceFiles(userId: string): DeviceFiles {
   const store = createStore(`${DEVICE_FORMAT}/${userId}`, 'files');
@@ -46,8 +29,8 @@ export function openDeviceFiles(userId: string): DeviceFiles {
       new Uint8Array(await (await read(name)).slice(begin, end).arrayBuffer()),
     addressOf: async (name) => URL.createObjectURL(await read(name)),
     writeText: write,
-    async download({ name, bytes }, { uri }, options) {
-      const blob = await fetchBlob(uri, options);
+    async download({ name, bytes }, source, options) {
+      const blob = await fetchBlob(source, options);
       if (blob.size !== bytes) throw new Unreachable();
       await write(name, blob, blob.type);
     },

@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { useEffect, useImperativeHandle, useMemo } from 'react';
+import { Platform } from 'react-native';
 
 /** Every player made so far. A test drives the newest with `load` and `advanceTo`. */
 export const players = [];
@@ -53,7 +54,12 @@ function createPlayer(source) {
   };
   const player = new Proxy(state, {
     get: (target, name) => (touch(), target[name]),
-    set: (target, name, value) => (touch(), Reflect.set(target, name, value)),
+    set(target, name, value) {
+      touch();
+      // AVPlayer has no speed apart from its rate, and any rate but 0 plays.
+      if (name === 'playbackRate' && Platform.OS === 'ios') setPlaying(true);
+      return Reflect.set(target, name, value);
+    },
   });
   return { player, state };
 }

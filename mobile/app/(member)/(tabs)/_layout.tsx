@@ -1,10 +1,19 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TabBar } from '@/components/shell/TabBar';
 import { useColors, useIsWide } from '@/hooks/theme';
 
 export default function TabsLayout() {
-  const tabBarPosition = useIsWide() ? 'left' : 'bottom';
-  const sceneStyle = { backgroundColor: useColors().page };
+  const rail = useIsWide();
+  const tabBarPosition = rail ? 'left' : 'bottom';
+  const { left, right, bottom } = useSafeAreaInsets();
+  // The tab bar clears the edge that it stands on, and each header the top.
+  const sceneStyle = {
+    backgroundColor: useColors().page,
+    paddingLeft: rail ? 0 : left,
+    paddingRight: right,
+    paddingBottom: rail ? bottom : 0,
+  };
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}

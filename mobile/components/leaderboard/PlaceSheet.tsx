@@ -8,14 +8,14 @@ import { Text } from '@/components/ui/Text';
 import { useReportName } from '@/hooks/moderation';
 import { t } from '@/locales';
 
-interface NameSheetProps {
+interface PlaceSheetProps {
   board: BoardKey;
   row: BoardRow;
   open: boolean;
   onClose: () => void;
 }
 
-export function NameSheet({ board, row: { rank, name, points }, open, onClose }: NameSheetProps) {
+export function PlaceSheet({ board, row: { rank, name, points }, open, onClose }: PlaceSheetProps) {
   const [reporting, setReporting] = useState(false);
   const form = useReportForm();
   const report = useReportName();

@@ -1,16 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
 import * as z from 'zod';
-import { Button } from '@/components/ui/Button';
-import type { SheetProps } from '@/components/ui/Dialog';
-import { ErrorNotice } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
-import { FormField } from '@/components/ui/TextField';
+import { Button } from './Button';
+import type { SheetProps } from './Dialog';
+import { ErrorNotice } from './Notice';
+import { Sheet } from './Sheet';
+import { FormField } from './TextField';
 
-interface NameFormProps {
+interface NameFormProps extends Pick<TextInputProps, 'placeholder' | 'autoComplete' | 'autoCapitalize'> {
   rule: z.ZodString;
   label: string;
-  placeholder?: string;
   hint?: string;
   initial?: string;
   submitLabel: string;
@@ -41,10 +42,13 @@ function NameForm({ rule, initial = '', submitLabel, onSubmit, busy, error, ...f
   );
 }
 
-/** Asks for the name of a group or a step. */
-export function NameSheet({ open, title, onClose, ...form }: NameFormProps & Omit<SheetProps, 'children'>) {
+type NameSheetProps = NameFormProps & Omit<SheetProps, 'children'> & { children?: ReactNode };
+
+/** Asks for one name. Its children stand above the field. */
+export function NameSheet({ open, title, onClose, children, ...form }: NameSheetProps) {
   return (
     <Sheet open={open} title={title} onClose={onClose}>
+      {children}
       <NameForm {...form} />
     </Sheet>
   );

@@ -1,0 +1,86 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { pathToFileURL } from 'node:url';
+import { expect, test } from '@playwright/test';
+
+const FOLDER = 'mobile/.expo/export/www.bundle';
+const read = (name) => readFileSync(`${FOLDER}/${name}`, 'utf8');
+
+function pageWhoseScriptHolds(word) {
+  const pages = readdirSync(FOLDER).filter((name) => name.endsWith('.html'));
+  const found = pages.find((name) => read(/<script src="([^"]+)"/.exec(read(name))[1]).includes(word));
+  return pathToFileURL(`${FOLDER}/${found}`).href;
+}
+
+/** Opens a page from the disk, as a phone's web view does, and plays the app's side of Expo's bridge. */
+async function openAsPhone(page, address, props, actions) {
+  const faults = [];
+  const names = Object.keys(actions);
+  const send = (detail) =>
+    page.evaluate((detail) => dispatchEvent(new CustomEvent('$$dom_event', { detail })), detail);
+  page.on('pageerror', (error) => faults.push(error.message));
+  await page.exposeFunction('toApp', async (message) => {
+    const { type, data } = JSON.parse(message);
+    if (type !== '$$native_action') return;
+    await send({
+      type: '$$native_action_result',
+      data: { ...data, result: actions[data.actionId](...data.args) },
+    });
+  });
+  await page.addInitScript(
+    (json) =>
+      (window.ReactNativeWebView = {
+        injectedObjectJson: () => json,
+        postMessage: (text) => window.toApp(text),
+      }),
+    JSON.stringify({ EXPO_DOM_HOST_OS: 'android', initialProps: { names, props } }),
+  );
+  // As on iOS 16.
+  await page.addInitScript(
+    'delete Promise.withResolvers; delete ArrayBuffer.prototype.transferToFixedLength',
+  );
+  await page.goto(address);
+  return {
+    faults,
+    setProps: (change) => send({ type: '$$props', data: { names, props: { ...props, ...change } } }),
+  };
+}
+
+test('the phones’ editor bundle loads, shows the text and reports what is typed', async ({ page }) => {
+  let reported;
+  const { faults, setProps } = await openAsPhone(
+    page,
+    pageWhoseScriptHolds('ProseMirror-'),
+    { html: '<p>Grace</p>', revision: '1', locked: false, palette: 'light', fontScale: 1 },
+    { onChange: (html) => (reported = html), onFocusChange() {}, onWarning() {} },
+  );
+  await page.getByRole('textbox').click();
+  await page.getByRole('button', { name: 'Bold' }).click();
+  await page.keyboard.type(' abounds');
+  await expect.poll(() => reported).toBe('<p>Grace<strong> abounds</strong></p>');
+
+  await setProps({ html: '<p>Their version</p>', revision: '2' });
+  await expect(page.getByRole('textbox')).toHaveText('Their version');
+  expect(faults).toEqual([]);
+});
+
+test('the phones’ PDF bundle reads a file across the bridge and draws the page asked for', async ({
+  page,
+}) => {
+  const file = readFileSync('test/media/forty-pages.pdf');
+  const heard = [];
+  const { faults, setProps } = await openAsPhone(
+    page,
+    pageWhoseScriptHolds('startxref'),
+    { bytes: file.length, page: 3, zoom: 1, label: 'Reading plan' },
+    {
+      readRange: (begin, end) => file.subarray(begin, end).toString('base64'),
+      onOpened: (pages) => heard.push(`${pages} pages`),
+      onFootSeen: (seen) => heard.push(`foot of ${seen}`),
+      onFailure: () => heard.push('failure'),
+    },
+  );
+  await expect(page.locator('canvas')).toHaveText(/Reading plan, day 3/);
+  await setProps({ page: 40 });
+  await expect.poll(() => [...new Set(heard)]).toEqual(['40 pages', 'foot of 3', 'foot of 40']);
+  expect(faults).toEqual([]);
+});
