@@ -27,6 +27,8 @@ export default {
       ...mapValues(PALETTES.light, (_color, name) => `var(--${name})`),
       ...FIXED_COLORS,
       transparent: 'transparent',
+      // Tailwind's reset takes the colour of placeholders from here.
+      gray: { 400: 'var(--quiet)' },
     },
     // Type is in rem and space in pixels, so that a browser's text size acts as a phone's does.
     fontSize: mapValues(TYPE_SCALE, ({ size, leading }): [string, string] => [

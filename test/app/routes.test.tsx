@@ -24,7 +24,7 @@ const ROUTES = {
   '/join/[code]': 'Leeds',
   '/': 'Continue learning',
   '/marketplace': 'Hillside Fellowship',
-  '/leaderboard': 'Grace Mensah',
+  '/leaderboard': 'David Thornton',
   '/profile': 'Foundations of Faith',
   '/account': 'Change password',
   '/account/email': /grace@example.org/,

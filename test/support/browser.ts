@@ -17,11 +17,11 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
   baseURL: ({ world }, use) => use(world.origin),
-  page: async ({ page, world }, use) => {
+  page: async ({ page, baseURL }, use) => {
     const faults = [];
     page.on('request', (request) => {
       const { protocol, origin } = new URL(request.url());
-      if (protocol.startsWith('http') && origin !== world.origin) faults.push(`It contacted ${origin}`);
+      if (protocol.startsWith('http') && origin !== baseURL) faults.push(`It contacted ${origin}`);
     });
     page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
     page.on('console', (message) => {

@@ -26,7 +26,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-12 rounded-input border border-field bg-card px-11 py-2 text-[1rem] text-ink web:placeholder:text-quiet"
+        className="min-h-12 rounded-input border border-field bg-card px-11 py-2 text-[1rem] text-ink"
         style={fontFor(400)}
       />
       <View className="pointer-events-none absolute left-3.5">
