@@ -49,6 +49,22 @@ export function resumePointOf(lessons: CourseLesson[]): ResumePoint | null {
   return { lessonId, title, position, positionSec, durationSec };
 }
 
+/** Home as it stands once a course has been started. */
+export function withStarted(home: Home, { enrollment, lessons, ...course }: CourseDetail): Home {
+  const listed = home.continueLearning.some((open) => open.courseId === course.id);
+  if (listed || enrollment?.status !== 'active') return home;
+  const dueOn = home.assigned.find(({ id }) => id === course.id)?.dueOn ?? null;
+  return {
+    ...home,
+    continueLearning: [
+      { ...enrollment, course, resume: resumePointOf(lessons), dueOn },
+      ...home.continueLearning,
+    ],
+    assigned: home.assigned.filter(({ id }) => id !== course.id),
+    optional: home.optional.filter(({ id }) => id !== course.id),
+  };
+}
+
 /** Home as it stands with a newer state of one of its open courses, which moves to the top. */
 export function withCourse(home: Home, { id: courseId, enrollment, lessons }: CourseDetail): Home {
   const shown = home.continueLearning.find((open) => open.courseId === courseId);

@@ -1,7 +1,7 @@
 import { withWrites } from '@pathlamp/domain/completion';
 import { type CourseDetail, coursesApi } from '@pathlamp/domain/courses';
 import { enrollmentsApi } from '@pathlamp/domain/enrollments';
-import { homeApi } from '@pathlamp/domain/home';
+import { type Home, homeApi, withStarted } from '@pathlamp/domain/home';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
@@ -34,11 +34,15 @@ export function useCourse(courseId: string) {
 export function useEnroll() {
   const { queryClient } = useAccount();
   return useWrite(enrollmentsApi.enroll, {
-    refreshes: [homeApi.get],
-    onSuccess: (enrollment, { courseId }) =>
-      queryClient.setQueryData(
+    onSuccess(enrollment, { courseId }) {
+      const course = queryClient.setQueryData(
         keyOf(coursesApi.get, { courseId }),
-        (course) => course && { ...course, enrollment },
-      ),
+        (cached) => cached && { ...cached, enrollment },
+      );
+      // The connection may be gone before Home is next opened.
+      const homes = { queryKey: [homeApi.get.path] };
+      if (course) queryClient.setQueriesData<Home>(homes, (home) => home && withStarted(home, course));
+      void queryClient.invalidateQueries(homes);
+    },
   });
 }

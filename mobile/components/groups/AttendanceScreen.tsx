@@ -73,6 +73,10 @@ function Attendance({ church: { churchId } }: { church: Membership }) {
     setPresent(
       isPresent(person) ? present.filter(({ userId }) => userId !== person.userId) : [...present, person],
     );
+  function showGroup(id: string | undefined) {
+    setGroupId(id);
+    setPresent([]);
+  }
   // "All" is offered only once the whole list has been read.
   const absent = roll.hasNextPage ? [] : (roll.data ?? []).filter((person) => !isPresent(person));
   const shortcut =
@@ -105,7 +109,7 @@ function Attendance({ church: { churchId } }: { church: Membership }) {
               icon={Users}
               action={shortcut && <Button {...shortcut} look="plain" compact />}
             >
-              <GroupFilter churchId={churchId} groupId={groupId} onChange={setGroupId} />
+              <GroupFilter churchId={churchId} groupId={groupId} onChange={showGroup} />
             </Section>
           </View>
         </PeopleSearch>

@@ -24,6 +24,7 @@ import { OfflineNotice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useHome } from '@/hooks/home';
 import { t } from '@/locales';
+import { FinishedCourses } from './FinishedCourses';
 import { HomeHeader } from './HomeHeader';
 import { OpenCourseCard } from './OpenCourseCard';
 
@@ -82,6 +83,7 @@ function HomeSections({ home }: { home: Home }) {
       {continueLearning.length + assigned.length + optional.length === 0 && !pathways.some(nextStep) && (
         <NothingOpen caughtUp={home.certificateCount > 0} />
       )}
+      {home.certificateCount > 0 && <FinishedCourses />}
     </>
   );
 }

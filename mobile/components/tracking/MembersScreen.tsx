@@ -50,7 +50,14 @@ function Members({ church: { churchId } }: { church: Membership }) {
   };
   const members = useMembers({ churchId, ...filter });
   const counts = useMemberCounts({ churchId, ...filter }).data;
-  const { openId, open } = useOpenMember(members);
+  const { openId, open, close } = useOpenMember(members);
+  // Someone left open beside a list that no longer holds them could get another person's note.
+  const listing = JSON.stringify(filter);
+  const [openedIn, setOpenedIn] = useState(listing);
+  if (openedIn !== listing) {
+    setOpenedIn(listing);
+    close();
+  }
   const selection = useSelection();
   const wide = useIsWide();
 

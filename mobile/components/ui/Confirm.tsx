@@ -4,6 +4,7 @@ import { Button } from './Button';
 import type { SheetProps } from './Dialog';
 import { ErrorNotice } from './Notice';
 import { Sheet } from './Sheet';
+import { TapGuard } from './TapGuard';
 import { Text } from './Text';
 
 interface AnswersProps {
@@ -29,6 +30,7 @@ export function Answers({ confirmLabel, onConfirm, onClose, destructive, error, 
           onPress={onConfirm}
         />
         <Button label={t('common.cancel')} look="plain" onPress={onClose} />
+        <TapGuard />
       </View>
     </>
   );

@@ -6,6 +6,7 @@ import { useIsWide } from '@/hooks/theme';
 import { t } from '@/locales';
 import { useReducedMotion } from '@/stores/motion';
 import { IconButton } from './IconButton';
+import { TapGuard } from './TapGuard';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
 
@@ -38,6 +39,7 @@ export function Overlay({ open, title, onClose, children }: SheetProps) {
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           {children}
         </KeyboardAvoidingView>
+        <TapGuard />
       </ThemeScope>
     </Modal>
   );

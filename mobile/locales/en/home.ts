@@ -9,6 +9,8 @@ export const home = {
   certificates: 'Certificates',
   continueLearning: 'Continue learning',
   fromYourChurch: 'From your church',
+  finishedCourses: 'Finished courses',
+  reviewLessons: 'Review the lessons',
   lessonOf: 'Lesson {{position}} of {{total}}',
   resumeAt: 'Resume at {{time}}',
   empty: 'No courses yet – browse the marketplace',

@@ -1,0 +1,14 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+const DOUBLE_TAP_MS = 400;
+
+/** Briefly covers what has just appeared, so that the second half of a double tap can't answer it. */
+export function TapGuard() {
+  const [guarding, setGuarding] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setGuarding(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return guarding ? <View className="absolute inset-0" onStartShouldSetResponder={() => true} /> : null;
+}
