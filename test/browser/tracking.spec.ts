@@ -83,6 +83,7 @@ test('at a desk, a bar opens its people beside their detail, and several are mar
   expect(await lead.names({ followUp: 'due' })).toEqual(['Mei Lin']);
 
   await button(page, 'Show everyone').click();
+  await button(page, /José Álvarez/).click();
   await button(page, 'Delete follow-up').click();
   await button(page, 'Delete').click();
   await expect(button(page, /José Álvarez.*not contacted/)).toBeVisible();

@@ -85,7 +85,9 @@ scene('a learner on a pathway', async ({ page, world, capture }) => {
   await openAs(page, ruth);
   await show('home-pathway', 'Your pathway');
   await show('home-assignments', 'Faith at Home');
-  await button(page, /Foundations of Faith/).click();
+  await button(page, /Foundations of Faith/)
+    .first()
+    .click();
   await expect(button(page, 'Review')).toBeVisible();
   await page.goto(`/course/${foundations.id}/finished`);
   await show('celebration-next-step', 'Go to the next course');

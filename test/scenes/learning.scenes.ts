@@ -35,7 +35,7 @@ scene('a learner part of the way through', async ({ page, world, capture }) => {
   await capture('course-not-enrolled');
   await button(page, 'Back').click();
   await tab(page, 'Profile').click();
-  await expect(text(page, 'Faith at Home')).toBeVisible();
+  await expect(button(page, /Faith at Home.*Riverside Chapel/)).toBeVisible();
   await capture('profile');
   await button(page, 'Sign out').click();
   await capture('profile-sign-out');
