@@ -53,3 +53,23 @@ test('at a desk, a search opens the person that it finds', async ({ page, world 
     await expect(text(page, name)).toHaveCount(2);
   }
 });
+
+test('an unsent note outlasts turning a tablet', async ({ page, world }) => {
+  const [wide, narrow] = [
+    { width: 1024, height: 700 },
+    { width: 700, height: 1024 },
+  ];
+  await page.setViewportSize(wide);
+  await openAs(page, (await world.church()).admin, '/lead/members');
+  await button(page, 'Mark followed up').click();
+  await page.getByLabel('Note (optional)').fill('Coffee on Thursday');
+  await page.setViewportSize(narrow);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.setViewportSize(wide);
+  await button(page, 'Mark followed up').click();
+  await expect(page.getByLabel('Note (optional)')).toHaveValue('Coffee on Thursday');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await button(page, 'Mark followed up').click();
+  await expect(page.getByLabel('Note (optional)')).toHaveValue('');
+});

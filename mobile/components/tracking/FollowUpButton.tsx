@@ -1,10 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { characterCount } from '@pathlamp/domain/fields';
-import { followUpFields, MAX_NOTE_LENGTH } from '@pathlamp/domain/followUps';
+import { MAX_NOTE_LENGTH } from '@pathlamp/domain/followUps';
 import type { Member } from '@pathlamp/domain/tracking';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
@@ -12,6 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
 import { toast } from '@/components/ui/Toasts';
+import { useFollowUpForm } from '@/hooks/followUpForm';
 import { useFollowUp } from '@/hooks/tracking';
 import { t } from '@/locales';
 import { CheckAgainField } from './CheckAgainField';
@@ -26,11 +26,10 @@ interface FollowUpButtonProps {
 export function FollowUpButton({ churchId, members, onSaved }: FollowUpButtonProps) {
   const [open, setOpen] = useState(false);
   const followUp = useFollowUp();
-  const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(followUpFields),
-    defaultValues: { note: '', checkAgainOn: null },
-  });
-  const used = characterCount(useWatch({ control, name: 'note' }) ?? '');
+  // A selection starts with nobody, so its note is never kept as one member's.
+  const [subject] = useState(members[0] && `${churchId}/${members[0].userId}`);
+  const { control, handleSubmit, reset, note } = useFollowUpForm(subject);
+  const used = characterCount(note);
   const label =
     members.length > 1
       ? t('tracking.selection.mark', { total: members.length })
@@ -38,7 +37,7 @@ export function FollowUpButton({ churchId, members, onSaved }: FollowUpButtonPro
 
   function onSuccess({ marked }: { marked: number }) {
     setOpen(false);
-    reset();
+    reset({ note: '', checkAgainOn: null });
     toast(t('tracking.followUp.saved', { count: marked }));
     onSaved?.();
   }

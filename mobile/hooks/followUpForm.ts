@@ -1,0 +1,23 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { followUpFields } from '@pathlamp/domain/followUps';
+import { useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import type { Account } from '@/services/account';
+import { useAccount } from './services';
+
+// In memory only, since notes are never stored on a device.
+const unsentNotes = new WeakMap<Account, Record<string, string>>();
+
+/** A note about one member outlasts its form, which goes when a tablet is turned or someone else is opened. */
+export function useFollowUpForm(subject: string | undefined) {
+  const account = useAccount();
+  const form = useForm({
+    resolver: zodResolver(followUpFields),
+    defaultValues: { note: (subject && unsentNotes.get(account)?.[subject]) ?? '', checkAgainOn: null },
+  });
+  const note = useWatch({ control: form.control, name: 'note' }) ?? '';
+  useEffect(() => {
+    if (subject) unsentNotes.set(account, { ...unsentNotes.get(account), [subject]: note });
+  }, [account, subject, note]);
+  return { ...form, note };
+}
