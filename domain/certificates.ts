@@ -18,6 +18,8 @@ export interface Certificate extends CertificateFace {
   userId: string;
   courseId: string;
   issuedAt: string;
+  /** Those added to the course since, which the holder has yet to complete. */
+  newLessons: number;
 }
 
 /** As copied from paper: case, spaces and dashes don't matter. */

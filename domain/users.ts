@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import type { Membership } from './churches';
+import { pointsBetween } from './completion';
 import { endpoint, replies } from './endpoint';
+import type { Enrollment } from './enrollments';
 import { line, noInput } from './fields';
 
 /** Stands for someone who has no display name yet, or who hides it. */
@@ -22,6 +24,21 @@ export interface User {
 export interface Me {
   user: User;
   memberships: Membership[];
+}
+
+/** The account once its church has been paid for moving from one state of an enrollment to a later one. */
+export function withChurchPoints(
+  me: Me,
+  before: Enrollment | null | undefined,
+  after: Enrollment | null,
+): Me {
+  if (!before || !after) return me;
+  const memberships = me.memberships.map((church) =>
+    church.churchId === after.churchId
+      ? { ...church, points: church.points + Math.max(0, pointsBetween(before, after)) }
+      : church,
+  );
+  return { ...me, memberships };
 }
 
 export const usersApi = {

@@ -7,7 +7,8 @@ const FACE = `c.holder_name AS "holderName", c.course_title AS "courseTitle", c.
 export function selectCertificates(db: Database, userId: string) {
   return db.rows<Certificate>(
     `SELECT c.id, c.enrollment_id AS "enrollmentId", c.user_id AS "userId", e.course_id AS "courseId",
-            c.issued_at AS "issuedAt", ${FACE}
+            c.issued_at AS "issuedAt", ${FACE},
+            (SELECT lesson_count FROM courses WHERE id = e.course_id) - e.completed_lessons AS "newLessons"
      FROM certificates c JOIN enrollments e ON e.id = c.enrollment_id
      WHERE c.user_id = $1 ORDER BY c.issued_at DESC, c.id`,
     [userId],

@@ -116,6 +116,8 @@ export const WIDTHS = { dialog: 480, reading: 680, page: 1180 };
 /** From this width a side rail replaces the tab bar, and list and detail sit side by side. */
 export const WIDE_FROM = 768;
 
+export const CRAMPED_BELOW = 270;
+
 export const CARD_SHADOW = { boxShadow: '0 2px 8px rgba(15, 23, 42, 0.07)' };
 
 export const MOTION = {

@@ -16,10 +16,11 @@ function tokenOf(userId: string) {
 function useSyncTriggers(account: Account | undefined) {
   useEffect(() => {
     if (!account) return;
-    void account.sync.run();
+    const { queue, sync } = account;
+    void sync.run();
     const stops = [onlineManager, focusManager].map((manager) =>
       manager.subscribe((on) => {
-        if (on) void account.sync.run();
+        if (on) void queue.reread().then(sync.run, sync.run);
       }),
     );
     return () => stops.forEach((stop) => stop());
@@ -42,7 +43,11 @@ export function useOpenAccount(userId: string) {
       media,
       files: openDeviceFiles(userId),
       clock: () => new Date(),
-      session: { token: () => tokenOf(userId), onTokenRefused: endSession, onContact: reportContact },
+      session: {
+        token: () => tokenOf(userId),
+        onTokenRefused: (token) => endSession(token, 'server'),
+        onContact: reportContact,
+      },
     });
     opened.then(
       (account) => wanted && setOpening({ attempt, data: account }),

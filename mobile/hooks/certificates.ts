@@ -5,13 +5,15 @@ import { t } from '@/locales';
 import { keyOf } from '@/services/account/queries';
 import { Explained } from '@/services/errors';
 import { exportCache } from '@/services/exports/cache';
-import { courseOptions, withUnsent } from './courses';
-import { useUnsentProgress } from './progress';
+import { useUnsentCourses } from './courses';
 import { KEEP_ALWAYS, useRead } from './requests';
 import { useAccount, useServices } from './services';
 
+export const useCertificateList = () => useRead(certificatesApi.list, {}, { keep: KEEP_ALWAYS });
+
+/** The list, for a screen that may print from it. */
 export function useCertificates() {
-  const query = useRead(certificatesApi.list, {}, { keep: KEEP_ALWAYS });
+  const query = useCertificateList();
   const hasAny = Boolean(query.data?.items.length);
   useEffect(() => {
     if (hasAny) exportCache.preparePrinting();
@@ -21,13 +23,9 @@ export function useCertificates() {
 
 /** The courses that were finished on this device, and whose certificates wait for the server to hear of it. */
 export function useWaitingCertificates() {
-  const account = useAccount();
-  const { waiting } = useUnsentProgress();
-  return [...new Set(waiting.map(({ courseId }) => courseId))].flatMap((courseId) => {
-    const course = account.queryClient.getQueryData(courseOptions(account, courseId).queryKey);
-    if (course?.enrollment?.status !== 'active') return [];
-    return withUnsent(course, waiting).enrollment?.status === 'completed' ? [course] : [];
-  });
+  return useUnsentCourses()
+    .filter(({ sent, ahead }) => sent.enrollment?.status !== ahead.enrollment?.status)
+    .map(({ sent }) => sent);
 }
 
 /** Finds a course's certificate. One earned a moment ago is first sent for. */

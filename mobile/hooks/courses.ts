@@ -1,10 +1,11 @@
 import { withWrites } from '@pathlamp/domain/completion';
 import { type CourseDetail, coursesApi } from '@pathlamp/domain/courses';
-import { enrollmentsApi } from '@pathlamp/domain/enrollments';
+import { type Enrollment, enrollmentsApi } from '@pathlamp/domain/enrollments';
 import { type Home, homeApi, withStarted } from '@pathlamp/domain/home';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
 import type { Account } from '@/services/account';
 import { keyOf } from '@/services/account/queries';
 import type { QueuedWrite } from '@/stores/progressQueue';
@@ -18,7 +19,7 @@ export function courseOptions(account: Account, courseId: string) {
   return readOptions(account, coursesApi.get, { courseId }, { keep: KEEP_ENROLLED });
 }
 
-export function withUnsent(course: CourseDetail, waiting: QueuedWrite[]) {
+function withUnsent(course: CourseDetail, waiting: QueuedWrite[]) {
   const writes = waiting.filter(({ courseId }) => courseId === course.id).map(({ write }) => write);
   return withWrites(course, writes);
 }
@@ -29,6 +30,21 @@ export function useCourse(courseId: string) {
   const { waiting } = useUnsentProgress();
   const data = useMemo(() => query.data && withUnsent(query.data, waiting), [query.data, waiting]);
   return { ...query, data };
+}
+
+/** Each course with progress yet to be sent, as the server has it and as it will be. The latest comes last. */
+export function useUnsentCourses() {
+  const { queryClient } = useAccount();
+  const { waiting } = useUnsentProgress();
+  const latestFirst = [...new Set(waiting.map(({ courseId }) => courseId).reverse())];
+  return latestFirst.reverse().flatMap((courseId) => {
+    const sent = queryClient.getQueryData(keyOf(coursesApi.get, { courseId }));
+    return sent ? [{ sent, ahead: withUnsent(sent, waiting) }] : [];
+  });
+}
+
+export function useWasLengthened({ courseId, status }: Enrollment) {
+  return useStore(useAccount().lengthened, (ids) => status === 'active' && ids.includes(courseId));
 }
 
 export function useEnroll() {

@@ -1,4 +1,4 @@
-import type { CourseLesson } from '@pathlamp/domain/courses';
+import type { CourseDetail, CourseLesson } from '@pathlamp/domain/courses';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { toast } from '@/components/ui/Toasts';
@@ -12,9 +12,15 @@ import {
 } from '@/services/lessonTracker';
 import { useAccount } from './services';
 
+export interface Visit {
+  course: CourseDetail;
+  lesson: CourseLesson;
+  preview: boolean;
+}
+
 async function queueProgress(
   { queue, sync, clock }: Account,
-  lesson: CourseLesson,
+  { course, lesson }: Visit,
   progress: TrackedProgress,
 ) {
   const now = clock();
@@ -26,7 +32,12 @@ async function queueProgress(
     utcOffsetMin: -now.getTimezoneOffset(),
   };
   try {
-    await queue.add({ courseId: lesson.courseId, lessonTitle: lesson.title, write });
+    await queue.add({
+      courseId: course.id,
+      lessonCount: course.lessons.length,
+      lessonTitle: lesson.title,
+      write,
+    });
   } catch {
     toast(t('player.notStored'), 'error');
     return false;
@@ -36,13 +47,14 @@ async function queueProgress(
 }
 
 /** Tracks a visit, and saves it every 10 s, on leaving and on going to the background. A preview saves nothing. */
-export function useLessonTracker(lesson: CourseLesson, preview: boolean) {
+export function useLessonTracker(visit: Visit) {
+  const { lesson, preview } = visit;
   const account = useAccount();
   const [tracker] = useState(() =>
     createLessonTracker({
       progress: lesson,
       durationSec: lesson.durationSec,
-      save: async (progress) => preview || queueProgress(account, lesson, progress),
+      save: async (progress) => preview || queueProgress(account, visit, progress),
     }),
   );
 

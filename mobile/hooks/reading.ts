@@ -1,19 +1,21 @@
 import { useRef } from 'react';
 import type { LessonTracker } from '@/services/lessonTracker';
 
-/** How far a page has scrolled and how far it can, in pixels. */
-export interface Scroll {
-  top: number;
-  range: number;
-}
+/** How far a page has scrolled, how tall it is, and how much of it shows. */
+export type Scroll = Pick<Element, 'scrollTop' | 'scrollHeight' | 'clientHeight'>;
 
 /** A page ends in about this much blank space. */
 const END_MARGIN = 32;
 const ROUNDING = 2;
 
-export const isAtEnd = ({ top, range }: Scroll) => range - top <= END_MARGIN;
+export function isAtEnd({ scrollTop, scrollHeight, clientHeight }: Scroll) {
+  return scrollHeight - clientHeight - scrollTop <= END_MARGIN;
+}
 
-/** Turns a page's scrolling into the tracker's place, and says when its end has been on screen. */
+/**
+ * Turns a page's scrolling into the tracker's place, and says when its end has been on screen.
+ * The place is the share of the page above the screen, which holds at any size of text or screen.
+ */
 export function useReading(tracker: LessonTracker, onEnd: (() => void) | undefined) {
   const scrolled = useRef(false);
 
@@ -24,10 +26,11 @@ export function useReading(tracker: LessonTracker, onEnd: (() => void) | undefin
   }
 
   function onScroll(scroll: Scroll) {
-    const { top, range } = scroll;
-    if (range > 0 && Math.abs(top - ratio() * range) > ROUNDING) {
+    const { scrollTop, scrollHeight, clientHeight } = scroll;
+    const range = scrollHeight - clientHeight;
+    if (range > 0 && Math.abs(scrollTop - Math.min(range, ratio() * scrollHeight)) > ROUNDING) {
       scrolled.current = true;
-      tracker.moveTo({ scrollRatio: isAtEnd(scroll) ? 1 : Math.max(0, top / range) });
+      tracker.moveTo({ scrollRatio: isAtEnd(scroll) ? 1 : Math.max(0, scrollTop / scrollHeight) });
     }
     if (isAtEnd(scroll)) onEnd?.();
   }

@@ -8,7 +8,7 @@ export function useSignOut() {
   const account = useAccount();
   return async () => {
     const token = useSessionStore.getState().session?.token;
-    if (token) endSession(token);
+    if (token) endSession(token, 'person');
     await Promise.allSettled([
       account.forgetContent(),
       Promise.resolve().then(exportCache.clear),

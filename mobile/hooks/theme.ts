@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
-import { FIXED_COLORS, type PaletteName, PALETTES, WIDE_FROM } from '@/constants/theme';
+import { CRAMPED_BELOW, FIXED_COLORS, type PaletteName, PALETTES, WIDE_FROM } from '@/constants/theme';
 
 export const PaletteContext = createContext<PaletteName>('light');
 
@@ -15,12 +15,24 @@ export function useIsWide() {
   return useWindowDimensions().width >= WIDE_FROM;
 }
 
+// Read once, since each reading makes the browser work out the page's styles.
+const BROWSER_FONT_SCALE =
+  Platform.OS === 'web' && parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
+
 /** The system's text size on a phone, and the browser's in a browser. */
 export function useFontScale() {
   const { fontScale } = useWindowDimensions();
-  return Platform.OS === 'web'
-    ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16
-    : fontScale;
+  return BROWSER_FONT_SCALE || fontScale;
+}
+
+/** How wide a screen would be that held as much text at the ordinary size. */
+export function useRoom() {
+  return useWindowDimensions().width / useFontScale();
+}
+
+/** Large text on a small screen, where the words need all the room. */
+export function useIsCramped() {
+  return useRoom() < CRAMPED_BELOW;
 }
 
 /** A phone on its side: wide enough for two columns, and too low for much else. */

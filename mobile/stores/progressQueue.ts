@@ -10,13 +10,15 @@ export interface QueuedWrite {
   /** Counted rather than timed, since the device's clock may jump. */
   order: number;
   courseId: string;
+  /** The course's length, as far as the learner knew. */
+  lessonCount: number;
   lessonTitle: string;
   write: ProgressWrite;
   /** The server's message, once it has refused the write. */
   refusal?: string;
 }
 
-type NewWrite = Pick<QueuedWrite, 'courseId' | 'lessonTitle' | 'write'>;
+type NewWrite = Omit<QueuedWrite, 'key' | 'order'>;
 
 function longestSpans(spans: Span[]) {
   const byLength = joinSpans(spans).sort((a, b) => b[1] - b[0] - (a[1] - a[0]));
@@ -42,7 +44,9 @@ export async function openProgressQueue(
   shelf: Shelf<QueuedWrite>,
   waysToMakeRoom: (() => Promise<unknown>)[],
 ) {
-  const stored = (await shelf.readAll()).map(([, entry]) => entry).sort((a, b) => a.order - b.order);
+  const read = async () =>
+    (await shelf.readAll()).map(([, entry]) => entry).sort((a, b) => a.order - b.order);
+  const stored = await read();
   const state = createStore(() => ({ entries: stored }));
   let lastChange: Promise<unknown> = Promise.resolve();
 
@@ -67,6 +71,9 @@ export async function openProgressQueue(
 
   return {
     state,
+
+    /** Takes in what a browser's other tabs have queued or sent. */
+    reread: () => change(read),
 
     add: (added: NewWrite) =>
       change(async (entries) => {

@@ -6,6 +6,8 @@ interface SessionState {
   session: SignedIn | null;
   /** The link that someone opened before they had signed in. */
   destination: string | null;
+  /** Who ended the last session. */
+  endedBy?: 'person' | 'server';
 }
 
 export const useSessionStore = createPersistedStore<SessionState>('session', {
@@ -20,8 +22,9 @@ export function startSession(session: SignedIn) {
 }
 
 /** Ends the session only if it still has this token: a late 401 must not sign out whoever came next. */
-export function endSession(token: string) {
-  if (useSessionStore.getState().session?.token === token) useSessionStore.setState({ session: null });
+export function endSession(token: string, endedBy: SessionState['endedBy']) {
+  if (useSessionStore.getState().session?.token === token)
+    useSessionStore.setState({ session: null, endedBy });
 }
 
 export function setDestination(destination: string | null) {

@@ -7,7 +7,7 @@ test('a course just enrolled in is on Home offline, and can be reviewed once fin
   world,
 }) => {
   const church = await world.church();
-  await church.course({ title: 'Rest and Work', lessons: 1 });
+  const course = await church.course({ title: 'Rest and Work', lessons: 1 });
   await openAs(page, await church.member());
   await text(page, 'Rest and Work').click();
   await button(page, 'Enroll').click();
@@ -22,6 +22,10 @@ test('a course just enrolled in is on Home offline, and can be reviewed once fin
   await button(page, 'Go to Home').click();
   await text(page, 'Review the lessons').click();
   await expect(button(page, 'Review')).toBeVisible();
+
+  await church.admin.post(`/courses/${course.id}/lessons`, { title: 'Sabbath', bodyHtml: '<p>Rest.</p>' });
+  await page.goto('/');
+  await expect(button(page, /Rest and Work.*1 new lesson/)).toBeVisible();
 });
 
 test('signing out reaches the browser’s other tabs', async ({ page, context, world }) => {

@@ -34,6 +34,9 @@ test('Acceptance check 10: Offline progress', async ({ page, context, world }) =
   await button(page, 'Go to Home').click();
   await expect(text(page, '1 lesson waiting to sync')).toBeVisible();
   await expect(figure(page, '60 Points')).toBeVisible();
+  await tab(page, 'Profile').click();
+  await expect(figure(page, '60 Church points')).toBeVisible();
+  await tab(page, 'Home').click();
   expect(await ruth.points()).toBe(0);
 
   await context.setOffline(false);
@@ -42,6 +45,41 @@ test('Acceptance check 10: Offline progress', async ({ page, context, world }) =
   await openAs(page, church.admin, '/lead');
   await expect(text(page, '1 enrolled · 1 active · 1 completed')).toBeVisible();
   expect(await ruth.points()).toBe(60);
+});
+
+test('a course finished offline says why it is open again when it has grown meanwhile', async ({
+  page,
+  context,
+  world,
+}) => {
+  const { church, course } = await openEnrolled(page, world, [{}]);
+  await context.setOffline(true);
+  await church.admin.post(`/courses/${course.id}/lessons`, { title: 'One more', bodyHtml: '<p>Amen.</p>' });
+  await button(page, 'Resume').click();
+  await markComplete(page).click();
+  await expect(text(page, 'Well done, Ruth')).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(text(page, /^A lesson was added/)).toBeVisible();
+  await button(page, 'Resume').click();
+  await markComplete(page).click();
+  await button(page, 'Go to Home').click();
+  await expect(figure(page, '70 Points')).toBeVisible();
+  await expect(text(page, /^A lesson was added/)).toBeHidden();
+});
+
+test('progress left in a closed tab is sent by one that stayed open', async ({ page, context, world }) => {
+  const other = await context.newPage();
+  const { ruth } = await openEnrolled(other, world);
+  await page.goto('/');
+  await expect(figure(page, '0 Points')).toBeVisible();
+  await context.setOffline(true);
+  await finishFromHome(other, 1);
+  await other.close();
+
+  await context.setOffline(false);
+  await expect.poll(ruth.points).toBe(10);
+  await expect(figure(page, '10 Points')).toBeVisible();
 });
 
 test('unsent progress belongs to its account, and waits for it through another’s visit', async ({

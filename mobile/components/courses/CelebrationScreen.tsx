@@ -13,6 +13,7 @@ import { ThemeScope } from '@/components/ui/ThemeScope';
 import { useCourse } from '@/hooks/courses';
 import { useMe } from '@/hooks/me';
 import { dotted } from '@/lib/format';
+import { familiarName } from '@/lib/names';
 import { t } from '@/locales';
 import { CoverThumb } from './Cover';
 
@@ -38,7 +39,7 @@ function GlowingLamp() {
 export function CelebrationScreen() {
   const { courseId } = useLocalSearchParams<{ courseId: string }>();
   const course = useCourse(courseId).data;
-  const name = useMe().user.displayName?.split(' ')[0] ?? '';
+  const name = familiarName(useMe().user.displayName ?? '');
   if (course?.enrollment?.status !== 'completed') return <Redirect href={`/course/${courseId}`} />;
 
   const { percent } = course.enrollment;

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PublicCourseActions } from '@/components/marketplace/PublicCourseActions';
 import { CourseDownload } from '@/components/offline/CourseDownload';
+import { LengthenedNotice } from '@/components/offline/SyncStatus';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -59,6 +60,7 @@ export function CourseHeader({ course }: { course: CourseDetail }) {
     <>
       <Banner course={course} />
       <View className="w-full max-w-reading gap-4 self-center px-5 pb-3 pt-5">
+        {enrollment && <LengthenedNotice enrollment={enrollment} />}
         {course.description ? <Text tone="soft">{course.description}</Text> : null}
         {copiedFrom && (
           <Text variant="meta">

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { Ornament } from '@/components/ui/Ornament';
 import { TOPIC_GRADIENTS } from '@/constants/theme';
 import { TOPIC_ICONS } from '@/constants/topics';
 import { useMediaSource } from '@/hooks/media';
@@ -54,8 +55,8 @@ export function Cover({ course, size }: { course: CoverOf; size: keyof typeof EM
 
 export function CoverThumb({ course, size = 64 }: { course: CoverOf; size?: number }) {
   return (
-    <View className="overflow-hidden rounded-input" style={{ width: size, height: size }}>
+    <Ornament className="overflow-hidden rounded-input" style={{ width: size, height: size }}>
       <Cover course={course} size="thumb" />
-    </View>
+    </Ornament>
   );
 }

@@ -10,6 +10,7 @@ import { MEDIA_ICONS } from '@/components/courses/LessonRow';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
+import { Ornament } from '@/components/ui/Ornament';
 import { IconTile, Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Spinner } from '@/components/ui/Spinner';
@@ -58,11 +59,13 @@ function Thumbnail({ media }: { media: Attachment }) {
   const picture = useMediaSource(media.mediaType === 'image' ? media.key : null, 'small');
   if (!picture) return <IconTile icon={MEDIA_ICONS[media.mediaType]} />;
   return (
-    <Image
-      source={picture}
-      accessibilityLabel=""
-      style={{ width: 44, height: 44, borderRadius: RADII.input }}
-    />
+    <Ornament>
+      <Image
+        source={picture}
+        accessibilityLabel=""
+        style={{ width: 44, height: 44, borderRadius: RADII.input }}
+      />
+    </Ornament>
   );
 }
 
@@ -85,7 +88,7 @@ function Attached({
       <Card className="flex-row flex-wrap items-center justify-end pr-2">
         <Touchable
           feedback="dim"
-          className="min-w-[10rem] flex-1 flex-row items-center gap-3 py-3 pl-4 web:-outline-offset-2"
+          className="shrink grow basis-[10rem] flex-row items-center gap-3 py-3 pl-4 web:-outline-offset-2"
           onPress={onPreview}
         >
           <Thumbnail media={media} />

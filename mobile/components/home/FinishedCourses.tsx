@@ -1,28 +1,35 @@
-import { certificatesApi } from '@pathlamp/domain/certificates';
 import { router } from 'expo-router';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { KEEP_ALWAYS, useRead } from '@/hooks/requests';
+import { useCertificateList } from '@/hooks/certificates';
 import { t } from '@/locales';
 
 /** The way back into a finished course, which no other list holds unless it is public. */
 export function FinishedCourses() {
-  const certificates = useRead(certificatesApi.list, {}, { keep: KEEP_ALWAYS }).data?.items;
+  const certificates = useCertificateList().data?.items;
   if (!certificates?.length) return null;
   return (
     <Section title={t('home.finishedCourses')} icon={CircleCheck}>
       <RowGroup>
-        {certificates.map(({ courseId, courseTitle }) => (
+        {certificates.map(({ courseId, courseTitle, newLessons }) => (
           <Row
             key={courseId}
             icon={BookCheck}
             title={courseTitle}
-            detail={t('home.reviewLessons')}
+            detail={newLessons > 0 ? null : t('home.reviewLessons')}
             onPress={() => router.push(`/course/${courseId}`)}
-          />
+          >
+            {newLessons > 0 && (
+              <View className="items-start">
+                <Badge label={t('courses.newLessons', { count: newLessons })} look="gold" />
+              </View>
+            )}
+          </Row>
         ))}
       </RowGroup>
     </Section>

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { ChurchSwitcher } from '@/components/churches/ChurchSwitcher';
@@ -6,6 +7,8 @@ import { Hero } from '@/components/ui/Hero';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMe } from '@/hooks/me';
+import { useIsCramped } from '@/hooks/theme';
+import { familiarName } from '@/lib/names';
 import { t } from '@/locales';
 
 function greeting() {
@@ -16,25 +19,30 @@ function greeting() {
 
 export function HomeHeader() {
   const name = useMe().user.displayName ?? '';
+  const cramped = useIsCramped();
   return (
     <Hero title={t('common.tabs.index')} continues>
-      <View className="flex-row gap-3 pt-2">
-        <View className="flex-1 pt-3">
+      <View className="flex-row gap-3">
+        <View className={clsx('flex-1', !cramped && 'pt-5')}>
           <ChurchSwitcher />
-          <Text tone="mist" className="mt-3">
-            {greeting()}
-          </Text>
+          {!cramped && (
+            <Text tone="mist" className="mt-3">
+              {greeting()}
+            </Text>
+          )}
           <Text variant="title" tone="white" heading={1} numberOfLines={1}>
-            {name.split(' ')[0]}
+            {familiarName(name)}
           </Text>
         </View>
-        <Touchable
-          aria-label={t('home.openProfile')}
-          className="self-start rounded-full"
-          onPress={() => router.navigate('/profile')}
-        >
-          <Avatar name={name} size={44} gold />
-        </Touchable>
+        {!cramped && (
+          <Touchable
+            aria-label={t('home.openProfile')}
+            className="mt-2 self-start rounded-full"
+            onPress={() => router.navigate('/profile')}
+          >
+            <Avatar name={name} size={44} gold />
+          </Touchable>
+        )}
       </View>
     </Hero>
   );

@@ -5,6 +5,7 @@ import Play from 'lucide-react-native/icons/play';
 import { View } from 'react-native';
 import { CoverThumb } from '@/components/courses/Cover';
 import { DueBadge } from '@/components/groups/DueBadge';
+import { LengthenedNotice } from '@/components/offline/SyncStatus';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -14,7 +15,8 @@ import { dotted, formatClock } from '@/lib/format';
 import { openLesson } from '@/lib/navigation';
 import { t } from '@/locales';
 
-export function OpenCourseCard({ open: { course, resume, percent, dueOn } }: { open: OpenCourse }) {
+export function OpenCourseCard({ open }: { open: OpenCourse }) {
+  const { course, resume, percent, dueOn } = open;
   const second = resume ? startingSecond(resume.positionSec, resume.durationSec) : 0;
   return (
     <Card className="grow justify-between gap-3 p-4">
@@ -43,6 +45,7 @@ export function OpenCourseCard({ open: { course, resume, percent, dueOn } }: { o
           <DueBadge dueOn={dueOn} />
         </View>
       </Touchable>
+      <LengthenedNotice enrollment={open} />
       {resume && (
         <Button
           label={second > 0 ? t('home.resumeAt', { time: formatClock(second) }) : t('courses.resume')}

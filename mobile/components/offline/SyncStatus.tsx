@@ -1,9 +1,11 @@
+import type { Enrollment } from '@pathlamp/domain/enrollments';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useWasLengthened } from '@/hooks/courses';
 import { useDebounced } from '@/hooks/debounce';
 import { useUnsentProgress } from '@/hooks/progress';
 import { useAccount } from '@/hooks/services';
@@ -24,6 +26,11 @@ export function WaitingMarker() {
       </Text>
     </View>
   );
+}
+
+/** Says why a course that was finished on this device is open again. */
+export function LengthenedNotice({ enrollment }: { enrollment: Enrollment }) {
+  return useWasLengthened(enrollment) ? <Notice message={t('courses.lengthened')} /> : null;
 }
 
 /** Writes that the server turned down: all of them, or those of one lesson. */

@@ -17,10 +17,10 @@ function watchFrom(ratio: number) {
     var placed = false;
     function report() {
       if (!page.clientHeight) return;
-      var range = page.scrollHeight - page.clientHeight;
-      if (!placed) scrollTo(0, ${ratio} * range);
+      if (!placed) scrollTo(0, ${ratio} * page.scrollHeight);
       placed = true;
-      ReactNativeWebView.postMessage(JSON.stringify({ top: scrollY, range: range }));
+      var scroll = { scrollTop: scrollY, scrollHeight: page.scrollHeight, clientHeight: page.clientHeight };
+      ReactNativeWebView.postMessage(JSON.stringify(scroll));
     }
     onscroll = onresize = report;
     report();

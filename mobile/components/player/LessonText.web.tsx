@@ -10,8 +10,6 @@ import { lessonDocument, type LessonTextProps } from './lessonDocument';
 // Safari delivers no events from a frame that may not run scripts, so its scrolling is polled.
 const LOOK_EVERY_MS = 150;
 
-const scrollOf = (page: Element) => ({ top: page.scrollTop, range: page.scrollHeight - page.clientHeight });
-
 export function LessonText({ tracker, onEnd, ...words }: LessonTextProps) {
   const page = useRef<Element>(undefined);
   const reading = useReading(tracker, onEnd);
@@ -19,11 +17,11 @@ export function LessonText({ tracker, onEnd, ...words }: LessonTextProps) {
   const html = lessonDocument(words, { palette: usePaletteName(), scale, fontFaces: FONT_FACES });
 
   function report() {
-    if (page.current?.clientHeight) reading.onScroll(scrollOf(page.current));
+    if (page.current?.clientHeight) reading.onScroll(page.current);
   }
 
   function goToPlace() {
-    page.current?.scrollTo(0, reading.ratio() * scrollOf(page.current).range);
+    page.current?.scrollTo(0, reading.ratio() * page.current.scrollHeight);
     report();
   }
 

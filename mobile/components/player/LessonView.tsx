@@ -1,13 +1,10 @@
 import type { Course } from '@pathlamp/domain/courses';
 import type { Lesson } from '@pathlamp/domain/lessons';
 import { readingUnlocks } from '@pathlamp/domain/playback';
-import { clsx } from 'clsx';
-import { type ReactNode, useEffect, useState } from 'react';
-import { useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { WIDTHS } from '@/constants/theme';
-import { useIsLow, useIsWide } from '@/hooks/theme';
 import { t } from '@/locales';
 import type { LessonTracker } from '@/services/lessonTracker';
 import type { StoredFile } from '@/services/library/deviceFiles';
@@ -16,34 +13,12 @@ import { LessonText } from './LessonText';
 import { PdfReader } from './PdfReader';
 import { Picture } from './Picture';
 import { Recording } from './Recording';
-
-const CONTROLS_HEIGHT = 44;
+import { Staged } from './Staged';
 
 interface WithFile {
   text: LessonTextProps;
   file: StoredFile;
   hasText: boolean;
-}
-
-/** Media above the text or, on a phone on its side, beside it. A `tall` stage has little text to leave room for. */
-function Staged({ stage, tall, children }: { stage: ReactNode; tall?: boolean; children: ReactNode }) {
-  const low = useIsLow();
-  const framed = useIsWide() && !low;
-  const { width } = useWindowDimensions();
-  const pictureHeight = (Math.min(width, WIDTHS.reading) * 9) / 16;
-  const stacked: ViewStyle = tall
-    ? { height: '72%' }
-    : { height: pictureHeight + CONTROLS_HEIGHT, maxHeight: '56%' };
-  return (
-    <View className={clsx('flex-1', low && 'flex-row')}>
-      <View style={low ? { width: '50%' } : stacked}>
-        <View className={clsx('w-full max-w-reading flex-1 self-center', framed && 'px-5 pt-5')}>
-          <View className={clsx('flex-1 overflow-hidden bg-page', framed && 'rounded-card')}>{stage}</View>
-        </View>
-      </View>
-      <View className="flex-1">{children}</View>
-    </View>
-  );
 }
 
 function PictureLesson({ text, file, hasText }: WithFile) {
@@ -54,7 +29,11 @@ function PictureLesson({ text, file, hasText }: WithFile) {
     if (shown && read) unlock();
   }, [shown, read, unlock]);
   return (
-    <Staged tall={!hasText} stage={<Picture file={file} title={text.title} onShown={() => setShown(true)} />}>
+    <Staged
+      kind="image"
+      hasText={hasText}
+      stage={<Picture file={file} title={text.title} onShown={() => setShown(true)} />}
+    >
       <LessonText {...text} onEnd={() => setRead(true)} />
     </Staged>
   );
@@ -108,6 +87,8 @@ export function LessonView({ course, lesson, tracker }: LessonViewProps) {
   if (mediaType === 'pdf') return <PdfLesson key={mediaKey} {...parts} />;
   return (
     <Staged
+      kind={mediaType === 'audio' ? 'audio' : 'video'}
+      hasText={parts.hasText}
       stage={
         <Recording
           key={mediaKey}

@@ -54,9 +54,7 @@ export default function PdfPage({ bytes, page, zoom, label, ...actions }: PdfPag
 
   function checkFoot() {
     if (!pane.current?.clientHeight || !shownPage.current) return;
-    const { scrollTop, scrollHeight, clientHeight } = pane.current;
-    if (isAtEnd({ top: scrollTop, range: scrollHeight - clientHeight }))
-      actions.onFootSeen(shownPage.current);
+    if (isAtEnd(pane.current)) actions.onFootSeen(shownPage.current);
   }
 
   const read = useEffectEvent(actions.readRange);

@@ -7,17 +7,27 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { goBack } from '@/lib/navigation';
 import { t } from '@/locales';
+import { LessonSteps, useStepsFitFooter } from './LessonSteps';
 import { ReadingSheet } from './ReadingSheet';
 
 export function PlayerBar({ course, lesson }: { course: CourseDetail; lesson: CourseLesson }) {
   const [adjusting, setAdjusting] = useState(false);
+  const position = (
+    <Text variant="control" heading={1} className="flex-1 text-center">
+      {t('player.position', { position: lesson.position, total: course.lessons.length })}
+    </Text>
+  );
   return (
     <>
       <View className="min-h-13 flex-row items-center px-2.5">
         <IconButton icon={X} label={t('player.close')} onPress={() => goBack(`/course/${course.id}`)} />
-        <Text variant="control" heading={1} className="flex-1 text-center">
-          {t('player.position', { position: lesson.position, total: course.lessons.length })}
-        </Text>
+        {useStepsFitFooter() ? (
+          position
+        ) : (
+          <LessonSteps course={course} lesson={lesson} look="plain">
+            {position}
+          </LessonSteps>
+        )}
         <IconButton icon={ALargeSmall} label={t('player.reading')} onPress={() => setAdjusting(true)} />
       </View>
       <View className="h-[3px] bg-line">

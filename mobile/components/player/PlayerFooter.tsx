@@ -1,37 +1,25 @@
 import { nextLesson } from '@pathlamp/domain/completion';
-import type { CourseDetail, CourseLesson } from '@pathlamp/domain/courses';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { CertificateName } from '@/components/certificates/CertificateName';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { Footer } from '@/components/ui/Screen';
+import { TapGuard } from '@/components/ui/TapGuard';
 import { Text } from '@/components/ui/Text';
-import { useFontScale } from '@/hooks/theme';
+import type { Visit } from '@/hooks/lessonTracker';
+import { useRoom } from '@/hooks/theme';
 import { goBack } from '@/lib/navigation';
 import { t } from '@/locales';
 import type { LessonTracker } from '@/services/lessonTracker';
+import { LessonSteps, showLesson, useStepsFitFooter } from './LessonSteps';
 import { whatIsLeft } from './whatIsLeft';
 
-/** Screen widths, at ordinary text size, below which the footer says less, and then the main button takes a row of its own. */
+/** With less room than this, the footer says less. */
 const ROOMY = 360;
-const FITS_ONE_ROW = 310;
-
-export interface Visit {
-  course: CourseDetail;
-  lesson: CourseLesson;
-  preview: boolean;
-}
-
-export function showLesson({ id }: CourseLesson) {
-  router.setParams({ lessonId: id });
-}
 
 function finishesCourse({ course, lesson, preview }: Visit) {
   const lastOneOpen = course.lessons.every((other) => other.completed !== (other === lesson));
@@ -71,10 +59,10 @@ function Status({ lesson, preview, tracker, brief }: Visit & { tracker: LessonTr
   }
 
   return (
-    <View className="shrink grow flex-row items-center justify-center gap-1.5">
+    <View className="flex-row items-center justify-center gap-1.5">
       {done && <Icon as={CircleCheck} tone="done" size={16} />}
       <Text
-        variant="meta"
+        variant={useStepsFitFooter() ? 'meta' : 'tab'}
         tone={done ? 'done' : 'quiet'}
         aria-live={done ? 'polite' : 'off'}
         className="shrink text-center"
@@ -85,29 +73,31 @@ function Status({ lesson, preview, tracker, brief }: Visit & { tracker: LessonTr
   );
 }
 
-function Step({ to, ...button }: { to: CourseLesson | undefined; icon: typeof Check; label: string }) {
-  return <IconButton {...button} look="outline" disabled={!to} onPress={() => to && showLesson(to)} />;
-}
-
 export function PlayerFooter({ tracker, ...visit }: Visit & { tracker: LessonTracker }) {
   const { course, lesson } = visit;
   const unlocked = useStore(tracker.state, (state) => state.unlocked);
-  const room = useWindowDimensions().width / useFontScale();
+  const roomy = useRoom() >= ROOMY;
   const action = mainAction(visit, tracker, unlocked);
 
-  const status = <Status {...visit} tracker={tracker} brief={room < ROOMY} />;
-  const main = <Button {...action} icon={room >= ROOMY ? action.icon : undefined} className="shrink grow" />;
-  const oneRow = room >= FITS_ONE_ROW;
+  const main = (
+    <View className="shrink grow">
+      <Button {...action} icon={roomy ? action.icon : undefined} />
+      <TapGuard key={action.label} />
+    </View>
+  );
   return (
     <Footer>
       {finishesCourse(visit) && unlocked && <CertificateName />}
-      {oneRow && status}
+      <Status {...visit} tracker={tracker} brief={!roomy} />
       <View className="flex-row items-center gap-3">
-        <Step to={course.lessons[lesson.position - 2]} icon={ChevronLeft} label={t('player.previous')} />
-        {oneRow ? main : status}
-        <Step to={course.lessons[lesson.position]} icon={ChevronRight} label={t('player.next')} />
+        {useStepsFitFooter() ? (
+          <LessonSteps course={course} lesson={lesson} look="outline">
+            {main}
+          </LessonSteps>
+        ) : (
+          main
+        )}
       </View>
-      {!oneRow && main}
     </Footer>
   );
 }

@@ -15,13 +15,14 @@ import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { useCourse } from '@/hooks/courses';
 import { useLessonText } from '@/hooks/lessons';
-import { useLessonTracker } from '@/hooks/lessonTracker';
+import { useLessonTracker, type Visit } from '@/hooks/lessonTracker';
 import { useIsLow, useIsWide } from '@/hooks/theme';
 import { t } from '@/locales';
 import { usePreferences } from '@/stores/preferences';
+import { showLesson } from './LessonSteps';
 import { LessonView } from './LessonView';
 import { PlayerBar } from './PlayerBar';
-import { PlayerFooter, showLesson, type Visit } from './PlayerFooter';
+import { PlayerFooter } from './PlayerFooter';
 
 /** The list opens this many rows above the current lesson. */
 const ROWS_BEFORE = 5;
@@ -45,7 +46,7 @@ function LessonList({ course, lesson }: Visit) {
 }
 
 function LessonVisit(visit: Visit) {
-  const tracker = useLessonTracker(visit.lesson, visit.preview);
+  const tracker = useLessonTracker(visit);
   const text = useLessonText(visit.lesson);
   return (
     <View className="flex-1">

@@ -39,9 +39,10 @@ export function lessonDocument(
 <base target="_blank">
 <style>${fontFaces}
   html { background: ${colors.card}; color-scheme: ${palette === 'dark' ? 'dark' : 'light'}; font-size: ${scale * 100}%; -webkit-text-size-adjust: 100%; }
-  body { box-sizing: border-box; max-width: ${WIDTHS.reading}px; margin: 0 auto; padding: 20px; }
+  body { box-sizing: border-box; max-width: ${WIDTHS.reading}px; margin: 0 auto; padding: 20px; container-type: inline-size; }
   header p { margin: 0 !important; color: ${colors['gold-ink']}; font-size: 0.72em; font-weight: 600; line-height: 1.4; letter-spacing: 1px; text-transform: uppercase; }
   h1 { margin: 0.2em 0 0.55em; font-size: 1.34em; line-height: 1.25; letter-spacing: -0.3px; }
+  @container (max-width: 12em) { header p { display: none; } h1 { margin-top: 0; font-size: 1.1em; } }
   ${proseCss(palette)}
 </style></head>
 <body class="prose">${header.markup}${bodyHtml}</body></html>`;

@@ -15,15 +15,15 @@ import { FigureStrip } from '@/components/ui/FigureStrip';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { ScreenChrome } from '@/components/ui/ScreenChrome';
 import { Text } from '@/components/ui/Text';
-import { useHome } from '@/hooks/home';
-import { useMe, useSelectedChurch } from '@/hooks/me';
+import { useChurchPoints, useHome } from '@/hooks/home';
+import { useMe } from '@/hooks/me';
 import { useIsWide } from '@/hooks/theme';
 import { t } from '@/locales';
 import { ProfileSettings } from './ProfileSettings';
 
 function IdentityCard() {
   const { displayName, email } = useMe().user;
-  const church = useSelectedChurch();
+  const churchPoints = useChurchPoints();
   const home = useHome().data;
   return (
     <RowGroup>
@@ -38,8 +38,8 @@ function IdentityCard() {
         onCard
         figures={[
           { icon: Star, label: t('profile.totalPoints'), value: home?.points },
-          church
-            ? { icon: Church, label: t('profile.churchPoints'), value: church.points }
+          churchPoints !== undefined
+            ? { icon: Church, label: t('profile.churchPoints'), value: churchPoints }
             : { icon: BookOpen, label: t('home.inProgress'), value: home?.continueLearning.length },
           { icon: Award, label: t('home.certificates'), value: home?.certificateCount },
         ]}

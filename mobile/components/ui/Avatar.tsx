@@ -1,16 +1,11 @@
 import { clsx } from 'clsx';
-import { View } from 'react-native';
+import { initialsOf } from '@/lib/names';
+import { Ornament } from './Ornament';
 import { Text } from './Text';
-
-function initialsOf(name: string) {
-  const [first = '', ...others] = name.split(' ').map((word) => Array.from(word)[0]);
-  return (first + (others.at(-1) ?? '')).toUpperCase();
-}
 
 export function Avatar({ name, size = 40, gold = false }: { name: string; size?: number; gold?: boolean }) {
   return (
-    <View
-      aria-hidden
+    <Ornament
       className={clsx('items-center justify-center rounded-full', gold ? 'bg-gold' : 'bg-accent-wash')}
       style={{ width: size, height: size }}
     >
@@ -22,6 +17,6 @@ export function Avatar({ name, size = 40, gold = false }: { name: string; size?:
       >
         {initialsOf(name)}
       </Text>
-    </View>
+    </Ornament>
   );
 }

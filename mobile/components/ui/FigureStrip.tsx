@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
+import { useIsCramped } from '@/hooks/theme';
 import { formatCount } from '@/lib/format';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -17,7 +18,10 @@ export interface Figure {
 
 function Cell({ icon, label, value, onPress, chosen, onCard }: Figure & { onCard: boolean }) {
   const frame = clsx(
-    'min-w-[5.25rem] grow items-center gap-0.5 rounded-input p-2',
+    'items-center rounded-input',
+    useIsCramped()
+      ? 'min-h-11 w-full flex-row flex-wrap gap-x-2 px-2'
+      : 'min-w-[5rem] grow gap-0.5 px-1 py-2',
     chosen && 'bg-glass-strong',
   );
   const shown = value === undefined ? '–' : formatCount(value);

@@ -1,26 +1,27 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { WIDE_FROM, WIDTHS } from '@/constants/theme';
+import { useRoom } from '@/hooks/theme';
 import { Entrance } from './Entrance';
 
 export function useGridColumns() {
-  const { width } = useWindowDimensions();
-  if (width >= WIDTHS.page) return 3;
-  return width >= WIDE_FROM ? 2 : 1;
+  const room = useRoom();
+  if (room >= WIDTHS.page) return 3;
+  return room >= WIDE_FROM ? 2 : 1;
 }
 
-/** Cards in one column on a phone, and in more as the screen widens. */
+/** Cards in one column on a phone, and in more as the screen widens. Too few to fill a row are drawn wider. */
 export function Grid({ children }: { children: ReactNode }) {
-  const columns = useGridColumns();
+  const cards = Children.toArray(children).filter(isValidElement);
+  const most = useGridColumns();
+  const columns = cards.length < most ? most - 1 : most;
   return (
     <View className="-m-2 flex-row flex-wrap">
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((card, index) => (
-          <View key={card.key} className="p-2" style={{ width: `${100 / columns}%` }}>
-            <Entrance index={index}>{card}</Entrance>
-          </View>
-        ))}
+      {cards.map((card, index) => (
+        <View key={card.key} className="p-2" style={{ width: `${100 / columns}%` }}>
+          <Entrance index={index}>{card}</Entrance>
+        </View>
+      ))}
     </View>
   );
 }

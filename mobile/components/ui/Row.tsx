@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
+import { Ornament } from './Ornament';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -24,9 +25,9 @@ interface RowProps extends Partial<Omit<TouchableProps, 'children'>> {
 
 export function IconTile({ icon, tone = 'accent' }: { icon: LucideIcon; tone?: keyof typeof TILES }) {
   return (
-    <View className={clsx('h-10 w-10 items-center justify-center rounded-input', TILES[tone])}>
+    <Ornament className={clsx('h-10 w-10 items-center justify-center rounded-input', TILES[tone])}>
       <Icon as={icon} tone={tone} />
-    </View>
+    </Ornament>
   );
 }
 

@@ -1,4 +1,5 @@
 import { progressApi } from '@pathlamp/domain/progress';
+import { createStore } from 'zustand/vanilla';
 import { openProgressQueue } from '@/stores/progressQueue';
 import type { Api } from '../api';
 import type { Shelf } from '../deviceStore';
@@ -37,10 +38,16 @@ export async function openAccount({ userId, api, media, session, shelf, files, c
     () => Promise.all(library.downloads.state.getState().wanted.map(library.downloads.remove)),
   ]);
 
+  // The courses that were finished as this device knew them, and had grown meanwhile.
+  const lengthened = createStore<string[]>(() => []);
+
   const sync = createSync({
     queue,
     send: ({ write, key }) => caller.call(progressApi.save, { ...write, sentAt: clock().toISOString() }, key),
     async onSaved(entry, saved) {
+      const { status, completedLessons } = saved.enrollment;
+      if (status === 'active' && completedLessons >= entry.lessonCount)
+        lengthened.setState((ids) => [...ids, entry.courseId], true);
       await applySavedProgress(queryClient, entry, saved);
       await cache.settled();
     },
@@ -60,7 +67,7 @@ export async function openAccount({ userId, api, media, session, shelf, files, c
     await Promise.all([cache.clear(), library.clear()]);
   }
 
-  return { ...caller, userId, clock, queryClient, queue, sync, library, close, forgetContent };
+  return { ...caller, userId, clock, queryClient, queue, sync, lengthened, library, close, forgetContent };
 }
 
 export type Account = Awaited<ReturnType<typeof openAccount>>;

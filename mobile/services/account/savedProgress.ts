@@ -3,12 +3,12 @@ import { resumeOf } from '@pathlamp/domain/completion';
 import { coursesApi } from '@pathlamp/domain/courses';
 import { type Home, homeApi, withCourse } from '@pathlamp/domain/home';
 import type { SavedProgress } from '@pathlamp/domain/progress';
-import { usersApi } from '@pathlamp/domain/users';
+import { usersApi, withChurchPoints } from '@pathlamp/domain/users';
 import type { QueryClient } from '@tanstack/react-query';
 import type { QueuedWrite } from '@/stores/progressQueue';
 import { keyOf } from './queries';
 
-/** Puts the server's answer to a write into the cached course and Home, so that no read need follow it. */
+/** Puts the server's answer to a write into the cached course, Home and points, so that no read need follow it. */
 export async function applySavedProgress(
   queryClient: QueryClient,
   { courseId, write }: QueuedWrite,
@@ -17,12 +17,15 @@ export async function applySavedProgress(
   const { enrollment, progress } = saved;
   const courseKey = keyOf(coursesApi.get, { courseId });
   const homeKey = [homeApi.get.path];
+  const meKey = keyOf(usersApi.me, {});
 
   // A read already under way may hold the state from before this write.
   const overtaken = [courseKey, homeKey].filter((queryKey) => queryClient.isFetching({ queryKey }) > 0);
   await Promise.all(overtaken.map((queryKey) => queryClient.cancelQueries({ queryKey })));
   const outdated = queryClient.getQueryCache().findAll({ predicate: ({ state }) => state.isInvalidated });
 
+  const before = queryClient.getQueryData(courseKey)?.enrollment;
+  queryClient.setQueryData(meKey, (me) => me && withChurchPoints(me, before, enrollment));
   const course = queryClient.setQueryData(courseKey, (cached) => {
     if (!cached) return undefined;
     const lessons = cached.lessons.map((lesson) =>
@@ -38,9 +41,7 @@ export async function applySavedProgress(
   const agrees =
     progress && course?.lessons.filter(({ completed }) => completed).length === enrollment.completedLessons;
   const affected =
-    write.completed || !agrees
-      ? [courseKey, homeKey, [usersApi.me.path], [certificatesApi.list.path]]
-      : overtaken;
+    write.completed || !agrees ? [courseKey, homeKey, meKey, [certificatesApi.list.path]] : overtaken;
   await Promise.all(
     affected.map((queryKey) => queryClient.invalidateQueries({ queryKey, refetchType: 'none' })),
   );
