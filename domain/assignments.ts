@@ -16,7 +16,7 @@ export interface Assignment<Audience = (typeof AUDIENCES)[number]> {
 }
 
 export interface CourseAssignment extends Assignment<CourseAudience> {
-  pathwayTitles: string[];
+  pathways: { title: string; dueOn: string | null }[];
 }
 
 const AUDIENCE_HINT = 'Choose everyone, groups or optional.';

@@ -18,7 +18,13 @@ export const editorApi = {
     method: 'GET',
     path: '/editor/courses',
     access: 'courseCreator',
-    input: z.object({ churchId: id.optional(), query: line('Search', { max: 100 }).optional(), cursor }),
+    input: z.object({
+      churchId: id.optional(),
+      /** Only copies of this course. */
+      copyOf: id.optional(),
+      query: line('Search', { max: 100 }).optional(),
+      cursor,
+    }),
     reply: replies<Page<Course>>(),
   }),
   lessonImpact: endpoint({

@@ -67,12 +67,16 @@ const step = z
   .refine(({ courseId, title }) => courseId ?? title, 'Each step needs a course or a name.');
 export type StepInput = z.output<typeof step>;
 
+export function stepList<Item extends z.ZodType>(item: Item) {
+  return z
+    .array(item)
+    .min(1, 'Add at least one step.')
+    .max(MAX_STEPS, `A pathway can have at most ${MAX_STEPS} steps.`);
+}
+
 export const pathwayFields = assignmentFields.partial().extend({
   title: line('Pathway name', { min: 1, max: 100 }),
-  steps: z
-    .array(step)
-    .min(1, 'Add at least one step.')
-    .max(MAX_STEPS, `A pathway can have at most ${MAX_STEPS} steps.`),
+  steps: stepList(step),
 });
 
 const onePathway = z.object({ pathwayId: id });

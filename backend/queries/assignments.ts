@@ -16,8 +16,8 @@ export async function spreadAssignments(db: Database, churchId: string, now: Dat
 export function selectCourseAssignment(db: Database, courseId: string) {
   return db.maybe<CourseAssignment>(
     `SELECT coalesce(audience::text, 'pathways') AS audience, group_ids AS "groupIds", due_on AS "dueOn",
-            ARRAY(SELECT p.title FROM pathway_steps s JOIN pathways p ON p.id = s.pathway_id
-                  WHERE s.course_id = $1 ORDER BY p.created_at) AS "pathwayTitles"
+            (SELECT coalesce(json_agg(json_build_object('title', p.title, 'dueOn', p.due_on) ORDER BY p.created_at), '[]')
+             FROM pathway_steps s JOIN pathways p ON p.id = s.pathway_id WHERE s.course_id = $1) AS pathways
      FROM courses WHERE id = $1`,
     [courseId],
   );

@@ -4,7 +4,8 @@ import type { Database } from '../platform/database';
 import { courseColumns } from './courses';
 
 interface CourseFilter {
-  churchId: string | undefined;
+  churchId?: string;
+  copyOf?: string;
   userId: string;
   query: string;
   after: [current: boolean, updatedAt: string, id: string] | undefined;
@@ -12,15 +13,19 @@ interface CourseFilter {
 }
 
 /** The latest edits first, and the archive last. */
-export function selectEditableCourses(db: Database, { churchId, userId, query, after, limit }: CourseFilter) {
+export function selectEditableCourses(
+  db: Database,
+  { churchId, copyOf, userId, query, after, limit }: CourseFilter,
+) {
   const sortKey = `(c.archived_at IS NULL, date_trunc('milliseconds', c.updated_at), c.id)`;
   return db.rows<Course>(
     `SELECT ${courseColumns} FROM courses c
      WHERE ${churchId ? 'c.church_id = $1' : 'c.author_id = $1 AND c.church_id IS NULL'}
        AND NOT EXISTS (SELECT FROM string_to_table(fold_name($2), ' ') word WHERE strpos(fold_name(c.title), word) = 0)
        AND ($3::boolean IS NULL OR ${sortKey} < ($3, $4::timestamptz, $5::uuid))
+       AND ($7::uuid IS NULL OR c.copied_from_id = $7)
      ORDER BY ${sortKey} DESC LIMIT $6`,
-    [churchId ?? userId, query, after?.[0], after?.[1], after?.[2], limit],
+    [churchId ?? userId, query, after?.[0], after?.[1], after?.[2], limit, copyOf],
   );
 }
 

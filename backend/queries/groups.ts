@@ -27,6 +27,14 @@ export function selectGroup(db: Database, groupId: string) {
   );
 }
 
+export function selectNamesake(db: Database, churchId: string, name: string, exceptId?: string) {
+  return db.maybe<{ name: string }>(
+    `SELECT name FROM groups WHERE church_id = $1 AND fold_text(name) = (SELECT fold_text($2))
+     AND id IS DISTINCT FROM $3 LIMIT 1`,
+    [churchId, name, exceptId],
+  );
+}
+
 export function insertGroup(
   db: Database,
   group: Pick<GroupDetail, 'churchId' | 'name' | 'inviteCode'>,

@@ -12,10 +12,10 @@ const sortKey = z.tuple([z.boolean(), z.iso.datetime().regex(/^[1-9]/), id]);
 
 export async function listEditableCourses(
   { db, userId }: UserCall,
-  { churchId, query = '', cursor }: ParsedInputOf<typeof editorApi.courses>,
+  { query = '', cursor, ...filter }: ParsedInputOf<typeof editorApi.courses>,
 ) {
   const after = readCursor(cursor, sortKey);
-  const rows = await selectEditableCourses(db, { churchId, userId, query, after, limit: PAGE_SIZE + 1 });
+  const rows = await selectEditableCourses(db, { ...filter, userId, query, after, limit: PAGE_SIZE + 1 });
   return pageOf(rows, PAGE_SIZE, (course) => [!course.archived, course.updatedAt, course.id]);
 }
 

@@ -10,10 +10,11 @@ import {
   selectCandidates,
   selectGroup,
   selectGroups,
+  selectNamesake,
   updateGroupName,
 } from '../queries/groups';
 import type { ChurchStanding } from '../queries/standings';
-import { found, invalid } from '../refusal';
+import { conflict, found, invalid } from '../refusal';
 import { newInviteCode } from './churches';
 import { assertMembers, pageOfPeople } from './people';
 import type { Oversight } from './permissions';
@@ -40,11 +41,18 @@ export async function getGroup({ db }: UserCall, { groupId }: Input<'get'>) {
   return found(await selectGroup(db, groupId), 'Group');
 }
 
+/** Groups are chosen by name everywhere, so two of one name couldn't be told apart. */
+async function assertNameFree({ db }: UserCall, churchId: string, name: string, groupId?: string) {
+  const namesake = await selectNamesake(db, churchId, name, groupId);
+  if (namesake) throw conflict('name_taken', `This church already has a group called “${namesake.name}”.`);
+}
+
 export function createGroup(outer: UserCall, { churchId, name }: Input<'create'>) {
   return arrangingChurch(outer, churchId, async (call) => {
     const { db, now } = call;
     if ((await selectGroupIds(db, churchId)).length >= MAX_GROUPS)
       throw invalid(`A church can have at most ${MAX_GROUPS} groups.`);
+    await assertNameFree(call, churchId, name);
     return getGroup(
       call,
       await insertGroup(db, { churchId, name, inviteCode: await newInviteCode(db) }, now),
@@ -52,9 +60,16 @@ export function createGroup(outer: UserCall, { churchId, name }: Input<'create'>
   });
 }
 
-export async function renameGroup(call: UserCall, { groupId, name }: Input<'rename'>) {
-  await updateGroupName(call.db, groupId, name);
-  return getGroup(call, { groupId });
+export function renameGroup(
+  outer: UserCall,
+  { groupId, name }: Input<'rename'>,
+  { churchId }: ChurchStanding,
+) {
+  return arrangingChurch(outer, churchId, async (call) => {
+    await assertNameFree(call, churchId, name, groupId);
+    await updateGroupName(call.db, groupId, name);
+    return getGroup(call, { groupId });
+  });
 }
 
 export function removeGroup(call: UserCall, { groupId }: Input<'remove'>, { churchId }: ChurchStanding) {

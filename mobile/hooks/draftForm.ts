@@ -15,7 +15,7 @@ interface DraftFormOptions<Values extends FieldValues> {
   saved: Saved<Values>;
   stored: StoredDraft<Values>;
   resolver: Resolver<Values>;
-  mediaKeyOf: (values: Values) => string | null | undefined;
+  mediaKeyOf?: (values: Values) => string | null | undefined;
 }
 
 /**
@@ -26,7 +26,7 @@ export function useDraftForm<Values extends FieldValues>({
   saved,
   stored,
   resolver,
-  mediaKeyOf,
+  mediaKeyOf = () => null,
 }: DraftFormOptions<Values>) {
   const account = useAccount();
   const shelf = useDraftShelf<Values>();

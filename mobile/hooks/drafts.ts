@@ -23,6 +23,9 @@ export const draftNames = {
   newCourse: (churchId = 'own') => `new-course/${churchId}`,
   course: (courseId: string) => courseId,
   lesson: (courseId: string, lessonId: string) => `${courseId}/${lessonId}`,
+  newPathway: (churchId: string) => `new-pathway/${churchId}`,
+  pathway: (pathwayId: string) => `pathway/${pathwayId}`,
+  notice: (churchId: string) => `notice/${churchId}`,
 };
 
 export function useDraftShelf<Values>() {

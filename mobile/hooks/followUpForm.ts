@@ -6,18 +6,20 @@ import type { Account } from '@/services/account';
 import { useAccount } from './services';
 
 // In memory only, since notes are never stored on a device.
-const unsentNotes = new WeakMap<Account, Record<string, string>>();
+const unsentNotes = new WeakMap<Account, Map<string, string>>();
+const BLANK = { note: '', checkAgainOn: null };
 
 /** A note about one member outlasts its form, which goes when a tablet is turned or someone else is opened. */
 export function useFollowUpForm(subject: string | undefined) {
   const account = useAccount();
   const form = useForm({
     resolver: zodResolver(followUpFields),
-    defaultValues: { note: (subject && unsentNotes.get(account)?.[subject]) ?? '', checkAgainOn: null },
+    defaultValues: { ...BLANK, note: (subject && unsentNotes.get(account)?.get(subject)) ?? '' },
   });
   const note = useWatch({ control: form.control, name: 'note' }) ?? '';
   useEffect(() => {
-    if (subject) unsentNotes.set(account, { ...unsentNotes.get(account), [subject]: note });
+    if (subject)
+      unsentNotes.set(account, (unsentNotes.get(account) ?? new Map<string, string>()).set(subject, note));
   }, [account, subject, note]);
-  return { ...form, note };
+  return { ...form, note, clear: () => form.reset(BLANK) };
 }

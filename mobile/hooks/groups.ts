@@ -10,10 +10,21 @@ import { useAccount } from './services';
 import { useTicks } from './ticks';
 import { useMembers } from './tracking';
 
+interface Rearranging {
+  onSaved?: () => void;
+  /** It deletes what its screen shows, so that screen isn't read again. */
+  deletes?: boolean;
+}
+
 /** A write that rearranges a church, which can change any screen. */
-export function useRearrange<E extends Endpoint>(endpoint: E) {
+export function useRearrange<E extends Endpoint>(endpoint: E, { onSaved, deletes }: Rearranging = {}) {
   const { queryClient } = useAccount();
-  return useWrite(endpoint, { onSuccess: () => void queryClient.invalidateQueries() });
+  return useWrite(endpoint, {
+    onSuccess() {
+      onSaved?.();
+      void queryClient.invalidateQueries({ refetchType: deletes ? 'none' : 'active' });
+    },
+  });
 }
 
 export function useMembership(churchId: string | undefined) {
@@ -26,7 +37,7 @@ export const useGroups = (churchId: string) => useRead(groupsApi.list, { churchI
 export const useGroup = (groupId: string) => useRead(groupsApi.get, { groupId });
 export const useCreateGroup = () => useRearrange(groupsApi.create);
 export const useRenameGroup = () => useRearrange(groupsApi.rename);
-export const useRemoveGroup = () => useRearrange(groupsApi.remove);
+export const useRemoveGroup = () => useRearrange(groupsApi.remove, { deletes: true });
 export const usePutGroupMember = () => useRearrange(groupsApi.putMember);
 export const useRemoveGroupMember = () => useRearrange(groupsApi.removeMember);
 
@@ -50,5 +61,5 @@ export function useAdmissions(groupId: string) {
 export const useAssignment = (courseId: string) => useRead(assignmentsApi.get, { courseId });
 export const useSaveAssignment = () => useRearrange(assignmentsApi.save);
 
-export const usePostNotice = () => useRearrange(noticesApi.post);
-export const useRemoveNotice = () => useRearrange(noticesApi.remove);
+export const usePostNotice = (onSaved: () => void) => useRearrange(noticesApi.post, { onSaved });
+export const useRemoveNotice = (onSaved: () => void) => useRearrange(noticesApi.remove, { onSaved });

@@ -1,11 +1,12 @@
 import type { Topic } from '@pathlamp/domain/courses';
+import { editorApi } from '@pathlamp/domain/editor';
 import { cleanLine } from '@pathlamp/domain/fields';
 import { marketplaceApi, MAX_QUERY_LENGTH } from '@pathlamp/domain/marketplace';
 import { useMemo } from 'react';
 import { Unreachable } from '@/services/errors';
 import { useConnection } from '@/stores/connection';
 import { useDebounced } from './debounce';
-import { usePages, useWrite } from './requests';
+import { usePages, useRead, useWrite } from './requests';
 import { useKeepMostTaken, useSavedCourses, withoutRepeats } from './savedCourses';
 import { useAccount } from './services';
 
@@ -24,6 +25,12 @@ export function useMarketplace(typed: string, topic: Topic | undefined) {
 }
 
 export type MarketplaceSearch = ReturnType<typeof useMarketplace>;
+
+/** The copy of a course that a church has made before. Nothing is read without a church. */
+export function useEarlierCopy(copyOf: string, churchId: string | undefined) {
+  const copies = useRead(editorApi.courses, { churchId, copyOf }, { enabled: Boolean(churchId) });
+  return copies.data?.items.find(({ archived }) => !archived);
+}
 
 export function useCopyCourse() {
   const { queryClient } = useAccount();

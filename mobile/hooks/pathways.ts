@@ -10,9 +10,9 @@ export const usePathways = (churchId: string, groupId?: string) =>
   useRead(pathwaysApi.list, { churchId, groupId });
 export const usePathway = (pathwayId: string, groupId?: string) =>
   useRead(pathwaysApi.get, { pathwayId, groupId });
-export const useCreatePathway = () => useRearrange(pathwaysApi.create);
-export const useUpdatePathway = () => useRearrange(pathwaysApi.update);
-export const useRemovePathway = () => useRearrange(pathwaysApi.remove);
+export const useCreatePathway = (onSaved: () => void) => useRearrange(pathwaysApi.create, { onSaved });
+export const useUpdatePathway = (onSaved: () => void) => useRearrange(pathwaysApi.update, { onSaved });
+export const useRemovePathway = () => useRearrange(pathwaysApi.remove, { deletes: true });
 
 export function usePathwayPeople(input: InputOf<typeof pathwaysApi.people>, search: string) {
   return usePages(pathwaysApi.people, { ...input, query: useDebounced(search) });

@@ -33,9 +33,9 @@ export function formatDay(iso: string) {
 
 export const daysSince = (iso: string) => differenceInCalendarDays(new Date(), parseISO(iso));
 
-/** As 15 Dec, with the year when it is over half a year away. */
+/** As 15 Dec, with the year when it is over half a year away. It never breaks across lines. */
 export function shortDay(iso: string) {
-  return format(parseISO(iso), Math.abs(daysSince(iso)) > 182 ? 'd MMM yyyy' : 'd MMM');
+  return format(parseISO(iso), Math.abs(daysSince(iso)) > 182 ? 'd\u00A0MMM\u00A0yyyy' : 'd\u00A0MMM');
 }
 
 /** A day on the device's calendar, as YYYY-MM-DD. */

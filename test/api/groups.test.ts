@@ -5,6 +5,22 @@ import { startWorld } from '../support/server';
 
 const world = await startWorld();
 
+test('no two groups of a church share a name, however it is typed', async () => {
+  const { church, admin, tuesday, friday } = await startGroups(world);
+  const create = (name) => admin.send('POST', `/churches/${church.id}/groups`, { name });
+  const race = await Promise.all(['Café d’Été', " cafe  D'ETE"].map(create));
+  expect(race.map(({ status }) => status).sort()).toEqual([201, 409]);
+  expect((await admin.send('PATCH', `/groups/${friday.id}`, { name: 'TUESDAY evening' })).body.error).toEqual(
+    {
+      code: 'name_taken',
+      message: 'This church already has a group called “Tuesday evening”.',
+    },
+  );
+  expect((await admin.patch(`/groups/${tuesday.id}`, { name: 'Tuesday Evening' })).name).toBe(
+    'Tuesday Evening',
+  );
+});
+
 test('leaders name a group, fill it, and choose who leads it', async () => {
   const { church, admin, joel, ruth, mei, tuesday } = await startGroups(world);
   const path = `/groups/${tuesday.id}`;

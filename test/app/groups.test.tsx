@@ -86,6 +86,7 @@ test('attendance that fails to send is kept for another try, and carries the pho
   api.on(trackingApi.dashboard, () => ({ members, followUpsDue: 0, courses: [{ ...course, ...counts }] }));
   api.on(trackingApi.members, page(daniel));
   api.on(attendanceApi.recent, page());
+  api.on(pathwaysApi.list, page());
   api.on(attendanceApi.mark, () => ({ marked: 1 }));
   jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(480);
   await launch(services, { at: '/attendance' });

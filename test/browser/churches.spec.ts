@@ -12,7 +12,6 @@ test('an invite link survives sign-up, names the church, and asks before sharing
   const lead = trackingAs(church.admin, church);
   await church.course();
   await page.goto(`/join/${church.inviteCode}`);
-  await button(page, /Create an account/).click();
   await page.getByRole('textbox', { name: 'Email' }).fill('invited@example.org');
   await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
   await button(page, 'Create account').click();

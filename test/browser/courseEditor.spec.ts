@@ -47,6 +47,7 @@ test('Acceptance check 2: Create a church and course', async ({ page, world }) =
   ]);
   await openAs(page, await world.person(null));
   await page.getByLabel('Your name').fill('Ruth Adeyemi');
+  await radio(page, /Join a church/).click();
   await page.getByLabel('Invite code').fill(code);
   await button(page, 'Continue').click();
   await expect(button(page, /Learning to Pray.*2 lessons/)).toBeVisible();

@@ -32,6 +32,7 @@ test('Acceptance check 4: Resume', async ({ page, context, browser, world }) => 
   const church = await world.church();
   await church.course({ lessons: [{}, { file: 'video-100s.mp4' }] });
   const ruth = await register(page, 'Ruth Adeyemi');
+  await page.getByRole('radio', { name: /Join a church/ }).click();
   await page.getByLabel('Invite code').fill(church.inviteCode.toLowerCase());
   await button(page, 'Continue').click();
   await button(page, /Foundations of Faith/).click();

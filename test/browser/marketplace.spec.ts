@@ -68,6 +68,7 @@ test('the marketplace pages to its end, filters by topic, and searches saved cou
   await page.route('**/api/**', (request) => request.abort());
   await page.reload();
   await expect(text(page, "You're offline")).toBeVisible();
+  await page.getByRole('radio', { name: 'All' }).click();
   await page.getByRole('searchbox').fill('baptsim');
   await expect(cards(page)).toHaveText([/Preparing for Baptism/]);
   await page.getByRole('searchbox').fill('psalm 60');
@@ -102,6 +103,11 @@ test('a shared link opens its course after sign-in, and a leader copies it', asy
   expect(copy).toMatchObject({ churchId, visibility: 'draft', lessonCount: 2 });
   await page.goto(`/course/${copy.id}`);
   await expect(text(page, 'Adapted from “The Story of the Bible” by Hillside Fellowship.')).toBeVisible();
+
+  await page.goto(link);
+  await button(page, 'Copy to my church').click();
+  await button(page, 'Open your copy').click();
+  await expect(page).toHaveURL(`/editor/${copy.id}`);
 });
 
 test('a learner reports a course, blocks its author, joins a church and reports a name', async ({

@@ -6,6 +6,7 @@ scene('onboarding and an empty start', async ({ page, world, capture }) => {
   await openAs(page, await world.person(null));
   await page.getByLabel('Your name').fill('Ruth Adeyemi');
   await capture('onboarding');
+  await page.getByRole('radio', { name: /Join a church/ }).click();
   await page.getByLabel('Invite code').fill('WRONG123');
   await button(page, 'Continue').click();
   await expect(text(page, 'Code not found')).toBeVisible();
@@ -19,6 +20,9 @@ scene('onboarding and an empty start', async ({ page, world, capture }) => {
   await page.goto('/no/such/place');
   await expect(button(page, 'Go to Home')).toBeVisible();
   await capture('unknown-address');
+  await page.goto('/course/mistyped');
+  await expect(button(page, 'Go to Home')).toBeVisible();
+  await capture('course-refused');
 });
 
 scene('a learner part of the way through', async ({ page, world, capture }) => {

@@ -65,4 +65,6 @@ scene('learning with text at 200%', async ({ page, world, capture }) => {
   await button(page, 'Resume').click();
   await expect(button(page, 'Play')).toBeVisible();
   await capture('large-text-lesson');
+  await button(page, 'Make room to read').click();
+  await capture('large-text-lesson-folded');
 });

@@ -39,7 +39,7 @@ export function CodeForm({ email, submitLabel, submitting, onSubmit, resending, 
   return (
     <>
       <Text tone="soft">{t('auth.code.sentTo', { email })}</Text>
-      <FormField {...FIELDS.code} control={form.control} name="code" onSubmitEditing={submit} />
+      <FormField {...FIELDS.code} control={form.control} name="code" autoFocus onSubmitEditing={submit} />
       <CodeOutcome resending={resending} submitting={submitting} />
       <Button label={submitLabel} busy={submitting.isPending} onPress={submit} />
       <Button label={t('auth.code.resend')} look="secondary" busy={resending.isPending} onPress={onResend} />

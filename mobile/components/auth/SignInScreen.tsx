@@ -25,15 +25,20 @@ function Linking({ answer, message, onCancel }: Unproven & { onCancel: () => voi
   );
 }
 
-/** Says why a link led here. */
-function DestinationNotice() {
-  const destination = useSessionStore((state) => state.destination);
-  if (destination?.startsWith('/join/')) return <Notice message={t('auth.invited')} />;
-  return destination === '/account/delete' ? <Notice message={t('auth.toDelete')} /> : null;
+/** Why someone is here who didn't ask to be. */
+function useReason() {
+  return useSessionStore(({ destination, endedBy }) => {
+    if (destination?.startsWith('/join/')) return 'invited';
+    if (destination === '/account/delete') return 'toDelete';
+    if (endedBy === 'server') return 'signedOut';
+    return destination?.startsWith('/course/') ? 'toCourse' : undefined;
+  });
 }
 
 export function SignInScreen() {
-  const [mode, setMode] = useState<'logIn' | 'register'>('logIn');
+  const reason = useReason();
+  const [chosenMode, setMode] = useState<'logIn' | 'register'>();
+  const mode = chosenMode ?? (reason === 'invited' ? 'register' : 'logIn');
   const registering = mode === 'register';
   const signIn = useEmailSignIn(mode);
   const social = useSocialSignIn();
@@ -54,7 +59,7 @@ export function SignInScreen() {
   if (social.data) return <Linking {...social.data} onCancel={social.reset} />;
   return (
     <AuthFrame title={t(`auth.${mode}.submit`)} heading={t(`auth.${mode}.title`)}>
-      <DestinationNotice />
+      {reason && <Notice message={t(`auth.${reason}`)} />}
       <FormField
         {...FIELDS.email}
         control={form.control}

@@ -13,8 +13,8 @@ import { t } from '@/locales';
 import { ChurchFields, useChurchForm } from './ChurchDetails';
 import { ContactConsent, useContactForm } from './ContactConsent';
 
-export function useChurchChoice() {
-  const [way, setWay] = useState<'join' | 'create'>('join');
+export function useChurchChoice(firstWay?: 'join' | 'create') {
+  const [way, setWay] = useState(firstWay);
   const joinForm = useForm({ resolver: zodResolver(churchesApi.join.input), defaultValues: { code: '' } });
   const createForm = useChurchForm();
   const contactForm = useContactForm();
@@ -25,7 +25,7 @@ export function useChurchChoice() {
     const joinWith = ({ code }: { code: string }) =>
       contactForm.handleSubmit((contact) => join.mutate({ code, ...contact }, { onSuccess }))();
     if (way === 'join') void joinForm.handleSubmit(joinWith)();
-    else void createForm.handleSubmit((input) => create.mutate(input, { onSuccess }))();
+    if (way === 'create') void createForm.handleSubmit((input) => create.mutate(input, { onSuccess }))();
   }
 
   return {

@@ -31,7 +31,15 @@ export function ChurchFields({
 }) {
   return (
     <>
-      <FormField control={form.control} name="name" label={t('churches.name')} autoCapitalize="words" />
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('churches.name')}
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('city')}
+      />
       <FormField
         control={form.control}
         name="city"

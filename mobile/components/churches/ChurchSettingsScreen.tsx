@@ -94,7 +94,7 @@ function Settings({ church }: { church: Membership }) {
           look={member.role === 'disciple' ? 'neutral' : 'gold'}
         />
       }
-      onPress={() => (isAdmin ? setEditing(member) : openMember(member.userId))}
+      onPress={() => (isAdmin ? setEditing(member) : openMember(churchId, member.userId))}
     />
   );
 

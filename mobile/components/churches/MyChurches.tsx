@@ -14,7 +14,7 @@ import { ContactSharingRow } from './ContactSharingRow';
 import { LeaveChurchRow } from './LeaveChurchRow';
 
 export function AddChurch({ onDone }: { onDone: () => void }) {
-  const choice = useChurchChoice();
+  const choice = useChurchChoice('join');
   const submit = () => choice.submit(onDone);
   return (
     <>

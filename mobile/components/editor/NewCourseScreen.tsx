@@ -1,16 +1,16 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { Pending } from '@/components/ui/Loaded';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useDraftForm } from '@/hooks/draftForm';
-import { draftNames, type StoredDraft, useStoredDraft } from '@/hooks/drafts';
+import { draftNames, type StoredDraft } from '@/hooks/drafts';
 import { useCreateCourse } from '@/hooks/editor';
 import { useUpload } from '@/hooks/upload';
 import { t } from '@/locales';
 import { courseListAddress } from './addresses';
 import { CourseDetails } from './CourseDetails';
 import { BLANK_COURSE, COURSE_FORM, type CourseValues } from './courseValues';
+import { Drafted } from './Drafted';
 import { SaveBar } from './SaveBar';
 
 function NewCourseForm({ churchId, stored }: { churchId?: string; stored: StoredDraft<CourseValues> }) {
@@ -46,11 +46,9 @@ function NewCourseForm({ churchId, stored }: { churchId?: string; stored: Stored
 
 export function NewCourseScreen() {
   const churchId = useLocalSearchParams<{ churchId?: string }>().churchId || undefined;
-  const stored = useStoredDraft<CourseValues>(draftNames.newCourse(churchId));
-  if (stored.data) return <NewCourseForm key={stored.data.name} churchId={churchId} stored={stored.data} />;
   return (
-    <Screen title={t('editor.course.new')}>
-      <Pending query={stored} />
-    </Screen>
+    <Drafted<CourseValues> name={draftNames.newCourse(churchId)} title={t('editor.course.new')}>
+      {(stored) => <NewCourseForm churchId={churchId} stored={stored} />}
+    </Drafted>
   );
 }

@@ -10,7 +10,7 @@ import { t } from '@/locales';
 
 interface SaveBarProps {
   draft: { dirty: boolean; onDevice: boolean; discard: () => void };
-  upload: Upload;
+  upload?: Upload;
   saving: { isPending: boolean; isSuccess: boolean; error: unknown; reset: () => void };
   /** Something that the server doesn't have yet, and so can be saved unchanged. */
   isNew?: boolean;
@@ -23,14 +23,14 @@ export function SaveBar({ draft, upload, saving, isNew, label = t('common.save')
   const notKept = draft.onDevice ? undefined : t('editor.draft.notKept');
 
   function status() {
-    if (upload.busy) return t('editor.draft.waitingForUpload');
+    if (upload?.busy) return t('editor.draft.waitingForUpload');
     if (draft.dirty) return t(draft.onDevice ? 'editor.draft.kept' : 'editor.draft.unsaved');
     return isNew ? '' : t('editor.draft.allSaved');
   }
 
   function discard() {
     setDiscarding(false);
-    upload.cancel();
+    upload?.cancel();
     saving.reset();
     draft.discard();
   }
@@ -56,7 +56,7 @@ export function SaveBar({ draft, upload, saving, isNew, label = t('common.save')
           className="min-w-24"
           // Until the screen has slid away, another press would make a second one.
           busy={saving.isPending || (isNew && saving.isSuccess)}
-          disabled={upload.busy || !(draft.dirty || isNew)}
+          disabled={upload?.busy === true || !(draft.dirty || isNew)}
           onPress={onSave}
         />
       </View>
@@ -69,7 +69,7 @@ export function SaveBar({ draft, upload, saving, isNew, label = t('common.save')
         onConfirm={discard}
         onClose={() => setDiscarding(false)}
       />
-      <LeaveQuestion loss={notKept ?? (upload.busy ? t('editor.draft.leaveUpload') : undefined)} />
+      <LeaveQuestion loss={notKept ?? (upload?.busy ? t('editor.draft.leaveUpload') : undefined)} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { Membership } from '@pathlamp/domain/churches';
 import type { Person } from '@pathlamp/domain/groups';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import FileText from 'lucide-react-native/icons/file-text';
 import Users from 'lucide-react-native/icons/users';
@@ -62,7 +62,7 @@ function LessonChoice({
 }
 
 function Attendance({ church: { churchId } }: { church: Membership }) {
-  const [groupId, setGroupId] = useState(useLocalSearchParams<{ groupId?: string }>().groupId);
+  const { groupId } = useLocalSearchParams<{ groupId?: string }>();
   const [search, setSearch] = useState('');
   const [present, setPresent] = useState<Person[]>([]);
   const choice = useLessonChoice({ churchId, groupId });
@@ -74,7 +74,7 @@ function Attendance({ church: { churchId } }: { church: Membership }) {
       isPresent(person) ? present.filter(({ userId }) => userId !== person.userId) : [...present, person],
     );
   function showGroup(id: string | undefined) {
-    setGroupId(id);
+    router.setParams({ groupId: id });
     setPresent([]);
   }
   // "All" is offered only once the whole list has been read.
@@ -102,15 +102,14 @@ function Attendance({ church: { churchId } }: { church: Membership }) {
             <MemberChoiceRow member={member} chosen={isPresent(member)} onPress={() => toggle(member)} />
           )}
         >
+          <GroupFilter churchId={churchId} groupId={groupId} onChange={showGroup} />
           <LessonChoice {...choice} />
           <View className="mt-2">
             <Section
               title={t('groups.attendance.whoWasThere')}
               icon={Users}
               action={shortcut && <Button {...shortcut} look="plain" compact />}
-            >
-              <GroupFilter churchId={churchId} groupId={groupId} onChange={showGroup} />
-            </Section>
+            />
           </View>
         </PeopleSearch>
       ) : (

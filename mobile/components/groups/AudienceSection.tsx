@@ -38,12 +38,15 @@ export function AudienceSection({ children }: { children: ReactNode }) {
 
 interface AudienceRowProps<Audience> extends Omit<AudienceFormProps<Audience>, 'groups' | 'onSubmit'> {
   churchId: string;
+  /** What to say when it has no due date of its own. */
+  undated?: string;
   onSubmit: (assignment: Assignment<Audience>, close: () => void) => void;
 }
 
 /** Says whom a course or pathway is for, and opens the choice. */
 export function AudienceRow<Audience extends CourseAudience>({
   churchId,
+  undated,
   onSubmit,
   ...form
 }: AudienceRowProps<Audience>) {
@@ -56,7 +59,9 @@ export function AudienceRow<Audience extends CourseAudience>({
       <Row
         icon={Users}
         title={describeAudience(form.value, groups.data?.items)}
-        detail={dueOn ? t('groups.due', { day: formatDay(dueOn) }) : t('groups.audience.noDueDate')}
+        detail={
+          dueOn ? t('groups.due', { day: formatDay(dueOn) }) : undated || t('groups.audience.noDueDate')
+        }
         onPress={() => setOpen(true)}
       />
       <Sheet open={open} title={t('groups.audience.title')} onClose={close}>

@@ -3,6 +3,7 @@ import type { Course } from '@pathlamp/domain/courses';
 import { Loaded } from '@/components/ui/Loaded';
 import { toast } from '@/components/ui/Toasts';
 import { useAssignment, useSaveAssignment } from '@/hooks/groups';
+import { dotted, formatDay } from '@/lib/format';
 import { t } from '@/locales';
 import { AUDIENCE_OPTIONS, AudienceRow, AudienceSection } from './AudienceSection';
 
@@ -13,11 +14,16 @@ interface ChurchCourse {
 
 function Choice({ churchId, courseId, stored }: ChurchCourse & { stored: CourseAssignment }) {
   const save = useSaveAssignment();
-  const { pathwayTitles, ...value } = stored;
-  const onPathway = pathwayTitles.length > 0;
+  const { pathways, ...value } = stored;
+  const onPathway = pathways.length > 0;
   // On no pathway, the default reads as "Everyone". Keeping it lets a later pathway take the course over.
   const shownDefault = onPathway ? 'pathways' : 'everyone';
-  const following = onPathway ? [{ audience: 'pathways' as const, detail: pathwayTitles.join(', ') }] : [];
+  const following = onPathway
+    ? [{ audience: 'pathways' as const, detail: pathways.map(({ title }) => title).join(', ') }]
+    : [];
+  const deadlines = pathways.map(
+    ({ title, dueOn }) => dueOn && t('groups.audience.pathwayDue', { title, day: formatDay(dueOn) }),
+  );
 
   function submit(chosen: typeof value, close: () => void) {
     const audience = chosen.audience === shownDefault ? 'pathways' : chosen.audience;
@@ -33,6 +39,7 @@ function Choice({ churchId, courseId, stored }: ChurchCourse & { stored: CourseA
       churchId={churchId}
       options={[...following, ...AUDIENCE_OPTIONS]}
       value={value.audience === 'pathways' ? { ...value, audience: shownDefault } : value}
+      undated={dotted(...deadlines)}
       submitLabel={t('groups.audience.save')}
       busy={save.isPending}
       error={save.error}

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Users from 'lucide-react-native/icons/users';
 import { useEffect, useState } from 'react';
@@ -25,7 +26,7 @@ export function GroupFilter({ churchId, groupId, onChange }: GroupFilterProps) {
   const groups = data?.items ?? [];
   const chosen = groups.find(({ id }) => id === groupId);
 
-  const gone = Boolean(groupId && data && !isFetching && !chosen);
+  const gone = useIsFocused() && Boolean(groupId && data && !isFetching && !chosen);
   useEffect(() => {
     if (gone) onChange(undefined);
   }, [gone, onChange]);

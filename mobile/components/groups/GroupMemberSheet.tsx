@@ -30,7 +30,7 @@ export function GroupMemberSheet({
   const busy = put.isPending || remove.isPending;
   function seeProgress() {
     onClose();
-    openMember(person.userId);
+    openMember(group.churchId, person.userId);
   }
   return (
     <Sheet open title={person.displayName} onClose={onClose}>

@@ -4,6 +4,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { NotALeader } from '@/components/tracking/LeadersOnly';
 import { MemberRow } from '@/components/tracking/MemberRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -11,7 +12,9 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useGroup, useRoll } from '@/hooks/groups';
+import { useSelectedChurch } from '@/hooks/me';
 import { t } from '@/locales';
+import { Refused } from '@/services/errors';
 import { GroupActions } from './GroupActions';
 import { GroupMemberSheet, isLeaderOf } from './GroupMemberSheet';
 import { describeGroup } from './GroupSearch';
@@ -80,7 +83,10 @@ function Members({ group }: { group: Group }) {
 }
 
 export function GroupScreen() {
-  const group = useGroup(useLocalSearchParams<{ groupId: string }>().groupId);
+  const { groupId } = useLocalSearchParams<{ groupId: string }>();
+  const group = useGroup(groupId);
+  const church = useSelectedChurch();
+  if (group.error instanceof Refused && group.error.status === 403) return <NotALeader church={church} />;
   return (
     <Screen title={t('groups.group')} parent="/groups" scrolls={!group.data}>
       <Loaded query={group}>{(data) => <Members group={data} />}</Loaded>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
@@ -7,6 +8,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -29,13 +31,15 @@ export function LeadTools({ churchId, groupId }: { churchId: string; groupId: st
 
   if (!revealed && !notice && groups.length + pathways.length === 0)
     return (
-      <Button
-        label={t('groups.tools.wayIn')}
-        icon={Route}
-        look="plain"
-        compact
-        onPress={() => setRevealed(true)}
-      />
+      <RowGroup>
+        <Row
+          icon={Route}
+          title={t('groups.tools.wayIn')}
+          detail={t('groups.tools.wayInHelp')}
+          trailing={<Icon as={ChevronDown} tone="quiet" size={18} />}
+          onPress={() => setRevealed(true)}
+        />
+      </RowGroup>
     );
 
   const inGroup = (pathname: string) => () => router.navigate({ pathname, params: { groupId } });

@@ -1,74 +1,96 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Membership } from '@pathlamp/domain/churches';
 import { characterCount } from '@pathlamp/domain/fields';
-import { MAX_NOTICE_LENGTH, noticeFields } from '@pathlamp/domain/notices';
-import { useEffect } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { MAX_NOTICE_LENGTH, type Notice, noticeFields } from '@pathlamp/domain/notices';
+import { Drafted } from '@/components/editor/Drafted';
+import { SaveBar } from '@/components/editor/SaveBar';
 import { LeadersOnly } from '@/components/tracking/LeadersOnly';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { LeaveQuestion } from '@/components/ui/LeaveQuestion';
 import { ErrorNotice, OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
 import { toast } from '@/components/ui/Toasts';
+import { useDraftForm } from '@/hooks/draftForm';
+import { draftNames, type StoredDraft } from '@/hooks/drafts';
 import { usePostNotice, useRemoveNotice } from '@/hooks/groups';
 import { useHome } from '@/hooks/home';
 import { goBack } from '@/lib/navigation';
 import { t } from '@/locales';
 
-function NoticeEditor({ church: { churchId, churchName } }: { church: Membership }) {
-  const notice = useHome().data?.notice;
-  const [post, remove] = [usePostNotice(), useRemoveNotice()];
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(noticeFields),
-    values: { text: notice?.text ?? '' },
-    resetOptions: { keepDirtyValues: true },
-  });
-  const length = characterCount(useWatch({ control, name: 'text' }));
+type NoticeValues = Pick<Notice, 'text'>;
 
-  const outcome = (post.isSuccess && 'posted') || (remove.isSuccess && 'removed');
-  useEffect(() => {
-    if (!outcome) return;
+const thenLeave = (outcome: 'posted' | 'removed') => ({
+  onSuccess() {
     toast(t(`groups.notice.${outcome}`));
     goBack('/lead');
-  }, [outcome]);
+  },
+});
 
-  const submit = handleSubmit(({ text }) => post.mutate({ churchId, text }));
+function NoticeForm({
+  church: { churchId, churchName },
+  stored,
+}: {
+  church: Membership;
+  stored: StoredDraft<NoticeValues>;
+}) {
+  const notice = useHome(churchId).data?.notice;
+  const draft = useDraftForm({
+    resolver: zodResolver(noticeFields),
+    saved: { values: { text: notice?.text ?? '' }, version: notice ? Date.parse(notice.postedAt) : 0 },
+    stored,
+  });
+  const [post, remove] = [usePostNotice(draft.markSaved), useRemoveNotice(draft.discard)];
+  const submit = draft.form.handleSubmit(({ text }) => post.mutate({ churchId, text }, thenLeave('posted')));
+
   return (
     <Screen
       title={t('groups.notice.title')}
       parent="/lead"
       footer={
-        <>
-          <ErrorNotice error={post.error ?? remove.error} />
-          <Button label={t('groups.notice.post')} busy={post.isPending} onPress={submit} />
-        </>
+        <SaveBar
+          draft={draft}
+          saving={post}
+          isNew={!notice}
+          label={t('groups.notice.post')}
+          onSave={submit}
+        />
       }
     >
-      <OfflineNotice message={t('groups.connectToSave')} />
+      <OfflineNotice message={t('editor.draft.offline')} />
       <Text tone="soft">{t('groups.notice.help', { church: churchName })}</Text>
       <Card className="p-4">
         <FormField
-          control={control}
+          control={draft.form.control}
           name="text"
           label={t('groups.notice.label')}
-          hint={t('groups.notice.counter', { length, max: MAX_NOTICE_LENGTH })}
+          hint={t('groups.notice.counter', {
+            length: characterCount(draft.values.text),
+            max: MAX_NOTICE_LENGTH,
+          })}
           multiline
           className="!min-h-48"
         />
       </Card>
+      <ErrorNotice error={remove.error} />
       {notice && (
         <Button
           label={t('groups.notice.remove')}
           look="danger"
           busy={remove.isPending}
-          onPress={() => remove.mutate({ churchId })}
+          onPress={() => remove.mutate({ churchId }, thenLeave('removed'))}
         />
       )}
-      <LeaveQuestion loss={formState.dirtyFields.text && !outcome ? t('groups.unsaved') : undefined} />
     </Screen>
+  );
+}
+
+function NoticeEditor({ church }: { church: Membership }) {
+  return (
+    <Drafted<NoticeValues> name={draftNames.notice(church.churchId)} title={t('groups.notice.title')}>
+      {(stored) => <NoticeForm church={church} stored={stored} />}
+    </Drafted>
   );
 }
 

@@ -7,11 +7,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
-import { ErrorNotice } from '@/components/ui/Notice';
+import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toasts';
-import { useCopyCourse } from '@/hooks/marketplace';
+import { useCopyCourse, useEarlierCopy } from '@/hooks/marketplace';
 import { useMe, useSelectChurch, useSelectedChurch } from '@/hooks/me';
 import { t } from '@/locales';
 
@@ -25,13 +25,17 @@ export function CopyCourse({ course }: { course: Course }) {
   const selectChurch = useSelectChurch();
   const copy = useCopyCourse();
   const target = churches.find(({ churchId }) => churchId === chosenId) ?? churches[0];
+  const earlier = useEarlierCopy(course.id, target?.churchId);
   if (!target) return null;
 
   const openCopy = ({ id }: Course) => {
     setOpen(false);
     selectChurch(target.churchId);
-    toast(t('marketplace.copy.done', { church: target.churchName }));
     router.navigate(`/editor/${id}`);
+  };
+  const onSuccess = (made: Course) => {
+    toast(t('marketplace.copy.done', { church: target.churchName }));
+    openCopy(made);
   };
 
   return (
@@ -61,12 +65,19 @@ export function CopyCourse({ course }: { course: Course }) {
         <Text tone="soft">{t('marketplace.copy.help', { church: target.churchName })}</Text>
         <Text variant="meta">{t('marketplace.copy.terms')}</Text>
         <ErrorNotice error={copy.error} />
+        {earlier && (
+          <>
+            <Notice
+              message={t('marketplace.copy.already', { church: target.churchName, title: earlier.title })}
+            />
+            <Button label={t('marketplace.copy.openExisting')} onPress={() => openCopy(earlier)} />
+          </>
+        )}
         <Button
-          label={t('marketplace.copy.confirm')}
+          label={t(earlier ? 'marketplace.copy.again' : 'marketplace.copy.confirm')}
+          look={earlier ? 'secondary' : 'primary'}
           busy={copy.isPending}
-          onPress={() =>
-            copy.mutate({ churchId: target.churchId, courseId: course.id }, { onSuccess: openCopy })
-          }
+          onPress={() => copy.mutate({ churchId: target.churchId, courseId: course.id }, { onSuccess })}
         />
       </Sheet>
     </>

@@ -1,5 +1,6 @@
 import { type Topic, TOPICS } from '@pathlamp/domain/courses';
-import { useState } from 'react';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Chips } from '@/components/ui/Chips';
 import { Hero } from '@/components/ui/Hero';
@@ -16,9 +17,14 @@ const TOPIC_OPTIONS = [
 ];
 
 export function MarketplaceScreen() {
-  const [typed, setTyped] = useState('');
-  const [topic, setTopic] = useState<Topic>();
+  // The search is kept in the address, for a reload or a link.
+  const params = useLocalSearchParams();
+  const navigation = useNavigation<{ setParams: (params: { query?: string; topic?: Topic }) => void }>();
+  const [typed, setTyped] = useState(String(params.query ?? ''));
+  const topic = TOPICS.find((known) => known === params.topic);
+  const setTopic = (chosen: Topic | undefined) => navigation.setParams({ topic: chosen });
   const search = useMarketplace(typed, topic);
+  useEffect(() => navigation.setParams({ query: search.query || undefined }), [navigation, search.query]);
   return (
     <View className="flex-1">
       <Hero title={t('common.tabs.marketplace')}>
@@ -38,7 +44,7 @@ export function MarketplaceScreen() {
           onChange={setTopic}
         />
         <CourseResults search={search}>
-          <NoCourses search={search} onAllTopics={() => setTopic(undefined)} onClear={() => setTyped('')} />
+          <NoCourses search={search} onTopic={setTopic} onClear={() => setTyped('')} />
         </CourseResults>
       </View>
     </View>

@@ -1,3 +1,4 @@
+import { type Topic, TOPICS } from '@pathlamp/domain/courses';
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -5,16 +6,18 @@ import Store from 'lucide-react-native/icons/store';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { MarketplaceSearch } from '@/hooks/marketplace';
+import { useBlocks } from '@/hooks/moderation';
 import { t } from '@/locales';
 
 interface NoCoursesProps {
   search: MarketplaceSearch;
-  onAllTopics: () => void;
+  onTopic: (topic: Topic | undefined) => void;
   onClear: () => void;
 }
 
-export function NoCourses({ search: { query, topic, offline }, onAllTopics, onClear }: NoCoursesProps) {
-  const widen = topic && <Button label={t('marketplace.allTopics')} onPress={onAllTopics} />;
+export function NoCourses({ search: { query, topic, offline }, onTopic, onClear }: NoCoursesProps) {
+  const blocksAny = Boolean(useBlocks().data?.items.length);
+  const widen = topic && <Button label={t('marketplace.allTopics')} onPress={() => onTopic(undefined)} />;
   if (offline) {
     return (
       <EmptyState icon={SearchX} title={t('marketplace.noneSaved')} message={t('marketplace.noneSavedHelp')}>
@@ -24,7 +27,11 @@ export function NoCourses({ search: { query, topic, offline }, onAllTopics, onCl
   }
   if (!query) {
     return (
-      <EmptyState icon={Store} title={t('marketplace.empty')} message={t('marketplace.emptyHelp')}>
+      <EmptyState
+        icon={Store}
+        title={t('marketplace.empty')}
+        message={t(blocksAny ? 'marketplace.emptyWithBlocks' : 'marketplace.emptyHelp')}
+      >
         {widen}
         <Button
           label={t('marketplace.write')}
@@ -34,6 +41,13 @@ export function NoCourses({ search: { query, topic, offline }, onAllTopics, onCl
         />
       </EmptyState>
     );
+  }
+  const named = TOPICS.find((each) =>
+    t(`courses.topics.${each}`).toLowerCase().startsWith(query.toLowerCase()),
+  );
+  function browseNamed() {
+    onClear();
+    onTopic(named);
   }
   return (
     <EmptyState
@@ -46,6 +60,12 @@ export function NoCourses({ search: { query, topic, offline }, onAllTopics, onCl
       }
     >
       {widen}
+      {named && (
+        <Button
+          label={t('marketplace.browseTopic', { topic: t(`courses.topics.${named}`) })}
+          onPress={browseNamed}
+        />
+      )}
       <Button label={t('marketplace.clearSearch')} look="secondary" onPress={onClear} />
     </EmptyState>
   );

@@ -39,7 +39,7 @@ export function OnboardingScreen() {
         <Text variant="hero" tone="white" heading={1}>
           {t('onboarding.title')}
         </Text>
-        <Text tone="mist">{t('onboarding.intro')}</Text>
+        <Text tone="mist">{t(invited ? 'onboarding.introInvited' : 'onboarding.intro')}</Text>
       </View>
       <RowGroup>
         <View className="p-4">
@@ -50,6 +50,7 @@ export function OnboardingScreen() {
             hint={t('onboarding.nameHint')}
             autoComplete="name"
             autoCapitalize="words"
+            onSubmitEditing={invited ? proceed : undefined}
           />
         </View>
         <Controller
@@ -68,10 +69,21 @@ export function OnboardingScreen() {
       {!invited && <ChurchChoice choice={church} onSubmit={proceed} />}
       <ErrorNotice error={updateMe.error} />
       <ThemeScope palette="dark">
-        <Button label={t('onboarding.continue')} busy={updateMe.isPending || church.busy} onPress={proceed} />
+        {(invited || church.way) && (
+          <Button
+            label={t('onboarding.continue')}
+            busy={updateMe.isPending || church.busy}
+            onPress={proceed}
+          />
+        )}
         {!invited && (
           <>
-            <Button label={t('onboarding.skip')} look="plain" onPress={() => saveNameThen(finish)} />
+            <Button
+              label={t('onboarding.skip')}
+              look="plain"
+              busy={!church.way && updateMe.isPending}
+              onPress={() => saveNameThen(finish)}
+            />
             <Text variant="meta" tone="mist" className="text-center">
               {t('onboarding.skipHelp')}
             </Text>

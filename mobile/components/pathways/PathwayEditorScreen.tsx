@@ -1,31 +1,37 @@
-import type { Membership } from '@pathlamp/domain/churches';
+import { leads, type Membership } from '@pathlamp/domain/churches';
 import type { Pathway } from '@pathlamp/domain/pathways';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
+import { Drafted } from '@/components/editor/Drafted';
+import { SaveBar } from '@/components/editor/SaveBar';
 import { AUDIENCE_OPTIONS, AudienceRow, AudienceSection } from '@/components/groups/AudienceSection';
-import { LeadersOnly } from '@/components/tracking/LeadersOnly';
-import { Button } from '@/components/ui/Button';
+import { LeadersOnly, NotALeader } from '@/components/tracking/LeadersOnly';
 import { Card } from '@/components/ui/Card';
 import { Confirm } from '@/components/ui/Confirm';
 import { IconButton } from '@/components/ui/IconButton';
-import { LeaveQuestion } from '@/components/ui/LeaveQuestion';
 import { Pending } from '@/components/ui/Loaded';
-import { ErrorNotice, OfflineNotice } from '@/components/ui/Notice';
+import { Notice, OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
-import { usePathway } from '@/hooks/pathways';
+import type { DraftForm } from '@/hooks/draftForm';
+import { draftNames } from '@/hooks/drafts';
+import { useMembership } from '@/hooks/groups';
+import { usePathway, useRemovePathway } from '@/hooks/pathways';
 import { t } from '@/locales';
 import { StepsField } from './StepsField';
-import { usePathwayForm } from './usePathwayForm';
+import { type PathwayEditing, type PathwayValues, usePathwayForm } from './usePathwayForm';
 
-type Form = ReturnType<typeof usePathwayForm>;
-
-function RemoveButton({ pathway, remove }: { pathway: Pathway; remove: Form['remove'] }) {
+function RemoveButton({ pathway, onRemoved }: { pathway: Pathway; onRemoved: () => void }) {
+  const remove = useRemovePathway();
+  function onSuccess() {
+    onRemoved();
+    router.dismissTo('/lead');
+  }
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -39,13 +45,28 @@ function RemoveButton({ pathway, remove }: { pathway: Pathway; remove: Form['rem
         destructive
         busy={remove.isPending}
         error={remove.error}
-        onConfirm={() => remove.mutate({ pathwayId: pathway.id })}
+        onConfirm={() => remove.mutate({ pathwayId: pathway.id }, { onSuccess })}
       />
     </>
   );
 }
 
-function Fields({ churchId, control }: { churchId: string; control: Form['control'] }) {
+/** The courses that a pathway keeps for its groups. */
+function keptForGroups({ assignment, steps }: PathwayValues) {
+  return assignment.audience === 'groups'
+    ? steps.filter(({ courseId, published }) => courseId && published)
+    : [];
+}
+
+function Narrowing({ base, values }: DraftForm<PathwayValues>) {
+  const already = keptForGroups(base.values).map(({ id }) => id);
+  const titles = keptForGroups(values).flatMap(({ id, title }) => (already.includes(id) ? [] : title));
+  if (titles.length === 0) return null;
+  return <Notice tone="idle" message={t('groups.pathway.narrows', { titles: titles.join(', ') })} />;
+}
+
+function Fields({ churchId, draft }: { churchId: string; draft: DraftForm<PathwayValues> }) {
+  const { control } = draft.form;
   return (
     <>
       <Card className="p-4">
@@ -84,6 +105,7 @@ function Fields({ churchId, control }: { churchId: string; control: Form['contro
                 close();
               }}
             />
+            <Narrowing {...draft} />
             <Text variant="meta">{t('groups.pathway.audienceHelp')}</Text>
           </AudienceSection>
         )}
@@ -92,33 +114,30 @@ function Fields({ churchId, control }: { churchId: string; control: Form['contro
   );
 }
 
-function PathwayEditor({ churchId, stored }: { churchId: string; stored?: Pathway }) {
-  const form = usePathwayForm(churchId, stored);
+function PathwayEditor(editing: PathwayEditing) {
+  const { churchId, pathway } = editing;
+  const { overtaken, ...form } = usePathwayForm(editing);
   return (
     <Screen
-      title={t(stored ? 'groups.pathway.edit' : 'groups.pathway.new')}
-      parent={stored ? `/pathways/${stored.id}` : '/lead'}
-      action={stored && <RemoveButton pathway={stored} remove={form.remove} />}
+      title={t(pathway ? 'groups.pathway.edit' : 'groups.pathway.new')}
+      parent={pathway ? `/pathways/${pathway.id}` : '/lead'}
+      action={pathway && <RemoveButton pathway={pathway} onRemoved={form.draft.discard} />}
       footer={
-        <>
-          <ErrorNotice error={form.error} />
-          <Button
-            label={t(form.overtaken ? 'groups.pathway.overwrite' : 'common.save')}
-            busy={form.saving}
-            onPress={form.save}
-          />
-        </>
+        <SaveBar {...form} isNew={!pathway} label={overtaken ? t('groups.pathway.overwrite') : undefined} />
       }
     >
-      <OfflineNotice message={t('groups.connectToSave')} />
-      <Fields churchId={churchId} control={form.control} />
-      <LeaveQuestion loss={form.unsaved ? t('groups.unsaved') : undefined} />
+      <OfflineNotice message={t('editor.draft.offline')} />
+      <Fields churchId={churchId} draft={form.draft} />
     </Screen>
   );
 }
 
-function NewPathway({ church }: { church: Membership }) {
-  return <PathwayEditor churchId={church.churchId} />;
+function NewPathway({ church: { churchId } }: { church: Membership }) {
+  return (
+    <Drafted<PathwayValues> name={draftNames.newPathway(churchId)} title={t('groups.pathway.new')}>
+      {(stored) => <PathwayEditor churchId={churchId} stored={stored} />}
+    </Drafted>
+  );
 }
 
 export function NewPathwayScreen() {
@@ -126,11 +145,20 @@ export function NewPathwayScreen() {
 }
 
 export function EditPathwayScreen() {
-  const pathway = usePathway(useLocalSearchParams<{ pathwayId: string }>().pathwayId);
-  if (pathway.data) return <PathwayEditor churchId={pathway.data.churchId} stored={pathway.data} />;
+  const query = usePathway(useLocalSearchParams<{ pathwayId: string }>().pathwayId);
+  const pathway = query.data;
+  const church = useMembership(pathway?.churchId);
+  if (pathway && !leads(church?.role)) return <NotALeader church={church} />;
+  if (pathway) {
+    return (
+      <Drafted<PathwayValues> name={draftNames.pathway(pathway.id)} title={t('groups.pathway.edit')}>
+        {(stored) => <PathwayEditor churchId={pathway.churchId} pathway={pathway} stored={stored} />}
+      </Drafted>
+    );
+  }
   return (
     <Screen title={t('groups.pathway.edit')} parent="/lead">
-      <Pending query={pathway} />
+      <Pending query={query} />
     </Screen>
   );
 }

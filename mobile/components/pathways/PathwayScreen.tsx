@@ -2,7 +2,6 @@ import type { PathwayOverview } from '@pathlamp/domain/pathways';
 import { router, useLocalSearchParams } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { describeAudience } from '@/components/groups/AudienceSection';
 import { DueBadge } from '@/components/groups/DueBadge';
@@ -37,13 +36,7 @@ function Share({ count, total, kind }: { count: number; total: number; kind?: st
   );
 }
 
-interface OverviewProps {
-  pathway: PathwayOverview;
-  groupId: string | undefined;
-  onGroup: (groupId: string | undefined) => void;
-}
-
-function Overview({ pathway, groupId, onGroup }: OverviewProps) {
+function Overview({ pathway, groupId }: { pathway: PathwayOverview; groupId: string | undefined }) {
   const { id, churchId, steps, finished } = pathway;
   const groups = useGroups(churchId).data?.items;
   const total = steps.reduce((sum, { standing }) => sum + standing, finished);
@@ -61,7 +54,11 @@ function Overview({ pathway, groupId, onGroup }: OverviewProps) {
         <DueBadge dueOn={pathway.dueOn} />
       </View>
       <Section title={t('groups.pathway.wherePeopleStand')} icon={Footprints}>
-        <GroupFilter churchId={churchId} groupId={groupId} onChange={onGroup} />
+        <GroupFilter
+          churchId={churchId}
+          groupId={groupId}
+          onChange={(chosen) => router.setParams({ groupId: chosen })}
+        />
         <Card className="py-1">
           {steps.map((step, index) => (
             <StepRow key={step.id} step={step} first={index === 0} last={false} onPress={showPeople(step.id)}>
@@ -84,10 +81,9 @@ function Overview({ pathway, groupId, onGroup }: OverviewProps) {
 }
 
 export function PathwayScreen() {
-  const params = useLocalSearchParams<{ pathwayId: string; groupId?: string }>();
-  const [groupId, setGroupId] = useState(params.groupId);
-  const pathway = usePathway(params.pathwayId, groupId);
-  const edit = () => router.navigate(`/pathways/${params.pathwayId}/edit`);
+  const { pathwayId, groupId } = useLocalSearchParams<{ pathwayId: string; groupId?: string }>();
+  const pathway = usePathway(pathwayId, groupId);
+  const edit = () => router.navigate(`/pathways/${pathwayId}/edit`);
   return (
     <Screen
       title={t('groups.pathway.title')}
@@ -98,9 +94,7 @@ export function PathwayScreen() {
         )
       }
     >
-      <Loaded query={pathway}>
-        {(data) => <Overview pathway={data} groupId={groupId} onGroup={setGroupId} />}
-      </Loaded>
+      <Loaded query={pathway}>{(data) => <Overview pathway={data} groupId={groupId} />}</Loaded>
     </Screen>
   );
 }

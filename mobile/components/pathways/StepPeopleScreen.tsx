@@ -61,7 +61,7 @@ function TickList({ place, step }: { place: Place; step: Step }) {
   );
 }
 
-function LearnerList({ place }: { place: Place }) {
+function LearnerList({ churchId, place }: { churchId: string; place: Place }) {
   return (
     <PeopleSearch
       {...useList(place, 'standing')}
@@ -70,7 +70,7 @@ function LearnerList({ place }: { place: Place }) {
           leading={<Avatar name={displayName} />}
           title={displayName}
           detail={place.stepId && percent === null ? t('tracking.notStarted') : null}
-          onPress={() => openMember(userId)}
+          onPress={() => openMember(churchId, userId)}
         >
           {percent !== null && <ProgressBar percent={percent} label={displayName} caption={`${percent}%`} />}
         </Row>
@@ -88,8 +88,12 @@ export function StepPeopleScreen() {
   return (
     <Screen title={title} parent={`/pathways/${place.pathwayId}`} scrolls={!pathway.data}>
       <Loaded query={pathway}>
-        {() =>
-          step?.courseId === null ? <TickList place={place} step={step} /> : <LearnerList place={place} />
+        {({ churchId }) =>
+          step?.courseId === null ? (
+            <TickList place={place} step={step} />
+          ) : (
+            <LearnerList churchId={churchId} place={place} />
+          )
         }
       </Loaded>
     </Screen>

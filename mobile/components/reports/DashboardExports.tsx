@@ -8,6 +8,7 @@ import { ExportButton } from '@/components/exports/ExportButton';
 import type { ExportAction, Sharing } from '@/components/exports/ExportControl';
 import { Button } from '@/components/ui/Button';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import { Text } from '@/components/ui/Text';
 import { isFiltering, useReports } from '@/hooks/reports';
 import { dotted } from '@/lib/format';
 import { t } from '@/locales';
@@ -42,6 +43,7 @@ function CsvOptions({ churchId, filter, share, busy }: CsvProps & Sharing) {
           onPress={() => setFiltered(true)}
         />
       </View>
+      <Text variant="meta">{t('reports.csv.rows')}</Text>
       <Button
         label={t('reports.csv.share')}
         icon={Share}

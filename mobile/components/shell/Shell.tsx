@@ -1,12 +1,13 @@
 import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
-import { AppState, useColorScheme } from 'react-native';
+import { AppState, Platform, useColorScheme } from 'react-native';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { Toasts } from '@/components/ui/Toasts';
 import { useFontsSettled } from '@/constants/fonts';
 import { useSystemPartsAppearance } from '@/hooks/appearance';
 import { useServices } from '@/hooks/services';
+import { keepFocus } from '@/lib/keepFocus';
 import { createQueryClient } from '@/services/account/queries';
 import { useConnection, watchConnection } from '@/stores/connection';
 import { usePreferences } from '@/stores/preferences';
@@ -43,6 +44,7 @@ export function Shell({ children }: { children: ReactNode }) {
 
   useSystemPartsAppearance();
   useEffect(() => watchConnection(origin), [origin]);
+  useEffect(() => (Platform.OS === 'web' ? keepFocus() : undefined), []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);

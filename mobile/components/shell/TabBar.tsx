@@ -62,7 +62,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         key={name}
         name={name}
         active={state.routes[state.index]?.name === name}
-        onPress={() => navigation.navigate(name)}
+        onPress={() => navigation.navigate(name, undefined, { merge: true })}
       />
     ));
   const list = { role: 'tablist', 'aria-label': t('common.tabs.label'), children: tabs } as const;

@@ -45,7 +45,9 @@ export function CourseCountsList({ scope: { churchId, groupId }, courses, canEdi
             title={course.title}
             detail={countsOf(course)}
             trailing={null}
-            onPress={() => router.navigate({ pathname: `/lead/courses/${course.id}`, params: { groupId } })}
+            onPress={() =>
+              router.navigate({ pathname: `/lead/courses/${course.id}`, params: { churchId, groupId } })
+            }
           >
             <View aria-hidden className="mt-1">
               <ProgressBar

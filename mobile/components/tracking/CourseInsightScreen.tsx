@@ -16,15 +16,15 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useCourseInsight } from '@/hooks/tracking';
+import { type Scope, useCourseInsight } from '@/hooks/tracking';
 import { t } from '@/locales';
 import { LeadersOnly } from './LeadersOnly';
 import { LessonChart } from './LessonChart';
 import { openMembers } from './navigation';
 import { counted, countsOf } from './wording';
 
-function Insight({ course, groupId }: { course: CourseInsight; groupId: string | undefined }) {
-  const open = (filter: MemberFilter) => openMembers({ ...filter, courseId: course.id, groupId });
+function Insight({ course, scope }: { course: CourseInsight; scope: Scope }) {
+  const open = (filter: MemberFilter) => openMembers({ ...filter, ...scope, courseId: course.id });
   const [worst] = course.lessons.filter(({ stalled }) => stalled > 0).sort((a, b) => b.stalled - a.stalled);
   return (
     <>
@@ -75,7 +75,7 @@ function Course({ church: { churchId, role } }: { church: Membership }) {
         groupId={groupId}
         onChange={(chosen) => router.setParams({ groupId: chosen })}
       />
-      <Loaded query={insight}>{(course) => <Insight course={course} groupId={groupId} />}</Loaded>
+      <Loaded query={insight}>{(course) => <Insight course={course} scope={{ churchId, groupId }} />}</Loaded>
     </Screen>
   );
 }

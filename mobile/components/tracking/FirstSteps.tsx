@@ -1,6 +1,7 @@
 import { type Dashboard, headcount } from '@pathlamp/domain/tracking';
 import { router } from 'expo-router';
 import BookPlus from 'lucide-react-native/icons/book-plus';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Footprints from 'lucide-react-native/icons/footprints';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { Badge } from '@/components/ui/Badge';
@@ -34,6 +35,15 @@ export function FirstSteps({ churchId, dashboard }: { churchId: string; dashboar
           trailing={hasCourse ? done : undefined}
           onPress={() => router.navigate(`/editor/new?churchId=${churchId}`)}
         />
+        {!hasCourse && (
+          <Row
+            icon={CopyPlus}
+            tone="gold-ink"
+            title={t('tracking.start.copy')}
+            detail={t('tracking.start.copyHelp')}
+            onPress={() => router.navigate('/marketplace')}
+          />
+        )}
       </RowGroup>
     </Section>
   );

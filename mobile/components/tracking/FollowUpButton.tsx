@@ -28,7 +28,7 @@ export function FollowUpButton({ churchId, members, onSaved }: FollowUpButtonPro
   const followUp = useFollowUp();
   // A selection starts with nobody, so its note is never kept as one member's.
   const [subject] = useState(members[0] && `${churchId}/${members[0].userId}`);
-  const { control, handleSubmit, reset, note } = useFollowUpForm(subject);
+  const { control, handleSubmit, clear, note } = useFollowUpForm(subject);
   const used = characterCount(note);
   const label =
     members.length > 1
@@ -37,7 +37,7 @@ export function FollowUpButton({ churchId, members, onSaved }: FollowUpButtonPro
 
   function onSuccess({ marked }: { marked: number }) {
     setOpen(false);
-    reset({ note: '', checkAgainOn: null });
+    clear();
     toast(t('tracking.followUp.saved', { count: marked }));
     onSaved?.();
   }

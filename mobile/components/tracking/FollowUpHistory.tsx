@@ -12,7 +12,8 @@ import { Confirm } from '@/components/ui/Confirm';
 import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useMe, useSelectedChurch } from '@/hooks/me';
+import { useMembership } from '@/hooks/groups';
+import { useMe } from '@/hooks/me';
 import { useDeleteFollowUp } from '@/hooks/tracking';
 import { dotted, shortDay } from '@/lib/format';
 import { t } from '@/locales';
@@ -47,7 +48,7 @@ function Delete({ followUp: { id, churchId, memberId } }: { followUp: FollowUp }
 }
 
 function Entry({ followUp, checkAgainOn }: { followUp: FollowUp; checkAgainOn: string | null }) {
-  const church = useSelectedChurch();
+  const church = useMembership(followUp.churchId);
   const { leaderName, createdAt, note, resumed } = followUp;
   return (
     <View className="gap-1 p-4">

@@ -1,13 +1,18 @@
 import { leads, type Membership, oversees } from '@pathlamp/domain/churches';
-import { type Dashboard, headcount, MEMBER_STATUSES, type MemberFilter } from '@pathlamp/domain/tracking';
+import {
+  type Dashboard,
+  headcount,
+  MEMBER_STATUSES,
+  type MemberFilter,
+  memberFilter,
+} from '@pathlamp/domain/tracking';
 import { clsx } from 'clsx';
-import { Redirect, router } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Church from 'lucide-react-native/icons/church';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Settings from 'lucide-react-native/icons/settings';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { ChurchSwitcher } from '@/components/churches/ChurchSwitcher';
 import { GroupFilter } from '@/components/groups/GroupFilter';
@@ -15,7 +20,9 @@ import { LeadTools } from '@/components/groups/LeadTools';
 import { ChurchReportRow } from '@/components/reports/ChurchReportRow';
 import { DashboardExports } from '@/components/reports/DashboardExports';
 import { RowGroup } from '@/components/ui/Card';
-import { FoldingPage, Hero } from '@/components/ui/Hero';
+import { FoldingPage } from '@/components/ui/FoldingPage';
+import { useGridColumns } from '@/components/ui/Grid';
+import { Hero } from '@/components/ui/Hero';
 import { Loaded } from '@/components/ui/Loaded';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
@@ -24,31 +31,31 @@ import { Text } from '@/components/ui/Text';
 import { useSelectedChurch } from '@/hooks/me';
 import { useAccount } from '@/hooks/services';
 import { useIsWide } from '@/hooks/theme';
-import { useDashboard, useMembers } from '@/hooks/tracking';
+import { useDashboard } from '@/hooks/tracking';
 import { t } from '@/locales';
 import { CourseCountsList } from './CourseCountsList';
 import { FirstSteps } from './FirstSteps';
 import { MemberPane } from './MemberScreen';
 import { NeediestMembers } from './NeediestMembers';
-import { useOpenMember } from './useOpenMember';
+import { useMemberList } from './useMemberList';
 import { WeeklyChart } from './WeeklyChart';
 
 const STATUS_ICONS = { 'on-track': TrendingUp, idle: Clock, done: CircleCheck };
 
 function Lead({ church: { churchId, role } }: { church: Membership }) {
-  const [filter, setFilter] = useState<Pick<MemberFilter, 'status' | 'groupId'>>({});
-  const scope = { churchId, groupId: filter.groupId };
+  // The filter lives in the address, so that a reload keeps it, and lapses with a change of church.
+  const params = useLocalSearchParams();
+  const { status, groupId } = (params.churchId === churchId && memberFilter.safeParse(params).data) || {};
+  const filter = { status, groupId };
+  const listing = { churchId, ...filter };
+  const narrow = (change: MemberFilter) => router.setParams({ ...listing, ...change });
+  const scope = { churchId, groupId };
   const dashboard = useDashboard(scope);
-  const members = useMembers({ churchId, ...filter });
-  const { openId, open, close } = useOpenMember(members);
+  const { members, openId, open } = useMemberList(listing);
   const { queryClient } = useAccount();
   const wide = useIsWide();
   const column = clsx('gap-6', wide && 'flex-1');
-
-  function narrow(change: typeof filter) {
-    setFilter({ ...filter, ...change });
-    close();
-  }
+  const toolsApart = useGridColumns() === 3;
 
   const figures = MEMBER_STATUSES.map((status) => ({
     icon: STATUS_ICONS[status],
@@ -84,14 +91,21 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
         <View className={column}>
           {leads(role) && !filter.groupId && <FirstSteps churchId={churchId} dashboard={data} />}
           {wide && <WeeklyChart scope={scope} />}
-          <NeediestMembers dashboard={data} filter={filter} members={members} openId={openId} onOpen={open} />
+          <NeediestMembers
+            dashboard={data}
+            listing={listing}
+            members={members}
+            openId={openId}
+            onOpen={open}
+          />
           <CourseCountsList scope={scope} courses={data.courses} canEdit={leads(role)} />
           {!wide && <WeeklyChart scope={scope} />}
         </View>
         <View className={column}>
           {openId && <MemberPane key={openId} churchId={churchId} userId={openId} />}
-          {tools}
+          {!toolsApart && tools}
         </View>
+        {toolsApart && <View className={column}>{tools}</View>}
       </View>
     </>
   );

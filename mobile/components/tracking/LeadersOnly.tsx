@@ -1,12 +1,33 @@
 import { leads, type Membership, oversees } from '@pathlamp/domain/churches';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ComponentType } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { useMembership } from '@/hooks/groups';
 import { useSelectedChurch } from '@/hooks/me';
 import { t } from '@/locales';
+
+export function NotALeader({ church }: { church: Membership | undefined }) {
+  return (
+    <Screen title={church?.churchName ?? t('common.tabs.lead')}>
+      {church?.leadsGroup ? (
+        <EmptyState
+          icon={Lock}
+          title={t('tracking.churchLeadersOnly')}
+          message={t('tracking.churchLeadersOnlyHelp')}
+        >
+          <Button label={t('tracking.goToLead')} onPress={() => router.dismissTo('/lead')} />
+        </EmptyState>
+      ) : (
+        <EmptyState icon={Lock} title={t('tracking.leadersOnly')} message={t('tracking.leadersOnlyHelp')}>
+          <Button label={t('common.goHome')} onPress={() => router.dismissTo('/')} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
 
 interface LeadersOnlyProps {
   screen: ComponentType<{ church: Membership }>;
@@ -14,17 +35,11 @@ interface LeadersOnlyProps {
   orGroupLeaders?: boolean;
 }
 
-/** Shows a screen about the selected church, and starts it afresh when another is selected. */
+/** Shows a screen about the church that its address names, or else the selected one. */
 export function LeadersOnly({ screen: Content, orGroupLeaders }: LeadersOnlyProps) {
-  const church = useSelectedChurch();
-  if (church && (orGroupLeaders ? oversees(church) : leads(church.role))) {
-    return <Content key={church.churchId} church={church} />;
-  }
-  return (
-    <Screen title={church?.churchName ?? t('common.tabs.lead')}>
-      <EmptyState icon={Lock} title={t('tracking.leadersOnly')} message={t('tracking.leadersOnlyHelp')}>
-        <Button label={t('common.goHome')} onPress={() => router.navigate('/')} />
-      </EmptyState>
-    </Screen>
-  );
+  const selected = useSelectedChurch();
+  const { churchId = selected?.churchId } = useLocalSearchParams<{ churchId?: string }>();
+  const church = useMembership(churchId);
+  const admitted = church && (orGroupLeaders ? oversees(church) : leads(church.role));
+  return admitted ? <Content key={churchId} church={church} /> : <NotALeader church={church} />;
 }

@@ -15,7 +15,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
 import { useDebounced } from '@/hooks/debounce';
 import { useIsWide } from '@/hooks/theme';
-import { useMemberCounts, useMembers } from '@/hooks/tracking';
+import { useMemberCounts } from '@/hooks/tracking';
 import { t } from '@/locales';
 import { FollowUpButton } from './FollowUpButton';
 import { LeadersOnly } from './LeadersOnly';
@@ -24,7 +24,7 @@ import { MemberChoiceRow, MemberRow } from './MemberRow';
 import { MemberPane } from './MemberScreen';
 import { PeopleList } from './PeopleList';
 import { SelectionActions, useSelection } from './Selection';
-import { useOpenMember } from './useOpenMember';
+import { useMemberList } from './useMemberList';
 import { counted } from './wording';
 
 const NO_FILTER = Object.fromEntries(Object.keys(memberFilter.shape).map((name) => [name, undefined]));
@@ -48,16 +48,8 @@ function Members({ church: { churchId } }: { church: Membership }) {
     ...memberFilter.safeParse(useLocalSearchParams()).data,
     query: useDebounced(typed.trim()) || undefined,
   };
-  const members = useMembers({ churchId, ...filter });
+  const { members, openId, open } = useMemberList({ churchId, ...filter });
   const counts = useMemberCounts({ churchId, ...filter }).data;
-  const { openId, open, close } = useOpenMember(members);
-  // Someone left open beside a list that no longer holds them could get another person's note.
-  const listing = JSON.stringify(filter);
-  const [openedIn, setOpenedIn] = useState(listing);
-  if (openedIn !== listing) {
-    setOpenedIn(listing);
-    close();
-  }
   const selection = useSelection();
   const wide = useIsWide();
 

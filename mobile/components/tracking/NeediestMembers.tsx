@@ -1,4 +1,4 @@
-import { type Dashboard, headcount, type Member, type MemberFilter } from '@pathlamp/domain/tracking';
+import { type Dashboard, headcount, type Member } from '@pathlamp/domain/tracking';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import PhoneOutgoing from 'lucide-react-native/icons/phone-outgoing';
 import { Button } from '@/components/ui/Button';
@@ -9,22 +9,22 @@ import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/lib/format';
 import { t } from '@/locales';
 import { MemberRow } from './MemberRow';
-import { openMembers } from './navigation';
+import { type Listing, openMembers } from './navigation';
 import { counted } from './wording';
 
 const SHOWN = 5;
 
 interface NeediestMembersProps {
   dashboard: Dashboard;
-  filter: MemberFilter;
+  listing: Listing;
   members: Loadable<Member[]>;
   openId: string | undefined;
   onOpen: (userId: string) => void;
 }
 
 /** The head of the member list, with the ways into the rest of it. */
-export function NeediestMembers({ dashboard, filter, members, openId, onOpen }: NeediestMembersProps) {
-  const { status, groupId } = filter;
+export function NeediestMembers({ dashboard, listing, members, openId, onOpen }: NeediestMembersProps) {
+  const { churchId, status, groupId } = listing;
   const total = formatCount(headcount(dashboard.members, status));
   const showsDue = dashboard.followUpsDue > 0 && (!status || status === 'idle');
   return (
@@ -36,7 +36,7 @@ export function NeediestMembers({ dashboard, filter, members, openId, onOpen }: 
           label={t('tracking.seeAll', { total })}
           look="plain"
           compact
-          onPress={() => openMembers(filter)}
+          onPress={() => openMembers(listing)}
         />
       }
     >
@@ -63,7 +63,7 @@ export function NeediestMembers({ dashboard, filter, members, openId, onOpen }: 
                 look="plain"
                 compact
                 className="mx-4 my-1"
-                onPress={() => openMembers({ groupId, followUp: 'due' })}
+                onPress={() => openMembers({ churchId, groupId, followUp: 'due' })}
               />
             )}
           </RowGroup>

@@ -40,7 +40,7 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   /** `gold` and `glass` are for the navy header. */
   look?: keyof typeof TONES;
   compact?: boolean;
-  /** Shows a spinner and ignores presses. */
+  /** Shows a spinner and ignores presses. Unlike a disabled button, it keeps the keyboard's focus. */
   busy?: boolean;
 }
 
@@ -52,13 +52,15 @@ export function Button({
   busy,
   disabled,
   className,
+  onPress,
   ...touchable
 }: ButtonProps) {
   const tone = disabled ? 'soft' : TONES[look];
   return (
     <Touchable
       {...touchable}
-      disabled={disabled || busy}
+      disabled={disabled}
+      onPress={() => busy || onPress()}
       aria-busy={busy}
       className={frame({ look: disabled && look !== 'plain' ? 'off' : look, compact, className })}
     >

@@ -6,6 +6,7 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameMonth } from 'date-fns/isSameMonth';
+import { max } from 'date-fns/max';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -25,6 +26,7 @@ const daysFrom = (first: Date) => Array.from({ length: 7 }, (_, index) => addDay
 export function Calendar({ label, value, minimumDate, maximumDate, onChange }: CalendarProps) {
   const [month, setMonth] = useState(() => startOfMonth(value));
   const [previous, next] = [addMonths(month, -1), addMonths(month, 1)];
+  const tabStop = max([isSameMonth(value, month) ? value : month, minimumDate]);
 
   function cell(date: Date) {
     const day = date.toISOString();
@@ -39,6 +41,7 @@ export function Calendar({ label, value, minimumDate, maximumDate, onChange }: C
         aria-label={formatDay(day)}
         aria-checked={chosen}
         disabled={barred}
+        tabIndex={isSameDay(date, tabStop) ? 0 : -1}
         onPress={() => onChange(date)}
         className={clsx('min-h-11 flex-1 items-center justify-center rounded-input', chosen && 'bg-accent')}
       >
@@ -75,7 +78,7 @@ export function Calendar({ label, value, minimumDate, maximumDate, onChange }: C
           </Text>
         ))}
       </View>
-      <View role="radiogroup" aria-label={label}>
+      <View role="radiogroup" aria-label={label} {...{ dataSet: { columns: 7 } }}>
         {eachWeekOfInterval({ start: month, end: endOfMonth(month) }).map((week) => (
           <View key={week.getTime()} className="flex-row">
             {daysFrom(week).map(cell)}

@@ -1,11 +1,13 @@
+import { router, usePathname } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Signpost from 'lucide-react-native/icons/signpost';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/announcement';
 import { t } from '@/locales';
-import { messageOf, Unreachable } from '@/services/errors';
+import { isPassing, messageOf, Unreachable } from '@/services/errors';
 import { Button } from './Button';
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';
@@ -40,6 +42,16 @@ export function ErrorState({
 }) {
   const offline = error instanceof Unreachable && !error.timedOut;
   useAnnouncement(messageOf(error));
+  const deadEnd = usePathname() !== '/' && !isPassing(error);
+  if (deadEnd) {
+    return (
+      <View role="alert">
+        <EmptyState icon={Signpost} title={messageOf(error)} message={t('common.closedHelp')}>
+          <Button label={t('common.goHome')} look="secondary" onPress={() => router.dismissTo('/')} />
+        </EmptyState>
+      </View>
+    );
+  }
   return (
     <View role="alert">
       <EmptyState
@@ -66,7 +78,7 @@ interface PendingProps {
   offlineMessage?: string;
 }
 
-/** What stands in for a read that has no data: a skeleton, or its error with Retry. */
+/** What stands in for a read that has no data: a skeleton, or its error with a way on. */
 export function Pending({ query, skeletonCards, offlineMessage }: PendingProps) {
   if (!query.error || query.isFetching) return <Skeleton cards={skeletonCards} />;
   return <ErrorState error={query.error} onRetry={() => query.refetch()} offlineMessage={offlineMessage} />;

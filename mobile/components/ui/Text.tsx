@@ -36,7 +36,7 @@ export function Text({ variant = 'body', tone, heading, className, style, ...tex
       {...(heading && { role: 'heading', 'aria-level': heading })}
       maxFontSizeMultiplier={maxTextScale(size)}
       {...text}
-      className={clsx(CLASSES[variant], 'max-w-full', className)}
+      className={clsx(CLASSES[variant], 'max-w-full', heading && 'web:outline-none', className)}
       style={[fontFor(weight), { color }, style]}
     />
   );

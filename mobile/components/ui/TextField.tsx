@@ -3,7 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type Ref, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { fontFor } from '@/constants/fonts';
 import { useAnnouncement } from '@/hooks/announcement';
 import { useColors } from '@/hooks/theme';
@@ -35,6 +35,7 @@ export function TextField({ label, hint, error, secureTextEntry, className, ...i
           textAlignVertical={input.multiline ? 'top' : 'center'}
           // Unless a long text grows instead of scrolling, iOS leaves its caret under the keyboard.
           scrollEnabled={!input.multiline}
+          {...(Platform.OS === 'web' && { blurOnSubmit: false })}
           {...input}
           secureTextEntry={secureTextEntry && !revealed}
           className={clsx(
@@ -61,7 +62,7 @@ export function TextField({ label, hint, error, secureTextEntry, className, ...i
           {error}
         </Text>
       ) : null}
-      {hint ? <Text variant="meta">{hint}</Text> : null}
+      {hint && !(error && secureTextEntry) ? <Text variant="meta">{hint}</Text> : null}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { type KeyboardEvent, useState } from 'react';
 import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { MOTION } from '@/constants/theme';
+import { followArrowKey } from '@/lib/arrowKeys';
 import { useReducedMotion } from '@/stores/motion';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -29,7 +30,8 @@ export function Touchable({
   }
 
   // In a browser, Pressable answers the space bar only as a button.
-  function onKeyDown(event: KeyboardEvent) {
+  function onKeyDown(event: KeyboardEvent<HTMLElement>) {
+    if (role === 'tab' || role === 'radio') followArrowKey(event);
     if (event.key !== ' ' || pressable.disabled) return;
     event.preventDefault();
     press();

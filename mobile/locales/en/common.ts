@@ -23,6 +23,7 @@ export const common = {
   goHome: 'Go to Home',
   notFound: 'This path leads nowhere',
   notFoundHelp: 'The link may be mistyped, or what it pointed to may be gone.',
+  closedHelp: 'It may have been removed, or it may be for other people, such as a church that you aren’t in.',
   crashed: 'Something went wrong',
   crashedHelp: 'Your progress is safe. Try again to carry on.',
   tabs: {

@@ -45,13 +45,12 @@ export const groups = {
   allMyGroups: 'All my groups',
   filter: 'Show a group',
   showing: 'Showing {{name}}',
-  connectToSave: 'Connect to the internet to save this.',
-  unsaved: 'Your changes haven’t been saved.',
   due: 'Due {{day}}',
   wasDue: 'Was due {{day}}',
 
   tools: {
     wayIn: 'Pathways, groups and notices',
+    wayInHelp: 'Put courses in order, and share the care of people',
     title: 'Life together',
     groupsHelp: 'Give small groups leaders of their own',
     pathwayHelp: 'Put courses and real-life steps in order',
@@ -71,6 +70,7 @@ export const groups = {
     nobody: 'Nobody, since its groups were deleted',
     dueDate: 'Due date',
     noDueDate: 'No due date',
+    pathwayDue: '“{{title}}” is due {{day}}',
     save: 'Save assignment',
     saved: 'Assignment saved',
     optionalCourses: 'Optional courses',
@@ -125,6 +125,8 @@ export const groups = {
       'Add courses, and real-life steps such as “Baptised”, in the order that people should take them.',
     arrangeHelp: 'Tap a step to move or remove it. Nobody loses progress when you do.',
     audienceHelp: 'Its courses follow this choice, unless a course has one of its own.',
+    narrows:
+      'These courses leave the Home of everyone outside the chosen groups: {{titles}}. Anyone who has started one keeps it.',
     addCourse: 'Add a course',
     searchCourses: 'Search courses',
     noCourses: 'There is no other course to add.',

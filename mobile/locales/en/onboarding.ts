@@ -1,6 +1,7 @@
 export const onboarding = {
   title: 'Welcome to Pathlamp',
   intro: 'Tell us your name, and where you belong.',
+  introInvited: 'Tell us your name, and then open your invitation.',
   name: 'Your name',
   nameHint: 'It goes on your certificates, so write it as you would like it printed.',
   showName: 'Show my name on the global leaderboard',

@@ -19,7 +19,10 @@ export const tracking = {
   people_other: '{{total}} people',
   offline: 'This may be out of date, and follow-ups can’t be saved until you reconnect.',
   leadersOnly: 'This is for leaders',
-  leadersOnlyHelp: 'You don’t lead in the church that is selected. An admin can make you a leader.',
+  leadersOnlyHelp: 'You don’t lead in this church. An admin can make you a leader.',
+  churchLeadersOnly: 'This is for the church’s leaders',
+  churchLeadersOnlyHelp: 'As a group leader, you’ll find your people on the Lead tab.',
+  goToLead: 'Go to Lead',
 
   today: 'today',
   yesterday: 'yesterday',
@@ -39,6 +42,8 @@ export const tracking = {
     inviteHelp: 'Share a link, or put the QR code on a slide',
     course: 'Add a course',
     courseHelp: 'Write a few lessons, then publish them to your church',
+    copy: 'Or start from another church’s',
+    copyHelp: 'Look for “Copy to my church” in the marketplace',
   },
 
   weekly: {

@@ -9,7 +9,7 @@ export default {
   'GET /churches/:churchId/groups': [OVERSEERS, ({ church }) => [`/churches/${church.id}/groups`]],
   'POST /churches/:churchId/groups': [
     LEADERS,
-    ({ church }) => [`/churches/${church.id}/groups`, { name: 'Friday' }],
+    ({ church }, caller) => [`/churches/${church.id}/groups`, { name: `Friday ${caller.id}` }],
   ],
   'GET /groups/:groupId': [LEADERS, ({ group }) => [`/groups/${group.id}`]],
   'PATCH /groups/:groupId': [LEADERS, ({ group }) => [`/groups/${group.id}`, { name: 'Wednesday' }]],

@@ -1,7 +1,12 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { TabBar } from '@/components/shell/TabBar';
 import { useColors, useIsWide } from '@/hooks/theme';
+
+// Otherwise a browser only covers the other tabs, and the keyboard still reaches them.
+enableScreens();
 
 export default function TabsLayout() {
   const rail = useIsWide();
@@ -17,7 +22,7 @@ export default function TabsLayout() {
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
-      backBehavior="history"
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
       detachInactiveScreens
       screenOptions={{ headerShown: false, tabBarPosition, sceneStyle }}
     />

@@ -1,0 +1,62 @@
+import { button, expect, openAs, tab, test, text } from '../support/browser';
+import { startGroups } from '../support/groups';
+import { signIn } from '../support/player';
+
+test('a link to a member opens while another church is selected', async ({ page, world }) => {
+  const [riverside, hillside] = [await world.church(), await world.church('Hillside Fellowship')];
+  await riverside.member();
+  await riverside.admin.post('/churches/join', { code: hillside.inviteCode });
+  await openAs(page, riverside.admin, '/lead');
+  await button(page, /Ruth Adeyemi/).click();
+  await expect(page).toHaveURL(/members/);
+  const link = page.url();
+
+  await page.goto('/profile');
+  await page.getByRole('radio', { name: /Hillside/ }).click();
+  await page.goto(link);
+  await expect(page.getByRole('heading', { name: 'Ruth Adeyemi' })).toBeVisible();
+});
+
+test('the dashboard’s filter and the marketplace’s search outlast another tab and a reload', async ({
+  page,
+  world,
+}) => {
+  const { admin } = await startGroups(world);
+  await world.course(admin, { title: 'Shepherds and Sheep', topic: 'leadership' });
+  await openAs(page, admin, '/lead');
+  await button(page, 'Showing Whole church').click();
+  await page.getByRole('radio', { name: /Friday youth/ }).click();
+  await tab(page, 'Marketplace').click();
+  await page.getByRole('searchbox').fill('Shepherds & sheep?');
+  await expect(page).toHaveURL(/Shepherds/);
+  await tab(page, 'Lead').click();
+  await page.reload();
+  await expect(button(page, 'Showing Friday youth')).toBeVisible();
+
+  await page.goBack();
+  await page.reload();
+  await expect(page.getByRole('searchbox')).toHaveValue('Shepherds & sheep?');
+  await page.getByRole('searchbox').fill('leadership');
+  await button(page, 'Browse Leadership courses').click();
+  await expect(button(page, /Shepherds and Sheep/)).toBeVisible();
+});
+
+test('a refused link offers a way on', async ({ page, world }) => {
+  const { joel, tuesday, foundations } = await startGroups(world);
+  await openAs(page, joel, `/groups/${tuesday.id}`);
+  await button(page, 'Go to Lead').click();
+  await expect(button(page, /Ruth Adeyemi/)).toBeVisible();
+
+  await openAs(page, await world.person(), `/course/${foundations.id}`);
+  await button(page, 'Go to Home').click();
+  await expect(text(page, 'No courses yet – browse the marketplace')).toBeVisible();
+});
+
+test('someone signed out from elsewhere is told so', async ({ page, world }) => {
+  const ruth = await world.person();
+  await ruth.post('/auth/logout');
+  await openAs(page, ruth);
+  await expect(text(page, /^You were signed out on this device/)).toBeVisible();
+  await signIn(page, ruth);
+  await expect(tab(page, 'Home')).toBeVisible();
+});
