@@ -21,6 +21,8 @@ const SESSION_SETTINGS = [
   'datestyle=ISO',
   // JIT compiling costs more than it saves on queries this short.
   'jit=off',
+  // The default suits spinning disks, and has small tables read whole where an index is quicker.
+  'random_page_cost=1.1',
   // Neither a runaway query nor a frozen server keeps its locks for long.
   'statement_timeout=60s',
   'idle_in_transaction_session_timeout=60s',
@@ -65,8 +67,20 @@ function prepared(text: string, values: unknown[] = []) {
   return { name, text, values };
 }
 
-function queriesOn(connection: pg.Pool | pg.PoolClient): Omit<Database, 'transaction'> {
-  const query = (sql: string, values?: unknown[]) => connection.query(prepared(sql, values)).catch(rethrow);
+type Send = (statement: pg.QueryConfig) => Promise<pg.QueryResult>;
+
+/** A connection takes one statement at a time, so those sent side by side wait their turn. */
+function inTurns(client: pg.PoolClient): Send {
+  let previous: Promise<unknown> = Promise.resolve();
+  return (statement) => {
+    const result = previous.then(() => client.query(statement)).catch(rethrow);
+    previous = result.catch(() => undefined);
+    return result;
+  };
+}
+
+function queriesBy(send: Send): Omit<Database, 'transaction'> {
+  const query = (sql: string, values?: unknown[]) => send(prepared(sql, values));
   const rows = async <Row>(sql: string, values?: unknown[]) => (await query(sql, values)).rows as Row[];
   return {
     rows,
@@ -80,23 +94,36 @@ function queriesOn(connection: pg.Pool | pg.PoolClient): Omit<Database, 'transac
   };
 }
 
+/** Whatever outlives the work is refused, because by then the connection may be another request's. */
+function lend<Result>(send: Send, work: (db: Database) => Promise<Result>) {
+  let ended = false;
+  const db: Database = {
+    ...queriesBy((statement) => {
+      if (ended) throw new Error('A transaction was used after it had ended.');
+      return send(statement);
+    }),
+    transaction: (inner) => inner(db),
+  };
+  return work(db).finally(() => (ended = true));
+}
+
 export function createDatabase(pool: pg.Pool): Database {
   return {
-    ...queriesOn(pool),
+    ...queriesBy((statement) => pool.query(statement).catch(rethrow)),
     async transaction(work) {
       const client = await pool.connect().catch(rethrow);
-      const db: Database = { ...queriesOn(client), transaction: (inner) => inner(db) };
+      const send = inTurns(client);
       let broken = false;
       try {
-        await client.query('BEGIN').catch(rethrow);
-        const result = await work(db);
+        await send({ text: 'BEGIN' });
+        const result = await lend(send, work);
         // After a failed statement whose error was caught, COMMIT rolls back without complaint.
-        const { command } = await client.query('COMMIT').catch(rethrow);
+        const { command } = await send({ text: 'COMMIT' });
         if (command !== 'COMMIT')
           throw new Error('A transaction went on after one of its statements failed.');
         return result;
       } catch (error) {
-        await client.query('ROLLBACK').catch(() => (broken = true));
+        await send({ text: 'ROLLBACK' }).catch(() => (broken = true));
         throw error;
       } finally {
         client.release(broken);

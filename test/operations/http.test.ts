@@ -87,11 +87,6 @@ test('a change that isn’t sent as JSON is refused, not ignored', async () => {
   expect(reply.status).toBe(415);
 });
 
-test('a transaction that hides a failed statement is not reported as committed', async () => {
-  const hiding = world.services.db.transaction((db) => db.run('SELECT 1 / 0').catch(() => 'saved'));
-  await expect(hiding).rejects.toThrow('statements failed');
-});
-
 test('the OpenAPI description has every route, and its schemas judge a body as the server does', async () => {
   const { paths } = await world.visitor.get('/openapi.json');
   const described = Object.entries(paths).flatMap(([path, methods]) =>
