@@ -22,13 +22,20 @@ const continueLearning = `
   FROM enrollments e JOIN courses c ON c.id = e.course_id
   WHERE e.user_id = $1 AND e.completed_at IS NULL AND NOT ${shutOut} ORDER BY e.last_activity_at DESC, e.id`;
 
-const unstarted = (condition: string) => `
+const unstarted = `
   SELECT ${courseColumns}, c.due_on AS "dueOn" FROM courses c
-  WHERE ${condition} AND c.id <> ALL(me.started) ORDER BY c.due_on, c.published_at, c.id`;
+  WHERE c.church_id = ANY(me.churches) AND c.id <> ALL(ARRAY(SELECT course_id FROM enrollments WHERE user_id = $1))
+    AND (c.id = ANY(me.assigned) OR c.audience = 'optional' AND ${isPublished})
+  ORDER BY c.due_on, c.published_at, c.id`;
+
+const offered = `
+  SELECT coalesce(json_agg(course) FILTER (WHERE id = ANY(me.assigned)), '[]') AS assigned,
+         coalesce(json_agg(course) FILTER (WHERE id <> ALL(me.assigned)), '[]') AS optional
+  FROM (${unstarted}) course`;
 
 const stepIsDone = `
-  EXISTS (SELECT FROM enrollments WHERE user_id = $1 AND course_id = s.id AND completed_at IS NOT NULL
-          UNION ALL SELECT FROM milestones_reached WHERE user_id = $1 AND milestone_id = s.id)`;
+  s.id = ANY(ARRAY(SELECT course_id FROM enrollments WHERE user_id = $1 AND completed_at IS NOT NULL
+                   UNION ALL SELECT milestone_id FROM milestones_reached WHERE user_id = $1))`;
 
 const pathways = `
   SELECT p.id, p.title, p.due_on AS "dueOn", p.audience = 'optional' AS optional, shown.steps
@@ -37,24 +44,22 @@ const pathways = `
     AND (p.audience <> 'groups' OR p.group_ids && ARRAY(SELECT group_id FROM group_members WHERE user_id = $1))
   ORDER BY optional, p.created_at, p.id`;
 
-const listOf = (rows: string) => `(SELECT coalesce(json_agg(item), '[]') FROM (${rows}) item)`;
+const listOf = (rows: string) => `to_json(ARRAY(SELECT item FROM (${rows}) item))`;
 
 const home = `
   WITH me AS MATERIALIZED (
     SELECT total_points,
            ARRAY(SELECT church_id FROM memberships WHERE ${chosenChurch} AND left_at IS NULL) AS churches,
-           ARRAY(SELECT course_id FROM assignments WHERE ${chosenChurch}) AS assigned,
-           ARRAY(SELECT course_id FROM enrollments WHERE user_id = $1) AS started
+           ARRAY(SELECT course_id FROM assignments WHERE ${chosenChurch}) AS assigned
     FROM users WHERE id = $1)
   SELECT ${listOf(continueLearning)} AS "continueLearning",
-         ${listOf(unstarted('c.id = ANY(me.assigned)'))} AS assigned,
-         ${listOf(unstarted(`c.church_id = ANY(me.churches) AND c.audience = 'optional' AND ${isPublished}`))} AS optional,
+         offered.assigned, offered.optional,
          ${listOf(pathways)} AS pathways,
          (SELECT ${objectOf(noticeColumns)} FROM notices n WHERE n.church_id = ANY(me.churches)
           ORDER BY n.posted_at DESC LIMIT 1) AS notice,
          (SELECT count(*) FROM certificates WHERE user_id = $1) AS "certificateCount",
          total_points AS points
-  FROM me`;
+  FROM me, LATERAL (${offered}) offered`;
 
 /** Without a church, it holds what all the person's churches offer, and the latest of their notices. */
 export function selectHome(db: Database, userId: string, churchId: string | undefined) {

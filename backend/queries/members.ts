@@ -6,8 +6,9 @@ import {
   type MemberFilter,
 } from '@pathlamp/domain/tracking';
 import type { Database } from '../platform/database';
+import { courseStatus, currentLesson } from './courseProgress';
 import { type MemberKey, memberName } from './memberships';
-import { courseStatus, currentLesson, type MemberScope, trackedMembers } from './trackedMembers';
+import { type MemberScope, trackedMembers } from './trackedMembers';
 
 const memberColumns = `
   m.user_id AS "userId", ${memberName} AS "displayName", m.role, m.status, m.last_activity_at AS "lastActivityAt",

@@ -1,7 +1,8 @@
 import { idleCutoff, type MemberFilter } from '@pathlamp/domain/tracking';
 import type { Database } from '../platform/database';
-import { memberName } from './memberships';
-import { courseStatus, type MemberScope, trackedMembers } from './trackedMembers';
+import { courseStatus, openStatus } from './courseProgress';
+import { nameOf } from './people';
+import { type MemberScope, trackedMembers } from './trackedMembers';
 
 export function selectCourseTitles(db: Database, churchId: string, courseId: string | undefined) {
   return db.rows<{ id: string; title: string }>(
@@ -43,19 +44,28 @@ interface Batch {
   now: Date;
 }
 
-/** One row a member and not one a line: the driver spends longer on a row than the database does. */
+const linesOf = (cells: string) =>
+  `string_agg(array_position($3::uuid[], course_id) - 1 || ':' || ${cells}, ' ') AS lines`;
+
+const started = `
+  SELECT ${linesOf(`percent || ',' || iso(last_activity_at) || ',' || ${courseStatus('NULL', '$4')}`)},
+         coalesce(array_agg(course_id), '{}') AS course_ids
+  FROM enrollments e WHERE church_id = $1 AND user_id = roll.user_id`;
+
+const unstarted = `
+  SELECT ${linesOf(`'0,,' || ${openStatus('assigned_at', '$4')}`)}
+  FROM assignments WHERE church_id = $1 AND user_id = roll.user_id AND course_id <> ALL(started.course_ids)`;
+
+/**
+ * One row a member and not one a line: the driver spends longer on a row than the database does.
+ * It looks up member by member, because PostgreSQL plans a join as if any batch held ten members.
+ */
 export function selectMemberLines(db: Database, { churchId, userIds, courseIds, now }: Batch) {
   return db.rows<MemberLines>(
-    `WITH lines AS (
-       SELECT user_id, string_agg(
-         array_position($3::uuid[], course_id) - 1 || coalesce(':' || e.percent || ',' || iso(e.last_activity_at) || ',', ':0,,')
-           || ${courseStatus('a.assigned_at', '$4')}, ' ') AS courses
-       FROM (SELECT * FROM assignments WHERE church_id = $1 AND user_id = ANY($2)) a
-       FULL JOIN (SELECT * FROM enrollments WHERE church_id = $1 AND user_id = ANY($2)) e USING (user_id, course_id)
-       GROUP BY user_id)
-     SELECT (SELECT ${memberName} FROM users u WHERE u.id = user_id) AS name, courses
-     FROM unnest($2::uuid[]) WITH ORDINALITY roll (user_id, place) JOIN lines USING (user_id)
-     WHERE courses IS NOT NULL ORDER BY place`,
+    `SELECT ${nameOf('roll.user_id')} AS name, concat_ws(' ', started.lines, unstarted.lines) AS courses
+     FROM unnest($2::uuid[]) WITH ORDINALITY roll (user_id, place),
+          LATERAL (${started}) started, LATERAL (${unstarted}) unstarted
+     WHERE coalesce(started.lines, unstarted.lines) IS NOT NULL ORDER BY place`,
     [churchId, userIds, courseIds, idleCutoff(now)],
   );
 }

@@ -1,5 +1,6 @@
 import { idleCutoff, type MemberFilter, type MemberStatus } from '@pathlamp/domain/tracking';
 import { invalid } from '../refusal';
+import { currentLesson } from './courseProgress';
 
 /** A whole church when `groupIds` is null, else those groups' members. An `Oversight` is one. */
 export interface MemberScope {
@@ -10,28 +11,18 @@ export interface MemberScope {
 /** Adds a value to a statement and gives its placeholder. */
 export type Bind = (value: unknown) => string;
 
+/** Gives the SQL that tests a column. */
+export type Condition = (column: string) => string;
+
 /** Starts a statement about a scope's people. The church is `$1`, and `first` follows from `$2`. */
 export function scoped({ churchId, groupIds }: MemberScope, ...first: unknown[]) {
   const values = [churchId, ...first];
   const bind: Bind = (value) => `$${values.push(value)}`;
   const groups = groupIds && bind(groupIds);
-  const inScope = (userId: string) =>
+  const inScope: Condition = (userId) =>
     groups ? `${userId} IN (SELECT user_id FROM group_members WHERE group_id = ANY(${groups}))` : 'true';
   return { values, bind, inScope };
 }
-
-/** The status of one course, from the enrollment `e`, whose row is missing if they never started. */
-export function courseStatus(assignedAt: string, cutoff: string) {
-  return `CASE WHEN e.completed_at IS NOT NULL THEN 'done'
-               WHEN coalesce(e.last_activity_at, ${assignedAt}) <= ${cutoff} THEN 'idle' ELSE 'on-track' END`;
-}
-
-/** The id of the first lesson that the enrollment `e` has not completed. */
-export const currentLesson = `(
-  SELECT l.id FROM lessons l
-  WHERE l.course_id = e.course_id AND l.id <> ALL(ARRAY(
-    SELECT lesson_id FROM lesson_progress WHERE enrollment_id = e.id AND completed_at IS NOT NULL))
-  ORDER BY l.position LIMIT 1)`;
 
 // Asking `assignments` member by member would cost more than all the rest. This gives the same answer
 // from the church's `course_audiences`, with the cheapest tests first.
@@ -60,14 +51,18 @@ const dueWhen = (idle: string) => `
   CASE WHEN m.check_again_at <= $3 THEN 'check-again'
        WHEN (m.followed_up_at IS NULL OR m.followed_up_at < ${quietSince}) AND ${idle} THEN 'not-contacted' END`;
 
-function inCourse(course: string, { stage, lessonId }: MemberFilter, bind: Bind) {
-  const learners = `SELECT e.user_id FROM enrollments e WHERE e.course_id = ${course} AND e.church_id = $1`;
-  if (stage === 'not-started') {
-    return `m.user_id IN (SELECT user_id FROM assignments WHERE church_id = $1 AND course_id = ${course}
-                          EXCEPT ${learners})`;
-  }
+const learnersOf = (course: string) =>
+  `SELECT e.user_id FROM enrollments e WHERE e.course_id = ${course} AND e.church_id = $1`;
+
+/** The `user_id` of each member of the church `$1` who is meant to take a course and hasn't begun. */
+export const yetToStart = (course: string, inScope: Condition) => `
+  SELECT user_id FROM assignments a WHERE church_id = $1 AND course_id = ${course} AND ${inScope('a.user_id')}
+  EXCEPT ${learnersOf(course)}`;
+
+function inCourse(course: string, { stage, lessonId }: MemberFilter, bind: Bind, inScope: Condition) {
+  if (stage === 'not-started') return `m.user_id IN (${yetToStart(course, inScope)})`;
   const narrowed = [
-    learners,
+    learnersOf(course),
     stage === 'active' && 'e.last_activity_at > $2',
     stage === 'completed' && 'e.completed_at IS NOT NULL',
     lessonId && `e.completed_at IS NULL AND ${currentLesson} = ${bind(lessonId)}`,
@@ -99,7 +94,7 @@ export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Da
     filter.followUp && `${due} IS NOT NULL`,
     filter.role && `m.role = ${bind(filter.role)}`,
     filter.query && named(bind(filter.query)),
-    filter.courseId && inCourse(bind(filter.courseId), filter, bind),
+    filter.courseId && inCourse(bind(filter.courseId), filter, bind, inScope),
   ];
   const sql = `
     SELECT m.*, ${status} AS status, ${due} AS due, ${quietSince} AS quiet_since

@@ -8,7 +8,8 @@ import {
   type MemberTotals,
 } from '@pathlamp/domain/tracking';
 import type { Database } from '../platform/database';
-import { currentLesson, type MemberScope, scoped, trackedMembers } from './trackedMembers';
+import { firstLessonLeft, lessonsDone } from './courseProgress';
+import { type Condition, type MemberScope, scoped, trackedMembers, yetToStart } from './trackedMembers';
 
 export async function selectMemberCounts(
   db: Database,
@@ -30,30 +31,34 @@ export async function selectMemberCounts(
 const cutoffDay = `($2::timestamptz AT TIME ZONE 'UTC')::date`;
 
 // Tallies go by whole days, so the day on which the cutoff falls is counted from the enrollments themselves.
-const churchCounts = `
+const churchCounts = (wanted: Condition) => `
   SELECT c.id AS course_id, t.* FROM courses c, LATERAL (
     SELECT sum(enrolled) AS enrolled, sum(enrolled) FILTER (WHERE active_on > ${cutoffDay}) AS active,
            sum(completed) AS completed
     FROM enrollment_tallies WHERE course_id = c.id) t
-  WHERE c.church_id = $1
+  WHERE c.church_id = $1 AND ${wanted('c.id')}
   UNION ALL
   SELECT course_id, 0, count(*), 0 FROM enrollments
-  WHERE church_id = $1 AND active_on = ${cutoffDay} AND last_activity_at > $2 GROUP BY course_id`;
+  WHERE church_id = $1 AND ${wanted('course_id')} AND active_on = ${cutoffDay} AND last_activity_at > $2
+  GROUP BY course_id`;
 
-const countsAmong = (people: string) => `
+const countsAmong = (inScope: Condition, wanted: Condition) => `
   SELECT course_id, count(*) AS enrolled, count(*) FILTER (WHERE last_activity_at > $2) AS active,
          count(completed_at) AS completed
-  FROM enrollments e WHERE church_id = $1 AND ${people} GROUP BY course_id`;
+  FROM enrollments e WHERE church_id = $1 AND ${inScope('e.user_id')} AND ${wanted('course_id')} GROUP BY course_id`;
 
-export function selectCourseCounts(db: Database, scope: MemberScope, now: Date) {
-  const { values, inScope } = scoped(scope, idleCutoff(now));
+/** For all the church's courses, unless one is named. */
+export function selectCourseCounts(db: Database, scope: MemberScope, now: Date, courseId?: string) {
+  const { values, bind, inScope } = scoped(scope, idleCutoff(now));
+  const course = courseId && bind(courseId);
+  const wanted: Condition = (column) => (course ? `${column} = ${course}` : 'true');
   return db.rows<CourseCounts>(
-    `WITH counts AS MATERIALIZED (${scope.groupIds ? countsAmong(inScope('e.user_id')) : churchCounts})
+    `WITH counts AS MATERIALIZED (${scope.groupIds ? countsAmong(inScope, wanted) : churchCounts(wanted)})
      SELECT c.id, c.title, c.topic, c.cover_key AS "coverKey", c.visibility, c.archived_at IS NOT NULL AS archived,
             coalesce(sum(n.enrolled), 0)::int AS enrolled, coalesce(sum(n.active), 0)::int AS active,
             coalesce(sum(n.completed), 0)::int AS completed
      FROM courses c LEFT JOIN counts n ON n.course_id = c.id
-     WHERE c.church_id = $1 GROUP BY c.id HAVING c.visibility <> 'draft' OR sum(n.enrolled) > 0
+     WHERE c.church_id = $1 AND ${wanted('c.id')} GROUP BY c.id HAVING c.visibility <> 'draft' OR sum(n.enrolled) > 0
      ORDER BY c.visibility = 'draft', c.published_at, c.title, c.id`,
     values,
   );
@@ -81,16 +86,29 @@ export function selectWeeklyActivity(db: Database, scope: MemberScope, until: Da
   );
 }
 
+/** Most learners go in order, so the next lesson is found once for all who have done the same ones. */
 export function selectLessonStops(db: Database, scope: MemberScope, courseId: string, now: Date) {
   const { values, inScope } = scoped(scope, idleCutoff(now), courseId);
   return db.rows<LessonStop>(
-    `WITH stops AS MATERIALIZED (
-       SELECT ${currentLesson} AS id, count(*) FILTER (WHERE e.last_activity_at > $2) AS active,
+    `WITH alike AS MATERIALIZED (
+       SELECT ${lessonsDone} AS done, count(*) FILTER (WHERE e.last_activity_at > $2) AS active,
               count(*) FILTER (WHERE e.last_activity_at <= $2) AS stalled
        FROM enrollments e
-       WHERE e.course_id = $3 AND e.church_id = $1 AND e.completed_at IS NULL AND ${inScope('e.user_id')} GROUP BY 1)
+       WHERE e.course_id = $3 AND e.church_id = $1 AND e.completed_at IS NULL AND ${inScope('e.user_id')} GROUP BY 1
+     ), stops AS MATERIALIZED (
+       SELECT ${firstLessonLeft('$3', 'done')} AS id, sum(active)::int AS active, sum(stalled)::int AS stalled
+       FROM alike GROUP BY 1)
      SELECT id, position, title, coalesce(active, 0) AS active, coalesce(stalled, 0) AS stalled
      FROM lessons LEFT JOIN stops USING (id) WHERE course_id = $3 ORDER BY position`,
     values,
   );
+}
+
+export async function countYetToStart(db: Database, scope: MemberScope, courseId: string) {
+  const { values, inScope } = scoped(scope, courseId);
+  const { count } = await db.one<{ count: number }>(
+    `SELECT count(*) FROM (${yetToStart('$2', inScope)}) waiting`,
+    values,
+  );
+  return count;
 }

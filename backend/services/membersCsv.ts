@@ -38,9 +38,9 @@ function encodeBatch(members: MemberLines[], titles: string[]) {
   return Buffer.from(text);
 }
 
-async function* withHeader(batches: AsyncIterable<Buffer>) {
+async function* encodeFile(batches: AsyncIterable<MemberLines[]>, titles: string[]) {
   yield CSV_HEADER;
-  yield* batches;
+  for await (const members of batches) yield encodeBatch(members, titles);
 }
 
 /**
@@ -54,7 +54,6 @@ export async function exportMembers({ db, now }: UserCall, filter: MemberFilter,
   const titles = cellsOf(courses.map(({ title }) => title));
   const batchSize = Math.ceil(LINES_PER_BATCH / Math.max(1, courses.length));
   const batches = await selectMemberBatches(db, oversight, filter, now, batchSize);
-  const readBatch = async (userIds: string) =>
-    encodeBatch(await selectMemberLines(db, { churchId, userIds, courseIds, now }), titles);
-  return withHeader(Readable.from(batches).map(readBatch, { concurrency: BATCHES_AT_ONCE }));
+  const readBatch = (userIds: string) => selectMemberLines(db, { churchId, userIds, courseIds, now });
+  return encodeFile(Readable.from(batches).map(readBatch, { concurrency: BATCHES_AT_ONCE }), titles);
 }

@@ -1,6 +1,6 @@
 import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
 import { id } from '@pathlamp/domain/fields';
-import { headcount, type MemberFilter, type trackingApi } from '@pathlamp/domain/tracking';
+import type { MemberFilter, trackingApi } from '@pathlamp/domain/tracking';
 import * as z from 'zod';
 import type { UserCall } from '../context';
 import {
@@ -10,6 +10,7 @@ import {
   selectMembersByNeed,
 } from '../queries/members';
 import {
+  countYetToStart,
   selectCourseCounts,
   selectLessonStops,
   selectMemberCounts,
@@ -72,14 +73,10 @@ export async function getCourseInsight(
   { courseId }: { courseId: string },
   oversight: Oversight,
 ) {
-  const courses = await selectCourseCounts(db, oversight, now);
-  const course = found(
-    courses.find((each) => each.id === courseId),
-    'Course',
-  );
-  const [lessons, waiting] = await Promise.all([
+  const [[course], notStarted, lessons] = await Promise.all([
+    selectCourseCounts(db, oversight, now, courseId),
+    countYetToStart(db, oversight, courseId),
     selectLessonStops(db, oversight, courseId, now),
-    selectMemberCounts(db, oversight, { courseId, stage: 'not-started' }, now),
   ]);
-  return { ...course, notStarted: headcount(waiting.members), lessons };
+  return { ...found(course, 'Course'), notStarted, lessons };
 }
