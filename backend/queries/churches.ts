@@ -30,11 +30,11 @@ export async function lockChurch(db: Database, churchId: string) {
 }
 
 const invitations = `
-  SELECT id AS church_id, NULL::uuid AS group_id, NULL AS group_name FROM churches WHERE invite_code = $1
-  UNION ALL SELECT church_id, id, name FROM groups WHERE invite_code = $1`;
+  SELECT invite_code AS code, id AS church_id, NULL::uuid AS group_id, NULL AS group_name FROM churches
+  UNION ALL SELECT invite_code, church_id, id, name FROM groups`;
 
-export async function isCodeTaken(db: Database, code: string) {
-  return (await db.run(invitations, [code])) > 0;
+export async function isAnyCodeTaken(db: Database, codes: string[]) {
+  return (await db.run(`SELECT FROM (${invitations}) i WHERE code = ANY($1)`, [codes])) > 0;
 }
 
 export interface Invitation {
@@ -51,7 +51,7 @@ export function selectInvitation(db: Database, code: string) {
     `SELECT ch.id AS "churchId", ch.name AS "churchName", ch.city AS "churchCity",
             i.group_id AS "groupId", i.group_name AS "groupName"
      FROM (${invitations}) i JOIN churches ch ON ch.id = i.church_id
-     WHERE ch.closed_at IS NULL FOR SHARE OF ch`,
+     WHERE i.code = $1 AND ch.closed_at IS NULL FOR SHARE OF ch`,
     [code],
   );
 }
@@ -64,8 +64,12 @@ export function selectGroupIds(db: Database, churchId: string) {
   return db.rows<{ id: string }>('SELECT id FROM groups WHERE church_id = $1', [churchId]);
 }
 
-export async function updateGroupCode(db: Database, groupId: string, code: string) {
-  await db.run('UPDATE groups SET invite_code = $2 WHERE id = $1', [groupId, code]);
+export async function updateGroupCodes(db: Database, groupIds: string[], codes: string[]) {
+  await db.run(
+    `UPDATE groups g SET invite_code = fresh.code
+     FROM unnest($1::uuid[], $2::text[]) fresh (id, code) WHERE g.id = fresh.id`,
+    [groupIds, codes],
+  );
 }
 
 export async function closeChurch(db: Database, churchId: string, now: Date) {

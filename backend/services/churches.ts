@@ -5,25 +5,29 @@ import type { UserCall } from '../context';
 import type { Database } from '../platform/database';
 import {
   insertChurch,
-  isCodeTaken,
+  isAnyCodeTaken,
   saveChurch,
   selectChurch,
   selectGroupIds,
-  updateGroupCode,
+  updateGroupCodes,
   updateInviteCode,
 } from '../queries/churches';
 import { admitMember } from '../queries/memberships';
 
 const CHURCHES_PER_ACCOUNT = { name: 'new-church', tries: 50, minutes: 60 };
 
-/** A code that no church and no group has. */
-export async function newInviteCode(db: Database): Promise<string> {
-  const letters = Array.from(
-    { length: INVITE_CODE_LENGTH },
-    () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
-  );
-  const code = letters.join('');
-  return (await isCodeTaken(db, code)) ? newInviteCode(db) : code;
+const drawCode = () =>
+  Array.from({ length: INVITE_CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
+
+/** Different codes that no church and no group has. */
+async function newInviteCodes(db: Database, count: number): Promise<string[]> {
+  const codes = [...new Set(Array.from({ length: count }, drawCode))];
+  return codes.length < count || (await isAnyCodeTaken(db, codes)) ? newInviteCodes(db, count) : codes;
+}
+
+export async function newInviteCode(db: Database) {
+  const [code] = await newInviteCodes(db, 1);
+  return code as string;
 }
 
 export async function createChurch(call: UserCall, { name, city }: ParsedInputOf<typeof churchesApi.create>) {
@@ -53,8 +57,8 @@ export function regenerateInviteCode(call: UserCall, { churchId }: { churchId: s
   return call.db.transaction(async (db) => {
     const inviteCode = await newInviteCode(db);
     await updateInviteCode(db, churchId, inviteCode);
-    for (const { id } of await selectGroupIds(db, churchId))
-      await updateGroupCode(db, id, await newInviteCode(db));
+    const groupIds = (await selectGroupIds(db, churchId)).map(({ id }) => id);
+    await updateGroupCodes(db, groupIds, await newInviteCodes(db, groupIds.length));
     return { inviteCode };
   });
 }
