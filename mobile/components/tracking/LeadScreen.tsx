@@ -21,7 +21,6 @@ import { ChurchReportRow } from '@/components/reports/ChurchReportRow';
 import { DashboardExports } from '@/components/reports/DashboardExports';
 import { RowGroup } from '@/components/ui/Card';
 import { FoldingPage } from '@/components/ui/FoldingPage';
-import { useGridColumns } from '@/components/ui/Grid';
 import { Hero } from '@/components/ui/Hero';
 import { Loaded } from '@/components/ui/Loaded';
 import { OfflineNotice } from '@/components/ui/Notice';
@@ -30,7 +29,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useSelectedChurch } from '@/hooks/me';
 import { useAccount } from '@/hooks/services';
-import { useIsWide } from '@/hooks/theme';
+import { useIsWide, useRoom } from '@/hooks/theme';
 import { useDashboard } from '@/hooks/tracking';
 import { t } from '@/locales';
 import { CourseCountsList } from './CourseCountsList';
@@ -40,22 +39,27 @@ import { NeediestMembers } from './NeediestMembers';
 import { useMemberList } from './useMemberList';
 import { WeeklyChart } from './WeeklyChart';
 
+const THREE_COLUMNS_FROM = 1280;
 const STATUS_ICONS = { 'on-track': TrendingUp, idle: Clock, done: CircleCheck };
 
-function Lead({ church: { churchId, role } }: { church: Membership }) {
-  // The filter lives in the address, so that a reload keeps it, and lapses with a change of church.
+/** The filter lives in the address, so that a reload keeps it, and lapses with a change of church. */
+function useFilter(churchId: string): MemberFilter {
   const params = useLocalSearchParams();
-  const { status, groupId } = (params.churchId === churchId && memberFilter.safeParse(params).data) || {};
-  const filter = { status, groupId };
+  const { status, groupId } = memberFilter.safeParse(params).data ?? {};
+  return params.churchId === churchId ? { status, groupId } : { status: undefined, groupId: undefined };
+}
+
+function Lead({ church: { churchId, role } }: { church: Membership }) {
+  const filter = useFilter(churchId);
   const listing = { churchId, ...filter };
   const narrow = (change: MemberFilter) => router.setParams({ ...listing, ...change });
-  const scope = { churchId, groupId };
+  const scope = { churchId, groupId: filter.groupId };
   const dashboard = useDashboard(scope);
   const { members, openId, open } = useMemberList(listing);
   const { queryClient } = useAccount();
   const wide = useIsWide();
   const column = clsx('gap-6', wide && 'flex-1');
-  const toolsApart = useGridColumns() === 3;
+  const toolsApart = useRoom() >= THREE_COLUMNS_FROM;
 
   const figures = MEMBER_STATUSES.map((status) => ({
     icon: STATUS_ICONS[status],

@@ -10,6 +10,7 @@ import { t } from '@/locales';
 import { messageOf } from '@/services/errors';
 import { useConnection } from '@/stores/connection';
 import { Icon } from './Icon';
+import { Ornament } from './Ornament';
 import { Text } from './Text';
 
 const GROUNDS = {
@@ -35,7 +36,9 @@ export function Notice({ tone = 'steady', icon, title, message, children }: Noti
       role={tone === 'danger' ? 'alert' : 'status'}
       className={clsx('flex-row gap-2.5 rounded-input p-3', GROUNDS[tone])}
     >
-      <Icon as={icon ?? (tone === 'danger' ? CircleAlert : Info)} tone={tone} />
+      <Ornament>
+        <Icon as={icon ?? (tone === 'danger' ? CircleAlert : Info)} tone={tone} />
+      </Ornament>
       <View className="flex-1">
         {title ? (
           <Text variant="control" tone={tone}>

@@ -59,7 +59,13 @@ export function Row({
         {detail ? <Text variant="meta">{detail}</Text> : null}
         {children}
       </View>
-      {trailing === undefined && onPress ? <Icon as={ChevronRight} tone="quiet" size={18} /> : trailing}
+      {trailing === undefined && onPress ? (
+        <Ornament>
+          <Icon as={ChevronRight} tone="quiet" size={18} />
+        </Ornament>
+      ) : (
+        trailing
+      )}
     </>
   );
   if (!onPress) return <View className={frame}>{content}</View>;

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { TextInput, View } from 'react-native';
@@ -26,7 +27,10 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-12 rounded-input border border-field bg-card px-11 py-2 text-[1rem] text-ink"
+        className={clsx(
+          'min-h-12 rounded-input border border-field bg-card py-2 pl-11 text-[1rem] text-ink',
+          value ? 'pr-11' : 'pr-1',
+        )}
         style={fontFor(400)}
       />
       <View className="pointer-events-none absolute left-3.5">

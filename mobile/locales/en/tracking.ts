@@ -42,7 +42,7 @@ export const tracking = {
     inviteHelp: 'Share a link, or put the QR code on a slide',
     course: 'Add a course',
     courseHelp: 'Write a few lessons, then publish them to your church',
-    copy: 'Or start from another church’s',
+    copy: 'Or copy a ready-made course',
     copyHelp: 'Look for “Copy to my church” in the marketplace',
   },
 

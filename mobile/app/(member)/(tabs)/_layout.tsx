@@ -6,7 +6,7 @@ import { TabBar } from '@/components/shell/TabBar';
 import { useColors, useIsWide } from '@/hooks/theme';
 
 // Otherwise a browser only covers the other tabs, and the keyboard still reaches them.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 export default function TabsLayout() {
   const rail = useIsWide();
