@@ -38,13 +38,14 @@ FROM courses c LEFT JOIN course_reach r ON r.course_id = c.id AND c.for_everyone
 WHERE c.visibility <> 'draft' AND coalesce(c.for_everyone_since, r.since) IS NOT NULL;
 
 -- The same, member by member. It has no GROUP BY, so a question about one member reads only their rows.
+-- OFFSET 0 has it start from a member's few groups, and not from a course's many.
 CREATE VIEW assignments AS
 SELECT m.church_id, m.user_id, c.id AS course_id, greatest(m.joined_at, c.published_at, reach.since) AS assigned_at
 FROM memberships m
 JOIN courses c ON c.church_id = m.church_id,
 LATERAL (SELECT coalesce(c.for_everyone_since, (
   SELECT min(greatest(r.since, gm.joined_at))
-  FROM course_reach r JOIN group_members gm USING (group_id)
-  WHERE r.course_id = c.id AND gm.user_id = m.user_id)) AS since) reach
+  FROM group_members gm, LATERAL (SELECT since FROM course_reach WHERE course_id = c.id AND group_id = gm.group_id OFFSET 0) r
+  WHERE gm.user_id = m.user_id)) AS since) reach
 WHERE m.left_at IS NULL AND c.visibility <> 'draft' AND c.audience IS DISTINCT FROM 'optional'
   AND reach.since IS NOT NULL;
