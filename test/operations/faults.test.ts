@@ -92,3 +92,22 @@ test('clients that stall mid-transfer hold no database connection, and leave not
   await expectLearningWorks(world);
   expect(logOf(server).filter(({ level }) => level >= 50)).toEqual([]);
 });
+
+test('exports that wait on the database leave connections for everyone else', async () => {
+  const site = await openSite();
+  const world = worldAt(site, await site.startServer());
+  const download = () => world.visitor.get('/reports/members.csv', undefined, bearer(site.church.admin));
+  const whole = await download();
+  const waiting = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+
+  const downloads = await site.db.transaction(async (db) => {
+    // An export reads this table, and taking a course doesn't.
+    await db.run('LOCK course_reach');
+    const held = Array.from({ length: 15 }, download);
+    await expect.poll(() => site.db.run(waiting), PATIENT).toBeGreaterThan(1);
+    await expectLearningWorks(world);
+    return held;
+  });
+
+  expect(await Promise.all(downloads)).toEqual(Array(15).fill(whole));
+});
