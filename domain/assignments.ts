@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
 import { id } from './fields';
-import { MAX_GROUPS } from './groups';
+import { type Group, MAX_GROUPS } from './groups';
 
 export const AUDIENCES = ['everyone', 'groups', 'optional'] as const;
 /** Until a leader chooses, a course follows its pathways or, with none, is for everyone. */
@@ -17,6 +17,12 @@ export interface Assignment<Audience = (typeof AUDIENCES)[number]> {
 
 export interface CourseAssignment extends Assignment<CourseAudience> {
   pathways: { title: string; dueOn: string | null }[];
+}
+
+/** A choice that has waited in a draft, less the groups that were deleted meanwhile. */
+export function amongGroups<Audience>(assignment: Assignment<Audience>, groups: Group[] | undefined) {
+  const exists = (groupId: string) => groups?.some((group) => group.id === groupId) ?? true;
+  return { ...assignment, groupIds: assignment.groupIds.filter(exists) };
 }
 
 const AUDIENCE_HINT = 'Choose everyone, groups or optional.';

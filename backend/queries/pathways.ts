@@ -70,11 +70,14 @@ export async function replaceSteps(db: Database, pathwayId: string, stepIds: str
   );
 }
 
-/** Does nothing if the name is another milestone's. */
+/** Does nothing if the name is another milestone's. An older edit of any pathway that holds it is then stale. */
 export async function renameMilestone(db: Database, churchId: string, milestoneId: string, title: string) {
   await db.run(
-    `UPDATE milestones SET title = $3, lower_title = $4 WHERE church_id = $1 AND id = $2
-     AND NOT EXISTS (SELECT FROM milestones WHERE church_id = $1 AND lower_title = $4 AND id <> $2)`,
+    `WITH renamed AS (
+       UPDATE milestones SET title = $3, lower_title = $4 WHERE church_id = $1 AND id = $2 AND title <> $3
+       AND NOT EXISTS (SELECT FROM milestones WHERE church_id = $1 AND lower_title = $4 AND id <> $2) RETURNING id)
+     UPDATE pathways SET version = version + 1
+     WHERE id IN (SELECT s.pathway_id FROM pathway_steps s JOIN renamed ON renamed.id = s.milestone_id)`,
     [churchId, milestoneId, title, stepKey(title)],
   );
 }

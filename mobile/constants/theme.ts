@@ -120,6 +120,8 @@ export const CRAMPED_BELOW = 270;
 
 export const CARD_SHADOW = { boxShadow: '0 2px 8px rgba(15, 23, 42, 0.07)' };
 
+export const DOUBLE_TAP_MS = 400;
+
 export const MOTION = {
   pressScale: 0.97,
   entranceMs: 220,

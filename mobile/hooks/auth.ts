@@ -1,11 +1,11 @@
 import { type Proof, PROOF_NEEDED, type Provider, type ProviderAnswer } from '@pathlamp/domain/auth';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { Refused } from '@/services/errors';
+import { isRefusal, type Refused } from '@/services/errors';
 import { startSession } from '@/stores/session';
 import { useServices } from './services';
 
 export function needsProof(error: unknown): error is Refused {
-  return error instanceof Refused && error.code === PROOF_NEEDED;
+  return isRefusal(error, PROOF_NEEDED);
 }
 
 export function useAbout() {

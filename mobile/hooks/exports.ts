@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { type RefObject, useEffect, useRef, useState } from 'react';
 import type { View } from 'react-native';
+import { DOUBLE_TAP_MS } from '@/constants/theme';
 import { paperFor, type Stationery } from '@/documents/paper';
 import { exportCache } from '@/services/exports/cache';
 import { fileNameOf } from '@/services/exports/fileName';
@@ -13,7 +14,6 @@ import {
 } from '@/services/exports/types';
 import { useAccount, useServices } from './services';
 
-const DOUBLE_TAP_MS = 400;
 const SLOW_AFTER_MS = 2000;
 // iOS drops a share sheet that is asked for while another sheet is still opening.
 const SHEET_OPENS_IN_MS = 500;

@@ -1,7 +1,7 @@
 import type { CourseDetail, CourseLesson } from '@pathlamp/domain/courses';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/toast';
 import { t } from '@/locales';
 import type { Account } from '@/services/account';
 import {

@@ -1,4 +1,4 @@
-import type { Membership } from '@pathlamp/domain/churches';
+import { leads, type Membership } from '@pathlamp/domain/churches';
 import { type Me, usersApi } from '@pathlamp/domain/users';
 import { useQuery } from '@tanstack/react-query';
 import { keyOf } from '@/services/account/queries';
@@ -32,11 +32,17 @@ export function useUpdateMe() {
   });
 }
 
+export function useMembership(churchId: string | undefined) {
+  return useMe().memberships.find((membership) => membership.churchId === churchId);
+}
+
+export const useLeadsChurch = (churchId: string | undefined) => leads(useMembership(churchId)?.role);
+
 /** The membership that the screens are about, or undefined for someone with no church. */
 export function useSelectedChurch(): Membership | undefined {
   const { user, memberships } = useMe();
   const chosen = usePreferences((preferences) => preferences.churchByUser[user.id]);
-  return memberships.find(({ churchId }) => churchId === chosen) ?? memberships[0];
+  return useMembership(chosen) ?? memberships[0];
 }
 
 export function useSelectChurch() {

@@ -1,7 +1,7 @@
 import type { InputOf } from '@pathlamp/domain/endpoint';
 import { pathwaysApi } from '@pathlamp/domain/pathways';
 import { useDebounced } from './debounce';
-import { useRearrange } from './groups';
+import { useRearrange } from './rearrange';
 import { usePages, useRead } from './requests';
 import { useAccount } from './services';
 import { useTicks } from './ticks';

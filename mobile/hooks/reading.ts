@@ -16,8 +16,13 @@ export function isAtEnd({ scrollTop, scrollHeight, clientHeight }: Scroll) {
  * Turns a page's scrolling into the tracker's place, and says when its end has been on screen.
  * The place is the share of the page above the screen, which holds at any size of text or screen.
  */
-export function useReading(tracker: LessonTracker, onEnd: (() => void) | undefined) {
+export function useReading(
+  tracker: LessonTracker,
+  onEnd: (() => void) | undefined,
+  scrollTo: (ratio: number) => void,
+) {
   const scrolled = useRef(false);
+  const height = useRef<number>(undefined);
 
   /** A visit that finds the place at the very end starts over. */
   function ratio() {
@@ -25,8 +30,15 @@ export function useReading(tracker: LessonTracker, onEnd: (() => void) | undefin
     return scrollRatio === 1 && !scrolled.current ? 0 : scrollRatio;
   }
 
+  const goToPlace = () => scrollTo(ratio());
+
   function onScroll(scroll: Scroll) {
     const { scrollTop, scrollHeight, clientHeight } = scroll;
+    // Turning the device flows the text anew, which is no move of the reader's.
+    const reflowed = scrollHeight !== (height.current ?? scrollHeight);
+    height.current = scrollHeight;
+    if (reflowed) return goToPlace();
+
     const range = scrollHeight - clientHeight;
     if (range > 0 && Math.abs(scrollTop - Math.min(range, ratio() * scrollHeight)) > ROUNDING) {
       scrolled.current = true;
@@ -35,5 +47,5 @@ export function useReading(tracker: LessonTracker, onEnd: (() => void) | undefin
     if (isAtEnd(scroll)) onEnd?.();
   }
 
-  return { ratio, onScroll };
+  return { goToPlace, onScroll };
 }

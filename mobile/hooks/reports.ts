@@ -8,7 +8,7 @@ import { type PeriodName, periodOf } from '@/documents/periods';
 import { isoDay } from '@/lib/format';
 import { t } from '@/locales';
 import type { DescribeFile } from './exports';
-import { useMe } from './me';
+import { useMembership } from './me';
 import { useAccount } from './services';
 
 export function isFiltering(filter: MemberFilter) {
@@ -25,7 +25,7 @@ function filterName(filter: MemberFilter) {
 /** The files that a church's leaders can export. Each is read afresh, and none stays in the app's own cache. */
 export function useReports(churchId: string) {
   const { call } = useAccount();
-  const churchName = useMe().memberships.find((church) => church.churchId === churchId)?.churchName ?? '';
+  const churchName = useMembership(churchId)?.churchName ?? '';
 
   function membersCsv(filter: MemberFilter): DescribeFile {
     const { url, fields } = locate(reportsApi.membersCsv, { ...filter, churchId });

@@ -1,7 +1,7 @@
 import type { Endpoint } from '@pathlamp/domain/endpoint';
 import { useMutation } from '@tanstack/react-query';
 import { useId, useState } from 'react';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/toast';
 import { messageOf } from '@/services/errors';
 import { useAccount } from './services';
 

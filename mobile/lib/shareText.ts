@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Platform, Share } from 'react-native';
-import { toast } from '@/components/ui/Toasts';
 import { t } from '@/locales';
+import { toast } from './toast';
 
 export async function copyText(text: string) {
   const copied = await setStringAsync(text);

@@ -28,6 +28,11 @@ export class Refused extends Explained {
   }
 }
 
+/** Whether our server answered with this status or code. */
+export function isRefusal(error: unknown, kind: number | string): error is Refused {
+  return error instanceof Refused && (error.status === kind || error.code === kind);
+}
+
 /** Whether the same request may well succeed later. */
 export function isPassing(error: unknown) {
   return !(error instanceof Refused) || error.status === 408 || error.status === 429 || error.status >= 500;

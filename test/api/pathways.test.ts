@@ -165,3 +165,12 @@ test('a faulty save is refused and changes nothing, here or in another church', 
   await church.admin.patch(path, { steps: [{ id: theirs.steps[0].id, title: 'Taken over' }] });
   expect(await other.admin.get(`/pathways/${theirs.id}`)).toMatchObject(theirs);
 });
+
+test('an older edit of another pathway can’t undo a step’s renaming unnoticed', async () => {
+  const church = await world.church();
+  const [adults, youth] = [await makePathway(church, ['Baptised']), await makePathway(church, ['Baptised'])];
+  const save = ({ id, version, steps }, title) =>
+    church.admin.send('PATCH', `/pathways/${id}`, { version, steps: [{ id: steps[0].id, title }] });
+  expect((await save(youth, 'Baptized')).status).toBe(200);
+  expect((await save(adults, 'Baptised')).status).toBe(409);
+});

@@ -195,3 +195,15 @@ test('a course goes to one group with a due date, and is for nobody once that gr
   await expect(text(page, 'Friday youth')).toBeVisible();
   expect((await ruth.get('/home')).assigned).toHaveLength(1);
 });
+
+test('a pathway’s draft can be saved after one of its groups was deleted', async ({ page, world }) => {
+  const { church, admin, tuesday, friday } = await startGroups(world);
+  const pathway = await makePathway(church, ['Baptised'], forGroups(tuesday, friday));
+  await openAs(page, admin, `/pathways/${pathway.id}/edit`);
+  await page.getByLabel('Pathway name').fill('Next steps');
+  await admin.delete(`/groups/${friday.id}`);
+  await page.reload();
+  await expect(button(page, /^Tuesday evening/)).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Next steps' })).toBeVisible();
+});

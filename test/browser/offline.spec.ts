@@ -60,12 +60,12 @@ test('a course finished offline says why it is open again when it has grown mean
   await expect(text(page, 'Well done, Ruth')).toBeVisible();
 
   await context.setOffline(false);
-  await expect(text(page, /^A lesson was added/)).toBeVisible();
+  await expect(text(page, /^This course has grown/)).toBeVisible();
   await button(page, 'Resume').click();
   await markComplete(page).click();
   await button(page, 'Go to Home').click();
   await expect(figure(page, '70 Points')).toBeVisible();
-  await expect(text(page, /^A lesson was added/)).toBeHidden();
+  await expect(text(page, /^This course has grown/)).toBeHidden();
 });
 
 test('progress left in a closed tab is sent by one that stayed open', async ({ page, context, world }) => {

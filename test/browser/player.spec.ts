@@ -124,6 +124,12 @@ test('text and PDF resume at their place on another device, and links open outsi
   await button(tablet, 'Close').click();
   await expect(lessonText(tablet).locator('html')).toHaveCSS('background-color', 'rgb(248, 241, 224)');
   await expect.poll(paragraphsOff).toBeLessThan(1);
+  // As in Safari, which doesn't hold a page's place by itself.
+  await lessonText(tablet)
+    .locator('body')
+    .evaluate((body) => (body.style.overflowAnchor = 'none'));
+  await tablet.setViewportSize({ width: 1180, height: 820 });
+  await expect.poll(paragraphsOff).toBeLessThan(1);
   await scrollTextTo(tablet, 1);
   await completeAndGoOn(tablet);
   await expect(text(tablet, 'Page 3 of 40')).toBeVisible();

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { toast } from '@/components/ui/Toasts';
 import { goBack } from '@/lib/navigation';
+import { toast } from '@/lib/toast';
 import { t } from '@/locales';
 
 export function finishChange(message: string) {

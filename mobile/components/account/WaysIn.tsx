@@ -10,9 +10,9 @@ import { Badge } from '@/components/ui/Badge';
 import { RowGroup } from '@/components/ui/Card';
 import { Confirm } from '@/components/ui/Confirm';
 import { Row } from '@/components/ui/Row';
-import { toast } from '@/components/ui/Toasts';
 import { useSignOutOthers } from '@/hooks/accountSettings';
 import { useMe } from '@/hooks/me';
+import { toast } from '@/lib/toast';
 import { t } from '@/locales';
 
 function DevicesRow({ count }: { count: number }) {

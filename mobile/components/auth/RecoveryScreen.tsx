@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { FormField, TextField } from '@/components/ui/TextField';
 import { useRecovery } from '@/hooks/auth';
 import { t } from '@/locales';
-import { Refused } from '@/services/errors';
+import { isRefusal } from '@/services/errors';
 import { AuthFrame, SideSteps } from './AuthFrame';
 import { CodeOutcome } from './CodeForm';
 import { FIELDS } from './fields';
@@ -29,9 +29,7 @@ function AskForCode({ email, onAsked }: { email: string; onAsked: (email: string
       <Text tone="soft">{t('auth.recovery.intro')}</Text>
       <FormField {...FIELDS.email} control={form.control} name="email" onSubmitEditing={send} />
       <ErrorNotice error={sendCode.error} />
-      {sendCode.error instanceof Refused && sendCode.error.status === 429 && (
-        <Notice message={t('auth.recovery.useEarlier')} />
-      )}
+      {isRefusal(sendCode.error, 429) && <Notice message={t('auth.recovery.useEarlier')} />}
       <Button label={t('auth.recovery.send')} busy={sendCode.isPending} onPress={send} />
       <SideSteps steps={[BACK, { label: t('auth.recovery.haveCode'), onPress: skip }]} />
     </AuthFrame>

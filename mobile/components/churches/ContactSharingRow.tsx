@@ -6,8 +6,8 @@ import { Pending } from '@/components/ui/Loaded';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { toast } from '@/components/ui/Toasts';
 import { useContactSharing, useShareContact } from '@/hooks/churches';
+import { toast } from '@/lib/toast';
 import { t } from '@/locales';
 import { ContactConsent, useContactForm } from './ContactConsent';
 

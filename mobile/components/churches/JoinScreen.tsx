@@ -11,12 +11,12 @@ import { NightScreen } from '@/components/ui/NightScreen';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
-import { toast } from '@/components/ui/Toasts';
 import { useInvitePreview, useJoinChurch } from '@/hooks/churches';
 import { useSelectChurch } from '@/hooks/me';
 import { dotted } from '@/lib/format';
+import { toast } from '@/lib/toast';
 import { t } from '@/locales';
-import { Refused } from '@/services/errors';
+import { isRefusal } from '@/services/errors';
 import { ContactConsent, useContactForm } from './ContactConsent';
 
 const goHome = () => router.dismissTo('/');
@@ -69,7 +69,7 @@ function Invitation({ code }: { code: string }) {
   const preview = useInvitePreview(code);
   const { data: invite, error } = preview;
   if (!invite) {
-    const unknown = error instanceof Refused && error.status === 404;
+    const unknown = isRefusal(error, 404);
     return (
       <Card>
         {unknown ? (

@@ -3,8 +3,8 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import { useState } from 'react';
 import { Confirm } from '@/components/ui/Confirm';
 import { Row } from '@/components/ui/Row';
-import { toast } from '@/components/ui/Toasts';
 import { useLeaveChurch } from '@/hooks/churches';
+import { toast } from '@/lib/toast';
 import { t } from '@/locales';
 
 export function LeaveChurchRow({

@@ -2,8 +2,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
-import { toast } from '@/components/ui/Toasts';
 import { useRegenerateCode } from '@/hooks/churches';
+import { toast } from '@/lib/toast';
 import { t } from '@/locales';
 
 export function RegenerateCode({ churchId }: { churchId: string }) {

@@ -8,9 +8,9 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { toast } from '@/components/ui/Toasts';
 import { useLetBackIn, useRemovedMembers } from '@/hooks/churches';
 import { shortDay } from '@/lib/format';
+import { toast } from '@/lib/toast';
 import { t } from '@/locales';
 import { messageOf } from '@/services/errors';
 

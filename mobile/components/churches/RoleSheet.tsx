@@ -9,8 +9,8 @@ import { Answers } from '@/components/ui/Confirm';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { toast } from '@/components/ui/Toasts';
 import { useChangeRole, useRemoveMember } from '@/hooks/churches';
+import { toast } from '@/lib/toast';
 import { t } from '@/locales';
 
 interface RoleSheetProps {

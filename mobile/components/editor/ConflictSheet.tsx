@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { changesBetween, type DraftForm } from '@/hooks/draftForm';
 import { t } from '@/locales';
-import { Refused } from '@/services/errors';
+import { isRefusal } from '@/services/errors';
 
 /** Each field's name, and how it now reads. */
 export type Describe<Values> = (values: Values, before: Values) => Record<keyof Values, [string, string]>;
@@ -26,7 +26,7 @@ export function ConflictSheet<Values extends FieldValues>({
   onOverwrite,
 }: ConflictSheetProps<Values>) {
   const { base, saved } = draft;
-  const refused = saving.error instanceof Refused && saving.error.code === 'stale_version';
+  const refused = isRefusal(saving.error, 'stale_version');
   if (!refused || saved.version === base.version) return null;
 
   function changesIn(values: Values, title: string) {

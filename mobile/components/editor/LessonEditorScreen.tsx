@@ -6,7 +6,7 @@ import { draftNames, NEW_LESSON } from '@/hooks/drafts';
 import { useLessonToEdit } from '@/hooks/editor';
 import { useLastKnown } from '@/hooks/lastKnown';
 import { t } from '@/locales';
-import { Refused } from '@/services/errors';
+import { isRefusal } from '@/services/errors';
 import { Editable, type Editing } from './Editable';
 import { LessonForm } from './LessonForm';
 import { BLANK_LESSON, type LessonValues, savedLesson } from './lessonValues';
@@ -16,7 +16,7 @@ function SavedLesson({ lessonId, ...editing }: Editing<LessonValues> & { lessonI
   const lesson = useLessonToEdit(lessonId);
   const lastSeen = useLastKnown(lesson.data);
   const [deleted, setDeleted] = useState(false);
-  if (!deleted && lesson.error instanceof Refused && lesson.error.status === 404) setDeleted(true);
+  if (!deleted && isRefusal(lesson.error, 404)) setDeleted(true);
 
   const saved = lastSeen ? savedLesson(lastSeen) : editing.stored.draft?.base;
   if (!saved) {

@@ -3,8 +3,8 @@ import type { ComponentProps } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { ErrorState } from '@/components/ui/Loaded';
 import { Spinner } from '@/components/ui/Spinner';
-import { toast } from '@/components/ui/Toasts';
 import { usePaletteName } from '@/hooks/theme';
+import { toast } from '@/lib/toast';
 import { Unreachable } from '@/services/errors';
 import type RichTextEditor from './richText/RichTextEditor';
 

@@ -6,8 +6,8 @@ import { useState } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Confirm } from '@/components/ui/Confirm';
 import { Row } from '@/components/ui/Row';
-import { toast } from '@/components/ui/Toasts';
 import { useRemoveCourse } from '@/hooks/editor';
+import { toast } from '@/lib/toast';
 import { t } from '@/locales';
 import { courseListAddress } from './addresses';
 

@@ -1,4 +1,4 @@
-import { type Assignment, AUDIENCES, type CourseAudience } from '@pathlamp/domain/assignments';
+import { amongGroups, type Assignment, AUDIENCES, type CourseAudience } from '@pathlamp/domain/assignments';
 import type { Group } from '@pathlamp/domain/groups';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
@@ -53,12 +53,13 @@ export function AudienceRow<Audience extends CourseAudience>({
   const groups = useGroups(churchId);
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
-  const { dueOn } = form.value;
+  const value = amongGroups(form.value, groups.data?.items);
+  const { dueOn } = value;
   return (
     <Card>
       <Row
         icon={Users}
-        title={describeAudience(form.value, groups.data?.items)}
+        title={describeAudience(value, groups.data?.items)}
         detail={
           dueOn ? t('groups.due', { day: formatDay(dueOn) }) : undated || t('groups.audience.noDueDate')
         }
@@ -67,7 +68,12 @@ export function AudienceRow<Audience extends CourseAudience>({
       <Sheet open={open} title={t('groups.audience.title')} onClose={close}>
         <Loaded query={groups}>
           {({ items }) => (
-            <AudienceForm {...form} groups={items} onSubmit={(assignment) => onSubmit(assignment, close)} />
+            <AudienceForm
+              {...form}
+              value={value}
+              groups={items}
+              onSubmit={(assignment) => onSubmit(assignment, close)}
+            />
           )}
         </Loaded>
       </Sheet>

@@ -1,9 +1,9 @@
 import type { CourseAssignment } from '@pathlamp/domain/assignments';
 import type { Course } from '@pathlamp/domain/courses';
 import { Loaded } from '@/components/ui/Loaded';
-import { toast } from '@/components/ui/Toasts';
-import { useAssignment, useSaveAssignment } from '@/hooks/groups';
+import { useAssignment, useSaveAssignment } from '@/hooks/assignments';
 import { dotted, formatDay } from '@/lib/format';
+import { toast } from '@/lib/toast';
 import { t } from '@/locales';
 import { AUDIENCE_OPTIONS, AudienceRow, AudienceSection } from './AudienceSection';
 

@@ -8,7 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useGroups, useLeadsChurch } from '@/hooks/groups';
+import { useGroups } from '@/hooks/groups';
+import { useLeadsChurch } from '@/hooks/me';
 import { t } from '@/locales';
 import { describeGroup, GroupSearch } from './GroupSearch';
 

@@ -3,7 +3,8 @@ import { InviteCard } from '@/components/churches/InviteCard';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useGroup, useMembership } from '@/hooks/groups';
+import { useGroup } from '@/hooks/groups';
+import { useMembership } from '@/hooks/me';
 import { t } from '@/locales';
 
 export function GroupInviteScreen() {

@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { useGroup, useRoll } from '@/hooks/groups';
 import { useSelectedChurch } from '@/hooks/me';
 import { t } from '@/locales';
-import { Refused } from '@/services/errors';
+import { isRefusal } from '@/services/errors';
 import { GroupActions } from './GroupActions';
 import { GroupMemberSheet, isLeaderOf } from './GroupMemberSheet';
 import { describeGroup } from './GroupSearch';
@@ -86,7 +86,7 @@ export function GroupScreen() {
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   const group = useGroup(groupId);
   const church = useSelectedChurch();
-  if (group.error instanceof Refused && group.error.status === 403) return <NotALeader church={church} />;
+  if (isRefusal(group.error, 403)) return <NotALeader church={church} />;
   return (
     <Screen title={t('groups.group')} parent="/groups" scrolls={!group.data}>
       <Loaded query={group}>{(data) => <Members group={data} />}</Loaded>

@@ -4,9 +4,9 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
-import { toast } from '@/components/ui/Toasts';
 import { useMarkAttendance } from '@/hooks/attendance';
 import { goBack } from '@/lib/navigation';
+import { toast } from '@/lib/toast';
 import { t } from '@/locales';
 
 export function MarkPresentButton({ lesson, present }: { lesson: LessonOutline; present: Person[] }) {

@@ -11,12 +11,12 @@ import { ErrorNotice, OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
-import { toast } from '@/components/ui/Toasts';
 import { useDraftForm } from '@/hooks/draftForm';
 import { draftNames, type StoredDraft } from '@/hooks/drafts';
-import { usePostNotice, useRemoveNotice } from '@/hooks/groups';
 import { useHome } from '@/hooks/home';
+import { usePostNotice, useRemoveNotice } from '@/hooks/notices';
 import { goBack } from '@/lib/navigation';
+import { toast } from '@/lib/toast';
 import { t } from '@/locales';
 
 type NoticeValues = Pick<Notice, 'text'>;

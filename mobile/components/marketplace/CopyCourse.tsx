@@ -10,9 +10,9 @@ import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { toast } from '@/components/ui/Toasts';
 import { useCopyCourse, useEarlierCopy } from '@/hooks/marketplace';
 import { useMe, useSelectChurch, useSelectedChurch } from '@/hooks/me';
+import { toast } from '@/lib/toast';
 import { t } from '@/locales';
 
 /** Offered to someone who leads a church other than the course's own. */

@@ -16,15 +16,26 @@ const TOPIC_OPTIONS = [
   ...TOPICS.map((value) => ({ value, label: t(`courses.topics.${value}`) })),
 ];
 
-export function MarketplaceScreen() {
-  // The search is kept in the address, for a reload or a link.
+/** The search is kept in the address, for a reload, a link or the browser's Back. */
+function useAddressedSearch() {
   const params = useLocalSearchParams();
   const navigation = useNavigation<{ setParams: (params: { query?: string; topic?: Topic }) => void }>();
-  const [typed, setTyped] = useState(String(params.query ?? ''));
+  const linked = String(params.query ?? '');
+  const [typed, setTyped] = useState(linked);
+  const [followed, setFollowed] = useState(linked);
   const topic = TOPICS.find((known) => known === params.topic);
   const setTopic = (chosen: Topic | undefined) => navigation.setParams({ topic: chosen });
   const search = useMarketplace(typed, topic);
+  if (linked !== followed) {
+    setFollowed(linked);
+    if (linked !== search.query) setTyped(linked);
+  }
   useEffect(() => navigation.setParams({ query: search.query || undefined }), [navigation, search.query]);
+  return { typed, setTyped, topic, setTopic, search };
+}
+
+export function MarketplaceScreen() {
+  const { typed, setTyped, topic, setTopic, search } = useAddressedSearch();
   return (
     <View className="flex-1">
       <Hero title={t('common.tabs.marketplace')}>

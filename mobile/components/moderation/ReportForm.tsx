@@ -7,7 +7,7 @@ import { Chips } from '@/components/ui/Chips';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/toast';
 import { t } from '@/locales';
 
 const REASONS = REPORT_REASONS.map((value) => ({ value, label: t(`marketplace.report.reasons.${value}`) }));

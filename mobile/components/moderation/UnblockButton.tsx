@@ -1,7 +1,7 @@
 import type { Block } from '@pathlamp/domain/moderation';
 import { Button, type ButtonProps } from '@/components/ui/Button';
-import { toast } from '@/components/ui/Toasts';
 import { useUnblockAuthor } from '@/hooks/moderation';
+import { toast } from '@/lib/toast';
 import { t } from '@/locales';
 import { messageOf } from '@/services/errors';
 

@@ -20,7 +20,7 @@ import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
 import type { DraftForm } from '@/hooks/draftForm';
 import { draftNames } from '@/hooks/drafts';
-import { useMembership } from '@/hooks/groups';
+import { useMembership } from '@/hooks/me';
 import { usePathway, useRemovePathway } from '@/hooks/pathways';
 import { t } from '@/locales';
 import { StepsField } from './StepsField';

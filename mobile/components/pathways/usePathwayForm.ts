@@ -1,15 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { Assignment } from '@pathlamp/domain/assignments';
+import { amongGroups, type Assignment } from '@pathlamp/domain/assignments';
 import { type Pathway, pathwayFields, stepList } from '@pathlamp/domain/pathways';
 import { router } from 'expo-router';
 import * as z from 'zod';
-import { toast } from '@/components/ui/Toasts';
 import { useDraftForm } from '@/hooks/draftForm';
 import type { Saved, StoredDraft } from '@/hooks/drafts';
+import { useGroups } from '@/hooks/groups';
 import { useCreatePathway, useUpdatePathway } from '@/hooks/pathways';
 import { goBack } from '@/lib/navigation';
+import { toast } from '@/lib/toast';
 import { t } from '@/locales';
-import { Refused } from '@/services/errors';
+import { isRefusal } from '@/services/errors';
 
 const fields = z.object({
   title: pathwayFields.shape.title,
@@ -40,8 +41,9 @@ export function usePathwayForm({ churchId, pathway, stored }: PathwayEditing) {
     saved: pathway ? savedOf(pathway) : BLANK,
     stored,
   });
+  const groups = useGroups(churchId).data?.items;
   const [create, update] = [useCreatePathway(draft.markSaved), useUpdatePathway(draft.markSaved)];
-  const overtaken = update.error instanceof Refused && update.error.code === 'stale_version';
+  const overtaken = isRefusal(update.error, 'stale_version');
 
   function onSuccess({ id }: Pathway) {
     toast(t('groups.pathway.saved'));
@@ -50,7 +52,7 @@ export function usePathwayForm({ churchId, pathway, stored }: PathwayEditing) {
   }
 
   const onSave = draft.form.handleSubmit(({ assignment, ...values }) => {
-    const changes = { ...values, ...assignment };
+    const changes = { ...values, ...amongGroups(assignment, groups) };
     const version = overtaken ? undefined : draft.base.version;
     if (pathway) update.mutate({ ...changes, pathwayId: pathway.id, version }, { onSuccess });
     else create.mutate({ ...changes, churchId }, { onSuccess });

@@ -33,11 +33,12 @@ function openOutside(url: string) {
 
 export function LessonText({ tracker, onEnd, ...words }: LessonTextProps) {
   const view = useRef<WebView>(null);
-  const reading = useReading(tracker, onEnd);
+  const { goToPlace, onScroll } = useReading(tracker, onEnd, (ratio) =>
+    view.current?.injectJavaScript(watchFrom(ratio)),
+  );
   const [crashes, setCrashes] = useState(0);
   // iOS ignores the system's text size here, so the page applies it and Android's own zoom is off.
   const scale = usePreferences((preferences) => preferences.readingScale) * useFontScale();
-  const goToPlace = () => view.current?.injectJavaScript(watchFrom(reading.ratio()));
   const revive = () => setCrashes(crashes + 1);
   useRelocations(tracker, goToPlace);
 
@@ -52,7 +53,7 @@ export function LessonText({ tracker, onEnd, ...words }: LessonTextProps) {
       allowsLinkPreview={false}
       decelerationRate={NORMAL_DECELERATION}
       onLoadEnd={goToPlace}
-      onMessage={({ nativeEvent }) => reading.onScroll(JSON.parse(nativeEvent.data) as Scroll)}
+      onMessage={({ nativeEvent }) => onScroll(JSON.parse(nativeEvent.data) as Scroll)}
       onOpenWindow={({ nativeEvent }) => openOutside(nativeEvent.targetUrl)}
       onShouldStartLoadWithRequest={({ url }) => {
         openOutside(url);

@@ -12,23 +12,21 @@ const LOOK_EVERY_MS = 150;
 
 export function LessonText({ tracker, onEnd, ...words }: LessonTextProps) {
   const page = useRef<Element>(undefined);
-  const reading = useReading(tracker, onEnd);
+  const { goToPlace, onScroll } = useReading(tracker, onEnd, (ratio) =>
+    page.current?.scrollTo(0, ratio * page.current.scrollHeight),
+  );
   const scale = usePreferences((preferences) => preferences.readingScale);
   const html = lessonDocument(words, { palette: usePaletteName(), scale, fontFaces: FONT_FACES });
 
   function report() {
-    if (page.current?.clientHeight) reading.onScroll(page.current);
-  }
-
-  function goToPlace() {
-    page.current?.scrollTo(0, reading.ratio() * page.current.scrollHeight);
-    report();
+    if (page.current?.clientHeight) onScroll(page.current);
   }
 
   async function onLoad({ contentDocument }: HTMLIFrameElement) {
     await contentDocument?.fonts.ready;
     page.current = contentDocument?.documentElement;
     goToPlace();
+    report();
   }
 
   const look = useEffectEvent(report);

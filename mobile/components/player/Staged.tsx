@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { Platform, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { WIDTHS } from '@/constants/theme';
@@ -10,6 +10,8 @@ import { useIsCramped, useIsLow, useIsWide } from '@/hooks/theme';
 import { t } from '@/locales';
 
 const CONTROLS_HEIGHT = 44;
+// iOS destroys the views of whatever isn't displayed, and a browser's keyboard still reaches what has no height.
+const FOLDED: ViewStyle = Platform.OS === 'web' ? { display: 'none' } : { height: 0, overflow: 'hidden' };
 
 interface StagedProps {
   kind: 'image' | 'video' | 'audio';
@@ -28,7 +30,7 @@ export function Staged({ kind, stage, hasText, children }: StagedProps) {
   const { width } = useWindowDimensions();
 
   function place(): ViewStyle {
-    if (folded) return { display: 'none' };
+    if (folded) return FOLDED;
     if (low) return { width: '50%' };
     if (kind === 'image' && !hasText) return { height: '72%' };
     return { height: (Math.min(width, WIDTHS.reading) * 9) / 16 + CONTROLS_HEIGHT, maxHeight: '56%' };
@@ -36,7 +38,7 @@ export function Staged({ kind, stage, hasText, children }: StagedProps) {
 
   return (
     <View className={clsx('flex-1', low && 'flex-row')}>
-      <View style={place()}>
+      <View aria-hidden={folded} style={place()}>
         <View className={clsx('w-full max-w-reading flex-1 self-center', framed && 'px-5 pt-5')}>
           <View className={clsx('flex-1 overflow-hidden bg-page', framed && 'rounded-card')}>{stage}</View>
         </View>

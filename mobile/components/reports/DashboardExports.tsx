@@ -31,7 +31,6 @@ function CsvOptions({ churchId, filter, share, busy }: CsvProps & Sharing) {
         <ChoiceCard
           icon={Users}
           title={t('reports.csv.everyone')}
-          detail={t('reports.csv.everyoneHelp')}
           chosen={!filtered}
           onPress={() => setFiltered(false)}
         />

@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Redirect, usePathname, useSegments, useUnstableGlobalHref } from 'expo-router';
+import { Redirect, usePathname, useUnstableGlobalHref } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Card } from '@/components/ui/Card';
 import { ErrorState, type Loadable } from '@/components/ui/Loaded';
@@ -10,6 +10,7 @@ import { useMeQuery } from '@/hooks/me';
 import { useOfflineCopies } from '@/hooks/offlineCopies';
 import { AccountContext } from '@/hooks/services';
 import { useSystemBackToHome } from '@/hooks/systemBack';
+import { useIsOnTab } from '@/hooks/tabs';
 import { launchPath } from '@/lib/navigation';
 import { t } from '@/locales';
 import { setDestination, useSessionStore } from '@/stores/session';
@@ -39,7 +40,7 @@ function Named({ children }: { children: ReactNode }) {
     if (named && !onboarding) setDestination(null);
   }, [named, onboarding]);
 
-  const onTab = useSegments().some((segment) => segment === '(tabs)');
+  const onTab = useIsOnTab();
   useSystemBackToHome(named && !onTab);
   if (!me.data) return <Opening query={me} />;
   return (

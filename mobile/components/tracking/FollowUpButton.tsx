@@ -10,9 +10,9 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
-import { toast } from '@/components/ui/Toasts';
 import { useFollowUpForm } from '@/hooks/followUpForm';
 import { useFollowUp } from '@/hooks/tracking';
+import { toast } from '@/lib/toast';
 import { t } from '@/locales';
 import { CheckAgainField } from './CheckAgainField';
 

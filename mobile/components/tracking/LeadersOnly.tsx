@@ -5,8 +5,7 @@ import type { ComponentType } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { useMembership } from '@/hooks/groups';
-import { useSelectedChurch } from '@/hooks/me';
+import { useMembership, useSelectedChurch } from '@/hooks/me';
 import { t } from '@/locales';
 
 export function NotALeader({ church }: { church: Membership | undefined }) {

@@ -4,7 +4,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/toast';
 import { t } from '@/locales';
 
 /** The members who are ticked, who stay so while the search changes. Undefined until selecting starts. */

@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Signpost from 'lucide-react-native/icons/signpost';
@@ -6,6 +6,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/announcement';
+import { useIsOnTab } from '@/hooks/tabs';
 import { t } from '@/locales';
 import { isPassing, messageOf, Unreachable } from '@/services/errors';
 import { Button } from './Button';
@@ -42,8 +43,8 @@ export function ErrorState({
 }) {
   const offline = error instanceof Unreachable && !error.timedOut;
   useAnnouncement(messageOf(error));
-  const deadEnd = usePathname() !== '/' && !isPassing(error);
-  if (deadEnd) {
+  // A tab has its bar for a way on.
+  if (!useIsOnTab() && !isPassing(error)) {
     return (
       <View role="alert">
         <EmptyState icon={Signpost} title={messageOf(error)} message={t('common.closedHelp')}>

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-
-const DOUBLE_TAP_MS = 400;
+import { DOUBLE_TAP_MS } from '@/constants/theme';
 
 /** Briefly covers what has just appeared, so that the second half of a double tap can't answer it. */
 export function TapGuard() {

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { Icon } from './Icon';
@@ -25,10 +25,4 @@ export function Toasts() {
   return (
     <Toast config={{ success: renderToast, error: renderToast }} topOffset={useSafeAreaInsets().top + 6} />
   );
-}
-
-/** A passing word. It shows under an open sheet, so errors there belong in an `ErrorNotice`. */
-export function toast(message: string, type: 'success' | 'error' = 'success') {
-  Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 7000 : 3000 });
-  AccessibilityInfo.announceForAccessibility(message);
 }

@@ -8,7 +8,7 @@ export const auth = {
   register: { title: 'Create your account', submit: 'Create account', other: 'I already have an account' },
   invited: 'You’ve been invited to a church. Create an account or sign in to join it.',
   toCourse: 'Sign in or create an account to open this course.',
-  signedOut: 'You were signed out on this device. Sign in to carry on; your progress is safe.',
+  signedOut: 'You were signed out on this device. Sign in to carry on.',
   toDelete: 'Sign in to the account that you want to delete.',
   offline: 'Connect to the internet to sign in.',
   agreement: 'By continuing you accept the terms of use.',

@@ -23,7 +23,7 @@ export const courses = {
   new: 'New',
   newLessons_one: '1 new lesson',
   newLessons_other: '{{count, number}} new lessons',
-  lengthened: 'A lesson was added to this course. Finish it too, and the certificate is yours.',
+  lengthened: 'This course has grown. Finish what is new, and the certificate is yours.',
   draft: 'Draft',
   archived: 'Archived',
   credit: 'Adapted from “{{title}}” by {{author}}.',

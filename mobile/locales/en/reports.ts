@@ -14,7 +14,6 @@ export const reports = {
     name: 'Members',
     who: 'Who to include',
     everyone: 'Everyone',
-    everyoneHelp: 'One row for each member and course',
     rows: 'A member has a row for each course that is assigned to them or that they have started. Someone with neither isn’t in the file.',
     filtered: 'Current filter',
     filteredName: 'Filtered',

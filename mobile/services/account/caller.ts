@@ -1,6 +1,6 @@
 import type { Endpoint, InputOf } from '@pathlamp/domain/endpoint';
 import type { Api } from '../api';
-import { Refused, Unreachable } from '../errors';
+import { isRefusal, Unreachable } from '../errors';
 
 export interface SessionLink {
   /** This account's token, or nothing once someone else, or nobody, is signed in. */
@@ -21,7 +21,7 @@ export function createCaller(api: Api, session: SessionLink) {
       return result;
     } catch (error) {
       if (error instanceof Unreachable) session.onContact(false);
-      if (error instanceof Refused && error.status === 401) session.onTokenRefused(token);
+      if (isRefusal(error, 401)) session.onTokenRefused(token);
       throw error;
     }
   }

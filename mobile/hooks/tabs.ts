@@ -1,0 +1,3 @@
+import { useSegments } from 'expo-router';
+
+export const useIsOnTab = () => useSegments().some((segment) => segment === '(tabs)');
