@@ -39,7 +39,7 @@ async function saveSteps(
 
   const stepIds = new Set<string>();
   for (const { courseId, title = '' } of steps) {
-    if (courseId && !courseIds.has(courseId)) throw notFound('Course');
+    if (courseId && !courseIds.has(courseId)) throw notFound(title ? `Course “${title}”` : 'Course');
     stepIds.add(courseId ?? (await ensureMilestone(db, churchId, title)).id);
   }
   if (stepIds.size < steps.length) throw invalid('A pathway can hold each step only once.');

@@ -1,51 +1,42 @@
 import { useRef } from 'react';
+import { isAtEnd, type Scroll } from '@/lib/scroll';
+import { offsetOf, placeAt } from '@/lib/textPlace';
 import type { LessonTracker } from '@/services/lessonTracker';
+import { useRelocations } from './lessonTracker';
 
-/** How far a page has scrolled, how tall it is, and how much of it shows. */
-export type Scroll = Pick<Element, 'scrollTop' | 'scrollHeight' | 'clientHeight'>;
-
-/** A page ends in about this much blank space. */
-const END_MARGIN = 32;
 const ROUNDING = 2;
 
-export function isAtEnd({ scrollTop, scrollHeight, clientHeight }: Scroll) {
-  return scrollHeight - clientHeight - scrollTop <= END_MARGIN;
-}
-
-/**
- * Turns a page's scrolling into the tracker's place, and says when its end has been on screen.
- * The place is the share of the page above the screen, which holds at any size of text or screen.
- */
+/** Keeps a page's scrolling and the tracker's place in step, and says when the page's end has been on screen. */
 export function useReading(
   tracker: LessonTracker,
   onEnd: (() => void) | undefined,
-  scrollTo: (ratio: number) => void,
+  scrollTo: (offset: number) => void,
 ) {
   const scrolled = useRef(false);
-  const height = useRef<number>(undefined);
+  const marks = useRef<number[]>([]);
 
   /** A visit that finds the place at the very end starts over. */
-  function ratio() {
+  function wantedOffset() {
     const { scrollRatio } = tracker.place();
-    return scrollRatio === 1 && !scrolled.current ? 0 : scrollRatio;
+    return scrollRatio === 1 && !scrolled.current ? 0 : offsetOf(marks.current, scrollRatio);
   }
 
-  const goToPlace = () => scrollTo(ratio());
+  /** For whenever the text has flowed anew, as it does on loading and on turning the device. */
+  function onLayout(measured: number[]) {
+    marks.current = measured;
+    scrollTo(wantedOffset());
+  }
 
   function onScroll(scroll: Scroll) {
     const { scrollTop, scrollHeight, clientHeight } = scroll;
-    // Turning the device flows the text anew, which is no move of the reader's.
-    const reflowed = scrollHeight !== (height.current ?? scrollHeight);
-    height.current = scrollHeight;
-    if (reflowed) return goToPlace();
-
     const range = scrollHeight - clientHeight;
-    if (range > 0 && Math.abs(scrollTop - Math.min(range, ratio() * scrollHeight)) > ROUNDING) {
+    if (range > 0 && Math.abs(scrollTop - Math.min(range, wantedOffset())) > ROUNDING) {
       scrolled.current = true;
-      tracker.moveTo({ scrollRatio: isAtEnd(scroll) ? 1 : Math.max(0, scrollTop / scrollHeight) });
+      tracker.moveTo({ scrollRatio: isAtEnd(scroll) ? 1 : placeAt(marks.current, scrollTop) });
     }
     if (isAtEnd(scroll)) onEnd?.();
   }
 
-  return { goToPlace, onScroll };
+  useRelocations(tracker, () => scrollTo(wantedOffset()));
+  return { onLayout, onScroll };
 }

@@ -64,13 +64,16 @@ test('a leader’s changes to a pathway outlast someone else’s newer save', as
     'Someone else saved this pathway after you opened it.',
     'stale_version',
   );
+  api.on(pathwaysApi.get, () => ({ ...pathway, title: 'Next steps', version: 2 }));
   await press('Save');
-  await press('Save mine instead');
+  expect(await screen.findByText('Next steps')).toBeOnTheScreen();
+  await press('Keep mine');
   expect(await screen.findByText('Where people stand')).toBeOnTheScreen();
   expect(sent(pathwaysApi.update)).toMatchObject([
     { version: 1 },
-    { version: undefined, steps: [{ courseId: course.id }, { id: baptised.id, title: 'Baptised' }] },
+    { version: 2, steps: [{ courseId: course.id }, { id: baptised.id, title: 'Baptised' }] },
   ]);
+  expect(sent(pathwaysApi.update)[1]).not.toHaveProperty('title');
 });
 
 test('attendance that fails to send is kept for another try, and carries the phone’s time zone', async () => {

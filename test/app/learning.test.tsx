@@ -1,3 +1,4 @@
+import { createContext, runInContext } from 'node:vm';
 import { homeApi } from '@pathlamp/domain/home';
 import { progressApi } from '@pathlamp/domain/progress';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -34,6 +35,25 @@ async function reportScroll(top, range) {
   fireEvent(await screen.findByTestId('web-view'), 'message', {
     nativeEvent: { data: JSON.stringify({ scrollTop: top, scrollHeight: range + 400, clientHeight: 400 }) },
   });
+}
+
+/** Runs the app's watching script, and its answer, in a stand-in for the lesson's page. */
+function runPage(view, { blocks, height }) {
+  const documentElement = {
+    clientHeight: 400,
+    scrollHeight: height,
+    querySelectorAll: () => blocks.map((offsetTop) => ({ offsetTop })),
+  };
+  const page = createContext({
+    document: { documentElement },
+    scrollTo: (_x, y) => (page.scrollY = y),
+    ReactNativeWebView: { postMessage: (data) => fireEvent(view, 'message', { nativeEvent: { data } }) },
+  });
+  page.window = page;
+  const [watch] = injectJavaScript.mock.lastCall;
+  injectJavaScript.mockImplementationOnce((script) => runInContext(script, page));
+  runInContext(watch, page);
+  return page;
 }
 
 async function loadRecording(seconds) {
@@ -74,10 +94,12 @@ test('a text opens at its place, is saved after 10 s, unlocks at its end, and se
   await open();
   const view = await screen.findByTestId('web-view');
   fireEvent(view, 'loadEnd');
-  expect(injectJavaScript).toHaveBeenLastCalledWith(expect.stringContaining('0.4 * page.scrollHeight'));
+  const page = runPage(view, { blocks: [100, 200, 1200, 1300], height: 1400 });
+  expect(page.scrollY).toBe(200);
   expect(view.props.source.html).toMatch(/default-src 'none'.*Faith &#38; &#60;Works/s);
 
-  await reportScroll(700, 1000);
+  page.scrollY = 700;
+  page.onscroll();
   await act(() => jest.advanceTimersByTimeAsync(10_000));
   await waitFor(() => expect(onServer().scrollRatio).toBe(0.5));
   expect(screen.getByRole('button', { name: 'Mark complete' })).toBeDisabled();

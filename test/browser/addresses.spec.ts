@@ -1,8 +1,12 @@
 import { button, expect, openAs, tab, test, text } from '../support/browser';
+import { listCourses } from '../support/catalogue';
 import { startGroups } from '../support/groups';
 import { signIn } from '../support/player';
 
-test('a link to a member opens while another church is selected', async ({ page, world }) => {
+test('a link to a member or the dashboard opens while another church is selected', async ({
+  page,
+  world,
+}) => {
   const [riverside, hillside] = [await world.church(), await world.church('Hillside Fellowship')];
   await riverside.member();
   await riverside.admin.post('/churches/join', { code: hillside.inviteCode });
@@ -15,6 +19,8 @@ test('a link to a member opens while another church is selected', async ({ page,
   await page.getByRole('radio', { name: /Hillside/ }).click();
   await page.goto(link);
   await expect(page.getByRole('heading', { name: 'Ruth Adeyemi' })).toBeVisible();
+  await page.goto(`/lead?churchId=${riverside.id}&status=idle`);
+  await expect(text(page, 'Nobody is idle')).toBeVisible();
 });
 
 test('the dashboard’s filter and the marketplace’s search outlast another tab and a reload', async ({
@@ -30,15 +36,47 @@ test('the dashboard’s filter and the marketplace’s search outlast another ta
   await page.getByRole('searchbox').fill('Shepherds & sheep?');
   await expect(page).toHaveURL(/Shepherds/);
   await tab(page, 'Lead').click();
+  await expect(page).toHaveURL(/groupId/);
   await page.reload();
   await expect(button(page, 'Showing Friday youth')).toBeVisible();
 
   await page.goBack();
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await expect(page).toHaveURL(/Shepherds/);
   await page.reload();
   await expect(page.getByRole('searchbox')).toHaveValue('Shepherds & sheep?');
   await page.getByRole('searchbox').fill('leadership');
   await button(page, 'Browse Leadership courses').click();
   await expect(button(page, /Shepherds and Sheep/)).toBeVisible();
+});
+
+test('a long list keeps its place through a visit to another screen or tab', async ({ page, world }) => {
+  await listCourses(
+    world,
+    Array.from({ length: 60 }, (_, index) => ({ title: `Proverb ${index + 1}`, learners: 60 - index })),
+  );
+  await openAs(page, await world.person(), '/marketplace?query=proverb');
+  await text(page, 'Proverb 1').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    await expect(text(page, 'Proverb 12')).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+  await text(page, 'Proverb 12').click();
+  await button(page, 'Back').click();
+  await tab(page, 'Home').click();
+  await tab(page, 'Marketplace').click();
+  await expect(text(page, 'Proverb 12')).toBeInViewport();
+});
+
+test('a link outlasts a reload while the account is still opening', async ({ page, world }) => {
+  const ruth = await world.person();
+  const course = await world.course(ruth);
+  await page.route('**/api/me', (route) => route.abort());
+  await openAs(page, ruth, `/course/${course.id}`);
+  await expect(button(page, 'Retry')).toBeVisible();
+  await page.unrouteAll();
+  await page.reload();
+  await expect(button(page, 'Enroll')).toBeVisible();
 });
 
 test('a refused link offers a way on', async ({ page, world }) => {

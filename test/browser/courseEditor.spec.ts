@@ -133,6 +133,7 @@ test.describe('with a touch screen', () => {
     await orderBecomes('CBA');
 
     await button(page, 'Options for A').press('Enter');
+    await page.keyboard.press('Tab');
     await button(page, 'Move up').press('Enter');
     await expect(text(page, 'Lesson 2 of 3')).toBeVisible();
     await orderBecomes('CAB');

@@ -151,7 +151,9 @@ test('a church that uses none of this finds one quiet way in, and posts and remo
   await button(page, /^Pathways, groups and notices/).click();
   await button(page, /^Notice/).click();
   await page.getByLabel('What should everyone know?').fill(notice);
+  await church.admin.put(`/churches/${church.id}/notice`, { text: 'No service tonight.' });
   await page.reload();
+  await expect(text(page, 'No service tonight.')).toBeVisible();
   await button(page, 'Post notice').click();
 
   await tab(page, 'Home').click();

@@ -17,7 +17,8 @@ async function tabTo(control) {
 async function press(...controls) {
   for (const control of controls) {
     await tabTo(control);
-    await control.page().keyboard.press('Enter');
+    // Any other key tells this Enter from a slip of the last.
+    for (const key of ['Shift', 'Enter']) await control.page().keyboard.press(key);
     await expect(control.page().locator(':focus')).toBeVisible();
   }
 }
@@ -48,12 +49,30 @@ test('by keyboard alone, a newcomer registers, joins a church and finishes a cou
   await press(button(page, 'Back'));
   await expect(button(page, /Foundations of Faith/)).toBeFocused();
 
-  const steps = [/Foundations/, 'Enroll', 'Resume', 'Mark complete', 'Next lesson', 'Play', 'Mark complete'];
+  await press(button(page, /Foundations/), button(page, 'Enroll'));
+  await expect(button(page, 'Resume')).toBeFocused();
+  const steps = ['Resume', 'Mark complete', 'Next lesson', 'Play', 'Mark complete'];
   await press(...steps.map((name) => button(page, name)));
   await expect(page.getByRole('heading', { name: 'Well done, Mrs Edith Clark' })).toBeFocused();
   const saved = page.waitForEvent('download');
   await press(button(page, /certificate/i));
   expect((await saved).suggestedFilename()).toMatch(/\.pdf$/);
+});
+
+test('Enter, held or pressed again while a reply is awaited, tries a password once', async ({ page }) => {
+  const tries = [];
+  await page.route('**/auth/login', (route) => tries.push(route));
+  await page.goto('/');
+  await type(page.getByLabel('Email'), 'ruth@example.org');
+  await type(page.getByLabel('Password', { exact: true }), 'not the one');
+  for (const key of ['Enter', 'Enter', 'Shift']) await page.keyboard.press(key);
+  await expect(button(page, 'Sign in')).toHaveAttribute('aria-busy', 'true');
+  await page.keyboard.down('Enter');
+  await expect.poll(() => tries.length).toBe(1);
+  await tries[0].continue();
+  await expect(page.getByRole('alert')).toBeVisible();
+  for (let repeats = 0; repeats < 15; repeats++) await page.keyboard.down('Enter');
+  expect(tries).toHaveLength(1);
 });
 
 test('by keyboard alone, a leader publishes a course, follows up and removes a member', async ({

@@ -90,7 +90,7 @@ test('text and PDF resume at their place on another device, and links open outsi
   browser,
   world,
 }) => {
-  const bodyHtml = `<p><a href="${world.origin}/api/health">Further reading</a></p>${longText(60)}`;
+  const bodyHtml = `<p><a href="${world.origin}/api/health">Further reading</a></p>${'<p>Amen.</p>'.repeat(40)}${longText(60)}`;
   const { ruth, pathOf, onServer } = await enrolledIn(world, [{ bodyHtml }, { file: 'forty-pages.pdf' }]);
   await openAs(page, ruth, pathOf(0));
   const [outside] = await Promise.all([

@@ -40,7 +40,7 @@ test('Acceptance check 9: CSV export', async ({ page, context, world }) => {
   await test.step('the current filter can be exported, and retried after a failure', async () => {
     await page.getByRole('checkbox', { name: '1 Idle' }).click();
     await button(page, 'Export CSV').click();
-    await expect(page.getByRole('radio', { name: /One row for each member/ })).toBeChecked();
+    await expect(page.getByRole('radio', { name: 'Everyone' })).toBeChecked();
     await page.getByRole('radio', { name: /Current filter/ }).click();
     await context.setOffline(true);
     await button(page, 'Share CSV').click();

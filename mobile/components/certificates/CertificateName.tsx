@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { OwnNameSheet } from '@/components/account/OwnNameSheet';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Ornament } from '@/components/ui/Ornament';
 import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/me';
 import { t } from '@/locales';
@@ -13,9 +14,11 @@ export function CertificateName() {
   const name = useMe().user.displayName ?? '';
   const [editing, setEditing] = useState(false);
   return (
-    <View className="-my-2 flex-row items-center justify-center gap-2">
-      <Icon as={Award} tone="gold-ink" size={16} />
-      <Text variant="meta" className="shrink" numberOfLines={2}>
+    <View className="-my-2 flex-row flex-wrap items-center justify-center gap-x-2">
+      <Ornament>
+        <Icon as={Award} tone="gold-ink" size={16} />
+      </Ornament>
+      <Text variant="meta" className="shrink text-center">
         {t('certificates.name.line', { name })}
       </Text>
       <Button

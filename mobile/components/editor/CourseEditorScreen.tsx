@@ -50,7 +50,8 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
   const unpublished = course.visibility === 'draft';
   const publishes = unpublished && draft.values.visibility !== 'draft';
 
-  function showVisibility() {
+  function proposePublishing() {
+    draft.form.setValue('visibility', course.churchId ? 'church' : 'public');
     setPart('visibility');
     if (wide) fields.current?.scrollTo({ y: detailsHeight.current });
   }
@@ -72,7 +73,7 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
   function footer() {
     const settled = !draft.dirty && !upload.busy;
     if (settled && unpublished && firstLesson && part !== 'visibility') {
-      return <Button label={t('editor.course.toPublishing')} icon={Send} onPress={showVisibility} />;
+      return <Button label={t('editor.course.toPublishing')} icon={Send} onPress={proposePublishing} />;
     }
     if (settled && !wide && part === 'lessons') return null;
     const label = publishes ? t('editor.course.publish') : undefined;

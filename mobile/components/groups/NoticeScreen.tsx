@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Membership } from '@pathlamp/domain/churches';
 import { characterCount } from '@pathlamp/domain/fields';
-import { MAX_NOTICE_LENGTH, type Notice, noticeFields } from '@pathlamp/domain/notices';
+import { MAX_NOTICE_LENGTH, noticeFields } from '@pathlamp/domain/notices';
 import { Drafted } from '@/components/editor/Drafted';
 import { SaveBar } from '@/components/editor/SaveBar';
 import { LeadersOnly } from '@/components/tracking/LeadersOnly';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ErrorNotice, OfflineNotice } from '@/components/ui/Notice';
+import { ErrorNotice, Notice, OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
@@ -19,7 +19,7 @@ import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
 import { t } from '@/locales';
 
-type NoticeValues = Pick<Notice, 'text'>;
+type NoticeValues = { text: string };
 
 const thenLeave = (outcome: 'posted' | 'removed') => ({
   onSuccess() {
@@ -60,6 +60,9 @@ function NoticeForm({
     >
       <OfflineNotice message={t('editor.draft.offline')} />
       <Text tone="soft">{t('groups.notice.help', { church: churchName })}</Text>
+      {notice && draft.base.version !== draft.saved.version && (
+        <Notice tone="idle" title={t('groups.notice.overtaken')} message={notice.text} />
+      )}
       <Card className="p-4">
         <FormField
           control={draft.form.control}

@@ -5,6 +5,7 @@ import Route from 'lucide-react-native/icons/route';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
+import { ConflictSheet } from '@/components/editor/ConflictSheet';
 import { Drafted } from '@/components/editor/Drafted';
 import { SaveBar } from '@/components/editor/SaveBar';
 import { AUDIENCE_OPTIONS, AudienceRow, AudienceSection } from '@/components/groups/AudienceSection';
@@ -116,18 +117,17 @@ function Fields({ churchId, draft }: { churchId: string; draft: DraftForm<Pathwa
 
 function PathwayEditor(editing: PathwayEditing) {
   const { churchId, pathway } = editing;
-  const { overtaken, ...form } = usePathwayForm(editing);
+  const { save, describe, ...form } = usePathwayForm(editing);
   return (
     <Screen
       title={t(pathway ? 'groups.pathway.edit' : 'groups.pathway.new')}
       parent={pathway ? `/pathways/${pathway.id}` : '/lead'}
       action={pathway && <RemoveButton pathway={pathway} onRemoved={form.draft.discard} />}
-      footer={
-        <SaveBar {...form} isNew={!pathway} label={overtaken ? t('groups.pathway.overwrite') : undefined} />
-      }
+      footer={<SaveBar {...form} isNew={!pathway} onSave={() => save(form.draft.base.version)} />}
     >
       <OfflineNotice message={t('editor.draft.offline')} />
       <Fields churchId={churchId} draft={form.draft} />
+      <ConflictSheet {...form} describe={describe} onOverwrite={save} />
     </Screen>
   );
 }

@@ -1,16 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { amongGroups, type Assignment } from '@pathlamp/domain/assignments';
-import { type Pathway, pathwayFields, stepList } from '@pathlamp/domain/pathways';
+import { groupsApi } from '@pathlamp/domain/groups';
+import {
+  type Pathway,
+  pathwayFields,
+  type PathwayOverview,
+  pathwaysApi,
+  stepList,
+} from '@pathlamp/domain/pathways';
 import { router } from 'expo-router';
 import * as z from 'zod';
-import { useDraftForm } from '@/hooks/draftForm';
+import type { Describe } from '@/components/editor/ConflictSheet';
+import { describeAudience } from '@/components/groups/AudienceSection';
+import { changesBetween, useDraftForm } from '@/hooks/draftForm';
 import type { Saved, StoredDraft } from '@/hooks/drafts';
 import { useGroups } from '@/hooks/groups';
 import { useCreatePathway, useUpdatePathway } from '@/hooks/pathways';
+import { useAccount } from '@/hooks/services';
+import { dotted, formatDay } from '@/lib/format';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
 import { t } from '@/locales';
-import { isRefusal } from '@/services/errors';
+import { refresh } from '@/services/account/queries';
 
 const fields = z.object({
   title: pathwayFields.shape.title,
@@ -24,14 +35,28 @@ const BLANK: Saved<PathwayValues> = {
   values: { title: '', steps: [], assignment: { audience: 'everyone', groupIds: [], dueOn: null } },
 };
 
-function savedOf({ title, steps, audience, groupIds, dueOn, version }: Pathway): Saved<PathwayValues> {
-  return { version, values: { title, steps, assignment: { audience, groupIds, dueOn } } };
+function savedOf({
+  title,
+  steps,
+  audience,
+  groupIds,
+  dueOn,
+  version,
+}: PathwayOverview): Saved<PathwayValues> {
+  return {
+    version,
+    values: {
+      title,
+      steps: steps.map(({ standing, ...step }) => step),
+      assignment: { audience, groupIds, dueOn },
+    },
+  };
 }
 
 export interface PathwayEditing {
   churchId: string;
   /** Absent for a new one. */
-  pathway?: Pathway;
+  pathway?: PathwayOverview;
   stored: StoredDraft<PathwayValues>;
 }
 
@@ -43,7 +68,7 @@ export function usePathwayForm({ churchId, pathway, stored }: PathwayEditing) {
   });
   const groups = useGroups(churchId).data?.items;
   const [create, update] = [useCreatePathway(draft.markSaved), useUpdatePathway(draft.markSaved)];
-  const overtaken = isRefusal(update.error, 'stale_version');
+  const { queryClient } = useAccount();
 
   function onSuccess({ id }: Pathway) {
     toast(t('groups.pathway.saved'));
@@ -51,12 +76,26 @@ export function usePathwayForm({ churchId, pathway, stored }: PathwayEditing) {
     else router.replace(`/pathways/${id}`);
   }
 
-  const onSave = draft.form.handleSubmit(({ assignment, ...values }) => {
-    const changes = { ...values, ...amongGroups(assignment, groups) };
-    const version = overtaken ? undefined : draft.base.version;
-    if (pathway) update.mutate({ ...changes, pathwayId: pathway.id, version }, { onSuccess });
-    else create.mutate({ ...changes, churchId }, { onSuccess });
+  function send(valid: PathwayValues, version: number) {
+    const audience = amongGroups(valid.assignment, groups);
+    if (!pathway)
+      return create.mutate({ title: valid.title, steps: valid.steps, ...audience, churchId }, { onSuccess });
+    const { assignment, ...changes } = changesBetween(draft.base.values, valid);
+    update.mutate(
+      { ...changes, ...(assignment && audience), pathwayId: pathway.id, version },
+      { onSuccess, onError: () => void refresh(queryClient, [pathwaysApi.get, groupsApi.list]) },
+    );
+  }
+
+  const describe: Describe<PathwayValues> = ({ title, steps, assignment }) => ({
+    title: [t('groups.pathway.name'), title],
+    steps: [t('groups.pathway.steps'), dotted(...steps.map((step) => step.title))],
+    assignment: [
+      t('groups.audience.title'),
+      dotted(describeAudience(assignment, groups), assignment.dueOn && formatDay(assignment.dueOn)),
+    ],
   });
 
-  return { draft, onSave, overtaken, saving: pathway ? update : create };
+  const save = (version: number) => draft.form.handleSubmit((valid) => send(valid, version))();
+  return { draft, save, describe, saving: pathway ? update : create };
 }

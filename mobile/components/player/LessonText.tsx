@@ -1,31 +1,34 @@
 import { useRef, useState } from 'react';
 import { Linking } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { useRelocations } from '@/hooks/lessonTracker';
-import { type Scroll, useReading } from '@/hooks/reading';
+import { useReading } from '@/hooks/reading';
 import { useColors, useFontScale, usePaletteName } from '@/hooks/theme';
+import type { Scroll } from '@/lib/scroll';
+import { TEXT_BLOCKS } from '@/lib/textPlace';
 import { usePreferences } from '@/stores/preferences';
 import { lessonDocument, type LessonTextProps } from './lessonDocument';
 
 // As a number, since Android's web view takes no name for it. Without one, a flick stops short on iOS.
 const NORMAL_DECELERATION = 0.998;
 
-/** Scrolls to the place, then reports from inside the page: a page that fits never scrolls for the app to see. */
-function watchFrom(ratio: number) {
-  return `(function () {
-    var page = document.documentElement;
-    var placed = false;
-    function report() {
-      if (!page.clientHeight) return;
-      if (!placed) scrollTo(0, ${ratio} * page.scrollHeight);
-      placed = true;
-      var scroll = { scrollTop: scrollY, scrollHeight: page.scrollHeight, clientHeight: page.clientHeight };
-      ReactNativeWebView.postMessage(JSON.stringify(scroll));
+/** Runs in the page. After each layout it waits to be placed, and from then on reports its scrolling. */
+const WATCH = `(function () {
+  var page = document.documentElement;
+  var height, placed;
+  function send(message) { ReactNativeWebView.postMessage(JSON.stringify(message)); }
+  function report() {
+    if (!page.clientHeight) return;
+    if (height !== page.scrollHeight) {
+      height = page.scrollHeight;
+      placed = false;
+      send([0].concat(Array.from(page.querySelectorAll('${TEXT_BLOCKS}'), (block) => block.offsetTop), height));
     }
-    onscroll = onresize = report;
-    report();
-  })(); true;`;
-}
+    if (placed) send({ scrollTop: scrollY, scrollHeight: height, clientHeight: page.clientHeight });
+  }
+  window.placeAt = function (offset) { scrollTo(0, offset); placed = true; report(); };
+  onscroll = onresize = report;
+  report();
+})(); true;`;
 
 function openOutside(url: string) {
   if (/^(https?|mailto|tel):/i.test(url)) Linking.openURL(url).catch(() => undefined);
@@ -33,14 +36,18 @@ function openOutside(url: string) {
 
 export function LessonText({ tracker, onEnd, ...words }: LessonTextProps) {
   const view = useRef<WebView>(null);
-  const { goToPlace, onScroll } = useReading(tracker, onEnd, (ratio) =>
-    view.current?.injectJavaScript(watchFrom(ratio)),
+  const { onLayout, onScroll } = useReading(tracker, onEnd, (offset) =>
+    view.current?.injectJavaScript(`window.placeAt && placeAt(${offset}); true;`),
   );
   const [crashes, setCrashes] = useState(0);
   // iOS ignores the system's text size here, so the page applies it and Android's own zoom is off.
   const scale = usePreferences((preferences) => preferences.readingScale) * useFontScale();
   const revive = () => setCrashes(crashes + 1);
-  useRelocations(tracker, goToPlace);
+
+  function hear(report: number[] | Scroll) {
+    if (Array.isArray(report)) onLayout(report);
+    else onScroll(report);
+  }
 
   return (
     <WebView
@@ -52,8 +59,8 @@ export function LessonText({ tracker, onEnd, ...words }: LessonTextProps) {
       originWhitelist={['*']}
       allowsLinkPreview={false}
       decelerationRate={NORMAL_DECELERATION}
-      onLoadEnd={goToPlace}
-      onMessage={({ nativeEvent }) => onScroll(JSON.parse(nativeEvent.data) as Scroll)}
+      onLoadEnd={() => view.current?.injectJavaScript(WATCH)}
+      onMessage={({ nativeEvent }) => hear(JSON.parse(nativeEvent.data) as number[] | Scroll)}
       onOpenWindow={({ nativeEvent }) => openOutside(nativeEvent.targetUrl)}
       onShouldStartLoadWithRequest={({ url }) => {
         openOutside(url);

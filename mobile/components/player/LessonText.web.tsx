@@ -1,8 +1,8 @@
 import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { FONT_FACES } from '@/constants/fonts.web';
-import { useRelocations } from '@/hooks/lessonTracker';
 import { useReading } from '@/hooks/reading';
 import { usePaletteName } from '@/hooks/theme';
+import { TEXT_BLOCKS } from '@/lib/textPlace';
 import { t } from '@/locales';
 import { usePreferences } from '@/stores/preferences';
 import { lessonDocument, type LessonTextProps } from './lessonDocument';
@@ -12,20 +12,25 @@ const LOOK_EVERY_MS = 150;
 
 export function LessonText({ tracker, onEnd, ...words }: LessonTextProps) {
   const page = useRef<Element>(undefined);
-  const { goToPlace, onScroll } = useReading(tracker, onEnd, (ratio) =>
-    page.current?.scrollTo(0, ratio * page.current.scrollHeight),
-  );
+  const height = useRef(0);
+  const { onLayout, onScroll } = useReading(tracker, onEnd, (offset) => page.current?.scrollTo(0, offset));
   const scale = usePreferences((preferences) => preferences.readingScale);
   const html = lessonDocument(words, { palette: usePaletteName(), scale, fontFaces: FONT_FACES });
 
   function report() {
-    if (page.current?.clientHeight) onScroll(page.current);
+    if (!page.current?.clientHeight) return;
+    if (height.current !== page.current.scrollHeight) {
+      height.current = page.current.scrollHeight;
+      const blocks = [...page.current.querySelectorAll<HTMLElement>(TEXT_BLOCKS)];
+      onLayout([0, ...blocks.map((block) => block.offsetTop), height.current]);
+    }
+    onScroll(page.current);
   }
 
   async function onLoad({ contentDocument }: HTMLIFrameElement) {
     await contentDocument?.fonts.ready;
     page.current = contentDocument?.documentElement;
-    goToPlace();
+    height.current = 0;
     report();
   }
 
@@ -38,7 +43,6 @@ export function LessonText({ tracker, onEnd, ...words }: LessonTextProps) {
       look();
     };
   }, []);
-  useRelocations(tracker, goToPlace);
 
   return (
     <iframe

@@ -4,7 +4,7 @@ import type { DOMProps } from 'expo/dom';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { WIDTHS } from '@/constants/theme';
-import { isAtEnd } from '@/hooks/reading';
+import { isAtEnd } from '@/lib/scroll';
 import { openPdf, type ReadRange } from './openPdf';
 
 /** About 32 MB of canvas, which a cheap phone can spare. */

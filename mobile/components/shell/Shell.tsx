@@ -1,13 +1,13 @@
 import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
-import { AppState, Platform, useColorScheme } from 'react-native';
+import { AppState, useColorScheme } from 'react-native';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { Toasts } from '@/components/ui/Toasts';
 import { useFontsSettled } from '@/constants/fonts';
 import { useSystemPartsAppearance } from '@/hooks/appearance';
+import { useBrowserKeyboard } from '@/hooks/keyboard';
 import { useServices } from '@/hooks/services';
-import { keepFocus } from '@/lib/keepFocus';
 import { createQueryClient } from '@/services/account/queries';
 import { useConnection, watchConnection } from '@/stores/connection';
 import { usePreferences } from '@/stores/preferences';
@@ -43,8 +43,8 @@ export function Shell({ children }: { children: ReactNode }) {
   const ready = [useFontsSettled(), useStoresRestored()].every(Boolean);
 
   useSystemPartsAppearance();
+  useBrowserKeyboard();
   useEffect(() => watchConnection(origin), [origin]);
-  useEffect(() => (Platform.OS === 'web' ? keepFocus() : undefined), []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);

@@ -7,12 +7,13 @@ import {
   memberFilter,
 } from '@pathlamp/domain/tracking';
 import { clsx } from 'clsx';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Church from 'lucide-react-native/icons/church';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Settings from 'lucide-react-native/icons/settings';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { ChurchSwitcher } from '@/components/churches/ChurchSwitcher';
 import { GroupFilter } from '@/components/groups/GroupFilter';
@@ -27,7 +28,7 @@ import { OfflineNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useSelectedChurch } from '@/hooks/me';
+import { useMembership, useSelectChurch, useSelectedChurch } from '@/hooks/me';
 import { useAccount } from '@/hooks/services';
 import { useIsWide, useRoom } from '@/hooks/theme';
 import { useDashboard } from '@/hooks/tracking';
@@ -47,6 +48,22 @@ function useFilter(churchId: string): MemberFilter {
   const params = useLocalSearchParams();
   const { status, groupId } = memberFilter.safeParse(params).data ?? {};
   return params.churchId === churchId ? { status, groupId } : { status: undefined, groupId: undefined };
+}
+
+/** Selects the church that a link names, and says so meanwhile. A later change of church clears the address. */
+function useArrivalByLink() {
+  const linked = useMembership(useLocalSearchParams<{ churchId?: string }>().churchId)?.churchId;
+  const other = linked === useSelectedChurch()?.churchId ? undefined : linked;
+  const [arriving, setArriving] = useState(true);
+  if (arriving && !other) setArriving(false);
+  const selectChurch = useSelectChurch();
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (!other || !focused) return;
+    if (arriving) selectChurch(other);
+    else router.setParams({ churchId: undefined, status: undefined, groupId: undefined });
+  });
+  return arriving;
 }
 
 function Lead({ church: { churchId, role } }: { church: Membership }) {
@@ -137,5 +154,6 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
 
 export function LeadScreen() {
   const church = useSelectedChurch();
+  if (useArrivalByLink()) return null;
   return church && oversees(church) ? <Lead key={church.churchId} church={church} /> : <Redirect href="/" />;
 }

@@ -7,6 +7,7 @@ import { useColors } from '@/hooks/theme';
 import { t } from '@/locales';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { KEEPS_FOCUS } from './TextField';
 
 interface SearchFieldProps {
   label: string;
@@ -18,6 +19,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
   return (
     <View className="justify-center">
       <TextInput
+        {...KEEPS_FOCUS}
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -1,3 +1,4 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { clsx } from 'clsx';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -11,6 +12,10 @@ import { t } from '@/locales';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+/** Enter leaves a field only where that puts an on-screen keyboard away. */
+export const KEEPS_FOCUS = Platform.OS === 'web' &&
+  !matchMedia('(pointer: coarse)').matches && { blurOnSubmit: false };
+
 interface TextFieldProps extends TextInputProps {
   label: string;
   hint?: string;
@@ -20,6 +25,7 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({ label, hint, error, secureTextEntry, className, ...input }: TextFieldProps) {
   const colors = useColors();
+  const saving = useIsMutating() > 0;
   const [revealed, setRevealed] = useState(false);
   useAnnouncement(error);
   return (
@@ -35,8 +41,9 @@ export function TextField({ label, hint, error, secureTextEntry, className, ...i
           textAlignVertical={input.multiline ? 'top' : 'center'}
           // Unless a long text grows instead of scrolling, iOS leaves its caret under the keyboard.
           scrollEnabled={!input.multiline}
-          {...(Platform.OS === 'web' && { blurOnSubmit: false })}
+          {...KEEPS_FOCUS}
           {...input}
+          onSubmitEditing={saving ? undefined : input.onSubmitEditing}
           secureTextEntry={secureTextEntry && !revealed}
           className={clsx(
             'rounded-input border bg-card py-3 pl-3.5 text-[1rem] text-ink',

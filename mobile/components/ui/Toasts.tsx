@@ -11,7 +11,7 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
   return (
     <View
       role="alert"
-      className="pointer-events-none mx-14 max-w-dialog flex-row items-center gap-2.5 rounded-button border border-glass-strong bg-night px-4 py-3"
+      className="pointer-events-none mx-5 max-w-dialog flex-row items-center gap-2.5 rounded-button border border-glass-strong bg-night px-4 py-3"
     >
       <Icon as={type === 'error' ? CircleAlert : CircleCheck} tone="gold" />
       <Text variant="control" tone="white" className="shrink">

@@ -2,7 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { type KeyboardEvent, useState } from 'react';
 import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { MOTION } from '@/constants/theme';
-import { followArrowKey } from '@/lib/arrowKeys';
+import { followArrowKey } from '@/lib/keyboard/arrowKeys';
 import { useReducedMotion } from '@/stores/motion';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {

@@ -82,6 +82,7 @@ export const groups = {
     help: 'Everyone at {{church}} sees this on Home, until a leader changes or removes it.',
     label: 'What should everyone know?',
     counter: '{{length}} of {{max}}',
+    overtaken: 'This was posted after you began. Posting yours replaces it.',
     post: 'Post notice',
     posted: 'Notice posted',
     remove: 'Remove notice',
@@ -147,7 +148,6 @@ export const groups = {
     remove: 'Delete pathway',
     removeHelp:
       'Everyone keeps their progress and ticks. Its courses go back to being for everyone, unless they have an audience of their own or another pathway.',
-    overwrite: 'Save mine instead',
     progress: '{{done}} of {{total}}',
     next: 'Next step',
     leaderTicks: 'A leader ticks this',

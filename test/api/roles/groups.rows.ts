@@ -15,7 +15,7 @@ export default {
   'PATCH /groups/:groupId': [LEADERS, ({ group }) => [`/groups/${group.id}`, { name: 'Wednesday' }]],
   'DELETE /groups/:groupId': [
     LEADERS,
-    async ({ church }) => [`/groups/${(await makeGroup(church, 'Spare')).id}`],
+    async ({ church }, caller) => [`/groups/${(await makeGroup(church, `Spare ${caller.id}`)).id}`],
   ],
   'GET /groups/:groupId/candidates': [LEADERS, ({ group }) => [`/groups/${group.id}/candidates`]],
   'PUT /groups/:groupId/members/:userId': [

@@ -1,12 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { enableScreens } from 'react-native-screens';
+import { screenLayout } from '@/components/shell/Screens';
 import { TabBar } from '@/components/shell/TabBar';
 import { useColors, useIsWide } from '@/hooks/theme';
-
-// Otherwise a browser only covers the other tabs, and the keyboard still reaches them.
-if (Platform.OS === 'web') enableScreens();
 
 export default function TabsLayout() {
   const rail = useIsWide();
@@ -23,7 +20,7 @@ export default function TabsLayout() {
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
-      detachInactiveScreens
+      screenLayout={screenLayout}
       screenOptions={{ headerShown: false, tabBarPosition, sceneStyle }}
     />
   );
