@@ -5,7 +5,7 @@ import type { Account } from '@/services/account';
 export const ServicesContext = createContext<Services | null>(null);
 export const AccountContext = createContext<Account | null>(null);
 
-function useProvided<Value>(context: Context<Value | null>) {
+export function useProvided<Value>(context: Context<Value | null>) {
   const value = use(context);
   if (!value) throw new Error('This screen is outside its provider.');
   return value;

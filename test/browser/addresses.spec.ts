@@ -69,14 +69,15 @@ test('a long list keeps its place through a visit to another screen or tab', asy
 });
 
 test('a link outlasts a reload while the account is still opening', async ({ page, world }) => {
-  const ruth = await world.person();
-  const course = await world.course(ruth);
-  await page.route('**/api/me', (route) => route.abort());
-  await openAs(page, ruth, `/course/${course.id}`);
-  await expect(button(page, 'Retry')).toBeVisible();
-  await page.unrouteAll();
-  await page.reload();
-  await expect(button(page, 'Enroll')).toBeVisible();
+  for (const [path, name] of Object.entries({ '/downloads': 'Downloads', '/profile': 'Profile' })) {
+    await page.route('**/api/me', (route) => route.abort());
+    await openAs(page, await world.person(), path);
+    await expect(button(page, 'Retry')).toBeVisible();
+    await page.unrouteAll();
+    await page.reload();
+    await expect(page.getByRole('heading', { name })).toBeVisible();
+    await expect(page).toHaveURL(path);
+  }
 });
 
 test('a refused link offers a way on', async ({ page, world }) => {

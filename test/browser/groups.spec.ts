@@ -48,7 +48,6 @@ test('a leader builds a pathway for one group, and a newcomer on its link sees t
     text(page, /^These courses leave the Home.*Foundations of Faith, Preparing for Baptism/),
   ).toBeVisible();
   await page.goBack();
-  await page.reload();
   await button(page, /New pathway/).click();
   await button(page, 'Save').click();
   await expect(button(page, /Foundations of Faith.*1 person/)).toBeVisible();

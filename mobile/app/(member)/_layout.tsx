@@ -1,7 +1,11 @@
 import { AccountGate } from '@/components/shell/AccountGate';
 import { Screens } from '@/components/shell/Screens';
+import { WhenOpen } from '@/components/shell/WhenOpen';
 
 export default function SignedInLayout() {
-  // Within the stack and not around it: until a stack has mounted, the router shows its first screen's address.
-  return <Screens layout={({ children }) => <AccountGate>{children}</AccountGate>} />;
+  return (
+    <AccountGate>
+      <Screens gate={WhenOpen} />
+    </AccountGate>
+  );
 }

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { Stack, useIsFocused } from 'expo-router';
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentType, Fragment, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { useColors } from '@/hooks/theme';
 import { useReducedMotion } from '@/stores/motion';
@@ -24,15 +24,15 @@ function InvisibleWhenLeft({ children }: { children: ReactElement }) {
  * In a browser, a screen that has been left keeps its layout, without which a long list loses its place, and turns
  * invisible, without which the keyboard still reaches it.
  */
-export const screenLayout = IN_BROWSER
-  ? ({ children }: { children: ReactElement }) => <InvisibleWhenLeft>{children}</InvisibleWhenLeft>
-  : undefined;
+export const Scene = IN_BROWSER ? InvisibleWhenLeft : Fragment;
 
-export function Screens({ layout }: Pick<ComponentProps<typeof Stack>, 'layout'>) {
+/** `gate` goes around each screen but the tabs, which have a navigator of their own. */
+export function Screens({ gate: Gate = Fragment }: { gate?: ComponentType<{ children: ReactElement }> }) {
   return (
     <Stack
-      layout={layout}
-      screenLayout={screenLayout}
+      screenLayout={({ route, children }) => (
+        <Scene>{route.name === '(tabs)' ? children : <Gate>{children}</Gate>}</Scene>
+      )}
       screenOptions={{
         headerShown: false,
         presentation: IN_BROWSER ? 'transparentModal' : 'card',

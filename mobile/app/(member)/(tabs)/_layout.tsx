@@ -1,8 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { screenLayout } from '@/components/shell/Screens';
+import { Scene } from '@/components/shell/Screens';
 import { TabBar } from '@/components/shell/TabBar';
+import { WhenOpen } from '@/components/shell/WhenOpen';
 import { useColors, useIsWide } from '@/hooks/theme';
 
 export default function TabsLayout() {
@@ -20,7 +21,8 @@ export default function TabsLayout() {
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
-      screenLayout={screenLayout}
+      layout={({ children }) => <WhenOpen>{children}</WhenOpen>}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       screenOptions={{ headerShown: false, tabBarPosition, sceneStyle }}
     />
   );
