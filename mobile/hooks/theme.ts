@@ -11,10 +11,6 @@ export function useColors() {
   return { ...PALETTES[usePaletteName()], ...FIXED_COLORS };
 }
 
-export function useIsWide() {
-  return useWindowDimensions().width >= WIDE_FROM;
-}
-
 // Read once, since each reading makes the browser work out the page's styles.
 const BROWSER_FONT_SCALE =
   Platform.OS === 'web' && parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
@@ -33,6 +29,12 @@ export function useRoom() {
 /** Large text on a small screen, where the words need all the room. */
 export function useIsCramped() {
   return useRoom() < CRAMPED_BELOW;
+}
+
+/** Whether two columns fit, with neither cramped. */
+export function useIsWide() {
+  const room = useRoom();
+  return useWindowDimensions().width >= WIDE_FROM && room >= 2 * CRAMPED_BELOW;
 }
 
 /** A phone on its side: wide enough for two columns, and too low for much else. */

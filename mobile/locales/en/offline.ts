@@ -21,7 +21,7 @@ export const offline = {
     whole: 'Downloaded',
   },
   sizeOf: '{{done}} of {{total}}',
-  wifiOnly: 'Download on Wi-Fi only',
+  wifiOnly: 'Wi-Fi only',
   wifiOnlyHelp: 'Downloads wait while you are on mobile data.',
   cancelDownload: 'Cancel download',
   removeDownload: 'Remove download',
