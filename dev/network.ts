@@ -1,12 +1,17 @@
 import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
+import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { SetupError } from '../backend/settings';
 
 export const LOOPBACK = '127.0.0.1';
 
-/** The first free port from the wanted one upwards, or any free port. */
-export async function freePort(wanted = 0, host = LOOPBACK): Promise<number> {
+let portsGiven = 0;
+
+/** Ten ports for each process, below those that the system could hand to another before ours is listening. */
+const ownPort = () => 11_000 + (process.pid % 2000) * 10 + (portsGiven++ % 10);
+
+/** The first free port from the wanted one upwards. */
+export async function freePort(wanted = ownPort(), host = LOOPBACK): Promise<number> {
   const probe = createServer().listen(wanted, host);
   try {
     await once(probe, 'listening');
@@ -14,9 +19,8 @@ export async function freePort(wanted = 0, host = LOOPBACK): Promise<number> {
     if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
     return freePort(wanted + 1, host);
   }
-  const { port } = probe.address() as AddressInfo;
   await once(probe.close(), 'close');
-  return port;
+  return wanted;
 }
 
 const VIRTUAL_INTERFACE = /^(docker|br-|veth|virbr|vmnet|bridge|u?tun|tailscale|wg)/;

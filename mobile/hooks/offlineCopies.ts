@@ -8,6 +8,8 @@ import type { Account } from '@/services/account';
 import type { DownloadsState } from '@/services/library/downloads';
 import { courseOptions } from './courses';
 import { useDownloadHold } from './downloads';
+import { homeOptions } from './home';
+import { useSelectedChurch } from './me';
 import { KEEP_ALWAYS, readOptions } from './requests';
 import { useAccount } from './services';
 
@@ -47,6 +49,7 @@ export function useOfflineCopies() {
   const account = useAccount();
   const { downloads } = account.library;
   const hold = useDownloadHold();
+  const churchId = useSelectedChurch()?.churchId;
 
   useEffect(() => downloads.allow(!hold), [downloads, hold]);
   useEffect(() => downloads.state.subscribe(keepPdfReader), [downloads]);
@@ -59,5 +62,10 @@ export function useOfflineCopies() {
         if (queryKey[0] === coursesApi.get.path) keepLessons(account, state.data as CourseDetail);
       }),
     [account],
+  );
+  // Someone who came by a link may not see Home before they go offline.
+  useEffect(
+    () => void account.queryClient.prefetchQuery(homeOptions(account, churchId)),
+    [account, churchId],
   );
 }

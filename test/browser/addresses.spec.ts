@@ -1,7 +1,7 @@
 import { button, expect, openAs, tab, test, text } from '../support/browser';
 import { listCourses } from '../support/catalogue';
 import { startGroups } from '../support/groups';
-import { signIn } from '../support/player';
+import { expectFilesOnDevice, signIn, signOut } from '../support/player';
 
 test('a link to a member or the dashboard opens while another church is selected', async ({
   page,
@@ -78,6 +78,63 @@ test('a link outlasts a reload while the account is still opening', async ({ pag
     await expect(page.getByRole('heading', { name })).toBeVisible();
     await expect(page).toHaveURL(path);
   }
+});
+
+test('Back from Sign-in, after signing out, still lets someone sign in', async ({ page, world }) => {
+  const ruth = await world.person();
+  await openAs(page, ruth);
+  await signOut(page);
+  await expect(page).toHaveURL('/sign-in');
+  await page.goBack();
+  await expect(page).toHaveURL('/sign-in');
+  await signIn(page, ruth);
+  await expect(text(page, 'Browse the marketplace')).toBeVisible();
+});
+
+test('a sheet closes when Back leaves its screen', async ({ page, world }) => {
+  await openAs(page, await (await world.church()).member());
+  await tab(page, 'Profile').click();
+  await button(page, 'Leave Riverside Chapel').click();
+  await page.goBack();
+  await tab(page, 'Profile').click();
+  await expect(button(page, 'Leave Riverside Chapel')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('an invitation opened before Onboarding is finished follows it', async ({ page, world }) => {
+  const church = await world.church();
+  await openAs(page, await world.person(null), `/join/${church.inviteCode}`);
+  await page.getByLabel('Your name').fill('Mei Lin');
+  await button(page, 'Continue').click();
+  await expect(button(page, 'Join Riverside Chapel')).toBeVisible();
+});
+
+test('someone who enrolls from a link has Resume on Home offline', async ({ page, world }) => {
+  const ruth = await world.person();
+  await openAs(page, ruth, `/course/${(await world.course(await world.person())).id}`);
+  await button(page, 'Enroll').click();
+  await expectFilesOnDevice(page, ruth, 2);
+  await page.route('**/api/**', (route) => route.abort());
+  await page.goto('/');
+  await expect(button(page, 'Resume')).toBeVisible();
+});
+
+test('at a desk, the open member outlasts a reload, and not a change of church', async ({ page, world }) => {
+  const { admin } = await startGroups(world);
+  await admin.post('/churches', { name: 'Hillside Fellowship' });
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openAs(page, admin, '/lead');
+  for (const name of ['Mei Lin', 'Joel Haddad']) {
+    await button(page, new RegExp(name)).click();
+    await expect(page.getByRole('heading', { name })).toBeVisible();
+    await page.reload();
+    await expect(page.getByRole('heading', { name })).toBeVisible();
+  }
+  await button(page, /Switch church/).click();
+  await page.getByRole('radio', { name: /Hillside/ }).click();
+  await expect(page.getByRole('heading', { name: 'Grace Mensah' })).toBeVisible();
+  await page.reload();
+  await expect(button(page, 'Hillside Fellowship. Switch church')).toBeVisible();
 });
 
 test('a refused link offers a way on', async ({ page, world }) => {

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
+import { Text } from '@/components/ui/Text';
 import { changesBetween, useDraftForm } from '@/hooks/draftForm';
 import { draftNames } from '@/hooks/drafts';
 import { useUpdateCourse } from '@/hooks/editor';
@@ -50,8 +51,7 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
   const unpublished = course.visibility === 'draft';
   const publishes = unpublished && draft.values.visibility !== 'draft';
 
-  function proposePublishing() {
-    draft.form.setValue('visibility', course.churchId ? 'church' : 'public');
+  function showVisibility() {
     setPart('visibility');
     if (wide) fields.current?.scrollTo({ y: detailsHeight.current });
   }
@@ -72,8 +72,14 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
 
   function footer() {
     const settled = !draft.dirty && !upload.busy;
-    if (settled && unpublished && firstLesson && part !== 'visibility') {
-      return <Button label={t('editor.course.toPublishing')} icon={Send} onPress={proposePublishing} />;
+    if (settled && unpublished && firstLesson) {
+      if (part === 'visibility')
+        return (
+          <Text variant="control" role="status" className="py-3 text-center">
+            {t('editor.course.chooseToPublish')}
+          </Text>
+        );
+      return <Button label={t('editor.course.toPublishing')} icon={Send} onPress={showVisibility} />;
     }
     if (settled && !wide && part === 'lessons') return null;
     const label = publishes ? t('editor.course.publish') : undefined;

@@ -4,7 +4,6 @@ import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
 import { LeaveQuestion } from '@/components/ui/LeaveQuestion';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
-import { TapGuard } from '@/components/ui/TapGuard';
 import { Text } from '@/components/ui/Text';
 import type { Upload } from '@/hooks/upload';
 import { t } from '@/locales';
@@ -60,7 +59,6 @@ export function SaveBar({ draft, upload, saving, isNew, label = t('common.save')
           disabled={upload?.busy === true || !(draft.dirty || isNew)}
           onPress={onSave}
         />
-        <TapGuard />
       </View>
       <Confirm
         open={discarding}

@@ -1,4 +1,4 @@
-import { Redirect, usePathname, useUnstableGlobalHref } from 'expo-router';
+import { Redirect, usePathname, useSegments, useUnstableGlobalHref } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useOpenAccount } from '@/hooks/account';
 import { useMeQuery } from '@/hooks/me';
@@ -11,9 +11,25 @@ import { AccountProvider, OpeningContext } from './WhenOpen';
 
 const ONBOARDING = '/onboarding';
 
+/** Keeps the link that was opened, for after a detour through Sign-in or Onboarding. */
+function useKeepLink(detour: boolean) {
+  // On Android the router has no address until a screen has rendered.
+  const href = useUnstableGlobalHref() || launchPath();
+  // After the browser's Back from Sign-in, the address is for a moment still that of Sign-in.
+  const [group = '(member)'] = useSegments();
+  const [link] = useState(group === '(member)' && !['/', ONBOARDING].includes(href) ? href : null);
+  useEffect(() => {
+    if (detour && link) setDestination(link);
+  }, [detour, link]);
+}
+
+function OfflineCopies() {
+  useOfflineCopies();
+  return null;
+}
+
 /** What goes on whichever screen is open. */
 function Companion() {
-  useOfflineCopies();
   const me = useMeQuery().data;
   const onboarding = usePathname() === ONBOARDING;
   const named = Boolean(me?.user.displayName);
@@ -23,7 +39,9 @@ function Companion() {
 
   const onTab = useIsOnTab();
   useSystemBackToHome(named && !onTab);
-  return me && !named && !onboarding ? <Redirect href={ONBOARDING} /> : null;
+  useKeepLink(Boolean(me) && !named);
+  if (named) return <OfflineCopies />;
+  return me && !onboarding ? <Redirect href={ONBOARDING} /> : null;
 }
 
 function Opened({ userId, children }: { userId: string; children: ReactNode }) {
@@ -40,15 +58,11 @@ function Opened({ userId, children }: { userId: string; children: ReactNode }) {
   );
 }
 
-/** Opens the account of whoever is signed in, or leads to Sign-in. A link outlasts the detour. */
+/** Opens the account of whoever is signed in, or leads to Sign-in. */
 export function AccountGate({ children }: { children: ReactNode }) {
   const userId = useSessionStore(({ session }) => session?.user.id);
-  // On Android the router has no address until a screen has rendered.
-  const href = useUnstableGlobalHref() || launchPath();
-  const [openedLink] = useState(userId || ['/', ONBOARDING].includes(href) ? null : href);
-  useEffect(() => {
-    if (openedLink) setDestination(openedLink);
-  }, [openedLink]);
+  const [arrivedSignedOut] = useState(!userId);
+  useKeepLink(arrivedSignedOut);
 
   if (!userId) return <Redirect href="/sign-in" />;
   return (

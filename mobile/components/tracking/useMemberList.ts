@@ -1,7 +1,11 @@
-import { useState } from 'react';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useIsWide } from '@/hooks/theme';
 import { useMembers } from '@/hooks/tracking';
 import { type Listing, openMember } from './navigation';
+
+/** Who is open stands in the address, so that a reload opens nobody else. */
+type Address = { churchId?: string; member?: string };
 
 /**
  * A list whose members open beside it on a wide screen, and on a screen of their own elsewhere. The first row
@@ -10,12 +14,21 @@ import { type Listing, openMember } from './navigation';
 export function useMemberList(listing: Listing) {
   const members = useMembers(listing);
   const wide = useIsWide();
+  const { churchId } = listing;
+  const params = useLocalSearchParams<Address>();
+  const navigation = useNavigation<{ setParams: (params: Address) => void }>();
   const key = JSON.stringify(listing);
-  const [chosen, setChosen] = useState<{ key: string; userId: string }>();
-  const openId = wide && chosen?.key === key ? chosen.userId : undefined;
-  const open = (userId: string) => (wide ? setChosen({ key, userId }) : openMember(listing.churchId, userId));
+  const [chosen, setChosen] = useState({
+    key,
+    userId: params.churchId === churchId ? params.member : undefined,
+  });
+  const openId = wide && chosen.key === key ? chosen.userId : undefined;
+  const open = (userId: string) => (wide ? setChosen({ key, userId }) : openMember(churchId, userId));
 
   const first = members.isPlaceholderData ? undefined : members.data?.[0];
   if (wide && !openId && first) open(first.userId);
+  useEffect(() => {
+    if (openId) navigation.setParams({ churchId, member: openId });
+  }, [navigation, churchId, openId]);
   return { members, openId, open };
 }

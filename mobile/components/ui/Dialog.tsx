@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
 import { useIsWide } from '@/hooks/theme';
 import { t } from '@/locales';
 import { useReducedMotion } from '@/stores/motion';
@@ -24,7 +25,12 @@ export function Overlay({ open, title, onClose, children }: SheetProps) {
   useEffect(() => {
     if (open && Keyboard.isVisible()) Keyboard.dismiss();
   }, [open]);
-  if (!open) return null;
+  // Only a browser's Back and Forward can leave a screen from under its sheet.
+  const left = !useIsFocused() && Platform.OS === 'web';
+  useEffect(() => {
+    if (open && left) onClose();
+  }, [open, left, onClose]);
+  if (!open || left) return null;
   return (
     <Modal
       transparent
