@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const rootDir = path.join(__dirname, '../..');
@@ -32,4 +33,8 @@ function projectFor(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(projectFor),
+  testTimeout: 120_000,
+  maxWorkers: Math.min(3, availableParallelism()),
+};

@@ -4,6 +4,7 @@ import { readdirSync } from 'node:fs';
 import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import axios from 'axios';
+import { timeoutManager } from '@tanstack/react-query';
 import { screen } from 'expo-router/testing-library';
 import { createHttpApi } from '@/services/api';
 import { createSignIn } from '@/services/signIn';
@@ -94,6 +95,14 @@ beforeAll(async () => {
     groupId: (await first('groups')).id,
     pathwayId: (await first('pathways')).id,
   };
+});
+
+// On the real clock, the cache's five-minute timers would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval,
+  clearInterval,
 });
 
 afterAll(async () => {

@@ -127,3 +127,25 @@ scene(
     await show('home-pathway-large-text', /Next step/);
   },
 );
+
+scene('two leaders at once', async ({ page, world, capture }) => {
+  const { church, admin, foundations } = await startGroups(world);
+  const pathway = await makePathway(church, [foundations, 'Baptised']);
+  await openAs(page, admin, `/pathways/${pathway.id}/edit`);
+  await button(page, /^Everyone/).click();
+  await page.getByRole('radio', { name: 'Chosen groups' }).click();
+  await page.getByRole('checkbox', { name: 'Friday youth' }).click();
+  await button(page, 'Done').click();
+  await capture('pathway-narrowed');
+  await admin.patch(`/pathways/${pathway.id}`, { title: 'Next steps' });
+  await button(page, 'Save').click();
+  await expect(button(page, 'Keep mine')).toBeVisible();
+  await capture('pathway-conflict');
+
+  await page.goto('/notice');
+  await page.getByLabel('What should everyone know?').fill('Lunch follows the service.');
+  await admin.put(`/churches/${church.id}/notice`, { text: 'No service tonight.' });
+  await page.reload();
+  await expect(text(page, 'No service tonight.')).toBeVisible();
+  await capture('notice-overtaken');
+});

@@ -107,3 +107,17 @@ scene('the longest titles and names, in the largest text', async ({ page, world,
   await expect(button(page, /^Rank 1,/)).toBeVisible();
   await capture('leaderboard-large-text');
 });
+
+scene('a course that was copied before', async ({ page, world, capture }) => {
+  const { story } = await stockMarketplace(world);
+  const { admin, id } = await world.church();
+  await admin.post(`/churches/${id}/copies`, { courseId: story.id });
+  await openAs(page, admin, `/course/${story.id}`);
+  await button(page, 'Copy to my church').click();
+  await expect(button(page, 'Open your copy')).toBeVisible();
+  await capture('public-course-copied');
+  await button(page, 'Open your copy').click();
+  await button(page, 'Continue to publishing').click();
+  await expect(text(page, /^Saved as a draft/)).toBeVisible();
+  await capture('editor-publishing');
+});
