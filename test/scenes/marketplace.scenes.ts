@@ -118,6 +118,6 @@ scene('a course that was copied before', async ({ page, world, capture }) => {
   await capture('public-course-copied');
   await button(page, 'Open your copy').click();
   await button(page, 'Continue to publishing').click();
-  await expect(text(page, /^Saved as a draft/)).toBeVisible();
+  await expect(text(page, /^To publish this draft/)).toBeVisible();
   await capture('editor-publishing');
 });

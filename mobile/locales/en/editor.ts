@@ -20,7 +20,7 @@ export const editor = {
     topic: 'Topic',
     nextForChurch: 'Lessons come next. Only your church’s leaders see the course until you publish it.',
     nextForAuthor: 'Lessons come next. Only you see the course until you publish it.',
-    chooseToPublish: 'Saved as a draft. To publish it, choose who can find it.',
+    chooseToPublish: 'To publish this draft, choose who can find it.',
     toPublishing: 'Continue to publishing',
     publish: 'Publish',
     published: 'Course published',
