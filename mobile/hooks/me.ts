@@ -42,7 +42,7 @@ export const useLeadsChurch = (churchId: string | undefined) => leads(useMembers
 export function useSelectedChurch(): Membership | undefined {
   const { user, memberships } = useMe();
   const chosen = usePreferences((preferences) => preferences.churchByUser[user.id]);
-  return useMembership(chosen) ?? memberships[0];
+  return memberships.find(({ churchId }) => churchId === chosen) ?? memberships[0];
 }
 
 export function useSelectChurch() {

@@ -27,6 +27,7 @@ export function keepFocus(signal: AbortSignal) {
       place: control.getBoundingClientRect(),
       screen: control.closest('[data-screen], [aria-modal]'),
     };
+    if (trail[0] === control) return;
     trail = [control, ...trail.filter((other) => other !== control && other.isConnected)].slice(
       0,
       REMEMBERED,

@@ -1,5 +1,5 @@
 import { certificatesApi } from '@pathlamp/domain/certificates';
-import { resumeOf } from '@pathlamp/domain/completion';
+import { pointsBetween, resumeOf } from '@pathlamp/domain/completion';
 import { coursesApi } from '@pathlamp/domain/courses';
 import { type Home, homeApi, withCourse } from '@pathlamp/domain/home';
 import type { SavedProgress } from '@pathlamp/domain/progress';
@@ -25,7 +25,8 @@ export async function applySavedProgress(
   const outdated = queryClient.getQueryCache().findAll({ predicate: ({ state }) => state.isInvalidated });
 
   const before = queryClient.getQueryData(courseKey)?.enrollment;
-  queryClient.setQueryData(meKey, (me) => me && withChurchPoints(me, before, enrollment));
+  if (before && pointsBetween(before, enrollment) > 0)
+    queryClient.setQueryData(meKey, (me) => me && withChurchPoints(me, before, enrollment));
   const course = queryClient.setQueryData(courseKey, (cached) => {
     if (!cached) return undefined;
     const lessons = cached.lessons.map((lesson) =>
