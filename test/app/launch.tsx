@@ -8,6 +8,11 @@ beforeEach(() => usePreferences.setState(usePreferences.getInitialState()));
 /** Starts the whole app on the given services, with their user signed in unless told otherwise. */
 export async function launch(services, { at = '/', signedIn = true } = {}) {
   useSessionStore.setState({ session: signedIn ? await services.signIn.logIn() : null, destination: null });
+  return relaunch(services, at);
+}
+
+/** Starts it from what the device holds. */
+export function relaunch(services, at = '/') {
   return renderRouter('./mobile/app', {
     initialUrl: at,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,

@@ -1,19 +1,20 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { createSandbox, startBuiltServer } from '../../dev/sandbox';
 import { createWorld } from './world';
+
+export async function withBuiltServer(sandbox, use) {
+  const server = await startBuiltServer(sandbox.environment);
+  const world = createWorld(sandbox);
+  await use(world);
+  await Promise.all([world.close(), server.stop('SIGKILL')]);
+  await sandbox.remove();
+}
 
 /** Each worker has the production server and web build, on a database of its own. */
 export const test = base.extend({
   world: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, use) => {
-      const sandbox = await createSandbox('browser');
-      const server = await startBuiltServer(sandbox.environment);
-      const world = createWorld(sandbox);
-      await use(world);
-      await Promise.all([world.close(), server.stop('SIGKILL')]);
-      await sandbox.remove();
-    },
+    async ({}, use) => withBuiltServer(await createSandbox('browser'), use),
     { scope: 'worker' },
   ],
   baseURL: ({ world }, use) => use(world.origin),

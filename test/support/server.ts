@@ -8,8 +8,9 @@ export const MINUTE = 60_000;
 export const DAY = 24 * 60 * MINUTE;
 
 /** Starts the server for one test file, on a database of its own and with a clock that tests can stop. */
-export async function startWorld(settings = {}) {
+export async function startWorld(settings = {}, prepare = undefined) {
   const sandbox = await createSandbox('test');
+  await prepare?.(sandbox);
   const logLines = [];
   let stoppedAt;
   const now = () => new Date(stoppedAt ?? Date.now());
