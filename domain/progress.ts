@@ -71,7 +71,7 @@ export const progressApi = {
   }),
 };
 
-/** Merges a write that is newer than the progress. The `record_progress` SQL function is its twin. */
+/** Merges a write that is newer than the progress. The `save_progress` SQL function is its twin. */
 export function mergeProgress(progress: LessonProgress, write: ProgressWrite): LessonProgress {
   const finishedAt = write.completed ? (write.completedAt ?? write.occurredAt) : null;
   const finishedLater =

@@ -17,12 +17,7 @@ export async function lockBelongings(db: Database, userId: string) {
 }
 
 export async function deleteEnrollmentsOf(db: Database, userId: string) {
-  await db.run(
-    `WITH gone AS (DELETE FROM enrollments WHERE user_id = $1 RETURNING course_id)
-     UPDATE courses SET learner_count = learner_count - 1 WHERE id IN (
-       SELECT id FROM courses WHERE id IN (SELECT course_id FROM gone) ORDER BY id FOR NO KEY UPDATE)`,
-    [userId],
-  );
+  await db.run('DELETE FROM enrollments WHERE user_id = $1', [userId]);
 }
 
 /** Those that belong to no church. */

@@ -3,13 +3,8 @@ import type { Database } from '../platform/database';
 import { nameOf } from './people';
 import { type MemberScope, scoped } from './trackedMembers';
 
-/** Takes every row that paying these people will change, so that none is locked out of turn later. */
 export async function lockEarners(db: Database, churchId: string, userIds: string[]) {
-  await db.run('SELECT FROM users WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE', [userIds]);
-  await db.run(
-    'SELECT FROM memberships WHERE church_id = $1 AND user_id = ANY($2) ORDER BY user_id FOR NO KEY UPDATE',
-    [churchId, userIds],
-  );
+  await db.run('SELECT lock_earners($1, $2)', [churchId, userIds]);
 }
 
 interface Marking {
@@ -23,13 +18,11 @@ interface Marking {
 
 export async function recordAttendance(db: Database, marking: Marking, now: Date) {
   const { userIds, churchId, courseId, lessonId, markedBy, utcOffsetMin } = marking;
-  await db.run('SELECT count(record_progress(learner, $2, $3, $4, $4, $5)) FROM unnest($1::uuid[]) learner', [
-    userIds,
-    courseId,
-    lessonId,
-    now,
-    utcOffsetMin,
-  ]);
+  await db.run(
+    `SELECT complete_lesson(e, $3, $4, $5), record_activity(e, $4)
+     FROM enrollments e WHERE user_id = ANY($1) AND course_id = $2`,
+    [userIds, courseId, lessonId, now, utcOffsetMin],
+  );
   await db.run(
     `INSERT INTO attendance (user_id, lesson_id, church_id, marked_by, marked_at)
      SELECT unnest($1::uuid[]), $2, $3, $4, $5 ON CONFLICT DO NOTHING`,

@@ -26,16 +26,9 @@ export async function insertEnrollments(db: Database, userIds: string[], courseI
      WHERE c.id = $2 RETURNING ${enrollmentColumns}`,
     [userIds, courseId, now],
   );
-  for (const { churchId, userId } of enrollments.filter((enrollment) => enrollment.churchId)) {
-    await db.run(
-      'UPDATE memberships SET open_courses = open_courses + 1 WHERE church_id = $1 AND user_id = $2',
-      [churchId, userId],
-    );
-    await db.run('SELECT record_activity($1, $2, $3, 0)', [churchId, userId, now]);
-  }
-  await db.run('UPDATE courses SET learner_count = learner_count + $2 WHERE id = $1', [
-    courseId,
-    enrollments.length,
+  await db.run('SELECT record_activity(e, $2) FROM enrollments e WHERE id = ANY($1)', [
+    enrollments.map(({ id }) => id),
+    now,
   ]);
   return enrollments;
 }

@@ -11,10 +11,10 @@ const resumePoint = `
   SELECT to_json(next) FROM (
     SELECT l.id AS "lessonId", l.title, l.position, coalesce(p.position_sec, 0) AS "positionSec",
            l.duration_sec AS "durationSec"
-    FROM lessons l LEFT JOIN lesson_progress p ON p.enrollment_id = e.id AND p.lesson_id = l.id
-    WHERE l.course_id = e.course_id AND p.completed_at IS NULL ORDER BY l.position LIMIT 1) next`;
+    FROM current_lesson(e.id, e.course_id) l
+    LEFT JOIN lesson_progress p ON p.enrollment_id = e.id AND p.lesson_id = l.id) next`;
 
-const chosenChurch = 'user_id = $1 AND church_id = coalesce($2, church_id)';
+const chosenChurch = 'm.user_id = $1 AND m.church_id = coalesce($2, m.church_id) AND m.left_at IS NULL';
 
 const continueLearning = `
   SELECT ${enrollmentColumns}, ${objectOf(courseColumns)} AS course, (${resumePoint}) AS resume,
@@ -49,8 +49,9 @@ const listOf = (rows: string) => `to_json(ARRAY(SELECT item FROM (${rows}) item)
 const home = `
   WITH me AS MATERIALIZED (
     SELECT total_points,
-           ARRAY(SELECT church_id FROM memberships WHERE ${chosenChurch} AND left_at IS NULL) AS churches,
-           ARRAY(SELECT course_id FROM assignments WHERE ${chosenChurch}) AS assigned
+           ARRAY(SELECT church_id FROM memberships m WHERE ${chosenChurch}) AS churches,
+           ARRAY(SELECT unnest(to_everyone || to_member)
+                 FROM memberships m, assigned_courses(m.church_id, m.user_id, m.joined_at) WHERE ${chosenChurch}) AS assigned
     FROM users WHERE id = $1)
   SELECT ${listOf(continueLearning)} AS "continueLearning",
          offered.assigned, offered.optional,

@@ -8,7 +8,7 @@ export interface Identity {
 
 /** Takes the identity's lock, so that two first sign-ins make one account, and reads whose it is. */
 export async function lockIdentityOwner(db: Database, { provider, subject }: Identity) {
-  await db.run('SELECT pg_advisory_xact_lock(51, hashtext($1))', [subject]);
+  await db.run(`SELECT take_lock('identity', $1)`, [subject]);
   const sql = 'SELECT user_id AS "userId" FROM identities WHERE provider = $1 AND subject = $2';
   return (await db.maybe<{ userId: string }>(sql, [provider, subject]))?.userId;
 }

@@ -52,13 +52,7 @@ export async function saveLessonOrder(db: Database, lessonIds: string[]) {
 }
 
 export async function deleteLesson(db: Database, { id, courseId, position }: Lesson) {
-  await db.run(
-    `UPDATE enrollments e SET completed_lessons = completed_lessons - 1
-     FROM lesson_progress p WHERE p.enrollment_id = e.id AND p.lesson_id = $1 AND p.completed_at IS NOT NULL`,
-    [id],
-  );
-  await db.run('DELETE FROM lessons WHERE id = $1', [id]);
-  await db.run('INSERT INTO deleted_lessons (id, course_id) VALUES ($1, $2)', [id, courseId]);
+  await db.run('SELECT delete_lessons($1)', [[id]]);
   await db.run('UPDATE lessons SET position = position - 1 WHERE course_id = $1 AND position > $2', [
     courseId,
     position,

@@ -4,8 +4,7 @@ import type { Database } from '../platform/database';
 type StoredMedia = Omit<UploadedMedia, 'playsEverywhere'>;
 
 /** Any course counts, so a copy keeps the files that it shares with its source. */
-const unused = `(NOT EXISTS (SELECT FROM lessons WHERE media_key = m.key)
-  AND NOT EXISTS (SELECT FROM courses WHERE cover_key = m.key))`;
+const unused = 'NOT EXISTS (SELECT FROM media_uses WHERE key = m.key)';
 
 /** Once saved in a course, and since taken out of it. */
 const released = `(m.was_attached AND ${unused})`;
@@ -28,7 +27,7 @@ export function markAttached(db: Database, key: string) {
 
 /** Keeps two uploads of one account from both taking its last space. */
 export async function lockStorage(db: Database, ownerId: string) {
-  await db.run('SELECT pg_advisory_xact_lock(30, uuid_hash($1))', [ownerId]);
+  await db.run(`SELECT take_lock('storage', $1)`, [ownerId]);
 }
 
 export function selectStoredBytes(db: Database, ownerId: string) {

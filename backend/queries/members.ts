@@ -6,7 +6,6 @@ import {
   type MemberFilter,
 } from '@pathlamp/domain/tracking';
 import type { Database } from '../platform/database';
-import { courseStatus, currentLesson } from './courseProgress';
 import { type MemberKey, memberName } from './memberships';
 import { type MemberScope, trackedMembers } from './trackedMembers';
 
@@ -28,9 +27,9 @@ export function selectMembersByName(db: Database, { scope, filter, now, limit }:
   return db.rows<Member & { key: NameKey }>(
     `SELECT ${memberColumns}, json_build_array(m.folded_name, m.user_id) AS key
      FROM (SELECT * FROM (${sql}) m
-           ${after ? `WHERE (folded_name, user_id) > (${after.map(bind).join()})` : ''}
-           ORDER BY folded_name, user_id LIMIT ${bind(limit)}) m
-     JOIN users u ON u.id = m.user_id ORDER BY m.folded_name, m.user_id`,
+           ${after ? `WHERE (folded_name COLLATE "C", user_id) > (${after.map(bind).join()})` : ''}
+           ORDER BY folded_name COLLATE "C", user_id LIMIT ${bind(limit)}) m
+     JOIN users u ON u.id = m.user_id ORDER BY m.folded_name COLLATE "C", m.user_id`,
     values,
   );
 }
@@ -70,7 +69,8 @@ export function selectMember(db: Database, scope: MemberScope, userId: string, n
   const { sql, values, bind } = trackedMembers(scope, {}, now);
   return db.maybe<Omit<MemberDetail, 'courses' | 'followUps'>>(
     `SELECT ${memberColumns},
-            CASE WHEN m.shares_contact THEN json_build_object('email', u.email, 'phone', m.phone) END AS contact
+            (SELECT json_build_object('email', u.email, 'phone', phone) FROM memberships
+             WHERE church_id = ${bind(scope.churchId)} AND user_id = u.id AND shares_contact) AS contact
      FROM (${sql}) m JOIN users u ON u.id = m.user_id WHERE m.user_id = ${bind(userId)}`,
     values,
   );
@@ -79,17 +79,17 @@ export function selectMember(db: Database, scope: MemberScope, userId: string, n
 /** The church's courses that a member has started or is meant to: open ones, then unstarted, then finished. */
 export function selectMemberCourses(db: Database, { churchId, userId }: MemberKey, now: Date) {
   return db.rows<MemberCourse>(
-    `WITH assigned AS MATERIALIZED (SELECT course_id, assigned_at FROM assignments WHERE church_id = $1 AND user_id = $2)
-     SELECT c.id AS "courseId", c.title, ${courseStatus('a.assigned_at', '$3')} AS status,
+    `SELECT c.id AS "courseId", c.title,
+            course_status(e.completed_at, coalesce(e.last_activity_at <= $3, c.id = ANY(assigned.long_ago))) AS status,
             coalesce(e.percent, 0) AS percent, e.last_activity_at AS "lastActivityAt", e.completed_at AS "completedAt",
-            (SELECT json_build_object('position', position, 'title', title) FROM lessons
-             WHERE e.completed_at IS NULL AND id = ${currentLesson}) AS lesson,
+            (SELECT json_build_object('position', position, 'title', title) FROM current_lesson(e.id, e.course_id)
+             WHERE e.completed_at IS NULL) AS lesson,
             (SELECT json_build_object('serial', serial, 'issuedOn', issued_on) FROM certificates
              WHERE enrollment_id = e.id) AS certificate
      FROM courses c
      LEFT JOIN enrollments e ON e.course_id = c.id AND e.user_id = $2
-     LEFT JOIN assigned a ON a.course_id = c.id
-     WHERE c.church_id = $1 AND (e.id IS NOT NULL OR a.course_id IS NOT NULL)
+     CROSS JOIN member_assignments($1, $2, $3) assigned
+     WHERE c.church_id = $1 AND (e.id IS NOT NULL OR c.id = ANY(assigned.courses))
      ORDER BY e.completed_at DESC NULLS FIRST, e.last_activity_at DESC NULLS LAST, c.published_at, c.title, c.id`,
     [churchId, userId, idleCutoff(now)],
   );

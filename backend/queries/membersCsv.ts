@@ -1,6 +1,5 @@
 import { idleCutoff, type MemberFilter } from '@pathlamp/domain/tracking';
 import type { Database } from '../platform/database';
-import { courseStatus, openStatus } from './courseProgress';
 import { nameOf } from './people';
 import { type MemberScope, trackedMembers } from './trackedMembers';
 
@@ -23,7 +22,7 @@ export async function selectMemberBatches(
   const { sql, values, bind } = trackedMembers(scope, filter, now);
   const step = bind(size);
   const batches = await db.rows<{ ids: string }>(
-    `WITH roll AS MATERIALIZED (SELECT ARRAY(SELECT user_id FROM (${sql}) m ORDER BY folded_name, user_id) AS ids)
+    `WITH roll AS MATERIALIZED (SELECT ARRAY(SELECT user_id FROM (${sql}) m ORDER BY folded_name COLLATE "C", user_id) AS ids)
      SELECT ids[first : first + ${step} - 1]::text AS ids
      FROM roll, generate_series(1, cardinality(ids), ${step}) first ORDER BY first`,
     values,
@@ -48,13 +47,14 @@ const linesOf = (cells: string) =>
   `string_agg(array_position($3::uuid[], course_id) - 1 || ':' || ${cells}, ' ') AS lines`;
 
 const started = `
-  SELECT ${linesOf(`percent || ',' || iso(last_activity_at) || ',' || ${courseStatus('NULL', '$4')}`)},
+  SELECT ${linesOf(`percent || ',' || iso(last_activity_at) || ',' || course_status(completed_at, last_activity_at <= $4)`)},
          coalesce(array_agg(course_id), '{}') AS course_ids
   FROM enrollments e WHERE church_id = $1 AND user_id = roll.user_id`;
 
 const unstarted = `
-  SELECT ${linesOf(`'0,,' || ${openStatus('assigned_at', '$4')}`)}
-  FROM assignments WHERE church_id = $1 AND user_id = roll.user_id AND course_id <> ALL(started.course_ids)`;
+  SELECT ${linesOf(`'0,,' || course_status(NULL, course_id = ANY(assigned.long_ago))`)}
+  FROM member_assignments($1, roll.user_id, $4) assigned, LATERAL (SELECT unnest(assigned.courses)) course (course_id)
+  WHERE course_id <> ALL(started.course_ids)`;
 
 /**
  * One row a member and not one a line: the driver spends longer on a row than the database does.

@@ -46,37 +46,40 @@ export async function updateRole(db: Database, { churchId, userId }: MemberKey, 
   ]);
 }
 
-/** Ties a person's enrollments in a church's courses to that church, or unties them. */
-async function tieEnrollments(db: Database, { churchId, userId }: MemberKey, tied: boolean) {
+/** Locks a person's enrollments in a church's courses, and keeps them from starting another. */
+async function lockChurchEnrollments(db: Database, { churchId, userId }: MemberKey) {
   await db.run('SELECT lock_learner($1)', [userId]);
-  await db.run(
-    `UPDATE enrollments SET church_id = $3 WHERE id IN (
-       SELECT e.id FROM enrollments e JOIN courses c ON c.id = e.course_id
-       WHERE c.church_id = $1 AND e.user_id = $2 ORDER BY e.course_id FOR NO KEY UPDATE OF e)`,
-    [churchId, userId, tied ? churchId : null],
+  const enrollments = await db.rows<{ id: string }>(
+    `SELECT e.id FROM enrollments e JOIN courses c ON c.id = e.course_id
+     WHERE c.church_id = $1 AND e.user_id = $2 ORDER BY e.course_id FOR NO KEY UPDATE OF e`,
+    [churchId, userId],
   );
+  return enrollments.map(({ id }) => id);
+}
+
+async function tieEnrollments(db: Database, enrollmentIds: string[], churchId: string | null) {
+  await db.run('UPDATE enrollments SET church_id = $2 WHERE id = ANY($1)', [enrollmentIds, churchId]);
 }
 
 /** Adds a member, or brings a former one back with their points. A current member is left as they are, and gives false. */
 export async function admitMember(db: Database, member: MemberKey, role: Role, now: Date) {
-  await tieEnrollments(db, member, true);
+  const enrollmentIds = await lockChurchEnrollments(db, member);
   const admitted = await db.run(
-    `INSERT INTO memberships AS m (church_id, user_id, role, joined_at, last_activity_at, open_courses, completed_courses)
-     SELECT $1, $2, $3, $4, max(last_activity_at), count(*) - count(completed_at), count(completed_at)
-     FROM enrollments WHERE church_id = $1 AND user_id = $2
+    `INSERT INTO memberships AS m (church_id, user_id, role, joined_at, last_activity_at)
+     SELECT $1, $2, $3, $4, max(last_activity_at) FROM enrollments WHERE id = ANY($5)
      ON CONFLICT (church_id, user_id) DO UPDATE
      SET role = excluded.role, joined_at = excluded.joined_at, left_at = NULL, removed = false,
-         last_activity_at = excluded.last_activity_at, open_courses = excluded.open_courses,
-         completed_courses = excluded.completed_courses
+         last_activity_at = excluded.last_activity_at
      WHERE m.left_at IS NOT NULL`,
-    [member.churchId, member.userId, role, now],
+    [member.churchId, member.userId, role, now, enrollmentIds],
   );
+  await tieEnrollments(db, enrollmentIds, member.churchId);
   return admitted > 0;
 }
 
 export async function endMembership(db: Database, member: MemberKey, removed: boolean, now: Date) {
   const { churchId, userId } = member;
-  await tieEnrollments(db, member, false);
+  await tieEnrollments(db, await lockChurchEnrollments(db, member), null);
   await db.run(
     `UPDATE memberships
      SET left_at = $3, removed = $4, role = 'disciple', shares_contact = false, phone = NULL,

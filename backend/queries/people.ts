@@ -2,7 +2,7 @@ import type { Person } from '@pathlamp/domain/groups';
 import type { Database } from '../platform/database';
 import { objectOf } from './json';
 import { memberName } from './memberships';
-import { type Bind, type MemberScope, named, scoped } from './trackedMembers';
+import { allOf, type Bind, type MemberScope, named, scoped } from './trackedMembers';
 
 export interface PeoplePage {
   query: string | undefined;
@@ -43,7 +43,7 @@ export function selectPeople<Row extends Person>(
   const shown = ['m.user_id AS "userId"', `${nameOf('m.user_id')} AS "displayName"`, ...columns];
   return db.rows<{ person: Row; foldedName: string }>(
     `SELECT ${objectOf(shown.join())} AS person, m.folded_name AS "foldedName"
-     FROM (SELECT m.user_id, m.folded_name FROM memberships m WHERE ${conditions.filter(Boolean).join(' AND ')}
+     FROM (SELECT m.user_id, m.folded_name FROM memberships m WHERE ${allOf(conditions)}
            ORDER BY m.folded_name, m.user_id LIMIT ${bind(limit)}) m
      ORDER BY m.folded_name, m.user_id`,
     values,

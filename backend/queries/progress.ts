@@ -1,5 +1,5 @@
-import type { ProgressWrite, SavedProgress } from '@pathlamp/domain/progress';
 import { joinSpans } from '@pathlamp/domain/playback';
+import type { ProgressWrite, SavedProgress } from '@pathlamp/domain/progress';
 import type { Database } from '../platform/database';
 import { enrollmentColumns } from './enrollments';
 import { objectOf } from './json';
@@ -13,7 +13,7 @@ export const progressColumns = `
 const record = `
   SELECT ${objectOf(enrollmentColumns)} AS enrollment, r.earned AS "pointsAwarded",
          CASE WHEN p.lesson_id IS NOT NULL THEN ${objectOf(progressColumns)} END AS progress
-  FROM record_progress($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11) r,
+  FROM save_progress($1, $2, json_populate_record(NULL::lesson_progress, $3)) r,
        LATERAL (SELECT (r.enrollment).*) e, LATERAL (SELECT (r.progress).*) p
   WHERE e.id IS NOT NULL`;
 
@@ -27,14 +27,16 @@ export function recordProgress(
   return db.maybe<SavedProgress>(record, [
     learner.userId,
     learner.courseId,
-    write.lessonId,
-    times.occurredAt,
-    write.completed ? times.completedAt : null,
-    write.utcOffsetMin ?? 0,
-    write.positionSec,
-    write.scrollRatio,
-    write.page,
-    `{${spans.join()}}`,
-    write.unlocked ?? false,
+    {
+      lesson_id: write.lessonId,
+      position_sec: write.positionSec,
+      scroll_ratio: write.scrollRatio,
+      page: write.page,
+      played: `{${spans.join()}}`,
+      unlocked: write.unlocked ?? false,
+      occurred_at: times.occurredAt,
+      completed_at: write.completed ? times.completedAt : null,
+      utc_offset_min: write.utcOffsetMin ?? 0,
+    },
   ]);
 }

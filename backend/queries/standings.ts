@@ -77,8 +77,7 @@ export function selectLessonStanding(db: Database, userId: string, lessonId: str
 export function selectMediaStandings(db: Database, userId: string, key: string) {
   return db.rows<CourseStanding & { asCover: boolean }>(
     `SELECT ${standingColumns}, uses.as_cover AS "asCover"
-     FROM (SELECT id AS course_id, true AS as_cover FROM courses WHERE cover_key = $2
-           UNION SELECT course_id, false FROM lessons WHERE media_key = $2) uses
+     FROM (SELECT DISTINCT course_id, as_cover FROM media_uses WHERE key = $2) uses
      JOIN courses c ON c.id = uses.course_id`,
     [userId, key],
   );

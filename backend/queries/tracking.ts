@@ -8,7 +8,6 @@ import {
   type MemberTotals,
 } from '@pathlamp/domain/tracking';
 import type { Database } from '../platform/database';
-import { firstLessonLeft, lessonsDone } from './courseProgress';
 import { type Condition, type MemberScope, scoped, trackedMembers, yetToStart } from './trackedMembers';
 
 export async function selectMemberCounts(
@@ -91,13 +90,13 @@ export function selectLessonStops(db: Database, scope: MemberScope, courseId: st
   const { values, inScope } = scoped(scope, idleCutoff(now), courseId);
   return db.rows<LessonStop>(
     `WITH alike AS MATERIALIZED (
-       SELECT ${lessonsDone} AS done, count(*) FILTER (WHERE e.last_activity_at > $2) AS active,
+       SELECT done, count(*) FILTER (WHERE e.last_activity_at > $2) AS active,
               count(*) FILTER (WHERE e.last_activity_at <= $2) AS stalled
-       FROM enrollments e
+       FROM enrollments e, completed_lesson_ids(e.id) done
        WHERE e.course_id = $3 AND e.church_id = $1 AND e.completed_at IS NULL AND ${inScope('e.user_id')} GROUP BY 1
      ), stops AS MATERIALIZED (
-       SELECT ${firstLessonLeft('$3', 'done')} AS id, sum(active)::int AS active, sum(stalled)::int AS stalled
-       FROM alike GROUP BY 1)
+       SELECT l.id, sum(active)::int AS active, sum(stalled)::int AS stalled
+       FROM alike, first_unfinished_lesson($3, done) l GROUP BY 1)
      SELECT id, position, title, coalesce(active, 0) AS active, coalesce(stalled, 0) AS stalled
      FROM lessons LEFT JOIN stops USING (id) WHERE course_id = $3 ORDER BY position`,
     values,
@@ -107,7 +106,7 @@ export function selectLessonStops(db: Database, scope: MemberScope, courseId: st
 export async function countYetToStart(db: Database, scope: MemberScope, courseId: string) {
   const { values, inScope } = scoped(scope, courseId);
   const { count } = await db.one<{ count: number }>(
-    `SELECT count(*) FROM (${yetToStart('$2', inScope)}) waiting`,
+    `SELECT count(*) FROM (${yetToStart('$1', '$2', inScope)}) waiting`,
     values,
   );
   return count;

@@ -27,7 +27,7 @@ export async function planTakedown(db: Database, courseId: string) {
 export async function takeDown(call: Pick<Call, 'db' | 'mediaStore' | 'now'>, courseId: string) {
   const plan = await call.db.transaction(async (db) => {
     const planned = await planTakedown(db, courseId);
-    for (const { id, learnerCount } of await emptyCourses(db, planned.courseIds)) {
+    for (const { id, learnerCount } of await emptyCourses(db, planned.courseIds, call.now)) {
       await (learnerCount > 0 ? archiveCourse(db, id, call.now) : deleteCourse(db, id));
     }
     await deleteMediaRows(db, planned.doomedKeys);

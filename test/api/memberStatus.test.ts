@@ -114,11 +114,18 @@ test('counts stay right when many learners write at once', async () => {
   expect((await lead.dashboard()).courses).toMatchObject([{ enrolled: 8, active: 5, completed: 5 }]);
 });
 
+const ASSIGNMENTS = `(
+  SELECT m.church_id, m.user_id, c.id AS course_id, greatest(m.joined_at, c.published_at, since) AS assigned_at
+  FROM memberships m JOIN courses c USING (church_id), coalesce(c.for_everyone_since, (
+    SELECT min(greatest(r.since, gm.joined_at)) FROM group_members gm JOIN course_reach r USING (group_id)
+    WHERE gm.user_id = m.user_id AND r.course_id = c.id)) since
+  WHERE m.left_at IS NULL AND c.visibility <> 'draft' AND since IS NOT NULL) assignments`;
+
 /** The rules as the guide words them, from the enrollments and assignments themselves. */
 async function recount(church) {
   const old = (moment) => world.clock.now() - moment >= 14 * DAY;
   const [members, enrollments, assignments] = await Promise.all(
-    ['memberships', 'enrollments', 'assignments'].map((table) =>
+    ['memberships', 'enrollments', ASSIGNMENTS].map((table) =>
       world.sql(`SELECT * FROM ${table} WHERE church_id = $1`, [church.id]),
     ),
   );

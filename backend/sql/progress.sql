@@ -1,0 +1,159 @@
+-- This file owns a learner's last activity, and an enrollment's completed_lessons, percent and completed_at.
+
+CREATE FUNCTION percent_of(completed integer, total integer) RETURNS integer LANGUAGE sql IMMUTABLE AS $$
+  SELECT CASE WHEN total = 0 THEN 0
+              WHEN completed >= total THEN 100
+              ELSE least(99, (completed * 200 + total) / (total * 2)) END
+$$;
+
+CREATE FUNCTION spans_json(played int4multirange) RETURNS json LANGUAGE sql STABLE AS $$
+  SELECT translate(played::text, '{})', '[]]')::json
+$$;
+
+CREATE FUNCTION completed_lesson_ids(enrollment uuid) RETURNS SETOF uuid[] LANGUAGE sql STABLE AS $$
+  SELECT ARRAY(SELECT lesson_id FROM lesson_progress WHERE enrollment_id = enrollment AND completed_at IS NOT NULL)
+$$;
+
+-- Where Resume leads, and where a leader sees a learner stand.
+CREATE FUNCTION first_unfinished_lesson(course uuid, completed uuid[]) RETURNS SETOF lessons LANGUAGE sql STABLE AS $$
+  SELECT * FROM lessons WHERE course_id = course AND id <> ALL(completed) ORDER BY position LIMIT 1
+$$;
+
+CREATE FUNCTION current_lesson(enrollment uuid, course uuid) RETURNS SETOF lessons LANGUAGE sql STABLE AS $$
+  SELECT lesson.*
+  FROM (SELECT ids FROM completed_lesson_ids(enrollment) ids OFFSET 0) completed,
+       first_unfinished_lesson(course, completed.ids) lesson
+$$;
+
+CREATE FUNCTION record_activity(INOUT enrollment enrollments, moment timestamptz) LANGUAGE plpgsql AS $$
+DECLARE
+  active_at CONSTANT timestamptz := greatest(moment, enrollment.started_at);
+BEGIN
+  UPDATE enrollments SET last_activity_at = greatest(last_activity_at, active_at)
+  WHERE id = enrollment.id RETURNING * INTO enrollment;
+  IF enrollment.church_id IS NULL THEN RETURN; END IF;
+
+  UPDATE memberships SET last_activity_at = greatest(last_activity_at, active_at)
+  WHERE church_id = enrollment.church_id AND user_id = enrollment.user_id;
+  INSERT INTO activity_days (church_id, user_id, day)
+  VALUES (enrollment.church_id, enrollment.user_id, (active_at AT TIME ZONE 'UTC')::date) ON CONFLICT DO NOTHING;
+END $$;
+
+-- The latest place wins, and what was played or unlocked adds up. Null if the lesson has been deleted.
+CREATE FUNCTION save_place(place lesson_progress, OUT saved lesson_progress) LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO lesson_progress AS p (enrollment_id, lesson_id, position_sec, scroll_ratio, page, occurred_at, played, unlocked)
+  SELECT place.enrollment_id, id, place.position_sec, coalesce(place.scroll_ratio, 0), coalesce(place.page, 1),
+         place.occurred_at, place.played, place.unlocked
+  FROM lessons WHERE id = place.lesson_id
+  ON CONFLICT (enrollment_id, lesson_id) DO UPDATE SET
+    position_sec = coalesce(CASE WHEN place.occurred_at >= p.occurred_at THEN place.position_sec END, p.position_sec),
+    scroll_ratio = coalesce(CASE WHEN place.occurred_at >= p.occurred_at THEN place.scroll_ratio END, p.scroll_ratio),
+    page = coalesce(CASE WHEN place.occurred_at >= p.occurred_at THEN place.page END, p.page),
+    occurred_at = greatest(p.occurred_at, place.occurred_at),
+    played = p.played + place.played,
+    unlocked = p.unlocked OR place.unlocked
+  RETURNING * INTO saved;
+END $$;
+
+-- Completes, pays and certifies enrollments that have all their lessons. Returns the bonus that each one got.
+CREATE FUNCTION finish_enrollments(finishers uuid[]) RETURNS integer LANGUAGE plpgsql AS $$
+DECLARE
+  bonus CONSTANT integer := 50;
+BEGIN
+  WITH finished AS (
+    UPDATE enrollments e SET completed_at = latest.completed_at
+    FROM unnest(finishers) finisher,
+         LATERAL (SELECT completed_at, utc_offset_min FROM lesson_progress
+                  WHERE enrollment_id = finisher ORDER BY completed_at DESC LIMIT 1) latest
+    WHERE e.id = finisher RETURNING e.*, latest.utc_offset_min
+  ), paid AS (
+    INSERT INTO awards (user_id, source_id, church_id, points, awarded_at)
+    SELECT user_id, course_id, church_id, bonus, completed_at FROM finished
+  )
+  INSERT INTO certificates (enrollment_id, user_id, course_title, holder_name, church_name, issued_at, issued_on)
+  SELECT f.id, f.user_id, c.title, (SELECT coalesce(display_name, 'A learner') FROM users WHERE id = f.user_id),
+         (SELECT name FROM churches WHERE id = c.church_id), f.completed_at,
+         (f.completed_at AT TIME ZONE 'UTC' + make_interval(mins => f.utc_offset_min))::date
+  FROM finished f JOIN courses c ON c.id = f.course_id;
+  RETURN bonus;
+END $$;
+
+-- Returns the points that it newly pays. The caller holds the course's shared lock, and the enrollment's.
+CREATE FUNCTION complete_lesson(enrollment enrollments, lesson uuid, finished_at timestamptz, offset_min integer)
+RETURNS integer LANGUAGE plpgsql AS $$
+DECLARE
+  reward CONSTANT integer := 10;
+BEGIN
+  INSERT INTO lesson_progress AS p (enrollment_id, lesson_id, occurred_at, unlocked, completed_at, utc_offset_min)
+  VALUES (enrollment.id, lesson, '-infinity', true, finished_at, offset_min)
+  ON CONFLICT (enrollment_id, lesson_id) DO UPDATE
+  SET unlocked = true, completed_at = finished_at, utc_offset_min = offset_min
+  WHERE p.completed_at IS NULL OR p.completed_at < finished_at;
+
+  INSERT INTO awards (user_id, source_id, church_id, points, awarded_at)
+  VALUES (enrollment.user_id, lesson, enrollment.church_id, reward, finished_at) ON CONFLICT DO NOTHING;
+  IF NOT FOUND THEN RETURN 0; END IF;
+
+  UPDATE enrollments e SET completed_lessons = completed_lessons + 1, percent = percent_of(completed_lessons + 1, c.lesson_count)
+  FROM courses c WHERE e.id = enrollment.id AND c.id = enrollment.course_id RETURNING e.* INTO enrollment;
+  IF enrollment.percent < 100 OR enrollment.completed_at IS NOT NULL THEN RETURN reward; END IF;
+  RETURN reward + finish_enrollments(ARRAY[enrollment.id]);
+END $$;
+
+-- One write from a device, in one round trip: its place and, if it has a completed_at, its completion.
+CREATE FUNCTION save_progress(
+  learner uuid, course uuid, sent lesson_progress,
+  OUT enrollment enrollments, OUT progress lesson_progress, OUT earned integer
+) LANGUAGE plpgsql AS $$
+BEGIN
+  earned := 0;
+  PERFORM lock_course(course, exclusive => false);
+  SELECT * INTO enrollment FROM enrollments WHERE user_id = learner AND course_id = course FOR NO KEY UPDATE;
+  IF NOT FOUND THEN RETURN; END IF;
+
+  sent.enrollment_id := enrollment.id;
+  progress := save_place(sent);
+  IF progress IS NULL THEN RETURN; END IF;
+
+  IF sent.completed_at IS NOT NULL THEN
+    earned := complete_lesson(enrollment, sent.lesson_id, sent.completed_at, sent.utc_offset_min);
+    SELECT * INTO progress FROM lesson_progress WHERE enrollment_id = enrollment.id AND lesson_id = sent.lesson_id;
+  END IF;
+  enrollment := record_activity(enrollment, sent.occurred_at);
+END $$;
+
+-- Their points stay. The caller holds the course's exclusive lock, and recounts it next.
+CREATE FUNCTION delete_lessons(doomed uuid[]) RETURNS void LANGUAGE sql AS $$
+  UPDATE enrollments e SET completed_lessons = completed_lessons - lost.lessons
+  FROM (SELECT enrollment_id, count(*) AS lessons FROM lesson_progress
+        WHERE lesson_id = ANY(doomed) AND completed_at IS NOT NULL GROUP BY enrollment_id) lost
+  WHERE e.id = lost.enrollment_id;
+
+  WITH gone AS (DELETE FROM lessons WHERE id = ANY(doomed) RETURNING id, course_id)
+  INSERT INTO deleted_lessons (id, course_id) SELECT id, course_id FROM gone;
+$$;
+
+-- Brings a course's totals and all its enrollments in line with its lessons.
+-- The caller holds the course's exclusive lock.
+CREATE FUNCTION recount_course(course uuid, moment timestamptz) RETURNS void LANGUAGE plpgsql AS $$
+DECLARE
+  total integer;
+  total_sec integer;
+  finishers uuid[];
+  earners uuid[];
+BEGIN
+  SELECT count(*), coalesce(sum(length_sec), 0) INTO total, total_sec FROM lessons WHERE course_id = course;
+
+  UPDATE enrollments SET percent = percent_of(completed_lessons, total)
+  WHERE course_id = course AND percent <> percent_of(completed_lessons, total);
+
+  SELECT array_agg(id), array_agg(user_id) INTO finishers, earners
+  FROM enrollments WHERE course_id = course AND completed_at IS NULL AND percent = 100;
+  IF finishers IS NOT NULL THEN
+    PERFORM lock_earners((SELECT church_id FROM courses WHERE id = course), earners);
+    PERFORM finish_enrollments(finishers);
+  END IF;
+
+  UPDATE courses SET lesson_count = total, length_sec = total_sec, updated_at = moment WHERE id = course;
+END $$;

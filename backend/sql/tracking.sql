@@ -1,0 +1,60 @@
+-- How each of a church's members stands. Whatever happened last at or before `cutoff` is too long ago.
+--   done      has finished a course, has none open, and has left none unstarted since the cutoff
+--   idle      otherwise, has been quiet since the cutoff
+--   on-track  everyone else
+-- `due` says why they are waiting for a follow-up at `moment`, if they are.
+CREATE FUNCTION member_statuses(church uuid, cutoff timestamptz, moment timestamptz) RETURNS TABLE (
+  user_id uuid, role church_role, folded_name text, joined_at timestamptz, last_activity_at timestamptz,
+  followed_up_at timestamptz, check_again_on date, quiet_since timestamptz, status text, due text
+) LANGUAGE sql STABLE AS $$
+  SELECT user_id, role, folded_name, joined_at, last_activity_at, followed_up_at, check_again_on, quiet_since, status,
+         CASE WHEN check_again_at <= moment THEN 'check-again'
+              WHEN followed_up_at >= quiet_since OR quiet_since > cutoff THEN NULL
+              WHEN status = 'idle' THEN 'not-contacted' END
+  FROM memberships m,
+       assigned_courses(church, m.user_id, m.joined_at, as_of => cutoff) assigned,
+       LATERAL (SELECT coalesce(last_activity_at, joined_at) AS quiet_since) quiet,
+       LATERAL (SELECT CASE WHEN open_courses = 0 AND completed_courses > 0
+                             AND completed_course_ids @> assigned.to_everyone
+                             AND completed_course_ids @> assigned.to_member THEN 'done'
+                            WHEN quiet_since <= cutoff THEN 'idle'
+                            ELSE 'on-track' END AS status) standing
+  WHERE church_id = church AND left_at IS NULL
+$$;
+
+-- The same for one course. It is `quiet` when it was last opened or, failing that, assigned too long ago.
+CREATE FUNCTION course_status(completed_at timestamptz, quiet boolean)
+RETURNS text LANGUAGE sql IMMUTABLE AS $$
+  SELECT CASE WHEN completed_at IS NOT NULL THEN 'done' WHEN quiet THEN 'idle' ELSE 'on-track' END
+$$;
+
+-- Owns enrollment_tallies. It only appends, so counting takes no place in the order of locks.
+CREATE FUNCTION tally_enrollment() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO enrollment_tallies (course_id, active_on, enrolled, completed)
+  SELECT OLD.course_id, OLD.active_on, -1, -(OLD.completed_at IS NOT NULL)::integer WHERE OLD.church_id IS NOT NULL
+  UNION ALL
+  SELECT NEW.course_id, NEW.active_on, 1, (NEW.completed_at IS NOT NULL)::integer WHERE NEW.church_id IS NOT NULL;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER tallied AFTER INSERT OR DELETE ON enrollments FOR EACH ROW EXECUTE FUNCTION tally_enrollment();
+CREATE TRIGGER retallied AFTER UPDATE ON enrollments FOR EACH ROW
+WHEN (OLD.active_on <> NEW.active_on OR OLD.church_id IS DISTINCT FROM NEW.church_id
+      OR OLD.completed_at IS DISTINCT FROM NEW.completed_at)
+EXECUTE FUNCTION tally_enrollment();
+
+-- Leaves one row for each course and day, and none that counts nothing. No sum differs before and after.
+CREATE FUNCTION compact_enrollment_tallies() RETURNS void LANGUAGE sql AS $$
+  WITH untidy AS (
+    SELECT course_id, active_on FROM enrollment_tallies
+    GROUP BY course_id, active_on HAVING count(*) > 1 OR sum(enrolled) = 0
+  ), held AS (
+    SELECT untidy.* FROM untidy JOIN courses c ON c.id = course_id FOR KEY SHARE OF c SKIP LOCKED
+  ), gone AS (
+    DELETE FROM enrollment_tallies WHERE (course_id, active_on) IN (TABLE held) RETURNING *
+  )
+  INSERT INTO enrollment_tallies (course_id, active_on, enrolled, completed)
+  SELECT course_id, active_on, sum(enrolled), sum(completed) FROM gone
+  GROUP BY course_id, active_on HAVING sum(enrolled) <> 0
+$$;
