@@ -3,7 +3,7 @@ import domain from '../domain/package.json' with { type: 'json' };
 import backend from './package.json' with { type: 'json' };
 
 await build({
-  entryPoints: ['main.ts', 'moderate.ts'],
+  entryPoints: ['main.ts', 'worker.ts', 'moderate.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

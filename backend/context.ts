@@ -3,7 +3,9 @@ import type { Database } from './platform/database';
 import type { Limiter } from './platform/limiter';
 import type { Mailer } from './platform/mailer';
 import type { MediaStore } from './platform/mediaStore';
+import type { Workers } from './platform/workers';
 import type { Settings } from './settings';
+import type { Tasks } from './worker';
 
 /** All that the server reaches outside itself. */
 export interface Services {
@@ -13,6 +15,7 @@ export interface Services {
   mailer: Mailer;
   mediaStore: MediaStore;
   limiter: Limiter;
+  workers: Workers<Tasks>;
   clock: () => Date;
   log: Logger;
   settings: Settings;

@@ -9,6 +9,8 @@ import { createLimiter } from './platform/limiter';
 import { createMailer } from './platform/mailer';
 import { openMediaFolder } from './platform/mediaStore';
 import { migrate } from './platform/migrate';
+import { BRIEF_WAITS, withWaitingRoom } from './platform/waitingRoom';
+import { openWorkers } from './platform/workers';
 import { scheduleUpkeep } from './services/upkeep';
 import { type Settings, SetupError } from './settings';
 
@@ -23,6 +25,8 @@ const TIMEOUTS = {
 };
 
 export interface ServerParts {
+  /** The module that worker threads run. */
+  workerEntry: URL;
   clock?: () => Date;
   logOutput?: DestinationStream;
   webApp?: RequestHandler;
@@ -50,15 +54,17 @@ export async function startServer(settings: Settings, { clock = () => new Date()
   const mediaStore = await openMediaFolder(settings.MEDIA_DIR).catch(blame('MEDIA_DIR'));
   await migrate(settings.DATABASE_URL, log).catch(blame('DATABASE_URL'));
 
-  const pool = openPool(settings.DATABASE_URL, 10, log);
+  const pool = openPool(settings.DATABASE_URL, 7, log, BRIEF_WAITS);
+  const waitingPool = openPool(settings.DATABASE_URL, 3, log);
   // Tries are counted on connections of their own: a transaction must never wait for its own pool.
   const limiterPool = openPool(settings.DATABASE_URL, 2, log);
   const exportPool = openPool(settings.DATABASE_URL, 2, log);
   const services: Services = {
-    db: createDatabase(pool),
+    db: withWaitingRoom(createDatabase(pool), createDatabase(waitingPool)),
     exportDb: createDatabase(exportPool),
     limiter: createLimiter(limiterPool),
     mailer: createMailer(settings),
+    workers: openWorkers(parts.workerEntry),
     mediaStore,
     clock,
     log,
@@ -72,7 +78,8 @@ export async function startServer(settings: Settings, { clock = () => new Date()
   async function stop() {
     stopUpkeep();
     await drain(http);
-    await Promise.all([pool.end(), limiterPool.end(), exportPool.end()]);
+    await Promise.all([services.mailer.close(), services.workers.close()]);
+    await Promise.all([pool, waitingPool, limiterPool, exportPool].map((each) => each.end()));
   }
 
   return { http, services, stop };

@@ -54,6 +54,7 @@ const fields = z.object({
   MEDIA_DIR: required.transform((folder) => path.resolve(folder)),
   PORT: wholeNumber(0, 65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
+  SIGN_UP: z.enum(['open', 'invited'], 'must be open or invited').default('open'),
   OPERATOR_NAME: z.string().optional(),
   OPERATOR_EMAIL: z.email('must be an email address').optional(),
   GOOGLE_CLIENT_ID: z.string().optional(),

@@ -1,18 +1,22 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { type ParsedMail, simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 export interface ReceivedMail extends ParsedMail {
   recipients: string[];
 }
 
 /** A real SMTP server on loopback that hands each mail to its caller instead of delivering it. */
-export async function startMailReceiver(onMail: (mail: ReceivedMail) => void) {
+export async function startMailReceiver(
+  onMail: (mail: ReceivedMail) => void,
+  options: SMTPServerOptions = {},
+) {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    ...options,
     onData(stream, { envelope }, done) {
       simpleParser(stream).then((mail) => {
         onMail({ ...mail, recipients: envelope.rcptTo.map(({ address }) => address) });

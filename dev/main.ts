@@ -1,12 +1,12 @@
 import { parseArgs } from 'node:util';
-import { startServer } from '../backend/server';
-import { readSettings, SetupError } from '../backend/settings';
+import { SetupError } from '../backend/settings';
 import { startBundler } from './bundler';
 import { startMailReceiver } from './mailReceiver';
 import { freePort, lanAddress, LOOPBACK } from './network';
 import { seedSample } from './sample';
 import { TEST_LOGINS } from './sample/people';
 import { startSignInProvider } from './signInProvider';
+import { startSourceServer } from './sourceServer';
 import { printMail, printWelcome } from './terminal';
 import { claimWorkspace, openWorkspace } from './workspace';
 
@@ -44,7 +44,7 @@ async function develop() {
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
     };
     const storage = await openWorkspace(reset, (fresh) => seedSample({ ...environment, ...fresh }));
-    await startServer(readSettings({ ...environment, ...storage }), { webApp: bundler.proxy });
+    await startSourceServer({ ...environment, ...storage }, { webApp: bundler.proxy });
     console.log('Bundling the app, which takes a minute or two the first time …');
     await bundler.warmUp();
     await printWelcome(publicUrl, lan ? `exp://${host}:${bundlerPort}` : undefined);

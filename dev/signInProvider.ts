@@ -27,6 +27,7 @@ async function standIn(name: 'Google' | 'Apple', url: string, people: Person[]) 
         nonce: question.nonce,
         sub: hash('sha256', choice.email.toLowerCase()),
         email: choice.email,
+        ...(name === 'Google' && verified && { hd: choice.email.split('@')[1] }),
         email_verified: name === 'Apple' ? String(verified) : verified,
       }),
     };

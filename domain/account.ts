@@ -8,6 +8,8 @@ export interface AccountDetails {
   hasPassword: boolean;
   providers: Provider[];
   otherDevices: number;
+  /** The address to which a confirmation code has been sent, while that code works. */
+  codeSentTo: string | null;
   /** The churches that have no other admin. */
   soleAdminOf: { churchId: string; churchName: string; hasOtherMembers: boolean }[];
 }
@@ -70,6 +72,13 @@ export const accountApi = {
     input: z.object({ password: newPassword }),
     reply: replies(),
   }),
+  unlinkProvider: endpoint({
+    ...ownWrite,
+    method: 'DELETE',
+    path: '/me/providers/:provider',
+    input: providerAnswer.pick({ provider: true }),
+    reply: replies(),
+  }),
   signOutOthers: endpoint({
     ...ownWrite,
     method: 'DELETE',
@@ -79,3 +88,12 @@ export const accountApi = {
   }),
   remove: endpoint({ ...ownWrite, method: 'DELETE', path: '/me', input: noInput, reply: replies() }),
 };
+
+/** Whether someone could still sign in without a provider, on a server that offers these. */
+export function hasWayInWithout(
+  provider: Provider,
+  { hasPassword, providers }: Pick<AccountDetails, 'hasPassword' | 'providers'>,
+  offered: Provider[],
+) {
+  return hasPassword || providers.some((other) => other !== provider && offered.includes(other));
+}

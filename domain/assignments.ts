@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
-import { id } from './fields';
+import { id, listOf } from './fields';
 import { type Group, MAX_GROUPS } from './groups';
 
 export const AUDIENCES = ['everyone', 'groups', 'optional'] as const;
@@ -30,7 +30,7 @@ const DUE_HINT = 'Choose a due date between the years 2000 and 2099.';
 
 export const assignmentFields = z.object({
   audience: z.enum(AUDIENCES, AUDIENCE_HINT),
-  groupIds: z.array(id).max(MAX_GROUPS).optional(),
+  groupIds: listOf(id, MAX_GROUPS).optional(),
   dueOn: z.iso.date(DUE_HINT).startsWith('20', DUE_HINT).nullish(),
 });
 

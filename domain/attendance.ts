@@ -1,6 +1,5 @@
-import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
-import { id } from './fields';
+import { id, listOf } from './fields';
 import { churchScope } from './groups';
 import { progressApi } from './progress';
 
@@ -24,10 +23,10 @@ export const attendanceApi = {
     path: '/attendance',
     access: 'lessonOverseer',
     input: progressApi.save.input.pick({ lessonId: true, utcOffsetMin: true }).extend({
-      memberIds: z
-        .array(id)
-        .min(1, 'Choose who was there.')
-        .max(MAX_PRESENT, `Mark at most ${MAX_PRESENT} people at a time.`),
+      memberIds: listOf(id, MAX_PRESENT, {
+        empty: 'Choose who was there.',
+        tooMany: `Mark at most ${MAX_PRESENT} people at a time.`,
+      }),
     }),
     reply: replies<{ marked: number }>(),
   }),

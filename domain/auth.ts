@@ -1,12 +1,12 @@
 import * as z from 'zod';
+import { inviteCode } from './churches';
 import { endpoint, replies } from './endpoint';
-import { cleanLine, noInput, secret } from './fields';
+import { cleanLine, noInput, rawText, secret } from './fields';
 import { displayName, type User } from './users';
 
 const EMAIL_HINT = 'Enter an email address like name@example.com.';
 
-export const email = z
-  .string(EMAIL_HINT)
+export const email = rawText(254, EMAIL_HINT)
   .overwrite(cleanLine)
   .toLowerCase()
   .max(254, { error: EMAIL_HINT, abort: true })
@@ -27,8 +27,7 @@ function plainDigits(text: string) {
     .replace(/[ -]/g, '');
 }
 
-export const emailedCode = z
-  .string(CODE_HINT)
+export const emailedCode = rawText(CODE_DIGITS, CODE_HINT)
   .overwrite(plainDigits)
   .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), CODE_HINT);
 
@@ -61,7 +60,16 @@ export type Proof = z.output<typeof proof>;
 /** The code of a refusal that a proof will lift. */
 export const PROOF_NEEDED = 'proof_needed';
 
+/** The code of a refusal that a live invite code will lift. */
+export const INVITE_NEEDED = 'invite_needed';
+
+/** The code of a refusal for a mail that hasn't left, though it still may. */
+export const MAIL_FAILED = 'mail_failed';
+
+const invitation = { inviteCode: z.literal('').or(inviteCode).optional() };
+
 export interface About {
+  signUp: 'open' | 'invited';
   operator: { name: string; email: string };
   providers: Provider[];
 }
@@ -69,6 +77,8 @@ export interface About {
 export interface SignedIn {
   token: string;
   user: User;
+  /** Set when proving the address erased a password that someone else may have chosen. */
+  passwordErased?: true;
 }
 
 export const authApi = {
@@ -83,7 +93,7 @@ export const authApi = {
     method: 'POST',
     path: '/auth/register',
     access: 'anyone',
-    input: z.object({ email, password: newPassword, displayName: displayName.optional() }),
+    input: z.object({ email, password: newPassword, displayName: displayName.optional(), ...invitation }),
     reply: replies<SignedIn>(),
     status: 201,
   }),
@@ -101,6 +111,14 @@ export const authApi = {
     input: noInput,
     reply: replies(),
     repeatable: true,
+  }),
+  /** Ends a sign-in by its token less the signature, which a device can keep after signing out offline. */
+  revoke: endpoint({
+    method: 'POST',
+    path: '/auth/revoke',
+    access: 'anyone',
+    input: z.object({ unsignedToken: z.string().max(1000) }),
+    reply: replies(),
   }),
   sendRecoveryCode: endpoint({
     method: 'POST',
@@ -140,7 +158,7 @@ export const authApi = {
     method: 'POST',
     path: '/auth/social',
     access: 'anyone',
-    input: providerAnswer.extend(proof.shape),
+    input: providerAnswer.extend({ ...proof.shape, ...invitation }),
     reply: replies<SignedIn>(),
   }),
   sendLinkingCode: endpoint({

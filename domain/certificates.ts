@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
 import { noInput } from './fields';
 
-/** What is printed on a certificate, and all that its public page shows. */
+/** What is printed on a certificate. */
 export interface CertificateFace {
   holderName: string;
   courseTitle: string;
@@ -10,6 +10,12 @@ export interface CertificateFace {
   /** The learner's own calendar day, as YYYY-MM-DD. */
   issuedOn: string;
   serial: string;
+}
+
+/** All that its public page shows. */
+export interface CertificateCheck extends CertificateFace {
+  /** Tells churches of one name apart. */
+  churchCity: string | null;
 }
 
 export interface Certificate extends CertificateFace {
@@ -25,7 +31,7 @@ export interface Certificate extends CertificateFace {
 /** As copied from paper: case, spaces and dashes don't matter. */
 const serial = z
   .string()
-  .max(100)
+  .max(100, { abort: true })
   .overwrite((typed) =>
     typed
       .normalize('NFKC')
@@ -47,6 +53,6 @@ export const certificatesApi = {
     path: '/certificates/:serial',
     access: 'anyone',
     input: z.object({ serial }),
-    reply: replies<CertificateFace>(),
+    reply: replies<CertificateCheck>(),
   }),
 };

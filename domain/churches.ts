@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
-import { cleanLine, cursor, id, line } from './fields';
+import { cleanLine, cursor, id, line, rawText } from './fields';
 
 export const ROLES = ['disciple', 'leader', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
@@ -15,8 +15,7 @@ export const INVITE_CODE_LENGTH = 8;
 
 const CODE_HINT = 'Enter the invite code from your church.';
 
-const inviteCode = z
-  .string(CODE_HINT)
+export const inviteCode = rawText(INVITE_CODE_LENGTH, CODE_HINT)
   .overwrite((typed) =>
     cleanLine(typed.normalize('NFKC'))
       .replace(/[\s\u2010-\u2015\u2212-]/g, '')
@@ -36,8 +35,7 @@ export function dialable(phone: string) {
   return phone.replace(/^(\+\d+) ?\(0\)/, '$1').replace(/[ ()./-]/g, '');
 }
 
-const phone = z
-  .string(PHONE_HINT)
+const phone = rawText(30, PHONE_HINT)
   .overwrite((typed) =>
     cleanLine(typed.normalize('NFKC').replace(/[\u200E\u200F]/g, '')).replace(/[\u2010-\u2015\u2212]/g, '-'),
   )
@@ -72,6 +70,22 @@ export interface Membership {
 /** Whether a member tracks anyone: the whole church, or a group of it. */
 export function oversees({ role, leadsGroup }: Membership) {
   return leads(role) || leadsGroup;
+}
+
+const lettersOf = (name: string) =>
+  name
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+
+/** Anyone can give a church any name, so a viewer is told whether one is theirs, or only called the same. */
+export function churchRelation(
+  { churchId, churchName }: { churchId: string | null; churchName: string | null },
+  memberships: Membership[],
+) {
+  if (memberships.some((own) => own.churchId === churchId)) return 'own';
+  const alike = churchName && memberships.some((own) => lettersOf(own.churchName) === lettersOf(churchName));
+  return alike ? 'namesake' : undefined;
 }
 
 export interface InvitePreview {
@@ -149,7 +163,7 @@ export const churchesApi = {
     method: 'DELETE',
     path: '/churches/:churchId/members/:userId',
     access: 'selfOrChurchAdmin',
-    input: member,
+    input: member.extend({ renewCode: z.stringbool().or(z.boolean()).optional() }),
     reply: replies(),
   }),
   removedMembers: endpoint({

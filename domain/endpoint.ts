@@ -73,8 +73,13 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
+/** What a refusal may tell a program, besides its code. */
+export interface ErrorDetails {
+  accountDeleted?: true;
+}
+
 export interface ErrorReply {
-  error: { code: string; message: string };
+  error: { code: string; message: string } & ErrorDetails;
 }
 
 /** On every API reply, so that the app can tell it from a Wi-Fi login page or a proxy's error. */

@@ -8,18 +8,44 @@ export function characterCount(text: string) {
 // Joiners (U+200C, U+200D) are kept: Persian, Indic scripts and emoji need them.
 const INVISIBLE = /(?!\s)\p{Cc}|\p{Cs}|[\u00AD\u200B\u2060\uFEFF\u202A-\u202E\u2066-\u2069]/gu;
 
+/** Normalising takes the square of a pile of accents, so a pile that no language has is done in parts. */
+function composed(text: string) {
+  return text.replace(/\P{M}*\p{M}{0,30}/gu, (part) => part.normalize('NFC'));
+}
+
 function cleanParagraphs(text: string) {
-  return text
+  const spaced = text
     .replace(INVISIBLE, '')
     .replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n')
     .replace(/[^\S\n]+/g, ' ')
-    .replace(/ ?\n ?/g, '\n')
-    .normalize('NFC')
-    .trim();
+    .replace(/ ?\n ?/g, '\n');
+  return composed(spaced).trim();
 }
 
 export function cleanLine(text: string) {
   return cleanParagraphs(text).replace(/\n+/g, ' ');
+}
+
+/** Text before it is cleaned. It leaves room for stray spaces and loose accents, and refuses more without reading it. */
+export function rawText(max: number, tooLong: string, notText: z.core.$ZodStringParams['error'] = tooLong) {
+  return z
+    .string({ error: notText })
+    .refine((text) => text.length <= 4 * max + 500, { error: tooLong, abort: true });
+}
+
+/** A list whose length is checked before its items are. */
+export function listOf<Item extends z.ZodType>(
+  item: Item,
+  max: number,
+  messages: { tooMany?: string; empty?: string } = {},
+) {
+  return z.preprocess(
+    (sent: z.input<Item>[]) => (Array.isArray(sent) ? sent.slice(0, max + 1) : sent),
+    z
+      .array(item)
+      .min(messages.empty ? 1 : 0, messages.empty)
+      .max(max, messages.tooMany),
+  );
 }
 
 interface Length {
@@ -29,10 +55,9 @@ interface Length {
 
 function typedText(clean: (text: string) => string) {
   return (label: string, { min = 0, max }: Length) =>
-    z
-      .string({
-        error: ({ input }) => (input === undefined ? `${label} is required.` : `${label} must be text.`),
-      })
+    rawText(max, `${label} can have at most ${max} characters.`, ({ input }) =>
+      input === undefined ? `${label} is required.` : `${label} must be text.`,
+    )
       .overwrite(clean)
       .refine(
         (text) => characterCount(text) >= min,

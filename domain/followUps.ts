@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Membership } from './churches';
 import { endpoint, replies } from './endpoint';
-import { id, paragraphs } from './fields';
+import { id, listOf, paragraphs } from './fields';
 
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_MARKED_AT_ONCE = 200;
@@ -50,10 +50,10 @@ export const followUpsApi = {
     path: '/followups/batch',
     access: 'overseer',
     input: followUpInput.extend({
-      memberIds: z
-        .array(id)
-        .min(1, 'Choose at least one member.')
-        .max(MAX_MARKED_AT_ONCE, `Mark at most ${MAX_MARKED_AT_ONCE} members at once.`),
+      memberIds: listOf(id, MAX_MARKED_AT_ONCE, {
+        empty: 'Choose at least one member.',
+        tooMany: `Mark at most ${MAX_MARKED_AT_ONCE} members at once.`,
+      }),
     }),
     reply: replies<{ marked: number }>(),
     status: 201,

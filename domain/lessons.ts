@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
-import { id, line, version } from './fields';
+import { id, line, listOf, version } from './fields';
 import { mediaKey, type MediaType } from './media';
 
 export const MAX_BODY_BYTES = 50 * 1024;
@@ -57,7 +57,7 @@ export const lessonsApi = {
     method: 'PUT',
     path: '/courses/:courseId/lesson-order',
     access: 'courseEditor',
-    input: z.object({ courseId: id, lessonIds: z.array(id).max(MAX_LESSONS) }),
+    input: z.object({ courseId: id, lessonIds: listOf(id, MAX_LESSONS) }),
     reply: replies(),
   }),
   get: endpoint({

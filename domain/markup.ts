@@ -3,6 +3,8 @@ import { Parser } from 'htmlparser2';
 export interface MarkupElement {
   tag: string;
   attributes: Record<string, string | undefined>;
+  /** Its inline style, in lower case. */
+  style: Map<string, string>;
   children: MarkupNode[];
 }
 export type MarkupNode = MarkupElement | string;
@@ -20,7 +22,7 @@ export function parseMarkup(html: string): MarkupNode[] | undefined {
   const parser = new Parser({
     onopentag(tag, attributes) {
       const children: MarkupNode[] = [];
-      open.at(-1)?.push({ tag, attributes, children });
+      open.at(-1)?.push({ tag, attributes, style: parseStyle(attributes.style), children });
       tooMuch ||= open.length > MAX_NESTING || ++elements > MAX_ELEMENTS;
       if (tooMuch) parser.pause();
       open.push(children);
@@ -38,9 +40,8 @@ export function parseMarkup(html: string): MarkupNode[] | undefined {
   return tooMuch ? undefined : root;
 }
 
-/** An element's inline style, in lower case. */
-export function styleOf({ attributes }: MarkupElement) {
-  const declarations = attributes.style?.toLowerCase().split(';') ?? [];
+function parseStyle(style: string | undefined) {
+  const declarations = style?.toLowerCase().split(';') ?? [];
   return new Map(
     declarations.map((declaration) => {
       const [property = '', value = ''] = declaration.split(':');

@@ -32,9 +32,6 @@ export const WRONG_TYPE_MESSAGE =
 export const TOO_LARGE_MESSAGE =
   'That file is too large. A video can be up to 500 MB, other files up to 25 MB.';
 
-export const STORAGE_FULL_MESSAGE =
-  'Your media storage has no room for this file. Remove media from lessons you no longer need, or ask whoever runs this server for more space.';
-
 const OTHER_SPELLINGS: Record<string, MediaExtension> = { jpeg: 'jpg', jfif: 'jpg', m4v: 'mp4' };
 
 /** What a name and size alone show to be wrong with a file. The server goes on to judge its bytes. */
@@ -66,6 +63,14 @@ export interface UploadedMedia {
 export interface StorageUse {
   usedBytes: number;
   quotaBytes: number;
+  /** Whether confirming the account's address would raise its quota. */
+  growsOnceVerified: boolean;
+}
+
+export function storageFullMessage({ growsOnceVerified }: StorageUse) {
+  return growsOnceVerified
+    ? 'You can store 1 GB until you confirm your email. Confirm it in Profile to add this file.'
+    : 'Your media storage has no room for this file. Remove media from lessons you no longer need, or ask whoever runs this server for more space.';
 }
 
 export function hasRoom({ usedBytes, quotaBytes }: StorageUse, bytes: number) {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { type Assignment, assignmentFields } from './assignments';
 import { endpoint, type Page, replies } from './endpoint';
-import { id, line, version } from './fields';
+import { id, line, listOf, version } from './fields';
 import { churchScope, peopleSearch, type Person } from './groups';
 
 export const MAX_PATHWAYS = 100;
@@ -68,10 +68,10 @@ const step = z
 export type StepInput = z.output<typeof step>;
 
 export function stepList<Item extends z.ZodType>(item: Item) {
-  return z
-    .array(item)
-    .min(1, 'Add at least one step.')
-    .max(MAX_STEPS, `A pathway can have at most ${MAX_STEPS} steps.`);
+  return listOf(item, MAX_STEPS, {
+    empty: 'Add at least one step.',
+    tooMany: `A pathway can have at most ${MAX_STEPS} steps.`,
+  });
 }
 
 export const pathwayFields = assignmentFields.partial().extend({

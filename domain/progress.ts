@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
 import type { Enrollment } from './enrollments';
-import { id } from './fields';
+import { id, listOf } from './fields';
 import { MAX_DURATION_SEC } from './lessons';
 import { joinSpans, MAX_SPANS, type Span } from './playback';
 
@@ -39,10 +39,7 @@ const progressWrite = z.object({
   positionSec: second,
   scrollRatio: z.number().min(0).max(1).optional(),
   page: z.int().min(1).max(100_000).optional(),
-  played: z
-    .array(z.tuple([second, second]))
-    .max(MAX_SPANS)
-    .optional(),
+  played: listOf(z.tuple([second, second]), MAX_SPANS).optional(),
   unlocked: z.boolean().optional(),
   completed: z.boolean(),
   completedAt: moment,

@@ -1,4 +1,4 @@
-import { type MarkupElement, type MarkupNode, parseMarkup, styleOf } from './markup';
+import { type MarkupElement, type MarkupNode, parseMarkup } from './markup';
 import { type Marks, marksInside, type Run, writeRuns } from './richTextRuns';
 import { isListMarker, withRealLists } from './wordLists';
 
@@ -103,7 +103,7 @@ function readBlocks(content: MarkupNode[], around: Setting) {
 
   function readElement(element: MarkupElement, setting: Setting) {
     const tag = lessonTagOf(element, setting);
-    const style = styleOf(element);
+    const { style } = element;
     if (NOT_TEXT.has(element.tag) || style.get('display') === 'none') return;
     if (isListMarker(style) && setting.parent === 'li') return;
     const marks = marksInside(element, style, setting.marks);

@@ -17,6 +17,8 @@ export interface User {
   /** Null until Onboarding. */
   displayName: string | null;
   showsNameGlobally: boolean;
+  /** Until they have answered, the global board names them only to people who share a church with them. */
+  answeredAboutName: boolean;
   totalPoints: number;
   createdAt: string;
 }
@@ -24,6 +26,7 @@ export interface User {
 export interface Me {
   user: User;
   memberships: Membership[];
+  mayCreateChurch: boolean;
 }
 
 /** The account once its church has been paid for moving from one state of an enrollment to a later one. */

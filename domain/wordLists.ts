@@ -1,4 +1,4 @@
-import { type MarkupElement, type MarkupNode, styleOf, textOf } from './markup';
+import { type MarkupElement, type MarkupNode, textOf } from './markup';
 
 /** The bullet or number that Word types out at the start of a list item. */
 export function isListMarker(style: Map<string, string>) {
@@ -6,12 +6,13 @@ export function isListMarker(style: Map<string, string>) {
 }
 
 function markerOf(node: MarkupNode): string {
-  if (typeof node === 'string') return '';
-  return isListMarker(styleOf(node)) ? textOf(node).trim() : node.children.map(markerOf).join('');
+  // An item within this one has a marker of its own.
+  if (typeof node === 'string' || levelOf(node) !== undefined) return '';
+  return isListMarker(node.style) ? textOf(node).trim() : node.children.map(markerOf).join('');
 }
 
 function levelOf(element: MarkupElement) {
-  const level = element.tag === 'p' && /level(\d)/.exec(styleOf(element).get('mso-list') ?? '')?.[1];
+  const level = element.tag === 'p' && /level(\d)/.exec(element.style.get('mso-list') ?? '')?.[1];
   return level ? Number(level) : undefined;
 }
 
@@ -20,6 +21,7 @@ function listFor(marker: string): MarkupElement {
   return {
     tag: numbered ? 'ol' : 'ul',
     attributes: { start: /^\d+(?=\W?$)/.exec(marker)?.[0] },
+    style: new Map(),
     children: [],
   };
 }
@@ -36,7 +38,7 @@ export function withRealLists(siblings: MarkupNode[]) {
       result.push(node);
       continue;
     }
-    const list = listFor(markerOf(node));
+    const list = listFor(node.children.map(markerOf).join(''));
     open = open.filter(
       (outer) => outer.level < level || (outer.level === level && outer.list.tag === list.tag),
     );

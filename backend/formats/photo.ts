@@ -1,12 +1,19 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { invalid, Refusal } from '../refusal';
 
 /** A progressive image can't be read line by line, and so must fit in memory whole. */
 const MAX_MEGAPIXELS = { plain: 120, progressive: 30 };
+const MAX_WIDTH = 20_000;
+const SMALL_MEGAPIXELS = { plain: 16, progressive: 4 };
 const SHRINK = { fit: 'inside', withoutEnlargement: true } as const;
 
 // Each upload is read once, and the cache would hold its deleted file open.
 sharp.cache(false);
+sharp.concurrency(1);
+
+// One large photo at a time bounds the memory, and an ordinary one doesn't wait behind them.
+const LANES = { small: pLimit(1), large: pLimit(1) };
 
 const damaged = () => Promise.reject(invalid('That image is damaged and can’t be opened.'));
 
@@ -15,7 +22,8 @@ export async function preparePhoto(file: string) {
   // Some phones write photos that draw a harmless warning.
   const photo = sharp(file, { failOn: 'error', limitInputPixels: false });
   const { width, height, isProgressive } = await photo.metadata().catch(damaged);
-  const megapixels = MAX_MEGAPIXELS[isProgressive ? 'progressive' : 'plain'];
+  const kind = isProgressive ? 'progressive' : 'plain';
+  const megapixels = MAX_MEGAPIXELS[kind];
   if (width * height > megapixels * 1_000_000) {
     throw new Refusal(
       413,
@@ -23,6 +31,10 @@ export async function preparePhoto(file: string) {
       `That image is too large. Make it ${megapixels} megapixels or fewer.`,
     );
   }
-  const full = await photo.autoOrient().resize(2048, 4096, SHRINK).toBuffer().catch(damaged);
-  return { full, small: await sharp(full).resize(720, 1080, SHRINK).webp({ quality: 70 }).toBuffer() };
+  if (width > MAX_WIDTH)
+    throw new Refusal(413, 'too_large', `That image is too wide. Make it ${MAX_WIDTH} pixels or fewer.`);
+  return LANES[width * height > SMALL_MEGAPIXELS[kind] * 1_000_000 ? 'large' : 'small'](async () => {
+    const full = await photo.autoOrient().resize(2048, 4096, SHRINK).toBuffer().catch(damaged);
+    return { full, small: await sharp(full).resize(720, 1080, SHRINK).webp({ quality: 70 }).toBuffer() };
+  });
 }

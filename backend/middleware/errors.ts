@@ -2,7 +2,7 @@ import type { ErrorReply } from '@pathlamp/domain/endpoint';
 import type { ErrorRequestHandler } from 'express';
 import { DatabaseUnavailable } from '../platform/database';
 import { TooManyTries } from '../platform/limiter';
-import { conflict, invalid, Refusal } from '../refusal';
+import { conflict, diskFull, invalid, Refusal } from '../refusal';
 import { bodyTooLarge } from './jsonBody';
 
 /** Express and its body parser mark a faulty request with a 4xx status. */
@@ -19,9 +19,7 @@ function asRefusal(error: Failure) {
   if (error.code === FOREIGN_KEY_VIOLATION) {
     return conflict('just_removed', 'Something that this needs has just been removed. Reload and try again.');
   }
-  if (NO_ROOM.includes(error.code ?? '')) {
-    return new Refusal(507, 'storage_full', 'The server has no room for more files. Tell whoever runs it.');
-  }
+  if (NO_ROOM.includes(error.code ?? '')) return diskFull();
   if (error instanceof DatabaseUnavailable) {
     return new Refusal(503, 'unavailable', 'The server is busy just now. Please try again in a moment.');
   }
@@ -29,9 +27,10 @@ function asRefusal(error: Failure) {
 }
 
 export const replyWithError: ErrorRequestHandler = (error: Failure, _request, response, _next) => {
-  const { status, code, message } = asRefusal(error);
+  const { status, code, message, details } = asRefusal(error);
   // The stack alone: a database error's other fields quote what people wrote.
-  if (status >= 500) response.locals.log.error({ stack: error.stack }, 'A request failed');
+  if (status >= 500 && !(error instanceof Refusal))
+    response.locals.log.error({ stack: error.stack }, 'A request failed');
   if (response.headersSent) {
     // Cutting the connection keeps a short file from looking whole.
     response.destroy();
@@ -43,5 +42,5 @@ export const replyWithError: ErrorRequestHandler = (error: Failure, _request, re
     .status(status)
     .type('json')
     .set('Cache-Control', 'no-store')
-    .json({ error: { code, message } } satisfies ErrorReply);
+    .json({ error: { code, message, ...details } } satisfies ErrorReply);
 };

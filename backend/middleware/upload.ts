@@ -8,10 +8,10 @@ import { invalid, Refusal } from '../refusal';
 const NO_FILE = 'Send one file, as multipart form data in the field “file”.';
 /** More than a form's boundaries and headers ever take. */
 const FORM_BYTES = 16 * 1024;
-/** By here, more is on disk than any file but a video may have. */
-const INSPECT_AT = maxBytes('pdf') + MEGABYTE;
+/** By the first look, more is on disk than any file but a video may have. */
+const INSPECT_EVERY = { bytes: maxBytes('pdf') + MEGABYTE, ms: 60_000 };
 
-type Inspect = (file: string) => Promise<unknown>;
+type Inspect = (receivedBytes: number) => Promise<unknown>;
 
 const tooLarge = () => new Refusal(413, 'too_large', TOO_LARGE_MESSAGE);
 
@@ -34,17 +34,22 @@ function openForm(request: Request) {
   }
 }
 
-function inspecting(target: string, inspect: Inspect) {
+function inspecting(inspect: Inspect) {
   return async function* (chunks: AsyncIterable<Buffer>) {
     let bytes = 0;
+    let last = { bytes, at: performance.now() };
     for await (const chunk of chunks) {
       yield chunk;
-      if (bytes < INSPECT_AT && (bytes += chunk.length) >= INSPECT_AT) await inspect(target);
+      bytes += chunk.length;
+      if (bytes - last.bytes < INSPECT_EVERY.bytes && performance.now() - last.at < INSPECT_EVERY.ms)
+        continue;
+      last = { bytes, at: performance.now() };
+      await inspect(bytes);
     }
   };
 }
 
-/** Streams a request's file to `target`. `inspect` sees the start of a large one, and may refuse the rest. */
+/** Streams a request's file to `target`. `inspect` is called now and then during a large or slow one, and may refuse the rest. */
 export async function receiveFile(request: Request, target: string, inspect: Inspect) {
   const form = openForm(request);
   let written: Promise<void> | undefined;
@@ -57,7 +62,7 @@ export async function receiveFile(request: Request, target: string, inspect: Ins
           return;
         }
         stream.on('limit', () => reject(tooLarge()));
-        written = pipeline(stream, inspecting(target, inspect), createWriteStream(target));
+        written = pipeline(stream, inspecting(inspect), createWriteStream(target));
         written.catch(reject);
       });
       form.on('finish', resolve).on('error', cutShort);

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -7,7 +8,7 @@ export interface Database {
   one<Row>(sql: string, values?: unknown[]): Promise<Row>;
   /** Returns how many rows the statement touched. */
   run(sql: string, values?: unknown[]): Promise<number>;
-  /** Inside a transaction, this joins it. */
+  /** Inside a transaction, this joins it. The work may be rolled back and run again, so it sends no mail. */
   transaction<Result>(work: (db: Database) => Promise<Result>): Promise<Result>;
 }
 
@@ -31,16 +32,22 @@ const SESSION_SETTINGS = [
 /** The database could not be reached, or dropped the connection. The same request may well work soon. */
 export class DatabaseUnavailable extends Error {}
 
+export class LockTimeout extends DatabaseUnavailable {}
+
+// PostgreSQL reports a timeout that strikes just as the lock is granted as a cancellation.
+const LOCK_TIMEOUT = ['55P03', '57014'];
+
 // SQLSTATE classes: connection, resources, operator intervention.
 const OUTAGE = /^(08|53|57)/;
 
 function rethrow(error: NodeJS.ErrnoException): never {
+  if (LOCK_TIMEOUT.includes(error.code ?? '')) throw new LockTimeout(error.message);
   const aboutTheQuery =
     error instanceof pg.DatabaseError && error.severity !== 'FATAL' && !OUTAGE.test(error.code ?? '');
   throw aboutTheQuery ? error : new DatabaseUnavailable(error.message || error.code);
 }
 
-export function openPool(connectionString: string, max: number, log: Logger) {
+export function openPool(connectionString: string, max: number, log: Logger, settings: string[] = []) {
   const pool = new pg.Pool({
     connectionString,
     max,
@@ -49,7 +56,7 @@ export function openPool(connectionString: string, max: number, log: Logger) {
     idleTimeoutMillis: 300_000,
     keepAlive: true,
     application_name: 'pathlamp',
-    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
+    options: [...SESSION_SETTINGS, ...settings].map((setting) => `-c ${setting}`).join(' '),
   });
   // Without listeners, a dropped connection would end the process.
   const report = (error: Error) => log.warn({ reason: error.message }, 'A database connection was lost');
@@ -71,12 +78,8 @@ type Send = (statement: pg.QueryConfig) => Promise<pg.QueryResult>;
 
 /** A connection takes one statement at a time, so those sent side by side wait their turn. */
 function inTurns(client: pg.PoolClient): Send {
-  let previous: Promise<unknown> = Promise.resolve();
-  return (statement) => {
-    const result = previous.then(() => client.query(statement)).catch(rethrow);
-    previous = result.catch(() => undefined);
-    return result;
-  };
+  const inTurn = pLimit(1);
+  return (statement) => inTurn(() => client.query(statement)).catch(rethrow);
 }
 
 function queriesBy(send: Send): Omit<Database, 'transaction'> {

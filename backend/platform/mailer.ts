@@ -1,22 +1,54 @@
+import { setMaxListeners } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import { createTransport } from 'nodemailer';
+import PQueue from 'p-queue';
 import { operatorOf } from '../operator';
 import type { Settings } from '../settings';
 import { asHtml, asText, type Letter } from './mailLayout';
 
-interface Mail extends Letter {
+export interface Mail extends Letter {
   to: string;
 }
 
 export interface Mailer {
-  send(mail: Mail): Promise<void>;
+  /** Tries once. Mail of a higher priority goes first. */
+  send(mail: Mail, priority?: number): Promise<void>;
+  /** Connects and signs in, and sends nothing. */
+  check(): Promise<void>;
+  /** Fires when the server stops. */
+  closed: AbortSignal;
+  close(): Promise<void>;
 }
 
 // Less than the app waits for a reply, so that a silent mail server is reported as what it is.
-const SILENCE_MS = 10_000;
+export const SILENCE_MS = 10_000;
+// Small mail hosts allow three, and `check` takes one of its own.
+const CONNECTIONS = 2;
+
+/** Not the error's message, in which a mail server may quote the mail. */
+export function describeMailFailure(error: unknown) {
+  const {
+    code,
+    command,
+    responseCode = 0,
+    response = '',
+  } = error as { code?: string; command?: string; responseCode?: number; response?: string };
+  return {
+    reason: code,
+    command,
+    responseCode,
+    temporary: responseCode < 500 && command !== 'API',
+    // 5.1.7 and 5.1.8 are about the sender.
+    badAddress: command !== 'MAIL FROM' && /^5\d\d[ -]#?5\.1\.(?![78]\b)\d/.test(response),
+  };
+}
 
 export function createMailer(settings: Settings): Mailer {
   const transport = createTransport({
     url: settings.SMTP_URL,
+    pool: true,
+    maxConnections: CONNECTIONS,
+    maxRequeues: 0,
     dnsTimeout: SILENCE_MS,
     connectionTimeout: SILENCE_MS,
     greetingTimeout: SILENCE_MS,
@@ -24,17 +56,34 @@ export function createMailer(settings: Settings): Mailer {
   });
   const operator = operatorOf(settings);
   const signature = `Sent by ${operator.name}. Questions? Write to ${operator.email}.`;
+  const queue = new PQueue({ concurrency: CONNECTIONS });
+  const stopping = new AbortController();
+  setMaxListeners(0, stopping.signal);
+  let checking: Promise<unknown> | undefined;
+
+  async function sendNow({ to, ...letter }: Mail) {
+    stopping.signal.throwIfAborted();
+    await transport.sendMail({
+      from: settings.MAIL_FROM,
+      replyTo: operator.email,
+      to,
+      subject: letter.subject,
+      text: asText(letter, signature),
+      html: asHtml(letter, signature),
+      headers: { 'Auto-Submitted': 'auto-generated' },
+    });
+  }
+
   return {
-    async send({ to, ...letter }) {
-      await transport.sendMail({
-        from: settings.MAIL_FROM,
-        replyTo: operator.email,
-        to,
-        subject: letter.subject,
-        text: asText(letter, signature),
-        html: asHtml(letter, signature),
-        headers: { 'Auto-Submitted': 'auto-generated' },
-      });
+    send: (mail, priority = 0) => queue.add(() => sendNow(mail), { priority }),
+    async check() {
+      await (checking ??= transport.verify().finally(() => (checking = undefined)));
+    },
+    closed: stopping.signal,
+    async close() {
+      await Promise.race([queue.onIdle(), setTimeout(SILENCE_MS, undefined, { ref: false })]);
+      stopping.abort();
+      transport.close();
     },
   };
 }

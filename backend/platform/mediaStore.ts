@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat, statfs } from 'node:fs/promises';
 import path from 'node:path';
 
 export interface MediaStore {
   pathOf(name: string): string;
+  freeBytes(): Promise<number>;
   /** Lends a path to write to. Whatever has not been kept by the end of the work is removed. */
   withScratchFile<Result>(work: (file: string) => Promise<Result>): Promise<Result>;
   keep(file: string, name: string): Promise<void>;
@@ -21,6 +22,10 @@ export async function openMediaFolder(folder: string): Promise<MediaStore> {
   const pathOf = (name: string) => path.join(folder, name);
   return {
     pathOf,
+    async freeBytes() {
+      const { bavail, bsize } = await statfs(folder);
+      return bavail * bsize;
+    },
     async withScratchFile(work) {
       const file = path.join(incoming, randomUUID());
       try {

@@ -1,4 +1,4 @@
-import type { Certificate, CertificateFace } from '@pathlamp/domain/certificates';
+import type { Certificate, CertificateCheck } from '@pathlamp/domain/certificates';
 import type { Database } from '../platform/database';
 
 const FACE = `c.holder_name AS "holderName", c.course_title AS "courseTitle", c.church_name AS "churchName",
@@ -16,5 +16,10 @@ export function selectCertificates(db: Database, userId: string) {
 }
 
 export function selectCertificateFace(db: Database, serial: string) {
-  return db.maybe<CertificateFace>(`SELECT ${FACE} FROM certificates c WHERE c.serial = $1`, [serial]);
+  return db.maybe<CertificateCheck>(
+    `SELECT ${FACE}, (SELECT city FROM churches WHERE id = course.church_id) AS "churchCity"
+     FROM certificates c JOIN enrollments e ON e.id = c.enrollment_id JOIN courses course ON course.id = e.course_id
+     WHERE c.serial = $1`,
+    [serial],
+  );
 }

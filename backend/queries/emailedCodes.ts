@@ -38,3 +38,22 @@ export async function takeCode(db: Database, slot: Buffer, digest: Buffer, now: 
     'DELETE FROM emailed_codes WHERE slot = $1 AND $2 IN (code_digest, link_digest) AND expires_at > $3';
   return (await db.run(sql, [slot, digest, now])) > 0;
 }
+
+export async function isCodeLive(db: Database, { slot, codeDigest }: NewCode, now: Date) {
+  const sql = 'SELECT FROM emailed_codes WHERE slot = $1 AND code_digest = $2 AND expires_at > $3';
+  return (await db.run(sql, [slot, codeDigest, now])) > 0;
+}
+
+/** Does nothing if the code has been used by now. */
+export async function noteConfirmationSent(db: Database, userId: string, email: string, slot: Buffer) {
+  await db.run(
+    `INSERT INTO email_confirmations (user_id, email, expires_at)
+     SELECT $1, $2, expires_at FROM emailed_codes WHERE slot = $3 FOR SHARE
+     ON CONFLICT (user_id) DO UPDATE SET email = excluded.email, expires_at = excluded.expires_at`,
+    [userId, email, slot],
+  );
+}
+
+export async function deleteConfirmation(db: Database, userId: string) {
+  await db.run('DELETE FROM email_confirmations WHERE user_id = $1', [userId]);
+}

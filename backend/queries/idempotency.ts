@@ -25,8 +25,6 @@ export function selectKeyUse(db: Database, userId: string, key: string) {
 }
 
 /** The keys stay, so that a retry still doesn't repeat its write. */
-export async function forgetRepliesMentioning(db: Database, ids: string[]) {
-  await db.run('UPDATE idempotency_keys SET reply = NULL WHERE reply::text LIKE ANY ($1)', [
-    ids.map((id) => `%${id}%`),
-  ]);
+export async function forgetRepliesMentioning(db: Database, id: string) {
+  await db.run('UPDATE idempotency_keys SET reply = NULL WHERE ids_in(reply) @> ARRAY[$1]', [id]);
 }

@@ -29,10 +29,10 @@ export async function saveRefreshToken(db: Database, { provider, subject }: Iden
 }
 
 /** Returns the refresh tokens that they held. */
-export async function deleteIdentitiesOf(db: Database, userId: string) {
+export async function deleteIdentitiesOf(db: Database, userId: string, provider?: Provider) {
   const deleted = await db.rows<{ token: string | null }>(
-    'DELETE FROM identities WHERE user_id = $1 RETURNING refresh_token AS token',
-    [userId],
+    'DELETE FROM identities WHERE user_id = $1 AND provider = coalesce($2, provider) RETURNING refresh_token AS token',
+    [userId, provider],
   );
   return deleted.flatMap(({ token }) => token ?? []);
 }

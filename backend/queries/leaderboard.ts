@@ -48,12 +48,16 @@ const churchBoard = boardQuery({
     FROM memberships WHERE church_id = $2 AND left_at IS NULL`,
 });
 
+const knownToViewer = `u.id = $1 OR EXISTS (
+  SELECT FROM memberships WHERE user_id = u.id AND left_at IS NULL
+  AND church_id = ANY(ARRAY(SELECT church_id FROM memberships WHERE user_id = $1 AND left_at IS NULL)) OFFSET 0)`;
+
 const globalBoard = boardQuery({
   board: 'global_board()',
   people: `
-    SELECT id, CASE WHEN shows_name_globally THEN display_name END AS name, total_points AS points,
-           created_at AS entered_at
-    FROM users WHERE NOT hidden_from_board`,
+    SELECT id, CASE WHEN coalesce(shows_name_globally, ${knownToViewer}) THEN display_name END AS name,
+           total_points AS points, created_at AS entered_at
+    FROM users u WHERE NOT hidden_from_board`,
 });
 
 /** Without a church, the global board. */

@@ -30,13 +30,25 @@ export async function lockStorage(db: Database, ownerId: string) {
   await db.run(`SELECT take_lock('storage', $1)`, [ownerId]);
 }
 
-export function selectStoredBytes(db: Database, ownerId: string) {
+export function selectStoredBytes(db: Database, ownerId: string, now: Date) {
   return db.one<{ usedBytes: number; diskBytes: number }>(
-    `SELECT coalesce(sum(bytes) FILTER (WHERE NOT ${released}), 0) AS "usedBytes",
+    `SELECT coalesce(sum(bytes) FILTER (WHERE NOT ${released}), 0)
+              + (SELECT coalesce(sum(bytes), 0) FROM upload_reservations WHERE owner_id = $1 AND expires_at > $2)
+              AS "usedBytes",
             coalesce(sum(bytes), 0) AS "diskBytes"
      FROM media m WHERE owner_id = $1`,
-    [ownerId],
+    [ownerId, now],
   );
+}
+
+export async function insertReservation(db: Database, ownerId: string, bytes: number, expiresAt: Date) {
+  const sql =
+    'INSERT INTO upload_reservations (owner_id, bytes, expires_at) VALUES ($1, $2, $3) RETURNING id';
+  return (await db.one<{ id: string }>(sql, [ownerId, bytes, expiresAt])).id;
+}
+
+export async function deleteReservation(db: Database, id: string | undefined) {
+  await db.run('DELETE FROM upload_reservations WHERE id = $1', [id]);
 }
 
 export async function noteUnusedMedia(db: Database, now: Date) {

@@ -3,6 +3,7 @@ import type { Database } from '../platform/database';
 // A follow-up's note is for the church's leaders alone, so no section holds one.
 const SECTIONS = {
   linkedSignIns: `SELECT provider, subject, linked_at AS "linkedAt" FROM identities WHERE user_id = $1 ORDER BY linked_at`,
+  emailsToConfirm: 'SELECT email, expires_at AS "expiresAt" FROM email_confirmations WHERE user_id = $1',
   devices: `
     SELECT created_at AS "signedInAt", expires_at AS "expiresAt" FROM sessions WHERE user_id = $1 ORDER BY created_at`,
   churches: `

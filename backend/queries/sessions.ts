@@ -36,3 +36,15 @@ export async function deleteSessionsOf(db: Database, userId: string, except?: Bu
 export async function markSessionProven(db: Database, digest: Buffer, now: Date) {
   await db.run('UPDATE sessions SET proven_at = $2 WHERE token_digest = $1', [digest, now]);
 }
+
+export async function noteAccountDeleted(db: Database, userId: string) {
+  await db.run(
+    `INSERT INTO deleted_account_sessions (token_digest, expires_at)
+     SELECT token_digest, expires_at FROM sessions WHERE user_id = $1`,
+    [userId],
+  );
+}
+
+export async function wasAccountDeleted(db: Database, digest: Buffer) {
+  return (await db.run('SELECT FROM deleted_account_sessions WHERE token_digest = $1', [digest])) > 0;
+}

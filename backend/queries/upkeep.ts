@@ -1,7 +1,8 @@
 import type { Database } from '../platform/database';
 
 export async function deleteExpiredRows(db: Database, now: Date) {
-  await db.run('DELETE FROM sessions WHERE expires_at <= $1', [now]);
+  for (const table of ['sessions', 'deleted_account_sessions', 'email_confirmations', 'upload_reservations'])
+    await db.run(`DELETE FROM ${table} WHERE expires_at <= $1`, [now]);
   await db.run(`DELETE FROM idempotency_keys WHERE created_at < $1::timestamptz - interval '7 days'`, [now]);
   await db.run(`DELETE FROM emailed_codes WHERE expires_at < $1::timestamptz - interval '1 day'`, [now]);
   await db.run(`DELETE FROM spent_id_tokens WHERE expires_at < $1::timestamptz - interval '1 day'`, [now]);

@@ -4,7 +4,8 @@ import { objectOf } from './json';
 
 const userColumns = `
   u.id, u.email, u.email_verified_at IS NOT NULL AS "emailVerified", u.display_name AS "displayName",
-  u.shows_name_globally AS "showsNameGlobally", u.total_points AS "totalPoints", iso(u.created_at) AS "createdAt"`;
+  u.shows_name_globally IS TRUE AS "showsNameGlobally", u.shows_name_globally IS NOT NULL AS "answeredAboutName",
+  u.total_points AS "totalPoints", iso(u.created_at) AS "createdAt"`;
 
 export function insertUser(
   db: Database,

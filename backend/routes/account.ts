@@ -5,6 +5,7 @@ import {
   getPersonalData,
   sendEmailCode,
   setPassword,
+  unlinkProvider,
 } from '../services/account';
 import { deleteAccount } from '../services/accountDeletion';
 import { prove, sendProofCode } from '../services/proof';
@@ -19,6 +20,7 @@ export const accountRoutes = [
   route(accountApi.sendEmailCode, sendEmailCode),
   route(accountApi.confirmEmail, confirmEmail),
   route(accountApi.setPassword, setPassword),
+  route(accountApi.unlinkProvider, unlinkProvider),
   route(accountApi.signOutOthers, endOtherSessions),
   route(accountApi.remove, deleteAccount),
 ];

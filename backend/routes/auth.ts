@@ -4,7 +4,7 @@ import express from 'express';
 import { getAbout, logIn, register } from '../services/auth';
 import { addressOfApp, addressOfProvider } from '../services/providers';
 import { recover, sendRecoveryCode } from '../services/recovery';
-import { endSession } from '../services/sessions';
+import { endSession, revokeSession } from '../services/sessions';
 import { sendLinkingCode, signInWithProvider } from '../services/socialSignIn';
 import { rawRoute, route } from './route';
 
@@ -15,6 +15,7 @@ export const authRoutes = [
   route(authApi.register, register),
   route(authApi.logIn, logIn),
   route(authApi.logOut, endSession),
+  route(authApi.revoke, revokeSession),
   route(authApi.sendRecoveryCode, sendRecoveryCode),
   route(authApi.recover, recover),
   rawRoute(authApi.goToProvider, async (call, input, _grant, { response }) =>

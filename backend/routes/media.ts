@@ -1,10 +1,16 @@
-import { mediaApi } from '@pathlamp/domain/media';
-import type { Response } from 'express';
+import { maxBytes, mediaApi } from '@pathlamp/domain/media';
+import type { Request, Response } from 'express';
 import { announcedFileBytes, receiveFile } from '../middleware/upload';
 import { notFound } from '../refusal';
 import { locateMedia, storeUpload } from '../services/media';
 import { identifyMedia } from '../services/mediaFormat';
-import { assertRoom, discardUpload, getStorageUse } from '../services/mediaStorage';
+import {
+  discardUpload,
+  getStorageUse,
+  releaseRoom,
+  reserveRoom,
+  type UploadCall,
+} from '../services/mediaStorage';
 import { rawRoute, route } from './route';
 
 function sendFile(response: Response, { file, mime }: { file: string; mime: string }) {
@@ -19,14 +25,22 @@ function sendFile(response: Response, { file, mime }: { file: string; mime: stri
   });
 }
 
+function receiveUpload(upload: UploadCall, request: Request) {
+  const announced = announcedFileBytes(request);
+  return upload.mediaStore
+    .withScratchFile(async (file) => {
+      await reserveRoom(upload, announced, 0);
+      await receiveFile(request, file, async (received) => {
+        await reserveRoom(upload, announced, received);
+        if (received > maxBytes('pdf')) await identifyMedia(file);
+      });
+      return storeUpload(upload, file);
+    })
+    .finally(() => releaseRoom(upload));
+}
+
 export const mediaRoutes = [
-  route(mediaApi.upload, async (call, _input, _grant, { request }) => {
-    await assertRoom(call, announcedFileBytes(request));
-    return call.mediaStore.withScratchFile(async (file) => {
-      await receiveFile(request, file, identifyMedia);
-      return storeUpload(call, file);
-    });
-  }),
+  route(mediaApi.upload, (call, _input, _grant, { request }) => receiveUpload(call, request)),
   rawRoute(mediaApi.download, (call, input, _grant, { response }) =>
     sendFile(response, locateMedia(call, input)),
   ),

@@ -2,9 +2,11 @@ import { type Endpoint, type ParsedInputOf, type ReplyOf, takesBody } from '@pat
 import type { Request, Response, Router } from 'express';
 import type { Call, Services, UserCall } from '../context';
 import { readJsonBody } from '../middleware/jsonBody';
+import { DatabaseUnavailable } from '../platform/database';
+import { Refusal } from '../refusal';
 import { once } from '../services/idempotency';
 import { authorize, type GrantOf } from '../services/permissions';
-import { authenticate } from '../services/sessions';
+import { authenticate, liveSession } from '../services/sessions';
 import { readInput, readToken } from './input';
 
 interface Http {
@@ -52,8 +54,15 @@ async function perform({ endpoint, handler }: Route, services: Services, http: H
     handler(inner, input, await authorize(inner, endpoint.access, input), http);
 
   const key = request.get('Idempotency-Key');
-  if (!key || endpoint.method === 'GET' || endpoint.repeatable) return run(userCall);
-  return once(userCall, key, [endpoint.method, endpoint.path, input], run);
+  try {
+    if (!key || endpoint.method === 'GET' || endpoint.repeatable) return await run(userCall);
+    return await once(userCall, key, [endpoint.method, endpoint.path, input], run);
+  } catch (error) {
+    // A request that crossed the deletion of its account is told so, whatever it tripped over.
+    if (!(error instanceof Refusal || error instanceof DatabaseUnavailable))
+      await liveSession(call, userCall.tokenDigest);
+    throw error;
+  }
 }
 
 export function mountRoutes(router: Router, routes: Route[], services: Services) {

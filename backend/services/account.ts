@@ -1,16 +1,24 @@
-import { hash } from '@node-rs/argon2';
-import type { AccountDetails, PersonalData } from '@pathlamp/domain/account';
+import { type AccountDetails, hasWayInWithout, type PersonalData } from '@pathlamp/domain/account';
+import { type Provider, PROVIDER_NAMES } from '@pathlamp/domain/auth';
+import type { User } from '@pathlamp/domain/users';
 import type { UserCall } from '../context';
 import { selectWaysIn } from '../queries/account';
+import { deleteConfirmation } from '../queries/emailedCodes';
+import { deleteIdentitiesOf } from '../queries/identities';
 import { selectMemberships, selectOthers } from '../queries/memberships';
 import { selectPersonalData } from '../queries/personalData';
 import { deleteSessionsOf } from '../queries/sessions';
 import { selectUser, setVerifiedEmail, updatePasswordHash } from '../queries/users';
 import { conflict } from '../refusal';
-import { deliver, letters, notify } from './accountMail';
-import { redeemCode, requestCode } from './emailedCodes';
+import { letters, notify } from './accountMail';
+import { revokeAppleAccess } from './appleAccess';
+import { requestCode, withCode } from './emailedCodes';
+import { deliver } from './mailDelivery';
+import { hashPassword } from './passwords';
 import { assertFreshSignIn, ownEmail } from './proof';
+import { offeredProviders } from './providers';
 import { whileSignedIn } from './sessions';
+import { assertMayChangeEmail } from './signUp';
 
 const EMAILS_PER_ACCOUNT = { name: 'new-email', tries: 10, minutes: 60 };
 const NEW_PASSWORDS_PER_ACCOUNT = { name: 'new-password', tries: 10, minutes: 15 };
@@ -38,18 +46,29 @@ export async function getPersonalData({ db, limiter, userId, now }: UserCall): P
 /** Whether the address has another account is told only to someone who can read its mail. */
 export async function sendEmailCode(call: UserCall, { email }: { email: string }) {
   const { db, limiter, userId } = call;
-  if (email !== (await selectUser(db, userId)).email) assertFreshSignIn(call);
+  const user = await selectUser(db, userId);
+  if (email !== user.email) {
+    assertFreshSignIn(call);
+    await assertMayChangeEmail(call, user);
+  }
   await limiter.spend([EMAILS_PER_ACCOUNT, userId]);
-  const { code } = await requestCode(call, { purpose: 'address', email, userId });
-  await deliver(call, email, letters.confirmAddress(code));
+  const { code, envelope } = await requestCode(call, { purpose: 'address', email, userId });
+  await deleteConfirmation(db, userId);
+  await deliver(call, { ...envelope, ...letters.confirmAddress(code) });
 }
 
 export async function confirmEmail(call: UserCall, { email, code }: { email: string; code: string }) {
-  await redeemCode(call, { purpose: 'address', email, userId: call.userId }, code);
-  const { before, after } = await whileSignedIn(call, async ({ db, now }, user) => ({
-    before: user,
-    after: await setVerifiedEmail(db, user.id, email, now),
-  }));
+  async function change({ db, now }: UserCall, user: User) {
+    await deleteConfirmation(db, user.id);
+    return { before: user, after: await setVerifiedEmail(db, user.id, email, now) };
+  }
+
+  const { before, after } = await withCode(
+    call,
+    { purpose: 'address', email, userId: call.userId },
+    code,
+    ({ db }) => whileSignedIn({ ...call, db }, change),
+  );
   if (!after) throw conflict('email_taken', 'Another Pathlamp account already uses this email.');
   if (before.email !== email) notify(call, before, letters.emailChanged(email));
   return after;
@@ -59,11 +78,27 @@ export async function setPassword(call: UserCall, { password }: { password: stri
   assertFreshSignIn(call);
   await ownEmail(call);
   await call.limiter.spend([NEW_PASSWORDS_PER_ACCOUNT, call.userId]);
-  const passwordHash = await hash(password);
+  const passwordHash = await hashPassword(password);
   const owner = await whileSignedIn(call, async ({ db, tokenDigest }, user) => {
     await updatePasswordHash(db, user.id, passwordHash);
     await deleteSessionsOf(db, user.id, tokenDigest);
     return user;
   });
   notify(call, owner, letters.passwordChanged);
+}
+
+/** Other devices are signed out too, since the provider's account may be someone else's by now. */
+export async function unlinkProvider(call: UserCall, { provider }: { provider: Provider }) {
+  assertFreshSignIn(call);
+  const unlinked = await whileSignedIn(call, async ({ db, tokenDigest, settings, now }, user) => {
+    const ways = await selectWaysIn(db, call, now);
+    if (!ways.providers.includes(provider)) return undefined;
+    if (!hasWayInWithout(provider, ways, offeredProviders(settings)))
+      throw conflict('only_way_in', 'This is your only way to sign in. Set a password first.');
+    await deleteSessionsOf(db, user.id, tokenDigest);
+    return { user, appleTokens: await deleteIdentitiesOf(db, user.id, provider) };
+  });
+  if (!unlinked) return;
+  notify(call, unlinked.user, letters.unlinked(PROVIDER_NAMES[provider]));
+  await Promise.all(unlinked.appleTokens.map((token) => revokeAppleAccess(call, token)));
 }

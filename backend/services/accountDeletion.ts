@@ -9,6 +9,7 @@ import {
 import { forgetRepliesMentioning } from '../queries/idempotency';
 import { deleteIdentitiesOf } from '../queries/identities';
 import { selectMemberships } from '../queries/memberships';
+import { noteAccountDeleted } from '../queries/sessions';
 import { letters, notify } from './accountMail';
 import { revokeAppleAccess } from './appleAccess';
 import { removeCourse } from './courses';
@@ -24,8 +25,9 @@ async function erase(call: UserCall, user: User) {
   await deleteEnrollmentsOf(db, userId);
   for (const { id } of await selectOwnCourses(db, userId)) await removeCourse(call, { courseId: id });
   const appleTokens = await deleteIdentitiesOf(db, userId);
+  await noteAccountDeleted(db, userId);
   await deleteUser(db, userId);
-  await forgetRepliesMentioning(db, [userId]);
+  await forgetRepliesMentioning(db, userId);
   return { user, appleTokens };
 }
 

@@ -2,7 +2,7 @@ import { CODE_MINUTES } from '@pathlamp/domain/auth';
 import type { User } from '@pathlamp/domain/users';
 import type { Call } from '../context';
 import type { Letter } from '../platform/mailLayout';
-import { invalid, Refusal } from '../refusal';
+import { deliverLater } from './mailDelivery';
 
 // No letter quotes a name: whoever types someone else's address must not get to write to them.
 const LIFE = `It works once, for ${CODE_MINUTES} minutes. Don’t share it with anyone.`;
@@ -41,6 +41,12 @@ export const letters = {
     postscript:
       'If this wasn’t you, choose “Forgot password?” on the sign-in screen to take your account back.',
   },
+  unlinked: (provider: string) => ({
+    subject: `${provider} was unlinked from your Pathlamp account`,
+    paragraphs: [`${provider} is no longer linked to your account, and your other devices were signed out.`],
+    postscript:
+      'If this wasn’t you, choose “Forgot password?” on the sign-in screen to take your account back.',
+  }),
   emailChanged: (email: string) => ({
     subject: 'Your Pathlamp email was changed',
     paragraphs: [`Your account now uses ${email} instead of this address.`],
@@ -55,25 +61,7 @@ export const letters = {
   },
 };
 
-/** Waits for the mail server, so that the person is told when nothing was sent. */
-export async function deliver({ mailer, log }: Call, to: string, letter: Letter) {
-  try {
-    await mailer.send({ to, ...letter });
-  } catch (error) {
-    // Not its message, in which a mail server may quote the mail.
-    const { code, command, responseCode } = error as Record<string, unknown>;
-    log.warn({ reason: code, command, responseCode }, 'A mail could not be sent');
-    if (command === 'RCPT TO') throw invalid('Mail can’t be delivered to that address. Check its spelling.');
-    throw new Refusal(503, 'mail_failed', 'The email couldn’t be sent. Please try again in a few minutes.');
-  }
-}
-
-/** For a mail on which neither the reply nor its timing may depend. A failure is only logged. */
-export function deliverLater(call: Call, to: string, letter: Letter) {
-  setImmediate(() => void deliver(call, to, letter).catch(() => undefined));
-}
-
 /** Tells of a change to an account, unless its address may be a stranger's. */
 export function notify(call: Call, { email, emailVerified }: User, letter: Letter) {
-  if (email && emailVerified) deliverLater(call, email, letter);
+  if (email && emailVerified) deliverLater(call, { to: email, ...letter });
 }

@@ -1,29 +1,43 @@
-import { hash } from '@node-rs/argon2';
 import type { About, authApi } from '@pathlamp/domain/auth';
 import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
 import type { Call } from '../context';
 import { operatorOf } from '../operator';
 import { insertUser } from '../queries/users';
 import { conflict, Refusal } from '../refusal';
-import { deliverLater, letters } from './accountMail';
+import { letters } from './accountMail';
 import { createCode } from './emailedCodes';
-import { withPassword } from './passwords';
+import { deliverLater } from './mailDelivery';
+import { hashPassword, withPassword } from './passwords';
 import { offeredProviders } from './providers';
 import { startSession } from './sessions';
+import { assertMaySignUp } from './signUp';
 
 // Loose, because a whole congregation signs up on one Wi-Fi.
 const SIGN_UPS_PER_ADDRESS = { name: 'sign-up', tries: 3000, minutes: 15 };
 
 export function getAbout({ settings }: Call): Promise<About> {
-  return Promise.resolve({ operator: operatorOf(settings), providers: offeredProviders(settings) });
+  return Promise.resolve({
+    signUp: settings.SIGN_UP,
+    operator: operatorOf(settings),
+    providers: offeredProviders(settings),
+  });
 }
 
 export async function register(call: Call, input: ParsedInputOf<typeof authApi.register>) {
   await call.limiter.spend([SIGN_UPS_PER_ADDRESS, call.address]);
-  const user = await insertUser(call.db, { ...input, passwordHash: await hash(input.password) }, call.now);
+  await assertMaySignUp(call, input.email, input.inviteCode);
+  const user = await insertUser(
+    call.db,
+    { ...input, passwordHash: await hashPassword(input.password) },
+    call.now,
+  );
   if (!user) throw conflict('email_taken', 'An account with this email already exists. Sign in instead.');
-  const { code } = await createCode(call, { purpose: 'address', email: input.email, userId: user.id });
-  deliverLater(call, input.email, letters.confirmAddress(code));
+  const { code, envelope } = await createCode(call, {
+    purpose: 'address',
+    email: input.email,
+    userId: user.id,
+  });
+  deliverLater(call, { ...envelope, ...letters.confirmAddress(code) });
   return startSession(call, user);
 }
 

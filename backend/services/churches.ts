@@ -13,6 +13,8 @@ import {
   updateInviteCode,
 } from '../queries/churches';
 import { admitMember } from '../queries/memberships';
+import { forbidden } from '../refusal';
+import { getMe } from './users';
 
 const CHURCHES_PER_ACCOUNT = { name: 'new-church', tries: 50, minutes: 60 };
 
@@ -32,6 +34,10 @@ export async function newInviteCode(db: Database) {
 
 export async function createChurch(call: UserCall, { name, city }: ParsedInputOf<typeof churchesApi.create>) {
   const { userId, now } = call;
+  if (!(await getMe(call)).mayCreateChurch)
+    throw forbidden(
+      'Here only admins can create a church, and whoever runs this server once they have confirmed their email in Profile.',
+    );
   await call.limiter.spend([CHURCHES_PER_ACCOUNT, userId]);
   return call.db.transaction(async (db) => {
     const inviteCode = await newInviteCode(db);

@@ -26,8 +26,8 @@ export function assertCurrent(
   }
 }
 
-async function assertCover(call: UserCall, key: string) {
-  const { mediaType } = await attachMedia(call, key);
+async function assertCover(call: UserCall, key: string, churchId: string | null) {
+  const { mediaType } = await attachMedia(call, key, churchId);
   if (mediaType !== 'image') throw invalid('A cover must be a jpg or png image.');
 }
 
@@ -43,7 +43,7 @@ function assertPublishable({ visibility, lessonCount, churchId, copiedFrom }: Co
 
 export async function createCourse(call: UserCall, input: ParsedInputOf<typeof coursesApi.create>) {
   const { title, topic, description = '', coverKey = null, churchId = null } = input;
-  if (coverKey) await assertCover(call, coverKey);
+  if (coverKey) await assertCover(call, coverKey, churchId);
   return insertCourse(
     call.db,
     { title, topic, description, coverKey, churchId, authorId: call.userId },
@@ -59,7 +59,8 @@ export function updateCourse(
     assertCurrent('course', course, version);
     const changed = { ...course, ...change };
     assertPublishable(changed);
-    if (changed.coverKey && changed.coverKey !== course.coverKey) await assertCover(call, changed.coverKey);
+    if (changed.coverKey && changed.coverKey !== course.coverKey)
+      await assertCover(call, changed.coverKey, course.churchId);
     return saveCourse(call.db, changed, call.now);
   });
 }

@@ -2,7 +2,7 @@ import { randomBytes, randomInt } from 'node:crypto';
 import { CODE_DIGITS, CODE_MINUTES } from '@pathlamp/domain/auth';
 import { addMinutes } from 'date-fns/addMinutes';
 import type { Call } from '../context';
-import { countTry, saveCode, takeCode } from '../queries/emailedCodes';
+import { countTry, isCodeLive, noteConfirmationSent, saveCode, takeCode } from '../queries/emailedCodes';
 import { Refusal } from '../refusal';
 import { digestOf } from './sessions';
 
@@ -25,13 +25,22 @@ const sealed = (call: Call, errand: Errand, secret: string) => digestOf(call, `$
 export async function createCode(call: Call, errand: Errand) {
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
   const linkKey = randomBytes(16).toString('hex');
-  await saveCode(call.db, {
+  const stored = {
     slot: slotOf(call, errand),
     codeDigest: sealed(call, errand, code),
     linkDigest: sealed(call, errand, linkKey),
     expiresAt: addMinutes(call.now, CODE_MINUTES),
-  });
-  return { code, linkKey };
+  };
+  await saveCode(call.db, stored);
+  const { purpose, email, userId } = errand;
+  const envelope = {
+    to: email,
+    isWanted: () => isCodeLive(call.db, stored, call.clock()),
+    async onSent() {
+      if (purpose === 'address' && userId) await noteConfirmationSent(call.db, userId, email, stored.slot);
+    },
+  };
+  return { code, linkKey, envelope };
 }
 
 /** A code that someone asked for, under the limits on mail. */
@@ -41,19 +50,27 @@ export async function requestCode(call: Call, errand: Errand) {
 }
 
 /**
- * Uses up a code or its link's key, or refuses. Call it outside a transaction, so that a wrong try stays counted.
+ * Uses up a code or its link's key together with the work that it allows, or refuses.
+ * Call it outside a transaction, so that a wrong try stays counted.
  * A key is too long to guess and needs no limit, which is why guessing never shuts the owner out.
  */
-export async function redeemCode(call: Call, errand: Errand, secret: string) {
-  const { db, now } = call;
+export async function withCode<Result>(
+  call: Call,
+  errand: Errand,
+  secret: string,
+  work: (call: Call) => Promise<Result>,
+) {
   const slot = slotOf(call, errand);
-  const mayTry = secret.length > CODE_DIGITS || (await countTry(db, slot, MOST_TRIES, now));
-  if (mayTry && (await takeCode(db, slot, sealed(call, errand, secret), now))) return;
-  throw new Refusal(
-    400,
-    'wrong_code',
-    errand.purpose === 'recovery'
-      ? 'That code is wrong or no longer works. Open the link in the newest email, or ask for a new code.'
-      : 'That code is wrong or no longer works. Check the newest email, or ask for a new code.',
-  );
+  const mayTry = secret.length > CODE_DIGITS || (await countTry(call.db, slot, MOST_TRIES, call.now));
+  return call.db.transaction(async (db) => {
+    if (mayTry && (await takeCode(db, slot, sealed(call, errand, secret), call.now)))
+      return work({ ...call, db });
+    throw new Refusal(
+      400,
+      'wrong_code',
+      errand.purpose === 'recovery'
+        ? 'That code is wrong or no longer works. Open the link in the newest email, or ask for a new code.'
+        : 'That code is wrong or no longer works. Check the newest email, or ask for a new code.',
+    );
+  });
 }

@@ -1,9 +1,23 @@
+import PQueue from 'p-queue';
 import type { UserCall } from '../context';
+import type { Database } from '../platform/database';
 import { claimKey, selectKeyUse, storeReply } from '../queries/idempotency';
 import { conflict, invalid } from '../refusal';
 import { digestOf } from './sessions';
 
 const MAX_KEY_LENGTH = 200;
+
+/** A keyed write holds a connection from start to end, so one person gets only a few at a time. */
+const WRITES_AT_ONCE = 2;
+const writers = new Map<string, PQueue>();
+
+function queueOf(userId: string) {
+  const queue =
+    writers.get(userId) ??
+    new PQueue({ concurrency: WRITES_AT_ONCE }).on('idle', () => writers.delete(userId));
+  writers.set(userId, queue);
+  return queue;
+}
 
 /** Runs a write once per key. The key commits with the write, so a retry waits for it and gets its reply. */
 export function once(
@@ -15,7 +29,7 @@ export function once(
   if (key.length > MAX_KEY_LENGTH)
     throw invalid(`An idempotency key can have at most ${MAX_KEY_LENGTH} characters.`);
   const digest = digestOf(call, JSON.stringify(request));
-  return call.db.transaction(async (db) => {
+  async function writeOrRepeat(db: Database) {
     if (await claimKey(db, call.userId, key, digest, call.now)) {
       const reply = await write({ ...call, db });
       await storeReply(db, call.userId, key, reply);
@@ -26,5 +40,7 @@ export function once(
       throw conflict('key_reused', 'This idempotency key was already used for a different request.');
     }
     return earlier.reply ?? undefined;
-  });
+  }
+
+  return queueOf(call.userId).add(() => call.db.transaction(writeOrRepeat));
 }

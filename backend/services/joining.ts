@@ -15,7 +15,7 @@ import {
 import { forbidden, found } from '../refusal';
 
 const CODES_PER_ACCOUNT = { name: 'invite-account', tries: 10, minutes: 15 };
-const CODES_PER_ADDRESS = { name: 'invite-address', tries: 2000, minutes: 15 };
+export const CODES_PER_ADDRESS = { name: 'invite-address', tries: 2000, minutes: 15 };
 
 /** Runs work that looks up an invite code, under the limits on guessing. */
 function guessingCode<Result>(call: UserCall, work: () => Promise<Result>) {

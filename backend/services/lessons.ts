@@ -1,4 +1,4 @@
-import { needsItsOnlyLesson, ONLY_LESSON_MESSAGE } from '@pathlamp/domain/courses';
+import { type Course, needsItsOnlyLesson, ONLY_LESSON_MESSAGE } from '@pathlamp/domain/courses';
 import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
 import { type lessonsApi, MAX_LESSONS } from '@pathlamp/domain/lessons';
 import { isPlayable } from '@pathlamp/domain/media';
@@ -19,28 +19,39 @@ import { assertCurrent, editingCourse } from './courses';
 import { cleanLessonHtml } from './lessonHtml';
 import { attachMedia } from './media';
 
-type LessonChange = Partial<Pick<LessonContent, 'title' | 'bodyHtml' | 'mediaKey' | 'durationSec'>>;
+type LessonChange = Partial<Pick<LessonContent, 'title' | 'mediaKey' | 'durationSec'>> & {
+  body: Awaited<ReturnType<typeof cleanBody>>;
+};
 
 const NO_MEDIA = { mediaKey: null, mediaType: 'none', mediaBytes: 0, durationSec: null } as const;
 const BLANK: LessonContent = { title: '', bodyHtml: '', textLength: 0, ...NO_MEDIA };
 
-async function mediaFields(call: UserCall, mediaKey: string | null) {
+/** A text this short is cleaned sooner than it is handed to another thread. */
+const SHORT_HTML = 8000;
+
+async function cleanBody({ workers }: UserCall, html: string | undefined) {
+  if (html === undefined) return undefined;
+  return html.length <= SHORT_HTML ? cleanLessonHtml(html) : workers.run('cleanLessonHtml', html);
+}
+
+async function mediaFields(call: UserCall, mediaKey: string | null, churchId: string | null) {
   if (!mediaKey) return NO_MEDIA;
-  const { mediaType, bytes, durationSec } = await attachMedia(call, mediaKey);
+  const { mediaType, bytes, durationSec } = await attachMedia(call, mediaKey, churchId);
   return { mediaKey, mediaType, mediaBytes: bytes, durationSec };
 }
 
 async function applyChange(
   call: UserCall,
+  { churchId }: Course,
   lesson: LessonContent,
   change: LessonChange,
 ): Promise<LessonContent> {
-  const { title = lesson.title, bodyHtml, mediaKey = lesson.mediaKey } = change;
+  const { title = lesson.title, body, mediaKey = lesson.mediaKey } = change;
   const changed = {
     ...lesson,
     title,
-    ...(bodyHtml !== undefined && cleanLessonHtml(bodyHtml)),
-    ...(mediaKey !== lesson.mediaKey && (await mediaFields(call, mediaKey))),
+    ...body,
+    ...(mediaKey !== lesson.mediaKey && (await mediaFields(call, mediaKey, churchId))),
   };
   const { durationSec = changed.durationSec } = change;
   return { ...changed, durationSec: (isPlayable(changed.mediaType) && durationSec) || null };
@@ -50,29 +61,39 @@ export async function getLesson({ db }: UserCall, { lessonId }: { lessonId: stri
   return found(await selectLesson(db, lessonId), 'Lesson');
 }
 
-export function addLesson(outer: UserCall, { courseId, ...fields }: ParsedInputOf<typeof lessonsApi.create>) {
-  return editingCourse(outer, courseId, async (call, { lessonCount }) => {
+export async function addLesson(
+  outer: UserCall,
+  { courseId, ...fields }: ParsedInputOf<typeof lessonsApi.create>,
+) {
+  const body = await cleanBody(outer, fields.bodyHtml);
+  return editingCourse(outer, courseId, async (call, course) => {
+    const { lessonCount } = course;
     if (lessonCount >= MAX_LESSONS) throw invalid(`A course can have at most ${MAX_LESSONS} lessons.`);
     const lesson = await insertLesson(
       call.db,
       courseId,
       lessonCount + 1,
-      await applyChange(call, BLANK, fields),
+      await applyChange(call, course, BLANK, { ...fields, body }),
     );
     await recountCourse(call.db, courseId, call.now);
     return lesson;
   });
 }
 
-export function updateLesson(
+export async function updateLesson(
   outer: UserCall,
   input: ParsedInputOf<typeof lessonsApi.update>,
   { courseId }: CourseStanding,
 ) {
-  return editingCourse(outer, courseId, async (call) => {
+  const body = await cleanBody(outer, input.bodyHtml);
+  return editingCourse(outer, courseId, async (call, course) => {
     const lesson = await getLesson(call, input);
     assertCurrent('lesson', lesson, input.version);
-    const saved = await saveLesson(call.db, lesson.id, await applyChange(call, lesson, input));
+    const saved = await saveLesson(
+      call.db,
+      lesson.id,
+      await applyChange(call, course, lesson, { ...input, body }),
+    );
     await recountCourse(call.db, courseId, call.now);
     return saved;
   });

@@ -9,11 +9,11 @@ import { smallCopyOf } from '../platform/mediaStore';
 import { markAttached } from '../queries/media';
 import { found, notFound, Refusal } from '../refusal';
 import { identifyMedia } from './mediaFormat';
-import { discardUpload, registerMedia } from './mediaStorage';
+import { discardUpload, registerMedia, type UploadCall } from './mediaStorage';
 import { assertMayAttach } from './permissions';
 
 /** `files` maps each name in the store to the scratch file that takes it. */
-async function keep(call: UserCall, media: UploadedMedia, files: Record<string, string>) {
+async function keep(call: UploadCall, media: UploadedMedia, files: Record<string, string>) {
   await registerMedia(call, media);
   try {
     for (const [name, file] of Object.entries(files)) await call.mediaStore.keep(file, name);
@@ -24,7 +24,7 @@ async function keep(call: UserCall, media: UploadedMedia, files: Record<string, 
   return media;
 }
 
-export async function storeUpload(call: UserCall, file: string) {
+export async function storeUpload(call: UploadCall, file: string) {
   const { extension, ...facts } = await identifyMedia(file);
   const key = `${randomUUID()}.${extension}`;
   if (facts.mediaType === 'video') await eraseMp4Location(file);
@@ -51,9 +51,9 @@ export function locateMedia(
 }
 
 /** Someone else's file is refused in the same words as one that an old draft has outlived. */
-export async function attachMedia(call: UserCall, key: string) {
+export async function attachMedia(call: UserCall, key: string, churchId: string | null) {
   try {
-    await assertMayAttach(call, key);
+    await assertMayAttach(call, key, churchId);
     return found(await markAttached(call.db, key), 'File');
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;

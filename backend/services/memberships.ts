@@ -1,4 +1,5 @@
-import type { ContactSharing, Role } from '@pathlamp/domain/churches';
+import type { churchesApi, ContactSharing, Role } from '@pathlamp/domain/churches';
+import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
 import { id } from '@pathlamp/domain/fields';
 import * as z from 'zod';
 import type { UserCall } from '../context';
@@ -17,6 +18,7 @@ import {
   updateRole,
 } from '../queries/memberships';
 import { conflict, found, notFound } from '../refusal';
+import { regenerateInviteCode } from './churches';
 import { pageOf, readCursor } from './paging';
 
 const PAGE_SIZE = 30;
@@ -48,10 +50,15 @@ export function changeRole(call: UserCall, { role, ...member }: MemberKey & { ro
 }
 
 /** Leaving, when the member is the caller; otherwise a removal, which only an admin can undo. */
-export function removeMember(call: UserCall, member: MemberKey) {
+export function removeMember(
+  call: UserCall,
+  { renewCode, ...member }: ParsedInputOf<typeof churchesApi.removeMember>,
+) {
+  const removed = member.userId !== call.userId;
   return call.db.transaction(async (db) => {
     const { closesChurch } = await guardLastAdmin(db, member, 'gone');
-    await endMembership(db, member, member.userId !== call.userId, call.now);
+    if (removed && renewCode) await regenerateInviteCode({ ...call, db }, member);
+    await endMembership(db, member, removed, call.now);
     if (!closesChurch) return;
     await closeChurch(db, member.churchId, call.now);
     await archiveChurchCourses(db, member.churchId, call.now);

@@ -1,5 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
 import type { User } from '@pathlamp/domain/users';
+import pLimit from 'p-limit';
 import type { Call } from '../context';
 import { lockCredentials, selectCredentials } from '../queries/users';
 import { Refusal } from '../refusal';
@@ -7,6 +8,11 @@ import { Refusal } from '../refusal';
 // Loose per address, because a whole congregation shares one Wi-Fi.
 const PASSWORDS_PER_ADDRESS = { name: 'password-address', tries: 1000, minutes: 15 };
 const PASSWORDS_PER_ACCOUNT = { name: 'password-account', tries: 10, minutes: 15 };
+
+// Hashing shares Node's four helper threads with photos and with reading files, so it may take only two.
+const hashing = pLimit(2);
+
+export const hashPassword = (password: string) => hashing(() => hash(password));
 
 /** Runs work in a transaction, if the password is the account's and for as long as it stays so. */
 export async function withPassword<Result>(
@@ -24,7 +30,9 @@ export async function withPassword<Result>(
     ],
     async () => {
       // Hashing for an unknown address too keeps the reply's timing from revealing who has an account.
-      const matches = stored ? await verify(stored, password) : await hash(password).then(() => false);
+      const matches = stored
+        ? await hashing(() => verify(stored, password))
+        : await hashPassword(password).then(() => false);
       if (!matches) throw mismatch;
     },
   );

@@ -111,10 +111,14 @@ async function mediaViewer({ db, userId }: UserCall, { key }: { key: string }) {
   if (!admitted && !(await ownsMedia(db, userId, key))) throw notFound('File');
 }
 
-/** An editor may attach their own uploads, and the media of any course that they can edit. */
-export async function assertMayAttach({ db, userId }: UserCall, key: string) {
+/**
+ * An editor may attach their own uploads, and the files of the same church's courses or, outside a church, of their
+ * own. A church's file in any other course would stay theirs after they had left.
+ */
+export async function assertMayAttach({ db, userId }: UserCall, key: string, churchId: string | null) {
   if (await ownsMedia(db, userId, key)) return;
-  found((await selectMediaStandings(db, userId, key)).find(mayEdit), 'File');
+  const uses = await selectMediaStandings(db, userId, key);
+  if (!uses.some((course) => course.churchId === churchId && mayEdit(course))) throw notFound('File');
 }
 
 const open = () => Promise.resolve();

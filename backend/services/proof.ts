@@ -7,8 +7,9 @@ import { lockIdentityOwner } from '../queries/identities';
 import { markSessionProven } from '../queries/sessions';
 import { selectUser } from '../queries/users';
 import { invalid, Refusal } from '../refusal';
-import { deliver, letters } from './accountMail';
-import { redeemCode, requestCode } from './emailedCodes';
+import { letters } from './accountMail';
+import { requestCode, withCode } from './emailedCodes';
+import { deliver } from './mailDelivery';
 import { withPassword } from './passwords';
 import { readIdToken, spendIdToken } from './providers';
 
@@ -28,8 +29,8 @@ export async function ownEmail({ db, userId }: UserCall) {
 
 export async function sendProofCode(call: UserCall) {
   const email = await ownEmail(call);
-  const { code } = await requestCode(call, { purpose: 'proof', email, userId: call.userId });
-  await deliver(call, email, letters.proof(code));
+  const { code, envelope } = await requestCode(call, { purpose: 'proof', email, userId: call.userId });
+  await deliver(call, { ...envelope, ...letters.proof(code) });
   return { email };
 }
 
@@ -47,8 +48,13 @@ export async function prove(
   const accept = ({ db }: Pick<UserCall, 'db'>) => markSessionProven(db, call.tokenDigest, call.now);
   if (password) return withPassword(call, { email: await ownEmail(call), password }, accept);
   if (code)
-    await redeemCode(call, { purpose: 'proof', email: await ownEmail(call), userId: call.userId }, code);
-  else if (answer) await checkAnswer(call, answer);
-  else throw invalid('Enter your password or an emailed code.');
+    return withCode(
+      call,
+      { purpose: 'proof', email: await ownEmail(call), userId: call.userId },
+      code,
+      accept,
+    );
+  if (!answer) throw invalid('Enter your password or an emailed code.');
+  await checkAnswer(call, answer);
   return accept(call);
 }

@@ -109,7 +109,13 @@ const claims = z.object({
   nonce: z.string(),
   email: email.optional().catch(undefined),
   email_verified: z.union([z.boolean(), z.stringbool()]).catch(false),
+  hd: z.string().optional().catch(undefined),
 });
+
+/** Google checks an address elsewhere only once, and it may have changed hands since. `hd` says that Google hosts it. */
+function vouchesForEmail(provider: Provider, { email = '', email_verified, hd }: z.output<typeof claims>) {
+  return email_verified && (provider !== 'google' || Boolean(hd) || /@(gmail|googlemail)\.com$/.test(email));
+}
 
 function badToken(provider: Provider) {
   return new Refusal(
@@ -152,7 +158,7 @@ export async function readIdToken(call: Call, { provider, idToken, nonce }: Prov
     provider,
     subject: data.sub,
     email: data.email,
-    emailVerified: data.email_verified,
+    emailVerified: vouchesForEmail(provider, data),
     nonce: data.nonce,
     expiresAt: new Date(data.exp * 1000),
   };

@@ -1,16 +1,24 @@
 import { createHmac, randomBytes } from 'node:crypto';
 import type { SignedIn } from '@pathlamp/domain/auth';
+import type { ErrorDetails } from '@pathlamp/domain/endpoint';
 import type { User } from '@pathlamp/domain/users';
 import { addDays } from 'date-fns/addDays';
 import { SignJWT } from 'jose/jwt/sign';
 import type { Call, Session, UserCall } from '../context';
-import { deleteSession, deleteSessionsOf, insertSession, selectSession } from '../queries/sessions';
+import {
+  deleteSession,
+  deleteSessionsOf,
+  insertSession,
+  selectSession,
+  wasAccountDeleted,
+} from '../queries/sessions';
 import { lockCredentials } from '../queries/users';
-import { Refusal } from '../refusal';
+import { found, Refusal } from '../refusal';
 
 const SESSION_DAYS = 730;
 
-const signedOut = () => new Refusal(401, 'signed_out', 'Please sign in again.');
+const signedOut = (details?: ErrorDetails) =>
+  new Refusal(401, 'signed_out', 'Please sign in again.', details);
 
 /** Keyed, so that the database alone gives nothing away and a new SECRET_KEY voids every digest. */
 export function digestOf({ settings }: Pick<Call, 'settings'>, text: string) {
@@ -30,11 +38,22 @@ export async function startSession(call: Call, user: User): Promise<SignedIn> {
   return { token, user };
 }
 
+export async function liveSession({ db, now }: Call, tokenDigest: Buffer): Promise<Session> {
+  const session = await selectSession(db, tokenDigest, now);
+  if (session) return session;
+  throw signedOut((await wasAccountDeleted(db, tokenDigest)) ? { accountDeleted: true } : undefined);
+}
+
 /** Finding the whole token's digest proves that we issued it, so its signature needs no second check. */
-export async function authenticate(call: Call, token: string | undefined): Promise<Session> {
-  const session = token && (await selectSession(call.db, digestOf(call, token), call.now));
-  if (!session) throw signedOut();
-  return session;
+export function authenticate(call: Call, token: string | undefined) {
+  if (!token) throw signedOut();
+  return liveSession(call, digestOf(call, token));
+}
+
+/** A token's signature is the keyed digest of the rest of it. */
+export function revokeSession(call: Call, { unsignedToken }: { unsignedToken: string }) {
+  const signature = digestOf(call, unsignedToken).toString('base64url');
+  return deleteSession(call.db, digestOf(call, `${unsignedToken}.${signature}`));
 }
 
 export function endSession({ db, tokenDigest }: UserCall) {
@@ -48,8 +67,8 @@ export function whileSignedIn<Result>(
 ) {
   return call.db.transaction(async (db) => {
     const account = await lockCredentials(db, { userId: call.userId });
-    if (!account || !(await selectSession(db, call.tokenDigest, call.now))) throw signedOut();
-    return change({ ...call, db }, account.user);
+    await liveSession({ ...call, db }, call.tokenDigest);
+    return change({ ...call, db }, found(account, 'Account').user);
   });
 }
 

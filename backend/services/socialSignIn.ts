@@ -1,17 +1,25 @@
-import { type authApi, PROOF_NEEDED, PROVIDER_NAMES, type ProviderAnswer } from '@pathlamp/domain/auth';
+import {
+  type authApi,
+  PROOF_NEEDED,
+  PROVIDER_NAMES,
+  type ProviderAnswer,
+  type SignedIn,
+} from '@pathlamp/domain/auth';
 import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
 import type { User } from '@pathlamp/domain/users';
 import type { Call } from '../context';
 import { insertIdentity, lockIdentityOwner } from '../queries/identities';
 import { insertUser, lockCredentials, selectUser, setVerifiedEmail } from '../queries/users';
 import { conflict, found, invalid } from '../refusal';
-import { deliver, letters } from './accountMail';
+import { letters } from './accountMail';
 import { keepAppleAccess } from './appleAccess';
-import { redeemCode, requestCode } from './emailedCodes';
+import { requestCode, withCode } from './emailedCodes';
+import { deliver } from './mailDelivery';
 import { withPassword } from './passwords';
 import { type IdToken, readIdToken, spendIdToken } from './providers';
 import { claimAccount } from './recovery';
 import { startSession } from './sessions';
+import { assertMaySignUp } from './signUp';
 
 type SocialInput = ParsedInputOf<typeof authApi.social>;
 
@@ -28,19 +36,21 @@ function enter(outer: Call, token: IdToken, choose: (call: Call) => Promise<User
   });
 }
 
-async function claimOrCreate(call: Call, email: string) {
-  await insertUser(call.db, { email }, call.now);
-  return claimAccount(call, email);
+/** Gives nothing if the address has an account. A refusal rolls the new one back. */
+async function createUser(call: Call, email: string | undefined, inviteCode: string | undefined) {
+  const created = await insertUser(call.db, { email }, call.now);
+  if (created) await assertMaySignUp(call, email, inviteCode);
+  return created;
 }
 
 /**
  * An address that the provider hasn't verified needs proof whether or not it has an account, so that the
  * refusal reveals nothing. It also rolls back the spending of the token, which can come again with a proof.
  */
-async function onProvidersWord(call: Call, email: string, verified: boolean) {
+async function onProvidersWord(call: Call, email: string, verified: boolean, inviteCode: string | undefined) {
   if (!verified)
     throw conflict(PROOF_NEEDED, `Confirm that ${email} is yours. You only need to do this once.`);
-  const created = await insertUser(call.db, { email }, call.now);
+  const created = await createUser(call, email, inviteCode);
   if (created) return setVerifiedEmail(call.db, created.id, email, call.now);
   const account = await lockCredentials(call.db, { email });
   if (account?.user.emailVerified) return account.user;
@@ -50,9 +60,9 @@ async function onProvidersWord(call: Call, email: string, verified: boolean) {
   );
 }
 
-async function admit(outer: Call, token: IdToken, { password, code }: SocialInput) {
+function admit(outer: Call, token: IdToken, { password, code, inviteCode }: SocialInput): Promise<SignedIn> {
   const { email, emailVerified } = token;
-  if (!email) return enter(outer, token, ({ db, now }) => insertUser(db, {}, now));
+  if (!email) return enter(outer, token, (call) => createUser(call, undefined, inviteCode));
   if (password) {
     return withPassword(outer, { email, password }, (call, user) =>
       enter(call, token, async ({ db, now }) =>
@@ -60,9 +70,17 @@ async function admit(outer: Call, token: IdToken, { password, code }: SocialInpu
       ),
     );
   }
-  if (!code) return enter(outer, token, (call) => onProvidersWord(call, email, emailVerified));
-  await redeemCode(outer, { purpose: 'linking', email }, code);
-  return enter(outer, token, (call) => claimOrCreate(call, email));
+  if (!code) return enter(outer, token, (call) => onProvidersWord(call, email, emailVerified, inviteCode));
+  return withCode(outer, { purpose: 'linking', email }, code, async (proven) => {
+    let passwordErased: true | undefined;
+    const signedIn = await enter(proven, token, async (call) => {
+      await createUser(call, email, inviteCode);
+      const claimed = await claimAccount(call, email);
+      passwordErased = claimed.passwordErased || undefined;
+      return claimed.user;
+    });
+    return { ...signedIn, passwordErased };
+  });
 }
 
 export async function signInWithProvider(call: Call, input: SocialInput) {
@@ -77,7 +95,7 @@ export async function sendLinkingCode(call: Call, answer: ProviderAnswer) {
   const { email } = await readIdToken(call, answer);
   const provider = PROVIDER_NAMES[answer.provider];
   if (!email) throw invalid(`${provider} didn’t share an email address.`);
-  const { code } = await requestCode(call, { purpose: 'linking', email });
-  await deliver(call, email, letters.linking(code, provider));
+  const { code, envelope } = await requestCode(call, { purpose: 'linking', email });
+  await deliver(call, { ...envelope, ...letters.linking(code, provider) });
   return { email };
 }

@@ -1,8 +1,7 @@
 import type { AddressInfo } from 'node:net';
-import { startServer } from '../../backend/server';
-import { readSettings } from '../../backend/settings';
 import { startMailReceiver } from '../mailReceiver';
 import { LOOPBACK } from '../network';
+import { startSourceServer } from '../sourceServer';
 import { register } from './actions';
 import { startHillside } from './hillside';
 import { INVITE_CODE } from './people';
@@ -15,14 +14,15 @@ const FOUNDED_DAYS_AGO = 90;
 export async function seedSample(environment: Record<string, string>) {
   const timeline = createTimeline(new Date());
   const unread = await startMailReceiver(() => undefined);
-  const settings = readSettings({
+  const settings = {
     ...environment,
     SMTP_URL: unread.url,
+    SIGN_UP: 'open',
     HOST: LOOPBACK,
     PORT: '0',
     LOG_LEVEL: 'error',
-  });
-  const server = await startServer(settings, { clock: timeline.clock });
+  };
+  const server = await startSourceServer(settings, { clock: timeline.clock });
   const origin = `http://${LOOPBACK}:${(server.http.address() as AddressInfo).port}`;
 
   timeline.at(FOUNDED_DAYS_AGO, async () => {
@@ -33,7 +33,11 @@ export async function seedSample(environment: Record<string, string>) {
   try {
     await timeline.play();
     const { db } = server.services;
-    await db.run('UPDATE users SET email_verified_at = created_at');
+    await db.run(
+      `UPDATE users SET email_verified_at = created_at,
+         shows_name_globally = CASE WHEN display_name <> ALL($1) THEN display_name <> ALL($2) END`,
+      [['Tomás Herrera', 'Priya Nair', 'Frank Holloway'], ['Amir Hosseini']],
+    );
     await db.run(`UPDATE churches SET invite_code = $1 WHERE name = 'Riverside Chapel'`, [INVITE_CODE]);
   } finally {
     await server.stop();

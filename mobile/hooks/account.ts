@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { type Account, openAccount } from '@/services/account';
+import { eraseFromDevice } from '@/services/account/erase';
 import { openShelf } from '@/services/deviceStore';
 import { openDeviceFiles } from '@/services/library/openDeviceFiles';
 import { reportContact } from '@/stores/connection';
@@ -45,7 +46,13 @@ export function useOpenAccount(userId: string) {
       clock: () => new Date(),
       session: {
         token: () => tokenOf(userId),
-        onTokenRefused: (token) => endSession(token, 'server'),
+        onTokenRefused(token, { details: { accountDeleted } }) {
+          if (!endSession(token, accountDeleted ? 'deletion' : 'server')) return;
+          void opened.then(async (account) => {
+            await account.forgetContent();
+            if (accountDeleted) await eraseFromDevice(userId);
+          });
+        },
         onContact: reportContact,
       },
     });

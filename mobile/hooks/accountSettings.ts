@@ -1,12 +1,16 @@
 import { accountApi } from '@pathlamp/domain/account';
 import type { Proof, Provider } from '@pathlamp/domain/auth';
+import type { InputOf } from '@pathlamp/domain/endpoint';
 import { usersApi } from '@pathlamp/domain/users';
 import { useMutation } from '@tanstack/react-query';
 import { eraseFromDevice } from '@/services/account/erase';
+import { refresh } from '@/services/account/queries';
+import { Unreachable } from '@/services/errors';
+import { endSession, useSessionStore } from '@/stores/session';
+import { isMailFailure } from './auth';
 import { useChangeMe } from './me';
 import { KEEP_ALWAYS, useRead, useWrite } from './requests';
 import { useAccount, useServices } from './services';
-import { useSignOut } from './signOut';
 
 export function useAccountDetails() {
   return useRead(accountApi.details, {}, { keep: KEEP_ALWAYS, staleTime: 0 });
@@ -30,19 +34,40 @@ export function useProof(onProven: () => void) {
   };
 }
 
-export function useSendEmailCode(onSent?: (email: string) => void) {
-  return useWrite(accountApi.sendEmailCode, { onSuccess: (_reply, { email }) => onSent?.(email) });
+/** A code is also awaited when its mail has been held up. */
+export function useSendEmailCode(onAwaited?: (email: string) => void) {
+  const { call, queryClient } = useAccount();
+  return useMutation({
+    mutationFn: (input: { email: string }) => call(accountApi.sendEmailCode, input),
+    async onSettled(_reply, error, { email }) {
+      if (error && !isMailFailure(error)) return;
+      await refresh(queryClient, [accountApi.details]);
+      onAwaited?.(email);
+    },
+  });
 }
 
 export function useConfirmEmail(onConfirmed: () => void) {
+  const { call, queryClient } = useAccount();
   const changeMe = useChangeMe();
-  return useWrite(accountApi.confirmEmail, {
-    refreshes: [usersApi.me],
+  return useMutation({
+    mutationFn: (input: InputOf<typeof accountApi.confirmEmail>) =>
+      call(accountApi.confirmEmail, input).catch(async (error: Error) => {
+        // The code may have been used up by a try whose reply was lost.
+        const { user } = await call(usersApi.me, {});
+        if (user.emailVerified && user.email === input.email) return user;
+        throw error;
+      }),
     onSuccess(user) {
       changeMe((me) => ({ ...me, user }));
       onConfirmed();
+      void refresh(queryClient, [usersApi.me, accountApi.details]);
     },
   });
+}
+
+export function useUnlinkProvider(onSuccess: () => void) {
+  return useWrite(accountApi.unlinkProvider, { refreshes: [accountApi.details], onSuccess });
 }
 
 export function useSetPassword(onSuccess: () => void) {
@@ -58,13 +83,16 @@ export function useFetchPersonalData() {
   return async () => JSON.stringify(await account.call(accountApi.data, {}), null, 2);
 }
 
-export function useDeleteAccount(onDeleted: () => void) {
-  const { userId } = useAccount();
-  const signOut = useSignOut();
-  return useWrite(accountApi.remove, {
+export function useDeleteAccount() {
+  const { call, userId, forgetContent } = useAccount();
+  const token = useSessionStore(({ session }) => session?.token ?? '');
+  return useMutation({
+    mutationFn: () => call(accountApi.remove, {}),
+    // If only the reply was lost, this or any later request is told that the account is gone.
+    retry: (failures, error) => error instanceof Unreachable && failures < 1,
     async onSuccess() {
-      onDeleted();
-      await Promise.all([signOut(), eraseFromDevice(userId)]);
+      endSession(token, 'deletion');
+      await Promise.all([forgetContent(), eraseFromDevice(userId)]);
     },
   });
 }

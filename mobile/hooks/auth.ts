@@ -1,19 +1,41 @@
-import { type Proof, PROOF_NEEDED, type Provider, type ProviderAnswer } from '@pathlamp/domain/auth';
+import {
+  type authApi,
+  INVITE_NEEDED,
+  MAIL_FAILED,
+  type Proof,
+  PROOF_NEEDED,
+  type Provider,
+  type SignedIn,
+} from '@pathlamp/domain/auth';
+import type { InputOf } from '@pathlamp/domain/endpoint';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { isRefusal, type Refused } from '@/services/errors';
-import { startSession } from '@/stores/session';
+import { inviteCodeIn, setDestination, startSession, waitingLink } from '@/stores/session';
 import { useServices } from './services';
 
 export function needsProof(error: unknown): error is Refused {
   return isRefusal(error, PROOF_NEEDED);
 }
 
+export const isMailFailure = (error: unknown) => isRefusal(error, MAIL_FAILED);
+
 export function useAbout() {
   return useQuery({ queryKey: ['about'], queryFn: useServices().signIn.about, staleTime: 60_000 });
 }
 
+/** Someone who needed an invite code to make an account goes on to join its church. */
+function enter(signedIn: SignedIn, inviteCode: string | undefined) {
+  if (inviteCode && !signedIn.user.displayName) setDestination(`/join/${inviteCode}`);
+  startSession(signedIn);
+}
+
 export function useEmailSignIn(mode: 'logIn' | 'register') {
-  return useMutation({ mutationFn: useServices().signIn[mode], onSuccess: startSession });
+  const { signIn } = useServices();
+  return useMutation({
+    mutationFn: async (input: InputOf<typeof authApi.register>) =>
+      enter(await signIn[mode](input), input.inviteCode),
+  });
 }
 
 export function useRecovery() {
@@ -24,35 +46,43 @@ export function useRecovery() {
   };
 }
 
-/** A provider's answer that the server accepts only with a proof, and its words for why. */
-export interface Unproven {
-  answer: ProviderAnswer;
-  message: string;
+type SocialInput = InputOf<typeof authApi.social>;
+
+/** A provider's answer that the server accepts only with a proof or an invite code. */
+export interface HeldSignIn {
+  input: SocialInput;
+  refusal: Refused;
 }
 
 export function useSocialSignIn() {
   const { signIn } = useServices();
-  return useMutation({
-    async mutationFn(provider: Provider): Promise<Unproven | null> {
+  const [held, setHeld] = useState<HeldSignIn>();
+
+  async function attempt(input: SocialInput) {
+    try {
+      enter(await signIn.social(input), input.inviteCode);
+    } catch (refusal) {
+      const asksForMore = needsProof(refusal) || isRefusal(refusal, INVITE_NEEDED);
+      if (!asksForMore || refusal.code === held?.refusal.code) throw refusal;
+      setHeld({ input, refusal });
+    }
+  }
+
+  const ask = useMutation({
+    async mutationFn(provider: Provider) {
       const answer = await signIn.askProvider(provider);
-      if (!answer) return null;
-      try {
-        startSession(await signIn.social(answer));
-        return null;
-      } catch (error) {
-        if (needsProof(error)) return { answer, message: error.message };
-        throw error;
-      }
+      if (answer) await attempt({ ...answer, inviteCode: inviteCodeIn(waitingLink()) });
     },
   });
+  return { ask, held, attempt, cancel: () => setHeld(undefined) };
 }
 
-export function useLinking(answer: ProviderAnswer) {
+export function useLinking({ input }: HeldSignIn, attempt: (input: SocialInput) => Promise<void>) {
   const { signIn } = useServices();
   return {
-    sendCode: useMutation({ mutationFn: () => signIn.sendLinkingCode(answer) }),
+    sendCode: useMutation({ mutationFn: () => signIn.sendLinkingCode(input) }),
     prove: useMutation({
-      mutationFn: (proof: Proof) => signIn.social({ ...answer, ...proof }).then(startSession),
+      mutationFn: (more: Proof & { inviteCode?: string }) => attempt({ ...input, ...more }),
     }),
   };
 }

@@ -1,4 +1,5 @@
 import { churchesApi } from '@pathlamp/domain/churches';
+import { groupsApi } from '@pathlamp/domain/groups';
 import { trackingApi } from '@pathlamp/domain/tracking';
 import { usersApi } from '@pathlamp/domain/users';
 import { keyOf, refresh } from '@/services/account/queries';
@@ -79,7 +80,7 @@ export function useChangeRole() {
 
 export function useRemoveMember() {
   return useWrite(churchesApi.removeMember, {
-    refreshes: [...Object.values(trackingApi), churchesApi.removedMembers],
+    refreshes: [...Object.values(trackingApi), churchesApi.removedMembers, churchesApi.get, groupsApi.get],
   });
 }
 

@@ -1,4 +1,5 @@
 import { leads, type Membership } from '@pathlamp/domain/churches';
+import { leaderboardApi } from '@pathlamp/domain/leaderboard';
 import { type Me, usersApi } from '@pathlamp/domain/users';
 import { useQuery } from '@tanstack/react-query';
 import { keyOf } from '@/services/account/queries';
@@ -27,7 +28,7 @@ export function useChangeMe() {
 export function useUpdateMe() {
   const changeMe = useChangeMe();
   return useWrite(usersApi.update, {
-    refreshes: [usersApi.me],
+    refreshes: [usersApi.me, leaderboardApi.get],
     onSuccess: (user) => changeMe((me) => ({ ...me, user })),
   });
 }

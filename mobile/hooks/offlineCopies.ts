@@ -26,6 +26,14 @@ function catchUp(account: Account, { continueLearning, certificateCount }: Home)
     if (current) keepLessons(account, copy);
     else void queryClient.prefetchQuery({ ...options, staleTime: 0 });
   }
+  // An open course that Home no longer lists was finished elsewhere, or has closed to this person.
+  for (const [, copy] of queryClient.getQueriesData<CourseDetail>({ queryKey: [coursesApi.get.path] })) {
+    if (
+      copy?.enrollment?.status === 'active' &&
+      !continueLearning.some(({ courseId }) => courseId === copy.id)
+    )
+      void queryClient.prefetchQuery(courseOptions(account, copy.id));
+  }
   const certificates = readOptions(account, certificatesApi.list, {}, { keep: KEEP_ALWAYS, staleTime: 0 });
   const held = queryClient.getQueryData(certificates.queryKey)?.items.length ?? 0;
   if (certificateCount > held) void queryClient.prefetchQuery(certificates);

@@ -3,7 +3,7 @@ import {
   mediaApi,
   type MediaKind,
   problemWithFile,
-  STORAGE_FULL_MESSAGE,
+  storageFullMessage,
   type UploadedMedia,
 } from '@pathlamp/domain/media';
 import { useEffect, useRef, useState } from 'react';
@@ -50,9 +50,8 @@ export function useUpload(onUploaded: (attachment: Attachment) => void) {
     try {
       const problem = problemWithFile(file);
       if (problem) throw new Refused(400, 'invalid', problem);
-      if (!hasRoom(await account.call(mediaApi.storage, {}), file.bytes)) {
-        throw new Refused(413, 'storage_full', STORAGE_FULL_MESSAGE);
-      }
+      const storage = await account.call(mediaApi.storage, {});
+      if (!hasRoom(storage, file.bytes)) throw new Refused(413, 'storage_full', storageFullMessage(storage));
       const uploaded = await account.withToken((token) => media.upload(file, token, { signal, onProgress }));
       if (!signal.aborted) onUploaded({ ...uploaded, name: file.name });
       report(IDLE);

@@ -1,4 +1,4 @@
-import { API_HEADER, type ErrorReply } from '@pathlamp/domain/endpoint';
+import { API_HEADER, type ErrorDetails, type ErrorReply } from '@pathlamp/domain/endpoint';
 import { t } from '@/locales';
 
 /** A failure whose message is fit to show. */
@@ -23,6 +23,7 @@ export class Refused extends Explained {
     readonly status: number,
     readonly code: string,
     message: string,
+    readonly details: ErrorDetails = {},
   ) {
     super(message);
   }
@@ -47,5 +48,5 @@ export function checkReply({ status, headers, data }: { status: number; headers:
   if (!Object.keys(headers).some((name) => name.toLowerCase() === API_HEADER)) throw new Unreachable();
   if (status < 400) return;
   const error = (data as Partial<ErrorReply> | null)?.error;
-  throw error ? new Refused(status, error.code, error.message) : new Unreachable();
+  throw error ? new Refused(status, error.code, error.message, error) : new Unreachable();
 }

@@ -2,6 +2,7 @@ import { authApi, type Provider, type ProviderAnswer } from '@pathlamp/domain/au
 import type { InputOf, ReplyOf } from '@pathlamp/domain/endpoint';
 import type { Api } from './api';
 import { askProvider } from './askProvider';
+import { isRefusal, Unreachable } from './errors';
 
 type AuthApi = typeof authApi;
 type Request<Name extends keyof AuthApi> = (input: InputOf<AuthApi[Name]>) => Promise<ReplyOf<AuthApi[Name]>>;
@@ -10,7 +11,7 @@ export interface SignIn {
   about: () => Promise<ReplyOf<AuthApi['about']>>;
   register: Request<'register'>;
   logIn: Request<'logIn'>;
-  logOut: (token: string) => Promise<void>;
+  revoke: Request<'revoke'>;
   sendRecoveryCode: Request<'sendRecoveryCode'>;
   recover: Request<'recover'>;
   askProvider: (provider: Provider) => Promise<ProviderAnswer | null>;
@@ -19,13 +20,24 @@ export interface SignIn {
 }
 
 export function createSignIn(api: Api, origin: string): SignIn {
+  let unanswered: string | undefined;
+
+  /** A reply that was lost, now or on the last try, may have been a success. Then the new password works. */
+  const orSignIn =
+    ({ email, password }: InputOf<AuthApi['logIn']>) =>
+    (error: Error) => {
+      if (error instanceof Unreachable) unanswered = email;
+      if (unanswered !== email && !isRefusal(error, 'wrong_code')) throw error;
+      return api.call(authApi.logIn, { email, password }).catch(() => Promise.reject(error));
+    };
+
   return {
     about: () => api.call(authApi.about, {}),
-    register: (input) => api.call(authApi.register, input),
+    register: (input) => api.call(authApi.register, input).catch(orSignIn(input)),
     logIn: (input) => api.call(authApi.logIn, input),
-    logOut: (token) => api.call(authApi.logOut, {}, { token }),
+    revoke: (input) => api.call(authApi.revoke, input),
     sendRecoveryCode: (input) => api.call(authApi.sendRecoveryCode, input),
-    recover: (input) => api.call(authApi.recover, input),
+    recover: (input) => api.call(authApi.recover, input).catch(orSignIn(input)),
     askProvider: (provider) => askProvider(origin, provider),
     social: (input) => api.call(authApi.social, input),
     sendLinkingCode: (input) => api.call(authApi.sendLinkingCode, input),

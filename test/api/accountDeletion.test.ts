@@ -175,3 +175,24 @@ test('deletion revokes the app’s access to an Apple ID, under a secret signed 
     verify('sha256', Buffer.from(`${header}.${payload}`), key, Buffer.from(signature, 'base64url')),
   ).toBe(true);
 });
+
+test('requests that cross a deletion, or repeat it, are told that the account is gone', async () => {
+  const church = await world.church();
+  const ruth = await church.member();
+  const requests = () => [
+    ruth.send('PATCH', '/me', { displayName: 'Ruth A.' }),
+    ruth.send('GET', '/me'),
+    ruth.send('GET', '/home'),
+  ];
+  let deleted = false;
+  const deletion = ruth.delete('/me').then(() => (deleted = true));
+  const replies = [];
+  while (!deleted) replies.push(...(await Promise.all(requests())));
+  await deletion;
+
+  expect(replies.filter(({ status }) => status !== 200 && status !== 401)).toEqual([]);
+  expect((await ruth.send('DELETE', '/me')).body.error).toMatchObject({
+    code: 'signed_out',
+    accountDeleted: true,
+  });
+});

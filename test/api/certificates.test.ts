@@ -24,6 +24,7 @@ test('a serial shows anyone what is printed on the certificate, whatever was ren
   await ruth.delete(`/churches/${church.id}/members/${ruth.id}`);
 
   expect((await check(certificate.serial)).body).toEqual({
+    churchCity: 'Leeds',
     holderName: 'Ruth Adeyemi',
     courseTitle: 'Foundations of Faith',
     churchName: 'Riverside Chapel',

@@ -192,3 +192,14 @@ test('a church’s name and city change one at a time, and a city can be cleared
   expect(await change({ city: ' ' })).toMatchObject({ name: 'New Life', city: null });
   await expect(change({ name: ' ' })).rejects.toThrow('400 Church name is required.');
 });
+
+test('a removal can renew the code with it, and leaving can’t', async () => {
+  const church = await world.church();
+  const [walter, ruth] = [await church.member(), await church.member()];
+  const code = async () => (await church.admin.get(`/churches/${church.id}`)).inviteCode;
+
+  await ruth.delete(`/churches/${church.id}/members/${ruth.id}?renewCode=true`);
+  expect(await code()).toBe(church.inviteCode);
+  await church.admin.delete(`/churches/${church.id}/members/${walter.id}?renewCode=true`);
+  await expect(church.member('Walter again')).rejects.toThrow('Code not found');
+});

@@ -53,6 +53,22 @@ test('the church board needs a church, and one of several must be named', async 
   expect((await churchBoard(ruth, first.id)).me.rank).toBe(1);
 });
 
+test('until they answer, a person is named on the global board only to those who share a church', async () => {
+  const church = await world.church();
+  const ruth = await church.member('Ruth Adeyemi');
+  const stranger = await world.person('Stranger');
+  const seenBy = async (viewer) => namesOn(await viewer.get('/leaderboard?scope=global'));
+
+  expect(ruth.user).toMatchObject({ showsNameGlobally: false, answeredAboutName: false });
+  expect(await seenBy(stranger)).toEqual(['A learner', 'A learner', 'Stranger']);
+  expect(await seenBy(ruth)).toEqual(['Grace Mensah', 'Ruth Adeyemi', 'A learner']);
+
+  await ruth.patch('/me', { showsNameGlobally: true });
+  await church.admin.delete(`/churches/${church.id}/members/${ruth.id}`);
+  expect(await seenBy(stranger)).toEqual(['A learner', 'Ruth Adeyemi', 'Stranger']);
+  expect(await seenBy(ruth)).toEqual(['A learner', 'Ruth Adeyemi', 'A learner']);
+});
+
 test('a hidden name appears in no reply about the global board', async () => {
   const church = await world.church();
   const hidden = await church.member('Maryam Rostami');

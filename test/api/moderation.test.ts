@@ -76,6 +76,7 @@ describe('a report', () => {
 
   test('of a name leads to that account, which the operator can hide from the global board', async () => {
     const [, rude] = [await riverside.member('Rude Name'), await riverside.member('Rude Name')];
+    await rude.patch('/me', { showsNameGlobally: true });
     const { me } = await rude.get('/leaderboard?scope=global');
     await hillside.admin.post('/leaderboard/reports', { ...me, scope: 'global', reason: 'abusive' });
     expect(await moderate('reports')).toContain(`hide ${rude.id}`);

@@ -21,6 +21,7 @@ const REFERENCES = {
   'content_reports.named_user_id': ['erased'],
   'content_reports.reporter_id': ['unnamed', 'reportsMade'],
   'courses.author_id': ['unnamed', 'coursesWritten'],
+  'email_confirmations.user_id': ['erased', 'emailsToConfirm'],
   'enrollments.user_id': ['erased', 'enrollments'],
   'follow_ups.leader_id': ['unnamed', 'followUpsMade'],
   'follow_ups.member_id': ['erased'],
@@ -33,6 +34,7 @@ const REFERENCES = {
   'milestones_reached.marked_by': ['unnamed'],
   'milestones_reached.user_id': ['erased', 'stepsReached'],
   'sessions.user_id': ['erased', 'devices'],
+  'upload_reservations.owner_id': ['erased'],
 };
 
 const NAME = 'Tabitha Quartey';
@@ -94,6 +96,10 @@ test('every reference to a person is accounted for', async () => {
 
 test('the download holds all that is a person’s own, and deletion leaves no trace in any table', async () => {
   const { tabitha, daniel } = await startBusyLeader();
+  await tabitha.post('/me/email/code', { email: 'tabitha.new@example.org' });
+  await world.sql('INSERT INTO upload_reservations (owner_id, bytes, expires_at) VALUES ($1, 1, now())', [
+    tabitha.id,
+  ]);
   const tables = new Set(['users', ...Object.keys(REFERENCES).map((name) => name.split('.')[0])]);
   expect(new Set([...(await tablesMentioning(world, tabitha.id)), 'lesson_progress'])).toEqual(tables);
 

@@ -24,7 +24,7 @@ function projectFor(platform) {
       ],
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@shopify/flash-list|@gorhom|standard-navigation))',
+      '/node_modules/(?!(@?react-native|@?expo|@shopify/flash-list|@gorhom|standard-navigation|p-limit|yocto-queue))',
     ],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/mobile/$1',

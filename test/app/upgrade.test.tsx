@@ -22,6 +22,7 @@ test('a phone that 1.0.0 left with an unsent completion and a download opens bot
   await screen.findByText('1 lesson waiting to sync');
   await press('Resume');
   const reader = await screen.findByTestId('dom-component');
+  await waitFor(() => expect(reader.props.ready).toBe(true));
   expect(atob(await reader.props.readRange(0, 4))).toBe('%PDF');
 
   services.api.fail(false);

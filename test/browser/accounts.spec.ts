@@ -4,7 +4,7 @@ import { test as base, button, expect, openAs, tab, text } from '../support/brow
 import { continueWith, field, withProviders } from '../support/socialBrowser';
 import { PASSWORD } from '../support/world';
 
-const test = base.extend(withProviders);
+const test = base.extend(withProviders());
 const NEW_PASSWORD = 'a lamp to my feet';
 
 test('a first social sign-in leads to Onboarding, and that account is deleted with no password', async ({

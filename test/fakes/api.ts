@@ -45,7 +45,7 @@ export function createFakeApi() {
     });
   }
 
-  on(usersApi.me, () => ({ user: state.user, memberships: state.memberships }));
+  on(usersApi.me, () => ({ user: state.user, memberships: state.memberships, mayCreateChurch: true }));
   on(usersApi.update, (change) => Object.assign(state.user, change));
   on(coursesApi.get, ({ courseId }) => courseWhere(({ id }) => id === courseId));
   on(lessonsApi.get, ({ lessonId }) => lessonOf(lessonId));

@@ -12,6 +12,7 @@ export function aUser(fields = {}) {
     emailVerified: true,
     displayName: 'Ruth Adeyemi',
     showsNameGlobally: true,
+    answeredAboutName: true,
     totalPoints: 0,
     createdAt: LONG_AGO,
     ...fields,

@@ -6,11 +6,12 @@ export function createFakeSignIn(api) {
   return {
     about: async () => ({
       operator: { name: 'Riverside Chapel', email: 'office@riverside.example' },
+      signUp: 'open',
       providers: ['google', 'apple'],
     }),
     register: signIn,
     logIn: signIn,
-    logOut: jest.fn(async () => undefined),
+    revoke: jest.fn(async () => undefined),
     sendRecoveryCode: async () => undefined,
     recover: signIn,
     askProvider: async (provider) => ({ provider, idToken: 'fixed-id-token', nonce: 'a fixed test nonce' }),

@@ -11,28 +11,37 @@ function pageWhoseScriptHolds(word) {
   return pathToFileURL(`${FOLDER}/${found}`).href;
 }
 
+/** How react-native-webview hands a page its first props on iOS, and Expo's web view on Android. */
+const WRAPPERS = {
+  ios: (json) => `window.ReactNativeWebView.injectedObjectJson = function () { return \`${json}\`; };`,
+  android: (json) => `window.ReactNativeWebView.injectedObjectJson = () => ${JSON.stringify(json)};`,
+};
+const AWKWARD = 'Sum ${6*7} of the `"I am"` sayings \\';
+
 /** Opens a page from the disk, as a phone's web view does, and plays the app's side of Expo's bridge. */
-async function openAsPhone(page, address, props, actions) {
+async function openAsPhone(page, system, address, props, actions) {
   const faults = [];
   const names = Object.keys(actions);
   const send = (detail) =>
     page.evaluate((detail) => dispatchEvent(new CustomEvent('$$dom_event', { detail })), detail);
+  const setProps = (change) =>
+    send({ type: '$$props', data: { names, props: { ready: true, ...props, ...change } } });
   page.on('pageerror', (error) => faults.push(error.message));
   await page.exposeFunction('toApp', async (message) => {
     const { type, data } = JSON.parse(message);
+    if (type === '$$dom_ready') await setProps({});
     if (type !== '$$native_action') return;
     await send({
       type: '$$native_action_result',
       data: { ...data, result: actions[data.actionId](...data.args) },
     });
   });
+  const first = JSON.stringify({
+    EXPO_DOM_HOST_OS: system,
+    initialProps: { names: [], props: { ready: false } },
+  });
   await page.addInitScript(
-    (json) =>
-      (window.ReactNativeWebView = {
-        injectedObjectJson: () => json,
-        postMessage: (text) => window.toApp(text),
-      }),
-    JSON.stringify({ EXPO_DOM_HOST_OS: 'android', initialProps: { names, props } }),
+    `window.ReactNativeWebView = { postMessage: (text) => window.toApp(text) }; ${WRAPPERS[system](first)}`,
   );
   // As on iOS 16.
   await page.addInitScript(
@@ -41,46 +50,51 @@ async function openAsPhone(page, address, props, actions) {
   await page.goto(address);
   return {
     faults,
-    setProps: (change) => send({ type: '$$props', data: { names, props: { ...props, ...change } } }),
+    setProps,
   };
 }
 
-test('the phones’ editor bundle loads, shows the text and reports what is typed', async ({ page }) => {
-  let reported;
-  const { faults, setProps } = await openAsPhone(
-    page,
-    pageWhoseScriptHolds('ProseMirror-'),
-    { html: '<p>Grace</p>', revision: '1', locked: false, palette: 'light', fontScale: 1 },
-    { onChange: (html) => (reported = html), onFocusChange() {}, onWarning() {} },
-  );
-  await page.getByRole('textbox').click();
-  await page.getByRole('button', { name: 'Bold' }).click();
-  await page.keyboard.type(' abounds');
-  await expect.poll(() => reported).toBe('<p>Grace<strong> abounds</strong></p>');
+for (const system of Object.keys(WRAPPERS)) {
+  test(`the ${system} editor bundle loads, shows the text and reports what is typed`, async ({ page }) => {
+    let reported;
+    const { faults, setProps } = await openAsPhone(
+      page,
+      system,
+      pageWhoseScriptHolds('ProseMirror-'),
+      { html: '<p>Grace</p>', revision: '1', locked: false, palette: 'light', fontScale: 1 },
+      { onChange: (html) => (reported = html), onFocusChange() {}, onWarning() {} },
+    );
+    await page.getByRole('textbox').click();
+    await page.getByRole('button', { name: 'Bold' }).click();
+    await page.keyboard.type(' abounds');
+    await expect.poll(() => reported).toBe('<p>Grace<strong> abounds</strong></p>');
 
-  await setProps({ html: '<p>Their version</p>', revision: '2' });
-  await expect(page.getByRole('textbox')).toHaveText('Their version');
-  expect(faults).toEqual([]);
-});
+    await setProps({ html: `<p>${AWKWARD}</p>`, revision: '2' });
+    await expect(page.getByRole('textbox')).toHaveText(AWKWARD);
+    expect(faults).toEqual([]);
+  });
 
-test('the phones’ PDF bundle reads a file across the bridge and draws the page asked for', async ({
-  page,
-}) => {
-  const file = readFileSync('test/media/forty-pages.pdf');
-  const heard = [];
-  const { faults, setProps } = await openAsPhone(
+  test(`the ${system} PDF bundle reads a file across the bridge and draws the page asked for`, async ({
     page,
-    pageWhoseScriptHolds('startxref'),
-    { bytes: file.length, page: 3, zoom: 1, label: 'Reading plan' },
-    {
-      readRange: (begin, end) => file.subarray(begin, end).toString('base64'),
-      onOpened: (pages) => heard.push(`${pages} pages`),
-      onFootSeen: (seen) => heard.push(`foot of ${seen}`),
-      onFailure: () => heard.push('failure'),
-    },
-  );
-  await expect(page.locator('canvas')).toHaveText(/Reading plan, day 3/);
-  await setProps({ page: 40 });
-  await expect.poll(() => [...new Set(heard)]).toEqual(['40 pages', 'foot of 3', 'foot of 40']);
-  expect(faults).toEqual([]);
-});
+  }) => {
+    const file = readFileSync('test/media/forty-pages.pdf');
+    const heard = [];
+    const { faults, setProps } = await openAsPhone(
+      page,
+      system,
+      pageWhoseScriptHolds('startxref'),
+      { bytes: file.length, page: 3, zoom: 1, label: AWKWARD },
+      {
+        readRange: (begin, end) => file.subarray(begin, end).toString('base64'),
+        onOpened: (pages) => heard.push(`${pages} pages`),
+        onFootSeen: (seen) => heard.push(`foot of ${seen}`),
+        onFailure: () => heard.push('failure'),
+      },
+    );
+    await expect(page.locator('canvas')).toHaveText(/Reading plan, day 3/);
+    await expect(page.getByRole('document', { name: AWKWARD })).toBeVisible();
+    await setProps({ page: 40 });
+    await expect.poll(() => [...new Set(heard)]).toEqual(['40 pages', 'foot of 3', 'foot of 40']);
+    expect(faults).toEqual([]);
+  });
+}

@@ -1,11 +1,10 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
-import { startServer } from '../../backend/server';
 import { runUpkeep } from '../../backend/services/upkeep';
-import { readSettings } from '../../backend/settings';
 import { freePort } from '../../dev/network';
 import { createSandbox, startBuiltServer } from '../../dev/sandbox';
+import { startSourceServer } from '../../dev/sourceServer';
 import { sampleFile } from '../support/world';
 import { bearer, beginUpload, logOf, openSite, worldAt } from './support';
 
@@ -52,9 +51,7 @@ test('scheduled work on two servers at once removes what is unused, and nothing 
   let now = new Date();
   const parts = { clock: () => now, logOutput: { write: (line) => errors.push(line) } };
   const servers = await Promise.all(
-    environments.map((environment) =>
-      startServer(readSettings({ ...environment, LOG_LEVEL: 'error' }), parts),
-    ),
+    environments.map((environment) => startSourceServer({ ...environment, LOG_LEVEL: 'error' }, parts)),
   );
   onTestFinished(() => Promise.all(servers.map((server) => server.stop())));
   const author = await worlds[0].person();

@@ -4,7 +4,7 @@ import { scene as base } from '../support/scenes';
 import { continueWith, field, withProviders } from '../support/socialBrowser';
 import { PASSWORD } from '../support/world';
 
-const scene = base.extend(withProviders);
+const scene = base.extend(withProviders());
 
 scene('the ways in', async ({ page, world, capture }) => {
   const { email } = await world.person();
@@ -93,4 +93,25 @@ scene('large text, the longest name, and no connection', async ({ page, world, c
   await page.context().setOffline(true);
   await expect(text(page, "You're offline")).toBeVisible();
   await capture('account-offline-large-text');
+});
+
+scene('a password that was erased, and unlinking', async ({ page, world, capture }) => {
+  const { email } = await world.person();
+  await page.goto('/');
+  await continueWith(page, 'Google', email);
+  await button(page, 'Email me a code').click();
+  await field(page, 'Code').fill((await openMail(world, email, /Finish signing in/)).code);
+  await button(page, 'Confirm').click();
+  await expect(text(page, 'Your old password was erased')).toBeVisible();
+  await capture('account-password-erased');
+  await button(page, 'Set a password').click();
+  await field(page, 'New password').fill(PASSWORD);
+  await button(page, 'Save password').click();
+  await expect(text(page, 'Your new password is saved')).toBeVisible();
+
+  await page.goto('/account');
+  await button(page, /^Google/).click();
+  await capture('account-unlink');
+  await button(page.getByRole('dialog'), 'Unlink').click();
+  await expect(button(page, /^Google/)).toBeHidden();
 });

@@ -121,3 +121,25 @@ scene('a course that was copied before', async ({ page, world, capture }) => {
   await expect(text(page, /^To publish this draft/)).toBeVisible();
   await capture('editor-publishing');
 });
+
+scene('a church of the same name, and the question about one’s own', async ({ page, world, capture }) => {
+  const [own, namesake] = [await world.church('Lakeside Chapel'), await world.church('LAKESIDE  Chapel.')];
+  await own.course({ title: 'Serving at Lakeside', visibility: 'public' });
+  await namesake.course({ title: 'Giving at Lakeside', visibility: 'public' });
+  const ruth = await own.member();
+  await openAs(page, ruth, '/marketplace');
+  await page.getByRole('searchbox').fill('Lakeside');
+  await expect(button(page, /Serving at Lakeside.*Your church/)).toBeVisible();
+  await capture('marketplace-namesake');
+  await button(page, /Giving at Lakeside.*Not your church/).click();
+  await expect(text(page, /another church that is also called/)).toBeVisible();
+  await capture('course-namesake');
+
+  await page.goto('/leaderboard');
+  await text(page, 'Global').click();
+  await expect(button(page, 'Show my name')).toBeVisible();
+  await capture('leaderboard-name-question');
+  await button(page, 'Show my name').click();
+  await expect(button(page, 'Show my name')).toBeHidden();
+  expect((await ruth.get('/me')).user.showsNameGlobally).toBe(true);
+});

@@ -42,6 +42,7 @@ export async function answerFrom(providers, { provider = 'google', ...claims } =
     sub: randomUUID(),
     email: newEmail(),
     email_verified: true,
+    hd: 'example.org',
     ...claims,
   });
   return { provider, idToken, nonce };

@@ -46,6 +46,15 @@ export async function openAs(page, { token, user }, path = '/') {
   await page.goto(path);
 }
 
+/** Lets the server do the next such requests, and loses their replies. */
+export async function loseReplies(page, method, path, times = 1) {
+  await page.route(`**/api${path}`, async (route) => {
+    if (route.request().method() !== method || times-- <= 0) return route.fallback();
+    await route.fetch();
+    await route.abort();
+  });
+}
+
 export function button(page, name) {
   return page.getByRole('button', { name, exact: typeof name === 'string' });
 }

@@ -1,11 +1,10 @@
 // Run as a child process: serves the sample church until its parent disconnects.
-import { startServer } from '../../backend/server';
-import { readSettings } from '../../backend/settings';
 import { seedSample } from '../../dev/sample';
 import { createSandbox } from '../../dev/sandbox';
+import { startSourceServer } from '../../dev/sourceServer';
 
 const sandbox = await createSandbox('sample');
 await seedSample(sandbox.environment);
-const server = await startServer(readSettings({ ...sandbox.environment, LOG_LEVEL: 'error' }), {});
+const server = await startSourceServer({ ...sandbox.environment, LOG_LEVEL: 'error' });
 process.on('disconnect', () => server.stop().then(sandbox.remove));
 process.send(sandbox.environment.PUBLIC_URL);

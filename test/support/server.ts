@@ -1,7 +1,6 @@
 import { afterAll, afterEach } from 'vitest';
-import { startServer } from '../../backend/server';
-import { readSettings } from '../../backend/settings';
 import { createSandbox } from '../../dev/sandbox';
+import { startSourceServer } from '../../dev/sourceServer';
 import { createWorld } from './world';
 
 export const MINUTE = 60_000;
@@ -14,15 +13,18 @@ export async function startWorld(settings = {}, prepare = undefined) {
   const logLines = [];
   let stoppedAt;
   const now = () => new Date(stoppedAt ?? Date.now());
-  const server = await startServer(readSettings({ ...sandbox.environment, ...settings }), {
-    clock: now,
-    logOutput: {
-      write(line) {
-        logLines.push(line);
-        if (JSON.parse(line).level >= 50) console.error(line);
+  const server = await startSourceServer(
+    { ...sandbox.environment, ...settings },
+    {
+      clock: now,
+      logOutput: {
+        write(line) {
+          logLines.push(line);
+          if (JSON.parse(line).level >= 50) console.error(line);
+        },
       },
     },
-  });
+  );
   const world = createWorld(sandbox);
 
   afterEach(() => {

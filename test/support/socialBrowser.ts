@@ -1,23 +1,20 @@
-import { createSandbox, startBuiltServer } from '../../dev/sandbox';
+import { createSandbox } from '../../dev/sandbox';
 import { startSignInProvider } from '../../dev/signInProvider';
-import { button } from './browser';
-import { createWorld } from './world';
+import { button, withBuiltServer } from './browser';
 
 /** For `extend`: a world whose server is set up for Google and Apple, both played by the local provider. */
-export const withProviders = {
+export const withProviders = (settings = {}) => ({
   world: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, use) => {
       const [sandbox, providers] = await Promise.all([createSandbox('browser'), startSignInProvider()]);
-      const server = await startBuiltServer({ ...sandbox.environment, ...providers.environment });
-      const world = createWorld(sandbox);
-      await use({ ...world, providers });
-      await Promise.all([providers.stop(), world.close(), server.stop('SIGKILL')]);
-      await sandbox.remove();
+      Object.assign(sandbox.environment, providers.environment, settings);
+      await withBuiltServer(sandbox, (world) => use({ ...world, providers }));
+      await providers.stop();
     },
     { scope: 'worker' },
   ],
-};
+});
 
 export function field(page, label) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true });

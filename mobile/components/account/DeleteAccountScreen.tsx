@@ -15,8 +15,8 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useAccountDetails, useDeleteAccount } from '@/hooks/accountSettings';
 import { useMe, useSelectChurch } from '@/hooks/me';
-import { toast } from '@/lib/toast';
 import { t } from '@/locales';
+import { Unreachable } from '@/services/errors';
 import { DownloadDataRow } from './DownloadDataRow';
 import { ProofGate } from './ProofGate';
 
@@ -53,7 +53,7 @@ export function DeleteAccountScreen() {
   const { email, displayName } = useMe().user;
   const soleAdminOf = useAccountDetails().data?.soleAdminOf ?? [];
   const [understood, setUnderstood] = useState(false);
-  const remove = useDeleteAccount(() => toast(t('accounts.deletion.done')));
+  const remove = useDeleteAccount();
   return (
     <Screen title={t('accounts.deletion.title')} parent="/account">
       <OfflineNotice message={t('accounts.needsConnection')} />
@@ -82,14 +82,18 @@ export function DeleteAccountScreen() {
             onPress={() => setUnderstood(!understood)}
           />
         </Card>
-        <ProofGate write={remove} />
+        {remove.error instanceof Unreachable ? (
+          <Notice tone="idle" message={t('accounts.deletion.unanswered')} />
+        ) : (
+          <ProofGate write={remove} />
+        )}
         <Button
           label={t('accounts.deletion.title')}
           icon={Trash}
           look="danger"
           disabled={!understood}
           busy={remove.isPending}
-          onPress={() => remove.mutate({})}
+          onPress={() => remove.mutate()}
         />
       </View>
     </Screen>

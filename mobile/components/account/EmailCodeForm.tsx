@@ -1,5 +1,5 @@
 import { CodeForm } from '@/components/auth/CodeForm';
-import { useConfirmEmail, useSendEmailCode } from '@/hooks/accountSettings';
+import { useAccountDetails, useConfirmEmail, useSendEmailCode } from '@/hooks/accountSettings';
 import { t } from '@/locales';
 
 export function EmailCodeForm({ email, onConfirmed }: { email: string; onConfirmed: () => void }) {
@@ -8,6 +8,7 @@ export function EmailCodeForm({ email, onConfirmed }: { email: string; onConfirm
   return (
     <CodeForm
       email={email}
+      sent={useAccountDetails().data?.codeSentTo === email}
       submitLabel={t('accounts.email.confirm')}
       submitting={confirm}
       onSubmit={(code) => confirm.mutate({ email, code })}

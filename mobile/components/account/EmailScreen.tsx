@@ -6,7 +6,7 @@ import { FIELDS } from '@/components/auth/fields';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
-import { useSendEmailCode } from '@/hooks/accountSettings';
+import { useAccountDetails, useSendEmailCode } from '@/hooks/accountSettings';
 import { useMe } from '@/hooks/me';
 import { t } from '@/locales';
 import { ChangeScreen, finishChange } from './ChangeScreen';
@@ -15,7 +15,9 @@ import { ProofGate } from './ProofGate';
 
 export function EmailScreen() {
   const current = useMe().user.email;
-  const [sentTo, setSentTo] = useState<string>();
+  const codeSentTo = useAccountDetails().data?.codeSentTo;
+  // Until they choose here, the step is the one at which they left off.
+  const [sentTo = codeSentTo === current ? null : codeSentTo, setSentTo] = useState<string | null>();
   const sendCode = useSendEmailCode(setSentTo);
   const different = accountApi.sendEmailCode.input.refine(({ email }) => email !== current, {
     path: ['email'],
@@ -34,7 +36,7 @@ export function EmailScreen() {
             look="plain"
             compact
             className="-my-2"
-            onPress={() => setSentTo(undefined)}
+            onPress={() => setSentTo(null)}
           />
         </>
       ) : (

@@ -10,13 +10,14 @@ import { needsProof } from '@/hooks/auth';
 import { useMe } from '@/hooks/me';
 import { t } from '@/locales';
 
-function WaysToProve({ onProven }: { onProven: () => void }) {
+export function WaysToProve({ onProven }: { onProven: () => void }) {
   const { email } = useMe().user;
   const { askProvider, ...proof } = useProof(onProven);
   return (
     <Loaded query={useAccountDetails()} skeletonCards={1}>
       {({ hasPassword, providers }) => (
         <>
+          <Text tone="soft">{t('accounts.proofIntro')}</Text>
           {email ? <ProofForm hasPassword={hasPassword} {...proof} /> : null}
           <ProviderButtons ask={askProvider} among={providers} />
         </>
@@ -30,7 +31,6 @@ export function ProofGate<Reply, Input>({ write }: { write: UseMutationResult<Re
   if (!write.isError || !needsProof(write.error)) return <ErrorNotice error={write.error} />;
   return (
     <Sheet open title={t('auth.proof.title')} onClose={write.reset}>
-      <Text tone="soft">{t('accounts.proofIntro')}</Text>
       <WaysToProve onProven={() => write.mutate(write.variables)} />
     </Sheet>
   );

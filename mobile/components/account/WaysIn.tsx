@@ -1,12 +1,8 @@
 import type { AccountDetails } from '@pathlamp/domain/account';
-import { PROVIDER_NAMES } from '@pathlamp/domain/auth';
 import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { ProviderMark } from '@/components/auth/ProviderMark';
-import { Badge } from '@/components/ui/Badge';
 import { RowGroup } from '@/components/ui/Card';
 import { Confirm } from '@/components/ui/Confirm';
 import { Row } from '@/components/ui/Row';
@@ -14,6 +10,7 @@ import { useSignOutOthers } from '@/hooks/accountSettings';
 import { useMe } from '@/hooks/me';
 import { toast } from '@/lib/toast';
 import { t } from '@/locales';
+import { ProviderRow } from './ProviderRow';
 
 function DevicesRow({ count }: { count: number }) {
   const [asking, setAsking] = useState(false);
@@ -51,7 +48,8 @@ function DevicesRow({ count }: { count: number }) {
   );
 }
 
-export function WaysIn({ hasPassword, providers, otherDevices }: AccountDetails) {
+export function WaysIn(details: AccountDetails) {
+  const { hasPassword, providers, otherDevices } = details;
   const { email } = useMe().user;
   return (
     <RowGroup>
@@ -64,16 +62,7 @@ export function WaysIn({ hasPassword, providers, otherDevices }: AccountDetails)
         />
       ) : null}
       {providers.map((provider) => (
-        <Row
-          key={provider}
-          title={PROVIDER_NAMES[provider]}
-          leading={
-            <View className="h-10 w-10 items-center justify-center rounded-input border border-line">
-              <ProviderMark provider={provider} />
-            </View>
-          }
-          trailing={<Badge look="done" label={t('accounts.linked')} />}
-        />
+        <ProviderRow key={provider} provider={provider} details={details} />
       ))}
       <DevicesRow count={otherDevices} />
     </RowGroup>

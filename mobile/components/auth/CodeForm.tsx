@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
+import { isMailFailure } from '@/hooks/auth';
 import { t } from '@/locales';
 import { FIELDS } from './fields';
 
@@ -26,6 +27,8 @@ export function CodeOutcome({ resending, submitting }: CodeRequests) {
 
 interface CodeFormProps extends CodeRequests {
   email: string;
+  /** False while the mail server hasn't taken the code, though it still may. */
+  sent: boolean;
   submitLabel: string;
   onSubmit: (code: string) => void;
   onResend: () => void;
@@ -33,12 +36,24 @@ interface CodeFormProps extends CodeRequests {
 
 const codeOnly = z.object({ code: emailedCode });
 
-export function CodeForm({ email, submitLabel, submitting, onSubmit, resending, onResend }: CodeFormProps) {
+export function CodeForm({
+  email,
+  sent,
+  submitLabel,
+  submitting,
+  onSubmit,
+  resending,
+  onResend,
+}: CodeFormProps) {
   const form = useForm({ resolver: zodResolver(codeOnly), defaultValues: { code: '' } });
   const submit = () => void form.handleSubmit(({ code }) => onSubmit(code))();
   return (
     <>
-      <Text tone="soft">{t('auth.code.sentTo', { email })}</Text>
+      {resending.isSuccess || (sent && !isMailFailure(resending.error)) ? (
+        <Text tone="soft">{t('auth.code.sentTo', { email })}</Text>
+      ) : (
+        <Notice tone="idle" message={t('auth.code.notSent')} />
+      )}
       <FormField {...FIELDS.code} control={form.control} name="code" autoFocus onSubmitEditing={submit} />
       <CodeOutcome resending={resending} submitting={submitting} />
       <Button label={submitLabel} busy={submitting.isPending} onPress={submit} />

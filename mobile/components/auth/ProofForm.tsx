@@ -8,6 +8,7 @@ import * as z from 'zod';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { FormField } from '@/components/ui/TextField';
+import { isMailFailure } from '@/hooks/auth';
 import { t } from '@/locales';
 import { CodeForm } from './CodeForm';
 import { FIELDS } from './fields';
@@ -40,18 +41,19 @@ function PasswordProof({ prove }: Pick<ProofFormProps, 'prove'>) {
 
 /** Asks for the account's password or, from someone who has none or forgot it, for an emailed code. */
 export function ProofForm({ hasPassword, sendCode, prove }: ProofFormProps) {
-  const [sentTo, setSentTo] = useState<string>();
+  const [asked, setAsked] = useState<{ email: string; sent: boolean }>();
 
-  function askForCode({ email }: { email: string }) {
-    setSentTo(email);
+  function askForCode(reply: { email: string } | undefined, error: unknown) {
+    if (!reply && !isMailFailure(error)) return;
+    setAsked({ email: reply?.email ?? '', sent: !error });
     sendCode.reset();
     prove.reset();
   }
 
-  if (sentTo) {
+  if (asked) {
     return (
       <CodeForm
-        email={sentTo}
+        {...asked}
         submitLabel={t('auth.proof.confirm')}
         submitting={prove}
         onSubmit={(code) => prove.mutate({ code })}
@@ -69,7 +71,7 @@ export function ProofForm({ hasPassword, sendCode, prove }: ProofFormProps) {
         icon={Mail}
         look={hasPassword ? 'secondary' : 'primary'}
         busy={sendCode.isPending}
-        onPress={() => sendCode.mutate(undefined, { onSuccess: askForCode })}
+        onPress={() => sendCode.mutate(undefined, { onSettled: askForCode })}
       />
     </>
   );

@@ -1,35 +1,28 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { authApi } from '@pathlamp/domain/auth';
+import { authApi, INVITE_NEEDED } from '@pathlamp/domain/auth';
+import type { InputOf } from '@pathlamp/domain/endpoint';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
-import { type Unproven, useEmailSignIn, useLinking, useSocialSignIn } from '@/hooks/auth';
+import { useAbout, useEmailSignIn, useSocialSignIn } from '@/hooks/auth';
 import { t } from '@/locales';
-import { useSessionStore } from '@/stores/session';
+import { isRefusal } from '@/services/errors';
+import { inviteCodeIn, useSessionStore, waitingLink } from '@/stores/session';
 import { AuthFrame, SideSteps } from './AuthFrame';
 import { FIELDS } from './fields';
-import { ProofForm } from './ProofForm';
+import { HeldSignInStep } from './HeldSignInStep';
 import { ProviderButtons } from './ProviderButtons';
-
-function Linking({ answer, message, onCancel }: Unproven & { onCancel: () => void }) {
-  return (
-    <AuthFrame title={t('auth.proof.title')}>
-      <Text tone="soft">{message}</Text>
-      <ProofForm hasPassword {...useLinking(answer)} />
-      <SideSteps steps={[{ label: t('auth.recovery.back'), onPress: onCancel }]} />
-    </AuthFrame>
-  );
-}
 
 /** Why someone is here who didn't ask to be. */
 function useReason() {
-  return useSessionStore(({ destination, endedBy }) => {
+  return useSessionStore((state) => {
+    const [destination, { endedBy }] = [waitingLink(state), state];
     if (destination?.startsWith('/join/')) return 'invited';
     if (destination === '/account/delete') return 'toDelete';
+    if (endedBy === 'deletion') return 'deleted';
     if (endedBy === 'server') return 'signedOut';
     return destination?.startsWith('/course/') ? 'toCourse' : undefined;
   });
@@ -42,9 +35,10 @@ export function SignInScreen() {
   const registering = mode === 'register';
   const signIn = useEmailSignIn(mode);
   const social = useSocialSignIn();
-  const form = useForm({
+  const needsInvite = useAbout().data?.signUp === 'invited';
+  const form = useForm<InputOf<typeof authApi.register>>({
     resolver: zodResolver(authApi[mode].input),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: '', password: '', inviteCode: inviteCodeIn(waitingLink()) ?? '' },
   });
   const submit = () => void form.handleSubmit((credentials) => signIn.mutate(credentials))();
   const recover = () =>
@@ -56,7 +50,7 @@ export function SignInScreen() {
     form.clearErrors();
   }
 
-  if (social.data) return <Linking {...social.data} onCancel={social.reset} />;
+  if (social.held) return <HeldSignInStep {...social} held={social.held} />;
   return (
     <AuthFrame title={t(`auth.${mode}.submit`)} heading={t(`auth.${mode}.title`)}>
       {reason && <Notice message={t(`auth.${reason}`)} />}
@@ -75,6 +69,15 @@ export function SignInScreen() {
         name="password"
         onSubmitEditing={submit}
       />
+      {registering && (needsInvite || isRefusal(signIn.error, INVITE_NEEDED)) && (
+        <FormField
+          {...FIELDS.inviteCode}
+          hint={t('auth.inviteHint')}
+          control={form.control}
+          name="inviteCode"
+          onSubmitEditing={submit}
+        />
+      )}
       <ErrorNotice error={signIn.error} />
       <Button label={t(`auth.${mode}.submit`)} busy={signIn.isPending} onPress={submit} />
       <SideSteps
@@ -83,7 +86,7 @@ export function SignInScreen() {
           !registering && { label: t('auth.recovery.title'), onPress: recover },
         ]}
       />
-      <ProviderButtons ask={social} />
+      <ProviderButtons ask={social.ask} />
     </AuthFrame>
   );
 }

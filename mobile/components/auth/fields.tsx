@@ -23,6 +23,13 @@ export const FIELDS = {
     autoComplete: 'new-password',
     passwordRules: 'minlength: 8; maxlength: 128;',
   },
+  inviteCode: {
+    ...verbatim,
+    label: t('churches.code'),
+    autoCapitalize: 'characters',
+    autoComplete: 'off',
+    className: 'tracking-[3px]',
+  },
   code: {
     ...verbatim,
     label: t('auth.code.label'),

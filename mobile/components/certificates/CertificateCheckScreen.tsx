@@ -1,4 +1,4 @@
-import type { CertificateFace } from '@pathlamp/domain/certificates';
+import type { CertificateCheck } from '@pathlamp/domain/certificates';
 import { router, useLocalSearchParams } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -14,11 +14,11 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { useCertificateCheck } from '@/hooks/certificates';
-import { formatDay } from '@/lib/format';
+import { dotted, formatDay } from '@/lib/format';
 import { t } from '@/locales';
 import { isPassing } from '@/services/errors';
 
-function Face({ holderName, courseTitle, churchName, issuedOn, serial }: CertificateFace) {
+function Face({ holderName, courseTitle, churchName, churchCity, issuedOn, serial }: CertificateCheck) {
   return (
     <ThemeScope palette="light" className="rounded-card bg-gold-wash p-2.5">
       <View className="items-center gap-2 rounded-input border border-gold px-4 py-6">
@@ -38,7 +38,7 @@ function Face({ holderName, courseTitle, churchName, issuedOn, serial }: Certifi
         </Text>
         {churchName ? (
           <Text tone="soft" className="text-center">
-            {churchName}
+            {dotted(churchName, churchCity)}
           </Text>
         ) : null}
         <Text variant="control" className="mt-4 text-center">

@@ -5,10 +5,12 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
+import { FIELDS } from '@/components/auth/fields';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { FormField } from '@/components/ui/TextField';
 import { useCreateChurch, useJoinChurch } from '@/hooks/churches';
+import { useMe } from '@/hooks/me';
 import { t } from '@/locales';
 import { ChurchFields, useChurchForm } from './ChurchDetails';
 import { ContactConsent, useContactForm } from './ContactConsent';
@@ -48,6 +50,7 @@ interface ChurchChoiceProps {
 
 export function ChurchChoice({ choice, onSubmit }: ChurchChoiceProps) {
   const { way, setWay, joinForm, createForm } = choice;
+  const { mayCreateChurch } = useMe();
   return (
     <View role="radiogroup" aria-label={t('churches.yourChurch')} className="gap-3">
       <ChoiceCard
@@ -57,29 +60,22 @@ export function ChurchChoice({ choice, onSubmit }: ChurchChoiceProps) {
         chosen={way === 'join'}
         onPress={() => setWay('join')}
       >
-        <FormField
-          control={joinForm.control}
-          name="code"
-          label={t('churches.code')}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          className="tracking-[3px]"
-          onSubmitEditing={onSubmit}
-        />
+        <FormField {...FIELDS.inviteCode} control={joinForm.control} name="code" onSubmitEditing={onSubmit} />
         <ErrorNotice error={choice.join.error} />
         <ContactConsent form={choice.contactForm} />
       </ChoiceCard>
-      <ChoiceCard
-        icon={Church}
-        title={t('churches.create')}
-        detail={t('churches.createHelp')}
-        chosen={way === 'create'}
-        onPress={() => setWay('create')}
-      >
-        <ChurchFields form={createForm} onSubmit={onSubmit} />
-        <ErrorNotice error={choice.create.error} />
-      </ChoiceCard>
+      {mayCreateChurch && (
+        <ChoiceCard
+          icon={Church}
+          title={t('churches.create')}
+          detail={t('churches.createHelp')}
+          chosen={way === 'create'}
+          onPress={() => setWay('create')}
+        >
+          <ChurchFields form={createForm} onSubmit={onSubmit} />
+          <ErrorNotice error={choice.create.error} />
+        </ChoiceCard>
+      )}
     </View>
   );
 }

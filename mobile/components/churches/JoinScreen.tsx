@@ -17,6 +17,7 @@ import { dotted } from '@/lib/format';
 import { toast } from '@/lib/toast';
 import { t } from '@/locales';
 import { isRefusal } from '@/services/errors';
+import { NamesakeNotice } from './ChurchMark';
 import { ContactConsent, useContactForm } from './ContactConsent';
 
 const goHome = () => router.dismissTo('/');
@@ -100,6 +101,7 @@ function Invitation({ code }: { code: string }) {
         ) : null}
       </View>
       <Card className="gap-4 p-4">
+        <NamesakeNotice church={invite} />
         <Answer code={code} invite={invite} />
       </Card>
     </>

@@ -4,11 +4,13 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { Answers } from '@/components/ui/Confirm';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useChangeRole, useRemoveMember } from '@/hooks/churches';
 import { toast } from '@/lib/toast';
 import { t } from '@/locales';
@@ -23,6 +25,7 @@ interface RoleSheetProps {
 export function RoleSheet({ church, member, onClose }: RoleSheetProps) {
   const [role, setRole] = useState(member.role);
   const [removing, setRemoving] = useState(false);
+  const [renewCode, setRenewCode] = useState(false);
   const changeRole = useChangeRole();
   const remove = useRemoveMember();
   const key = { churchId: church.churchId, userId: member.userId };
@@ -40,12 +43,22 @@ export function RoleSheet({ church, member, onClose }: RoleSheetProps) {
     return (
       <Sheet open title={t('churches.settings.removeQuestion', { name })} onClose={onClose}>
         <Text tone="soft">{t('churches.settings.removeHelp')}</Text>
+        <RowGroup className="border border-line">
+          <ToggleRow
+            title={t('churches.settings.renewCode')}
+            detail={t('churches.settings.renewCodeHelp')}
+            value={renewCode}
+            onChange={setRenewCode}
+          />
+        </RowGroup>
         <Answers
           destructive
           confirmLabel={t('churches.settings.removeConfirm')}
           busy={remove.isPending}
           error={remove.error}
-          onConfirm={() => remove.mutate(key, thenSay(t('churches.settings.removeDone', { name })))}
+          onConfirm={() =>
+            remove.mutate({ ...key, renewCode }, thenSay(t('churches.settings.removeDone', { name })))
+          }
           onClose={() => setRemoving(false)}
         />
       </Sheet>

@@ -4,6 +4,7 @@ import Church from 'lucide-react-native/icons/church';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { ChurchMark } from '@/components/churches/ChurchMark';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -38,6 +39,7 @@ function Listing({ course }: { course: Course }) {
         <Text variant="meta" tone="ink" className="shrink">
           {authorOf(course)}
         </Text>
+        <ChurchMark church={course} />
       </View>
       <Text variant="meta">{dotted(extentOf(course), learners)}</Text>
     </>

@@ -4,6 +4,7 @@ import Church from 'lucide-react-native/icons/church';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ChurchMark, NamesakeNotice } from '@/components/churches/ChurchMark';
 import { PublicCourseActions } from '@/components/marketplace/PublicCourseActions';
 import { CourseDownload } from '@/components/offline/CourseDownload';
 import { LengthenedNotice } from '@/components/offline/SyncStatus';
@@ -35,6 +36,7 @@ function Banner({ course }: { course: CourseDetail }) {
         <View className="w-full max-w-reading gap-2 self-center px-5 pb-5">
           <View className="flex-row flex-wrap gap-2">
             <Badge label={t(`courses.topics.${course.topic}`)} look="gold" />
+            {course.visibility === 'public' && <ChurchMark church={course} />}
             {course.canEdit && course.visibility === 'draft' && (
               <Badge label={t(course.archived ? 'courses.archived' : 'courses.draft')} look="scrim" />
             )}
@@ -60,6 +62,7 @@ export function CourseHeader({ course }: { course: CourseDetail }) {
     <>
       <Banner course={course} />
       <View className="w-full max-w-reading gap-4 self-center px-5 pb-3 pt-5">
+        <NamesakeNotice church={course} />
         {enrollment && <LengthenedNotice enrollment={enrollment} />}
         {course.description ? <Text tone="soft">{course.description}</Text> : null}
         {copiedFrom && (

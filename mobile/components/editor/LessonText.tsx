@@ -1,14 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ComponentProps } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
+import { DomView } from '@/components/ui/DomView';
 import { ErrorState } from '@/components/ui/Loaded';
 import { Spinner } from '@/components/ui/Spinner';
 import { usePaletteName } from '@/hooks/theme';
 import { toast } from '@/lib/toast';
 import { Unreachable } from '@/services/errors';
-import type RichTextEditor from './richText/RichTextEditor';
+import type { RichTextEditorProps } from './richText/RichTextEditor';
 
-type LessonTextProps = Omit<ComponentProps<typeof RichTextEditor>, 'palette' | 'fontScale' | 'onWarning'>;
+type LessonTextProps = Omit<RichTextEditorProps, 'palette' | 'fontScale' | 'onWarning'>;
 
 /** Fetches the rich-text editor, which is large, only when someone writes. */
 export function LessonText(props: LessonTextProps) {
@@ -32,12 +32,15 @@ export function LessonText(props: LessonTextProps) {
     );
   }
   return (
-    <code.default
-      {...props}
-      palette={palette}
-      // Browsers and Android's web view follow the system's text size by themselves.
-      fontScale={Platform.OS === 'ios' ? fontScale : 1}
-      onWarning={(message) => toast(message, 'error')}
+    <DomView<RichTextEditorProps>
+      as={code.default}
+      props={{
+        ...props,
+        palette,
+        // Browsers and Android's web view follow the system's text size by themselves.
+        fontScale: Platform.OS === 'ios' ? fontScale : 1,
+        onWarning: (message) => toast(message, 'error'),
+      }}
       dom={{
         contentInsetAdjustmentBehavior: 'never',
         bounces: false,

@@ -10,8 +10,9 @@ import { useBoard } from '@/hooks/leaderboard';
 import { usePullToRefresh } from '@/hooks/pullToRefresh';
 import { useIsWide } from '@/hooks/theme';
 import { t } from '@/locales';
-import { PlaceSheet } from './PlaceSheet';
+import { NameQuestion } from './NameQuestion';
 import { PlaceRow } from './PlaceRow';
+import { PlaceSheet } from './PlaceSheet';
 import { PointsGuide } from './PointsGuide';
 
 function MyPlace({ me }: { me: BoardRow | null }) {
@@ -48,6 +49,7 @@ export function BoardList({ board }: { board: BoardKey }) {
             query.data ? (
               <View className="gap-4">
                 <OfflineNotice message={t('leaderboard.offline')} />
+                {board.scope === 'global' && query.data.me && <NameQuestion />}
                 <View />
               </View>
             ) : (

@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usersApi } from '@pathlamp/domain/users';
+import { displayName } from '@pathlamp/domain/users';
 import { router } from 'expo-router';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
+import * as z from 'zod';
+import { VerifyEmailNotice } from '@/components/account/VerifyEmailNotice';
 import { ChurchChoice, useChurchChoice } from '@/components/churches/ChurchChoice';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
@@ -11,21 +13,22 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
 import { ThemeScope } from '@/components/ui/ThemeScope';
-import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useMe, useUpdateMe } from '@/hooks/me';
+import { useSignOut } from '@/hooks/signOut';
 import { t } from '@/locales';
 import { useSessionStore } from '@/stores/session';
 
 export function OnboardingScreen() {
-  const { user } = useMe();
+  const { user, mayCreateChurch } = useMe();
   const destination = useSessionStore((state) => state.destination);
   // An invite link has a screen of its own for joining, which comes next.
   const invited = destination?.startsWith('/join/') === true;
   const updateMe = useUpdateMe();
   const church = useChurchChoice();
+  const signOut = useSignOut();
   const form = useForm({
-    resolver: zodResolver(usersApi.update.input.required()),
-    defaultValues: { displayName: user.displayName ?? '', showsNameGlobally: user.showsNameGlobally },
+    resolver: zodResolver(z.object({ displayName })),
+    defaultValues: { displayName: user.displayName ?? '' },
   });
 
   const finish = () => router.replace(destination ?? '/');
@@ -53,19 +56,9 @@ export function OnboardingScreen() {
             onSubmitEditing={invited ? proceed : undefined}
           />
         </View>
-        <Controller
-          control={form.control}
-          name="showsNameGlobally"
-          render={({ field }) => (
-            <ToggleRow
-              title={t('onboarding.showName')}
-              detail={t('onboarding.showNameHelp')}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
       </RowGroup>
+      {/* Only the operator gets here uninvited on a church's own server, and may create one once verified. */}
+      {!invited && !mayCreateChurch && <VerifyEmailNotice reason="toCreate" />}
       {!invited && <ChurchChoice choice={church} onSubmit={proceed} />}
       <ErrorNotice error={updateMe.error} />
       <ThemeScope palette="dark">
@@ -89,6 +82,12 @@ export function OnboardingScreen() {
             </Text>
           </>
         )}
+        <View className="mt-4 items-center border-t border-line pt-4">
+          <Text variant="meta" tone="mist" className="max-w-full text-center">
+            {user.email ? t('onboarding.signedInAs', { email: user.email }) : t('onboarding.signedIn')}
+          </Text>
+          <Button label={t('profile.signOut')} look="plain" compact onPress={signOut} />
+        </View>
       </ThemeScope>
     </NightScreen>
   );

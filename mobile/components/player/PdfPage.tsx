@@ -1,8 +1,8 @@
 'use dom';
 
-import type { DOMProps } from 'expo/dom';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { DomProps } from '@/components/ui/DomView';
 import { WIDTHS } from '@/constants/theme';
 import { isAtEnd } from '@/lib/scroll';
 import { openPdf, type ReadRange } from './openPdf';
@@ -10,7 +10,7 @@ import { openPdf, type ReadRange } from './openPdf';
 /** About 32 MB of canvas, which a cheap phone can spare. */
 const MAX_PIXELS = 8_000_000;
 
-interface PdfPageProps {
+export interface PdfPageProps {
   bytes: number;
   page: number;
   zoom: number;
@@ -20,7 +20,6 @@ interface PdfPageProps {
   /** Called whenever the foot of a page is on screen. */
   onFootSeen: (page: number) => void;
   onFailure: () => void;
-  dom?: DOMProps;
 }
 
 async function drawPage(pdf: PDFDocumentProxy, pageNumber: number, width: number) {
@@ -46,7 +45,7 @@ async function drawPage(pdf: PDFDocumentProxy, pageNumber: number, width: number
 }
 
 /** One page of a PDF at a time, so that a long one takes no more memory than a short one. */
-export default function PdfPage({ bytes, page, zoom, label, ...actions }: PdfPageProps) {
+function Page({ bytes, page, zoom, label, ...actions }: PdfPageProps) {
   const pane = useRef<HTMLDivElement>(null);
   const sheet = useRef<HTMLDivElement>(null);
   const shownPage = useRef<number>(undefined);
@@ -124,4 +123,8 @@ export default function PdfPage({ bytes, page, zoom, label, ...actions }: PdfPag
       />
     </div>
   );
+}
+
+export default function PdfPage(props: DomProps<PdfPageProps>) {
+  return props.ready && <Page {...props} />;
 }

@@ -4,6 +4,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
+import { DomView } from '@/components/ui/DomView';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { FOR_THE_VISIT, useKeptFile } from '@/hooks/lessons';
@@ -13,6 +14,7 @@ import { t } from '@/locales';
 import type { LessonTracker } from '@/services/lessonTracker';
 import type { StoredFile } from '@/services/library/deviceFiles';
 import { loadPdfPage } from './loadPdfPage';
+import type { PdfPageProps } from './PdfPage';
 import { StageFailure, StagePending } from './StageMessage';
 import { ZoomButtons } from './ZoomButtons';
 
@@ -44,19 +46,21 @@ export function PdfReader({
     tracker.moveTo({ page: next });
   }
 
-  const PdfPage = code.data.default;
   return (
     <>
       <View className="flex-1 bg-page">
-        <PdfPage
-          bytes={file.bytes}
-          page={shown}
-          zoom={zoom}
-          label={title}
-          readRange={async (begin, end) => fromByteArray(await files.readRange(file.name, begin, end))}
-          onOpened={setTotal}
-          onFootSeen={(seen) => seen === total && tracker.unlock()}
-          onFailure={() => setFailed(true)}
+        <DomView<PdfPageProps>
+          as={code.data.default}
+          props={{
+            bytes: file.bytes,
+            page: shown,
+            zoom,
+            label: title,
+            readRange: async (begin, end) => fromByteArray(await files.readRange(file.name, begin, end)),
+            onOpened: setTotal,
+            onFootSeen: (seen) => seen === total && tracker.unlock(),
+            onFailure: () => setFailed(true),
+          }}
           dom={{
             // Expo's own web view on iOS can't read the decoders for scanned pages from the disk.
             useExpoDOMWebView: Platform.OS !== 'ios',

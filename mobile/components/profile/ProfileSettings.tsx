@@ -23,8 +23,8 @@ function NameSwitch() {
   return (
     <ToggleRow
       icon={Globe}
-      title={t('onboarding.showName')}
-      detail={t('onboarding.showNameHelp')}
+      title={t('leaderboard.name.switch')}
+      detail={t(user.answeredAboutName ? 'leaderboard.name.switchHelp' : 'leaderboard.name.unanswered')}
       value={updateMe.isPending ? updateMe.variables.showsNameGlobally === true : user.showsNameGlobally}
       onChange={(showsNameGlobally) =>
         updateMe.mutate({ showsNameGlobally }, { onError: (error) => toast(messageOf(error), 'error') })

@@ -1,12 +1,13 @@
 import { Redirect, usePathname, useSegments, useUnstableGlobalHref } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
+import { PasswordErased } from '@/components/account/PasswordErased';
 import { useOpenAccount } from '@/hooks/account';
 import { useMeQuery } from '@/hooks/me';
 import { useOfflineCopies } from '@/hooks/offlineCopies';
 import { useSystemBackToHome } from '@/hooks/systemBack';
 import { useIsOnTab } from '@/hooks/tabs';
 import { launchPath } from '@/lib/navigation';
-import { setDestination, useSessionStore } from '@/stores/session';
+import { setDestination, useSessionStore, waitingLink } from '@/stores/session';
 import { AccountProvider, OpeningContext } from './WhenOpen';
 
 const ONBOARDING = '/onboarding';
@@ -17,9 +18,12 @@ function useKeepLink(detour: boolean) {
   const href = useUnstableGlobalHref() || launchPath();
   // After the browser's Back from Sign-in, the address is for a moment still that of Sign-in.
   const [group = '(member)'] = useSegments();
-  const [link] = useState(group === '(member)' && !['/', ONBOARDING].includes(href) ? href : null);
+  const [link] = useState(group === '(member)' && href !== ONBOARDING ? href : null);
   useEffect(() => {
-    if (detour && link) setDestination(link);
+    if (!detour || !link) return;
+    if (link !== '/') setDestination(link);
+    // Whoever opens the app afresh didn't ask for an account's settings.
+    else if (waitingLink()?.startsWith('/account')) setDestination(null);
   }, [detour, link]);
 }
 
@@ -40,7 +44,13 @@ function Companion() {
   const onTab = useIsOnTab();
   useSystemBackToHome(named && !onTab);
   useKeepLink(Boolean(me) && !named);
-  if (named) return <OfflineCopies />;
+  if (named)
+    return (
+      <>
+        <OfflineCopies />
+        {!onboarding && <PasswordErased />}
+      </>
+    );
   return me && !onboarding ? <Redirect href={ONBOARDING} /> : null;
 }
 

@@ -8,6 +8,7 @@ import { useFontsSettled } from '@/constants/fonts';
 import { useSystemPartsAppearance } from '@/hooks/appearance';
 import { useBrowserKeyboard } from '@/hooks/keyboard';
 import { useServices } from '@/hooks/services';
+import { useRevokeEndedSessions } from '@/hooks/signOut';
 import { createQueryClient } from '@/services/account/queries';
 import { useConnection, watchConnection } from '@/stores/connection';
 import { usePreferences } from '@/stores/preferences';
@@ -44,6 +45,7 @@ export function Shell({ children }: { children: ReactNode }) {
 
   useSystemPartsAppearance();
   useBrowserKeyboard();
+  useRevokeEndedSessions();
   useEffect(() => watchConnection(origin), [origin]);
   useEffect(() => {
     if (ready) SplashScreen.hide();

@@ -28,6 +28,7 @@ export const accounts = {
   verify: {
     title: 'Confirm your email',
     why: 'If you ever forget your password, {{email}} is your way back in.',
+    toCreate: 'If you run this server, confirm {{email}} and you can create your church.',
     start: 'Confirm now',
     done: 'Your email is confirmed',
   },
@@ -39,8 +40,18 @@ export const accounts = {
     intro: 'Saving a new password signs out your other devices.',
     save: 'Save password',
     saved: 'Your new password is saved',
+    erased: 'Your old password was erased',
+    erasedHelp:
+      'It was chosen before this email was confirmed, so someone else could have set it. To sign in with your email too, set a new one.',
   },
   linked: 'Linked',
+  unlink: {
+    question: 'Unlink {{provider}}?',
+    help: 'That {{provider}} account will no longer be linked to this one, and your other devices are signed out.',
+    onlyWay: '{{provider}} is your only way to sign in. Give your account an email and a password first.',
+    confirm: 'Unlink',
+    done: '{{provider}} is unlinked',
+  },
   devices: {
     title: 'Sign out other devices',
     count_one: 'Signed in on 1 other device',
@@ -83,6 +94,7 @@ export const accounts = {
     closes: '{{churchName}} will close',
     closesHelp: 'You’re its only member. Its invite code stops working and its courses are archived.',
     understood: 'I understand that my account will be gone for good',
-    done: 'Your account is deleted',
+    unanswered:
+      'No answer came, so your account may or may not be deleted. Once you’re connected, try again to make sure.',
   },
 } as const;

@@ -9,6 +9,8 @@ export const auth = {
   invited: 'You’ve been invited to a church. Create an account or sign in to join it.',
   toCourse: 'Sign in or create an account to open this course.',
   signedOut: 'You were signed out on this device. Sign in to carry on.',
+  deleted: 'Your account is deleted',
+  inviteHint: 'From your leader, or on your church’s invitation.',
   toDelete: 'Sign in to the account that you want to delete.',
   offline: 'Connect to the internet to sign in.',
   agreement: 'By continuing you accept the terms of use.',
@@ -20,6 +22,8 @@ export const auth = {
   code: {
     label: 'Code',
     sentTo: 'Enter the 6-digit code that we sent to {{email}}.',
+    notSent:
+      'The email with your code couldn’t be sent yet. Enter the code if it arrives, or try again in a few minutes.',
     hint: 'Not there yet? Look in your spam folder.',
     resend: 'Send a new code',
     resent: 'A new code is on its way.',
@@ -31,7 +35,7 @@ export const auth = {
     useEarlier: 'If an email from us has already arrived, the link in the newest one still works.',
     haveCode: 'I already have a code',
     checkEmail: 'Check your email',
-    sent: 'If this address has an account, we’ve sent it a 6-digit code.',
+    sent: 'If this address has an account, it will get a 6-digit code. That can take a few minutes.',
     choose: 'Choose a new password',
     submit: 'Save and sign in',
     back: 'Back to sign-in',

@@ -18,6 +18,12 @@ export const churches = {
     admin: 'Also changes roles, removes members and renews the code',
   },
 
+  relation: {
+    own: 'Your church',
+    namesake: 'Not your church',
+    namesakeHelp: 'This is another church that is also called {{name}}.',
+  },
+
   contact: {
     leadersSee:
       'Your leaders see your name, your progress and certificates in their courses, and when you last worked on one. They never see what you study elsewhere.',
@@ -85,7 +91,9 @@ export const churches = {
     remove: 'Remove from church',
     removeQuestion: 'Remove {{name}}?',
     removeHelp:
-      'They keep their progress and certificates. You stop seeing them, and no code lets them rejoin until an admin lets them back in.',
+      'They keep their progress and certificates. You stop seeing them, and their account can’t rejoin until an admin lets it back in. With the invite code, they could still join under a new account.',
+    renewCode: 'Also renew the invite code',
+    renewCodeHelp: 'The old code, its links and printed QR codes stop working, as do those of your groups.',
     removeConfirm: 'Remove',
     removeDone: '{{name}} was removed',
   },

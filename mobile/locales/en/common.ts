@@ -4,6 +4,7 @@ export const common = {
   cancel: 'Cancel',
   clear: 'Clear',
   close: 'Close',
+  notNow: 'Not now',
   copied: 'Copied',
   save: 'Save',
   retry: 'Retry',

@@ -31,7 +31,7 @@ export const legal = {
     others: {
       title: 'What others see',
       points: [
-        'Everyone who is signed in can see your name and points on the global leaderboard. Turn that off in your Profile, and you appear as “A learner”.',
+        'The global leaderboard shows your points to everyone who is signed in. It shows your name to people in your church, and to others only if you say yes. If you say no, everyone there sees “A learner”.',
         'Anyone who has a certificate’s number can see its name, course, church and date.',
         'A course that you make public is open to everyone who is signed in.',
         'Whoever runs this service can reach all that is stored, and their mail provider carries the emails sent to you.',

@@ -4,9 +4,8 @@ export const onboarding = {
   introInvited: 'Tell us your name, and then open your invitation.',
   name: 'Your name',
   nameHint: 'It goes on your certificates, so write it as you would like it printed.',
-  showName: 'Show my name on the global leaderboard',
-  showNameHelp:
-    'Anyone on Pathlamp can see that board, so it tells them of your faith. Switched off, you appear as “A learner”.',
+  signedInAs: 'Signed in as {{email}}',
+  signedIn: 'Signed in without an email address',
   continue: 'Continue',
   skip: 'Skip',
   skipHelp: 'You can learn on your own, and join a church later.',

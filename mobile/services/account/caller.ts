@@ -1,11 +1,11 @@
 import type { Endpoint, InputOf } from '@pathlamp/domain/endpoint';
 import type { Api } from '../api';
-import { isRefusal, Unreachable } from '../errors';
+import { isRefusal, type Refused, Unreachable } from '../errors';
 
 export interface SessionLink {
   /** This account's token, or nothing once someone else, or nobody, is signed in. */
   token: () => string | undefined;
-  onTokenRefused: (token: string) => void;
+  onTokenRefused: (token: string, refusal: Refused) => void;
   onContact: (reached: boolean) => void;
 }
 
@@ -21,7 +21,7 @@ export function createCaller(api: Api, session: SessionLink) {
       return result;
     } catch (error) {
       if (error instanceof Unreachable) session.onContact(false);
-      if (isRefusal(error, 401)) session.onTokenRefused(token);
+      if (isRefusal(error, 401)) session.onTokenRefused(token, error);
       throw error;
     }
   }

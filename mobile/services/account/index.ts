@@ -1,13 +1,16 @@
 import { progressApi } from '@pathlamp/domain/progress';
+import { usersApi } from '@pathlamp/domain/users';
 import { createStore } from 'zustand/vanilla';
 import { openProgressQueue } from '@/stores/progressQueue';
 import type { Api } from '../api';
 import type { Shelf } from '../deviceStore';
+import { exportCache } from '../exports/cache';
 import { openLibrary } from '../library';
 import type { DeviceFiles } from '../library/deviceFiles';
 import type { Media } from '../media';
 import { createCaller, type SessionLink } from './caller';
-import { createQueryClient } from './queries';
+import { watchClosedCourses } from './closedCourses';
+import { createQueryClient, refresh } from './queries';
 import { openReadCache } from './readCache';
 import { applySavedProgress } from './savedProgress';
 import { createSync } from './sync';
@@ -26,10 +29,9 @@ interface AccountParts {
 export async function openAccount({ userId, api, media, session, shelf, files, clock }: AccountParts) {
   const caller = createCaller(api, session);
   const queryClient = createQueryClient();
-  const [cache, library] = await Promise.all([
-    openReadCache(queryClient, shelf('reads')),
-    openLibrary(caller, media, files, shelf('downloads')),
-  ]);
+  const library = await openLibrary(caller, media, files, shelf('downloads'));
+  const cache = await openReadCache(queryClient, shelf('reads'));
+  const stopWatching = watchClosedCourses(queryClient, library.forgetCourse);
 
   // Progress outranks every copy: on a full device, they go so that it can be stored.
   const queue = await openProgressQueue(shelf('queue'), [
@@ -51,12 +53,14 @@ export async function openAccount({ userId, api, media, session, shelf, files, c
       await applySavedProgress(queryClient, entry, saved);
       await cache.settled();
     },
+    onRefused: () => void refresh(queryClient, [usersApi.me]),
     onDrained: () =>
       void queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.isInvalidated }),
   });
 
   function close() {
     sync.stop();
+    stopWatching();
     library.downloads.allow(false);
     cache.close();
     queryClient.clear();
@@ -64,7 +68,7 @@ export async function openAccount({ userId, api, media, session, shelf, files, c
 
   async function forgetContent() {
     cache.close();
-    await Promise.all([cache.clear(), library.clear()]);
+    await Promise.allSettled([cache.clear(), library.clear(), Promise.resolve().then(exportCache.clear)]);
   }
 
   return { ...caller, userId, clock, queryClient, queue, sync, lengthened, library, close, forgetContent };

@@ -1,4 +1,5 @@
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import pLimit from 'p-limit';
 import type { Shelf } from '../deviceStore';
 import { isPassing } from '../errors';
 
@@ -22,7 +23,9 @@ export interface Keeping<Data> {
 /** Restores an account's reads from the device, and from then on stores each one that asks to be kept. */
 export async function openReadCache(queryClient: QueryClient, shelf: Shelf<KeptRead>) {
   const index = new Map<string, { size: number; updatedAt: number; essential: boolean }>();
-  let writing = Promise.resolve();
+  const oneAtATime = pLimit(1);
+  // A copy that can't be stored is only fetched again.
+  const inTurn = (work: () => unknown) => oneAtATime(work).catch(() => undefined);
 
   function describe(read: KeptRead) {
     return { size: JSON.stringify(read).length, updatedAt: read.updatedAt, essential: read.essential };
@@ -51,12 +54,6 @@ export async function openReadCache(queryClient: QueryClient, shelf: Shelf<KeptR
     if (index.has(queryHash)) await shelf.write(queryHash, read);
   }
 
-  function inTurn(work: () => Promise<void>) {
-    // A copy that can't be stored is only fetched again.
-    writing = writing.then(work).catch(() => undefined);
-    return writing;
-  }
-
   for (const [hash, read] of await shelf.readAll()) {
     index.set(hash, describe(read));
     const query = queryClient
@@ -67,18 +64,18 @@ export async function openReadCache(queryClient: QueryClient, shelf: Shelf<KeptR
   }
 
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated') return;
     const query = event.query as Query;
-    if (event.action.type === 'success') void inTurn(() => keep(query));
+    const action = event.type === 'updated' ? event.action : undefined;
+    if (action?.type === 'success') void inTurn(() => keep(query));
     // What the server now refuses must not live on, on screen or in a copy.
-    if (event.action.type === 'error' && !isPassing(event.action.error)) {
-      query.setState({ data: undefined });
-      void inTurn(() => forget([query.queryHash]));
-    }
+    if (action?.type === 'error' && !isPassing(action.error)) query.setState({ data: undefined });
+    const emptied =
+      event.type === 'removed' || (action?.type === 'setState' && query.state.data === undefined);
+    if (emptied) void inTurn(() => forget([query.queryHash].filter((hash) => index.has(hash))));
   });
 
   return {
-    settled: () => writing,
+    settled: () => inTurn(() => undefined),
     clear: () => inTurn(() => forget([...index.keys()])),
     close: unsubscribe,
   };

@@ -10,11 +10,12 @@ interface SyncParts {
   send: (entry: QueuedWrite) => Promise<SavedProgress>;
   /** Must store what the server now holds: the write leaves the queue once this resolves. */
   onSaved: (entry: QueuedWrite, saved: SavedProgress) => Promise<void>;
+  onRefused: () => void;
   onDrained: () => void;
 }
 
 /** Sends the queue in order, one run at a time. */
-export function createSync({ queue, send, onSaved, onDrained }: SyncParts) {
+export function createSync({ queue, send, onSaved, onRefused, onDrained }: SyncParts) {
   let running: Promise<void> | undefined;
   let askedAgain = false;
   let retry: ReturnType<typeof setTimeout> | undefined;
@@ -31,6 +32,7 @@ export function createSync({ queue, send, onSaved, onDrained }: SyncParts) {
       // After a 401 the write waits for this account's next sign-in.
       if (!(error instanceof Refused) || isPassing(error) || error.status === 401) throw error;
       await queue.setRefusal(entry.key, error.message);
+      onRefused();
     }
   }
 

@@ -45,5 +45,11 @@ export async function openLibrary(
     await files.clear();
   }
 
-  return { files, texts, media, downloads, clear };
+  async function forgetCourse(courseId: string) {
+    const download = downloads.state.getState().wanted.find(({ id }) => id === courseId);
+    if (download) await downloads.remove(download);
+    await media.remove(await texts.removeCourse(courseId));
+  }
+
+  return { files, texts, media, downloads, forgetCourse, clear };
 }

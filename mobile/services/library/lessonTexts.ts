@@ -1,4 +1,5 @@
 import type { Lesson } from '@pathlamp/domain/lessons';
+import pLimit from 'p-limit';
 import { DiskFull, isPassing } from '../errors';
 import type { DeviceFiles, StoredFile } from './deviceFiles';
 
@@ -20,7 +21,7 @@ export function createLessonTexts(
       return [id, Number(version)];
     }),
   );
-  let keeping: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
 
   const has = ({ id, version }: LessonVersion) => (versions.get(id) ?? 0) >= version;
 
@@ -59,14 +60,25 @@ export function createLessonTexts(
 
   /** Fetches what is missing, one lesson at a time, so that a thin connection stays free for the learner. */
   function keep(lessons: LessonVersion[]) {
-    const kept = keeping.then(async () => {
+    return inTurn(async () => {
       for (const lesson of lessons) if (!has(lesson)) await store(await fetchLesson(lesson.id));
     });
-    keeping = kept.catch(() => undefined);
-    return kept;
   }
 
-  return { has, read, keep };
+  /** Removes a course's texts, and gives the files that they alone used. */
+  async function removeCourse(courseId: string) {
+    const [own, others] = [new Set<string>(), new Set<string>()];
+    for (const id of [...versions.keys()]) {
+      const lesson = await readStored(id);
+      if (lesson?.mediaKey) (lesson.courseId === courseId ? own : others).add(lesson.mediaKey);
+      if (lesson?.courseId !== courseId) continue;
+      versions.delete(id);
+      await files.remove(nameOf(lesson));
+    }
+    return [...own].filter((name) => !others.has(name));
+  }
+
+  return { has, read, keep, removeCourse: (courseId: string) => inTurn(removeCourse, courseId) };
 }
 
 export type LessonTexts = ReturnType<typeof createLessonTexts>;

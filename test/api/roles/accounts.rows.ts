@@ -18,6 +18,7 @@ const answer = async (world) => answerFrom(await providersOf(world));
 
 export default {
   'GET /about': [EVERYONE, () => ['/about']],
+  'POST /auth/revoke': [EVERYONE, () => ['/auth/revoke', { unsignedToken: 'a.b' }]],
   'POST /auth/recovery/code': [EVERYONE, () => ['/auth/recovery/code', { email: newEmail() }]],
   'POST /auth/recovery': [
     EVERYONE,
@@ -52,6 +53,7 @@ export default {
     ],
   ],
   'PUT /me/password': [SIGNED_IN, () => ['/me/password', { password: PASSWORD }]],
+  'DELETE /me/providers/:provider': [SIGNED_IN, () => ['/me/providers/google']],
   'DELETE /me/other-sessions': [SIGNED_IN, () => ['/me/other-sessions']],
   'DELETE /me': [
     SIGNED_IN,

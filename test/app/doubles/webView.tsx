@@ -1,4 +1,4 @@
-import { useImperativeHandle } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 
 /** The scripts that the app has run in its web views. */
@@ -9,7 +9,8 @@ export function WebView({ ref, ...props }) {
   return <View testID="web-view" {...props} />;
 }
 
-/** An Expo DOM component. A test calls its props, as the page would across the bridge. */
+/** An Expo DOM component. A test calls its props, as the page would across the bridge. Expo keeps the first. */
 export function DomComponent({ ref: _ref, ...props }) {
-  return <View testID="dom-component" {...props} />;
+  const [{ dom, filePath, ...firstProps }] = useState(props);
+  return <View testID="dom-component" {...props} firstProps={firstProps} />;
 }

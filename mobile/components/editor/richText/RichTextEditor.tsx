@@ -3,8 +3,8 @@
 import { MAX_BODY_BYTES } from '@pathlamp/domain/lessons';
 import { tidyRichText } from '@pathlamp/domain/richText';
 import { type Editor, EditorContent, useEditor } from '@tiptap/react';
-import type { DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent, useState } from 'react';
+import type { DomProps } from '@/components/ui/DomView';
 import type { PaletteName } from '@/constants/theme';
 import { t } from '@/locales';
 import { EXTENSIONS } from './extensions';
@@ -14,7 +14,7 @@ import { Toolbar } from './Toolbar';
 /** Leaves room to paste a long text and cut it down, within what a device can keep as a draft. */
 const MAX_CHARACTERS = 3 * MAX_BODY_BYTES;
 
-interface RichTextEditorProps {
+export interface RichTextEditorProps {
   html: string;
   /** A new one says that `html` is a different text, and not the echo of what was typed. */
   revision: string;
@@ -24,7 +24,6 @@ interface RichTextEditorProps {
   onChange: (html: string) => void;
   onFocusChange: (focused: boolean) => void;
   onWarning: (message: string) => void;
-  dom?: DOMProps;
 }
 
 /** Without the empty paragraph that the editor keeps after a list or quotation. */
@@ -78,11 +77,9 @@ function Page({ html, onChange, onFocusChange, onWarning }: RichTextEditorProps)
   );
 }
 
-/** Fills its parent. On a phone it runs in a web view, and its props cross a bridge. */
-export default function RichTextEditor(props: RichTextEditorProps) {
+function Writer(props: RichTextEditorProps) {
   const { html, revision, locked, palette, fontScale, onChange } = props;
   const [opened, setOpened] = useState({ html, revision, typed: false, count: 0 });
-  // A web view that the system has restarted gets its first props again, and the latest a moment after.
   if (revision !== opened.revision || (!opened.typed && html !== opened.html)) {
     setOpened({ html, revision, typed: false, count: opened.count + 1 });
   }
@@ -98,4 +95,9 @@ export default function RichTextEditor(props: RichTextEditorProps) {
       <Page key={opened.count} {...props} html={opened.html} onChange={onTyped} />
     </div>
   );
+}
+
+/** Fills its parent. On a phone it runs in a web view, and its props cross a bridge. */
+export default function RichTextEditor(props: DomProps<RichTextEditorProps>) {
+  return props.ready && <Writer {...props} />;
 }

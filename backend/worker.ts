@@ -1,0 +1,17 @@
+import { Refusal } from './refusal';
+import { cleanLessonHtml } from './services/lessonHtml';
+
+/** Work that would hold up other requests if it ran on the server's own thread. */
+const TASKS = { cleanLessonHtml };
+
+export type Tasks = typeof TASKS;
+
+export default async function runTask({ task, input }: { task: keyof Tasks; input: never }) {
+  try {
+    return { result: await Promise.resolve(TASKS[task](input)) };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    // An error loses its class on the way to another thread.
+    return { refusal: [error.status, error.code, error.message, error.details] as const };
+  }
+}
