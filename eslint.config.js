@@ -16,6 +16,30 @@ const wholeLibraries = ['lucide-react-native', 'date-fns', '@expo-google-fonts/i
   message: 'Import by subpath: the index brings the whole library into the bundle.',
 }));
 
+/** From the top down. Each imports only from those after it. */
+const LAYERS = {
+  backend: ['jobs', 'routes', 'middleware', 'services', 'queries', 'formats', 'platform'],
+  mobile: ['app', 'components', 'hooks', 'documents', 'services', 'stores', 'lib', 'constants'],
+};
+const FORBIDDEN = {
+  backend: { patterns: [standIns, appCode] },
+  mobile: { paths: wholeLibraries, patterns: [standIns, serverCode, appCode] },
+};
+
+const layering = Object.entries(LAYERS).flatMap(([workspace, layers]) =>
+  layers.slice(1).map((layer, index) => {
+    const above = {
+      regex: `^(@/|(\\.\\./)+)(${layers.slice(0, index + 1).join('|')})(/|$)`,
+      message: 'No import runs back up the layers.',
+    };
+    const { patterns, ...others } = FORBIDDEN[workspace];
+    return {
+      files: [`${workspace}/${layer}/**`],
+      rules: { 'no-restricted-imports': ['error', { ...others, patterns: [...patterns, above] }] },
+    };
+  }),
+);
+
 const notInHermes = 'Hermes, the engine on phones, lacks this.';
 
 export default defineConfig(
@@ -32,7 +56,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{domain,backend,mobile,dev,bench,scripts}/**/*.{ts,tsx}'],
+    files: ['{locales,domain,backend,mobile,dev,bench,scripts}/**/*.{ts,tsx}'],
     extends: [tseslint.configs.recommendedTypeCheckedOnly],
     languageOptions: { parserOptions: { projectService: true } },
     rules: { '@typescript-eslint/no-non-null-assertion': 'error' },
@@ -40,15 +64,12 @@ export default defineConfig(
   { files: ['mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
     files: ['backend/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: [standIns, appCode] }] },
+    rules: { 'no-restricted-imports': ['error', FORBIDDEN.backend] },
   },
   {
-    files: ['mobile/**', 'domain/**'],
+    files: ['mobile/**', 'domain/**', 'locales/**'],
     rules: {
-      'no-restricted-imports': [
-        'error',
-        { paths: wholeLibraries, patterns: [standIns, serverCode, appCode] },
-      ],
+      'no-restricted-imports': ['error', FORBIDDEN.mobile],
       'no-restricted-globals': [
         'error',
         ...['crypto', 'Iterator', 'Buffer'].map((name) => ({ name, message: notInHermes })),
@@ -69,9 +90,14 @@ export default defineConfig(
             'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
           message: `Iterator helpers: ${notInHermes}`,
         },
+        {
+          selector: 'CallExpression[callee.name="t"]:not(:function *)',
+          message: 'This would keep the language that the app started in.',
+        },
       ],
     },
   },
+  layering,
   {
     files: ['mobile/*.config.js', 'test/app/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },

@@ -18,7 +18,7 @@ export function createApp(services: Services, webApp?: RequestHandler) {
   app.use(logRequests(services.log), securityHeaders(services.settings));
 
   const refuseUnknown = () => {
-    throw notFound('Address');
+    throw notFound('address');
   };
   const api = express.Router();
   api.use((_request, response, next) => {

@@ -1,5 +1,6 @@
 import { build } from 'esbuild';
 import domain from '../domain/package.json' with { type: 'json' };
+import locales from '../locales/package.json' with { type: 'json' };
 import backend from './package.json' with { type: 'json' };
 
 await build({
@@ -9,8 +10,8 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  // The domain workspace is TypeScript source, so it is the one dependency that goes into the bundle.
-  external: Object.keys({ ...backend.dependencies, ...domain.dependencies }).filter(
-    (name) => name !== domain.name,
+  // The workspaces are TypeScript source, so they are the only dependencies that go into the bundle.
+  external: Object.keys({ ...backend.dependencies, ...domain.dependencies, ...locales.dependencies }).filter(
+    (name) => !name.startsWith('@pathlamp/'),
   ),
 });

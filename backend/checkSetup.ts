@@ -6,8 +6,8 @@ import { operatorOf } from './operator';
 import { createDatabase, openPool } from './platform/database';
 import { createMailer } from './platform/mailer';
 import { openMediaFolder } from './platform/mediaStore';
-import { selectDatabaseFacts } from './queries/health';
-import { DISK_RESERVE_BYTES } from './services/mediaStorage';
+import { selectDatabaseFacts } from './queries/health/health';
+import { DISK_RESERVE_BYTES } from './services/media/mediaStorage';
 import { readSettings, type Settings, SetupError } from './settings';
 
 const USAGE = 'Usage: npm run check-setup -- [--mail-to you@example.org]';

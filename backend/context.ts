@@ -1,3 +1,5 @@
+import type { Language } from '@pathlamp/locales/i18n';
+import type { Translate } from '@pathlamp/locales/message';
 import type { Logger } from 'pino';
 import type { Database } from './platform/database';
 import type { Limiter } from './platform/limiter';
@@ -27,10 +29,12 @@ export interface Session {
   signedInAt: string;
 }
 
-/** One request: its services, its time and the address that it came from. */
+/** One request: its services, its time, its language and the address that it came from. */
 export interface Call extends Services {
   now: Date;
   address: string;
+  language: Language;
+  t: Translate;
 }
 
 export type UserCall = Call & Session;

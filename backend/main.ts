@@ -5,11 +5,10 @@ import { readSettings, SetupError } from './settings';
 
 // Relative to the bundle in backend/dist.
 const WEB_APP = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
-const WORKER = new URL('worker.js', import.meta.url);
 
 try {
   const settings = readSettings(process.env);
-  const server = await startServer(settings, { webApp: serveWebApp(WEB_APP), workerEntry: WORKER });
+  const server = await startServer(settings, { webApp: serveWebApp(WEB_APP) });
   const { log } = server.services;
   // The listeners stay, because npm passes on a Ctrl-C that the terminal has already delivered.
   const signal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));

@@ -1,7 +1,7 @@
 import { pino } from 'pino';
 import { createDatabase, openPool } from './platform/database';
 import { openMediaFolder } from './platform/mediaStore';
-import { readCommand, runCommand } from './services/operator';
+import { readCommand, runCommand } from './services/moderation/operatorCommands';
 import { readSettings } from './settings';
 
 try {

@@ -4,6 +4,7 @@ import type { RequestHandler } from 'express';
 import { type DestinationStream, pino, stdTimeFunctions } from 'pino';
 import { createApp } from './app';
 import type { Services } from './context';
+import { scheduleJobs } from './jobs/scheduler';
 import { createDatabase, openPool } from './platform/database';
 import { createLimiter } from './platform/limiter';
 import { createMailer } from './platform/mailer';
@@ -11,7 +12,6 @@ import { openMediaFolder } from './platform/mediaStore';
 import { migrate } from './platform/migrate';
 import { BRIEF_WAITS, withWaitingRoom } from './platform/waitingRoom';
 import { openWorkers } from './platform/workers';
-import { scheduleUpkeep } from './services/upkeep';
 import { type Settings, SetupError } from './settings';
 
 const DRAIN_MS = 20_000;
@@ -25,8 +25,10 @@ const TIMEOUTS = {
 };
 
 export interface ServerParts {
-  /** The module that worker threads run. */
-  workerEntry: URL;
+  /** The module that worker threads run. By default, the one beside the bundle. */
+  workerEntry?: URL;
+  /** Whoever moves the clock may want to run the jobs themselves. */
+  schedule?: (services: Services) => (() => Promise<void>) | undefined;
   clock?: () => Date;
   logOutput?: DestinationStream;
   webApp?: RequestHandler;
@@ -64,7 +66,7 @@ export async function startServer(settings: Settings, { clock = () => new Date()
     exportDb: createDatabase(exportPool),
     limiter: createLimiter(limiterPool),
     mailer: createMailer(settings),
-    workers: openWorkers(parts.workerEntry),
+    workers: openWorkers(parts.workerEntry ?? new URL('worker.js', import.meta.url)),
     mediaStore,
     clock,
     log,
@@ -73,11 +75,10 @@ export async function startServer(settings: Settings, { clock = () => new Date()
 
   const http = createServer(TIMEOUTS, createApp(services, parts.webApp)).setTimeout(SILENCE_MS);
   await once(http.listen(settings.PORT, settings.HOST), 'listening').catch(blame('HOST or PORT'));
-  const stopUpkeep = scheduleUpkeep(services);
+  const stopJobs = (parts.schedule ?? scheduleJobs)(services);
 
   async function stop() {
-    stopUpkeep();
-    await drain(http);
+    await Promise.all([stopJobs?.(), drain(http)]);
     await Promise.all([services.mailer.close(), services.workers.close()]);
     await Promise.all([pool, waitingPool, limiterPool, exportPool].map((each) => each.end()));
   }

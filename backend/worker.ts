@@ -1,5 +1,5 @@
 import { Refusal } from './refusal';
-import { cleanLessonHtml } from './services/lessonHtml';
+import { cleanLessonHtml } from './services/lessons/lessonHtml';
 
 /** Work that would hold up other requests if it ran on the server's own thread. */
 const TASKS = { cleanLessonHtml };
@@ -12,6 +12,6 @@ export default async function runTask({ task, input }: { task: keyof Tasks; inpu
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     // An error loses its class on the way to another thread.
-    return { refusal: [error.status, error.code, error.message, error.details] as const };
+    return { refusal: [error.status, error.code, error.reason, error.details] as const };
   }
 }

@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import which from 'which';
 
-const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell draws no window of its own, which makes the tests much quicker.
+const COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 const MAC_APPS = ['Chromium', 'Google Chrome'].map(
   (name) => `/Applications/${name}.app/Contents/MacOS/${name}`,
 );

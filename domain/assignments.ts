@@ -1,3 +1,4 @@
+import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
 import { id, listOf } from './fields';
@@ -25,8 +26,8 @@ export function amongGroups<Audience>(assignment: Assignment<Audience>, groups: 
   return { ...assignment, groupIds: assignment.groupIds.filter(exists) };
 }
 
-const AUDIENCE_HINT = 'Choose everyone, groups or optional.';
-const DUE_HINT = 'Choose a due date between the years 2000 and 2099.';
+const AUDIENCE_HINT = message('assignments.errors.audience');
+const DUE_HINT = message('assignments.errors.dueOn');
 
 export const assignmentFields = z.object({
   audience: z.enum(AUDIENCES, AUDIENCE_HINT),

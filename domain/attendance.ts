@@ -1,3 +1,4 @@
+import { message } from '@pathlamp/locales/message';
 import { endpoint, type Page, replies } from './endpoint';
 import { id, listOf } from './fields';
 import { churchScope } from './groups';
@@ -6,7 +7,7 @@ import { progressApi } from './progress';
 const MAX_PRESENT = 200;
 
 /** One marking of a lesson for those who did it together. */
-export interface Gathering {
+export interface Meeting {
   lessonId: string;
   lessonTitle: string;
   courseId: string;
@@ -24,8 +25,8 @@ export const attendanceApi = {
     access: 'lessonOverseer',
     input: progressApi.save.input.pick({ lessonId: true, utcOffsetMin: true }).extend({
       memberIds: listOf(id, MAX_PRESENT, {
-        empty: 'Choose who was there.',
-        tooMany: `Mark at most ${MAX_PRESENT} people at a time.`,
+        empty: message('attendance.errors.nobody'),
+        tooMany: message('attendance.errors.tooMany', { max: MAX_PRESENT }),
       }),
     }),
     reply: replies<{ marked: number }>(),
@@ -35,6 +36,6 @@ export const attendanceApi = {
     path: '/churches/:churchId/attendance',
     access: 'overseer',
     input: churchScope,
-    reply: replies<Page<Gathering>>(),
+    reply: replies<Page<Meeting>>(),
   }),
 };

@@ -1,10 +1,11 @@
+import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
+import { displayName, type User } from './accounts/user';
 import { inviteCode } from './churches';
 import { endpoint, replies } from './endpoint';
 import { cleanLine, noInput, rawText, secret } from './fields';
-import { displayName, type User } from './users';
 
-const EMAIL_HINT = 'Enter an email address like name@example.com.';
+const EMAIL_HINT = message('auth.errors.email');
 
 export const email = rawText(254, EMAIL_HINT)
   .overwrite(cleanLine)
@@ -12,12 +13,12 @@ export const email = rawText(254, EMAIL_HINT)
   .max(254, { error: EMAIL_HINT, abort: true })
   .regex(/^[^\s@<>(),;:"\\[\]]+@(?:[^\s@<>(),;:"\\[\].]+\.)+[^\s@<>(),;:"\\[\].]{2,}$/, EMAIL_HINT);
 
-export const newPassword = secret('Password', { min: 8, max: 128 });
-export const knownPassword = secret('Password', { min: 1, max: 128 });
+export const newPassword = secret('password', { min: 8, max: 128 });
+export const knownPassword = secret('password', { min: 1, max: 128 });
 
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 30;
-const CODE_HINT = `Enter the ${CODE_DIGITS} digits from the email.`;
+const CODE_HINT = message('auth.errors.code', { digits: CODE_DIGITS });
 
 /** Arabic and Persian keypads have digits of their own, in runs that start at a multiple of 16. */
 function plainDigits(text: string) {
@@ -37,7 +38,7 @@ const linkKey = z.string().regex(/^[0-9a-f]{32}$/);
 export const PROVIDERS = ['google', 'apple'] as const;
 export type Provider = (typeof PROVIDERS)[number];
 export const PROVIDER_NAMES: Record<Provider, string> = { google: 'Google', apple: 'Apple' };
-const provider = z.enum(PROVIDERS, 'Choose google or apple.');
+const provider = z.enum(PROVIDERS, message('auth.errors.provider'));
 
 /** The only places to which the server hands a provider's answer. */
 export function returnAddresses(origin: string) {

@@ -1,3 +1,4 @@
+import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
 import { cleanLine, cursor, id, line, rawText } from './fields';
@@ -13,7 +14,7 @@ export function leads(role: Role | null | undefined) {
 export const CODE_ALPHABET = 'ACDEFGHJKMNPQRTWXY34679';
 export const INVITE_CODE_LENGTH = 8;
 
-const CODE_HINT = 'Enter the invite code from your church.';
+const CODE_HINT = message('churches.errors.code');
 
 export const inviteCode = rawText(INVITE_CODE_LENGTH, CODE_HINT)
   .overwrite((typed) =>
@@ -24,11 +25,11 @@ export const inviteCode = rawText(INVITE_CODE_LENGTH, CODE_HINT)
   .min(1, CODE_HINT);
 
 export const churchFields = z.object({
-  name: line('Church name', { min: 1, max: 80 }),
-  city: line('City', { max: 80 }).nullish(),
+  name: line('churchName', { min: 1, max: 80 }),
+  city: line('city', { max: 80 }).nullish(),
 });
 
-const PHONE_HINT = 'Enter a phone number such as +44 7700 900123.';
+const PHONE_HINT = message('churches.errors.phone');
 
 /** A phone number as a dialler takes it. The "(0)" after a country code is only for callers at home. */
 export function dialable(phone: string) {
@@ -156,7 +157,7 @@ export const churchesApi = {
     method: 'PATCH',
     path: '/churches/:churchId/members/:userId',
     access: 'churchAdmin',
-    input: member.extend({ role: z.enum(ROLES, 'Choose disciple, leader or admin.') }),
+    input: member.extend({ role: z.enum(ROLES, message('churches.errors.role')) }),
     reply: replies<Membership>(),
   }),
   removeMember: endpoint({

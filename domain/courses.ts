@@ -1,3 +1,4 @@
+import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
 import type { Enrollment } from './enrollments';
@@ -8,7 +9,7 @@ import type { LessonProgress } from './progress';
 
 export const TOPICS = ['foundations', 'baptism', 'leadership', 'theology', 'family', 'other'] as const;
 export type Topic = (typeof TOPICS)[number];
-export const topic = z.enum(TOPICS, `Choose a topic: ${TOPICS.join(', ')}.`);
+export const topic = z.enum(TOPICS, message('courses.errors.topic', { topics: TOPICS.join(', ') }));
 
 export const VISIBILITIES = ['draft', 'church', 'public'] as const;
 export type Visibility = (typeof VISIBILITIES)[number];
@@ -45,19 +46,18 @@ export interface CourseDetail extends Course {
   canEdit: boolean;
 }
 
-export const ONLY_LESSON_MESSAGE =
-  'A course that is published or has learners needs a lesson. Add another one first.';
+export const ONLY_LESSON_MESSAGE = message('lessons.errors.onlyLesson');
 
 export function needsItsOnlyLesson({ lessonCount, visibility, learnerCount }: Course) {
   return lessonCount === 1 && (visibility !== 'draft' || learnerCount > 0);
 }
 
 export const courseFields = z.object({
-  title: line('Title', { min: 3, max: 100 }),
-  description: paragraphs('Description', { max: 2000 }),
+  title: line('title', { min: 3, max: 100 }),
+  description: paragraphs('description', { max: 2000 }),
   topic,
   coverKey: mediaKey.nullable(),
-  visibility: z.enum(VISIBILITIES, 'Choose draft, church or public.'),
+  visibility: z.enum(VISIBILITIES, message('courses.errors.visibility')),
   allowsCopies: z.boolean(),
 });
 

@@ -22,7 +22,7 @@ export const editorApi = {
       churchId: id.optional(),
       /** Only copies of this course. */
       copyOf: id.optional(),
-      query: line('Search', { max: 100 }).optional(),
+      query: line('search', { max: 100 }).optional(),
       cursor,
     }),
     reply: replies<Page<Course>>(),

@@ -1,3 +1,4 @@
+import { type FieldName, type Message, message } from '@pathlamp/locales/message';
 import * as z from 'zod';
 
 /** Counts characters, not UTF-16 units. */
@@ -27,7 +28,7 @@ export function cleanLine(text: string) {
 }
 
 /** Text before it is cleaned. It leaves room for stray spaces and loose accents, and refuses more without reading it. */
-export function rawText(max: number, tooLong: string, notText: z.core.$ZodStringParams['error'] = tooLong) {
+export function rawText(max: number, tooLong: Message, notText: z.core.$ZodStringParams['error'] = tooLong) {
   return z
     .string({ error: notText })
     .refine((text) => text.length <= 4 * max + 500, { error: tooLong, abort: true });
@@ -37,7 +38,7 @@ export function rawText(max: number, tooLong: string, notText: z.core.$ZodString
 export function listOf<Item extends z.ZodType>(
   item: Item,
   max: number,
-  messages: { tooMany?: string; empty?: string } = {},
+  messages: { tooMany?: Message; empty?: Message } = {},
 ) {
   return z.preprocess(
     (sent: z.input<Item>[]) => (Array.isArray(sent) ? sent.slice(0, max + 1) : sent),
@@ -54,16 +55,16 @@ interface Length {
 }
 
 function typedText(clean: (text: string) => string) {
-  return (label: string, { min = 0, max }: Length) =>
-    rawText(max, `${label} can have at most ${max} characters.`, ({ input }) =>
-      input === undefined ? `${label} is required.` : `${label} must be text.`,
+  return (field: FieldName, { min = 0, max }: Length) =>
+    rawText(max, message(`fields.${field}.tooLong`, { max }), ({ input }) =>
+      message(`fields.${field}.${input === undefined ? 'required' : 'notText'}`),
     )
       .overwrite(clean)
       .refine(
         (text) => characterCount(text) >= min,
-        min === 1 ? `${label} is required.` : `${label} needs at least ${min} characters.`,
+        message(`fields.${field}.${min === 1 ? 'required' : 'tooShort'}`, { min }),
       )
-      .refine((text) => characterCount(text) <= max, `${label} can have at most ${max} characters.`)
+      .refine((text) => characterCount(text) <= max, message(`fields.${field}.tooLong`, { max }))
       .meta({ minLength: min, maxLength: max });
 }
 

@@ -1,3 +1,4 @@
+import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
 import type { Membership } from './churches';
 import { endpoint, replies } from './endpoint';
@@ -7,8 +8,8 @@ export const MAX_NOTE_LENGTH = 500;
 export const MAX_MARKED_AT_ONCE = 200;
 
 export const followUpFields = z.object({
-  note: paragraphs('The note', { max: MAX_NOTE_LENGTH }).nullish(),
-  checkAgainOn: z.iso.date('Give the day to check again as YYYY-MM-DD.').nullish(),
+  note: paragraphs('note', { max: MAX_NOTE_LENGTH }).nullish(),
+  checkAgainOn: z.iso.date(message('followUps.errors.dayFormat')).nullish(),
 });
 
 export interface FollowUp {
@@ -51,8 +52,8 @@ export const followUpsApi = {
     access: 'overseer',
     input: followUpInput.extend({
       memberIds: listOf(id, MAX_MARKED_AT_ONCE, {
-        empty: 'Choose at least one member.',
-        tooMany: `Mark at most ${MAX_MARKED_AT_ONCE} members at once.`,
+        empty: message('followUps.errors.nobody'),
+        tooMany: message('followUps.errors.tooMany', { max: MAX_MARKED_AT_ONCE }),
       }),
     }),
     reply: replies<{ marked: number }>(),

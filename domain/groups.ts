@@ -22,9 +22,9 @@ export interface GroupDetail extends Group {
   inviteCode: string;
 }
 
-export const groupFields = z.object({ name: line('Group name', { min: 1, max: 80 }) });
+export const groupFields = z.object({ name: line('groupName', { min: 1, max: 80 }) });
 
-export const peopleSearch = z.object({ query: line('Search', { max: 100 }).optional(), cursor });
+export const peopleSearch = z.object({ query: line('search', { max: 100 }).optional(), cursor });
 
 /** A church, or the one of its groups that a leader is looking at. */
 export const churchScope = z.object({ churchId: id, groupId: id.optional() });

@@ -1,11 +1,11 @@
 import * as z from 'zod';
-import { nextLesson, pointsBetween } from './completion';
 import type { Course, CourseDetail, CourseLesson } from './courses';
 import { endpoint, replies } from './endpoint';
 import type { Enrollment } from './enrollments';
 import { id } from './fields';
-import type { Notice } from './notices';
+import type { ChurchNotice } from './notices';
 import { type MyPathway, withCourseDone } from './pathways';
+import { nextLesson, pointsBetween } from './progress/completion';
 
 export interface ResumePoint {
   lessonId: string;
@@ -27,7 +27,7 @@ export interface Home {
   /** The church's optional courses that they haven't started. */
   optional: Course[];
   pathways: MyPathway[];
-  notice: Notice | null;
+  notice: ChurchNotice | null;
   certificateCount: number;
   points: number;
 }

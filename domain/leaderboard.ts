@@ -1,3 +1,4 @@
+import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
 import { id } from './fields';
@@ -5,7 +6,7 @@ import { id } from './fields';
 export const BOARD_SIZE = 100;
 
 export const oneBoard = z.object({
-  scope: z.enum(['church', 'global'], 'Choose a scope: church or global.'),
+  scope: z.enum(['church', 'global'], message('leaderboard.errors.scope')),
   churchId: id.optional(),
 });
 
@@ -14,6 +15,8 @@ export type BoardKey = z.output<typeof oneBoard>;
 export interface BoardRow {
   rank: number;
   name: string;
+  /** Set where `name` only stands in for one that isn't shown. */
+  unnamed?: true;
   points: number;
   isMe: boolean;
 }

@@ -1,3 +1,4 @@
+import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
 import { id, line, listOf, version } from './fields';
@@ -29,13 +30,13 @@ export interface Lesson extends LessonOutline {
 }
 
 export const lessonFields = z.object({
-  title: line('Title', { min: 1, max: 100 }),
-  bodyHtml: z.string('The lesson text must be text.'),
+  title: line('title', { min: 1, max: 100 }),
+  bodyHtml: z.string(message('lessons.errors.bodyNotText')),
   mediaKey: mediaKey.nullable(),
   durationSec: z
     .number()
     .min(0)
-    .max(MAX_DURATION_SEC, 'A recording can be at most 24 hours long.')
+    .max(MAX_DURATION_SEC, message('lessons.errors.tooLongRecording'))
     .overwrite(Math.round)
     .nullable(),
 });

@@ -12,7 +12,7 @@ export const marketplaceApi = {
     path: '/courses',
     access: 'signedIn',
     input: z.object({
-      query: line('A search', { max: MAX_QUERY_LENGTH }).optional(),
+      query: line('search', { max: MAX_QUERY_LENGTH }).optional(),
       topic: topic.optional(),
       cursor,
     }),

@@ -1,3 +1,4 @@
+import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
 import { noInput } from './fields';
@@ -27,10 +28,8 @@ export function maxBytes(kind: MediaKind) {
   return (kind === 'video' ? 500 : 25) * MEGABYTE;
 }
 
-export const WRONG_TYPE_MESSAGE =
-  'That kind of file is not allowed. Use jpg, png, mp4, mov, m4a, mp3 or pdf.';
-export const TOO_LARGE_MESSAGE =
-  'That file is too large. A video can be up to 500 MB, other files up to 25 MB.';
+export const WRONG_TYPE_MESSAGE = message('media.errors.wrongType');
+export const TOO_LARGE_MESSAGE = message('media.errors.tooLarge');
 
 const OTHER_SPELLINGS: Record<string, MediaExtension> = { jpeg: 'jpg', jfif: 'jpg', m4v: 'mp4' };
 
@@ -49,7 +48,7 @@ export function isPlayable(type: MediaType) {
 /** A browser's media elements send no headers, so there the token travels in this cookie. */
 export const MEDIA_COOKIE = 'pathlamp_media';
 
-export const mediaKey = z.string().regex(/^[0-9a-f-]{36}\.[a-z0-9]{3}$/, 'That file was not found.');
+export const mediaKey = z.string().regex(/^[0-9a-f-]{36}\.[a-z0-9]{3}$/, message('media.errors.badKey'));
 
 export interface UploadedMedia {
   key: string;
@@ -68,9 +67,7 @@ export interface StorageUse {
 }
 
 export function storageFullMessage({ growsOnceVerified }: StorageUse) {
-  return growsOnceVerified
-    ? 'You can store 1 GB until you confirm your email. Confirm it in Profile to add this file.'
-    : 'Your media storage has no room for this file. Remove media from lessons you no longer need, or ask whoever runs this server for more space.';
+  return growsOnceVerified ? message('media.errors.unverifiedQuota') : message('media.errors.quota');
 }
 
 export function hasRoom({ usedBytes, quotaBytes }: StorageUse, bytes: number) {

@@ -1,20 +1,21 @@
+import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
+import { displayName } from './accounts/user';
 import type { Course } from './courses';
 import { endpoint, type Page, replies } from './endpoint';
 import { id, noInput, paragraphs } from './fields';
 import { oneBoard } from './leaderboard';
-import { displayName } from './users';
 
-export const REPORT_REASONS = ['abusive', 'explicit', 'spam', 'stolen', 'other'] as const;
+export const ABUSE_REASONS = ['abusive', 'explicit', 'spam', 'stolen', 'other'] as const;
 
-export const reportFields = z.object({
-  reason: z.enum(REPORT_REASONS, 'Choose what is wrong.'),
-  note: paragraphs('The note', { max: 500 }).default(''),
+export const abuseReportFields = z.object({
+  reason: z.enum(ABUSE_REASONS, message('moderation.errors.reason')),
+  note: paragraphs('note', { max: 500 }).default(''),
 });
 
-export type ReportFields = z.output<typeof reportFields>;
+export type AbuseReportFields = z.output<typeof abuseReportFields>;
 
-export interface Block {
+export interface BlockedAuthor {
   /** A church's id or, for an independent author, theirs. */
   publisherId: string;
   churchName: string | null;
@@ -37,7 +38,7 @@ export const moderationApi = {
     method: 'POST',
     path: '/courses/:courseId/reports',
     access: 'courseViewer',
-    input: reportFields.extend({ courseId: id }),
+    input: abuseReportFields.extend({ courseId: id }),
     reply: replies(),
     repeatable: true,
   }),
@@ -46,7 +47,7 @@ export const moderationApi = {
     method: 'POST',
     path: '/leaderboard/reports',
     access: 'boardViewer',
-    input: reportFields.extend({ ...oneBoard.shape, rank: z.int32().min(1), name: displayName }),
+    input: abuseReportFields.extend({ ...oneBoard.shape, rank: z.int32().min(1), name: displayName }),
     reply: replies(),
     repeatable: true,
   }),
@@ -55,7 +56,7 @@ export const moderationApi = {
     path: '/blocks',
     access: 'signedIn',
     input: noInput,
-    reply: replies<Page<Block>>(),
+    reply: replies<Page<BlockedAuthor>>(),
   }),
   block: endpoint({
     method: 'POST',

@@ -4,12 +4,12 @@ import { id, paragraphs } from './fields';
 
 export const MAX_NOTICE_LENGTH = 280;
 
-export interface Notice {
+export interface ChurchNotice {
   text: string;
   postedAt: string;
 }
 
-export const noticeFields = z.object({ text: paragraphs('Notice', { min: 1, max: MAX_NOTICE_LENGTH }) });
+export const noticeFields = z.object({ text: paragraphs('notice', { min: 1, max: MAX_NOTICE_LENGTH }) });
 
 export const noticesApi = {
   post: endpoint({
@@ -17,7 +17,7 @@ export const noticesApi = {
     path: '/churches/:churchId/notice',
     access: 'churchLeader',
     input: noticeFields.extend({ churchId: id }),
-    reply: replies<Notice>(),
+    reply: replies<ChurchNotice>(),
     repeatable: true,
   }),
   remove: endpoint({

@@ -1,3 +1,4 @@
+import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
 import { type Assignment, assignmentFields } from './assignments';
 import { endpoint, type Page, replies } from './endpoint';
@@ -59,23 +60,23 @@ export function stepKey(title: string) {
   return title.toLowerCase().replaceAll('’', "'");
 }
 
-export const stepTitle = line('Step name', { min: 1, max: 100 });
+export const stepTitle = line('stepName', { min: 1, max: 100 });
 
 /** A course or a real-life step. With the `id` of a real-life step, a new title renames it. */
 const step = z
   .object({ id: id.optional(), courseId: id.nullish(), title: stepTitle.optional() })
-  .refine(({ courseId, title }) => courseId ?? title, 'Each step needs a course or a name.');
+  .refine(({ courseId, title }) => courseId ?? title, message('pathways.errors.emptyStep'));
 export type StepInput = z.output<typeof step>;
 
 export function stepList<Item extends z.ZodType>(item: Item) {
   return listOf(item, MAX_STEPS, {
-    empty: 'Add at least one step.',
-    tooMany: `A pathway can have at most ${MAX_STEPS} steps.`,
+    empty: message('pathways.errors.noSteps'),
+    tooMany: message('pathways.errors.tooManySteps', { max: MAX_STEPS }),
   });
 }
 
 export const pathwayFields = assignmentFields.partial().extend({
-  title: line('Pathway name', { min: 1, max: 100 }),
+  title: line('pathwayName', { min: 1, max: 100 }),
   steps: stepList(step),
 });
 

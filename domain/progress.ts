@@ -3,7 +3,7 @@ import { endpoint, replies } from './endpoint';
 import type { Enrollment } from './enrollments';
 import { id, listOf } from './fields';
 import { MAX_DURATION_SEC } from './lessons';
-import { joinSpans, MAX_SPANS, type Span } from './playback';
+import { joinSpans, MAX_SPANS, type Span } from './progress/playback';
 
 const CLOCK_TOLERANCE_MS = 2 * 60 * 1000;
 

@@ -1,3 +1,4 @@
+import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
 import { id } from './fields';
@@ -25,7 +26,7 @@ export interface ChurchReport {
   weeks: ActivityWeek[];
 }
 
-const NOT_A_MOMENT = 'Give a time from the year 2000 on, such as 2027-07-01T00:00:00-07:00.';
+const NOT_A_MOMENT = message('reports.errors.time');
 const moment = z.iso.datetime({ offset: true, error: NOT_A_MOMENT }).startsWith('2', NOT_A_MOMENT);
 
 export const reportsApi = {
@@ -50,7 +51,7 @@ export const reportsApi = {
       })
       .refine(
         ({ from, to }) => !(from && to && new Date(from) > new Date(to)),
-        'A period can’t end before it starts.',
+        message('reports.errors.period'),
       ),
     reply: replies<ChurchReport>(),
   }),

@@ -1,11 +1,12 @@
+import { message } from '@pathlamp/locales/message';
 import { subHours } from 'date-fns/subHours';
 import * as z from 'zod';
 import { type Role, ROLES } from './churches';
 import type { Course } from './courses';
 import { endpoint, type Page, replies } from './endpoint';
 import { cursor, id, line } from './fields';
-import { churchScope } from './groups';
 import type { FollowUp } from './followUps';
+import { churchScope } from './groups';
 
 export const MEMBER_STATUSES = ['on-track', 'idle', 'done'] as const;
 export type MemberStatus = (typeof MEMBER_STATUSES)[number];
@@ -20,17 +21,17 @@ export function idleCutoff(now: Date) {
 export const COURSE_STAGES = ['not-started', 'active', 'completed'] as const;
 
 export const memberFilter = z.object({
-  status: z.enum(MEMBER_STATUSES, 'Choose on-track, idle or done.').optional(),
-  query: line('Search', { max: 100 }).optional(),
+  status: z.enum(MEMBER_STATUSES, message('tracking.errors.status')).optional(),
+  query: line('search', { max: 100 }).optional(),
   /** Alone, those enrolled in the course. */
   courseId: id.optional(),
   /** With `courseId`. "not-started" is those who are meant to take it and have not enrolled. */
-  stage: z.enum(COURSE_STAGES, 'Choose not-started, active or completed.').optional(),
+  stage: z.enum(COURSE_STAGES, message('tracking.errors.stage')).optional(),
   /** With `courseId`: those whose first incomplete lesson this is. */
   lessonId: id.optional(),
   groupId: id.optional(),
   followUp: z.literal('due').optional(),
-  role: z.enum(ROLES, 'Choose disciple, leader or admin.').optional(),
+  role: z.enum(ROLES, message('churches.errors.role')).optional(),
 });
 export type MemberFilter = z.output<typeof memberFilter>;
 
@@ -140,7 +141,10 @@ export const trackingApi = {
     method: 'GET',
     path: '/churches/:churchId/members',
     access: 'overseer',
-    input: filtered.extend({ order: z.enum(['need', 'name'], 'Choose need or name.').optional(), cursor }),
+    input: filtered.extend({
+      order: z.enum(['need', 'name'], message('tracking.errors.order')).optional(),
+      cursor,
+    }),
     reply: replies<Page<Member>>(),
   }),
   memberCounts: endpoint({

@@ -1,5 +1,5 @@
 import { ExpoRoot } from 'expo-router';
-import { ServicesContext } from '@/hooks/services';
+import { ServicesContext } from '@/hooks/client/useServices';
 import type { Services } from '@/services';
 import './global.css';
 

@@ -1,3 +1,4 @@
+import { message } from '@pathlamp/locales/message';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { invalid, Refusal } from '../refusal';
@@ -15,7 +16,7 @@ sharp.concurrency(1);
 // One large photo at a time bounds the memory, and an ordinary one doesn't wait behind them.
 const LANES = { small: pLimit(1), large: pLimit(1) };
 
-const damaged = () => Promise.reject(invalid('That image is damaged and can’t be opened.'));
+const damaged = () => Promise.reject(invalid(message('media.errors.damagedImage')));
 
 /** Encodes a photo again: upright, no larger than a screen needs, and without its location. */
 export async function preparePhoto(file: string) {
@@ -25,14 +26,10 @@ export async function preparePhoto(file: string) {
   const kind = isProgressive ? 'progressive' : 'plain';
   const megapixels = MAX_MEGAPIXELS[kind];
   if (width * height > megapixels * 1_000_000) {
-    throw new Refusal(
-      413,
-      'too_large',
-      `That image is too large. Make it ${megapixels} megapixels or fewer.`,
-    );
+    throw new Refusal(413, 'too_large', message('media.errors.tooManyPixels', { max: megapixels }));
   }
   if (width > MAX_WIDTH)
-    throw new Refusal(413, 'too_large', `That image is too wide. Make it ${MAX_WIDTH} pixels or fewer.`);
+    throw new Refusal(413, 'too_large', message('media.errors.tooWide', { max: MAX_WIDTH }));
   return LANES[width * height > SMALL_MEGAPIXELS[kind] * 1_000_000 ? 'large' : 'small'](async () => {
     const full = await photo.autoOrient().resize(2048, 4096, SHRINK).toBuffer().catch(damaged);
     return { full, small: await sharp(full).resize(720, 1080, SHRINK).webp({ quality: 70 }).toBuffer() };

@@ -1,9 +1,11 @@
 import type { ErrorReply } from '@pathlamp/domain/endpoint';
+import { message, translate } from '@pathlamp/locales/message';
 import type { ErrorRequestHandler } from 'express';
 import { DatabaseUnavailable } from '../platform/database';
 import { TooManyTries } from '../platform/limiter';
 import { conflict, diskFull, invalid, Refusal } from '../refusal';
 import { bodyTooLarge } from './jsonBody';
+import { languageOf } from './language';
 
 /** Express and its body parser mark a faulty request with a 4xx status. */
 type Failure = Error & { status?: number; code?: string };
@@ -14,20 +16,20 @@ const NO_ROOM = ['ENOSPC', 'EDQUOT', 'EFBIG'];
 function asRefusal(error: Failure) {
   if (error instanceof Refusal) return error;
   if (error.status === 413) return bodyTooLarge();
-  if (error.status === 416) return new Refusal(416, 'bad_range', 'That part is outside the file.');
-  if (error.status && error.status < 500) return invalid('The request could not be read.');
+  if (error.status === 416) return new Refusal(416, 'bad_range', message('media.errors.badRange'));
+  if (error.status && error.status < 500) return invalid(message('request.errors.unreadable'));
   if (error.code === FOREIGN_KEY_VIOLATION) {
-    return conflict('just_removed', 'Something that this needs has just been removed. Reload and try again.');
+    return conflict('just_removed', message('request.errors.justRemoved'));
   }
   if (NO_ROOM.includes(error.code ?? '')) return diskFull();
   if (error instanceof DatabaseUnavailable) {
-    return new Refusal(503, 'unavailable', 'The server is busy just now. Please try again in a moment.');
+    return new Refusal(503, 'unavailable', message('request.errors.busy'));
   }
-  return new Refusal(500, 'server_error', 'Something went wrong on our side. Please try again.');
+  return new Refusal(500, 'server_error', message('request.errors.fault'));
 }
 
-export const replyWithError: ErrorRequestHandler = (error: Failure, _request, response, _next) => {
-  const { status, code, message, details } = asRefusal(error);
+export const replyWithError: ErrorRequestHandler = (error: Failure, request, response, _next) => {
+  const { status, code, reason, details } = asRefusal(error);
   // The stack alone: a database error's other fields quote what people wrote.
   if (status >= 500 && !(error instanceof Refusal))
     response.locals.log.error({ stack: error.stack }, 'A request failed');
@@ -42,5 +44,7 @@ export const replyWithError: ErrorRequestHandler = (error: Failure, _request, re
     .status(status)
     .type('json')
     .set('Cache-Control', 'no-store')
-    .json({ error: { code, message, ...details } } satisfies ErrorReply);
+    .json({
+      error: { code, message: translate(languageOf(request).t, reason), ...details },
+    } satisfies ErrorReply);
 };

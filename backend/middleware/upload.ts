@@ -1,11 +1,12 @@
 import { createWriteStream } from 'node:fs';
 import { finished, pipeline } from 'node:stream/promises';
 import { maxBytes, MEGABYTE, TOO_LARGE_MESSAGE } from '@pathlamp/domain/media';
+import { message } from '@pathlamp/locales/message';
 import busboy from 'busboy';
 import type { Request } from 'express';
 import { invalid, Refusal } from '../refusal';
 
-const NO_FILE = 'Send one file, as multipart form data in the field “file”.';
+const NO_FILE = message('media.errors.noFile');
 /** More than a form's boundaries and headers ever take. */
 const FORM_BYTES = 16 * 1024;
 /** By the first look, more is on disk than any file but a video may have. */
@@ -55,7 +56,7 @@ export async function receiveFile(request: Request, target: string, inspect: Ins
   let written: Promise<void> | undefined;
   try {
     await new Promise<void>((resolve, reject) => {
-      const cutShort = () => reject(invalid('The upload was cut short.'));
+      const cutShort = () => reject(invalid(message('media.errors.cutShort')));
       form.on('file', (field, stream) => {
         if (field !== 'file') {
           stream.on('error', cutShort).resume();

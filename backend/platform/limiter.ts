@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { message } from '@pathlamp/locales/message';
 import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal } from '../refusal';
@@ -22,8 +23,11 @@ export interface Limiter {
 
 export class TooManyTries extends Refusal {
   constructor(readonly waitSec: number) {
-    const wait = waitSec > 60 ? `${Math.ceil(waitSec / 60)} minutes` : 'a minute';
-    super(429, 'too_many_tries', `Too many tries. Please wait ${wait} and try again.`);
+    super(
+      429,
+      'too_many_tries',
+      message('request.errors.tooManyTries', { count: Math.ceil(waitSec / 60) || 1 }),
+    );
   }
 }
 

@@ -1,6 +1,9 @@
 import { html } from '@pathlamp/domain/html';
+import { DEFAULT_LANGUAGE, type Language } from '@pathlamp/locales/i18n';
 
 export interface Letter {
+  /** English, unless it says otherwise. */
+  language?: Language;
   subject: string;
   /** Plain text. */
   paragraphs: string[];
@@ -32,9 +35,12 @@ const STYLES = {
   signature: 'padding:16px 28px;color:#666666;font-size:13px;line-height:18px;text-align:center',
 };
 
-export function asHtml({ subject, paragraphs, code, link, postscript }: Letter, signature: string) {
+export function asHtml(
+  { language = DEFAULT_LANGUAGE, subject, paragraphs, code, link, postscript }: Letter,
+  signature: string,
+) {
   return html`<!doctype html>
-    <html lang="en">
+    <html lang="${language}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

@@ -4,6 +4,7 @@ import { createTransport } from 'nodemailer';
 import PQueue from 'p-queue';
 import { operatorOf } from '../operator';
 import type { Settings } from '../settings';
+import { translatorFor } from '../wording';
 import { asHtml, asText, type Letter } from './mailLayout';
 
 export interface Mail extends Letter {
@@ -55,7 +56,6 @@ export function createMailer(settings: Settings): Mailer {
     socketTimeout: SILENCE_MS,
   });
   const operator = operatorOf(settings);
-  const signature = `Sent by ${operator.name}. Questions? Write to ${operator.email}.`;
   const queue = new PQueue({ concurrency: CONNECTIONS });
   const stopping = new AbortController();
   setMaxListeners(0, stopping.signal);
@@ -63,6 +63,7 @@ export function createMailer(settings: Settings): Mailer {
 
   async function sendNow({ to, ...letter }: Mail) {
     stopping.signal.throwIfAborted();
+    const signature = translatorFor(letter.language)('mail.signature', operator);
     await transport.sendMail({
       from: settings.MAIL_FROM,
       replyTo: operator.email,

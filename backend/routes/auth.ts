@@ -1,11 +1,11 @@
 import { promisify } from 'node:util';
 import { authApi } from '@pathlamp/domain/auth';
 import express from 'express';
-import { getAbout, logIn, register } from '../services/auth';
-import { addressOfApp, addressOfProvider } from '../services/providers';
-import { recover, sendRecoveryCode } from '../services/recovery';
-import { endSession, revokeSession } from '../services/sessions';
-import { sendLinkingCode, signInWithProvider } from '../services/socialSignIn';
+import { getAbout, logIn, register } from '../services/auth/emailSignIn';
+import { addressOfApp, addressOfProvider } from '../services/auth/providers';
+import { recover, sendRecoveryCode } from '../services/auth/recovery';
+import { endSession, revokeSession } from '../services/auth/sessions';
+import { sendLinkingCode, signInWithProvider } from '../services/auth/socialSignIn';
 import { rawRoute, route } from './route';
 
 const parseForm = promisify(express.urlencoded());

@@ -1,5 +1,5 @@
 import { certificatesApi } from '@pathlamp/domain/certificates';
-import { checkCertificate, listCertificates } from '../services/certificates';
+import { checkCertificate, listCertificates } from '../services/certificates/certificates';
 import { route } from './route';
 
 export const certificateRoutes = [

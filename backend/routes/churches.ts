@@ -1,6 +1,6 @@
 import { churchesApi } from '@pathlamp/domain/churches';
-import { createChurch, getChurch, regenerateInviteCode, updateChurch } from '../services/churches';
-import { joinChurch, previewInvite } from '../services/joining';
+import { createChurch, getChurch, regenerateInviteCode, updateChurch } from '../services/churches/churches';
+import { joinChurch, previewInvite } from '../services/churches/joining';
 import {
   changeRole,
   getContactSharing,
@@ -8,7 +8,7 @@ import {
   listRemovedMembers,
   removeMember,
   shareContact,
-} from '../services/memberships';
+} from '../services/churches/memberships';
 import { route } from './route';
 
 export const churchRoutes = [

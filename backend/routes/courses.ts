@@ -1,6 +1,6 @@
 import { coursesApi } from '@pathlamp/domain/courses';
-import { getCourseDetail } from '../services/courseDetail';
-import { createCourse, removeCourse, updateCourse } from '../services/courses';
+import { getCourseDetail } from '../services/courses/courseDetail';
+import { createCourse, removeCourse, updateCourse } from '../services/courses/courses';
 import { route } from './route';
 
 export const courseRoutes = [

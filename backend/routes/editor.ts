@@ -1,5 +1,5 @@
 import { editorApi } from '@pathlamp/domain/editor';
-import { getLessonImpact, listEditableCourses } from '../services/editor';
+import { getLessonImpact, listEditableCourses } from '../services/editor/editor';
 import { route } from './route';
 
 export const editorRoutes = [

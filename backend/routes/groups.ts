@@ -1,7 +1,4 @@
-import { attendanceApi } from '@pathlamp/domain/attendance';
 import { groupsApi } from '@pathlamp/domain/groups';
-import { noticesApi } from '@pathlamp/domain/notices';
-import { listGatherings, markAttendance } from '../services/attendance';
 import {
   createGroup,
   getGroup,
@@ -11,8 +8,7 @@ import {
   removeGroup,
   removeGroupMember,
   renameGroup,
-} from '../services/groups';
-import { postNotice, removeNotice } from '../services/notices';
+} from '../services/groups/groups';
 import { route } from './route';
 
 export const groupRoutes = [
@@ -24,8 +20,4 @@ export const groupRoutes = [
   route(groupsApi.candidates, listCandidates),
   route(groupsApi.putMember, putGroupMember),
   route(groupsApi.removeMember, removeGroupMember),
-  route(attendanceApi.mark, markAttendance),
-  route(attendanceApi.recent, listGatherings),
-  route(noticesApi.post, postNotice),
-  route(noticesApi.remove, removeNotice),
 ];

@@ -1,30 +1,37 @@
-import { accountRoutes } from './account';
+import { accountRoutes } from './accounts';
+import { assignmentRoutes } from './assignments';
+import { attendanceRoutes } from './attendance';
 import { authRoutes } from './auth';
 import { certificateRoutes } from './certificates';
 import { churchRoutes } from './churches';
 import { courseRoutes } from './courses';
 import { editorRoutes } from './editor';
+import { enrollmentRoutes } from './enrollments';
+import { followUpRoutes } from './followUps';
 import { groupRoutes } from './groups';
 import { healthRoutes } from './health';
+import { homeRoutes } from './home';
 import { leaderboardRoutes } from './leaderboard';
-import { learningRoutes } from './learning';
 import { lessonRoutes } from './lessons';
 import { marketplaceRoutes } from './marketplace';
 import { mediaRoutes } from './media';
 import { moderationRoutes } from './moderation';
+import { noticeRoutes } from './notices';
 import { pathwayRoutes } from './pathways';
+import { progressRoutes } from './progress';
 import { reportRoutes } from './reports';
 import { trackingRoutes } from './tracking';
-import { userRoutes } from './users';
 
 export const routes = [
-  ...learningRoutes,
+  ...progressRoutes,
+  ...homeRoutes,
+  ...enrollmentRoutes,
   ...courseRoutes,
   ...lessonRoutes,
   ...mediaRoutes,
   ...marketplaceRoutes,
   ...certificateRoutes,
-  ...userRoutes,
+  ...accountRoutes,
   ...churchRoutes,
   ...authRoutes,
   ...trackingRoutes,
@@ -32,7 +39,10 @@ export const routes = [
   ...editorRoutes,
   ...leaderboardRoutes,
   ...moderationRoutes,
-  ...accountRoutes,
+  ...followUpRoutes,
+  ...attendanceRoutes,
+  ...noticeRoutes,
+  ...assignmentRoutes,
   ...groupRoutes,
   ...pathwayRoutes,
   ...healthRoutes,

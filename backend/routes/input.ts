@@ -1,5 +1,6 @@
 import { type Endpoint, takesBody } from '@pathlamp/domain/endpoint';
 import { MEDIA_COOKIE } from '@pathlamp/domain/media';
+import { message, type Message } from '@pathlamp/locales/message';
 import { parse as parseCookies } from 'cookie';
 import type { Request } from 'express';
 import type * as z from 'zod';
@@ -17,13 +18,16 @@ function sentFields(request: Request, endpoint: Endpoint): object {
   }
   const body: unknown = request.body ?? {};
   if (typeof body !== 'object' || !body || Array.isArray(body))
-    throw invalid('Send the fields as a JSON object.');
+    throw invalid(message('request.errors.notObject'));
   return body;
 }
 
 /** For the fields whose schemas bring no wording of their own. */
 function describe(issue: z.core.$ZodRawIssue) {
-  return `“${issue.path?.join('.') ?? ''}” is ${issue.input === undefined ? 'missing' : 'not valid'}.`;
+  const field = issue.path?.join('.') ?? '';
+  return message(issue.input === undefined ? 'request.errors.fieldMissing' : 'request.errors.fieldInvalid', {
+    field,
+  });
 }
 
 export function readInput(request: Request, endpoint: Endpoint) {
@@ -33,6 +37,6 @@ export function readInput(request: Request, endpoint: Endpoint) {
   );
   if (result.success) return result.data;
   const { issues } = result.error;
-  if (issues.some(({ path }) => String(path[0]) in request.params)) throw notFound('Address');
-  throw invalid(issues[0]?.message ?? 'The request could not be read.');
+  if (issues.some(({ path }) => String(path[0]) in request.params)) throw notFound('address');
+  throw invalid((issues[0]?.message as Message | undefined) ?? message('request.errors.unreadable'));
 }

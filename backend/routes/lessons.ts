@@ -1,5 +1,11 @@
 import { lessonsApi } from '@pathlamp/domain/lessons';
-import { addLesson, getLesson, removeLesson, reorderLessons, updateLesson } from '../services/lessons';
+import {
+  addLesson,
+  getLesson,
+  removeLesson,
+  reorderLessons,
+  updateLesson,
+} from '../services/lessons/lessons';
 import { route } from './route';
 
 export const lessonRoutes = [

@@ -1,5 +1,5 @@
 import { marketplaceApi } from '@pathlamp/domain/marketplace';
-import { copyCourse, searchMarketplace } from '../services/marketplace';
+import { copyCourse, searchMarketplace } from '../services/marketplace/marketplace';
 import { route } from './route';
 
 export const marketplaceRoutes = [

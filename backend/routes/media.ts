@@ -2,15 +2,15 @@ import { maxBytes, mediaApi } from '@pathlamp/domain/media';
 import type { Request, Response } from 'express';
 import { announcedFileBytes, receiveFile } from '../middleware/upload';
 import { notFound } from '../refusal';
-import { locateMedia, storeUpload } from '../services/media';
-import { identifyMedia } from '../services/mediaFormat';
+import { locateMedia, storeUpload } from '../services/media/media';
+import { identifyMedia } from '../services/media/mediaFormat';
 import {
   discardUpload,
   getStorageUse,
   releaseRoom,
   reserveRoom,
   type UploadCall,
-} from '../services/mediaStorage';
+} from '../services/media/mediaStorage';
 import { rawRoute, route } from './route';
 
 function sendFile(response: Response, { file, mime }: { file: string; mime: string }) {
@@ -20,7 +20,7 @@ function sendFile(response: Response, { file, mime }: { file: string; mime: stri
     response.sendFile(file, { headers, dotfiles: 'allow' }, (error?: NodeJS.ErrnoException) => {
       // A player drops its connection at every seek, which is no fault.
       if (!error || error.code === 'ECONNABORTED' || error.syscall === 'write') resolve();
-      else reject(error.code === 'ENOENT' ? notFound('File') : error);
+      else reject(error.code === 'ENOENT' ? notFound('file') : error);
     });
   });
 }

@@ -1,8 +1,6 @@
-import { assignmentsApi } from '@pathlamp/domain/assignments';
 import { pathwaysApi } from '@pathlamp/domain/pathways';
-import { getAssignment, saveAssignment } from '../services/assignments';
-import { getOverview, listPeople, tickStep } from '../services/pathwayPeople';
-import { createPathway, listPathways, removePathway, updatePathway } from '../services/pathways';
+import { getOverview, listPeople, tickStep } from '../services/pathways/pathwayPeople';
+import { createPathway, listPathways, removePathway, updatePathway } from '../services/pathways/pathways';
 import { route } from './route';
 
 export const pathwayRoutes = [
@@ -13,6 +11,4 @@ export const pathwayRoutes = [
   route(pathwaysApi.remove, removePathway),
   route(pathwaysApi.people, listPeople),
   route(pathwaysApi.tick, tickStep),
-  route(assignmentsApi.get, getAssignment),
-  route(assignmentsApi.save, saveAssignment),
 ];

@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { reportsApi } from '@pathlamp/domain/reports';
-import { exportMembers } from '../services/membersCsv';
-import { getChurchReport } from '../services/reports';
+import { exportMembers } from '../services/reports/membersCsv';
+import { getChurchReport } from '../services/reports/reports';
 import { rawRoute, route } from './route';
 
 export const reportRoutes = [

@@ -2,11 +2,12 @@ import { type Endpoint, type ParsedInputOf, type ReplyOf, takesBody } from '@pat
 import type { Request, Response, Router } from 'express';
 import type { Call, Services, UserCall } from '../context';
 import { readJsonBody } from '../middleware/jsonBody';
+import { languageOf } from '../middleware/language';
 import { DatabaseUnavailable } from '../platform/database';
 import { Refusal } from '../refusal';
-import { once } from '../services/idempotency';
-import { authorize, type GrantOf } from '../services/permissions';
-import { authenticate, liveSession } from '../services/sessions';
+import { authenticate, liveSession } from '../services/auth/sessions';
+import { authorize, type GrantOf } from '../services/permissions/permissions';
+import { once } from '../services/shared/idempotency';
 import { readInput, readToken } from './input';
 
 interface Http {
@@ -45,7 +46,13 @@ export function rawRoute<E extends Endpoint>(endpoint: E, handler: Handler<E, vo
 async function perform({ endpoint, handler }: Route, services: Services, http: Http) {
   const { request, response } = http;
   const { log } = response.locals;
-  const call: Call = { ...services, log, now: services.clock(), address: request.ip ?? '' };
+  const call: Call = {
+    ...services,
+    ...languageOf(request),
+    log,
+    now: services.clock(),
+    address: request.ip ?? '',
+  };
   if (endpoint.access === 'anyone') return handler(call, readInput(request, endpoint), undefined, http);
 
   const userCall = { ...call, ...(await authenticate(call, readToken(request, endpoint))) };

@@ -1,6 +1,4 @@
-import { followUpsApi } from '@pathlamp/domain/followUps';
 import { trackingApi } from '@pathlamp/domain/tracking';
-import { deleteFollowUp, followUp, followUpMany } from '../services/followUps';
 import {
   countMembers,
   getActivity,
@@ -8,7 +6,7 @@ import {
   getDashboard,
   getMember,
   listMembers,
-} from '../services/tracking';
+} from '../services/tracking/tracking';
 import { route } from './route';
 
 export const trackingRoutes = [
@@ -18,7 +16,4 @@ export const trackingRoutes = [
   route(trackingApi.memberCounts, countMembers),
   route(trackingApi.member, getMember),
   route(trackingApi.courseInsight, getCourseInsight),
-  route(followUpsApi.create, followUp),
-  route(followUpsApi.createMany, followUpMany),
-  route(followUpsApi.delete, deleteFollowUp),
 ];

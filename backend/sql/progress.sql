@@ -72,7 +72,7 @@ BEGIN
     SELECT user_id, course_id, church_id, bonus, completed_at FROM finished
   )
   INSERT INTO certificates (enrollment_id, user_id, course_title, holder_name, church_name, issued_at, issued_on)
-  SELECT f.id, f.user_id, c.title, (SELECT coalesce(display_name, 'A learner') FROM users WHERE id = f.user_id),
+  SELECT f.id, f.user_id, c.title, (SELECT shown_name(display_name) FROM users WHERE id = f.user_id),
          (SELECT name FROM churches WHERE id = c.church_id), f.completed_at,
          (f.completed_at AT TIME ZONE 'UTC' + make_interval(mins => f.utc_offset_min))::date
   FROM finished f JOIN courses c ON c.id = f.course_id;

@@ -22,7 +22,7 @@ export async function seedSample(environment: Record<string, string>) {
     PORT: '0',
     LOG_LEVEL: 'error',
   };
-  const server = await startSourceServer(settings, { clock: timeline.clock });
+  const server = await startSourceServer(settings, { clock: timeline.clock, schedule: () => undefined });
   const origin = `http://${LOOPBACK}:${(server.http.address() as AddressInfo).port}`;
 
   timeline.at(FOUNDED_DAYS_AGO, async () => {

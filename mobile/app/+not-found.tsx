@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/DeadEnds';
+export { NotFoundScreen as default } from '@/components/shell/ErrorScreens';

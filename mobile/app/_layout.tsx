@@ -1,7 +1,7 @@
 import { Screens } from '@/components/shell/Screens';
 import { Shell } from '@/components/shell/Shell';
 
-export { CrashScreen as ErrorBoundary } from '@/components/shell/DeadEnds';
+export { CrashScreen as ErrorBoundary } from '@/components/shell/ErrorScreens';
 
 export default function RootLayout() {
   return (

@@ -1,8 +1,8 @@
-import { css, html } from '@pathlamp/domain/html';
 import type { CertificateFace } from '@pathlamp/domain/certificates';
+import { css, html } from '@pathlamp/domain/html';
 import { formatDay } from '@/lib/format';
+import { t } from '@/lib/i18n';
 import { links } from '@/lib/links';
-import { t } from '@/locales';
 import type { Stationery } from './paper';
 import { contentSize, fitted, INKS, lampMark, pdfFile, qrCode } from './parts';
 

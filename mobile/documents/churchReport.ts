@@ -1,12 +1,12 @@
 import { css, html } from '@pathlamp/domain/html';
 import type { ChurchReport } from '@pathlamp/domain/reports';
 import { type ActivityWeek, headcount } from '@pathlamp/domain/tracking';
-import { dotted, formatCount, formatDay, isoDay } from '@/lib/format';
-import { t } from '@/locales';
+import { dotted, formatCount, formatDay, formatList, isoDay } from '@/lib/format';
+import { t } from '@/lib/i18n';
 import type { Stationery } from './paper';
 import { INKS } from './parts';
 import { describePeriod, type Period } from './periods';
-import { type Block, figuresBlock, heading, reportFile } from './report';
+import { figuresBlock, heading, type PageSection, reportFile } from './report';
 import type { Table } from './table';
 
 const TALLEST_BAR = 76;
@@ -54,7 +54,7 @@ const styles = css`
   }
 `;
 
-function peopleBlock({ people, members }: ChurchReport) {
+function peopleSection({ people, members }: ChurchReport) {
   const count = headcount(members);
   return figuresBlock(
     t('reports.church.people'),
@@ -74,7 +74,7 @@ function peopleBlock({ people, members }: ChurchReport) {
   );
 }
 
-function chartBlock(weeks: ActivityWeek[]): Block {
+function chartSection(weeks: ActivityWeek[]): PageSection {
   const counts = weeks.map(({ learners }) => learners);
   const most = Math.max(...counts);
   const bars = counts.map((count, index) => {
@@ -121,7 +121,7 @@ export function churchReportFile(report: ChurchReport, period: Period, { paper }
   const kind = t(groupNames.length > 0 ? 'reports.church.groupTitle' : 'reports.church.title');
   const to = isoDay(period.to ?? preparedAt);
   const days = period.from ? t('reports.church.span', { from: isoDay(period.from), to }) : to;
-  const groups = groupNames.join(', ');
+  const groups = formatList(groupNames);
   return reportFile(
     [kind, groups || churchName, days],
     {
@@ -129,7 +129,7 @@ export function churchReportFile(report: ChurchReport, period: Period, { paper }
       subject: churchName,
       subtitle: dotted(describePeriod(period, preparedAt), groups),
       preparedAt,
-      blocks: [peopleBlock(report), chartBlock(report.weeks)],
+      sections: [peopleSection(report), chartSection(report.weeks)],
       table: courseTable(report, !period.from),
       key: t('reports.church.key'),
       styles,

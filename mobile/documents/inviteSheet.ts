@@ -1,6 +1,6 @@
 import { css, html } from '@pathlamp/domain/html';
+import { t } from '@/lib/i18n';
 import { links } from '@/lib/links';
-import { t } from '@/locales';
 import type { Stationery } from './paper';
 import { contentSize, fitted, INKS, lampMark, pdfFile, qrCode } from './parts';
 

@@ -1,7 +1,7 @@
 import { css, html } from '@pathlamp/domain/html';
 import type { MemberCourse, MemberDetail } from '@pathlamp/domain/tracking';
 import { dotted, formatDay, isoDay } from '@/lib/format';
-import { t } from '@/locales';
+import { t } from '@/lib/i18n';
 import type { Stationery } from './paper';
 import { INKS } from './parts';
 import { figuresBlock, reportFile } from './report';
@@ -70,7 +70,7 @@ function rowOf(course: MemberCourse): CourseRow {
   return { title, detail: whereTheyAre(course), cells: [progress, standing] };
 }
 
-function summaryBlock({ courses, status, joinedAt, lastActivityAt }: MemberReport['member']) {
+function summarySection({ courses, status, joinedAt, lastActivityAt }: MemberReport['member']) {
   const started = courses.filter((course) => course.lastActivityAt).length;
   const completed = courses.filter((course) => course.completedAt).length;
   return figuresBlock(
@@ -101,7 +101,7 @@ export function memberReportFile({ member, churchName, preparedAt }: MemberRepor
       subject: member.displayName,
       subtitle: churchName,
       preparedAt,
-      blocks: [summaryBlock(member)],
+      sections: [summarySection(member)],
       table: { columns, rows: member.courses.map(rowOf), whenEmpty: t('tracking.member.noCourses') },
       key: t('reports.member.key'),
       styles,

@@ -8,7 +8,7 @@ import { subDays } from 'date-fns/subDays';
 import { subMonths } from 'date-fns/subMonths';
 import { subYears } from 'date-fns/subYears';
 import { formatDay } from '@/lib/format';
-import { t } from '@/locales';
+import { t } from '@/lib/i18n';
 
 export const PERIOD_NAMES = [
   'last30Days',

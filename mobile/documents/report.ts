@@ -1,12 +1,12 @@
 import { css, html, type Markup } from '@pathlamp/domain/html';
 import { formatCount, formatDay } from '@/lib/format';
-import { t } from '@/locales';
+import { t } from '@/lib/i18n';
 import type { ExportFile, PageSize } from '@/services/exports/types';
 import { contentSize, fitted, INKS, lampMark, pdfFile } from './parts';
 import { splitTable, type Table, tableStyles } from './table';
 
 /** A part of the first page. Its height is fixed, so that the table after it can be split without a browser. */
-export interface Block {
+export interface PageSection {
   height: number;
   content: Markup;
 }
@@ -16,7 +16,7 @@ interface Report {
   subject: string;
   subtitle: string;
   preparedAt: string;
-  blocks: Block[];
+  sections: PageSection[];
   table: Table;
   /** How to read the table, at the foot of each page. */
   key: string;
@@ -73,7 +73,11 @@ export function heading(text: string) {
   return html`<h2 class="eyebrow">${text}</h2>`;
 }
 
-export function figuresBlock(title: string, figures: [label: string, value: number][], note: string): Block {
+export function figuresBlock(
+  title: string,
+  figures: [label: string, value: number][],
+  note: string,
+): PageSection {
   const cards = figures.map(
     ([label, value]) =>
       html`<div class="figure">
@@ -89,7 +93,7 @@ export function figuresBlock(title: string, figures: [label: string, value: numb
   };
 }
 
-function masthead({ kind, subject, subtitle }: Report, width: number): Block {
+function masthead({ kind, subject, subtitle }: Report, width: number): PageSection {
   const content = html`<header class="centred">
     ${lampMark(32)}
     <p class="eyebrow">${kind}</p>
@@ -99,12 +103,12 @@ function masthead({ kind, subject, subtitle }: Report, width: number): Block {
   return { height: 156, content };
 }
 
-/** An upright report: a masthead and blocks, then a table that runs on over as many pages as it needs. */
+/** An upright report: a masthead and sections, then a table that runs on over as many pages as it needs. */
 export function reportFile(name: ExportFile['name'], report: Report, paper: PageSize) {
   const { width, height } = contentSize(paper);
   const opening = [
     masthead(report, width),
-    ...report.blocks,
+    ...report.sections,
     { height: 20, content: heading(t('reports.courses')) },
   ];
   const runningHead = [
@@ -114,13 +118,13 @@ export function reportFile(name: ExportFile['name'], report: Report, paper: Page
       ${fitted(report.subject, 'display', { width, height: 22, largest: 13 })}`,
     },
   ];
-  const blocksOn = (page: number) => (page === 0 ? opening : runningHead);
+  const sectionsOn = (page: number) => (page === 0 ? opening : runningHead);
   const roomOn = (page: number) =>
-    blocksOn(page).reduce((room, block) => room - block.height, height - FOOTER_HEIGHT);
+    sectionsOn(page).reduce((room, section) => room - section.height, height - FOOTER_HEIGHT);
 
   const pages = splitTable(report.table, width, roomOn).map(
     (table, page, all) => html`
-      ${blocksOn(page).map((block) => html`<div style="height: ${block.height}pt">${block.content}</div>`)}
+      ${sectionsOn(page).map((section) => html`<div style="height: ${section.height}pt">${section.content}</div>`)}
       ${table}
       <footer class="soft">
         <p>${report.key}</p>

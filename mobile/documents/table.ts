@@ -1,5 +1,5 @@
 import { css, html, type Markup } from '@pathlamp/domain/html';
-import { t } from '@/locales';
+import { t } from '@/lib/i18n';
 import { LEADING, lineCount } from './measure';
 import { INKS } from './parts';
 

@@ -2,7 +2,7 @@ import { MEGABYTE } from '@pathlamp/domain/media';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { t } from '@/locales';
+import { t } from './i18n';
 
 /** A place in a recording, as 1:23 or 1:02:03. */
 export function formatClock(totalSeconds: number) {
@@ -16,34 +16,59 @@ export function formatClock(totalSeconds: number) {
 export function formatLength(seconds: number) {
   const total = Math.max(1, Math.round(seconds / 60));
   const [hours, minutes] = [Math.floor(total / 60), total % 60];
-  const parts = [hours > 0 && t('common.hours', { hours }), minutes > 0 && t('common.minutes', { minutes })];
-  return parts.filter(Boolean).join(' ');
+  if (hours === 0) return t('formats.minutes', { minutes });
+  return minutes === 0 ? t('formats.hours', { hours }) : t('formats.hoursAndMinutes', { hours, minutes });
 }
 
 export function formatSize(bytes: number) {
-  if (bytes < MEGABYTE) return `${Math.ceil(bytes / 1024)} KB`;
-  const [amount, unit] = bytes < 1024 * MEGABYTE ? [bytes / MEGABYTE, 'MB'] : [bytes / MEGABYTE / 1024, 'GB'];
-  return `${Number(amount.toFixed(amount < 10 ? 1 : 0))} ${unit}`;
+  if (bytes < MEGABYTE) return t('formats.KB', { amount: Math.ceil(bytes / 1024) });
+  const unit = bytes < 1024 * MEGABYTE ? 'MB' : 'GB';
+  const amount = bytes / MEGABYTE / (unit === 'GB' ? 1024 : 1);
+  return t(`formats.${unit}`, { amount: formatCount(Number(amount.toFixed(amount < 10 ? 1 : 0))) });
 }
+
+/** A formatter is slow to make, so each locale's is kept. */
+function perLocale<Formatter>(make: (locale: string) => Formatter) {
+  const made: Record<string, Formatter> = {};
+  return () => {
+    const locale = t('formats.locale');
+    return (made[locale] ??= make(locale));
+  };
+}
+
+function dateFormat(options: Intl.DateTimeFormatOptions) {
+  const formatter = perLocale((locale) => new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }));
+  // By way of UTC, since a kept formatter would also keep the time zone that a traveller has left.
+  return (date: Date) => formatter().format(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
+}
+
+const numbers = perLocale((locale) => new Intl.NumberFormat(locale));
+const longDate = dateFormat({ day: 'numeric', month: 'long', year: 'numeric' });
+const shortDate = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+const dayAndMonth = dateFormat({ day: 'numeric', month: 'short' });
+export const formatMonth = dateFormat({ month: 'long', year: 'numeric' });
+export const weekdayInitial = dateFormat({ weekday: 'narrow' });
 
 /** A calendar day, or a moment on the device's calendar, as 3 July 2027. */
 export function formatDay(iso: string) {
-  return format(parseISO(iso), 'd MMMM yyyy');
+  return longDate(parseISO(iso));
 }
 
 export const daysSince = (iso: string) => differenceInCalendarDays(new Date(), parseISO(iso));
 
 /** As 15 Dec, with the year when it is over half a year away. It never breaks across lines. */
 export function shortDay(iso: string) {
-  return format(parseISO(iso), Math.abs(daysSince(iso)) > 182 ? 'd\u00A0MMM\u00A0yyyy' : 'd\u00A0MMM');
+  return (Math.abs(daysSince(iso)) > 182 ? shortDate : dayAndMonth)(parseISO(iso)).replaceAll(' ', '\u00A0');
 }
 
 /** A day on the device's calendar, as YYYY-MM-DD. */
 export const isoDay = (moment: Date | string) => format(moment, 'yyyy-MM-dd');
 
 export function formatCount(count: number) {
-  return count.toLocaleString('en');
+  return numbers().format(count);
 }
+
+export const formatList = (items: string[]) => items.join(t('formats.listSeparator'));
 
 /** Joins the facts that are present into one line. */
 export function dotted(...facts: (string | false | null | undefined)[]) {

@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Platform, Share } from 'react-native';
-import { t } from '@/locales';
+import { t } from './i18n';
 import { toast } from './toast';
 
 export async function copyText(text: string) {

@@ -1,9 +1,9 @@
-import { type Api, createHttpApi } from './api';
+import { type Api, createHttpApi } from './api/httpApi';
+import { serverOrigin } from './api/origin';
+import { createSignIn, type SignIn } from './auth/signIn';
 import { shareFile } from './exports/shareFile';
 import type { ShareFile } from './exports/types';
-import { createMedia, type Media } from './media';
-import { serverOrigin } from './origin';
-import { createSignIn, type SignIn } from './signIn';
+import { createMedia, type Media } from './media/media';
 
 /** All that the app reaches outside the device. Its entry point hands these in. */
 export interface Services {

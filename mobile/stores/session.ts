@@ -1,5 +1,4 @@
 import type { SignedIn } from '@pathlamp/domain/auth';
-import { setMediaCookie } from '@/services/mediaAccess';
 import { createPersistedStore } from './persisted';
 
 interface SessionState {
@@ -22,8 +21,6 @@ export const useSessionStore = createPersistedStore<SessionState>('session', {
   destinationUntil: 0,
   unrevoked: [],
 });
-
-useSessionStore.subscribe(({ session }) => setMediaCookie(session?.token));
 
 export function waitingLink({ destination, destinationUntil } = useSessionStore.getState()) {
   return Date.now() < destinationUntil ? destination : null;

@@ -1,7 +1,7 @@
 import { createPublicKey, randomUUID, verify } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { expect, test, vi } from 'vitest';
-import { runUpkeep } from '../../backend/services/upkeep';
+import { runDueJobs } from '../../backend/jobs/scheduler';
 import { bearerOf, isSignedIn, openMail, outcome } from '../support/accounts';
 import { finish } from '../support/groups';
 import { DAY } from '../support/server';
@@ -96,7 +96,7 @@ test('what a church owns and what others are taking stay, and the rest goes with
   await learner.enroll(taken);
   await author.enroll(untaken);
   await author.delete('/me');
-  await runUpkeep(world.services);
+  await runDueJobs(world.services);
 
   expect(await church.admin.get(`/courses/${draft.id}`)).toMatchObject({ authorId: null, canEdit: true });
   await church.admin.get(`/media/${fileOf(draft)}`);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { percentOf } from '@pathlamp/domain/completion';
+import { percentOf } from '@pathlamp/domain/progress/completion';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { startWorld } from '../support/server';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
-import { selectBoard, tallyScores } from '../../backend/queries/leaderboard';
+import { selectBoard, tallyScores } from '../../backend/queries/leaderboard/leaderboard';
 import { addRivals } from '../support/catalogue';
 import { startWorld } from '../support/server';
 
@@ -89,7 +89,13 @@ test('a hidden name appears in no reply about the global board', async () => {
   expect(namesOn(await churchBoard(church.admin))).toContain('Maryam Rostami');
 
   await addRivals(world, church, Array(100).fill(['Rival', 10]));
-  expect((await globalBoard(hidden)).me).toEqual({ rank: 102, name: 'A learner', points: 0, isMe: true });
+  expect((await globalBoard(hidden)).me).toEqual({
+    rank: 102,
+    name: 'A learner',
+    unnamed: true,
+    points: 0,
+    isMe: true,
+  });
 });
 
 test('the viewer in 5,000th place sees 5,000, under the top 100', async () => {

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { runUpkeep } from '../../backend/services/upkeep';
+import { runDueJobs } from '../../backend/jobs/scheduler';
 import { titlesFound } from '../support/catalogue';
 import { DAY, startWorld } from '../support/server';
 
@@ -148,9 +148,9 @@ describe('Copy to my church', () => {
     await ruth.enroll(copy);
 
     await hillside.admin.delete(`/courses/${source.id}`);
-    await runUpkeep(world.services);
+    await runDueJobs(world.services);
     world.clock.advance(31 * DAY);
-    await runUpkeep(world.services);
+    await runDueJobs(world.services);
     const later = await world.logIn(ruth.email);
     for (const key of [coverKey, source.lessons[0].mediaKey])
       expect(await statusOf(later, `/media/${key}`)).toBe(200);

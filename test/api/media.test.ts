@@ -7,7 +7,7 @@ import { MEGABYTE } from '@pathlamp/domain/media';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { afterEach, describe, expect, test, vi } from 'vitest';
-import { runUpkeep } from '../../backend/services/upkeep';
+import { runDueJobs } from '../../backend/jobs/scheduler';
 import { DAY, startWorld } from '../support/server';
 import { formWith, sampleFile } from '../support/world';
 
@@ -265,7 +265,7 @@ describe('storage', () => {
 
   async function sweepAfter(days) {
     world.clock.advance(days * DAY);
-    await runUpkeep(world.services);
+    await runDueJobs(world.services);
   }
 
   test('the quota holds for uploads side by side, and removing media frees it at once', async () => {

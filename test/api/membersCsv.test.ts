@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { exportMembers } from '../../backend/services/membersCsv';
+import { exportMembers } from '../../backend/services/reports/membersCsv';
 import { addCourses, addMembers, parseCsv } from '../support/exports';
 import { assign, forGroups, makeGroup } from '../support/groups';
 import { DAY, startWorld } from '../support/server';

@@ -2,8 +2,8 @@ import { execFile } from 'node:child_process';
 import { readdir } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { readCommand, runCommand } from '../../backend/services/operator';
-import { runUpkeep } from '../../backend/services/upkeep';
+import { runDueJobs } from '../../backend/jobs/scheduler';
+import { readCommand, runCommand } from '../../backend/services/moderation/operatorCommands';
 import { emptyMarketplace, titlesFound } from '../support/catalogue';
 import { MINUTE, startWorld } from '../support/server';
 
@@ -60,7 +60,7 @@ describe('a report', () => {
 
     for (let hour = 0; hour < 2; hour++) {
       world.clock.advance(60 * MINUTE);
-      await runUpkeep(world.services);
+      await runDueJobs(world.services);
       expect(mailsAbout('Quiet scam')).toHaveLength(1);
     }
   });

@@ -1,6 +1,6 @@
 import { emailedCode } from '@pathlamp/domain/auth';
 import { expect, test } from 'vitest';
-import { deleteExpiredRows } from '../../backend/queries/upkeep';
+import { deleteExpiredRows } from '../../backend/queries/jobs/cleanup';
 import {
   isSignedIn,
   newEmail,

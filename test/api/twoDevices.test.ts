@@ -1,15 +1,13 @@
-import { withWrites } from '@pathlamp/domain/completion';
 import { coursesApi } from '@pathlamp/domain/courses';
+import { withWrites } from '@pathlamp/domain/progress/completion';
 import fc from 'fast-check';
-import { expect, test, vi } from 'vitest';
-import { openAccount } from '@/services/account';
-import { keyOf } from '@/services/account/queries';
-import { createHttpApi } from '@/services/api';
-import { Unreachable } from '@/services/errors';
-import { memoryShelf } from '../fakes/shelf';
+import { expect, test } from 'vitest';
+import { Unreachable } from '@/services/api/errors';
+import { createHttpApi } from '@/services/api/httpApi';
+import { openUserClient } from '@/services/client';
+import { keyOf } from '@/services/client/queries';
+import { memoryStore } from '../fakes/keyValueStore';
 import { DAY, MINUTE, startWorld } from '../support/server';
-
-vi.mock('expo-crypto', () => import('node:crypto'));
 
 const world = await startWorld();
 const church = await world.church();
@@ -18,12 +16,12 @@ const http = createHttpApi(world.origin);
 
 /** The app's real cache, queue and sync, against the real server, over a network that misbehaves on request. */
 async function createDevice(courseId, clockError) {
-  const shelves = { reads: new Map(), queue: new Map(), downloads: new Map() };
+  const stores = { reads: new Map(), queue: new Map(), writes: new Map(), downloads: new Map() };
   const stragglers = [];
   const clock = () => new Date(world.clock.now().getTime() + clockError);
   const queryKey = keyOf(coursesApi.get, { courseId });
   let network = 'good';
-  let account;
+  let client;
 
   async function call(...request) {
     const send = () => http.call(...request);
@@ -35,35 +33,38 @@ async function createDevice(courseId, clockError) {
 
   const device = {
     async restart() {
-      account?.close();
-      account = await openAccount({
+      client?.close();
+      client = await openUserClient({
         userId: ruth.id,
         api: { call },
         clock,
-        shelf: (name) => memoryShelf(shelves[name]),
+        storage: (name) => memoryStore(stores[name]),
         files: { list: async () => [] },
         session: { token: () => ruth.token, onTokenRefused() {}, onContact() {} },
       });
     },
     sync(conditions) {
       network = conditions;
-      return account.sync.run();
+      return client.sync.run();
     },
     learn(write) {
       const time = clock().toISOString();
-      return account.queue.add({ courseId, write: { ...write, occurredAt: time, completedAt: time } });
+      return client.queue.add(client.writeKinds.progress, {
+        courseId,
+        write: { ...write, occurredAt: time, completedAt: time },
+      });
     },
     read: () =>
-      account.queryClient.prefetchQuery({
+      client.queryClient.prefetchQuery({
         queryKey,
-        queryFn: () => account.call(coursesApi.get, { courseId }),
+        queryFn: () => client.call(coursesApi.get, { courseId }),
         meta: { keep: { essential: () => true } },
         staleTime: 0,
       }),
     deliverStragglers: () => Promise.all(stragglers.splice(0).map((send) => send())),
-    unsent: () => account.queue.state.getState().entries.map(({ write }) => write),
-    shown: () => withWrites(account.queryClient.getQueryData(queryKey), device.unsent()),
-    close: () => account.close(),
+    unsent: () => client.queue.state.getState().writes.map(({ payload }) => payload.write),
+    shown: () => withWrites(client.queryClient.getQueryData(queryKey), device.unsent()),
+    close: () => client.close(),
   };
   await device.restart();
   await device.read();

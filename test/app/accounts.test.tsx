@@ -1,14 +1,14 @@
 import { hash } from 'node:crypto';
-import { accountApi } from '@pathlamp/domain/account';
+import { accountApi } from '@pathlamp/domain/accounts';
 import { authApi } from '@pathlamp/domain/auth';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Appearance } from 'react-native';
-import { askProvider } from '@/services/askProvider';
-import { openShelf } from '@/services/deviceStore';
-import { createSignIn } from '@/services/signIn';
+import { askProvider } from '@/services/auth/askProvider';
+import { createSignIn } from '@/services/auth/signIn';
+import { openKeyValueStore } from '@/services/device/keyValueStore';
 import { createFakeServices } from '../fakes/services';
 import { FIXED_TOKEN } from '../fakes/signIn';
 import { launch, press } from './launch';
@@ -84,7 +84,8 @@ test('a member sets the appearance, shares their data, and deletes their account
   }));
   services.api.on(accountApi.data, () => ({ account: user }));
   services.api.on(accountApi.remove, () => undefined);
-  for (const owner of [user.id, 'someone-else']) await openShelf(owner, 'notes').write('draft', 'Grace');
+  for (const owner of [user.id, 'someone-else'])
+    await openKeyValueStore(owner, 'notes').write('draft', 'Grace');
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
   await launch(services, { at: '/account' });
 
@@ -103,7 +104,7 @@ test('a member sets the appearance, shares their data, and deletes their account
   await press('Delete my account');
   await screen.findByText('Welcome back');
   await waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).not.toContain(user.id));
-  expect(await openShelf('someone-else', 'notes').read('draft')).toBe('Grace');
+  expect(await openKeyValueStore('someone-else', 'notes').read('draft')).toBe('Grace');
 });
 
 test('someone who comes to confirm their email days later is sent a fresh code', async () => {

@@ -1,4 +1,4 @@
-import { usersApi } from '@pathlamp/domain/users';
+import { usersApi } from '@pathlamp/domain/accounts/user';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';

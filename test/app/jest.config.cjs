@@ -3,6 +3,9 @@ const path = require('node:path');
 
 const rootDir = path.join(__dirname, '../..');
 
+// Tests of code that differs between the systems are named *.platforms.test.tsx, and run under both.
+const TESTS = { ios: '*.test.ts?(x)', android: '*.platforms.test.ts?(x)' };
+
 function projectFor(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [transformer, options] = preset.transform['\\.[jt]sx?$'];
@@ -11,7 +14,7 @@ function projectFor(platform) {
     displayName: platform,
     rootDir,
     roots: ['<rootDir>/test/app', '<rootDir>/mobile'],
-    testMatch: ['<rootDir>/test/app/**/*.test.ts?(x)'],
+    testMatch: [`<rootDir>/test/app/**/${TESTS[platform]}`],
     setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
     transform: {
       '\\.[jt]sx?$': [

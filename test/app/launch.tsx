@@ -1,5 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { ServicesContext } from '@/hooks/services';
+import { ServicesContext } from '@/hooks/client/useServices';
 import { usePreferences } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
 

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { ageSessions, isSignedIn, newEmail, openMail, otherThan, recoveryMail } from '../support/accounts';
-import { test as base, button, expect, openAs, tab, text } from '../support/browser';
+import { button, expect, openAs, tab, test as base, text } from '../support/browser';
 import { continueWith, field, withProviders } from '../support/socialBrowser';
 import { PASSWORD } from '../support/world';
 
@@ -92,6 +92,7 @@ test('an unverified account is joined to Apple once its owner enters an emailed 
   await button(page, 'Email me a code').click();
   await field(page, 'Code').fill((await openMail(world, ruth.email, /Finish signing in/)).code);
   await button(page, 'Confirm').click();
+  await button(page, 'Not now').click();
   await tab(page, 'Profile').click();
   await expect(text(page, 'Ruth Adeyemi')).toBeVisible();
 });

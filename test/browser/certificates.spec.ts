@@ -38,7 +38,7 @@ test('Acceptance check 6: Share certificate', async ({ page, context, world }) =
     await page.evaluate(() => localStorage.clear());
     const response = await page.goto(/http\S+/.exec(pdf.pages[0].text)[0]);
     expect(response.headers()['x-robots-tag']).toContain('noindex');
-    for (const words of ['This certificate is genuine', name, title, 'Riverside Chapel'])
+    for (const words of ['This certificate is genuine', name, title, 'Riverside Chapel · Leeds'])
       await expect(text(page, words)).toBeVisible();
   });
 });

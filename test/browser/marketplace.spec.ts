@@ -36,8 +36,9 @@ test('Acceptance check 7: Marketplace', async ({ page, world }) => {
   await tab(page, 'Global').click();
   await expect(myPlace(page)).toHaveAccessibleName(/Ruth Adeyemi, 10 points/);
 
+  await button(page, 'Show my name').click();
   await tab(page, 'Profile').click();
-  await page.getByRole('switch', { name: /Show my name/ }).click();
+  await page.getByRole('switch', { name: /Show my name/, checked: true }).click();
   await expect.poll(async () => (await ruth.get('/me')).user.showsNameGlobally).toBe(false);
   await tab(page, 'Leaderboard').click();
   await expect(myPlace(page)).toHaveAccessibleName(/A learner, 10 points/);

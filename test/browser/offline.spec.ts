@@ -1,8 +1,8 @@
 import { button, expect, openAs, tab, test, text } from '../support/browser';
 import {
+  completeAndGoOn,
   expectFilesOnDevice,
   figure,
-  completeAndGoOn,
   lessonText,
   markComplete,
   playUntil,
@@ -102,11 +102,12 @@ test('unsent progress belongs to its account, and waits for it through anotherâ€
   await expect(figure(page, '0 Points')).toBeVisible();
   await expect(figure(page, '0 In progress')).toBeVisible();
   await signOut(page);
-  expect([await daniel.points(), await ruth.points()]).toEqual([0, 0]);
+  const elsewhere = await world.logIn(ruth.email);
+  expect([await daniel.points(), await elsewhere.points()]).toEqual([0, 0]);
 
   await signIn(page, ruth);
   await expect(figure(page, '10 Points')).toBeVisible();
-  expect([await daniel.points(), await ruth.points()]).toEqual([0, 10]);
+  expect([await daniel.points(), await elsewhere.points()]).toEqual([0, 10]);
 });
 
 test('a Wi-Fi login page, a lost reply, a 401 and a refusal in the middle lose, double and block nothing', async ({

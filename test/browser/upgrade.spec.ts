@@ -37,10 +37,10 @@ test('a browser that 1.0.0 left with a sign-in, an unsent completion, a download
   upgraded,
 }) => {
   const { storage, files } = release.device;
-  const idsAfter = (shelf) =>
+  const idsAfter = (prefix) =>
     Object.keys(storage)
-      .find((key) => key.includes(shelf))
-      .split(shelf)[1]
+      .find((key) => key.includes(prefix))
+      .split(prefix)[1]
       .split('/');
   const [courseId] = idsAfter('/downloads/');
   await page.goto('/api/health');

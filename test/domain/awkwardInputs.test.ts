@@ -6,8 +6,8 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { eraseMp4Location } from '../../backend/formats/mp4';
 import { Refusal } from '../../backend/refusal';
 import { routes } from '../../backend/routes';
-import { cleanLessonHtml } from '../../backend/services/lessonHtml';
-import { identifyMedia } from '../../backend/services/mediaFormat';
+import { cleanLessonHtml } from '../../backend/services/lessons/lessonHtml';
+import { identifyMedia } from '../../backend/services/media/mediaFormat';
 import { accentedPassword, nestedWordLists, repetitiveHtml, repetitiveText } from '../../bench/awkwardInputs';
 import { sampleFile } from '../support/world';
 

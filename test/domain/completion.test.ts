@@ -1,4 +1,4 @@
-import { percentOf } from '@pathlamp/domain/completion';
+import { percentOf } from '@pathlamp/domain/progress/completion';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 

@@ -1,8 +1,9 @@
 import { cleanLine, line, paragraphs } from '@pathlamp/domain/fields';
+import { message } from '@pathlamp/locales/message';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-const name = line('Name', { min: 1, max: 40 });
+const name = line('yourName', { min: 1, max: 40 });
 
 test.each([
   '  José Álvarez ',
@@ -14,9 +15,11 @@ test.each([
 test('lengths count characters, not UTF-16 units', () => {
   expect(name.safeParse('𠮷'.repeat(40)).success).toBe(true);
   expect(name.safeParse('𠮷'.repeat(41)).error.issues[0].message).toBe(
-    'Name can have at most 40 characters.',
+    message('fields.yourName.tooLong', { max: 40 }),
   );
-  expect(name.safeParse(' \u200B ').error.issues[0].message).toBe('Name is required.');
+  expect(name.safeParse(' \u200B ').error.issues[0].message).toBe(
+    message('fields.yourName.required', { min: 1 }),
+  );
 });
 
 test('joiners survive, and so do the line breaks of a description', () => {

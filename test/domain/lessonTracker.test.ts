@@ -1,6 +1,6 @@
 import { NO_PROGRESS } from '@pathlamp/domain/progress';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { createLessonTracker } from '@/services/lessonTracker';
+import { createLessonTracker } from '@/services/progress/lessonTracker';
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());

@@ -1,4 +1,9 @@
-import { joinSpans, readingUnlocks, secondsToUnlock, startingSecond } from '@pathlamp/domain/playback';
+import {
+  joinSpans,
+  readingUnlocks,
+  secondsToUnlock,
+  startingSecond,
+} from '@pathlamp/domain/progress/playback';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 

@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
-import { createQueryClient } from '@/services/account/queries';
-import { openReadCache } from '@/services/account/readCache';
-import { Refused, Unreachable } from '@/services/errors';
-import { memoryShelf } from '../fakes/shelf';
+import { Refused, Unreachable } from '@/services/api/errors';
+import { createQueryClient } from '@/services/client/queries';
+import { openReadCache } from '@/services/client/readCache';
+import { memoryStore } from '../fakes/keyValueStore';
 
 async function start(stored) {
   const queryClient = createQueryClient();
-  const cache = await openReadCache(queryClient, memoryShelf(stored));
+  const cache = await openReadCache(queryClient, memoryStore(stored));
   async function read(name, queryFn, keep = { essential: () => false }) {
     await queryClient.prefetchQuery({ queryKey: [name], queryFn, staleTime: 0, meta: { keep } });
     await cache.settled();

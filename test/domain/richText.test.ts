@@ -1,6 +1,6 @@
-import { linkFrom } from '@pathlamp/domain/links';
+import { linkFrom } from '@pathlamp/domain/lessons/links';
+import { tidyRichText } from '@pathlamp/domain/lessons/richText';
 import { MEGABYTE, problemWithFile, TOO_LARGE_MESSAGE, WRONG_TYPE_MESSAGE } from '@pathlamp/domain/media';
-import { tidyRichText } from '@pathlamp/domain/richText';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { wordListItem } from '../support/pastes';

@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { withStallTimeout } from '@/services/transfer';
+import { withStallTimeout } from '@/services/media/transfer';
 
 afterEach(() => vi.useRealTimers());
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { isPlayable, MEDIA_FORMATS } from '@pathlamp/domain/media';
-import { createMedia } from '../../mobile/services/media';
+import { createMedia } from '../../mobile/services/media/media';
 
 const SAMPLES = { image: 'image.jpg', video: 'video-4s.mp4', audio: 'audio-4s.mp3', pdf: 'one-page.pdf' };
 

@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
-import { runUpkeep } from '../../backend/services/upkeep';
+import { runDueJobs } from '../../backend/jobs/scheduler';
 import { freePort } from '../../dev/network';
 import { createSandbox, startBuiltServer } from '../../dev/sandbox';
 import { startSourceServer } from '../../dev/sourceServer';
@@ -60,7 +60,7 @@ test('scheduled work on two servers at once removes what is unused, and nothing 
 
   for (const days of [100, 200]) {
     now = new Date(Date.now() + days * 86_400_000);
-    await Promise.all(servers.map(({ services }) => runUpkeep(services)));
+    await Promise.all(servers.map(({ services }) => runDueJobs(services)));
   }
 
   expect(errors).toEqual([]);

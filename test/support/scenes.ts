@@ -29,14 +29,31 @@ function findSmallTargets() {
     .map((control) => `under 44 points: ${control.ariaLabel ?? control.textContent}`);
 }
 
+const axeOn = (page) => new AxeBuilder({ page }).setLegacyMode().options({ iframes: false });
+
+/** A lesson's frame runs no scripts, so axe is shown its text in a page of its own. */
+async function checkLessonText(page) {
+  const violations = [];
+  for (const frame of await page.locator('iframe[srcdoc]:visible').all()) {
+    const copy = await page.context().newPage();
+    await copy.setContent(await frame.getAttribute('srcdoc'));
+    // The frame has the title.
+    violations.push(
+      ...(await axeOn(copy).withTags(WCAG_22_AA).disableRules('document-title').analyze()).violations,
+    );
+    await copy.close();
+  }
+  return violations;
+}
+
 async function checkAccessibility(page, name) {
-  // A lesson's frame runs no scripts, so axe can't enter it.
-  const axe = () => new AxeBuilder({ page }).setLegacyMode().options({ iframes: false });
-  const inLight = await axe().withTags(WCAG_22_AA).analyze();
+  const { violations } = await axeOn(page).withTags(WCAG_22_AA).analyze();
+  violations.push(...(await checkLessonText(page)));
   await page.emulateMedia({ colorScheme: 'dark' });
-  const inDark = await axe().withRules('color-contrast').analyze();
+  violations.push(...(await axeOn(page).withRules('color-contrast').analyze()).violations);
+  violations.push(...(await checkLessonText(page)));
   await page.emulateMedia({ colorScheme: 'light' });
-  const findings = [...inLight.violations, ...inDark.violations].flatMap(({ id, nodes }) =>
+  const findings = violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
   );
   expect.soft([...findings, ...(await page.evaluate(findSmallTargets))], name).toEqual([]);

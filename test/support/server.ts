@@ -17,6 +17,7 @@ export async function startWorld(settings = {}, prepare = undefined) {
     { ...sandbox.environment, ...settings },
     {
       clock: now,
+      schedule: () => undefined,
       logOutput: {
         write(line) {
           logLines.push(line);
@@ -35,8 +36,26 @@ export async function startWorld(settings = {}, prepare = undefined) {
     await sandbox.remove();
   });
 
+  /** Takes back whatever the work's requests change, so that the next work finds the same world. */
+  async function undone(work) {
+    const { services } = server;
+    const { db, mediaStore } = services;
+    const done = {};
+    await db
+      .transaction(async (inner) => {
+        Object.assign(services, { db: inner, mediaStore: { ...mediaStore, remove: async () => undefined } });
+        await inner.run('SET LOCAL lock_timeout = 0');
+        done.result = await work();
+        throw done;
+      })
+      .catch((thrown) => thrown === done || Promise.reject(thrown))
+      .finally(() => Object.assign(services, { db, mediaStore }));
+    return done.result;
+  }
+
   return {
     ...world,
+    undone,
     services: server.services,
     logLines,
     clock: {

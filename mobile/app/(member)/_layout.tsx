@@ -1,11 +1,11 @@
-import { AccountGate } from '@/components/shell/AccountGate';
+import { ClientLoader } from '@/components/shell/ClientLoader';
 import { Screens } from '@/components/shell/Screens';
-import { WhenOpen } from '@/components/shell/WhenOpen';
+import { SignedInGate } from '@/components/shell/SignedInGate';
 
 export default function SignedInLayout() {
   return (
-    <AccountGate>
-      <Screens gate={WhenOpen} />
-    </AccountGate>
+    <SignedInGate>
+      <Screens gate={ClientLoader} />
+    </SignedInGate>
   );
 }

@@ -1,1 +1,1 @@
-export { AttendanceScreen as default } from '@/components/groups/AttendanceScreen';
+export { AttendanceScreen as default } from '@/components/attendance/AttendanceScreen';

@@ -1,1 +1,1 @@
-export { NoticeScreen as default } from '@/components/groups/NoticeScreen';
+export { NoticeScreen as default } from '@/components/notices/NoticeScreen';

@@ -9,7 +9,7 @@ import { OfflineNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { RADII } from '@/constants/theme';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 import { Brand } from './Brand';
 
 const DOCUMENTS = ['terms', 'privacy'] as const;
@@ -24,6 +24,7 @@ export function AuthFrame({
   heading?: string;
   children: ReactNode;
 }) {
+  const t = useT();
   return (
     <NightScreen title={title}>
       <Brand />
@@ -45,7 +46,7 @@ export function AuthFrame({
               role="link"
               look="plain"
               compact
-              label={t(`accounts.legal.${name}.title`)}
+              label={t(`legal.${name}.title`)}
               onPress={() => router.push(`/${name}`)}
             />
           ))}

@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
-import { isMailFailure } from '@/hooks/auth';
-import { t } from '@/locales';
-import { FIELDS } from './fields';
+import { isMailFailure } from '@/hooks/auth/useSignIn';
+import { useT } from '@/lib/i18n';
+import { authFields } from './fields';
 
 type RequestState = Pick<UseMutationResult, 'isPending' | 'isSuccess' | 'error' | 'submittedAt'>;
 
@@ -20,6 +20,7 @@ interface CodeRequests {
 
 /** How the later of the two requests went. */
 export function CodeOutcome({ resending, submitting }: CodeRequests) {
+  const t = useT();
   if (submitting.submittedAt > resending.submittedAt) return <ErrorNotice error={submitting.error} />;
   if (resending.isSuccess) return <Notice tone="done" message={t('auth.code.resent')} />;
   return <ErrorNotice error={resending.error} />;
@@ -45,6 +46,7 @@ export function CodeForm({
   resending,
   onResend,
 }: CodeFormProps) {
+  const t = useT();
   const form = useForm({ resolver: zodResolver(codeOnly), defaultValues: { code: '' } });
   const submit = () => void form.handleSubmit(({ code }) => onSubmit(code))();
   return (
@@ -54,7 +56,13 @@ export function CodeForm({
       ) : (
         <Notice tone="idle" message={t('auth.code.notSent')} />
       )}
-      <FormField {...FIELDS.code} control={form.control} name="code" autoFocus onSubmitEditing={submit} />
+      <FormField
+        {...authFields().code}
+        control={form.control}
+        name="code"
+        autoFocus
+        onSubmitEditing={submit}
+      />
       <CodeOutcome resending={resending} submitting={submitting} />
       <Button label={submitLabel} busy={submitting.isPending} onPress={submit} />
       <Button label={t('auth.code.resend')} look="secondary" busy={resending.isPending} onPress={onResend} />

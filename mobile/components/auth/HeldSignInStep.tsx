@@ -7,13 +7,14 @@ import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
-import { type HeldSignIn, useLinking, type useSocialSignIn } from '@/hooks/auth';
-import { t } from '@/locales';
+import { type HeldSignIn, useLinking, type useSocialSignIn } from '@/hooks/auth/useSignIn';
+import { useT } from '@/lib/i18n';
 import { AuthFrame, SideSteps } from './AuthFrame';
-import { FIELDS } from './fields';
+import { authFields } from './fields';
 import { ProofForm } from './ProofForm';
 
 function InviteForm({ prove }: Pick<ReturnType<typeof useLinking>, 'prove'>) {
+  const t = useT();
   const form = useForm({
     resolver: zodResolver(z.object({ inviteCode })),
     defaultValues: { inviteCode: '' },
@@ -21,7 +22,12 @@ function InviteForm({ prove }: Pick<ReturnType<typeof useLinking>, 'prove'>) {
   const submit = () => void form.handleSubmit((input) => prove.mutate(input))();
   return (
     <>
-      <FormField {...FIELDS.inviteCode} control={form.control} name="inviteCode" onSubmitEditing={submit} />
+      <FormField
+        {...authFields().inviteCode}
+        control={form.control}
+        name="inviteCode"
+        onSubmitEditing={submit}
+      />
       <ErrorNotice error={prove.error} />
       <Button label={t('auth.register.submit')} busy={prove.isPending} onPress={submit} />
     </>
@@ -34,6 +40,7 @@ export function HeldSignInStep({
   attempt,
   cancel,
 }: ReturnType<typeof useSocialSignIn> & { held: HeldSignIn }) {
+  const t = useT();
   const linking = useLinking(held, attempt);
   const proving = held.refusal.code === PROOF_NEEDED;
   return (

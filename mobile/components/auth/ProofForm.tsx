@@ -8,10 +8,10 @@ import * as z from 'zod';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { FormField } from '@/components/ui/TextField';
-import { isMailFailure } from '@/hooks/auth';
-import { t } from '@/locales';
+import { isMailFailure } from '@/hooks/auth/useSignIn';
+import { useT } from '@/lib/i18n';
 import { CodeForm } from './CodeForm';
-import { FIELDS } from './fields';
+import { authFields } from './fields';
 
 interface ProofFormProps {
   hasPassword: boolean;
@@ -22,12 +22,13 @@ interface ProofFormProps {
 const passwordOnly = z.object({ password: knownPassword });
 
 function PasswordProof({ prove }: Pick<ProofFormProps, 'prove'>) {
+  const t = useT();
   const form = useForm({ resolver: zodResolver(passwordOnly), defaultValues: { password: '' } });
   const submit = () => void form.handleSubmit((proof) => prove.mutate(proof))();
   return (
     <>
       <FormField
-        {...FIELDS.password}
+        {...authFields().password}
         label={t('auth.proof.password')}
         control={form.control}
         name="password"
@@ -41,6 +42,7 @@ function PasswordProof({ prove }: Pick<ProofFormProps, 'prove'>) {
 
 /** Asks for the account's password or, from someone who has none or forgot it, for an emailed code. */
 export function ProofForm({ hasPassword, sendCode, prove }: ProofFormProps) {
+  const t = useT();
   const [asked, setAsked] = useState<{ email: string; sent: boolean }>();
 
   function askForCode(reply: { email: string } | undefined, error: unknown) {

@@ -5,8 +5,8 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useAbout } from '@/hooks/auth';
-import { t } from '@/locales';
+import { useAbout } from '@/hooks/auth/useSignIn';
+import { useT } from '@/lib/i18n';
 import { ProviderMark } from './ProviderMark';
 
 interface ProviderButtonsProps<Outcome> {
@@ -16,6 +16,7 @@ interface ProviderButtonsProps<Outcome> {
 
 /** A button for each provider that the server is set up for. */
 export function ProviderButtons<Outcome>({ ask, among = PROVIDERS }: ProviderButtonsProps<Outcome>) {
+  const t = useT();
   const offered = useAbout().data?.providers ?? [];
   const providers = among.filter((provider) => offered.includes(provider));
   if (providers.length === 0) return null;

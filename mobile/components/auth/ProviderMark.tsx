@@ -1,6 +1,6 @@
 import type { Provider } from '@pathlamp/domain/auth';
 import Svg, { Path } from 'react-native-svg';
-import { useColors } from '@/hooks/theme';
+import { useColors } from '@/hooks/ui/useTheme';
 
 // Each provider asks for its own mark, in its own colours, on its button.
 const MARKS: Record<Provider, { d: string; fill?: string }[]> = {

@@ -2,8 +2,8 @@ import { useFocusEffect } from 'expo-router';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { NightScreen } from '@/components/ui/NightScreen';
 import { Spinner } from '@/components/ui/Spinner';
+import { useT } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
-import { t } from '@/locales';
 
 function handOver() {
   if (maybeCompleteAuthSession().type === 'failed') goBack();
@@ -14,6 +14,7 @@ function handOver() {
  * On Android the screen that asked has it already, so this one steps aside.
  */
 export function ProviderReturnScreen() {
+  const t = useT();
   useFocusEffect(handOver);
   return (
     <NightScreen title={t('auth.returning')}>

@@ -7,18 +7,19 @@ import { Button } from '@/components/ui/Button';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { FormField, TextField } from '@/components/ui/TextField';
-import { useRecovery } from '@/hooks/auth';
-import { t } from '@/locales';
-import { isRefusal } from '@/services/errors';
+import { useRecovery } from '@/hooks/auth/useSignIn';
+import { t, useT } from '@/lib/i18n';
+import { isRefusal } from '@/services/api/errors';
 import { AuthFrame, SideSteps } from './AuthFrame';
 import { CodeOutcome } from './CodeForm';
-import { FIELDS } from './fields';
+import { authFields } from './fields';
 
 /** Sign-in sends whoever is signed in by now on to where they were going. */
 const leave = () => router.dismissTo('/sign-in');
-const BACK = { label: t('auth.recovery.back'), onPress: leave };
+const backStep = () => ({ label: t('auth.recovery.back'), onPress: leave });
 
 function AskForCode({ email, onAsked }: { email: string; onAsked: (email: string) => void }) {
+  const t = useT();
   const { sendCode } = useRecovery();
   const form = useForm({ resolver: zodResolver(authApi.sendRecoveryCode.input), defaultValues: { email } });
   const send = () =>
@@ -27,17 +28,18 @@ function AskForCode({ email, onAsked }: { email: string; onAsked: (email: string
   return (
     <AuthFrame title={t('auth.recovery.title')}>
       <Text tone="soft">{t('auth.recovery.intro')}</Text>
-      <FormField {...FIELDS.email} control={form.control} name="email" onSubmitEditing={send} />
+      <FormField {...authFields().email} control={form.control} name="email" onSubmitEditing={send} />
       <ErrorNotice error={sendCode.error} />
       {isRefusal(sendCode.error, 429) && <Notice message={t('auth.recovery.useEarlier')} />}
       <Button label={t('auth.recovery.send')} busy={sendCode.isPending} onPress={send} />
-      <SideSteps steps={[BACK, { label: t('auth.recovery.haveCode'), onPress: skip }]} />
+      <SideSteps steps={[backStep(), { label: t('auth.recovery.haveCode'), onPress: skip }]} />
     </AuthFrame>
   );
 }
 
 /** The link in the mail brings a key, which takes the place of the code. */
 function ChoosePassword({ email, linkKey = '' }: { email: string; linkKey?: string }) {
+  const t = useT();
   const [linked, setLinked] = useState(linkKey !== '');
   const { sendCode, recover } = useRecovery();
   const form = useForm({
@@ -59,20 +61,25 @@ function ChoosePassword({ email, linkKey = '' }: { email: string; linkKey?: stri
   return (
     <AuthFrame title={t(linked ? 'auth.recovery.choose' : 'auth.recovery.checkEmail')}>
       {!linked && <Text tone="soft">{t('auth.recovery.sent')}</Text>}
-      <TextField {...FIELDS.ownEmail} value={email} />
+      <TextField {...authFields().ownEmail} value={email} />
       {!linked && (
         <FormField
-          {...FIELDS.code}
+          {...authFields().code}
           control={form.control}
           name="code"
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('password')}
         />
       )}
-      <FormField {...FIELDS.newPassword} control={form.control} name="password" onSubmitEditing={submit} />
+      <FormField
+        {...authFields().newPassword}
+        control={form.control}
+        name="password"
+        onSubmitEditing={submit}
+      />
       <CodeOutcome resending={sendCode} submitting={recover} />
       <Button label={t('auth.recovery.submit')} busy={recover.isPending} onPress={submit} />
-      <SideSteps steps={[BACK, (!linked || recover.isError) && resend]} />
+      <SideSteps steps={[backStep(), (!linked || recover.isError) && resend]} />
     </AuthFrame>
   );
 }

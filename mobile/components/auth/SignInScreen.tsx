@@ -7,12 +7,12 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { FormField } from '@/components/ui/TextField';
-import { useAbout, useEmailSignIn, useSocialSignIn } from '@/hooks/auth';
-import { t } from '@/locales';
-import { isRefusal } from '@/services/errors';
+import { useAbout, useEmailSignIn, useSocialSignIn } from '@/hooks/auth/useSignIn';
+import { useT } from '@/lib/i18n';
+import { isRefusal } from '@/services/api/errors';
 import { inviteCodeIn, useSessionStore, waitingLink } from '@/stores/session';
 import { AuthFrame, SideSteps } from './AuthFrame';
-import { FIELDS } from './fields';
+import { authFields } from './fields';
 import { HeldSignInStep } from './HeldSignInStep';
 import { ProviderButtons } from './ProviderButtons';
 
@@ -29,6 +29,7 @@ function useReason() {
 }
 
 export function SignInScreen() {
+  const t = useT();
   const reason = useReason();
   const [chosenMode, setMode] = useState<'logIn' | 'register'>();
   const mode = chosenMode ?? (reason === 'invited' ? 'register' : 'logIn');
@@ -55,7 +56,7 @@ export function SignInScreen() {
     <AuthFrame title={t(`auth.${mode}.submit`)} heading={t(`auth.${mode}.title`)}>
       {reason && <Notice message={t(`auth.${reason}`)} />}
       <FormField
-        {...FIELDS.email}
+        {...authFields().email}
         control={form.control}
         name="email"
         enterKeyHint="next"
@@ -63,7 +64,7 @@ export function SignInScreen() {
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormField
-        {...FIELDS[registering ? 'newPassword' : 'password']}
+        {...authFields()[registering ? 'newPassword' : 'password']}
         label={t('auth.password')}
         control={form.control}
         name="password"
@@ -71,7 +72,7 @@ export function SignInScreen() {
       />
       {registering && (needsInvite || isRefusal(signIn.error, INVITE_NEEDED)) && (
         <FormField
-          {...FIELDS.inviteCode}
+          {...authFields().inviteCode}
           hint={t('auth.inviteHint')}
           control={form.control}
           name="inviteCode"

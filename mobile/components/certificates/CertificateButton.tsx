@@ -4,12 +4,13 @@ import { ExportButton } from '@/components/exports/ExportButton';
 import type { ButtonProps } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { certificateFile } from '@/documents/certificate';
-import { useFindCertificate, useWaitingCertificates } from '@/hooks/certificates';
-import { t } from '@/locales';
+import { useFindCertificate, useWaitingCertificates } from '@/hooks/certificates/useCertificates';
+import { useT } from '@/lib/i18n';
 import { useConnection } from '@/stores/connection';
 
 /** Shares the certificate of a finished course. */
 export function CertificateButton({ courseId, look }: { courseId: string; look?: ButtonProps['look'] }) {
+  const t = useT();
   const findCertificate = useFindCertificate(courseId);
   const waiting = useWaitingCertificates().some(({ id }) => id === courseId);
   const online = useConnection((connection) => connection.online);

@@ -13,12 +13,13 @@ import { NightScreen } from '@/components/ui/NightScreen';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
-import { useCertificateCheck } from '@/hooks/certificates';
+import { useCertificateCheck } from '@/hooks/certificates/useCertificates';
 import { dotted, formatDay } from '@/lib/format';
-import { t } from '@/locales';
-import { isPassing } from '@/services/errors';
+import { useT } from '@/lib/i18n';
+import { isRetryable } from '@/services/api/errors';
 
 function Face({ holderName, courseTitle, churchName, churchCity, issuedOn, serial }: CertificateCheck) {
+  const t = useT();
   return (
     <ThemeScope palette="light" className="rounded-card bg-gold-wash p-2.5">
       <View className="items-center gap-2 rounded-input border border-gold px-4 py-6">
@@ -53,8 +54,9 @@ function Face({ holderName, courseTitle, churchName, churchCity, issuedOn, seria
 }
 
 function Verdict({ serial }: { serial: string }) {
+  const t = useT();
   const { data, error, isFetching, refetch } = useCertificateCheck(serial);
-  if (error && !isPassing(error)) {
+  if (error && !isRetryable(error)) {
     return (
       <Card role="alert">
         <EmptyState
@@ -91,6 +93,7 @@ function Verdict({ serial }: { serial: string }) {
 
 /** Where a certificate's QR code leads. It needs no account. */
 export function CertificateCheckScreen() {
+  const t = useT();
   const { serial } = useLocalSearchParams<{ serial: string }>();
   return (
     <NightScreen title={t('certificates.check')}>

@@ -7,9 +7,9 @@ import { Pending } from '@/components/ui/Loaded';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { certificateFile } from '@/documents/certificate';
-import { useCertificates, useWaitingCertificates } from '@/hooks/certificates';
+import { useCertificates, useWaitingCertificates } from '@/hooks/certificates/useCertificates';
 import { dotted, formatDay } from '@/lib/format';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 
 function CertificateRow({ certificate }: { certificate: Certificate }) {
   return (
@@ -24,6 +24,7 @@ function CertificateRow({ certificate }: { certificate: Certificate }) {
 }
 
 export function CertificateList() {
+  const t = useT();
   const certificates = useCertificates();
   const issued = certificates.data?.items ?? [];
   const waiting = useWaitingCertificates().filter(

@@ -1,16 +1,17 @@
 import Award from 'lucide-react-native/icons/award';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { OwnNameSheet } from '@/components/account/OwnNameSheet';
+import { OwnNameSheet } from '@/components/accounts/OwnNameSheet';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Ornament } from '@/components/ui/Ornament';
 import { Text } from '@/components/ui/Text';
-import { useMe } from '@/hooks/me';
-import { t } from '@/locales';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useT } from '@/lib/i18n';
 
 /** Shows the name that the certificate will carry, with a way to change it. */
 export function CertificateName() {
+  const t = useT();
   const name = useMe().user.displayName ?? '';
   const [editing, setEditing] = useState(false);
   return (

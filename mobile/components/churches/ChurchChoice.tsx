@@ -5,13 +5,13 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { FIELDS } from '@/components/auth/fields';
+import { authFields } from '@/components/auth/fields';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { FormField } from '@/components/ui/TextField';
-import { useCreateChurch, useJoinChurch } from '@/hooks/churches';
-import { useMe } from '@/hooks/me';
-import { t } from '@/locales';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useCreateChurch, useJoinChurch } from '@/hooks/churches/useChurches';
+import { useT } from '@/lib/i18n';
 import { ChurchFields, useChurchForm } from './ChurchDetails';
 import { ContactConsent, useContactForm } from './ContactConsent';
 
@@ -49,6 +49,7 @@ interface ChurchChoiceProps {
 }
 
 export function ChurchChoice({ choice, onSubmit }: ChurchChoiceProps) {
+  const t = useT();
   const { way, setWay, joinForm, createForm } = choice;
   const { mayCreateChurch } = useMe();
   return (
@@ -60,7 +61,12 @@ export function ChurchChoice({ choice, onSubmit }: ChurchChoiceProps) {
         chosen={way === 'join'}
         onPress={() => setWay('join')}
       >
-        <FormField {...FIELDS.inviteCode} control={joinForm.control} name="code" onSubmitEditing={onSubmit} />
+        <FormField
+          {...authFields().inviteCode}
+          control={joinForm.control}
+          name="code"
+          onSubmitEditing={onSubmit}
+        />
         <ErrorNotice error={choice.join.error} />
         <ContactConsent form={choice.contactForm} />
       </ChoiceCard>

@@ -11,8 +11,8 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { FormField } from '@/components/ui/TextField';
-import { useUpdateChurch } from '@/hooks/churches';
-import { t } from '@/locales';
+import { useUpdateChurch } from '@/hooks/churches/useChurches';
+import { useT } from '@/lib/i18n';
 
 export function useChurchForm(saved?: Church) {
   return useForm({
@@ -29,6 +29,7 @@ export function ChurchFields({
   form: ReturnType<typeof useChurchForm>;
   onSubmit: () => void;
 }) {
+  const t = useT();
   return (
     <>
       <FormField
@@ -52,6 +53,7 @@ export function ChurchFields({
 }
 
 export function ChurchDetails({ church, canEdit }: { church: Church; canEdit: boolean }) {
+  const t = useT();
   const [editing, setEditing] = useState(false);
   const form = useChurchForm(church);
   const update = useUpdateChurch();

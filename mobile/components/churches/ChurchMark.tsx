@@ -1,13 +1,14 @@
 import { churchRelation } from '@pathlamp/domain/churches';
 import { Badge } from '@/components/ui/Badge';
 import { Notice } from '@/components/ui/Notice';
-import { useMe } from '@/hooks/me';
-import { t } from '@/locales';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useT } from '@/lib/i18n';
 
 type Named = Parameters<typeof churchRelation>[0];
 
 /** Says whether a church is the viewer's own, or only has its name. */
 export function ChurchMark({ church }: { church: Named }) {
+  const t = useT();
   const relation = churchRelation(church, useMe().memberships);
   return (
     relation && (
@@ -17,6 +18,7 @@ export function ChurchMark({ church }: { church: Named }) {
 }
 
 export function NamesakeNotice({ church }: { church: Named }) {
+  const t = useT();
   if (churchRelation(church, useMe().memberships) !== 'namesake') return null;
   return (
     <Notice

@@ -20,23 +20,24 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
-import { useChurch } from '@/hooks/churches';
-import { useDebounced } from '@/hooks/debounce';
-import { useMembers } from '@/hooks/tracking';
+import { useChurch } from '@/hooks/churches/useChurches';
+import { useMembers } from '@/hooks/tracking/useTracking';
+import { useDebounced } from '@/hooks/ui/useDebounced';
 import { dotted, shortDay } from '@/lib/format';
-import { t } from '@/locales';
+import { t, useT } from '@/lib/i18n';
 import { ChurchDetails } from './ChurchDetails';
 import { InviteCard } from './InviteCard';
 import { RegenerateCode } from './RegenerateCode';
 import { RoleSheet } from './RoleSheet';
 
-const ROLE_OPTIONS = [
+const roleOptions = () => [
   { value: undefined, label: t('tracking.filters.all') },
   { value: 'leader' as const, label: t('churches.settings.leaders') },
   { value: 'admin' as const, label: t('churches.settings.admins') },
 ];
 
 function About({ churchId, isAdmin }: { churchId: string; isAdmin: boolean }) {
+  const t = useT();
   return (
     <Loaded query={useChurch(churchId)} skeletonCards={2}>
       {(church) => (
@@ -64,6 +65,7 @@ function About({ churchId, isAdmin }: { churchId: string; isAdmin: boolean }) {
 }
 
 function Settings({ church }: { church: Membership }) {
+  const t = useT();
   const { churchId } = church;
   const isAdmin = church.role === 'admin';
   const [typed, setTyped] = useState('');
@@ -76,7 +78,7 @@ function Settings({ church }: { church: Membership }) {
       <About churchId={churchId} isAdmin={isAdmin} />
       <Section title={t('churches.settings.members')} icon={Users}>
         <SearchField label={t('tracking.filters.search')} value={typed} onChange={setTyped} />
-        <Chips label={t('churches.settings.role')} options={ROLE_OPTIONS} value={role} onChange={setRole} />
+        <Chips label={t('churches.settings.role')} options={roleOptions()} value={role} onChange={setRole} />
       </Section>
     </View>
   );

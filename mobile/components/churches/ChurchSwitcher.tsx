@@ -8,11 +8,12 @@ import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useMe, useSelectChurch, useSelectedChurch } from '@/hooks/me';
+import { useMe, useSelectChurch, useSelectedChurch } from '@/hooks/accounts/useMe';
 import { dotted } from '@/lib/format';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 
 export function ChurchList({ onChosen }: { onChosen?: () => void }) {
+  const t = useT();
   const { memberships } = useMe();
   const selected = useSelectedChurch();
   const selectChurch = useSelectChurch();
@@ -38,6 +39,7 @@ export function ChurchList({ onChosen }: { onChosen?: () => void }) {
 
 /** Names the selected church on a dark header, and offers the others to someone who has several. */
 export function ChurchSwitcher() {
+  const t = useT();
   const switchable = useMe().memberships.length > 1;
   const name = useSelectedChurch()?.churchName ?? t('home.independent');
   const [open, setOpen] = useState(false);

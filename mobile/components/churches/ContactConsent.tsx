@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { FormField } from '@/components/ui/TextField';
 import { ToggleRow } from '@/components/ui/ToggleRow';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 
 export function useContactForm(saved?: ContactSharing) {
   return useForm({
@@ -18,6 +18,7 @@ export function useContactForm(saved?: ContactSharing) {
 
 /** Says what a church's leaders see, and asks whether they may get in touch. */
 export function ContactConsent({ form }: { form: ReturnType<typeof useContactForm> }) {
+  const t = useT();
   const { field } = useController({ control: form.control, name: 'sharesContact' });
 
   function change(shares: boolean) {

@@ -6,12 +6,13 @@ import { Pending } from '@/components/ui/Loaded';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { useContactSharing, useShareContact } from '@/hooks/churches';
+import { useContactSharing, useShareContact } from '@/hooks/churches/useChurches';
+import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
-import { t } from '@/locales';
 import { ContactConsent, useContactForm } from './ContactConsent';
 
 function SharingForm({ churchId, onDone }: { churchId: string; onDone: () => void }) {
+  const t = useT();
   const sharing = useContactSharing(churchId);
   const form = useContactForm(sharing.data);
   const share = useShareContact();
@@ -33,6 +34,7 @@ function SharingForm({ churchId, onDone }: { churchId: string; onDone: () => voi
 }
 
 export function ContactSharingRow({ church }: { church: Membership }) {
+  const t = useT();
   const [open, setOpen] = useState(false);
   const title = t('churches.contact.title');
   return (

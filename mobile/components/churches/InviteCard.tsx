@@ -12,10 +12,10 @@ import { Overlay } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { QrCode } from '@/components/ui/QrCode';
 import { Text } from '@/components/ui/Text';
-import { useServices } from '@/hooks/services';
+import { useServices } from '@/hooks/client/useServices';
+import { useT } from '@/lib/i18n';
 import { links } from '@/lib/links';
 import { copyText, shareText } from '@/lib/shareText';
-import { t } from '@/locales';
 
 interface Invite {
   name: string;
@@ -25,6 +25,7 @@ interface Invite {
 
 /** Fills the screen, for a projector or a picture to put on a slide. */
 function Slide({ name, link, code, onClose }: Invite & { onClose: () => void }) {
+  const t = useT();
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const size = Math.min(width * 0.72, height * 0.5);
@@ -68,6 +69,7 @@ interface InviteCardProps {
 }
 
 export function InviteCard({ children, ...invitation }: InviteCardProps) {
+  const t = useT();
   const { churchName, inviteCode, groupName } = invitation;
   const [enlarged, setEnlarged] = useState(false);
   const invite = {

@@ -11,18 +11,19 @@ import { NightScreen } from '@/components/ui/NightScreen';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
-import { useInvitePreview, useJoinChurch } from '@/hooks/churches';
-import { useSelectChurch } from '@/hooks/me';
+import { useSelectChurch } from '@/hooks/accounts/useMe';
+import { useInvitePreview, useJoinChurch } from '@/hooks/churches/useChurches';
 import { dotted } from '@/lib/format';
+import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
-import { t } from '@/locales';
-import { isRefusal } from '@/services/errors';
+import { isRefusal } from '@/services/api/errors';
 import { NamesakeNotice } from './ChurchMark';
 import { ContactConsent, useContactForm } from './ContactConsent';
 
 const goHome = () => router.dismissTo('/');
 
 function Answer({ code, invite }: { code: string; invite: InvitePreview }) {
+  const t = useT();
   const { outcome, churchId, churchName, groupName } = invite;
   const form = useContactForm();
   const join = useJoinChurch();
@@ -67,6 +68,7 @@ function Answer({ code, invite }: { code: string; invite: InvitePreview }) {
 }
 
 function Invitation({ code }: { code: string }) {
+  const t = useT();
   const preview = useInvitePreview(code);
   const { data: invite, error } = preview;
   if (!invite) {
@@ -110,6 +112,7 @@ function Invitation({ code }: { code: string }) {
 
 /** Where an invite link or QR code leads. It names the church before anyone joins it. */
 export function JoinScreen() {
+  const t = useT();
   const { code } = useLocalSearchParams<{ code: string }>();
   return (
     <NightScreen title={t('churches.invitation.title')}>

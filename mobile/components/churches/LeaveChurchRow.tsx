@@ -3,15 +3,16 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import { useState } from 'react';
 import { Confirm } from '@/components/ui/Confirm';
 import { Row } from '@/components/ui/Row';
-import { useLeaveChurch } from '@/hooks/churches';
+import { useLeaveChurch } from '@/hooks/churches/useChurches';
+import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
-import { t } from '@/locales';
 
 export function LeaveChurchRow({
   church: { churchId, userId, role, churchName: name },
 }: {
   church: Membership;
 }) {
+  const t = useT();
   const [asking, setAsking] = useState(false);
   const leave = useLeaveChurch();
 

@@ -6,14 +6,15 @@ import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
-import { useSelectedChurch } from '@/hooks/me';
-import { t } from '@/locales';
+import { useSelectedChurch } from '@/hooks/accounts/useMe';
+import { useT } from '@/lib/i18n';
 import { ChurchChoice, useChurchChoice } from './ChurchChoice';
 import { ChurchList } from './ChurchSwitcher';
 import { ContactSharingRow } from './ContactSharingRow';
 import { LeaveChurchRow } from './LeaveChurchRow';
 
 export function AddChurch({ onDone }: { onDone: () => void }) {
+  const t = useT();
   const choice = useChurchChoice('join');
   const submit = () => choice.submit(onDone);
   return (
@@ -25,6 +26,7 @@ export function AddChurch({ onDone }: { onDone: () => void }) {
 }
 
 export function MyChurches() {
+  const t = useT();
   const church = useSelectedChurch();
   const [adding, setAdding] = useState(false);
   return (

@@ -2,11 +2,12 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
-import { useRegenerateCode } from '@/hooks/churches';
+import { useRegenerateCode } from '@/hooks/churches/useChurches';
+import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
-import { t } from '@/locales';
 
 export function RegenerateCode({ churchId }: { churchId: string }) {
+  const t = useT();
   const [asking, setAsking] = useState(false);
   const regenerate = useRegenerateCode();
 

@@ -8,13 +8,14 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { useLetBackIn, useRemovedMembers } from '@/hooks/churches';
+import { useLetBackIn, useRemovedMembers } from '@/hooks/churches/useChurches';
 import { shortDay } from '@/lib/format';
+import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
-import { t } from '@/locales';
-import { messageOf } from '@/services/errors';
+import { messageOf } from '@/services/api/errors';
 
 function Removed({ church: { churchId } }: { church: Membership }) {
+  const t = useT();
   const removed = useRemovedMembers(churchId);
   const letBackIn = useLetBackIn();
 

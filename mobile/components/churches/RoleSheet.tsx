@@ -11,9 +11,9 @@ import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/ToggleRow';
-import { useChangeRole, useRemoveMember } from '@/hooks/churches';
+import { useChangeRole, useRemoveMember } from '@/hooks/churches/useChurches';
+import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
-import { t } from '@/locales';
 
 interface RoleSheetProps {
   church: Membership;
@@ -23,6 +23,7 @@ interface RoleSheetProps {
 
 /** Removal is confirmed within this sheet, since iOS can't open one modal while another closes. */
 export function RoleSheet({ church, member, onClose }: RoleSheetProps) {
+  const t = useT();
   const [role, setRole] = useState(member.role);
   const [removing, setRemoving] = useState(false);
   const [renewCode, setRenewCode] = useState(false);

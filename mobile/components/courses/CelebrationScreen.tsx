@@ -1,4 +1,4 @@
-import { COURSE_POINTS } from '@pathlamp/domain/completion';
+import { COURSE_POINTS } from '@pathlamp/domain/progress/completion';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { CertificateButton } from '@/components/certificates/CertificateButton';
@@ -10,11 +10,11 @@ import { NightScreen } from '@/components/ui/NightScreen';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
-import { useCourse } from '@/hooks/courses';
-import { useMe } from '@/hooks/me';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useCourse } from '@/hooks/courses/useCourses';
 import { dotted } from '@/lib/format';
+import { useT } from '@/lib/i18n';
 import { familiarName } from '@/lib/names';
-import { t } from '@/locales';
 import { CoverThumb } from './Cover';
 
 const GLOW_RINGS = [208, 168, 128];
@@ -37,6 +37,7 @@ function GlowingLamp() {
 }
 
 export function CelebrationScreen() {
+  const t = useT();
   const { courseId } = useLocalSearchParams<{ courseId: string }>();
   const course = useCourse(courseId).data;
   const name = familiarName(useMe().user.displayName ?? '');

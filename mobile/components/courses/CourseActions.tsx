@@ -1,5 +1,5 @@
-import { nextLesson } from '@pathlamp/domain/completion';
 import type { CourseDetail } from '@pathlamp/domain/courses';
+import { nextLesson } from '@pathlamp/domain/progress/completion';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Play from 'lucide-react-native/icons/play';
 import { View } from 'react-native';
@@ -7,11 +7,12 @@ import { CertificateButton } from '@/components/certificates/CertificateButton';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Footer } from '@/components/ui/Screen';
-import { useEnroll } from '@/hooks/courses';
+import { useEnroll } from '@/hooks/courses/useCourses';
+import { useT } from '@/lib/i18n';
 import { openLesson } from '@/lib/navigation';
-import { t } from '@/locales';
 
 function Enroll({ courseId }: { courseId: string }) {
+  const t = useT();
   const enroll = useEnroll();
   return (
     <Footer>
@@ -26,6 +27,7 @@ function Enroll({ courseId }: { courseId: string }) {
 }
 
 export function CourseActions({ course }: { course: CourseDetail }) {
+  const t = useT();
   if (!course.enrollment) return course.visibility === 'draft' ? null : <Enroll courseId={course.id} />;
   const next = nextLesson(course.lessons);
   const opened = next ?? course.lessons[0];

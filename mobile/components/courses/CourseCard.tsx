@@ -11,7 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { dotted, formatLength } from '@/lib/format';
-import { t } from '@/locales';
+import { t, useT } from '@/lib/i18n';
 import { Cover } from './Cover';
 
 export function authorOf({ churchName }: Pick<Course, 'churchName'>) {
@@ -23,6 +23,7 @@ export function extentOf({ lessonCount, lengthSec }: Course) {
 }
 
 function Listing({ course }: { course: Course }) {
+  const t = useT();
   const learners = course.learnerCount > 0 && t('courses.learnerCount', { count: course.learnerCount });
   return (
     <>
@@ -54,6 +55,7 @@ interface CourseCardProps {
 }
 
 export function CourseCard({ course, listed = false, children }: CourseCardProps) {
+  const t = useT();
   return (
     <Touchable className="grow rounded-card" onPress={() => router.navigate(`/course/${course.id}`)}>
       <Card className="grow">

@@ -15,13 +15,14 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { FIXED_COLORS } from '@/constants/theme';
 import { dotted } from '@/lib/format';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 import { authorOf, extentOf } from './CourseCard';
 import { Cover } from './Cover';
 
 const { scrim } = FIXED_COLORS;
 
 function Banner({ course }: { course: CourseDetail }) {
+  const t = useT();
   const { top } = useSafeAreaInsets();
   return (
     <View className="min-h-62 justify-end" style={{ paddingTop: top + 64 }}>
@@ -57,6 +58,7 @@ function Banner({ course }: { course: CourseDetail }) {
 }
 
 export function CourseHeader({ course }: { course: CourseDetail }) {
+  const t = useT();
   const { enrollment, copiedFrom, title, lessons } = course;
   return (
     <>

@@ -1,5 +1,5 @@
-import { nextLesson } from '@pathlamp/domain/completion';
 import type { CourseDetail } from '@pathlamp/domain/courses';
+import { nextLesson } from '@pathlamp/domain/progress/completion';
 import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
@@ -12,16 +12,17 @@ import { Pending } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenChrome } from '@/components/ui/ScreenChrome';
 import { MOTION, TOPIC_GRADIENTS } from '@/constants/theme';
-import { useCourse } from '@/hooks/courses';
-import { useScrollOffset } from '@/hooks/scrollOffset';
+import { useCourse } from '@/hooks/courses/useCourses';
+import { useScrollOffset } from '@/hooks/ui/useScrollOffset';
+import { useT } from '@/lib/i18n';
 import { goBack, openLesson } from '@/lib/navigation';
-import { t } from '@/locales';
 import { CourseActions } from './CourseActions';
 import { CourseHeader } from './CourseHeader';
 import { LessonRow } from './LessonRow';
 
 /** Floats over the cover, and turns solid as the lessons scroll under it. */
 function TopBar({ course, scrolled }: { course: CourseDetail; scrolled: Animated.Value }) {
+  const t = useT();
   const { top, left, right } = useSafeAreaInsets();
   const opacity = scrolled.interpolate({
     inputRange: MOTION.fold,
@@ -87,6 +88,7 @@ function CoursePage({ course }: { course: CourseDetail }) {
 }
 
 export function CourseScreen() {
+  const t = useT();
   const course = useCourse(useLocalSearchParams<{ courseId: string }>().courseId);
   if (course.data) return <CoursePage course={course.data} />;
   return (

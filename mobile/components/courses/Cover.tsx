@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Ornament } from '@/components/ui/Ornament';
 import { TOPIC_GRADIENTS } from '@/constants/theme';
 import { TOPIC_ICONS } from '@/constants/topics';
-import { useMediaSource } from '@/hooks/media';
+import { useMediaSource } from '@/hooks/media/useMediaSource';
 
 type CoverOf = Pick<Course, 'topic' | 'coverKey'>;
 

@@ -1,6 +1,6 @@
 import type { CourseLesson } from '@pathlamp/domain/courses';
 import { isPlayable } from '@pathlamp/domain/media';
-import { startingSecond } from '@pathlamp/domain/playback';
+import { startingSecond } from '@pathlamp/domain/progress/playback';
 import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -14,7 +14,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { formatLength } from '@/lib/format';
-import { t } from '@/locales';
+import { t, useT } from '@/lib/i18n';
 
 export const MEDIA_ICONS = {
   none: FileText,
@@ -33,6 +33,7 @@ function lengthOf({ mediaType, lengthSec, durationSec, positionSec, completed }:
 }
 
 function Marker({ lesson, current }: { lesson: CourseLesson; current: boolean }) {
+  const t = useT();
   const circle = 'min-h-8 min-w-8 items-center justify-center rounded-full px-1';
   if (lesson.completed) {
     return (
@@ -59,6 +60,7 @@ interface LessonRowProps {
 }
 
 export function LessonRow({ lesson, current, isNew, onPress }: LessonRowProps) {
+  const t = useT();
   return (
     <Row
       title={lesson.title}

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { changesBetween, type DraftForm } from '@/hooks/draftForm';
-import { t } from '@/locales';
-import { isRefusal } from '@/services/errors';
+import { changesBetween, type DraftForm } from '@/hooks/editor/useDraftForm';
+import { useT } from '@/lib/i18n';
+import { isRefusal } from '@/services/api/errors';
 
 /** Each field's name, and how it now reads. */
 export type Describe<Values> = (values: Values, before: Values) => Record<keyof Values, [string, string]>;
@@ -25,6 +25,7 @@ export function ConflictSheet<Values extends FieldValues>({
   describe,
   onOverwrite,
 }: ConflictSheetProps<Values>) {
+  const t = useT();
   const { base, saved } = draft;
   const refused = isRefusal(saving.error, 'stale_version');
   if (!refused || saved.version === base.version) return null;

@@ -9,13 +9,13 @@ import { Chips } from '@/components/ui/Chips';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
-import type { DraftForm } from '@/hooks/draftForm';
-import type { Upload } from '@/hooks/upload';
-import { t } from '@/locales';
+import type { DraftForm } from '@/hooks/editor/useDraftForm';
+import type { Upload } from '@/hooks/media/useUpload';
+import { t, useT } from '@/lib/i18n';
 import type { CourseValues } from './courseValues';
 import { UploadStatus } from './UploadStatus';
 
-const TOPIC_OPTIONS = TOPICS.map((value) => ({ value, label: t(`courses.topics.${value}`) }));
+const topicOptions = () => TOPICS.map((value) => ({ value, label: t(`courses.topics.${value}`) }));
 
 interface CourseDetailsProps {
   draft: DraftForm<CourseValues>;
@@ -25,6 +25,7 @@ interface CourseDetailsProps {
 }
 
 export function CourseDetails({ draft: { form, values }, upload, locked }: CourseDetailsProps) {
+  const t = useT();
   return (
     <View className="gap-4" style={{ pointerEvents: locked ? 'none' : 'auto' }}>
       <Card className="min-h-40 flex-row items-end justify-between gap-2 p-3">
@@ -63,7 +64,7 @@ export function CourseDetails({ draft: { form, values }, upload, locked }: Cours
           </Text>
           <Chips
             label={t('editor.course.topic')}
-            options={TOPIC_OPTIONS}
+            options={topicOptions()}
             value={values.topic}
             onChange={(topic) => form.setValue('topic', topic)}
           />

@@ -3,38 +3,40 @@ import Eye from 'lucide-react-native/icons/eye';
 import Send from 'lucide-react-native/icons/send';
 import { useCallback, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { CourseAudience } from '@/components/groups/CourseAudience';
+import { CourseAudience } from '@/components/assignments/CourseAudience';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
-import { changesBetween, useDraftForm } from '@/hooks/draftForm';
-import { draftNames } from '@/hooks/drafts';
-import { useUpdateCourse } from '@/hooks/editor';
-import { useIsWide } from '@/hooks/theme';
-import { useUpload } from '@/hooks/upload';
+import { changesBetween, useDraftForm } from '@/hooks/editor/useDraftForm';
+import { draftNames } from '@/hooks/editor/useDrafts';
+import { useUpdateCourse } from '@/hooks/editor/useEditor';
+import { useUpload } from '@/hooks/media/useUpload';
+import { useIsWide } from '@/hooks/ui/useTheme';
+import { t, useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
-import { t } from '@/locales';
 import { courseListAddress, previewLesson } from './addresses';
 import { ConflictSheet } from './ConflictSheet';
 import { CourseDetails } from './CourseDetails';
 import { COURSE_FORM, type CourseValues, describeCourse, savedCourse } from './courseValues';
-import { Editable, type Editing } from './Editable';
+import { type Editing, EditorLoader } from './EditorLoader';
 import { LessonList } from './LessonList';
 import { RemoveCourse } from './RemoveCourse';
 import { SaveBar } from './SaveBar';
 import { VisibilityFields } from './VisibilityFields';
 
 /** A phone shows one part of a course at a time, so that a long list of lessons buries nothing. */
-const PARTS = (['details', 'lessons', 'visibility'] as const).map((value) => ({
-  value,
-  label: t(`editor.parts.${value}`),
-}));
-type Part = (typeof PARTS)[number]['value'];
+const partOptions = () =>
+  (['details', 'lessons', 'visibility'] as const).map((value) => ({
+    value,
+    label: t(`editor.parts.${value}`),
+  }));
+type Part = ReturnType<typeof partOptions>[number]['value'];
 
 function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
+  const t = useT();
   const wide = useIsWide();
   const [part, setPart] = useState<Part>(stored.draft ? 'details' : 'lessons');
   const shows = (wanted: Part) => wide || part === wanted;
@@ -109,7 +111,13 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
       <View className="w-full max-w-page flex-1 self-center">
         <View className="gap-2 px-5 pb-2">
           {!wide && (
-            <Segments on="page" label={t('courses.edit')} options={PARTS} value={part} onChange={setPart} />
+            <Segments
+              on="page"
+              label={t('courses.edit')}
+              options={partOptions()}
+              value={part}
+              onChange={setPart}
+            />
           )}
           <OfflineNotice message={t('editor.draft.offline')} />
         </View>
@@ -139,15 +147,16 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
 }
 
 export function CourseEditorScreen() {
+  const t = useT();
   const { courseId } = useLocalSearchParams<{ courseId: string }>();
   return (
-    <Editable<CourseValues>
+    <EditorLoader<CourseValues>
       key={courseId}
       title={t('courses.edit')}
       courseId={courseId}
       draftName={draftNames.course(courseId)}
     >
       {(editing) => <CourseForm {...editing} />}
-    </Editable>
+    </EditorLoader>
   );
 }

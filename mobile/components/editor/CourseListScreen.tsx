@@ -20,11 +20,11 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useDebounced } from '@/hooks/debounce';
-import { useEditableCourses, useStorageUse } from '@/hooks/editor';
-import { useMe } from '@/hooks/me';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useEditableCourses, useStorageUse } from '@/hooks/editor/useEditor';
+import { useDebounced } from '@/hooks/ui/useDebounced';
 import { dotted, formatSize } from '@/lib/format';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 import { courseListAddress } from './addresses';
 
 const COLUMN = 'w-full max-w-reading self-center px-5';
@@ -32,6 +32,7 @@ const SEARCH_FROM = 8;
 const BADGES = { draft: 'idle', church: 'steady', public: 'done' } as const;
 
 function CourseRow({ course }: { course: Course }) {
+  const t = useT();
   const { id, title, visibility, archived, lessonCount, learnerCount } = course;
   return (
     <Row
@@ -58,6 +59,7 @@ function CourseRow({ course }: { course: Course }) {
 
 /** For a leader who looks for their church's courses among their own. */
 function LedChurches() {
+  const t = useT();
   const led = useMe().memberships.filter(({ role }) => leads(role));
   if (led.length === 0) return null;
   return (
@@ -77,6 +79,7 @@ function LedChurches() {
 }
 
 function StorageUse() {
+  const t = useT();
   const { data } = useStorageUse();
   if (!data?.usedBytes) return null;
   return (
@@ -87,6 +90,7 @@ function StorageUse() {
 }
 
 export function CourseListScreen() {
+  const t = useT();
   const churchId = useLocalSearchParams<{ churchId?: string }>().churchId || undefined;
   const [typed, setTyped] = useState<string>();
   const query = useDebounced(typed?.trim());

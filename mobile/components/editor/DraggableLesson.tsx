@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { dotted, formatLength } from '@/lib/format';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 import { editLesson } from './addresses';
 
 interface HandleProps {
@@ -46,6 +46,7 @@ export function DraggableLesson({
   onOptions,
   ...handle
 }: DraggableLessonProps) {
+  const t = useT();
   const { id, courseId, title, mediaType, lengthSec } = lesson;
   return (
     <View

@@ -2,17 +2,18 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Pending } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
-import { draftNames, NEW_LESSON } from '@/hooks/drafts';
-import { useLessonToEdit } from '@/hooks/editor';
-import { useLastKnown } from '@/hooks/lastKnown';
-import { t } from '@/locales';
-import { isRefusal } from '@/services/errors';
-import { Editable, type Editing } from './Editable';
+import { draftNames, NEW_LESSON } from '@/hooks/editor/useDrafts';
+import { useLessonToEdit } from '@/hooks/editor/useEditor';
+import { useLastKnown } from '@/hooks/ui/useLastKnown';
+import { useT } from '@/lib/i18n';
+import { isRefusal } from '@/services/api/errors';
+import { type Editing, EditorLoader } from './EditorLoader';
 import { LessonForm } from './LessonForm';
 import { BLANK_LESSON, type LessonValues, savedLesson } from './lessonValues';
 
 /** Unsaved work stays within reach when its lesson can't be fetched, or has been deleted. */
 function SavedLesson({ lessonId, ...editing }: Editing<LessonValues> & { lessonId: string }) {
+  const t = useT();
   const lesson = useLessonToEdit(lessonId);
   const lastSeen = useLastKnown(lesson.data);
   const [deleted, setDeleted] = useState(false);
@@ -36,11 +37,12 @@ function SavedLesson({ lessonId, ...editing }: Editing<LessonValues> & { lessonI
 }
 
 export function LessonEditorScreen() {
+  const t = useT();
   const { courseId, lessonId } = useLocalSearchParams<{ courseId: string; lessonId: string }>();
   const draftName = draftNames.lesson(courseId, lessonId);
   const isNew = lessonId === NEW_LESSON;
   return (
-    <Editable<LessonValues>
+    <EditorLoader<LessonValues>
       key={draftName}
       title={t(isNew ? 'editor.lesson.new' : 'editor.lesson.edit')}
       courseId={courseId}
@@ -54,6 +56,6 @@ export function LessonEditorScreen() {
           <SavedLesson {...editing} lessonId={lessonId} />
         )
       }
-    </Editable>
+    </EditorLoader>
   );
 }

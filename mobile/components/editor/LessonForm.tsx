@@ -6,16 +6,16 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice, OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { FormField } from '@/components/ui/TextField';
-import { changesBetween, useDraftForm } from '@/hooks/draftForm';
-import type { Saved } from '@/hooks/drafts';
-import { useSaveLesson } from '@/hooks/editor';
-import { useUpload } from '@/hooks/upload';
+import { changesBetween, useDraftForm } from '@/hooks/editor/useDraftForm';
+import type { Saved } from '@/hooks/editor/useDrafts';
+import { useSaveLesson } from '@/hooks/editor/useEditor';
+import { useUpload } from '@/hooks/media/useUpload';
+import { useT } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
-import { t } from '@/locales';
 import { ConflictSheet } from './ConflictSheet';
-import type { Editing } from './Editable';
-import { LessonText } from './LessonText';
+import type { Editing } from './EditorLoader';
+import { LessonText } from './LessonBodyEditor';
 import { BLANK_LESSON, describeLesson, LESSON_FORM, lessonInput, type LessonValues } from './lessonValues';
 import { MediaField } from './MediaField';
 import { PreviewDialog } from './PreviewDialog';
@@ -29,6 +29,7 @@ interface LessonFormProps extends Editing<LessonValues> {
 }
 
 export function LessonForm({ course, reloadCourse, stored, saved, existing }: LessonFormProps) {
+  const t = useT();
   const draft = useDraftForm({ ...LESSON_FORM, saved, stored });
   const { form, values, base } = draft;
   const upload = useUpload((media) => form.setValue('media', media));

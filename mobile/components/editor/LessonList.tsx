@@ -13,11 +13,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { NEW_LESSON, useLessonDrafts } from '@/hooks/drafts';
-import { useMoveLesson } from '@/hooks/editor';
+import { NEW_LESSON, useLessonDrafts } from '@/hooks/editor/useDrafts';
+import { useMoveLesson } from '@/hooks/editor/useEditor';
+import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
-import { t } from '@/locales';
-import { messageOf } from '@/services/errors';
+import { messageOf } from '@/services/api/errors';
 import { editLesson } from './addresses';
 import { DraggableLesson } from './DraggableLesson';
 import { LessonOptions } from './LessonOptions';
@@ -29,6 +29,7 @@ interface HeaderProps {
 }
 
 function Header({ course: { id, lessons, learnerCount }, unlisted }: HeaderProps) {
+  const t = useT();
   const add = { label: t('editor.lesson.add'), icon: Plus, onPress: () => editLesson(id, NEW_LESSON) };
   return (
     <View className="gap-3 pb-3 pt-3">

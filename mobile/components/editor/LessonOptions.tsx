@@ -5,6 +5,7 @@ import {
   ONLY_LESSON_MESSAGE,
 } from '@pathlamp/domain/courses';
 import type { LessonImpact } from '@pathlamp/domain/editor';
+import { translate } from '@pathlamp/locales/message';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -21,8 +22,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useLessonImpact, useRemoveLesson } from '@/hooks/editor';
-import { t } from '@/locales';
+import { useLessonImpact, useRemoveLesson } from '@/hooks/editor/useEditor';
+import { t, useT } from '@/lib/i18n';
 import { previewLesson } from './addresses';
 
 interface LessonOptionsProps {
@@ -42,6 +43,7 @@ function describeImpact({ learners, completedIt, wouldFinish }: LessonImpact) {
 }
 
 function DeleteQuestion({ lesson, onClose }: Pick<LessonOptionsProps, 'lesson' | 'onClose'>) {
+  const t = useT();
   const query = useLessonImpact(lesson.id);
   const impact = query.isFetchedAfterMount && query.isSuccess ? query.data : undefined;
   const remove = useRemoveLesson(lesson, onClose);
@@ -64,6 +66,7 @@ function DeleteQuestion({ lesson, onClose }: Pick<LessonOptionsProps, 'lesson' |
 }
 
 function Moves({ course: { lessons }, lesson, onMove }: LessonOptionsProps) {
+  const t = useT();
   const from = lessons.indexOf(lesson);
   const placeAt = (index: number) => t('editor.lesson.place', { number: index + 1, total: lessons.length });
   const moves = [
@@ -102,6 +105,7 @@ function Moves({ course: { lessons }, lesson, onMove }: LessonOptionsProps) {
 }
 
 export function LessonOptions(props: LessonOptionsProps) {
+  const t = useT();
   const { course, lesson, onClose } = props;
   const [deleting, setDeleting] = useState(false);
 
@@ -124,7 +128,7 @@ export function LessonOptions(props: LessonOptionsProps) {
         <Row icon={Eye} title={t('editor.preview')} onPress={preview} />
         <Row icon={Trash} tone="danger" title={t('editor.lesson.delete')} onPress={() => setDeleting(true)} />
       </View>
-      {deleting && <Notice tone="danger" message={ONLY_LESSON_MESSAGE} />}
+      {deleting && <Notice tone="danger" message={translate(t, ONLY_LESSON_MESSAGE)} />}
     </Sheet>
   );
 }

@@ -17,14 +17,15 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII } from '@/constants/theme';
-import { useMediaSource } from '@/hooks/media';
-import type { Attachment, Upload } from '@/hooks/upload';
+import { useMediaSource } from '@/hooks/media/useMediaSource';
+import type { Attachment, Upload } from '@/hooks/media/useUpload';
 import { dotted, formatClock, formatSize } from '@/lib/format';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 import { UploadStatus } from './UploadStatus';
 
 /** Stays open under the system's picker, which iOS would close along with it. */
 function KindSheet({ upload, onClose }: { upload: Upload; onClose: () => void }) {
+  const t = useT();
   return (
     <Sheet open title={t('editor.media.add')} onClose={onClose}>
       {upload.busy ? (
@@ -82,6 +83,7 @@ function Attached({
   onReplace,
   onRemove,
 }: Omit<MediaFieldProps, 'upload'> & { media: Attachment; onReplace: () => void }) {
+  const t = useT();
   const { name, mediaType, durationSec, bytes } = media;
   return (
     <>
@@ -121,6 +123,7 @@ function Attached({
 }
 
 export function MediaField({ media, upload, ...actions }: MediaFieldProps) {
+  const t = useT();
   const [choosing, setChoosing] = useState(false);
   const choose = () => setChoosing(true);
   return (

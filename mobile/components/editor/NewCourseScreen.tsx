@@ -2,18 +2,19 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useDraftForm } from '@/hooks/draftForm';
-import { draftNames, type StoredDraft } from '@/hooks/drafts';
-import { useCreateCourse } from '@/hooks/editor';
-import { useUpload } from '@/hooks/upload';
-import { t } from '@/locales';
+import { useDraftForm } from '@/hooks/editor/useDraftForm';
+import { draftNames, type StoredDraft } from '@/hooks/editor/useDrafts';
+import { useCreateCourse } from '@/hooks/editor/useEditor';
+import { useUpload } from '@/hooks/media/useUpload';
+import { useT } from '@/lib/i18n';
 import { courseListAddress } from './addresses';
 import { CourseDetails } from './CourseDetails';
 import { BLANK_COURSE, COURSE_FORM, type CourseValues } from './courseValues';
-import { Drafted } from './Drafted';
+import { DraftLoader } from './DraftLoader';
 import { SaveBar } from './SaveBar';
 
 function NewCourseForm({ churchId, stored }: { churchId?: string; stored: StoredDraft<CourseValues> }) {
+  const t = useT();
   const draft = useDraftForm({ ...COURSE_FORM, saved: BLANK_COURSE, stored });
   const upload = useUpload(({ key }) => draft.form.setValue('coverKey', key));
   const create = useCreateCourse(draft.markSaved);
@@ -45,10 +46,11 @@ function NewCourseForm({ churchId, stored }: { churchId?: string; stored: Stored
 }
 
 export function NewCourseScreen() {
+  const t = useT();
   const churchId = useLocalSearchParams<{ churchId?: string }>().churchId || undefined;
   return (
-    <Drafted<CourseValues> name={draftNames.newCourse(churchId)} title={t('editor.course.new')}>
+    <DraftLoader<CourseValues> name={draftNames.newCourse(churchId)} title={t('editor.course.new')}>
       {(stored) => <NewCourseForm churchId={churchId} stored={stored} />}
-    </Drafted>
+    </DraftLoader>
   );
 }

@@ -6,7 +6,7 @@ import { LessonPreview } from '@/components/player/LessonPreview';
 import { Overlay } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 import type { LessonValues } from './lessonValues';
 
 interface PreviewDialogProps {
@@ -17,6 +17,7 @@ interface PreviewDialogProps {
 
 /** The lesson as it stands in the form, saved or not. */
 export function PreviewDialog({ course, values: { title, bodyHtml, media }, onClose }: PreviewDialogProps) {
+  const t = useT();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const lesson = {
     title: title.trim() || t('editor.lesson.untitled'),

@@ -6,12 +6,13 @@ import { useState } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Confirm } from '@/components/ui/Confirm';
 import { Row } from '@/components/ui/Row';
-import { useRemoveCourse } from '@/hooks/editor';
+import { useRemoveCourse } from '@/hooks/editor/useEditor';
+import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
-import { t } from '@/locales';
 import { courseListAddress } from './addresses';
 
 export function RemoveCourse({ course }: { course: Course }) {
+  const t = useT();
   const { id: courseId, title, learnerCount: count } = course;
   const [asking, setAsking] = useState(false);
   const remove = useRemoveCourse(courseId);

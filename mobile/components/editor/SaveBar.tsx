@@ -5,8 +5,8 @@ import { Confirm } from '@/components/ui/Confirm';
 import { LeaveQuestion } from '@/components/ui/LeaveQuestion';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import type { Upload } from '@/hooks/upload';
-import { t } from '@/locales';
+import type { Upload } from '@/hooks/media/useUpload';
+import { t, useT } from '@/lib/i18n';
 
 interface SaveBarProps {
   draft: { dirty: boolean; onDevice: boolean; discard: () => void };
@@ -19,6 +19,7 @@ interface SaveBarProps {
 }
 
 export function SaveBar({ draft, upload, saving, isNew, label = t('common.save'), onSave }: SaveBarProps) {
+  const t = useT();
   const [discarding, setDiscarding] = useState(false);
   const notKept = draft.onDevice ? undefined : t('editor.draft.notKept');
 

@@ -10,13 +10,14 @@ import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Spinner } from '@/components/ui/Spinner';
-import type { Upload } from '@/hooks/upload';
+import type { Upload } from '@/hooks/media/useUpload';
 import { formatSize } from '@/lib/format';
-import { t } from '@/locales';
-import { isPassing, messageOf } from '@/services/errors';
+import { useT } from '@/lib/i18n';
+import { isRetryable, messageOf } from '@/services/api/errors';
 
 /** An upload that is under way, or why it didn't happen. */
 export function UploadStatus({ upload }: { upload: Upload }) {
+  const t = useT();
   const { state, cancel } = upload;
   if (state.phase === 'idle') return null;
 
@@ -49,7 +50,7 @@ export function UploadStatus({ upload }: { upload: Upload }) {
     const title = file ? t('editor.media.failed', { name: file.name }) : t('editor.media.notOpened');
     return (
       <Notice tone="danger" title={title} message={messageOf(error)}>
-        {file && isPassing(error) && (
+        {file && isRetryable(error) && (
           <Button
             label={t('common.retry')}
             icon={RotateCw}

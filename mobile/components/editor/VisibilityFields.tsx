@@ -12,8 +12,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/ToggleRow';
-import type { DraftForm } from '@/hooks/draftForm';
-import { t } from '@/locales';
+import type { DraftForm } from '@/hooks/editor/useDraftForm';
+import { t, useT } from '@/lib/i18n';
 import type { CourseValues } from './courseValues';
 
 const ICONS = { draft: PencilLine, church: Church, public: Globe };
@@ -33,6 +33,7 @@ interface VisibilityFieldsProps {
 }
 
 export function VisibilityFields({ course, draft: { form, values }, locked }: VisibilityFieldsProps) {
+  const t = useT();
   const offered = { draft: true, church: course.churchId !== null, public: course.copiedFrom === null };
   const narrows = VISIBILITIES.indexOf(values.visibility) < VISIBILITIES.indexOf(course.visibility);
   return (

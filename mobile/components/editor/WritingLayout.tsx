@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useIsWide } from '@/hooks/theme';
+import { useIsWide } from '@/hooks/ui/useTheme';
 
 const COMFORTABLE_HEIGHT = 320;
 

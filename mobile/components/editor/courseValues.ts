@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Course, courseFields } from '@pathlamp/domain/courses';
 import type * as z from 'zod';
-import type { Saved } from '@/hooks/drafts';
-import { t } from '@/locales';
+import type { Saved } from '@/hooks/editor/useDrafts';
+import { t } from '@/lib/i18n';
 import type { Describe } from './ConflictSheet';
 
 export type CourseValues = z.output<typeof courseFields>;

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Lesson, lessonFields } from '@pathlamp/domain/lessons';
 import * as z from 'zod';
-import type { Saved } from '@/hooks/drafts';
-import type { Attachment } from '@/hooks/upload';
-import { t } from '@/locales';
+import type { Saved } from '@/hooks/editor/useDrafts';
+import type { Attachment } from '@/hooks/media/useUpload';
+import { t } from '@/lib/i18n';
 import type { Describe } from './ConflictSheet';
 
 const schema = lessonFields

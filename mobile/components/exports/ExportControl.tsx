@@ -1,7 +1,7 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Sheet } from '@/components/ui/Sheet';
-import { type DescribeFile, useExport } from '@/hooks/exports';
+import { type DescribeFile, useExport } from '@/hooks/exports/useExport';
 import { ExportStatus } from './ExportStatus';
 
 export interface Sharing {

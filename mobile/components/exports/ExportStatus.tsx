@@ -4,10 +4,10 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
-import type { ExportState } from '@/hooks/exports';
+import type { ExportState } from '@/hooks/exports/useExport';
 import { formatSize } from '@/lib/format';
-import { t } from '@/locales';
-import { messageOf } from '@/services/errors';
+import { t, useT } from '@/lib/i18n';
+import { messageOf } from '@/services/api/errors';
 import type { ExportProgress } from '@/services/exports/types';
 
 function describeProgress(progress: ExportProgress | undefined) {
@@ -18,6 +18,7 @@ function describeProgress(progress: ExportProgress | undefined) {
 }
 
 export function ExportStatus({ state, onCancel }: { state: ExportState; onCancel: () => void }) {
+  const t = useT();
   return (
     <>
       {state.step === 'working' && (

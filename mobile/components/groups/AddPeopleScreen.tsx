@@ -1,19 +1,20 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { PeopleSearch } from '@/components/tracking/PeopleSearch';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceCard';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useAdmissions, useCandidates } from '@/hooks/groups';
+import { useCandidates, useGroupMemberToggles } from '@/hooks/groups/useGroups';
+import { useT } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
-import { t } from '@/locales';
-import { PeopleSearch } from './PeopleSearch';
 
 export function AddPeopleScreen() {
+  const t = useT();
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   const [search, setSearch] = useState('');
-  const admissionOf = useAdmissions(groupId);
+  const admissionOf = useGroupMemberToggles(groupId);
   const parent = `/groups/${groupId}`;
   return (
     <Screen

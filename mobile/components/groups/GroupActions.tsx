@@ -6,11 +6,12 @@ import { View } from 'react-native';
 import { Confirm } from '@/components/ui/Confirm';
 import { IconButton } from '@/components/ui/IconButton';
 import { NameSheet } from '@/components/ui/NameSheet';
-import { useRemoveGroup, useRenameGroup } from '@/hooks/groups';
+import { useRemoveGroup, useRenameGroup } from '@/hooks/groups/useGroups';
+import { useT } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
-import { t } from '@/locales';
 
 export function GroupActions({ group: { id: groupId, name } }: { group: Group }) {
+  const t = useT();
   const [rename, remove] = [useRenameGroup(), useRemoveGroup()];
   const [open, setOpen] = useState<'rename' | 'remove'>();
   const close = () => setOpen(undefined);

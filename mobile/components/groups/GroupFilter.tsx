@@ -8,9 +8,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useGroups } from '@/hooks/groups';
-import { useLeadsChurch } from '@/hooks/me';
-import { t } from '@/locales';
+import { useLeadsChurch } from '@/hooks/accounts/useMe';
+import { useGroups } from '@/hooks/groups/useGroups';
+import { useT } from '@/lib/i18n';
 import { describeGroup, GroupSearch } from './GroupSearch';
 
 interface GroupFilterProps {
@@ -21,6 +21,7 @@ interface GroupFilterProps {
 
 /** Narrows a leader's screen to one group. It draws nothing in a church without groups. */
 export function GroupFilter({ churchId, groupId, onChange }: GroupFilterProps) {
+  const t = useT();
   const { data, isFetching } = useGroups(churchId);
   const leadsChurch = useLeadsChurch(churchId);
   const [open, setOpen] = useState(false);

@@ -3,11 +3,12 @@ import { InviteCard } from '@/components/churches/InviteCard';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useGroup } from '@/hooks/groups';
-import { useMembership } from '@/hooks/me';
-import { t } from '@/locales';
+import { useMembership } from '@/hooks/accounts/useMe';
+import { useGroup } from '@/hooks/groups/useGroups';
+import { useT } from '@/lib/i18n';
 
 export function GroupInviteScreen() {
+  const t = useT();
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   const group = useGroup(groupId);
   const church = useMembership(group.data?.churchId)?.churchName ?? '';

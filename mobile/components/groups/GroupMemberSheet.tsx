@@ -9,8 +9,8 @@ import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Spinner } from '@/components/ui/Spinner';
 import { ToggleRow } from '@/components/ui/ToggleRow';
-import { usePutGroupMember, useRemoveGroupMember } from '@/hooks/groups';
-import { t } from '@/locales';
+import { usePutGroupMember, useRemoveGroupMember } from '@/hooks/groups/useGroups';
+import { useT } from '@/lib/i18n';
 
 export function isLeaderOf({ leaders }: Group, { userId }: Person) {
   return leaders.some((leader) => leader.userId === userId);
@@ -25,6 +25,7 @@ export function GroupMemberSheet({
   person: Person;
   onClose: () => void;
 }) {
+  const t = useT();
   const [put, remove] = [usePutGroupMember(), useRemoveGroupMember()];
   const member = { groupId: group.id, userId: person.userId };
   const busy = put.isPending || remove.isPending;

@@ -6,21 +6,22 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { NotALeader } from '@/components/tracking/LeadersOnly';
 import { MemberRow } from '@/components/tracking/MemberRow';
+import { PeopleSearch } from '@/components/tracking/PeopleSearch';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useGroup, useRoll } from '@/hooks/groups';
-import { useSelectedChurch } from '@/hooks/me';
-import { t } from '@/locales';
-import { isRefusal } from '@/services/errors';
+import { useSelectedChurch } from '@/hooks/accounts/useMe';
+import { useGroup, useGroupMembers } from '@/hooks/groups/useGroups';
+import { useT } from '@/lib/i18n';
+import { isRefusal } from '@/services/api/errors';
 import { GroupActions } from './GroupActions';
 import { GroupMemberSheet, isLeaderOf } from './GroupMemberSheet';
 import { describeGroup } from './GroupSearch';
-import { PeopleSearch } from './PeopleSearch';
 
 function Summary({ group }: { group: Group }) {
+  const t = useT();
   const open = (page: string) => () => router.navigate(`/groups/${group.id}/${page}`);
   return (
     <View className="mb-2">
@@ -55,12 +56,13 @@ function Summary({ group }: { group: Group }) {
 }
 
 function Members({ group }: { group: Group }) {
+  const t = useT();
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<Person>();
   return (
     <>
       <PeopleSearch
-        query={useRoll(group.churchId, group.id, search)}
+        query={useGroupMembers(group.churchId, group.id, search)}
         search={search}
         onSearch={setSearch}
         empty={{ title: t('groups.noMembers'), message: t('groups.noMembersHelp') }}
@@ -83,6 +85,7 @@ function Members({ group }: { group: Group }) {
 }
 
 export function GroupScreen() {
+  const t = useT();
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   const group = useGroup(groupId);
   const church = useSelectedChurch();

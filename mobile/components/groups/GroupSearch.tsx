@@ -2,13 +2,13 @@ import type { Group } from '@pathlamp/domain/groups';
 import { type ReactNode, useState } from 'react';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
-import { dotted } from '@/lib/format';
-import { t } from '@/locales';
+import { dotted, formatList } from '@/lib/format';
+import { t, useT } from '@/lib/i18n';
 
 const SEARCH_FROM = 8;
 const MOST_SHOWN = 30;
 
-const leadersOf = ({ leaders }: Group) => leaders.map(({ displayName }) => displayName).join(', ');
+const leadersOf = ({ leaders }: Group) => formatList(leaders.map(({ displayName }) => displayName));
 
 export function describeGroup(group: Group) {
   const names = leadersOf(group);
@@ -30,6 +30,7 @@ export function GroupSearch({
   groups: Group[];
   children: (shown: Group[]) => ReactNode;
 }) {
+  const t = useT();
   const [search, setSearch] = useState('');
   const words = fold(search).split(/\s+/).filter(Boolean);
   const matches = groups.filter((group) =>

@@ -12,13 +12,14 @@ import { Loaded } from '@/components/ui/Loaded';
 import { NameSheet } from '@/components/ui/NameSheet';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { useCreateGroup, useGroups } from '@/hooks/groups';
-import { t } from '@/locales';
+import { useCreateGroup, useGroups } from '@/hooks/groups/useGroups';
+import { useT } from '@/lib/i18n';
 import { describeGroup, GroupSearch } from './GroupSearch';
 
 const openGroup = ({ id }: { id: string }) => router.navigate(`/groups/${id}`);
 
 function NewGroupButton({ churchId }: { churchId: string }) {
+  const t = useT();
   const create = useCreateGroup();
   const [open, setOpen] = useState(false);
   function onSuccess(group: { id: string }) {
@@ -45,6 +46,7 @@ function NewGroupButton({ churchId }: { churchId: string }) {
 }
 
 function Groups({ church: { churchId } }: { church: Membership }) {
+  const t = useT();
   return (
     <Screen title={t('groups.groups')} parent="/lead" footer={<NewGroupButton churchId={churchId} />}>
       <Loaded query={useGroups(churchId)}>

@@ -6,11 +6,12 @@ import { Badge } from '@/components/ui/Badge';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { useCertificateList } from '@/hooks/certificates';
-import { t } from '@/locales';
+import { useCertificateList } from '@/hooks/certificates/useCertificates';
+import { useT } from '@/lib/i18n';
 
 /** The way back into a finished course, which no other list holds unless it is public. */
 export function FinishedCourses() {
+  const t = useT();
   const certificates = useCertificateList().data?.items;
   if (!certificates?.length) return null;
   return (

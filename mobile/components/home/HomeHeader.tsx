@@ -6,10 +6,10 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Hero } from '@/components/ui/Hero';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useMe } from '@/hooks/me';
-import { useIsCramped } from '@/hooks/theme';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useIsCramped } from '@/hooks/ui/useTheme';
+import { t, useT } from '@/lib/i18n';
 import { familiarName } from '@/lib/names';
-import { t } from '@/locales';
 
 function greeting() {
   const hour = new Date().getHours();
@@ -18,6 +18,7 @@ function greeting() {
 }
 
 export function HomeHeader() {
+  const t = useT();
   const name = useMe().user.displayName ?? '';
   const cramped = useIsCramped();
   return (

@@ -10,9 +10,9 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Star from 'lucide-react-native/icons/star';
 import Store from 'lucide-react-native/icons/store';
 import { View } from 'react-native';
+import { DueBadge } from '@/components/assignments/DueBadge';
 import { CourseCard } from '@/components/courses/CourseCard';
-import { ChurchNotice } from '@/components/groups/ChurchNotice';
-import { DueBadge } from '@/components/groups/DueBadge';
+import { NoticeCard } from '@/components/notices/NoticeCard';
 import { RefusedWrites, WaitingMarker } from '@/components/offline/SyncStatus';
 import { MyPathways } from '@/components/pathways/MyPathways';
 import { Button } from '@/components/ui/Button';
@@ -22,13 +22,14 @@ import { Grid } from '@/components/ui/Grid';
 import { Loaded } from '@/components/ui/Loaded';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import { useHome } from '@/hooks/home';
-import { t } from '@/locales';
+import { useHome } from '@/hooks/home/useHome';
+import { useT } from '@/lib/i18n';
 import { FinishedCourses } from './FinishedCourses';
 import { HomeHeader } from './HomeHeader';
 import { OpenCourseCard } from './OpenCourseCard';
 
 function NothingOpen({ caughtUp }: { caughtUp: boolean }) {
+  const t = useT();
   return (
     <EmptyState
       icon={caughtUp ? Award : Sprout}
@@ -41,6 +42,7 @@ function NothingOpen({ caughtUp }: { caughtUp: boolean }) {
 }
 
 function HomeSections({ home }: { home: Home }) {
+  const t = useT();
   const { continueLearning, pathways } = home;
   // A course on a pathway is shown there, in its turn.
   const offPathway = ({ id }: { id: string }) =>
@@ -58,7 +60,7 @@ function HomeSections({ home }: { home: Home }) {
         </Section>
       )}
       <WaitingMarker />
-      <ChurchNotice home={home} />
+      <NoticeCard home={home} />
       <MyPathways home={home} />
       {assigned.length > 0 && (
         <Section title={t('home.fromYourChurch')} icon={Church}>
@@ -72,7 +74,7 @@ function HomeSections({ home }: { home: Home }) {
         </Section>
       )}
       {optional.length > 0 && (
-        <Section title={t('groups.audience.optionalCourses')} icon={Signpost}>
+        <Section title={t('assignments.optionalCourses')} icon={Signpost}>
           <Grid>
             {optional.map((course) => (
               <CourseCard key={course.id} course={course} />
@@ -89,6 +91,7 @@ function HomeSections({ home }: { home: Home }) {
 }
 
 export function HomeScreen() {
+  const t = useT();
   const home = useHome();
   return (
     <View className="flex-1">

@@ -1,10 +1,10 @@
 import type { OpenCourse } from '@pathlamp/domain/home';
-import { startingSecond } from '@pathlamp/domain/playback';
+import { startingSecond } from '@pathlamp/domain/progress/playback';
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import { View } from 'react-native';
+import { DueBadge } from '@/components/assignments/DueBadge';
 import { CoverThumb } from '@/components/courses/Cover';
-import { DueBadge } from '@/components/groups/DueBadge';
 import { LengthenedNotice } from '@/components/offline/SyncStatus';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -12,10 +12,11 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { dotted, formatClock } from '@/lib/format';
+import { useT } from '@/lib/i18n';
 import { openLesson } from '@/lib/navigation';
-import { t } from '@/locales';
 
 export function OpenCourseCard({ open }: { open: OpenCourse }) {
+  const t = useT();
   const { course, resume, percent, dueOn } = open;
   const second = resume ? startingSecond(resume.positionSec, resume.durationSec) : 0;
   return (

@@ -6,16 +6,17 @@ import { ScrollView, View } from 'react-native';
 import { Card, RowSlice } from '@/components/ui/Card';
 import { Pending } from '@/components/ui/Loaded';
 import { Notice, OfflineNotice } from '@/components/ui/Notice';
-import { useBoard } from '@/hooks/leaderboard';
-import { usePullToRefresh } from '@/hooks/pullToRefresh';
-import { useIsWide } from '@/hooks/theme';
-import { t } from '@/locales';
+import { useBoard } from '@/hooks/leaderboard/useLeaderboard';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
+import { useIsWide } from '@/hooks/ui/useTheme';
+import { useT } from '@/lib/i18n';
 import { NameQuestion } from './NameQuestion';
 import { PlaceRow } from './PlaceRow';
 import { PlaceSheet } from './PlaceSheet';
 import { PointsGuide } from './PointsGuide';
 
 function MyPlace({ me }: { me: BoardRow | null }) {
+  const t = useT();
   return (
     <View role="region" aria-label={t('leaderboard.yourPlace')} className="px-5 pb-3 pt-2">
       {me ? (
@@ -30,6 +31,7 @@ function MyPlace({ me }: { me: BoardRow | null }) {
 }
 
 export function BoardList({ board }: { board: BoardKey }) {
+  const t = useT();
   const query = useBoard(board);
   const wide = useIsWide();
   const [sheet, setSheet] = useState<{ row: BoardRow; open: boolean }>();

@@ -6,9 +6,10 @@ import { AddChurch } from '@/components/churches/MyChurches';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 
 export function JoinInvitation() {
+  const t = useT();
   const [joining, setJoining] = useState(false);
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="p-5">

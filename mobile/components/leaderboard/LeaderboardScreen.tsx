@@ -7,17 +7,18 @@ import { ChurchSwitcher } from '@/components/churches/ChurchSwitcher';
 import { Hero } from '@/components/ui/Hero';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
-import { useMe, useSelectedChurch } from '@/hooks/me';
-import { t } from '@/locales';
+import { useMe, useSelectedChurch } from '@/hooks/accounts/useMe';
+import { t, useT } from '@/lib/i18n';
 import { BoardList } from './BoardList';
 import { JoinInvitation } from './JoinInvitation';
 
-const SCOPES = [
+const scopeOptions = () => [
   { value: 'church' as const, label: t('leaderboard.church'), icon: Church },
   { value: 'global' as const, label: t('leaderboard.global'), icon: Globe },
 ];
 
 export function LeaderboardScreen() {
+  const t = useT();
   const { memberships } = useMe();
   const churchId = useSelectedChurch()?.churchId;
   const [chosen, setChosen] = useState<BoardKey['scope']>();
@@ -35,7 +36,7 @@ export function LeaderboardScreen() {
         <Segments
           on="header"
           label={t('leaderboard.scope')}
-          options={SCOPES}
+          options={scopeOptions()}
           value={scope}
           onChange={setChosen}
         />

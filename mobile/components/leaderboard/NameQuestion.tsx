@@ -3,11 +3,12 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useMe, useUpdateMe } from '@/hooks/me';
-import { t } from '@/locales';
+import { useMe, useUpdateMe } from '@/hooks/accounts/useMe';
+import { useT } from '@/lib/i18n';
 
 /** Stands above the global board until its viewer has said whether strangers may see their name there. */
 export function NameQuestion() {
+  const t = useT();
   const { answeredAboutName } = useMe().user;
   const updateMe = useUpdateMe();
   if (answeredAboutName) return null;

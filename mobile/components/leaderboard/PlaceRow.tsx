@@ -1,5 +1,4 @@
 import type { BoardRow } from '@pathlamp/domain/leaderboard';
-import { UNNAMED_LEARNER } from '@pathlamp/domain/users';
 import { clsx } from 'clsx';
 import User from 'lucide-react-native/icons/user';
 import { View } from 'react-native';
@@ -7,9 +6,9 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFontScale } from '@/hooks/theme';
+import { useFontScale } from '@/hooks/ui/useTheme';
 import { dotted, formatCount } from '@/lib/format';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 
 const MEDALS = 3;
 const MEDAL_SIZE = 30;
@@ -31,8 +30,8 @@ function Rank({ rank, scale }: { rank: number; scale: number }) {
   );
 }
 
-function Face({ name, isMe }: BoardRow) {
-  if (name !== UNNAMED_LEARNER) return <Avatar name={name} gold={isMe} />;
+function Face({ name, unnamed, isMe }: BoardRow) {
+  if (!unnamed) return <Avatar name={name} gold={isMe} />;
   return (
     <View
       className={clsx('h-10 w-10 items-center justify-center rounded-full', isMe ? 'bg-gold' : 'bg-line')}
@@ -44,8 +43,9 @@ function Face({ name, isMe }: BoardRow) {
 
 /** A row can be opened when it shows someone else's name. */
 export function PlaceRow({ row, onOpen }: { row: BoardRow; onOpen?: (row: BoardRow) => void }) {
+  const t = useT();
   const { rank, name, points, isMe } = row;
-  const named = name !== UNNAMED_LEARNER;
+  const named = !row.unnamed;
   const you = isMe && t('leaderboard.you');
   const scale = useFontScale();
   const roomy = scale < LARGE_TEXT;

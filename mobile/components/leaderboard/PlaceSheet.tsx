@@ -1,12 +1,12 @@
 import type { BoardKey, BoardRow } from '@pathlamp/domain/leaderboard';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
-import { ReportForm, useReportForm } from '@/components/moderation/ReportForm';
+import { AbuseReportForm, useReportForm } from '@/components/moderation/AbuseReportForm';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useReportName } from '@/hooks/moderation';
-import { t } from '@/locales';
+import { useReportName } from '@/hooks/moderation/useModeration';
+import { useT } from '@/lib/i18n';
 
 interface PlaceSheetProps {
   board: BoardKey;
@@ -16,6 +16,7 @@ interface PlaceSheetProps {
 }
 
 export function PlaceSheet({ board, row: { rank, name, points }, open, onClose }: PlaceSheetProps) {
+  const t = useT();
   const [reporting, setReporting] = useState(false);
   const form = useReportForm();
   const report = useReportName();
@@ -28,12 +29,12 @@ export function PlaceSheet({ board, row: { rank, name, points }, open, onClose }
   return (
     <Sheet open={open} title={name} onClose={close}>
       {reporting ? (
-        <ReportForm form={form} subject={{ ...board, rank, name }} report={report} onSent={close} />
+        <AbuseReportForm form={form} subject={{ ...board, rank, name }} report={report} onSent={close} />
       ) : (
         <>
           <Text tone="soft">{t('leaderboard.standing', { rank, points })}</Text>
           <Button
-            label={t('marketplace.report.name')}
+            label={t('moderation.abuseReport.name')}
             icon={Flag}
             look="outline"
             onPress={() => setReporting(true)}

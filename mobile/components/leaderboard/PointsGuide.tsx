@@ -1,5 +1,5 @@
-import { COURSE_POINTS, LESSON_POINTS } from '@pathlamp/domain/completion';
 import type { BoardKey } from '@pathlamp/domain/leaderboard';
+import { COURSE_POINTS, LESSON_POINTS } from '@pathlamp/domain/progress/completion';
 import Award from 'lucide-react-native/icons/award';
 import BookOpenCheck from 'lucide-react-native/icons/book-open-check';
 import Star from 'lucide-react-native/icons/star';
@@ -7,9 +7,10 @@ import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 
 export function PointsGuide({ scope }: Pick<BoardKey, 'scope'>) {
+  const t = useT();
   return (
     <Section title={t('leaderboard.guide.title')} icon={Star}>
       <RowGroup>

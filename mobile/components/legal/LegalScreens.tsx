@@ -19,14 +19,15 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useAbout } from '@/hooks/auth';
+import { useAbout } from '@/hooks/auth/useSignIn';
+import { useT } from '@/lib/i18n';
 import { copyText } from '@/lib/shareText';
-import { t } from '@/locales';
 
 function Operator() {
+  const t = useT();
   return (
-    <Section title={t('accounts.legal.operator')} icon={ShieldCheck}>
-      <Loaded query={useAbout()} skeletonCards={1} offlineMessage={t('accounts.legal.operatorOffline')}>
+    <Section title={t('legal.operator')} icon={ShieldCheck}>
+      <Loaded query={useAbout()} skeletonCards={1} offlineMessage={t('legal.operatorOffline')}>
         {({ operator: { name, email } }) => (
           <Card>
             <Row
@@ -65,7 +66,8 @@ function Clause({ points, ...section }: { icon: LucideIcon; title: string; point
 }
 
 export function PrivacyScreen() {
-  const privacy = t('accounts.legal.privacy', { returnObjects: true });
+  const t = useT();
+  const privacy = t('legal.privacy', { returnObjects: true });
   return (
     <Document {...privacy}>
       <Clause icon={Database} {...privacy.stored} />
@@ -78,7 +80,8 @@ export function PrivacyScreen() {
 }
 
 export function TermsScreen() {
-  const terms = t('accounts.legal.terms', { returnObjects: true });
+  const t = useT();
+  const terms = t('legal.terms', { returnObjects: true });
   return (
     <Document {...terms}>
       <Clause icon={UserCog} {...terms.account} />

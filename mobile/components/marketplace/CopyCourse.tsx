@@ -10,13 +10,14 @@ import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useCopyCourse, useEarlierCopy } from '@/hooks/marketplace';
-import { useMe, useSelectChurch, useSelectedChurch } from '@/hooks/me';
+import { useMe, useSelectChurch, useSelectedChurch } from '@/hooks/accounts/useMe';
+import { useCopyCourse, useEarlierCopy } from '@/hooks/marketplace/useMarketplace';
+import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
-import { t } from '@/locales';
 
 /** Offered to someone who leads a church other than the course's own. */
 export function CopyCourse({ course }: { course: Course }) {
+  const t = useT();
   const churches = useMe().memberships.filter(
     ({ role, churchId }) => leads(role) && churchId !== course.churchId,
   );

@@ -9,10 +9,10 @@ import { useGridColumns } from '@/components/ui/Grid';
 import { ErrorState, Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
-import { useDebounced } from '@/hooks/debounce';
-import type { MarketplaceSearch } from '@/hooks/marketplace';
-import { usePullToRefresh } from '@/hooks/pullToRefresh';
-import { t } from '@/locales';
+import type { MarketplaceSearch } from '@/hooks/marketplace/useMarketplace';
+import { useDebounced } from '@/hooks/ui/useDebounced';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
+import { useT } from '@/lib/i18n';
 
 function renderCourse({ item }: { item: Course }) {
   return (
@@ -23,6 +23,7 @@ function renderCourse({ item }: { item: Course }) {
 }
 
 function Above({ search: { offline, pages } }: { search: MarketplaceSearch }) {
+  const t = useT();
   // The earlier results stay on screen during a search, and only a slow one earns a spinner.
   const slow = useDebounced(pages.isPlaceholderData, 400) && pages.isPlaceholderData;
   if (!offline && !slow) return null;
@@ -40,6 +41,7 @@ function Above({ search: { offline, pages } }: { search: MarketplaceSearch }) {
 }
 
 function Below({ search: { offline, pages } }: { search: MarketplaceSearch }) {
+  const t = useT();
   if (offline || !pages.hasNextPage) return null;
   if (pages.error && !pages.isFetching) return <ErrorState error={pages.error} onRetry={pages.loadMore} />;
   return (

@@ -6,12 +6,12 @@ import { Chips } from '@/components/ui/Chips';
 import { Hero } from '@/components/ui/Hero';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
-import { useMarketplace } from '@/hooks/marketplace';
-import { t } from '@/locales';
+import { useMarketplace } from '@/hooks/marketplace/useMarketplace';
+import { t, useT } from '@/lib/i18n';
 import { CourseResults } from './CourseResults';
 import { NoCourses } from './NoCourses';
 
-const TOPIC_OPTIONS = [
+const topicOptions = () => [
   { value: undefined, label: t('marketplace.all') },
   ...TOPICS.map((value) => ({ value, label: t(`courses.topics.${value}`) })),
 ];
@@ -35,6 +35,7 @@ function useAddressedSearch() {
 }
 
 export function MarketplaceScreen() {
+  const t = useT();
   const { typed, setTyped, topic, setTopic, search } = useAddressedSearch();
   return (
     <View className="flex-1">
@@ -50,7 +51,7 @@ export function MarketplaceScreen() {
         <Chips
           scrolls
           label={t('marketplace.topic')}
-          options={TOPIC_OPTIONS}
+          options={topicOptions()}
           value={topic}
           onChange={setTopic}
         />

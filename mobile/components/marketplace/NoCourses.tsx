@@ -5,9 +5,9 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { MarketplaceSearch } from '@/hooks/marketplace';
-import { useBlocks } from '@/hooks/moderation';
-import { t } from '@/locales';
+import type { MarketplaceSearch } from '@/hooks/marketplace/useMarketplace';
+import { useBlockedAuthors } from '@/hooks/moderation/useModeration';
+import { useT } from '@/lib/i18n';
 
 interface NoCoursesProps {
   search: MarketplaceSearch;
@@ -16,7 +16,8 @@ interface NoCoursesProps {
 }
 
 export function NoCourses({ search: { query, topic, offline }, onTopic, onClear }: NoCoursesProps) {
-  const blocksAny = Boolean(useBlocks().data?.items.length);
+  const t = useT();
+  const blocksAny = Boolean(useBlockedAuthors().data?.items.length);
   const widen = topic && <Button label={t('marketplace.allTopics')} onPress={() => onTopic(undefined)} />;
   if (offline) {
     return (

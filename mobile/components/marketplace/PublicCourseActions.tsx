@@ -7,21 +7,24 @@ import { ReportOrBlock } from '@/components/moderation/ReportOrBlock';
 import { UnblockButton } from '@/components/moderation/UnblockButton';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useBlocks } from '@/hooks/moderation';
-import { useServices } from '@/hooks/services';
+import { useServices } from '@/hooks/client/useServices';
+import { useBlockedAuthors } from '@/hooks/moderation/useModeration';
+import { useT } from '@/lib/i18n';
 import { links } from '@/lib/links';
 import { shareText } from '@/lib/shareText';
-import { t } from '@/locales';
 import { CopyCourse } from './CopyCourse';
 
 /** Share, copy, report and block, on the page of a public course. */
 export function PublicCourseActions({ course }: { course: CourseDetail }) {
+  const t = useT();
   const link = links.course(useServices().origin, course.id);
-  const block = useBlocks().data?.items.find(({ publisherId }) => publisherId === publisherOf(course));
+  const block = useBlockedAuthors().data?.items.find(
+    ({ publisherId }) => publisherId === publisherOf(course),
+  );
   return (
     <>
       {block && (
-        <Notice tone="idle" icon={Ban} message={t('marketplace.block.notice')}>
+        <Notice tone="idle" icon={Ban} message={t('moderation.blockAuthor.notice')}>
           <UnblockButton block={block} look="plain" />
         </Notice>
       )}

@@ -10,26 +10,27 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useMe } from '@/hooks/me';
-import { useBlockAuthor, useReportCourse } from '@/hooks/moderation';
-import { t } from '@/locales';
-import { ReportForm, useReportForm } from './ReportForm';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useBlockAuthor, useReportCourse } from '@/hooks/moderation/useModeration';
+import { t, useT } from '@/lib/i18n';
+import { AbuseReportForm, useReportForm } from './AbuseReportForm';
 
-const TITLES = {
+const titles = () => ({
   menu: t('marketplace.more'),
-  report: t('marketplace.report.course'),
-  block: t('marketplace.block.action'),
-};
+  report: t('moderation.abuseReport.course'),
+  block: t('moderation.blockAuthor.action'),
+});
 
 function BlockAuthor({ course, onDone }: { course: Course; onDone: () => void }) {
+  const t = useT();
   const block = useBlockAuthor();
-  const author = course.churchName ?? t('marketplace.block.thisAuthor');
+  const author = course.churchName ?? t('moderation.blockAuthor.thisAuthor');
   return (
     <>
-      <Text tone="soft">{t('marketplace.block.help', { author })}</Text>
+      <Text tone="soft">{t('moderation.blockAuthor.help', { author })}</Text>
       <ErrorNotice error={block.error} />
       <Button
-        label={t('marketplace.block.confirm')}
+        label={t('moderation.blockAuthor.confirm')}
         look="danger"
         busy={block.isPending}
         onPress={() => block.mutate({ courseId: course.id }, { onSuccess: onDone })}
@@ -40,8 +41,9 @@ function BlockAuthor({ course, onDone }: { course: Course; onDone: () => void })
 
 /** The steps share one sheet, because iOS can't open a second while the first is closing. */
 export function ReportOrBlock({ course, blocked }: { course: Course; blocked: boolean }) {
+  const t = useT();
   const { user, memberships } = useMe();
-  const [step, setStep] = useState<keyof typeof TITLES>();
+  const [step, setStep] = useState<keyof ReturnType<typeof titles>>();
   const form = useReportForm();
   const report = useReportCourse();
   const close = () => setStep(undefined);
@@ -50,31 +52,31 @@ export function ReportOrBlock({ course, blocked }: { course: Course; blocked: bo
     <>
       <IconButton
         icon={Flag}
-        label={TITLES[firstStep]}
+        label={titles()[firstStep]}
         tone="soft"
         className="-mr-2"
         onPress={() => setStep(firstStep)}
       />
-      <Sheet open={Boolean(step)} title={TITLES[step ?? firstStep]} onClose={close}>
+      <Sheet open={Boolean(step)} title={titles()[step ?? firstStep]} onClose={close}>
         {step === 'menu' && (
           <View className="-mx-4">
             <Row
               icon={Flag}
-              title={TITLES.report}
-              detail={t('marketplace.report.courseHelp')}
+              title={titles().report}
+              detail={t('moderation.abuseReport.courseHelp')}
               onPress={() => setStep('report')}
             />
             <Row
               icon={Ban}
               tone="danger"
-              title={TITLES.block}
-              detail={t('marketplace.block.actionHelp')}
+              title={titles().block}
+              detail={t('moderation.blockAuthor.actionHelp')}
               onPress={() => setStep('block')}
             />
           </View>
         )}
         {step === 'report' && (
-          <ReportForm form={form} subject={{ courseId: course.id }} report={report} onSent={close} />
+          <AbuseReportForm form={form} subject={{ courseId: course.id }} report={report} onSent={close} />
         )}
         {step === 'block' && <BlockAuthor course={course} onDone={close} />}
       </Sheet>

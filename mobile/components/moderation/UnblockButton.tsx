@@ -1,18 +1,19 @@
-import type { Block } from '@pathlamp/domain/moderation';
+import type { BlockedAuthor } from '@pathlamp/domain/moderation';
 import { Button, type ButtonProps } from '@/components/ui/Button';
-import { useUnblockAuthor } from '@/hooks/moderation';
+import { useUnblockAuthor } from '@/hooks/moderation/useModeration';
+import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
-import { t } from '@/locales';
-import { messageOf } from '@/services/errors';
+import { messageOf } from '@/services/api/errors';
 
-export function UnblockButton({ block, look }: { block: Block; look: ButtonProps['look'] }) {
+export function UnblockButton({ block, look }: { block: BlockedAuthor; look: ButtonProps['look'] }) {
+  const t = useT();
   const { publisherId, churchName, courseTitle } = block;
   const unblock = useUnblockAuthor();
-  const author = churchName ?? t('marketplace.block.authorOf', { title: courseTitle });
+  const author = churchName ?? t('moderation.blockAuthor.authorOf', { title: courseTitle });
   return (
     <Button
-      label={t('marketplace.block.undo')}
-      aria-label={t('marketplace.block.undoFor', { author })}
+      label={t('moderation.blockAuthor.undo')}
+      aria-label={t('moderation.blockAuthor.undoFor', { author })}
       look={look}
       compact
       busy={unblock.isPending}

@@ -3,13 +3,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import { useMemo, useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { useDownloadStatus } from '@/hooks/downloads';
+import { useDownloadStatus } from '@/hooks/offline/useDownloads';
 import { dotted, formatSize } from '@/lib/format';
-import { t } from '@/locales';
-import { downloadOf } from '@/services/library/downloads';
+import { useT } from '@/lib/i18n';
+import { downloadOf } from '@/services/offline/downloads';
 import { DownloadSheet } from './DownloadSheet';
 
 export function CourseDownload({ course }: { course: CourseDetail }) {
+  const t = useT();
   const download = useMemo(() => downloadOf(course), [course]);
   const { stage, totalBytes, percent } = useDownloadStatus(download);
   const [open, setOpen] = useState(false);

@@ -1,6 +1,6 @@
+import { useMutation } from '@tanstack/react-query';
 import DownloadIcon from 'lucide-react-native/icons/download';
 import Wifi from 'lucide-react-native/icons/wifi';
-import { useMutation } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
@@ -8,14 +8,15 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/ToggleRow';
-import { useDownloadStatus } from '@/hooks/downloads';
-import { useAccount } from '@/hooks/services';
+import { useClient } from '@/hooks/client/useServices';
+import { useDownloadStatus } from '@/hooks/offline/useDownloads';
 import { dotted, formatSize } from '@/lib/format';
-import { t } from '@/locales';
-import type { Download } from '@/services/library/downloads';
+import { useT } from '@/lib/i18n';
+import type { Download } from '@/services/offline/downloads';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 
 export function WifiOnlySwitch() {
+  const t = useT();
   return (
     <ToggleRow
       icon={Wifi}
@@ -28,6 +29,7 @@ export function WifiOnlySwitch() {
 }
 
 export function DownloadProgress({ download }: { download: Download }) {
+  const t = useT();
   const { stage, doneBytes, totalBytes, percent } = useDownloadStatus(download);
   const total = formatSize(totalBytes);
   const label = t(`offline.stages.${stage}`);
@@ -54,7 +56,8 @@ export function DownloadSheet({
   open: boolean;
   onClose: () => void;
 }) {
-  const { downloads } = useAccount().library;
+  const t = useT();
+  const { downloads } = useClient().library;
   const { stage, totalBytes, failure } = useDownloadStatus(download);
   const start = useMutation({ mutationFn: () => downloads.want(download) });
   const remove = useMutation({ mutationFn: () => downloads.remove(download), onMutate: onClose });

@@ -10,11 +10,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { useDownloads } from '@/hooks/downloads';
-import { useAccount } from '@/hooks/services';
+import { useClient } from '@/hooks/client/useServices';
+import { useDownloads } from '@/hooks/offline/useDownloads';
 import { formatSize } from '@/lib/format';
-import { t } from '@/locales';
-import type { Download } from '@/services/library/downloads';
+import { useT } from '@/lib/i18n';
+import type { Download } from '@/services/offline/downloads';
 import { DownloadProgress, DownloadSheet, WifiOnlySwitch } from './DownloadSheet';
 
 function DownloadRow({ download }: { download: Download }) {
@@ -34,7 +34,8 @@ function DownloadRow({ download }: { download: Download }) {
 }
 
 export function DownloadsScreen() {
-  const { media } = useAccount().library;
+  const t = useT();
+  const { media } = useClient().library;
   const { wanted, playedBytes } = useDownloads();
   return (
     <Screen title={t('offline.downloads')} parent="/profile">

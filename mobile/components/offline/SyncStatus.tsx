@@ -5,16 +5,18 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useWasLengthened } from '@/hooks/courses';
-import { useDebounced } from '@/hooks/debounce';
-import { useUnsentProgress } from '@/hooks/progress';
-import { useAccount } from '@/hooks/services';
-import { t } from '@/locales';
+import { useClient } from '@/hooks/client/useServices';
+import { useWasLengthened } from '@/hooks/courses/useCourses';
+import { useUnsentProgress } from '@/hooks/progress/useUnsentProgress';
+import { useRefusedWrites } from '@/hooks/sync/useQueuedWrites';
+import { useDebounced } from '@/hooks/ui/useDebounced';
+import { useT } from '@/lib/i18n';
 
 /** A write that goes straight through isn't worth a marker. */
 const NOTICEABLE_MS = 1500;
 
 export function WaitingMarker() {
+  const t = useT();
   const { waiting, waitingLessons } = useUnsentProgress();
   const lingering = useDebounced(waiting.length > 0, NOTICEABLE_MS);
   if (!lingering || waiting.length === 0) return null;
@@ -30,15 +32,17 @@ export function WaitingMarker() {
 
 /** Says why a course that was finished on this device is open again. */
 export function LengthenedNotice({ enrollment }: { enrollment: Enrollment }) {
+  const t = useT();
   return useWasLengthened(enrollment) ? <Notice message={t('courses.lengthened')} /> : null;
 }
 
 /** Writes that the server turned down: all of them, or those of one lesson. */
 export function RefusedWrites({ lessonId }: { lessonId?: string }) {
-  const { queue, sync } = useAccount();
-  const refused = useUnsentProgress().refused.filter(({ write }) => !lessonId || write.lessonId === lessonId);
-  return refused.map(({ key, lessonTitle, refusal = '' }) => (
-    <Notice key={key} tone="danger" title={t('offline.refused', { title: lessonTitle })} message={refusal}>
+  const t = useT();
+  const { queue, sync } = useClient();
+  const refused = useRefusedWrites().filter(({ subject }) => !lessonId || subject === lessonId);
+  return refused.map(({ key, title, refusal = '' }) => (
+    <Notice key={key} tone="danger" title={title} message={refusal}>
       <Button
         label={t('offline.tryAgain')}
         look="plain"

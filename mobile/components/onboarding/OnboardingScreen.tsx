@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { displayName } from '@pathlamp/domain/users';
+import { displayName } from '@pathlamp/domain/accounts/user';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import * as z from 'zod';
-import { VerifyEmailNotice } from '@/components/account/VerifyEmailNotice';
+import { VerifyEmailNotice } from '@/components/accounts/VerifyEmailNotice';
 import { ChurchChoice, useChurchChoice } from '@/components/churches/ChurchChoice';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
@@ -13,12 +13,13 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
 import { ThemeScope } from '@/components/ui/ThemeScope';
-import { useMe, useUpdateMe } from '@/hooks/me';
-import { useSignOut } from '@/hooks/signOut';
-import { t } from '@/locales';
+import { useMe, useUpdateMe } from '@/hooks/accounts/useMe';
+import { useSignOut } from '@/hooks/auth/useSignOut';
+import { useT } from '@/lib/i18n';
 import { useSessionStore } from '@/stores/session';
 
 export function OnboardingScreen() {
+  const t = useT();
   const { user, mayCreateChurch } = useMe();
   const destination = useSessionStore((state) => state.destination);
   // An invite link has a screen of its own for joining, which comes next.

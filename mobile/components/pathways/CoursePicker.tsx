@@ -8,10 +8,10 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
-import { useDebounced } from '@/hooks/debounce';
-import { useEditableCourses } from '@/hooks/editor';
+import { useEditableCourses } from '@/hooks/editor/useEditor';
+import { useDebounced } from '@/hooks/ui/useDebounced';
 import { dotted } from '@/lib/format';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 
 interface CoursePickerProps {
   churchId: string;
@@ -20,16 +20,17 @@ interface CoursePickerProps {
 }
 
 export function CoursePicker({ churchId, takenIds, onPick }: CoursePickerProps) {
+  const t = useT();
   const [search, setSearch] = useState('');
   const courses = useEditableCourses({ churchId, query: useDebounced(search) });
   const offered = courses.data?.filter(({ id, archived }) => !archived && !takenIds.includes(id)) ?? [];
   return (
     <>
-      <SearchField label={t('groups.pathway.searchCourses')} value={search} onChange={setSearch} />
+      <SearchField label={t('pathways.searchCourses')} value={search} onChange={setSearch} />
       <Loaded query={courses} skeletonCards={2}>
         {() =>
           offered.length === 0 ? (
-            <Text tone="soft">{t(search ? 'groups.noMatch' : 'groups.pathway.noCourses')}</Text>
+            <Text tone="soft">{t(search ? 'groups.noMatch' : 'pathways.noCourses')}</Text>
           ) : (
             <RowGroup className="border border-line">
               {offered.map((course) => (
@@ -47,7 +48,7 @@ export function CoursePicker({ churchId, takenIds, onPick }: CoursePickerProps) 
       </Loaded>
       {courses.hasNextPage && (
         <Button
-          label={t('groups.pathway.moreCourses')}
+          label={t('pathways.moreCourses')}
           look="plain"
           busy={courses.isFetching}
           onPress={courses.loadMore}

@@ -4,15 +4,15 @@ import { router } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { DueBadge } from '@/components/groups/DueBadge';
+import { DueBadge } from '@/components/assignments/DueBadge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useIsWide } from '@/hooks/theme';
+import { useIsWide } from '@/hooks/ui/useTheme';
 import { dotted } from '@/lib/format';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 import { StepColumn, StepRow } from './StepRow';
 
 const STEPS_AT_A_GLANCE = 4;
@@ -23,6 +23,7 @@ interface Walk {
 }
 
 function MyStep({ step, pathway, home }: Walk & { step: MyPathway['steps'][number] }) {
+  const t = useT();
   const { courseId, lessonCount, done } = step;
   const open = home.continueLearning.find((course) => course.courseId === courseId);
   const Stop = useIsWide() ? StepColumn : StepRow;
@@ -30,9 +31,9 @@ function MyStep({ step, pathway, home }: Walk & { step: MyPathway['steps'][numbe
   const unfinished = isNext ? 'current' : 'ahead';
 
   function detail() {
-    if (open) return t('groups.pathway.percentDone', { percent: open.percent });
+    if (open) return t('pathways.percentDone', { percent: open.percent });
     if (lessonCount !== null) return t('courses.lessonCount', { count: lessonCount });
-    return t(done ? 'groups.pathway.realLife' : 'groups.pathway.leaderTicks');
+    return t(done ? 'pathways.realLife' : 'pathways.leaderTicks');
   }
 
   return (
@@ -41,7 +42,7 @@ function MyStep({ step, pathway, home }: Walk & { step: MyPathway['steps'][numbe
       state={done ? 'done' : unfinished}
       first={step === pathway.steps[0]}
       last={step === pathway.steps.at(-1)}
-      detail={dotted(isNext && t('groups.pathway.next'), detail())}
+      detail={dotted(isNext && t('pathways.next'), detail())}
       onPress={courseId ? () => router.navigate(`/course/${courseId}`) : undefined}
     >
       <DueBadge dueOn={home.assigned.find(({ id }) => id === courseId)?.dueOn} />
@@ -59,6 +60,7 @@ function stepsAtAGlance(pathway: MyPathway) {
 }
 
 function PathwayCard({ pathway, home }: Walk) {
+  const t = useT();
   const [whole, setWhole] = useState(false);
   const { title, steps, optional, dueOn } = pathway;
   const [done, total] = [steps.filter((step) => step.done).length, steps.length];
@@ -70,14 +72,12 @@ function PathwayCard({ pathway, home }: Walk) {
         <Text variant="subhead" heading={3}>
           {title}
         </Text>
-        {optional && <Text variant="meta">{t('groups.audience.optional')}</Text>}
+        {optional && <Text variant="meta">{t('assignments.optional')}</Text>}
         <ProgressBar
           percent={(done / total) * 100}
           done={done === total}
           label={t('courses.progressOf', { title })}
-          caption={
-            done === total ? t('groups.pathway.finished') : t('groups.pathway.progress', { done, total })
-          }
+          caption={done === total ? t('pathways.finished') : t('pathways.progress', { done, total })}
         />
         {done < total && <DueBadge dueOn={dueOn} />}
       </View>
@@ -88,7 +88,7 @@ function PathwayCard({ pathway, home }: Walk) {
       </View>
       {glance.length < total && (
         <Button
-          label={t(whole ? 'groups.pathway.showFewer' : 'groups.pathway.showAll')}
+          label={t(whole ? 'pathways.showFewer' : 'pathways.showAll')}
           look="plain"
           compact
           aria-expanded={whole}
@@ -101,9 +101,10 @@ function PathwayCard({ pathway, home }: Walk) {
 
 /** The learner’s pathways on Home. */
 export function MyPathways({ home }: { home: Home }) {
+  const t = useT();
   if (home.pathways.length === 0) return null;
   return (
-    <Section title={t('groups.pathway.yours', { count: home.pathways.length })} icon={Route}>
+    <Section title={t('pathways.yours', { count: home.pathways.length })} icon={Route}>
       {home.pathways.map((pathway) => (
         <PathwayCard key={pathway.id} pathway={pathway} home={home} />
       ))}

@@ -4,12 +4,13 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useCourse } from '@/hooks/courses';
-import { useHome } from '@/hooks/home';
-import { t } from '@/locales';
+import { useCourse } from '@/hooks/courses/useCourses';
+import { useHome } from '@/hooks/home/useHome';
+import { useT } from '@/lib/i18n';
 
 /** Offers the step after a course that has just been finished. */
 export function NextOnPathway({ courseId }: { courseId: string }) {
+  const t = useT();
   const home = useHome(useCourse(courseId).data?.enrollment?.churchId ?? undefined).data;
   const pathways = (home?.pathways ?? [])
     .filter(({ steps }) => steps.some((step) => step.courseId === courseId))
@@ -21,19 +22,19 @@ export function NextOnPathway({ courseId }: { courseId: string }) {
   return (
     <View className="gap-1 self-stretch rounded-card border border-glass-strong bg-glass p-4">
       <Text variant="label" tone="gold">
-        {next ? t('groups.pathway.nextOn', { title: pathway.title }) : pathway.title}
+        {next ? t('pathways.nextOn', { title: pathway.title }) : pathway.title}
       </Text>
       <Text variant="subhead" tone="white">
-        {next?.title ?? t('groups.pathway.walked')}
+        {next?.title ?? t('pathways.walked')}
       </Text>
       {next?.courseId === null && (
         <Text variant="small" tone="mist">
-          {t('groups.pathway.askLeader')}
+          {t('pathways.askLeader')}
         </Text>
       )}
       {next?.courseId ? (
         <Button
-          label={t('groups.pathway.goOn')}
+          label={t('pathways.goOn')}
           icon={ArrowRight}
           look="glass"
           className="mt-2"

@@ -1,14 +1,15 @@
 import { leads, type Membership } from '@pathlamp/domain/churches';
 import type { Pathway } from '@pathlamp/domain/pathways';
+import { translate } from '@pathlamp/locales/message';
 import { router, useLocalSearchParams } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
+import { audienceOptions, AudienceRow, AudienceSection } from '@/components/assignments/AudienceSection';
 import { ConflictSheet } from '@/components/editor/ConflictSheet';
-import { Drafted } from '@/components/editor/Drafted';
+import { DraftLoader } from '@/components/editor/DraftLoader';
 import { SaveBar } from '@/components/editor/SaveBar';
-import { AUDIENCE_OPTIONS, AudienceRow, AudienceSection } from '@/components/groups/AudienceSection';
 import { LeadersOnly, NotALeader } from '@/components/tracking/LeadersOnly';
 import { Card } from '@/components/ui/Card';
 import { Confirm } from '@/components/ui/Confirm';
@@ -19,15 +20,17 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
-import type { DraftForm } from '@/hooks/draftForm';
-import { draftNames } from '@/hooks/drafts';
-import { useMembership } from '@/hooks/me';
-import { usePathway, useRemovePathway } from '@/hooks/pathways';
-import { t } from '@/locales';
+import { useMembership } from '@/hooks/accounts/useMe';
+import type { DraftForm } from '@/hooks/editor/useDraftForm';
+import { draftNames } from '@/hooks/editor/useDrafts';
+import { usePathway, useRemovePathway } from '@/hooks/pathways/usePathways';
+import { formatList } from '@/lib/format';
+import { useT } from '@/lib/i18n';
 import { StepsField } from './StepsField';
 import { type PathwayEditing, type PathwayValues, usePathwayForm } from './usePathwayForm';
 
 function RemoveButton({ pathway, onRemoved }: { pathway: Pathway; onRemoved: () => void }) {
+  const t = useT();
   const remove = useRemovePathway();
   function onSuccess() {
     onRemoved();
@@ -36,12 +39,12 @@ function RemoveButton({ pathway, onRemoved }: { pathway: Pathway; onRemoved: () 
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <IconButton icon={Trash} label={t('groups.pathway.remove')} onPress={() => setAsking(true)} />
+      <IconButton icon={Trash} label={t('pathways.remove')} onPress={() => setAsking(true)} />
       <Confirm
         open={asking && !remove.isSuccess}
         title={t('groups.removeTitle', { name: pathway.title })}
         onClose={() => setAsking(false)}
-        message={t('groups.pathway.removeHelp')}
+        message={t('pathways.removeHelp')}
         confirmLabel={t('groups.delete')}
         destructive
         busy={remove.isPending}
@@ -60,13 +63,15 @@ function keptForGroups({ assignment, steps }: PathwayValues) {
 }
 
 function Narrowing({ base, values }: DraftForm<PathwayValues>) {
+  const t = useT();
   const already = keptForGroups(base.values).map(({ id }) => id);
   const titles = keptForGroups(values).flatMap(({ id, title }) => (already.includes(id) ? [] : title));
   if (titles.length === 0) return null;
-  return <Notice tone="idle" message={t('groups.pathway.narrows', { titles: titles.join(', ') })} />;
+  return <Notice tone="idle" message={t('pathways.narrows', { titles: formatList(titles) })} />;
 }
 
 function Fields({ churchId, draft }: { churchId: string; draft: DraftForm<PathwayValues> }) {
+  const t = useT();
   const { control } = draft.form;
   return (
     <>
@@ -74,19 +79,20 @@ function Fields({ churchId, draft }: { churchId: string; draft: DraftForm<Pathwa
         <FormField
           control={control}
           name="title"
-          label={t('groups.pathway.name')}
-          placeholder={t('groups.pathway.namePlaceholder')}
+          label={t('pathways.name')}
+          placeholder={t('pathways.namePlaceholder')}
         />
       </Card>
       <Controller
         control={control}
         name="steps"
         render={({ field, fieldState: { error } }) => (
-          <Section title={t('groups.pathway.steps')} icon={Route}>
+          <Section title={t('pathways.steps')} icon={Route}>
             <StepsField churchId={churchId} steps={field.value} onChange={field.onChange} />
             <Text variant="meta" {...(error && { role: 'alert', tone: 'danger' })}>
-              {error?.message ??
-                t(field.value.length > 0 ? 'groups.pathway.arrangeHelp' : 'groups.pathway.stepsHelp')}
+              {error?.message
+                ? translate(t, error.message)
+                : t(field.value.length > 0 ? 'pathways.arrangeHelp' : 'pathways.stepsHelp')}
             </Text>
           </Section>
         )}
@@ -98,7 +104,7 @@ function Fields({ churchId, draft }: { churchId: string; draft: DraftForm<Pathwa
           <AudienceSection>
             <AudienceRow
               churchId={churchId}
-              options={AUDIENCE_OPTIONS}
+              options={audienceOptions()}
               value={field.value}
               submitLabel={t('groups.done')}
               onSubmit={(assignment, close) => {
@@ -107,7 +113,7 @@ function Fields({ churchId, draft }: { churchId: string; draft: DraftForm<Pathwa
               }}
             />
             <Narrowing {...draft} />
-            <Text variant="meta">{t('groups.pathway.audienceHelp')}</Text>
+            <Text variant="meta">{t('pathways.audienceHelp')}</Text>
           </AudienceSection>
         )}
       />
@@ -116,11 +122,12 @@ function Fields({ churchId, draft }: { churchId: string; draft: DraftForm<Pathwa
 }
 
 function PathwayEditor(editing: PathwayEditing) {
+  const t = useT();
   const { churchId, pathway } = editing;
   const { save, describe, ...form } = usePathwayForm(editing);
   return (
     <Screen
-      title={t(pathway ? 'groups.pathway.edit' : 'groups.pathway.new')}
+      title={t(pathway ? 'pathways.edit' : 'pathways.new')}
       parent={pathway ? `/pathways/${pathway.id}` : '/lead'}
       action={pathway && <RemoveButton pathway={pathway} onRemoved={form.draft.discard} />}
       footer={<SaveBar {...form} isNew={!pathway} onSave={() => save(form.draft.base.version)} />}
@@ -133,10 +140,11 @@ function PathwayEditor(editing: PathwayEditing) {
 }
 
 function NewPathway({ church: { churchId } }: { church: Membership }) {
+  const t = useT();
   return (
-    <Drafted<PathwayValues> name={draftNames.newPathway(churchId)} title={t('groups.pathway.new')}>
+    <DraftLoader<PathwayValues> name={draftNames.newPathway(churchId)} title={t('pathways.new')}>
       {(stored) => <PathwayEditor churchId={churchId} stored={stored} />}
-    </Drafted>
+    </DraftLoader>
   );
 }
 
@@ -145,19 +153,20 @@ export function NewPathwayScreen() {
 }
 
 export function EditPathwayScreen() {
+  const t = useT();
   const query = usePathway(useLocalSearchParams<{ pathwayId: string }>().pathwayId);
   const pathway = query.data;
   const church = useMembership(pathway?.churchId);
   if (pathway && !leads(church?.role)) return <NotALeader church={church} />;
   if (pathway) {
     return (
-      <Drafted<PathwayValues> name={draftNames.pathway(pathway.id)} title={t('groups.pathway.edit')}>
+      <DraftLoader<PathwayValues> name={draftNames.pathway(pathway.id)} title={t('pathways.edit')}>
         {(stored) => <PathwayEditor churchId={pathway.churchId} pathway={pathway} stored={stored} />}
-      </Drafted>
+      </DraftLoader>
     );
   }
   return (
-    <Screen title={t('groups.pathway.edit')} parent="/lead">
+    <Screen title={t('pathways.edit')} parent="/lead">
       <Pending query={query} />
     </Screen>
   );

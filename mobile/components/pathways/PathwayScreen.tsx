@@ -3,8 +3,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
-import { describeAudience } from '@/components/groups/AudienceSection';
-import { DueBadge } from '@/components/groups/DueBadge';
+import { describeAudience } from '@/components/assignments/AudienceSection';
+import { DueBadge } from '@/components/assignments/DueBadge';
 import { GroupFilter } from '@/components/groups/GroupFilter';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -13,19 +13,20 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useGroups } from '@/hooks/groups';
-import { useLeadsChurch } from '@/hooks/me';
-import { usePathway } from '@/hooks/pathways';
+import { useLeadsChurch } from '@/hooks/accounts/useMe';
+import { useGroups } from '@/hooks/groups/useGroups';
+import { usePathway } from '@/hooks/pathways/usePathways';
 import { dotted } from '@/lib/format';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 import { describeStep, StepRow } from './StepRow';
 
 function Share({ count, total, kind }: { count: number; total: number; kind?: string }) {
+  const t = useT();
   const people = t('groups.peopleCount', { count });
   return (
     <>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text variant="meta">{kind ?? t('groups.pathway.everyStep')}</Text>
+        <Text variant="meta">{kind ?? t('pathways.everyStep')}</Text>
         <Text variant="control" tone={count > 0 ? 'ink' : 'quiet'}>
           {people}
         </Text>
@@ -38,6 +39,7 @@ function Share({ count, total, kind }: { count: number; total: number; kind?: st
 }
 
 function Overview({ pathway, groupId }: { pathway: PathwayOverview; groupId: string | undefined }) {
+  const t = useT();
   const { id, churchId, steps, finished } = pathway;
   const groups = useGroups(churchId).data?.items;
   const total = steps.reduce((sum, { standing }) => sum + standing, finished);
@@ -54,7 +56,7 @@ function Overview({ pathway, groupId }: { pathway: PathwayOverview; groupId: str
         </Text>
         <DueBadge dueOn={pathway.dueOn} />
       </View>
-      <Section title={t('groups.pathway.wherePeopleStand')} icon={Footprints}>
+      <Section title={t('pathways.wherePeopleStand')} icon={Footprints}>
         <GroupFilter
           churchId={churchId}
           groupId={groupId}
@@ -67,7 +69,7 @@ function Overview({ pathway, groupId }: { pathway: PathwayOverview; groupId: str
             </StepRow>
           ))}
           <StepRow
-            step={{ title: t('groups.pathway.finished'), courseId: null }}
+            step={{ title: t('pathways.finished'), courseId: null }}
             state="done"
             first={steps.length === 0}
             last
@@ -82,16 +84,17 @@ function Overview({ pathway, groupId }: { pathway: PathwayOverview; groupId: str
 }
 
 export function PathwayScreen() {
+  const t = useT();
   const { pathwayId, groupId } = useLocalSearchParams<{ pathwayId: string; groupId?: string }>();
   const pathway = usePathway(pathwayId, groupId);
   const edit = () => router.navigate(`/pathways/${pathwayId}/edit`);
   return (
     <Screen
-      title={t('groups.pathway.title')}
+      title={t('pathways.title')}
       parent="/lead"
       action={
         useLeadsChurch(pathway.data?.churchId) && (
-          <IconButton icon={Pencil} label={t('groups.pathway.edit')} onPress={edit} />
+          <IconButton icon={Pencil} label={t('pathways.edit')} onPress={edit} />
         )
       }
     >

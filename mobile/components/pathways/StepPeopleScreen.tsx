@@ -1,8 +1,8 @@
 import type { PersonOnPathway, Step } from '@pathlamp/domain/pathways';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { PeopleSearch } from '@/components/groups/PeopleSearch';
 import { openMember } from '@/components/tracking/navigation';
+import { PeopleSearch } from '@/components/tracking/PeopleSearch';
 import { Avatar } from '@/components/ui/Avatar';
 import { Chips } from '@/components/ui/Chips';
 import { ChoiceRow } from '@/components/ui/ChoiceCard';
@@ -11,32 +11,35 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { usePathway, usePathwayPeople, useStepTicks } from '@/hooks/pathways';
+import { usePathway, usePathwayPeople, useStepToggles } from '@/hooks/pathways/usePathways';
 import { dotted, shortDay } from '@/lib/format';
-import { t } from '@/locales';
+import { t, useT } from '@/lib/i18n';
 
 type Place = { pathwayId: string; stepId?: string; groupId?: string };
 type Who = 'standing' | 'everyone';
 
-const WHO_OPTIONS = (['standing', 'everyone'] as const).map((value) => ({
-  value,
-  label: t(`groups.pathway.${value}`),
-}));
+const whoOptions = () =>
+  (['standing', 'everyone'] as const).map((value) => ({
+    value,
+    label: t(`pathways.${value}`),
+  }));
 
 function useList(place: Place, who: Who) {
+  const t = useT();
   const [search, onSearch] = useState('');
-  const empty = { title: t('groups.pathway.nobodyHere'), message: t('groups.pathway.nobodyHereHelp') };
+  const empty = { title: t('pathways.nobodyHere'), message: t('pathways.nobodyHereHelp') };
   return { query: usePathwayPeople({ ...place, who }, search), search, onSearch, empty };
 }
 
 function describeTick({ markedAt, markedBy }: PersonOnPathway) {
-  const by = markedBy ? t('groups.pathway.tickedBy', { name: markedBy }) : t('groups.pathway.ticked');
+  const by = markedBy ? t('pathways.tickedBy', { name: markedBy }) : t('pathways.ticked');
   return dotted(by, markedAt && shortDay(markedAt));
 }
 
 function TickList({ place, step }: { place: Place; step: Step }) {
+  const t = useT();
   const [who, setWho] = useState<Who>('standing');
-  const tickOf = useStepTicks(place.pathwayId, step.id);
+  const tickOf = useStepToggles(place.pathwayId, step.id);
   return (
     <PeopleSearch
       {...useList(place, who)}
@@ -54,14 +57,15 @@ function TickList({ place, step }: { place: Place; step: Step }) {
       }}
     >
       <Text variant="small" tone="soft">
-        {t('groups.pathway.tickHelp')}
+        {t('pathways.tickHelp')}
       </Text>
-      <Chips label={t('groups.pathway.who')} options={WHO_OPTIONS} value={who} onChange={setWho} />
+      <Chips label={t('pathways.who')} options={whoOptions()} value={who} onChange={setWho} />
     </PeopleSearch>
   );
 }
 
 function LearnerList({ churchId, place }: { churchId: string; place: Place }) {
+  const t = useT();
   return (
     <PeopleSearch
       {...useList(place, 'standing')}
@@ -81,10 +85,11 @@ function LearnerList({ churchId, place }: { churchId: string; place: Place }) {
 
 /** Those who stand at one step of a pathway, or who have finished it. */
 export function StepPeopleScreen() {
+  const t = useT();
   const place = useLocalSearchParams<Place>();
   const pathway = usePathway(place.pathwayId, place.groupId);
   const step = pathway.data?.steps.find(({ id }) => id === place.stepId);
-  const title = step?.title ?? t(place.stepId ? 'groups.pathway.title' : 'groups.pathway.finished');
+  const title = step?.title ?? t(place.stepId ? 'pathways.title' : 'pathways.finished');
   return (
     <Screen title={title} parent={`/pathways/${place.pathwayId}`} scrolls={!pathway.data}>
       <Loaded query={pathway}>

@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { t } from '@/locales';
+import { t, useT } from '@/lib/i18n';
 
 const MARKERS = {
   done: ['bg-done', 'card'],
@@ -19,8 +19,8 @@ const MARKERS = {
 
 /** What kind of step it is, in a leader's words. */
 export function describeStep({ lessonCount, published }: Pick<Step, 'lessonCount'> & { published: boolean }) {
-  if (lessonCount === null) return t('groups.pathway.realLife');
-  return published ? t('courses.lessonCount', { count: lessonCount }) : t('groups.pathway.unpublished');
+  if (lessonCount === null) return t('pathways.realLife');
+  return published ? t('courses.lessonCount', { count: lessonCount }) : t('pathways.unpublished');
 }
 
 interface Stop {
@@ -32,6 +32,7 @@ interface Stop {
 
 /** A step's marker between its two stretches of the line that joins the steps. */
 function Marker({ step, state = 'ahead', first, last, line }: Stop & { line: string }) {
+  const t = useT();
   const [ground, tone] = MARKERS[state];
   const done = state === 'done';
   const kind = step.courseId ? BookOpen : Flag;

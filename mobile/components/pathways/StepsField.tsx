@@ -1,5 +1,6 @@
 import type { Course } from '@pathlamp/domain/courses';
 import { MAX_STEPS, type Pathway, stepKey, stepTitle } from '@pathlamp/domain/pathways';
+import { message } from '@pathlamp/locales/message';
 import { randomUUID } from 'expo-crypto';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -16,7 +17,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { NameSheet } from '@/components/ui/NameSheet';
 import { Sheet } from '@/components/ui/Sheet';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 import { CoursePicker } from './CoursePicker';
 import { describeStep, StepRow } from './StepRow';
 
@@ -33,6 +34,7 @@ function StepTools({
   step,
   onRename,
 }: StepsProps & { step: Steps[number]; onRename: () => void }) {
+  const t = useT();
   const index = steps.indexOf(step);
   const others = steps.filter((other) => other !== step);
   const moveTo = (place: number) => ({
@@ -42,14 +44,12 @@ function StepTools({
   return (
     <View className="flex-row justify-around bg-gold-wash pb-1 pl-12">
       {index < others.length && <View className="absolute bottom-0 left-[33px] top-0 w-0.5 bg-line" />}
-      <IconButton icon={ArrowUp} label={t('groups.pathway.moveUp')} {...moveTo(index - 1)} />
-      <IconButton icon={ArrowDown} label={t('groups.pathway.moveDown')} {...moveTo(index + 1)} />
-      {!step.courseId && (
-        <IconButton icon={Pencil} label={t('groups.pathway.renameStep')} onPress={onRename} />
-      )}
+      <IconButton icon={ArrowUp} label={t('pathways.moveUp')} {...moveTo(index - 1)} />
+      <IconButton icon={ArrowDown} label={t('pathways.moveDown')} {...moveTo(index + 1)} />
+      {!step.courseId && <IconButton icon={Pencil} label={t('pathways.renameStep')} onPress={onRename} />}
       <IconButton
         icon={Trash}
-        label={t('groups.pathway.removeStep')}
+        label={t('pathways.removeStep')}
         tone="danger"
         onPress={() => onChange(others)}
       />
@@ -59,6 +59,7 @@ function StepTools({
 
 /** A pathway's steps, to add to and arrange. */
 export function StepsField({ churchId, steps, onChange }: StepsProps & { churchId: string }) {
+  const t = useT();
   const [selectedId, setSelectedId] = useState<string>();
   const [sheet, setSheet] = useState<'course' | 'realLife' | 'rename'>();
   const renamed = sheet === 'rename' ? steps.find(({ id }) => id === selectedId) : undefined;
@@ -117,18 +118,18 @@ export function StepsField({ churchId, steps, onChange }: StepsProps & { churchI
       <View className="flex-row flex-wrap gap-2">
         <Button
           {...adding}
-          label={t('groups.pathway.addCourse')}
+          label={t('pathways.addCourse')}
           icon={BookOpen}
           onPress={() => setSheet('course')}
         />
         <Button
           {...adding}
-          label={t('groups.pathway.addRealLife')}
+          label={t('pathways.addRealLife')}
           icon={Flag}
           onPress={() => setSheet('realLife')}
         />
       </View>
-      <Sheet open={sheet === 'course'} title={t('groups.pathway.addCourse')} onClose={close}>
+      <Sheet open={sheet === 'course'} title={t('pathways.addCourse')} onClose={close}>
         <CoursePicker
           churchId={churchId}
           takenIds={steps.map(({ courseId }) => courseId)}
@@ -137,14 +138,14 @@ export function StepsField({ churchId, steps, onChange }: StepsProps & { churchI
       </Sheet>
       <NameSheet
         open={sheet === 'realLife' || sheet === 'rename'}
-        title={t('groups.pathway.realLife')}
+        title={t('pathways.realLife')}
         onClose={close}
-        rule={stepTitle.refine(isFree, t('groups.pathway.repeatedStep'))}
-        label={t('groups.pathway.stepName')}
-        placeholder={t('groups.pathway.stepPlaceholder')}
-        hint={t(renamed ? 'groups.pathway.renameHint' : 'groups.pathway.stepHint')}
+        rule={stepTitle.refine(isFree, message('pathways.errors.stepTaken'))}
+        label={t('pathways.stepName')}
+        placeholder={t('pathways.stepPlaceholder')}
+        hint={t(renamed ? 'pathways.renameHint' : 'pathways.stepHint')}
         initial={renamed?.title}
-        submitLabel={t(renamed ? 'groups.done' : 'groups.pathway.addStep')}
+        submitLabel={t(renamed ? 'groups.done' : 'pathways.addStep')}
         onSubmit={name}
       />
     </>

@@ -10,18 +10,18 @@ import {
 } from '@pathlamp/domain/pathways';
 import { router } from 'expo-router';
 import * as z from 'zod';
+import { describeAudience } from '@/components/assignments/AudienceSection';
 import type { Describe } from '@/components/editor/ConflictSheet';
-import { describeAudience } from '@/components/groups/AudienceSection';
-import { changesBetween, useDraftForm } from '@/hooks/draftForm';
-import type { Saved, StoredDraft } from '@/hooks/drafts';
-import { useGroups } from '@/hooks/groups';
-import { useCreatePathway, useUpdatePathway } from '@/hooks/pathways';
-import { useAccount } from '@/hooks/services';
+import { useClient } from '@/hooks/client/useServices';
+import { changesBetween, useDraftForm } from '@/hooks/editor/useDraftForm';
+import type { Saved, StoredDraft } from '@/hooks/editor/useDrafts';
+import { useGroups } from '@/hooks/groups/useGroups';
+import { useCreatePathway, useUpdatePathway } from '@/hooks/pathways/usePathways';
 import { dotted, formatDay } from '@/lib/format';
+import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
-import { t } from '@/locales';
-import { refresh } from '@/services/account/queries';
+import { refresh } from '@/services/client/queries';
 
 const fields = z.object({
   title: pathwayFields.shape.title,
@@ -68,10 +68,10 @@ export function usePathwayForm({ churchId, pathway, stored }: PathwayEditing) {
   });
   const groups = useGroups(churchId).data?.items;
   const [create, update] = [useCreatePathway(draft.markSaved), useUpdatePathway(draft.markSaved)];
-  const { queryClient } = useAccount();
+  const { queryClient } = useClient();
 
   function onSuccess({ id }: Pathway) {
-    toast(t('groups.pathway.saved'));
+    toast(t('pathways.saved'));
     if (pathway) goBack(`/pathways/${id}`);
     else router.replace(`/pathways/${id}`);
   }
@@ -88,10 +88,10 @@ export function usePathwayForm({ churchId, pathway, stored }: PathwayEditing) {
   }
 
   const describe: Describe<PathwayValues> = ({ title, steps, assignment }) => ({
-    title: [t('groups.pathway.name'), title],
-    steps: [t('groups.pathway.steps'), dotted(...steps.map((step) => step.title))],
+    title: [t('pathways.name'), title],
+    steps: [t('pathways.steps'), dotted(...steps.map((step) => step.title))],
     assignment: [
-      t('groups.audience.title'),
+      t('assignments.title'),
       dotted(describeAudience(assignment, groups), assignment.dueOn && formatDay(assignment.dueOn)),
     ],
   });

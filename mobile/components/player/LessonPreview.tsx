@@ -1,7 +1,7 @@
 import { NO_PROGRESS } from '@pathlamp/domain/progress';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { createLessonTracker } from '@/services/lessonTracker';
+import { createLessonTracker } from '@/services/progress/lessonTracker';
 import { LessonView, type LessonViewProps } from './LessonView';
 
 interface LessonPreviewProps {

@@ -4,9 +4,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
-import type { Visit } from '@/hooks/lessonTracker';
-import { useRoom } from '@/hooks/theme';
-import { t } from '@/locales';
+import type { Visit } from '@/hooks/progress/useLessonTracker';
+import { useRoom } from '@/hooks/ui/useTheme';
+import { useT } from '@/lib/i18n';
 
 /** Otherwise the main button needs the footer's whole width, and the steps stand in the top bar. */
 export const useStepsFitFooter = () => useRoom() >= 310;
@@ -22,6 +22,7 @@ interface LessonStepsProps extends Pick<Visit, 'course' | 'lesson'> {
 
 /** Previous and Next, on either side of its children. */
 export function LessonSteps({ course, lesson, look, children }: LessonStepsProps) {
+  const t = useT();
   function step(by: number) {
     const to = course.lessons[lesson.position - 1 + by];
     return { look, disabled: !to, onPress: () => to && showLesson(to) };

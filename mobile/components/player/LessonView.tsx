@@ -1,19 +1,19 @@
 import type { Course } from '@pathlamp/domain/courses';
 import type { Lesson } from '@pathlamp/domain/lessons';
-import { readingUnlocks } from '@pathlamp/domain/playback';
+import { readingUnlocks } from '@pathlamp/domain/progress/playback';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { t } from '@/locales';
-import type { LessonTracker } from '@/services/lessonTracker';
-import type { StoredFile } from '@/services/library/deviceFiles';
+import { useT } from '@/lib/i18n';
+import type { StoredFile } from '@/services/device/deviceFiles';
+import type { LessonTracker } from '@/services/progress/lessonTracker';
+import { LessonText } from './LessonBody';
 import type { LessonTextProps } from './lessonDocument';
-import { LessonText } from './LessonText';
+import { MediaLayout } from './MediaLayout';
 import { PdfReader } from './PdfReader';
 import { Picture } from './Picture';
 import { Recording } from './Recording';
-import { Staged } from './Staged';
 
 interface WithFile {
   text: LessonTextProps;
@@ -29,17 +29,18 @@ function PictureLesson({ text, file, hasText }: WithFile) {
     if (shown && read) unlock();
   }, [shown, read, unlock]);
   return (
-    <Staged
+    <MediaLayout
       kind="image"
       hasText={hasText}
       stage={<Picture file={file} title={text.title} onShown={() => setShown(true)} />}
     >
       <LessonText {...text} onEnd={() => setRead(true)} />
-    </Staged>
+    </MediaLayout>
   );
 }
 
 function PdfLesson({ text, file, hasText }: WithFile) {
+  const t = useT();
   const [notes, setNotes] = useState(false);
   return (
     <>
@@ -86,7 +87,7 @@ export function LessonView({ course, lesson, tracker }: LessonViewProps) {
   if (mediaType === 'image') return <PictureLesson key={mediaKey} {...parts} />;
   if (mediaType === 'pdf') return <PdfLesson key={mediaKey} {...parts} />;
   return (
-    <Staged
+    <MediaLayout
       kind={mediaType === 'audio' ? 'audio' : 'video'}
       hasText={parts.hasText}
       stage={
@@ -101,6 +102,6 @@ export function LessonView({ course, lesson, tracker }: LessonViewProps) {
       }
     >
       <LessonText {...text} onEnd={readingUnlocks(lesson) ? tracker.unlock : undefined} />
-    </Staged>
+    </MediaLayout>
   );
 }

@@ -7,12 +7,12 @@ import { Platform, View } from 'react-native';
 import { DomView } from '@/components/ui/DomView';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { FOR_THE_VISIT, useKeptFile } from '@/hooks/lessons';
-import { useRelocations } from '@/hooks/lessonTracker';
-import { useAccount } from '@/hooks/services';
-import { t } from '@/locales';
-import type { LessonTracker } from '@/services/lessonTracker';
-import type { StoredFile } from '@/services/library/deviceFiles';
+import { useClient } from '@/hooks/client/useServices';
+import { FOR_THE_VISIT, useKeptFile } from '@/hooks/player/useLessonContent';
+import { useRelocations } from '@/hooks/progress/useLessonTracker';
+import { useT } from '@/lib/i18n';
+import type { StoredFile } from '@/services/device/deviceFiles';
+import type { LessonTracker } from '@/services/progress/lessonTracker';
 import { loadPdfPage } from './loadPdfPage';
 import type { PdfPageProps } from './PdfPage';
 import { StageFailure, StagePending } from './StageMessage';
@@ -27,7 +27,8 @@ export function PdfReader({
   title: string;
   tracker: LessonTracker;
 }) {
-  const { files } = useAccount().library;
+  const t = useT();
+  const { files } = useClient().library;
   const kept = useKeptFile(file);
   const code = useQuery({ queryKey: ['pdf-reader'], queryFn: loadPdfPage, ...FOR_THE_VISIT });
   const [page, setPage] = useState(tracker.place().page);

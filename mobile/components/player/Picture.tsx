@@ -8,14 +8,15 @@ import { Overlay } from '@/components/ui/Dialog';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
-import { useKeptFile } from '@/hooks/lessons';
-import { t } from '@/locales';
-import type { StoredFile } from '@/services/library/deviceFiles';
+import { useKeptFile } from '@/hooks/player/useLessonContent';
+import { useT } from '@/lib/i18n';
+import type { StoredFile } from '@/services/device/deviceFiles';
 import { StagePending } from './StageMessage';
 import { Zoomable } from './Zoomable';
 import { ZoomButtons } from './ZoomButtons';
 
 export function Picture({ file, title, onShown }: { file: StoredFile; title: string; onShown: () => void }) {
+  const t = useT();
   const kept = useKeptFile(file);
   const { top, right } = useSafeAreaInsets();
   const [zoom, setZoom] = useState<number>();

@@ -9,9 +9,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
-import { useDebounced } from '@/hooks/debounce';
-import type { Playback } from '@/hooks/playback';
-import { t } from '@/locales';
+import type { Playback } from '@/hooks/player/usePlayback';
+import { useDebounced } from '@/hooks/ui/useDebounced';
+import { useT } from '@/lib/i18n';
 
 const SKIP_SEC = 10;
 const FADE_AFTER_MS = 3000;
@@ -35,6 +35,7 @@ function Skip({ icon, ...touchable }: TouchableProps & { icon: LucideIcon }) {
 
 /** Over the picture. With `fades`, they get out of its way while it plays, until a touch or the keyboard's focus. */
 export function PlayButtons({ playback, fades }: { playback: Playback; fades: boolean }) {
+  const t = useT();
   const { playing, waiting, second, seek, toggle } = playback;
   const [touches, setTouches] = useState(0);
   const wake = () => setTouches(touches + 1);

@@ -5,12 +5,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useT } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
-import { t } from '@/locales';
 import { LessonSteps, useStepsFitFooter } from './LessonSteps';
 import { ReadingSheet } from './ReadingSheet';
 
 export function PlayerBar({ course, lesson }: { course: CourseDetail; lesson: CourseLesson }) {
+  const t = useT();
   const [adjusting, setAdjusting] = useState(false);
   const position = (
     <Text variant="control" heading={1} className="flex-1 text-center">

@@ -1,4 +1,4 @@
-import { nextLesson } from '@pathlamp/domain/completion';
+import { nextLesson } from '@pathlamp/domain/progress/completion';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -10,11 +10,11 @@ import { Icon } from '@/components/ui/Icon';
 import { Footer } from '@/components/ui/Screen';
 import { TapGuard } from '@/components/ui/TapGuard';
 import { Text } from '@/components/ui/Text';
-import type { Visit } from '@/hooks/lessonTracker';
-import { useRoom } from '@/hooks/theme';
+import type { Visit } from '@/hooks/progress/useLessonTracker';
+import { useRoom } from '@/hooks/ui/useTheme';
+import { t, useT } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
-import { t } from '@/locales';
-import type { LessonTracker } from '@/services/lessonTracker';
+import type { LessonTracker } from '@/services/progress/lessonTracker';
 import { LessonSteps, showLesson, useStepsFitFooter } from './LessonSteps';
 import { whatIsLeft } from './whatIsLeft';
 
@@ -48,14 +48,14 @@ function mainAction(visit: Visit, tracker: LessonTracker, unlocked: boolean): Bu
 }
 
 function Status({ lesson, preview, tracker, brief }: Visit & { tracker: LessonTracker; brief: boolean }) {
-  const task = useStore(tracker.state, (state) => whatIsLeft(lesson.mediaType, state));
+  const t = useT();
+  const task = useStore(tracker.state, (state) => whatIsLeft(lesson.mediaType, state, brief));
   const done = lesson.completed && !preview;
 
   function wording() {
     if (preview) return t('player.preview');
     if (done) return t('player.complete');
-    if (!task) return t('player.left.nothing');
-    return brief ? task : t('player.left.toComplete', { task });
+    return task ?? t('player.left.nothing');
   }
 
   return (

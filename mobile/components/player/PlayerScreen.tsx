@@ -13,11 +13,11 @@ import { ScreenChrome } from '@/components/ui/ScreenChrome';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
-import { useCourse } from '@/hooks/courses';
-import { useLessonText } from '@/hooks/lessons';
-import { useLessonTracker, type Visit } from '@/hooks/lessonTracker';
-import { useIsLow, useIsWide } from '@/hooks/theme';
-import { t } from '@/locales';
+import { useCourse } from '@/hooks/courses/useCourses';
+import { useLessonText } from '@/hooks/player/useLessonContent';
+import { useLessonTracker, type Visit } from '@/hooks/progress/useLessonTracker';
+import { useIsLow, useIsWide } from '@/hooks/ui/useTheme';
+import { useT } from '@/lib/i18n';
 import { usePreferences } from '@/stores/preferences';
 import { showLesson } from './LessonSteps';
 import { LessonView } from './LessonView';
@@ -46,6 +46,7 @@ function LessonList({ course, lesson }: Visit) {
 }
 
 function LessonVisit(visit: Visit) {
+  const t = useT();
   const tracker = useLessonTracker(visit);
   const text = useLessonText(visit.lesson);
   return (
@@ -92,6 +93,7 @@ function Player(visit: Visit) {
 }
 
 export function PlayerScreen() {
+  const t = useT();
   const params = useLocalSearchParams<{ courseId: string; lessonId: string; preview?: string }>();
   const query = useCourse(params.courseId);
   const course = query.data;

@@ -7,14 +7,15 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { Touchable } from '@/components/ui/Touchable';
-import { usePaletteName } from '@/hooks/theme';
-import { t } from '@/locales';
+import { usePaletteName } from '@/hooks/ui/useTheme';
+import { useT } from '@/lib/i18n';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 
 const SCALES = [0.9, 1, 1.15, 1.3, 1.5, 1.75, 2];
 const PAGES = ['light', 'sepia', 'dark'] as const;
 
 function TextSize() {
+  const t = useT();
   const scale = usePreferences((preferences) => preferences.readingScale);
   const step = (by: number) => {
     const readingScale = SCALES[SCALES.indexOf(scale) + by];
@@ -36,6 +37,7 @@ function TextSize() {
 }
 
 function PageColor() {
+  const t = useT();
   const chosen = usePaletteName();
   return (
     <View role="radiogroup" aria-label={t('player.page')} className="flex-row flex-wrap gap-3">
@@ -59,6 +61,7 @@ function PageColor() {
 }
 
 export function ReadingSheet({ open, onClose }: { open: boolean; onClose: () => void }) {
+  const t = useT();
   return (
     <Sheet open={open} title={t('player.reading')} onClose={onClose}>
       <Text variant="label" tone="soft">

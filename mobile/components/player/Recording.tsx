@@ -7,13 +7,13 @@ import { Cover } from '@/components/courses/Cover';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useHeldFile } from '@/hooks/lessons';
-import { useMediaSource } from '@/hooks/media';
-import { usePlayback } from '@/hooks/playback';
-import { playerCaches, useKeepPlayed } from '@/hooks/playedMedia';
-import { t } from '@/locales';
-import type { LessonTracker } from '@/services/lessonTracker';
-import type { StoredFile } from '@/services/library/deviceFiles';
+import { useMediaSource } from '@/hooks/media/useMediaSource';
+import { playerCaches, useKeepPlayed } from '@/hooks/offline/usePlayedMedia';
+import { useHeldFile } from '@/hooks/player/useLessonContent';
+import { usePlayback } from '@/hooks/player/usePlayback';
+import { useT } from '@/lib/i18n';
+import type { StoredFile } from '@/services/device/deviceFiles';
+import type { LessonTracker } from '@/services/progress/lessonTracker';
 import { useConnection } from '@/stores/connection';
 import { PlayButtons } from './PlayButtons';
 import { SeekBar } from './SeekBar';
@@ -37,6 +37,7 @@ function Player({
   retried,
   onRetry,
 }: RecordingProps & { copy?: string | null; retried: boolean; onRetry: () => void }) {
+  const t = useT();
   const online = useConnection((connection) => connection.online);
   const [useCaching] = useState(playerCaches({ isAudio, afresh: retried && online }));
   const remote = useMediaSource(file.name);

@@ -3,10 +3,10 @@ import { type KeyboardEvent, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { FIXED_COLORS, PALETTES } from '@/constants/theme';
-import type { Playback } from '@/hooks/playback';
-import { useFontScale } from '@/hooks/theme';
+import type { Playback } from '@/hooks/player/usePlayback';
+import { useFontScale } from '@/hooks/ui/useTheme';
 import { formatClock } from '@/lib/format';
-import { t } from '@/locales';
+import { t, useT } from '@/lib/i18n';
 
 const KEY_STEPS: Record<string, number> = {
   ArrowLeft: -5,
@@ -46,6 +46,7 @@ function Clock({ seconds }: { seconds: number }) {
 }
 
 export function SeekBar({ playback }: { playback: Playback }) {
+  const t = useT();
   const { second, duration, seek } = playback;
   const [drag, setDrag] = useState<{ from: number; to: number }>();
   const roomy = useFontScale() < 1.5;

@@ -5,11 +5,12 @@ import type { Loadable } from '@/components/ui/Loaded';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
-import { t } from '@/locales';
-import { messageOf, Unreachable } from '@/services/errors';
+import { useT } from '@/lib/i18n';
+import { messageOf, Unreachable } from '@/services/api/errors';
 
 /** Takes the place of media that can't be shown. */
 export function StageFailure({ message, onRetry }: { message: string; onRetry: () => unknown }) {
+  const t = useT();
   return (
     <ScrollView
       role="alert"
@@ -26,6 +27,7 @@ export function StageFailure({ message, onRetry }: { message: string; onRetry: (
 
 /** Takes the place of a file that isn't on the device yet. */
 export function StagePending({ file }: { file: Loadable<unknown> & { percent?: number } }) {
+  const t = useT();
   if (file.error && !file.isFetching) {
     const message = file.error instanceof Unreachable ? t('player.fileOffline') : messageOf(file.error);
     return <StageFailure message={message} onRetry={() => file.refetch()} />;

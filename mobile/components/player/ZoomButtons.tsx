@@ -1,7 +1,7 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { IconButton } from '@/components/ui/IconButton';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 
 export const MAX_ZOOM = 4;
 const STEP = 0.75;
@@ -12,6 +12,7 @@ export interface Zoom {
 }
 
 export function ZoomButtons({ zoom, onZoom, look }: Zoom & { look?: 'scrim' }) {
+  const t = useT();
   return (
     <>
       <IconButton

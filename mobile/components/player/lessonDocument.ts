@@ -1,6 +1,6 @@
 import { html } from '@pathlamp/domain/html';
 import { type PaletteName, PALETTES, WIDTHS } from '@/constants/theme';
-import type { LessonTracker } from '@/services/lessonTracker';
+import type { LessonTracker } from '@/services/progress/lessonTracker';
 import { proseCss } from './prose';
 
 export interface LessonWords {

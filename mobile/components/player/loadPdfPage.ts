@@ -1,4 +1,4 @@
-import { Unreachable } from '@/services/errors';
+import { Unreachable } from '@/services/api/errors';
 
 /** pdf.js is large, so a browser fetches it only for a lesson that needs it. */
 export function loadPdfPage() {

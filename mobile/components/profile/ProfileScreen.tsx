@@ -5,7 +5,7 @@ import Church from 'lucide-react-native/icons/church';
 import Star from 'lucide-react-native/icons/star';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { VerifyEmailNotice } from '@/components/account/VerifyEmailNotice';
+import { VerifyEmailNotice } from '@/components/accounts/VerifyEmailNotice';
 import { CertificateList } from '@/components/certificates/CertificateList';
 import { MyChurches } from '@/components/churches/MyChurches';
 import { WaitingMarker } from '@/components/offline/SyncStatus';
@@ -15,13 +15,14 @@ import { FigureStrip } from '@/components/ui/FigureStrip';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { ScreenChrome } from '@/components/ui/ScreenChrome';
 import { Text } from '@/components/ui/Text';
-import { useChurchPoints, useHome } from '@/hooks/home';
-import { useMe } from '@/hooks/me';
-import { useIsWide } from '@/hooks/theme';
-import { t } from '@/locales';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useChurchPoints, useHome } from '@/hooks/home/useHome';
+import { useIsWide } from '@/hooks/ui/useTheme';
+import { useT } from '@/lib/i18n';
 import { ProfileSettings } from './ProfileSettings';
 
 function IdentityCard() {
+  const t = useT();
   const { displayName, email } = useMe().user;
   const churchPoints = useChurchPoints();
   const home = useHome().data;
@@ -49,6 +50,7 @@ function IdentityCard() {
 }
 
 export function ProfileScreen() {
+  const t = useT();
   const wide = useIsWide();
   const column = clsx('gap-6', wide && 'flex-1');
   return (

@@ -11,13 +11,14 @@ import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { ToggleRow } from '@/components/ui/ToggleRow';
-import { useMe, useUpdateMe } from '@/hooks/me';
+import { useMe, useUpdateMe } from '@/hooks/accounts/useMe';
+import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
-import { t } from '@/locales';
-import { messageOf } from '@/services/errors';
+import { messageOf } from '@/services/api/errors';
 import { SignOutRow } from './SignOutRow';
 
 function NameSwitch() {
+  const t = useT();
   const { user } = useMe();
   const updateMe = useUpdateMe();
   return (
@@ -36,6 +37,7 @@ function NameSwitch() {
 const open = (href: string) => () => router.navigate(href);
 
 export function ProfileSettings() {
+  const t = useT();
   return (
     <Section title={t('profile.settings')} icon={Settings}>
       <RowGroup>

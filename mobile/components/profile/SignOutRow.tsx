@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Confirm } from '@/components/ui/Confirm';
 import { Row } from '@/components/ui/Row';
-import { useUnsentProgress } from '@/hooks/progress';
-import { useSignOut } from '@/hooks/signOut';
-import { t } from '@/locales';
+import { useSignOut } from '@/hooks/auth/useSignOut';
+import { useUnsentProgress } from '@/hooks/progress/useUnsentProgress';
+import { useT } from '@/lib/i18n';
 
 export function SignOutRow() {
+  const t = useT();
   const [asking, setAsking] = useState(false);
   const { waiting, waitingLessons } = useUnsentProgress();
   return (

@@ -9,9 +9,9 @@ import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Text } from '@/components/ui/Text';
 import { describePeriod, PERIOD_NAMES, type PeriodName, periodOf } from '@/documents/periods';
-import { useSelectedChurch } from '@/hooks/me';
-import { useReports } from '@/hooks/reports';
-import { t } from '@/locales';
+import { useSelectedChurch } from '@/hooks/accounts/useMe';
+import { useReports } from '@/hooks/reports/useReports';
+import { useT } from '@/lib/i18n';
 
 interface ReportScope {
   churchId: string;
@@ -19,6 +19,7 @@ interface ReportScope {
 }
 
 function PeriodOptions({ churchId, groupId, share, busy }: ReportScope & Sharing) {
+  const t = useT();
   const { churchReport } = useReports(churchId);
   const [period, setPeriod] = useState<PeriodName>('last90Days');
   const [now] = useState(() => new Date());
@@ -48,6 +49,7 @@ function PeriodOptions({ churchId, groupId, share, busy }: ReportScope & Sharing
 
 /** The row on the Lead tab that shares the church report. */
 export function ChurchReportRow(scope: ReportScope) {
+  const t = useT();
   const wholeChurch = leads(useSelectedChurch()?.role) && !scope.groupId;
   return (
     <ExportRow

@@ -9,9 +9,9 @@ import type { ExportAction, Sharing } from '@/components/exports/ExportControl';
 import { Button } from '@/components/ui/Button';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { Text } from '@/components/ui/Text';
-import { isFiltering, useReports } from '@/hooks/reports';
+import { isFiltering, useReports } from '@/hooks/reports/useReports';
 import { dotted } from '@/lib/format';
-import { t } from '@/locales';
+import { t, useT } from '@/lib/i18n';
 
 interface CsvProps {
   churchId: string;
@@ -23,6 +23,7 @@ function describeFilter({ status, groupId }: MemberFilter) {
 }
 
 function CsvOptions({ churchId, filter, share, busy }: CsvProps & Sharing) {
+  const t = useT();
   const { membersCsv } = useReports(churchId);
   const [filtered, setFiltered] = useState(false);
   return (
@@ -55,6 +56,7 @@ function CsvOptions({ churchId, filter, share, busy }: CsvProps & Sharing) {
 
 /** Export CSV, on the Lead tab’s dark header. It asks whom to include only while a filter is on. */
 export function DashboardExports(props: CsvProps) {
+  const t = useT();
   const { membersCsv } = useReports(props.churchId);
   const action: ExportAction = isFiltering(props.filter)
     ? { options: (sharing) => <CsvOptions {...props} {...sharing} /> }

@@ -1,10 +1,11 @@
 import Printer from 'lucide-react-native/icons/printer';
 import { ExportButton } from '@/components/exports/ExportButton';
 import { type Invite, inviteSheetFile } from '@/documents/inviteSheet';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 
 /** Shares a sheet with the invite code and its QR. */
 export function InviteSheetButton(invite: Invite) {
+  const t = useT();
   return (
     <ExportButton
       label={t('reports.invite.action')}

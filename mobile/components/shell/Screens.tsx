@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { Stack, useIsFocused } from 'expo-router';
 import { type ComponentType, Fragment, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { useColors } from '@/hooks/theme';
+import { useColors } from '@/hooks/ui/useTheme';
 import { useReducedMotion } from '@/stores/motion';
 
 const IN_BROWSER = Platform.OS === 'web';

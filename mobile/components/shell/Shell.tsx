@@ -5,17 +5,19 @@ import { AppState, useColorScheme } from 'react-native';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { Toasts } from '@/components/ui/Toasts';
 import { useFontsSettled } from '@/constants/fonts';
-import { useSystemPartsAppearance } from '@/hooks/appearance';
-import { useBrowserKeyboard } from '@/hooks/keyboard';
-import { useServices } from '@/hooks/services';
-import { useRevokeEndedSessions } from '@/hooks/signOut';
-import { createQueryClient } from '@/services/account/queries';
+import { useSystemPartsAppearance } from '@/hooks/accounts/useAppearance';
+import { useRevokeEndedSessions } from '@/hooks/auth/useSignOut';
+import { useServices } from '@/hooks/client/useServices';
+import { useBrowserKeyboard } from '@/hooks/ui/useBrowserKeyboard';
+import { createQueryClient } from '@/services/client/queries';
+import { setMediaCookie } from '@/services/media/mediaAccess';
 import { useConnection, watchConnection } from '@/stores/connection';
 import { usePreferences } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
 
 void SplashScreen.preventAutoHideAsync();
 
+useSessionStore.subscribe(({ session }) => setMediaCookie(session?.token));
 onlineManager.setEventListener((setOnline) => useConnection.subscribe(({ online }) => setOnline(online)));
 focusManager.setEventListener((setFocused) => {
   const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));

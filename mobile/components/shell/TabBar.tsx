@@ -12,9 +12,9 @@ import { LampMark } from '@/components/ui/LampMark';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { TYPE_SCALE } from '@/constants/theme';
-import { useSelectedChurch } from '@/hooks/me';
-import { useIsWide } from '@/hooks/theme';
-import { t } from '@/locales';
+import { useSelectedChurch } from '@/hooks/accounts/useMe';
+import { useIsWide } from '@/hooks/ui/useTheme';
+import { useT } from '@/lib/i18n';
 
 const ICONS = { index: House, marketplace: Store, leaderboard: Trophy, lead: Users, profile: User };
 type TabName = keyof typeof ICONS;
@@ -23,6 +23,7 @@ type TabName = keyof typeof ICONS;
 const BAR_WIDTH_IN_EMS = 29;
 
 function Tab({ name, active, onPress }: { name: TabName; active: boolean; onPress: () => void }) {
+  const t = useT();
   const rail = useIsWide();
   const { width, fontScale } = useWindowDimensions();
   const fontSize = Math.min(TYPE_SCALE.tab.size * fontScale, width / BAR_WIDTH_IN_EMS);
@@ -52,6 +53,7 @@ function Tab({ name, active, onPress }: { name: TabName; active: boolean; onPres
 
 /** A bar along the foot of a phone, and a rail down the side of anything wider. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const t = useT();
   const church = useSelectedChurch();
   const rail = useIsWide();
   const tabs = (Object.keys(ICONS) as TabName[])

@@ -10,8 +10,8 @@ import { RowGroup } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import type { Scope } from '@/hooks/tracking';
-import { t } from '@/locales';
+import type { Scope } from '@/hooks/tracking/useTracking';
+import { useT } from '@/lib/i18n';
 import { countsOf } from './wording';
 
 const SHOWN_AT_FIRST = 8;
@@ -23,6 +23,7 @@ interface CourseCountsListProps {
 }
 
 export function CourseCountsList({ scope: { churchId, groupId }, courses, canEdit }: CourseCountsListProps) {
+  const t = useT();
   const [expanded, setExpanded] = useState(false);
   const shown = expanded ? courses : courses.slice(0, SHOWN_AT_FIRST);
   if (courses.length === 0 && !canEdit) return null;

@@ -6,9 +6,9 @@ import { Chip, Chips } from '@/components/ui/Chips';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { Loaded } from '@/components/ui/Loaded';
 import { Sheet } from '@/components/ui/Sheet';
-import { useCourseInsight, useDashboard } from '@/hooks/tracking';
+import { useCourseInsight, useDashboard } from '@/hooks/tracking/useTracking';
 import { dotted } from '@/lib/format';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 
 export interface FilterProps {
   churchId: string;
@@ -19,6 +19,7 @@ export interface FilterProps {
 const STAGES = ['enrolled', ...COURSE_STAGES] as const;
 
 export function CourseFilter({ churchId, filter, onChange }: FilterProps) {
+  const t = useT();
   const { groupId, courseId, stage, lessonId } = filter;
   const [open, setOpen] = useState(false);
   const dashboard = useDashboard({ churchId, groupId });

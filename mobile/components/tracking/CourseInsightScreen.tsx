@@ -16,14 +16,15 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { type Scope, useCourseInsight } from '@/hooks/tracking';
-import { t } from '@/locales';
+import { type Scope, useCourseInsight } from '@/hooks/tracking/useTracking';
+import { useT } from '@/lib/i18n';
 import { LeadersOnly } from './LeadersOnly';
 import { LessonChart } from './LessonChart';
 import { openMembers } from './navigation';
 import { counted, countsOf } from './wording';
 
 function Insight({ course, scope }: { course: CourseInsight; scope: Scope }) {
+  const t = useT();
   const open = (filter: MemberFilter) => openMembers({ ...filter, ...scope, courseId: course.id });
   const [worst] = course.lessons.filter(({ stalled }) => stalled > 0).sort((a, b) => b.stalled - a.stalled);
   return (
@@ -59,6 +60,7 @@ function Insight({ course, scope }: { course: CourseInsight; scope: Scope }) {
 }
 
 function Course({ church: { churchId, role } }: { church: Membership }) {
+  const t = useT();
   const { courseId, groupId } = useLocalSearchParams<{ courseId: string; groupId?: string }>();
   const insight = useCourseInsight({ churchId, groupId }, courseId);
   const edit = (

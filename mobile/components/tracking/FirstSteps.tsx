@@ -8,10 +8,11 @@ import { Badge } from '@/components/ui/Badge';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 
 /** Shown until a church has both a second member and a published course. */
 export function FirstSteps({ churchId, dashboard }: { churchId: string; dashboard: Dashboard }) {
+  const t = useT();
   const hasPeople = headcount(dashboard.members) > 1;
   const hasCourse = dashboard.courses.length > 0;
   if (hasPeople && hasCourse) return null;

@@ -17,7 +17,6 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { ChurchSwitcher } from '@/components/churches/ChurchSwitcher';
 import { GroupFilter } from '@/components/groups/GroupFilter';
-import { LeadTools } from '@/components/groups/LeadTools';
 import { ChurchReportRow } from '@/components/reports/ChurchReportRow';
 import { DashboardExports } from '@/components/reports/DashboardExports';
 import { RowGroup } from '@/components/ui/Card';
@@ -28,13 +27,14 @@ import { OfflineNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useMembership, useSelectChurch, useSelectedChurch } from '@/hooks/me';
-import { useAccount } from '@/hooks/services';
-import { useIsWide, useRoom } from '@/hooks/theme';
-import { useDashboard } from '@/hooks/tracking';
-import { t } from '@/locales';
+import { useMembership, useSelectChurch, useSelectedChurch } from '@/hooks/accounts/useMe';
+import { useClient } from '@/hooks/client/useServices';
+import { useDashboard } from '@/hooks/tracking/useTracking';
+import { useIsWide, useRoom } from '@/hooks/ui/useTheme';
+import { useT } from '@/lib/i18n';
 import { CourseCountsList } from './CourseCountsList';
 import { FirstSteps } from './FirstSteps';
+import { LeadTools } from './LeadTools';
 import { MemberPane } from './MemberScreen';
 import { NeediestMembers } from './NeediestMembers';
 import { useMemberList } from './useMemberList';
@@ -67,13 +67,14 @@ function useArrivalByLink() {
 }
 
 function Lead({ church: { churchId, role } }: { church: Membership }) {
+  const t = useT();
   const filter = useFilter(churchId);
   const listing = { churchId, ...filter };
   const narrow = (change: MemberFilter) => router.setParams({ ...listing, ...change });
   const scope = { churchId, groupId: filter.groupId };
   const dashboard = useDashboard(scope);
   const { members, openId, open } = useMemberList(listing);
-  const { queryClient } = useAccount();
+  const { queryClient } = useClient();
   const wide = useIsWide();
   const column = clsx('gap-6', wide && 'flex-1');
   const toolsApart = useRoom() >= THREE_COLUMNS_FROM;

@@ -5,10 +5,11 @@ import type { ComponentType } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { useMembership, useSelectedChurch } from '@/hooks/me';
-import { t } from '@/locales';
+import { useMembership, useSelectedChurch } from '@/hooks/accounts/useMe';
+import { useT } from '@/lib/i18n';
 
 export function NotALeader({ church }: { church: Membership | undefined }) {
+  const t = useT();
   return (
     <Screen title={church?.churchName ?? t('common.tabs.lead')}>
       {church?.leadsGroup ? (

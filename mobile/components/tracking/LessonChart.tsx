@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/lib/format';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 
 const PARTS = [
   { name: 'stalled', fill: 'bg-gold' },
@@ -13,6 +13,7 @@ const PARTS = [
 ] as const;
 
 function Bar({ lesson, longest, onPress }: { lesson: LessonStop; longest: number; onPress: () => void }) {
+  const t = useT();
   const title = t('tracking.insight.lesson', { position: lesson.position, title: lesson.title });
   const parts = PARTS.filter(({ name }) => lesson[name] > 0);
   if (parts.length === 0) return <Row title={title} detail={t('tracking.insight.nobodyHere')} />;

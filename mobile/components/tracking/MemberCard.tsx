@@ -10,17 +10,19 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { dotted, shortDay } from '@/lib/format';
+import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
-import { t } from '@/locales';
 import { StatusBadge } from './MemberRow';
-import { ago } from './wording';
+import { happened } from './wording';
 
 function Reach({ url, ...button }: Pick<ButtonProps, 'label' | 'icon'> & { url: string }) {
+  const t = useT();
   const open = () => openURL(url).catch(() => toast(t('tracking.member.noApp'), 'error'));
   return <Button {...button} look="secondary" compact className="grow" onPress={open} />;
 }
 
 function Contact({ contact }: Pick<MemberDetail, 'contact'>) {
+  const t = useT();
   const { email, phone } = contact ?? {};
   if (!email && !phone) return <Text variant="meta">{t('tracking.member.notShared')}</Text>;
   return (
@@ -52,6 +54,7 @@ function Contact({ contact }: Pick<MemberDetail, 'contact'>) {
 }
 
 export function MemberCard({ member }: { member: MemberDetail }) {
+  const t = useT();
   const { displayName, role, lastActivityAt, joinedAt } = member;
   return (
     <Card className="gap-4 p-4">
@@ -65,12 +68,10 @@ export function MemberCard({ member }: { member: MemberDetail }) {
             <StatusBadge status={member.status} />
           </View>
           <Text variant="meta" tone="soft">
-            {lastActivityAt
-              ? t('tracking.member.lastActivity', { when: ago(lastActivityAt) })
-              : t('tracking.notStarted')}
+            {lastActivityAt ? happened('lastActivity', lastActivityAt) : t('tracking.notStarted')}
           </Text>
           <Text variant="meta">
-            {dotted(t(`churches.roles.${role}`), t('tracking.joinedWhen', { when: shortDay(joinedAt) }))}
+            {dotted(t(`churches.roles.${role}`), t('tracking.joinedOn', { day: shortDay(joinedAt) }))}
           </Text>
         </View>
       </View>

@@ -2,15 +2,16 @@ import { MEMBER_STATUSES } from '@pathlamp/domain/tracking';
 import { View } from 'react-native';
 import { GroupFilter } from '@/components/groups/GroupFilter';
 import { Chip, Chips } from '@/components/ui/Chips';
-import { t } from '@/locales';
+import { t, useT } from '@/lib/i18n';
 import { CourseFilter, type FilterProps } from './CourseFilter';
 
-const STATUS_OPTIONS = [
+const statusOptions = () => [
   { value: undefined, label: t('tracking.filters.all') },
   ...MEMBER_STATUSES.map((value) => ({ value, label: t(`tracking.statuses.${value}`) })),
 ];
 
 export function MemberFilters(props: FilterProps) {
+  const t = useT();
   const { churchId, filter, onChange } = props;
   return (
     <View className="gap-2">
@@ -18,7 +19,7 @@ export function MemberFilters(props: FilterProps) {
         <Chips
           scrolls
           label={t('tracking.filters.status')}
-          options={STATUS_OPTIONS}
+          options={statusOptions()}
           value={filter.status}
           onChange={(status) => onChange({ status })}
         />

@@ -7,7 +7,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { dotted, shortDay } from '@/lib/format';
-import { t } from '@/locales';
+import { t, useT } from '@/lib/i18n';
 import { Remark } from './Remark';
 
 function placeIn({ status, lesson, lastActivityAt, completedAt, certificate }: MemberCourse) {
@@ -20,6 +20,7 @@ function placeIn({ status, lesson, lastActivityAt, completedAt, certificate }: M
 }
 
 export function MemberProgress({ courses }: { courses: MemberCourse[] }) {
+  const t = useT();
   const started = courses.filter(({ lastActivityAt }) => lastActivityAt);
   const waiting = courses.filter(({ lastActivityAt }) => !lastActivityAt);
   return (

@@ -6,23 +6,25 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { ChoiceRow } from '@/components/ui/ChoiceCard';
 import { Row } from '@/components/ui/Row';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 import { Remark } from './Remark';
-import { standingOf } from './wording';
+import { activitySummary } from './wording';
 
 const LOOKS = { 'on-track': 'steady', idle: 'idle', done: 'done' } as const;
 
 export function StatusBadge({ status }: { status: MemberStatus }) {
+  const t = useT();
   return <Badge label={t(`tracking.statuses.${status}`)} look={LOOKS[status]} />;
 }
 
 /** A member and how they stand. Any of a `Row`'s props replaces its part. */
 export function MemberRow({ member, ...row }: { member: Member } & Partial<ComponentProps<typeof Row>>) {
+  const t = useT();
   return (
     <Row
       leading={<Avatar name={member.displayName} />}
       title={member.displayName}
-      detail={standingOf(member)}
+      detail={activitySummary(member)}
       trailing={
         <View className="max-w-[31%]">
           <StatusBadge status={member.status} />
@@ -51,7 +53,7 @@ export function MemberChoiceRow({
       multiple
       leading={<Avatar name={member.displayName} />}
       title={member.displayName}
-      detail={standingOf(member)}
+      detail={activitySummary(member)}
       {...choice}
     />
   );

@@ -3,14 +3,14 @@ import type { MemberDetail } from '@pathlamp/domain/tracking';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { FollowUpButton } from '@/components/followUps/FollowUpButton';
+import { FollowUpHistory } from '@/components/followUps/FollowUpHistory';
 import { MemberReportButton } from '@/components/reports/MemberReportButton';
 import { Loaded } from '@/components/ui/Loaded';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { useMember } from '@/hooks/tracking';
-import { t } from '@/locales';
-import { FollowUpButton } from './FollowUpButton';
-import { FollowUpHistory } from './FollowUpHistory';
+import { useMember } from '@/hooks/tracking/useTracking';
+import { useT } from '@/lib/i18n';
 import { LeadersOnly } from './LeadersOnly';
 import { MemberCard } from './MemberCard';
 import { MemberProgress } from './MemberProgress';
@@ -53,6 +53,7 @@ export function MemberPane({ churchId, userId }: { churchId: string; userId: str
 }
 
 function Member({ church: { churchId } }: { church: Membership }) {
+  const t = useT();
   const { userId } = useLocalSearchParams<{ userId: string }>();
   const query = useMember(churchId, userId);
   return (

@@ -7,17 +7,17 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { FollowUpButton } from '@/components/followUps/FollowUpButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
-import { useDebounced } from '@/hooks/debounce';
-import { useIsWide } from '@/hooks/theme';
-import { useMemberCounts } from '@/hooks/tracking';
-import { t } from '@/locales';
-import { FollowUpButton } from './FollowUpButton';
+import { useMemberCounts } from '@/hooks/tracking/useTracking';
+import { useDebounced } from '@/hooks/ui/useDebounced';
+import { useIsWide } from '@/hooks/ui/useTheme';
+import { useT } from '@/lib/i18n';
 import { LeadersOnly } from './LeadersOnly';
 import { MemberFilters } from './MemberFilters';
 import { MemberChoiceRow, MemberRow } from './MemberRow';
@@ -30,6 +30,7 @@ import { counted } from './wording';
 const NO_FILTER = Object.fromEntries(Object.keys(memberFilter.shape).map((name) => [name, undefined]));
 
 function Nobody({ filter, onClear }: { filter: MemberFilter; onClear: () => void }) {
+  const t = useT();
   const wording =
     filter.followUp && !filter.query
       ? { icon: CircleCheck, title: t('tracking.filters.allReached') }
@@ -42,6 +43,7 @@ function Nobody({ filter, onClear }: { filter: MemberFilter; onClear: () => void
 }
 
 function Members({ church: { churchId } }: { church: Membership }) {
+  const t = useT();
   // Filters live in the address, so that a reload keeps them. A typed name stays out of the browser's history.
   const [typed, setTyped] = useState('');
   const filter = {

@@ -7,7 +7,7 @@ import { type Loadable, Loaded } from '@/components/ui/Loaded';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/lib/format';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 import { MemberRow } from './MemberRow';
 import { type Listing, openMembers } from './navigation';
 import { counted } from './wording';
@@ -24,6 +24,7 @@ interface NeediestMembersProps {
 
 /** The head of the member list, with the ways into the rest of it. */
 export function NeediestMembers({ dashboard, listing, members, openId, onOpen }: NeediestMembersProps) {
+  const t = useT();
   const { churchId, status, groupId } = listing;
   const total = formatCount(headcount(dashboard.members, status));
   const showsDue = dashboard.followUpsDue > 0 && (!status || status === 'idle');

@@ -4,11 +4,12 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
-import { t } from '@/locales';
 
 /** The members who are ticked, who stay so while the search changes. Undefined until selecting starts. */
 export function useSelection() {
+  const t = useT();
   const [members, setMembers] = useState<Member[]>();
   const has = ({ userId }: Member) => members?.some((each) => each.userId === userId) ?? false;
 
@@ -38,6 +39,7 @@ interface SelectionActionsProps {
 }
 
 export function SelectionActions({ selection, listed, partial }: SelectionActionsProps) {
+  const t = useT();
   const plain = { look: 'plain', compact: true } as const;
   if (!selection.members) {
     return (

@@ -7,9 +7,9 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TYPE_SCALE } from '@/constants/theme';
-import { type Scope, useWeeklyActivity } from '@/hooks/tracking';
+import { type Scope, useWeeklyActivity } from '@/hooks/tracking/useTracking';
 import { formatCount, shortDay } from '@/lib/format';
-import { t } from '@/locales';
+import { t, useT } from '@/lib/i18n';
 
 const BAR_HEIGHT = { least: 3, most: 84 };
 /** A larger figure is wider than its bar. */
@@ -21,6 +21,7 @@ function describe({ startsOn, learners }: ActivityWeek) {
 }
 
 function Bars({ weeks }: { weeks: ActivityWeek[] }) {
+  const t = useT();
   const [first, last] = [weeks[0], weeks.at(-1)];
   const peak = Math.max(...weeks.map(({ learners }) => learners));
   if (!first || !last || peak === 0)
@@ -60,6 +61,7 @@ function Bars({ weeks }: { weeks: ActivityWeek[] }) {
 }
 
 export function WeeklyChart({ scope }: { scope: Scope }) {
+  const t = useT();
   const activity = useWeeklyActivity(scope);
   return (
     <Section title={t('tracking.weekly.title')} icon={ChartColumn}>

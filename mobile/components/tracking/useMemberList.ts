@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useIsWide } from '@/hooks/theme';
-import { useMembers } from '@/hooks/tracking';
+import { useMembers } from '@/hooks/tracking/useTracking';
+import { useIsWide } from '@/hooks/ui/useTheme';
 import { type Listing, openMember } from './navigation';
 
 /** Who is open stands in the address, so that a reload opens nobody else. */

@@ -1,11 +1,11 @@
 import type { CourseCounts, Member } from '@pathlamp/domain/tracking';
+import type { Catalogue } from '@pathlamp/locales/message';
 import { daysSince, dotted, formatCount, shortDay } from '@/lib/format';
-import { t } from '@/locales';
+import { t } from '@/lib/i18n';
 
-export function ago(iso: string) {
-  const days = daysSince(iso);
-  if (days < 1) return t('tracking.today');
-  return days === 1 ? t('tracking.yesterday') : t('tracking.daysAgo', { days: formatCount(days) });
+export function happened(what: keyof Catalogue['tracking']['when'], iso: string) {
+  const count = daysSince(iso);
+  return count < 1 ? t(`tracking.when.${what}.today`) : t(`tracking.when.${what}.daysAgo`, { count });
 }
 
 /** What a string with a plural needs: the number that picks its form, and the number as it is shown. */
@@ -14,14 +14,15 @@ export function counted(count: number) {
 }
 
 /** How long a member has been quiet, and whether anyone has been in touch. */
-export function standingOf({ status, lastActivityAt, joinedAt, followedUpAt, due }: Member) {
-  const followedUp = followedUpAt && t('tracking.followedUpWhen', { when: ago(followedUpAt) });
+export function activitySummary({ status, lastActivityAt, joinedAt, followedUpAt, due }: Member) {
+  const followedUp = followedUpAt && happened('followedUp', followedUpAt);
   if (!lastActivityAt) {
-    const when = status === 'idle' ? ago(joinedAt) : shortDay(joinedAt);
-    return dotted(t('tracking.notStarted'), t('tracking.joinedWhen', { when }), followedUp);
+    const joined =
+      status === 'idle' ? happened('joined', joinedAt) : t('tracking.joinedOn', { day: shortDay(joinedAt) });
+    return dotted(t('tracking.notStarted'), joined, followedUp);
   }
-  if (status !== 'idle') return dotted(t('tracking.activeWhen', { when: ago(lastActivityAt) }), followedUp);
-  const quiet = t('tracking.days', { days: formatCount(daysSince(lastActivityAt)) });
+  if (status !== 'idle') return dotted(happened('active', lastActivityAt), followedUp);
+  const quiet = t('tracking.days', { count: daysSince(lastActivityAt) });
   if (due !== 'not-contacted') return dotted(quiet, followedUp);
   return dotted(
     quiet,

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { Platform } from 'react-native';
-import { useColors, usePaletteName } from '@/hooks/theme';
+import { useColors, usePaletteName } from '@/hooks/ui/useTheme';
 import { formatDay } from '@/lib/format';
 import { Button } from './Button';
 

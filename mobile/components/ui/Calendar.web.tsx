@@ -3,7 +3,6 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
-import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { max } from 'date-fns/max';
@@ -13,13 +12,12 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { formatDay } from '@/lib/format';
+import { formatDay, formatMonth, weekdayInitial } from '@/lib/format';
 import type { CalendarProps } from './Calendar';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const monthName = (date: Date) => format(date, 'MMMM yyyy');
 const daysFrom = (first: Date) => Array.from({ length: 7 }, (_, index) => addDays(first, index));
 
 /** A month drawn in place, since the phones' picker has nothing for a browser. */
@@ -57,16 +55,16 @@ export function Calendar({ label, value, minimumDate, maximumDate, onChange }: C
       <View className="flex-row items-center">
         <IconButton
           icon={ChevronLeft}
-          label={monthName(previous)}
+          label={formatMonth(previous)}
           disabled={month <= minimumDate}
           onPress={() => setMonth(previous)}
         />
         <Text variant="strong" aria-live="polite" className="flex-1 text-center">
-          {monthName(month)}
+          {formatMonth(month)}
         </Text>
         <IconButton
           icon={ChevronRight}
-          label={monthName(next)}
+          label={formatMonth(next)}
           disabled={next > maximumDate}
           onPress={() => setMonth(next)}
         />
@@ -74,7 +72,7 @@ export function Calendar({ label, value, minimumDate, maximumDate, onChange }: C
       <View aria-hidden className="flex-row py-1">
         {daysFrom(startOfWeek(month)).map((date) => (
           <Text key={date.getDay()} variant="meta" className="flex-1 text-center">
-            {format(date, 'EEEEE')}
+            {weekdayInitial(date)}
           </Text>
         ))}
       </View>

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 import { Button } from './Button';
 import type { SheetProps } from './Dialog';
 import { ErrorNotice } from './Notice';
@@ -19,6 +19,7 @@ interface AnswersProps {
 
 /** The end of a question, for one that is asked within another sheet. */
 export function Answers({ confirmLabel, onConfirm, onClose, destructive, error, ...state }: AnswersProps) {
+  const t = useT();
   return (
     <>
       <ErrorNotice error={error} />

@@ -3,8 +3,8 @@ import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
-import { useIsWide } from '@/hooks/theme';
-import { t } from '@/locales';
+import { useIsWide } from '@/hooks/ui/useTheme';
+import { useT } from '@/lib/i18n';
 import { useReducedMotion } from '@/stores/motion';
 import { IconButton } from './IconButton';
 import { TapGuard } from './TapGuard';
@@ -59,6 +59,7 @@ export function Backdrop({ onClose }: Pick<SheetProps, 'onClose'>) {
 }
 
 export function SheetContent({ title, onClose, children }: SheetProps) {
+  const t = useT();
   return (
     <View className="gap-4 px-5 pb-5">
       <View className="-mb-1 -mr-2.5 flex-row items-center gap-2">

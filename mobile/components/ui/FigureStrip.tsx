@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { useIsCramped } from '@/hooks/theme';
+import { useIsCramped } from '@/hooks/ui/useTheme';
 import { formatCount } from '@/lib/format';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -2,8 +2,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { Animated, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { FIXED_COLORS, MOTION } from '@/constants/theme';
-import { usePullToRefresh } from '@/hooks/pullToRefresh';
-import { useScrollOffset } from '@/hooks/scrollOffset';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
+import { useScrollOffset } from '@/hooks/ui/useScrollOffset';
 import { type Figure, FigureStrip } from './FigureStrip';
 
 const { dusk, navy, mist } = FIXED_COLORS;

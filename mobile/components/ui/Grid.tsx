@@ -1,7 +1,7 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { WIDE_FROM, WIDTHS } from '@/constants/theme';
-import { useRoom } from '@/hooks/theme';
+import { useRoom } from '@/hooks/ui/useTheme';
 import { Entrance } from './Entrance';
 
 export function useGridColumns() {

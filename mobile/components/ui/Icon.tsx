@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import type { ColorName } from '@/constants/theme';
-import { useColors } from '@/hooks/theme';
+import { useColors } from '@/hooks/ui/useTheme';
 
 interface IconProps {
   as: LucideIcon;

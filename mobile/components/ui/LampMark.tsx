@@ -1,7 +1,7 @@
 import Svg, { Path } from 'react-native-svg';
 import { LAMP_PATHS } from '@/constants/lamp';
 import type { ColorName } from '@/constants/theme';
-import { useColors } from '@/hooks/theme';
+import { useColors } from '@/hooks/ui/useTheme';
 
 export function LampMark({ size, tone = 'gold' }: { size: number; tone?: ColorName }) {
   const color = useColors()[tone];

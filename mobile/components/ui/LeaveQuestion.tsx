@@ -1,11 +1,12 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 import { Confirm } from './Confirm';
 
 /** Asks before its screen closes, while `loss` says what closing it would lose. */
 export function LeaveQuestion({ loss }: { loss: string | undefined }) {
+  const t = useT();
   const navigation = useNavigation();
   const [asked, setAsked] = useState<{ leave: () => void }>();
   usePreventRemove(loss !== undefined, ({ data }) =>

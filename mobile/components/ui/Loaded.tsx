@@ -5,10 +5,10 @@ import Signpost from 'lucide-react-native/icons/signpost';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAnnouncement } from '@/hooks/announcement';
-import { useIsOnTab } from '@/hooks/tabs';
-import { t } from '@/locales';
-import { isPassing, messageOf, Unreachable } from '@/services/errors';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useIsOnTab } from '@/hooks/ui/useIsOnTab';
+import { useT } from '@/lib/i18n';
+import { isRetryable, messageOf, Unreachable } from '@/services/api/errors';
 import { Button } from './Button';
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';
@@ -41,10 +41,11 @@ export function ErrorState({
   onRetry: () => unknown;
   offlineMessage?: string;
 }) {
+  const t = useT();
   const offline = error instanceof Unreachable && !error.timedOut;
   useAnnouncement(messageOf(error));
   // A tab has its bar for a way on.
-  if (!useIsOnTab() && !isPassing(error)) {
+  if (!useIsOnTab() && !isRetryable(error)) {
     return (
       <View role="alert">
         <EmptyState icon={Signpost} title={messageOf(error)} message={t('common.closedHelp')}>

@@ -5,9 +5,9 @@ import Info from 'lucide-react-native/icons/info';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAnnouncement } from '@/hooks/announcement';
-import { t } from '@/locales';
-import { messageOf } from '@/services/errors';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useT } from '@/lib/i18n';
+import { messageOf } from '@/services/api/errors';
 import { useConnection } from '@/stores/connection';
 import { Icon } from './Icon';
 import { Ornament } from './Ornament';
@@ -61,6 +61,7 @@ export function ErrorNotice({ error }: { error: unknown }) {
 
 /** Says what being offline means for this screen. It draws nothing online. */
 export function OfflineNotice({ message }: { message: string }) {
+  const t = useT();
   const online = useConnection((connection) => connection.online);
   return online ? null : <Notice tone="idle" icon={WifiOff} title={t('common.offline')} message={message} />;
 }

@@ -1,5 +1,5 @@
 import { View, type ViewProps } from 'react-native';
-import { useIsCramped } from '@/hooks/theme';
+import { useIsCramped } from '@/hooks/ui/useTheme';
 
 /** A picture beside words, which gives them its place when they need it. */
 export function Ornament(view: ViewProps) {

@@ -3,8 +3,8 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useT } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
-import { t } from '@/locales';
 import { IconButton } from './IconButton';
 import { ScreenChrome } from './ScreenChrome';
 import { Text } from './Text';
@@ -33,6 +33,7 @@ interface ScreenProps {
 
 /** A screen under a plain top bar with Back. It clears the keyboard and the safe areas. */
 export function Screen({ title, parent, action, footer, scrolls = true, children }: ScreenProps) {
+  const t = useT();
   const { top, left, right, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

@@ -2,12 +2,13 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { usePaletteName } from '@/hooks/theme';
+import { usePaletteName } from '@/hooks/ui/useTheme';
 import { dotted } from '@/lib/format';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 
 /** Sets what lies outside the screen in view: the status bar's colour and the browser's tab title. */
 export function ScreenChrome({ title, darkTop = false }: { title?: string; darkTop?: boolean }) {
+  const t = useT();
   const focused = useIsFocused();
   const dark = usePaletteName() === 'dark';
   useEffect(() => {

@@ -3,8 +3,8 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { TextInput, View } from 'react-native';
 import { fontFor } from '@/constants/fonts';
-import { useColors } from '@/hooks/theme';
-import { t } from '@/locales';
+import { useColors } from '@/hooks/ui/useTheme';
+import { useT } from '@/lib/i18n';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { KEEPS_FOCUS } from './TextField';
@@ -16,6 +16,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, value, onChange }: SearchFieldProps) {
+  const t = useT();
   return (
     <View className="justify-center">
       <TextInput

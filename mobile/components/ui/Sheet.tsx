@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII } from '@/constants/theme';
-import { useColors, useIsWide } from '@/hooks/theme';
+import { useColors, useIsWide } from '@/hooks/ui/useTheme';
 import { Backdrop, Dialog, Overlay, SheetContent, type SheetProps } from './Dialog';
 
 // The library's own background and handle are each a stop for screen readers.

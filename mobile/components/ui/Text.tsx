@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { fontFor } from '@/constants/fonts';
 import { type ColorName, maxTextScale, TYPE_SCALE } from '@/constants/theme';
-import { useColors } from '@/hooks/theme';
+import { useColors } from '@/hooks/ui/useTheme';
 
 type Variant = keyof typeof TYPE_SCALE;
 

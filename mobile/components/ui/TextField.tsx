@@ -1,3 +1,4 @@
+import { translate } from '@pathlamp/locales/message';
 import { useIsMutating } from '@tanstack/react-query';
 import { clsx } from 'clsx';
 import Eye from 'lucide-react-native/icons/eye';
@@ -6,9 +7,9 @@ import { type Ref, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { fontFor } from '@/constants/fonts';
-import { useAnnouncement } from '@/hooks/announcement';
-import { useColors } from '@/hooks/theme';
-import { t } from '@/locales';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useColors } from '@/hooks/ui/useTheme';
+import { useT } from '@/lib/i18n';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -24,6 +25,7 @@ interface TextFieldProps extends TextInputProps {
 }
 
 export function TextField({ label, hint, error, secureTextEntry, className, ...input }: TextFieldProps) {
+  const t = useT();
   const colors = useColors();
   const saving = useIsMutating() > 0;
   const [revealed, setRevealed] = useState(false);
@@ -85,6 +87,7 @@ export function FormField<Values extends FieldValues, Parsed>({
   name,
   ...props
 }: FormFieldProps<Values, Parsed>) {
+  const t = useT();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   return (
@@ -94,7 +97,7 @@ export function FormField<Values extends FieldValues, Parsed>({
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={fieldState.error?.message}
+      error={fieldState.error?.message && translate(t, fieldState.error.message)}
     />
   );
 }

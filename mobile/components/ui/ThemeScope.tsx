@@ -1,7 +1,7 @@
 import { vars } from 'nativewind';
 import { View, type ViewProps } from 'react-native';
 import { type PaletteName, PALETTES } from '@/constants/theme';
-import { PaletteContext, usePaletteName } from '@/hooks/theme';
+import { PaletteContext, usePaletteName } from '@/hooks/ui/useTheme';
 
 const VARIABLES = { light: vars(PALETTES.light), dark: vars(PALETTES.dark), sepia: vars(PALETTES.sepia) };
 

@@ -1,8 +1,8 @@
 import { CSV_HEADER } from '@pathlamp/domain/reports';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { bearer } from '../api';
-import { downloadFile } from '../downloadFile';
+import { bearer } from '@/services/api/httpApi';
+import { downloadFile } from '@/services/media/downloadFile';
 import type { ExportCache, ExportJob } from './types';
 
 // The receiving app may still be reading a file well after the share sheet has closed.

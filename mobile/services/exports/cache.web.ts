@@ -1,6 +1,6 @@
-import { bearer } from '../api';
-import { Unreachable } from '../errors';
-import { fetchBlob } from '../fetchBlob';
+import { Unreachable } from '@/services/api/errors';
+import { bearer } from '@/services/api/httpApi';
+import { fetchBlob } from '@/services/media/fetchBlob';
 import type { ExportCache, ExportJob } from './types';
 
 // A browser's cache is the page's memory, and holds the latest export alone.

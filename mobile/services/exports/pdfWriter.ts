@@ -1,9 +1,9 @@
 import { toPng } from 'html-to-image';
-// Its ES build imports tslib 1 in a way that throws under Metro.
 import { PDFDocument } from 'pdf-lib/cjs';
-import { t } from '@/locales';
+import { t } from '@/lib/i18n';
 import { createTextLayer } from './pdfText';
 import type { ExportJob, PrintDocument } from './types';
+// Its ES build imports tslib 1 in a way that throws under Metro.
 
 // 288 dots an inch, which is sharp on paper.
 const PIXEL_RATIO = 3;

@@ -10,7 +10,7 @@ const table = Object.assign(
   {},
   ...Object.values(import.meta.glob('./*.rows.ts', { eager: true, import: 'default' })),
 );
-const stageForReads = await buildStage(world);
+const built = await buildStage(world);
 
 function outcomeOf(status) {
   if (status < 400) return 'admitted';
@@ -24,14 +24,17 @@ test('the table has a row for every route', () => {
 
 test.each(Object.entries(table))('%s admits only its roles', async (name, [admitted, request]) => {
   const [method] = name.split(' ');
-  const stage = method === 'GET' ? stageForReads : await buildStage(world);
+  // What a row adds to the stage goes with its test.
+  const stage = { ...built };
   const outcomes = {};
   const expected = {};
-  // The refused go first, while whatever the request acts on is still there.
-  for (const role of [...EVERYONE.filter((other) => !admitted.includes(other)), ...admitted]) {
-    const caller = stage.callers[role];
-    outcomes[role] = outcomeOf((await caller.send(method, ...(await request(stage, caller)))).status);
-    expected[role] = admitted.includes(role) ? 'admitted' : outcomeOf(role === 'signedOut' ? 401 : 403);
-  }
+  await world.undone(async () => {
+    // The refused go first, while whatever the request acts on is still there.
+    for (const role of [...EVERYONE.filter((other) => !admitted.includes(other)), ...admitted]) {
+      const caller = stage.callers[role];
+      outcomes[role] = outcomeOf((await caller.send(method, ...(await request(stage, caller)))).status);
+      expected[role] = admitted.includes(role) ? 'admitted' : outcomeOf(role === 'signedOut' ? 401 : 403);
+    }
+  });
   expect(outcomes).toEqual(expected);
 });

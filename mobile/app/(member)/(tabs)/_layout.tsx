@@ -1,10 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ClientLoader } from '@/components/shell/ClientLoader';
 import { Scene } from '@/components/shell/Screens';
 import { TabBar } from '@/components/shell/TabBar';
-import { WhenOpen } from '@/components/shell/WhenOpen';
-import { useColors, useIsWide } from '@/hooks/theme';
+import { useColors, useIsWide } from '@/hooks/ui/useTheme';
 
 export default function TabsLayout() {
   const rail = useIsWide();
@@ -21,7 +21,7 @@ export default function TabsLayout() {
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
-      layout={({ children }) => <WhenOpen>{children}</WhenOpen>}
+      layout={({ children }) => <ClientLoader>{children}</ClientLoader>}
       screenLayout={({ children }) => <Scene>{children}</Scene>}
       screenOptions={{ headerShown: false, tabBarPosition, sceneStyle }}
     />

@@ -1,1 +1,1 @@
-export { DeleteAccountScreen as default } from '@/components/account/DeleteAccountScreen';
+export { DeleteAccountScreen as default } from '@/components/accounts/DeleteAccountScreen';

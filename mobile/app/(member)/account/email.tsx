@@ -1,1 +1,1 @@
-export { EmailScreen as default } from '@/components/account/EmailScreen';
+export { EmailScreen as default } from '@/components/accounts/EmailScreen';

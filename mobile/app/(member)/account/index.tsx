@@ -1,1 +1,1 @@
-export { AccountScreen as default } from '@/components/account/AccountScreen';
+export { AccountScreen as default } from '@/components/accounts/AccountScreen';

@@ -1,1 +1,1 @@
-export { PasswordScreen as default } from '@/components/account/PasswordScreen';
+export { PasswordScreen as default } from '@/components/accounts/PasswordScreen';

@@ -1,13 +1,14 @@
-import { linkFrom } from '@pathlamp/domain/links';
+import { linkFrom } from '@pathlamp/domain/lessons/links';
 import type { ChainedCommands, Editor } from '@tiptap/react';
 import Check from 'lucide-react-native/icons/check';
 import Unlink from 'lucide-react-native/icons/unlink';
 import X from 'lucide-react-native/icons/x';
 import { type SyntheticEvent, useState } from 'react';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 import { Tool } from './Tool';
 
 export function LinkBar({ editor, onClose }: { editor: Editor; onClose: () => void }) {
+  const t = useT();
   const { href: present } = editor.getAttributes('link') as { href?: string };
   const [typed, setTyped] = useState(present ?? '');
   const [refused, setRefused] = useState(false);

@@ -1,12 +1,12 @@
 'use dom';
 
 import { MAX_BODY_BYTES } from '@pathlamp/domain/lessons';
-import { tidyRichText } from '@pathlamp/domain/richText';
+import { tidyRichText } from '@pathlamp/domain/lessons/richText';
 import { type Editor, EditorContent, useEditor } from '@tiptap/react';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { DomProps } from '@/components/ui/DomView';
 import type { PaletteName } from '@/constants/theme';
-import { t } from '@/locales';
+import { useT } from '@/lib/i18n';
 import { EXTENSIONS } from './extensions';
 import { editorCss } from './styles';
 import { Toolbar } from './Toolbar';
@@ -32,6 +32,7 @@ function htmlOf(editor: Editor) {
 }
 
 function Page({ html, onChange, onFocusChange, onWarning }: RichTextEditorProps) {
+  const t = useT();
   const editor = useEditor({
     extensions: EXTENSIONS,
     content: html,

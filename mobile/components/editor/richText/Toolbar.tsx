@@ -1,3 +1,4 @@
+import type { Catalogue } from '@pathlamp/locales/message';
 import { type ChainedCommands, type Editor, useEditorState } from '@tiptap/react';
 import type { LucideIcon } from 'lucide-react-native';
 import Bold from 'lucide-react-native/icons/bold';
@@ -11,14 +12,13 @@ import Quote from 'lucide-react-native/icons/quote';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
-import { t } from '@/locales';
-import type { editor as wording } from '@/locales/en/editor';
+import { useT } from '@/lib/i18n';
 import { LinkBar } from './LinkBar';
 import { toggleScripture } from './scripture';
 import { Tool } from './Tool';
 
 interface Format {
-  name: keyof typeof wording.formats;
+  name: keyof Catalogue['editor']['formats'];
   icon: LucideIcon;
   toggle: (chain: ChainedCommands) => ChainedCommands;
   headingLevel?: number;
@@ -40,6 +40,7 @@ const FORMATS: Format[] = [
 ];
 
 export function Toolbar({ editor }: { editor: Editor }) {
+  const t = useT();
   const [linking, setLinking] = useState(false);
   const { active, linked, canUndo, canRedo } = useEditorState({
     editor,

@@ -1,8 +1,8 @@
-import { linkFrom } from '@pathlamp/domain/links';
+import { linkFrom } from '@pathlamp/domain/lessons/links';
 import { Mark } from '@tiptap/core';
 import { Placeholder } from '@tiptap/extensions';
 import { StarterKit } from '@tiptap/starter-kit';
-import { t } from '@/locales';
+import { t } from '@/lib/i18n';
 import { Reference } from './scripture';
 
 /** Keeps the raised verse numbers of a passage pasted from a Bible. */

@@ -1,0 +1,20 @@
+import type { Services } from '../context';
+import { compactTallies, deleteExpiredRows, pruneKnownWords } from '../queries/jobs/cleanup';
+import { sweepMedia } from '../services/media/mediaStorage';
+import { mailAbuseReports } from '../services/moderation/abuseReports';
+
+export interface Job {
+  name: string;
+  everyMinutes: number;
+  /** A long job ends early once `stopping` fires. */
+  run: (services: Services, stopping: AbortSignal) => Promise<void>;
+}
+
+/** All timed work. */
+export const JOBS: Job[] = [
+  { name: 'compact tallies', everyMinutes: 1, run: ({ db }) => compactTallies(db) },
+  { name: 'delete expired rows', everyMinutes: 60, run: ({ db, clock }) => deleteExpiredRows(db, clock()) },
+  { name: 'sweep media', everyMinutes: 60, run: sweepMedia },
+  { name: 'prune known words', everyMinutes: 24 * 60, run: ({ db }) => pruneKnownWords(db) },
+  { name: 'mail abuse reports', everyMinutes: 5, run: mailAbuseReports },
+];

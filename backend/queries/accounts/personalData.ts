@@ -1,0 +1,70 @@
+import type { Database } from '../../platform/database';
+
+// A follow-up's note is for the church's leaders alone, so no section holds one.
+const SECTIONS = {
+  linkedSignIns: `SELECT provider, subject, linked_at AS "linkedAt" FROM identities WHERE user_id = $1 ORDER BY linked_at`,
+  emailsToConfirm: 'SELECT email, expires_at AS "expiresAt" FROM email_confirmations WHERE user_id = $1',
+  devices: `
+    SELECT created_at AS "signedInAt", expires_at AS "expiresAt" FROM sessions WHERE user_id = $1 ORDER BY created_at`,
+  churches: `
+    SELECT ch.name, ch.city, ch.created_by IS NOT DISTINCT FROM $1 AS "createdByMe", m.role, m.points,
+           m.shares_contact AS "sharesContact", m.phone,
+           m.joined_at AS "joinedAt", m.left_at AS "leftAt", m.removed, m.last_activity_at AS "lastActivityAt",
+           ARRAY(SELECT day::text FROM activity_days WHERE church_id = m.church_id AND user_id = $1 ORDER BY day)
+             AS "activeDays"
+    FROM memberships m JOIN churches ch ON ch.id = m.church_id WHERE m.user_id = $1 ORDER BY m.joined_at`,
+  groups: `
+    SELECT g.name, ch.name AS church, gm.leads, gm.joined_at AS "joinedAt"
+    FROM group_members gm JOIN groups g ON g.id = gm.group_id JOIN churches ch ON ch.id = g.church_id
+    WHERE gm.user_id = $1 ORDER BY gm.joined_at`,
+  enrollments: `
+    SELECT c.title AS course, e.percent, e.started_at AS "startedAt", e.last_activity_at AS "lastActivityAt",
+           e.completed_at AS "completedAt"
+    FROM enrollments e JOIN courses c ON c.id = e.course_id WHERE e.user_id = $1 ORDER BY e.started_at`,
+  lessonProgress: `
+    SELECT c.title AS course, l.title AS lesson, p.position_sec AS "positionSec", p.scroll_ratio AS "scrollRatio",
+           p.page, spans_json(p.played) AS "playedSeconds", p.completed_at AS "completedAt"
+    FROM enrollments e JOIN courses c ON c.id = e.course_id
+    JOIN lesson_progress p ON p.enrollment_id = e.id JOIN lessons l ON l.id = p.lesson_id
+    WHERE e.user_id = $1 ORDER BY e.started_at, e.id, l.position`,
+  points: `
+    SELECT points, awarded_at AS "awardedAt",
+           coalesce((SELECT title FROM lessons WHERE id = source_id), (SELECT title FROM courses WHERE id = source_id))
+             AS "for"
+    FROM awards WHERE user_id = $1 ORDER BY awarded_at, points`,
+  attendance: `
+    SELECT l.title AS lesson, ch.name AS church, a.marked_at AS "markedAt"
+    FROM attendance a JOIN lessons l ON l.id = a.lesson_id JOIN churches ch ON ch.id = a.church_id
+    WHERE a.user_id = $1 ORDER BY a.marked_at`,
+  stepsReached: `
+    SELECT s.title, ch.name AS church, r.marked_at AS "markedAt"
+    FROM milestones_reached r JOIN milestones s ON s.id = r.milestone_id JOIN churches ch ON ch.id = s.church_id
+    WHERE r.user_id = $1 ORDER BY r.marked_at`,
+  certificates: `
+    SELECT serial, course_title AS course, holder_name AS "holderName", church_name AS church, issued_at AS "issuedAt"
+    FROM certificates WHERE user_id = $1 ORDER BY issued_at`,
+  coursesWritten: `
+    SELECT c.title, c.description, c.topic, c.visibility, c.created_at AS "createdAt",
+           ARRAY(SELECT json_build_object('title', title, 'bodyHtml', body_html, 'mediaKey', media_key)
+                 FROM lessons WHERE course_id = c.id ORDER BY position) AS lessons
+    FROM courses c WHERE c.author_id = $1 AND c.church_id IS NULL ORDER BY c.created_at`,
+  coursesWrittenForChurches: `
+    SELECT c.title, ch.name AS church, c.created_at AS "createdAt"
+    FROM courses c JOIN churches ch ON ch.id = c.church_id WHERE c.author_id = $1 ORDER BY c.created_at`,
+  uploads: `
+    SELECT key, media_type AS "mediaType", bytes, created_at AS "uploadedAt"
+    FROM media WHERE owner_id = $1 ORDER BY created_at`,
+  blockedAuthors: `
+    SELECT course_title AS "authorOf", created_at AS "blockedAt" FROM blocks WHERE user_id = $1 ORDER BY created_at`,
+  reportsMade: `
+    SELECT subject, reason, note, created_at AS "madeAt" FROM content_reports WHERE reporter_id = $1 ORDER BY id`,
+  followUpsMade: `
+    SELECT ch.name AS church, f.created_at AS "madeAt"
+    FROM follow_ups f JOIN churches ch ON ch.id = f.church_id WHERE f.leader_id = $1 ORDER BY f.created_at`,
+};
+
+export async function selectPersonalData(db: Database, userId: string) {
+  const sections: Record<string, unknown[]> = {};
+  for (const [name, sql] of Object.entries(SECTIONS)) sections[name] = await db.rows(sql, [userId]);
+  return sections;
+}

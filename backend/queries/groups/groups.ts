@@ -1,0 +1,93 @@
+import type { Group, GroupDetail } from '@pathlamp/domain/groups';
+import type { Database } from '../../platform/database';
+import { nameOf, peopleOf, type PeoplePage, selectPeople } from '../churches/people';
+import type { MemberScope } from '../tracking/trackedMembers';
+
+const groupColumns = `g.id, g.church_id AS "churchId", g.name, people.*`;
+
+const groupsWithPeople = `
+  groups g, LATERAL (
+    SELECT count(*) AS "memberCount",
+           coalesce(json_agg(json_build_object('userId', gm.user_id, 'displayName', ${nameOf('gm.user_id')})
+                             ORDER BY gm.joined_at, gm.user_id) FILTER (WHERE gm.leads), '[]') AS leaders
+    FROM group_members gm WHERE gm.group_id = g.id) people`;
+
+export function selectGroups(db: Database, { churchId, groupIds }: MemberScope) {
+  return db.rows<Group>(
+    `SELECT ${groupColumns} FROM ${groupsWithPeople}
+     WHERE g.church_id = $1 AND ($2::uuid[] IS NULL OR g.id = ANY($2)) ORDER BY fold_name(g.name), g.id`,
+    [churchId, groupIds],
+  );
+}
+
+export function selectGroup(db: Database, groupId: string) {
+  return db.maybe<GroupDetail>(
+    `SELECT ${groupColumns}, g.invite_code AS "inviteCode" FROM ${groupsWithPeople} WHERE g.id = $1`,
+    [groupId],
+  );
+}
+
+export function selectNamesake(db: Database, churchId: string, name: string, exceptId?: string) {
+  return db.maybe<{ name: string }>(
+    `SELECT name FROM groups WHERE church_id = $1 AND fold_text(name) = (SELECT fold_text($2))
+     AND id IS DISTINCT FROM $3 LIMIT 1`,
+    [churchId, name, exceptId],
+  );
+}
+
+export function insertGroup(
+  db: Database,
+  group: Pick<GroupDetail, 'churchId' | 'name' | 'inviteCode'>,
+  now: Date,
+) {
+  return db.one<{ groupId: string }>(
+    'INSERT INTO groups (church_id, name, invite_code, created_at) VALUES ($1, $2, $3, $4) RETURNING id AS "groupId"',
+    [group.churchId, group.name, group.inviteCode, now],
+  );
+}
+
+export async function updateGroupName(db: Database, groupId: string, name: string) {
+  await db.run('UPDATE groups SET name = $2 WHERE id = $1', [groupId, name]);
+}
+
+/** What was for this group alone is then for nobody, rather than for everyone. */
+export async function deleteGroup(db: Database, churchId: string, groupId: string) {
+  for (const table of ['courses', 'pathways']) {
+    await db.run(
+      `UPDATE ${table} SET group_ids = array_remove(group_ids, $2) WHERE church_id = $1 AND $2 = ANY(group_ids)`,
+      [churchId, groupId],
+    );
+  }
+  await db.run('DELETE FROM groups WHERE id = $1', [groupId]);
+}
+
+interface GroupMemberKey {
+  groupId: string;
+  userId: string;
+}
+
+export async function saveGroupMember(
+  db: Database,
+  { groupId, userId }: GroupMemberKey,
+  leads: boolean,
+  now: Date,
+) {
+  await db.run(
+    `INSERT INTO group_members (group_id, user_id, leads, joined_at) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (group_id, user_id) DO UPDATE SET leads = excluded.leads`,
+    [groupId, userId, leads, now],
+  );
+}
+
+export async function deleteGroupMember(db: Database, { groupId, userId }: GroupMemberKey) {
+  await db.run('DELETE FROM group_members WHERE group_id = $1 AND user_id = $2', [groupId, userId]);
+}
+
+export function selectCandidates(db: Database, churchId: string, groupId: string, page: PeoplePage) {
+  const outsiders = peopleOf(
+    { churchId, groupIds: null },
+    (bind) =>
+      `NOT EXISTS (SELECT FROM group_members WHERE group_id = ${bind(groupId)} AND user_id = m.user_id)`,
+  );
+  return selectPeople(db, outsiders, page);
+}

@@ -1,0 +1,19 @@
+import type { Database } from '../../platform/database';
+
+export async function deleteExpiredRows(db: Database, now: Date) {
+  for (const table of ['sessions', 'deleted_account_sessions', 'email_confirmations', 'upload_reservations'])
+    await db.run(`DELETE FROM ${table} WHERE expires_at <= $1`, [now]);
+  await db.run(`DELETE FROM idempotency_keys WHERE created_at < $1::timestamptz - interval '7 days'`, [now]);
+  await db.run(`DELETE FROM emailed_codes WHERE expires_at < $1::timestamptz - interval '1 day'`, [now]);
+  await db.run(`DELETE FROM spent_id_tokens WHERE expires_at < $1::timestamptz - interval '1 day'`, [now]);
+  await db.run('DELETE FROM rate_limits WHERE expire < $1', [now.getTime()]);
+}
+
+export async function compactTallies(db: Database) {
+  await db.run('SELECT tally_scores(), prune_score_tallies()');
+  await db.run('SELECT compact_enrollment_tallies()');
+}
+
+export async function pruneKnownWords(db: Database) {
+  await db.run('SELECT prune_known_words()');
+}

@@ -1,0 +1,60 @@
+import type { Lesson } from '@pathlamp/domain/lessons';
+import type { Database } from '../../platform/database';
+
+export const outlineColumns = `
+  l.id, l.course_id AS "courseId", l.position, l.title, l.media_key AS "mediaKey", l.media_type AS "mediaType",
+  l.media_bytes AS "mediaBytes", l.duration_sec AS "durationSec", l.length_sec AS "lengthSec", l.version`;
+
+const lessonColumns = `${outlineColumns}, l.body_html AS "bodyHtml", l.text_length AS "textLength"`;
+
+export type LessonContent = Omit<Lesson, 'id' | 'courseId' | 'position' | 'lengthSec' | 'version'>;
+
+export const contentColumns =
+  'title, body_html, text_length, media_key, media_type, media_bytes, duration_sec';
+
+function contentValues(lesson: LessonContent) {
+  const { title, bodyHtml, textLength, mediaKey, mediaType, mediaBytes, durationSec } = lesson;
+  return [title, bodyHtml, textLength, mediaKey, mediaType, mediaBytes, durationSec];
+}
+
+export function selectLesson(db: Database, lessonId: string) {
+  return db.maybe<Lesson>(`SELECT ${lessonColumns} FROM lessons l WHERE l.id = $1`, [lessonId]);
+}
+
+export function insertLesson(db: Database, courseId: string, position: number, content: LessonContent) {
+  return db.one<Lesson>(
+    `INSERT INTO lessons AS l (course_id, position, ${contentColumns})
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) RETURNING ${lessonColumns}`,
+    [courseId, position, ...contentValues(content)],
+  );
+}
+
+export function saveLesson(db: Database, lessonId: string, content: LessonContent) {
+  return db.one<Lesson>(
+    `UPDATE lessons l SET (${contentColumns}) = ($2, $3, $4, $5, $6, $7, $8), version = version + 1
+     WHERE l.id = $1 RETURNING ${lessonColumns}`,
+    [lessonId, ...contentValues(content)],
+  );
+}
+
+export async function selectLessonIds(db: Database, courseId: string) {
+  const rows = await db.rows<{ id: string }>('SELECT id FROM lessons WHERE course_id = $1', [courseId]);
+  return rows.map(({ id }) => id);
+}
+
+export async function saveLessonOrder(db: Database, lessonIds: string[]) {
+  await db.run(
+    `UPDATE lessons l SET position = wanted.position
+     FROM unnest($1::uuid[]) WITH ORDINALITY wanted (id, position)
+     WHERE l.id = wanted.id AND l.position <> wanted.position`,
+    [lessonIds],
+  );
+}
+
+export async function deleteLesson(db: Database, { id, courseId, position }: Lesson) {
+  await db.run('SELECT delete_lessons($1)', [[id]]);
+  await db.run('UPDATE lessons SET position = position - 1 WHERE course_id = $1 AND position > $2', [
+    courseId,
+    position,
+  ]);
+}

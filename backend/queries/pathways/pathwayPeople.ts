@@ -1,0 +1,76 @@
+import type { Pathway, PersonOnPathway } from '@pathlamp/domain/pathways';
+import type { Database } from '../../platform/database';
+import { nameOf, peopleOf, type PeoplePage, selectPeople } from '../churches/people';
+import type { Bind, MemberScope } from '../tracking/trackedMembers';
+
+const idsOf = (steps: Pathway['steps']) => steps.filter(({ published }) => published).map(({ id }) => id);
+
+/** Whether the member `m` is on the pathway. Nobody is on an optional one until they begin a step of it. */
+function isOn({ audience, groupIds, steps }: Pathway, bind: Bind) {
+  if (audience === 'everyone') return 'true';
+  if (audience === 'groups')
+    return `m.user_id IN (SELECT user_id FROM group_members WHERE group_id = ANY(${bind(groupIds)}))`;
+  const stepIds = bind(idsOf(steps));
+  return `(EXISTS (SELECT FROM enrollments WHERE user_id = m.user_id AND course_id = ANY(${stepIds}))
+        OR EXISTS (SELECT FROM milestones_reached WHERE user_id = m.user_id AND milestone_id = ANY(${stepIds})))`;
+}
+
+/** The first step that the member `m` has not done, or null once they have finished. `nextStep` is its twin. */
+function standsAt({ steps }: Pathway, bind: Bind) {
+  return `(
+    SELECT step FROM (SELECT unnest(${bind(idsOf(steps))}::uuid[]) AS step) steps
+    WHERE CASE WHEN step = ANY(${bind(idsOf(steps.filter(({ courseId }) => !courseId)))})
+               THEN NOT EXISTS (SELECT FROM milestones_reached WHERE milestone_id = step AND user_id = m.user_id OFFSET 0)
+               ELSE step <> ALL(m.completed_course_ids) END
+    LIMIT 1)`;
+}
+
+export function selectStandingCounts(db: Database, scope: MemberScope, pathway: Pathway) {
+  const { where, values, bind } = peopleOf(scope, (bind) => isOn(pathway, bind));
+  return db.rows<{ stepId: string | null; people: number }>(
+    `SELECT ${standsAt(pathway, bind)} AS "stepId", count(*) AS people FROM memberships m WHERE ${where} GROUP BY 1`,
+    values,
+  );
+}
+
+export function selectPeopleOnPathway(
+  db: Database,
+  scope: MemberScope,
+  { pathway, stepId, who }: { pathway: Pathway; stepId?: string; who: 'standing' | 'everyone' },
+  page: PeoplePage,
+) {
+  const people = peopleOf(scope, (bind) =>
+    who === 'everyone'
+      ? isOn(pathway, bind)
+      : `${isOn(pathway, bind)} AND ${standsAt(pathway, bind)} IS NOT DISTINCT FROM ${bind(stepId)}`,
+  );
+  const step = people.bind(stepId);
+  const tick = `milestones_reached r WHERE r.milestone_id = ${step} AND r.user_id = m.user_id`;
+  return selectPeople<PersonOnPathway>(db, people, page, [
+    `(SELECT percent FROM enrollments WHERE user_id = m.user_id AND course_id = ${step}) AS percent`,
+    `(SELECT iso(r.marked_at) FROM ${tick}) AS "markedAt"`,
+    `(SELECT ${nameOf('r.marked_by')} FROM ${tick}) AS "markedBy"`,
+  ]);
+}
+
+interface StepOfMember {
+  stepId: string;
+  userId: string;
+}
+
+export async function insertMilestoneReached(
+  db: Database,
+  { stepId, userId }: StepOfMember,
+  markedBy: string,
+  now: Date,
+) {
+  await db.run(
+    `INSERT INTO milestones_reached (milestone_id, user_id, marked_by, marked_at) VALUES ($1, $2, $3, $4)
+     ON CONFLICT DO NOTHING`,
+    [stepId, userId, markedBy, now],
+  );
+}
+
+export async function deleteMilestoneReached(db: Database, { stepId, userId }: StepOfMember) {
+  await db.run('DELETE FROM milestones_reached WHERE milestone_id = $1 AND user_id = $2', [stepId, userId]);
+}

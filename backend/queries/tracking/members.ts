@@ -1,0 +1,96 @@
+import {
+  idleCutoff,
+  type Member,
+  type MemberCourse,
+  type MemberDetail,
+  type MemberFilter,
+} from '@pathlamp/domain/tracking';
+import type { Database } from '../../platform/database';
+import { type MemberKey, memberName } from '../churches/memberships';
+import { type MemberScope, trackedMembers } from './trackedMembers';
+
+const memberColumns = `
+  m.user_id AS "userId", ${memberName} AS "displayName", m.role, m.status, m.last_activity_at AS "lastActivityAt",
+  m.joined_at AS "joinedAt", m.followed_up_at AS "followedUpAt", m.check_again_on AS "checkAgainOn", m.due`;
+
+interface Listing {
+  scope: MemberScope;
+  filter: MemberFilter;
+  now: Date;
+  limit: number;
+}
+
+type NameKey = [foldedName: string, userId: string];
+
+export function selectMembersByName(db: Database, { scope, filter, now, limit }: Listing, after?: NameKey) {
+  const { sql, values, bind } = trackedMembers(scope, filter, now);
+  return db.rows<Member & { key: NameKey }>(
+    `SELECT ${memberColumns}, json_build_array(m.folded_name, m.user_id) AS key
+     FROM (SELECT * FROM (${sql}) m
+           ${after ? `WHERE (folded_name COLLATE "C", user_id) > (${after.map(bind).join()})` : ''}
+           ORDER BY folded_name COLLATE "C", user_id LIMIT ${bind(limit)}) m
+     JOIN users u ON u.id = m.user_id ORDER BY m.folded_name COLLATE "C", m.user_id`,
+    values,
+  );
+}
+
+type NeedKey = [tier: number, waitingSinceMicros: number, userId: string];
+
+/** Those who most need a call come first. Nobody is asked to call themselves. */
+export function selectMembersByNeed(
+  db: Database,
+  { scope, filter, now, limit }: Listing,
+  viewerId: string,
+  after?: NeedKey,
+) {
+  const { sql, values, bind } = trackedMembers(scope, filter, now);
+  const [tier, micros, userId] = after?.map(bind) ?? [];
+  const viewer = bind(viewerId);
+  // OFFSET 0 has each status worked out once, however often the ranking reads it.
+  const ranked = `
+    SELECT *,
+      CASE WHEN due = 'check-again' AND user_id <> ${viewer} THEN 0
+           WHEN due = 'not-contacted' AND user_id <> ${viewer} THEN 1
+           WHEN status = 'idle' THEN 2 WHEN status = 'on-track' THEN 3 ELSE 4 END AS tier,
+      greatest(quiet_since, followed_up_at) AS waiting_since
+    FROM (${sql} OFFSET 0) m`;
+  return db.rows<Member & { key: NeedKey }>(
+    `SELECT ${memberColumns},
+            json_build_array(m.tier, (extract(epoch FROM m.waiting_since) * 1e6)::bigint, m.user_id) AS key
+     FROM (SELECT * FROM (${ranked}) m
+           ${after ? `WHERE (tier, waiting_since, user_id) > (${tier}, timestamptz 'epoch' + ${micros} * interval '1 microsecond', ${userId})` : ''}
+           ORDER BY tier, waiting_since, user_id LIMIT ${bind(limit)}) m
+     JOIN users u ON u.id = m.user_id ORDER BY m.tier, m.waiting_since, m.user_id`,
+    values,
+  );
+}
+
+export function selectMember(db: Database, scope: MemberScope, userId: string, now: Date) {
+  const { sql, values, bind } = trackedMembers(scope, {}, now);
+  return db.maybe<Omit<MemberDetail, 'courses' | 'followUps'>>(
+    `SELECT ${memberColumns},
+            (SELECT json_build_object('email', u.email, 'phone', phone) FROM memberships
+             WHERE church_id = ${bind(scope.churchId)} AND user_id = u.id AND shares_contact) AS contact
+     FROM (${sql}) m JOIN users u ON u.id = m.user_id WHERE m.user_id = ${bind(userId)}`,
+    values,
+  );
+}
+
+/** The church's courses that a member has started or is meant to: open ones, then unstarted, then finished. */
+export function selectMemberCourses(db: Database, { churchId, userId }: MemberKey, now: Date) {
+  return db.rows<MemberCourse>(
+    `SELECT c.id AS "courseId", c.title,
+            course_status(e.completed_at, coalesce(e.last_activity_at <= $3, c.id = ANY(assigned.long_ago))) AS status,
+            coalesce(e.percent, 0) AS percent, e.last_activity_at AS "lastActivityAt", e.completed_at AS "completedAt",
+            (SELECT json_build_object('position', position, 'title', title) FROM current_lesson(e.id, e.course_id)
+             WHERE e.completed_at IS NULL) AS lesson,
+            (SELECT json_build_object('serial', serial, 'issuedOn', issued_on) FROM certificates
+             WHERE enrollment_id = e.id) AS certificate
+     FROM courses c
+     LEFT JOIN enrollments e ON e.course_id = c.id AND e.user_id = $2
+     CROSS JOIN member_assignments($1, $2, $3) assigned
+     WHERE c.church_id = $1 AND (e.id IS NOT NULL OR c.id = ANY(assigned.courses))
+     ORDER BY e.completed_at DESC NULLS FIRST, e.last_activity_at DESC NULLS LAST, c.published_at, c.title, c.id`,
+    [churchId, userId, idleCutoff(now)],
+  );
+}

@@ -1,0 +1,8 @@
+import { assignmentsApi } from '@pathlamp/domain/assignments';
+import { getAssignment, saveAssignment } from '../services/assignments/assignments';
+import { route } from './route';
+
+export const assignmentRoutes = [
+  route(assignmentsApi.get, getAssignment),
+  route(assignmentsApi.save, saveAssignment),
+];

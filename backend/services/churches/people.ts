@@ -1,0 +1,24 @@
+import type { Page } from '@pathlamp/domain/endpoint';
+import type { Person } from '@pathlamp/domain/groups';
+import type { Database } from '../../platform/database';
+import { areAllIn, type PeoplePage } from '../../queries/churches/people';
+import type { MemberScope } from '../../queries/tracking/trackedMembers';
+import { notFound } from '../../refusal';
+import { pageOf, readCursor } from '../shared/paging';
+import { nameKey } from '../tracking/tracking';
+
+const PAGE_SIZE = 50;
+
+export async function pageOfPeople<Row extends Person>(
+  { query, cursor }: { query?: string; cursor?: string },
+  select: (page: PeoplePage) => Promise<{ person: Row; foldedName: string }[]>,
+): Promise<Page<Row>> {
+  const rows = await select({ query, after: readCursor(cursor, nameKey), limit: PAGE_SIZE + 1 });
+  const { items, nextCursor } = pageOf(rows, PAGE_SIZE, (row) => [row.foldedName, row.person.userId]);
+  return { items: items.map(({ person }) => person), nextCursor };
+}
+
+/** Someone outside the scope is refused just as someone who doesn't exist. */
+export async function assertMembers(db: Database, scope: MemberScope, userIds: string[]) {
+  if (!(await areAllIn(db, scope, userIds))) throw notFound('member');
+}

@@ -1,0 +1,85 @@
+import { type FollowUpInput, mayDelete } from '@pathlamp/domain/followUps';
+import { message } from '@pathlamp/locales/message';
+import type { UserCall } from '../../context';
+import type { Database } from '../../platform/database';
+import type { MemberKey } from '../../queries/churches/memberships';
+import {
+  eraseFollowUp,
+  insertFollowUps,
+  lockMembers,
+  selectFollowUps,
+} from '../../queries/followUps/followUps';
+import { forbidden, found, invalid, Refusal } from '../../refusal';
+import type { Oversight } from '../permissions/permissions';
+
+const MINUTE = 60_000;
+const DAY = 24 * 60 * MINUTE;
+
+function startOfCheckDay({ checkAgainOn, utcOffsetMin = 0 }: FollowUpInput, now: Date) {
+  if (!checkAgainOn) return null;
+  const start = Date.parse(checkAgainOn) - utcOffsetMin * MINUTE;
+  const daysAhead = (start - now.getTime()) / DAY;
+  if (daysAhead <= -1 || daysAhead > 366) throw invalid(message('followUps.errors.dayRange'));
+  return new Date(start);
+}
+
+async function lockOverseen(db: Database, oversight: Oversight, memberIds: string[]) {
+  if ((await lockMembers(db, oversight, memberIds)) < memberIds.length)
+    throw new Refusal(404, 'not_found', message('followUps.errors.notYourMember'));
+}
+
+/** Marks all of the members, or none of them if any is not the caller's to see. */
+function record(call: UserCall, input: FollowUpInput, memberIds: string[], oversight: Oversight) {
+  const followUps = {
+    churchId: oversight.churchId,
+    leaderId: call.userId,
+    memberIds,
+    note: input.note ?? '',
+    checkAgainOn: input.checkAgainOn ?? null,
+    checkAgainAt: startOfCheckDay(input, call.now),
+  };
+  return call.db.transaction(async (db) => {
+    await lockOverseen(db, oversight, memberIds);
+    return insertFollowUps(db, followUps, call.now);
+  });
+}
+
+export async function followUp(
+  call: UserCall,
+  input: FollowUpInput & { memberId: string },
+  oversight: Oversight,
+) {
+  const [recorded] = await record(call, input, [input.memberId], oversight);
+  return found(recorded, 'member');
+}
+
+export async function followUpMany(
+  call: UserCall,
+  input: FollowUpInput & { memberIds: string[] },
+  oversight: Oversight,
+) {
+  return { marked: (await record(call, input, [...new Set(input.memberIds)], oversight)).length };
+}
+
+/** Nobody reads the follow-ups that are about themselves. */
+export async function readFollowUps({ db, userId }: UserCall, member: MemberKey) {
+  return member.userId === userId ? [] : selectFollowUps(db, member);
+}
+
+export function deleteFollowUp(
+  call: UserCall,
+  { followUpId, ...member }: MemberKey & { followUpId: string },
+  oversight: Oversight,
+) {
+  return call.db.transaction(async (db) => {
+    await lockOverseen(db, oversight, [member.userId]);
+    const history = await readFollowUps({ ...call, db }, member);
+    const mistaken = found(
+      history.find(({ id }) => id === followUpId),
+      'followUp',
+    );
+    if (!mayDelete(mistaken, { userId: call.userId, role: oversight.role }))
+      throw forbidden(message('followUps.errors.mayNotDelete'));
+    await eraseFollowUp(db, mistaken);
+  });
+}

@@ -1,6 +1,0 @@
-import type { UserCall } from '../context';
-import { selectHome } from '../queries/home';
-
-export function getHome({ db, userId }: UserCall, { churchId }: { churchId?: string }) {
-  return selectHome(db, userId, churchId);
-}

@@ -1,0 +1,58 @@
+import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
+import type { Pathway, pathwaysApi } from '@pathlamp/domain/pathways';
+import { message } from '@pathlamp/locales/message';
+import type { UserCall } from '../../context';
+import {
+  deleteMilestoneReached,
+  insertMilestoneReached,
+  selectPeopleOnPathway,
+  selectStandingCounts,
+} from '../../queries/pathways/pathwayPeople';
+import { found, invalid } from '../../refusal';
+import { assertMembers, pageOfPeople } from '../churches/people';
+import type { Oversight } from '../permissions/permissions';
+import { getPathway } from './pathways';
+
+function stepOf({ steps }: Pathway, stepId: string) {
+  return found(
+    steps.find(({ id }) => id === stepId),
+    'step',
+  );
+}
+
+export async function getOverview(
+  call: UserCall,
+  { pathwayId }: { pathwayId: string },
+  oversight: Oversight,
+) {
+  const pathway = await getPathway(call, pathwayId);
+  const counts = await selectStandingCounts(call.db, oversight, pathway);
+  const standingAt = (id: string | null) => counts.find(({ stepId }) => stepId === id)?.people ?? 0;
+  const steps = pathway.steps.map((step) => ({ ...step, standing: standingAt(step.id) }));
+  return { ...pathway, steps, finished: standingAt(null) };
+}
+
+export async function listPeople(
+  call: UserCall,
+  input: ParsedInputOf<typeof pathwaysApi.people>,
+  oversight: Oversight,
+) {
+  const pathway = await getPathway(call, input.pathwayId);
+  if (input.stepId) stepOf(pathway, input.stepId);
+  return pageOfPeople(input, (page) =>
+    selectPeopleOnPathway(call.db, oversight, { ...input, pathway }, page),
+  );
+}
+
+export async function tickStep(
+  call: UserCall,
+  input: ParsedInputOf<typeof pathwaysApi.tick>,
+  oversight: Oversight,
+) {
+  const step = stepOf(await getPathway(call, input.pathwayId), input.stepId);
+  if (step.courseId) throw invalid(message('pathways.errors.courseStep'));
+  await assertMembers(call.db, oversight, [input.userId]);
+  await (input.done
+    ? insertMilestoneReached(call.db, input, call.userId, call.now)
+    : deleteMilestoneReached(call.db, input));
+}

@@ -1,0 +1,160 @@
+import { leads, type Role } from '@pathlamp/domain/churches';
+import type { Access } from '@pathlamp/domain/endpoint';
+import { message, type Message, type Thing } from '@pathlamp/locales/message';
+import type { UserCall } from '../../context';
+import {
+  type ChurchAccess,
+  type CourseAccess,
+  isChurchGroup,
+  ownsMedia,
+  selectChurchAccess,
+  selectCourseAccess,
+  selectLessonAccess,
+  selectMediaAccess,
+  selectOwnChurchOf,
+} from '../../queries/permissions/access';
+import { forbidden, found, invalid, notFound } from '../../refusal';
+
+export function mayEdit(course: CourseAccess) {
+  return course.churchId ? leads(course.role) : course.isAuthor;
+}
+
+/** An enrollment outlasts any change of visibility, but not leaving the church of a course that isn't public. */
+function isLearner(course: CourseAccess) {
+  return course.enrolled && !course.shutOut;
+}
+
+function mayRead(course: CourseAccess) {
+  return isLearner(course) || mayEdit(course);
+}
+
+function mayView(course: CourseAccess) {
+  return (
+    course.visibility === 'public' ||
+    (course.visibility === 'church' && course.role !== null) ||
+    mayRead(course)
+  );
+}
+
+const ENROLL_FIRST = message('permissions.errors.enrollFirst');
+const EDITORS_ONLY = message('permissions.errors.editorsOnly');
+const LEADERS_ONLY = message('permissions.errors.leadersOnly');
+const ADMINS_ONLY = message('permissions.errors.adminsOnly');
+
+/** Someone who may not even see a course is told that it doesn't exist. */
+function admit(course: CourseAccess | undefined, thing: Thing, allows: typeof mayView, refusal: Message) {
+  if (!course || !mayView(course)) throw notFound(thing);
+  if (!allows(course)) throw forbidden(refusal);
+  return course;
+}
+
+function onCourse(allows: typeof mayView, refusal = EDITORS_ONLY) {
+  return async ({ db, userId }: UserCall, { courseId }: { courseId: string }) =>
+    admit(await selectCourseAccess(db, userId, courseId), 'course', allows, refusal);
+}
+
+function onLesson(allows: typeof mayView, refusal = EDITORS_ONLY) {
+  return async ({ db, userId }: UserCall, { lessonId }: { lessonId: string }) =>
+    admit(await selectLessonAccess(db, userId, lessonId), 'lesson', allows, refusal);
+}
+
+/** Without a `churchId`, the one church where the caller qualifies is meant. */
+function inChurch(allows: (standing: ChurchAccess) => boolean, refusal = LEADERS_ONLY) {
+  return async ({ db, userId }: UserCall, { churchId }: { churchId?: string }) => {
+    const standings = await selectChurchAccess(db, userId, churchId);
+    if (standings.length === 0) throw notFound('church');
+    const [standing, another] = standings.filter(allows);
+    if (!standing) throw forbidden(refusal);
+    if (another) throw invalid(message('permissions.errors.whichChurch'));
+    return standing;
+  };
+}
+
+const churchMember = inChurch(() => true);
+const churchLeader = inChurch(({ role }) => leads(role));
+const churchAdmin = inChurch(({ role }) => role === 'admin', ADMINS_ONLY);
+const anyLeader = inChurch(({ role, ledGroupIds }) => leads(role) || ledGroupIds.length > 0);
+
+/** The people whom a caller may track: the whole church when `groupIds` is null, else those groups' members. */
+export interface Oversight {
+  churchId: string;
+  role: Role;
+  groupIds: string[] | null;
+}
+
+async function overseer(call: UserCall, input: { churchId?: string; groupId?: string }): Promise<Oversight> {
+  const { churchId, role, ledGroupIds } = await anyLeader(call, input);
+  if (!input.groupId) return { churchId, role, groupIds: leads(role) ? null : ledGroupIds };
+  const allowed = leads(role)
+    ? await isChurchGroup(call.db, churchId, input.groupId)
+    : ledGroupIds.includes(input.groupId);
+  if (!allowed) throw notFound('group');
+  return { churchId, role, groupIds: [input.groupId] };
+}
+
+async function groupManager(call: UserCall, { groupId }: { groupId: string }) {
+  return churchLeader(call, found(await selectOwnChurchOf(call.db, call.userId, 'groups', groupId), 'group'));
+}
+
+async function churchOfPathway({ db, userId }: UserCall, { pathwayId }: { pathwayId: string }) {
+  return found(await selectOwnChurchOf(db, userId, 'pathways', pathwayId), 'pathway');
+}
+
+async function lessonOverseer(call: UserCall, input: { lessonId: string }) {
+  const { churchId, courseId, role } = await onLesson(mayView)(call, input);
+  if (!churchId || !role) throw forbidden(message('attendance.errors.otherChurch'));
+  return { ...(await overseer(call, { churchId })), courseId };
+}
+
+async function mediaViewer({ db, userId }: UserCall, { key }: { key: string }) {
+  const uses = await selectMediaAccess(db, userId, key);
+  const admitted = uses.some((course) => (course.asCover ? mayView(course) : mayRead(course)));
+  if (!admitted && !(await ownsMedia(db, userId, key))) throw notFound('file');
+}
+
+/**
+ * An editor may attach their own uploads, and the files of the same church's courses or, outside a church, of their
+ * own. A church's file in any other course would stay theirs after they had left.
+ */
+export async function assertMayAttach({ db, userId }: UserCall, key: string, churchId: string | null) {
+  if (await ownsMedia(db, userId, key)) return;
+  const uses = await selectMediaAccess(db, userId, key);
+  if (!uses.some((course) => course.churchId === churchId && mayEdit(course))) throw notFound('file');
+}
+
+const open = () => Promise.resolve();
+
+const RULES = {
+  anyone: open,
+  signedIn: open,
+  churchMember,
+  overseer,
+  churchLeader,
+  churchAdmin,
+  selfOrChurchAdmin: (call: UserCall, input: { churchId: string; userId: string }) =>
+    (input.userId === call.userId ? churchMember : churchAdmin)(call, input),
+  boardViewer: async (call: UserCall, input: { scope: string; churchId?: string }) =>
+    input.scope === 'church' ? churchMember(call, input) : undefined,
+  groupManager,
+  pathwayOverseer: async (call: UserCall, input: { pathwayId: string; groupId?: string }) =>
+    overseer(call, { ...input, ...(await churchOfPathway(call, input)) }),
+  pathwayEditor: async (call: UserCall, input: { pathwayId: string }) =>
+    churchLeader(call, await churchOfPathway(call, input)),
+  courseCreator: async (call: UserCall, { churchId }: { churchId?: string | null }) => {
+    if (churchId) await churchLeader(call, { churchId });
+  },
+  courseViewer: onCourse(mayView),
+  courseEditor: onCourse(mayEdit),
+  lessonReader: onLesson(mayRead, ENROLL_FIRST),
+  lessonLearner: onLesson(isLearner, ENROLL_FIRST),
+  lessonEditor: onLesson(mayEdit),
+  lessonOverseer,
+  mediaViewer,
+} satisfies Record<Access, (call: UserCall, input: never) => Promise<unknown>>;
+
+/** What a rule learned while admitting the caller, handed on so that no service looks it up again. */
+export type GrantOf<Who extends Access> = Awaited<ReturnType<(typeof RULES)[Who]>>;
+
+export function authorize(call: UserCall, access: Access, input: unknown): Promise<unknown> {
+  return RULES[access](call, input as never);
+}

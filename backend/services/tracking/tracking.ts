@@ -1,0 +1,82 @@
+import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
+import { id } from '@pathlamp/domain/fields';
+import type { MemberFilter, trackingApi } from '@pathlamp/domain/tracking';
+import * as z from 'zod';
+import type { UserCall } from '../../context';
+import {
+  countYetToStart,
+  selectCourseCounts,
+  selectLessonStops,
+  selectMemberCounts,
+  selectWeeklyActivity,
+} from '../../queries/tracking/counts';
+import {
+  selectMember,
+  selectMemberCourses,
+  selectMembersByName,
+  selectMembersByNeed,
+} from '../../queries/tracking/members';
+import { found } from '../../refusal';
+import { readFollowUps } from '../followUps/followUps';
+import type { Oversight } from '../permissions/permissions';
+import { pageOf, readCursor } from '../shared/paging';
+
+const PAGE_SIZE = 30;
+const CHART_WEEKS = 12;
+
+const needKey = z.tuple([z.int32(), z.int(), id]);
+export const nameKey = z.tuple([z.string().refine((name) => !name.includes('\0')), id]);
+
+export async function getDashboard({ db, now }: UserCall, _input: unknown, oversight: Oversight) {
+  const [counts, courses] = await Promise.all([
+    selectMemberCounts(db, oversight, {}, now),
+    selectCourseCounts(db, oversight, now),
+  ]);
+  return { ...counts, courses };
+}
+
+export async function getActivity({ db, now }: UserCall, _input: unknown, oversight: Oversight) {
+  return { weeks: await selectWeeklyActivity(db, oversight, now, CHART_WEEKS) };
+}
+
+export function countMembers({ db, now }: UserCall, filter: MemberFilter, oversight: Oversight) {
+  return selectMemberCounts(db, oversight, filter, now);
+}
+
+export async function listMembers(
+  { db, now, userId }: UserCall,
+  { order, cursor, ...filter }: ParsedInputOf<typeof trackingApi.members>,
+  scope: Oversight,
+) {
+  const listing = { scope, filter, now, limit: PAGE_SIZE + 1 };
+  const rows = await (order === 'name'
+    ? selectMembersByName(db, listing, readCursor(cursor, nameKey))
+    : selectMembersByNeed(db, listing, userId, readCursor(cursor, needKey)));
+  const keyed = rows.map(({ key, ...member }) => ({ key, member }));
+  const { items, nextCursor } = pageOf(keyed, PAGE_SIZE, ({ key }) => key);
+  return { items: items.map(({ member }) => member), nextCursor };
+}
+
+export async function getMember(call: UserCall, { userId }: { userId: string }, oversight: Oversight) {
+  const { db, now } = call;
+  const member = found(await selectMember(db, oversight, userId, now), 'member');
+  const key = { churchId: oversight.churchId, userId };
+  const [courses, followUps] = await Promise.all([
+    selectMemberCourses(db, key, now),
+    readFollowUps(call, key),
+  ]);
+  return { ...member, courses, followUps };
+}
+
+export async function getCourseInsight(
+  { db, now }: UserCall,
+  { courseId }: { courseId: string },
+  oversight: Oversight,
+) {
+  const [[course], notStarted, lessons] = await Promise.all([
+    selectCourseCounts(db, oversight, now, courseId),
+    countYetToStart(db, oversight, courseId),
+    selectLessonStops(db, oversight, courseId, now),
+  ]);
+  return { ...found(course, 'course'), notStarted, lessons };
+}

@@ -1,0 +1,23 @@
+export const assignments = {
+  title: 'Who it’s for',
+  everyone: 'Everyone',
+  everyoneHelp: 'On every member’s Home.',
+  groups: 'Chosen groups',
+  groupsHelp: 'Only their members are asked to take it.',
+  optional: 'Optional',
+  optionalHelp: 'Offered to all. Nobody is idle for skipping it.',
+  pathways: 'Those on its pathway',
+  nobody: 'Nobody, since its groups were deleted',
+  dueDate: 'Due date',
+  noDueDate: 'No due date',
+  pathwayDue: '“{{title}}” is due {{day}}',
+  save: 'Save assignment',
+  saved: 'Assignment saved',
+  optionalCourses: 'Optional courses',
+  errors: {
+    noGroups: 'Choose at least one group.',
+    noChurch: 'Only a church’s courses can be assigned.',
+    audience: 'Choose everyone, groups or optional.',
+    dueOn: 'Choose a due date between the years 2000 and 2099.',
+  },
+} as const;

@@ -1,0 +1,18 @@
+export const notFound = {
+  group: 'Group not found',
+  course: 'Course not found',
+  lesson: 'Lesson not found',
+  account: 'Account not found',
+  certificate: 'Certificate not found',
+  code: 'Code not found',
+  member: 'Member not found',
+  removedMember: 'Removed member not found',
+  church: 'Church not found',
+  enrollment: 'Enrollment not found',
+  followUp: 'Follow-up not found',
+  file: 'File not found',
+  openReport: 'Open report not found',
+  step: 'Step not found',
+  pathway: 'Pathway not found',
+  address: 'Address not found',
+} as const;

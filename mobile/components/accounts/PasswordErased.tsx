@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useT } from '@/lib/i18n';
+import { useSessionStore } from '@/stores/session';
+
+function dismiss() {
+  useSessionStore.setState(({ session }) => ({
+    session: session && { ...session, passwordErased: undefined },
+  }));
+}
+
+function setPassword() {
+  dismiss();
+  router.navigate('/account/password');
+}
+
+/** Says, once, that proving an address erased the account's password. */
+export function PasswordErased() {
+  const t = useT();
+  const erased = useSessionStore(({ session }) => session?.passwordErased === true);
+  return (
+    <Sheet open={erased} title={t('accounts.password.erased')} onClose={dismiss}>
+      <Text tone="soft">{t('accounts.password.erasedHelp')}</Text>
+      <View className="gap-2">
+        <Button label={t('accounts.password.set')} onPress={setPassword} />
+        <Button label={t('common.notNow')} look="plain" onPress={dismiss} />
+      </View>
+    </Sheet>
+  );
+}

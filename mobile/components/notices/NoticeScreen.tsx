@@ -1,0 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Membership } from '@pathlamp/domain/churches';
+import { characterCount } from '@pathlamp/domain/fields';
+import { MAX_NOTICE_LENGTH, noticeFields } from '@pathlamp/domain/notices';
+import { DraftLoader } from '@/components/editor/DraftLoader';
+import { SaveBar } from '@/components/editor/SaveBar';
+import { LeadersOnly } from '@/components/tracking/LeadersOnly';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ErrorNotice, Notice, OfflineNotice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { FormField } from '@/components/ui/TextField';
+import { useDraftForm } from '@/hooks/editor/useDraftForm';
+import { draftNames, type StoredDraft } from '@/hooks/editor/useDrafts';
+import { useHome } from '@/hooks/home/useHome';
+import { usePostNotice, useRemoveNotice } from '@/hooks/notices/useNotices';
+import { t, useT } from '@/lib/i18n';
+import { goBack } from '@/lib/navigation';
+import { toast } from '@/lib/toast';
+
+type NoticeValues = { text: string };
+
+const thenLeave = (outcome: 'posted' | 'removed') => ({
+  onSuccess() {
+    toast(t(`notices.${outcome}`));
+    goBack('/lead');
+  },
+});
+
+function NoticeForm({
+  church: { churchId, churchName },
+  stored,
+}: {
+  church: Membership;
+  stored: StoredDraft<NoticeValues>;
+}) {
+  const t = useT();
+  const notice = useHome(churchId).data?.notice;
+  const draft = useDraftForm({
+    resolver: zodResolver(noticeFields),
+    saved: { values: { text: notice?.text ?? '' }, version: notice ? Date.parse(notice.postedAt) : 0 },
+    stored,
+  });
+  const [post, remove] = [usePostNotice(draft.markSaved), useRemoveNotice(draft.discard)];
+  const submit = draft.form.handleSubmit(({ text }) => post.mutate({ churchId, text }, thenLeave('posted')));
+
+  return (
+    <Screen
+      title={t('notices.title')}
+      parent="/lead"
+      footer={
+        <SaveBar draft={draft} saving={post} isNew={!notice} label={t('notices.post')} onSave={submit} />
+      }
+    >
+      <OfflineNotice message={t('editor.draft.offline')} />
+      <Text tone="soft">{t('notices.help', { church: churchName })}</Text>
+      {notice && draft.base.version !== draft.saved.version && (
+        <Notice tone="idle" title={t('notices.overtaken')} message={notice.text} />
+      )}
+      <Card className="p-4">
+        <FormField
+          control={draft.form.control}
+          name="text"
+          label={t('notices.label')}
+          hint={t('notices.counter', {
+            length: characterCount(draft.values.text),
+            max: MAX_NOTICE_LENGTH,
+          })}
+          multiline
+          className="!min-h-48"
+        />
+      </Card>
+      <ErrorNotice error={remove.error} />
+      {notice && (
+        <Button
+          label={t('notices.remove')}
+          look="danger"
+          busy={remove.isPending}
+          onPress={() => remove.mutate({ churchId }, thenLeave('removed'))}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function NoticeEditor({ church }: { church: Membership }) {
+  const t = useT();
+  return (
+    <DraftLoader<NoticeValues> name={draftNames.notice(church.churchId)} title={t('notices.title')}>
+      {(stored) => <NoticeForm church={church} stored={stored} />}
+    </DraftLoader>
+  );
+}
+
+export function NoticeScreen() {
+  return <LeadersOnly screen={NoticeEditor} />;
+}

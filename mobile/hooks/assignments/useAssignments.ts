@@ -1,0 +1,7 @@
+import { assignmentsApi } from '@pathlamp/domain/assignments';
+import { useRead } from '@/hooks/client/useRequests';
+import { readsShowing } from '@/services/client/readsShowing';
+import { useWrite } from '../client/useRequests';
+
+export const useAssignment = (courseId: string) => useRead(assignmentsApi.get, { courseId });
+export const useSaveAssignment = () => useWrite(assignmentsApi.save, { refreshes: readsShowing.assignments });

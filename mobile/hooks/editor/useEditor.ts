@@ -1,0 +1,128 @@
+import { type CourseDetail, coursesApi } from '@pathlamp/domain/courses';
+import { editorApi } from '@pathlamp/domain/editor';
+import type { InputOf } from '@pathlamp/domain/endpoint';
+import { type Lesson, lessonsApi } from '@pathlamp/domain/lessons';
+import { mediaApi } from '@pathlamp/domain/media';
+import { NO_PROGRESS } from '@pathlamp/domain/progress';
+import { useMutation } from '@tanstack/react-query';
+import { usePages, useRead, useWrite } from '@/hooks/client/useRequests';
+import { useClient } from '@/hooks/client/useServices';
+import { keyOf, type Reads, refresh } from '@/services/client/queries';
+import { readsShowing } from '@/services/client/readsShowing';
+import { draftNames, useForgetDrafts } from './useDrafts';
+
+export const useEditableCourses = (filter: InputOf<typeof editorApi.courses>) =>
+  usePages(editorApi.courses, filter);
+
+export const useStorageUse = () => useRead(mediaApi.storage, {});
+
+export const useLessonImpact = (lessonId: string) =>
+  useRead(editorApi.lessonImpact, { lessonId }, { staleTime: 0 });
+
+export function useLessonToEdit(lessonId: string) {
+  return useRead(lessonsApi.get, { lessonId }, { staleTime: 0 });
+}
+
+/** Shows an edit at once. */
+function useApplyEdit() {
+  const { queryClient } = useClient();
+  const keyFor = (courseId: string) => keyOf(coursesApi.get, { courseId });
+  return {
+    show: (courseId: string, change: (course: CourseDetail) => Partial<CourseDetail>) => {
+      void queryClient.cancelQueries({ queryKey: keyFor(courseId) });
+      queryClient.setQueryData(keyFor(courseId), (course) => course && { ...course, ...change(course) });
+    },
+    outdate: (reads: Reads[]) => void refresh(queryClient, reads),
+  };
+}
+
+export function useCreateCourse(onSaved: () => void) {
+  return useWrite(coursesApi.create, { refreshes: readsShowing.courseLists, onSuccess: () => onSaved() });
+}
+
+export function useUpdateCourse(onSaved: () => void) {
+  const { show, outdate } = useApplyEdit();
+  return useWrite(coursesApi.update, {
+    onSuccess(course) {
+      onSaved();
+      show(course.id, () => course);
+      outdate(readsShowing.course(course.id));
+    },
+  });
+}
+
+export function useRemoveCourse(courseId: string) {
+  const forgetDrafts = useForgetDrafts(draftNames.course(courseId));
+  return useWrite(coursesApi.remove, {
+    refreshes: readsShowing.course(courseId),
+    refetchType: 'none',
+    async onSuccess({ learnerCount }) {
+      if (learnerCount === 0) await forgetDrafts();
+    },
+  });
+}
+
+export function useSaveLesson(onSaved: () => void) {
+  const { queryClient } = useClient();
+  const { show, outdate } = useApplyEdit();
+
+  function onSuccess(lesson: Lesson) {
+    const { bodyHtml, textLength, ...outline } = lesson;
+    onSaved();
+    queryClient.setQueryData(keyOf(lessonsApi.get, { lessonId: lesson.id }), lesson);
+    show(lesson.courseId, ({ lessons }) => ({
+      lessons: lessons.some(({ id }) => id === lesson.id)
+        ? lessons.map((listed) => (listed.id === lesson.id ? { ...listed, ...outline } : listed))
+        : [...lessons, { ...NO_PROGRESS, ...outline }],
+    }));
+    outdate(readsShowing.lessons(lesson.courseId));
+  }
+
+  return {
+    create: useWrite(lessonsApi.create, { onSuccess }),
+    update: useWrite(lessonsApi.update, { onSuccess }),
+  };
+}
+
+export function useRemoveLesson({ id, courseId }: Pick<Lesson, 'id' | 'courseId'>, onRemoved: () => void) {
+  const { show, outdate } = useApplyEdit();
+  const forgetDrafts = useForgetDrafts(draftNames.lesson(courseId, id));
+  return useWrite(lessonsApi.remove, {
+    async onSuccess() {
+      onRemoved();
+      show(courseId, ({ lessons }) => ({ lessons: lessons.filter((lesson) => lesson.id !== id) }));
+      await forgetDrafts();
+      outdate(readsShowing.lessons(courseId));
+    },
+  });
+}
+
+/** Moves show at once and are sent one after another. A refused one is undone. */
+export function useMoveLesson({ id: courseId, lessons }: CourseDetail, onError: (error: unknown) => void) {
+  const client = useClient();
+  const { show, outdate } = useApplyEdit();
+  const mutationKey = [lessonsApi.reorder.path];
+  const { mutate } = useMutation({
+    mutationKey,
+    scope: { id: courseId },
+    mutationFn: (order: typeof lessons) =>
+      client.call(lessonsApi.reorder, { courseId, lessonIds: order.map(({ id }) => id) }),
+    onMutate(order) {
+      show(courseId, () => ({ lessons: order.map((lesson, index) => ({ ...lesson, position: index + 1 })) }));
+      return { lessons };
+    },
+    onError(error, _order, before) {
+      show(courseId, () => ({ ...before }));
+      onError(error);
+    },
+    onSettled() {
+      if (client.queryClient.isMutating({ mutationKey }) === 1) outdate(readsShowing.lessons(courseId));
+    },
+  });
+
+  return (from: number, to: number) => {
+    const order = [...lessons];
+    order.splice(to, 0, ...order.splice(from, 1));
+    mutate(order);
+  };
+}

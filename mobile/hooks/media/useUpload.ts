@@ -1,0 +1,89 @@
+import {
+  hasRoom,
+  mediaApi,
+  type MediaKind,
+  problemWithFile,
+  storageFullMessage,
+  type UploadedMedia,
+} from '@pathlamp/domain/media';
+import { translate } from '@pathlamp/locales/message';
+import { useEffect, useRef, useState } from 'react';
+import { useClient, useServices } from '@/hooks/client/useServices';
+import { t } from '@/lib/i18n';
+import { Refused } from '@/services/api/errors';
+import { pickDocument, type PickedFile } from '@/services/media/pickDocument';
+import { pickFromLibrary } from '@/services/media/pickFromLibrary';
+
+/** A file on the server. Only the device that sent it knows its name. */
+export type Attachment = UploadedMedia & { name?: string };
+
+type UploadState =
+  | { phase: 'idle' }
+  | { phase: 'picking' }
+  | { phase: 'denied'; kind: MediaKind }
+  | { phase: 'sending'; file: PickedFile; sentBytes: number }
+  | { phase: 'failed'; file?: PickedFile; error: unknown };
+
+const IDLE = { phase: 'idle' } as const;
+
+function pickByKind(kind: MediaKind) {
+  return kind === 'image' || kind === 'video' ? pickFromLibrary(kind) : pickDocument(kind);
+}
+
+/** Picks one file at a time and sends it. Starting another, or leaving the screen, stops the one under way. */
+export function useUpload(onUploaded: (attachment: Attachment) => void) {
+  const { media } = useServices();
+  const client = useClient();
+  const [state, setState] = useState<UploadState>(IDLE);
+  const running = useRef<AbortController>(undefined);
+  useEffect(() => () => running.current?.abort(), []);
+
+  function begin(first: UploadState) {
+    running.current?.abort();
+    running.current = new AbortController();
+    const { signal } = running.current;
+    setState(first);
+    return { signal, report: (next: UploadState) => void (signal.aborted || setState(next)) };
+  }
+
+  async function send(file: PickedFile) {
+    const { signal, report } = begin({ phase: 'sending', file, sentBytes: 0 });
+    const onProgress = (sentBytes: number) => report({ phase: 'sending', file, sentBytes });
+    try {
+      const problem = problemWithFile(file);
+      if (problem) throw new Refused(400, 'invalid', translate(t, problem));
+      const storage = await client.call(mediaApi.storage, {});
+      if (!hasRoom(storage, file.bytes))
+        throw new Refused(413, 'storage_full', translate(t, storageFullMessage(storage)));
+      const uploaded = await client.withToken((token) => media.upload(file, token, { signal, onProgress }));
+      if (!signal.aborted) onUploaded({ ...uploaded, name: file.name });
+      report(IDLE);
+    } catch (error) {
+      report({ phase: 'failed', file, error });
+    }
+  }
+
+  async function choose(kind: MediaKind, picker: typeof pickByKind) {
+    const { signal, report } = begin({ phase: 'picking' });
+    try {
+      const picked = await picker(kind);
+      if (picked === 'denied') report({ phase: 'denied', kind });
+      else if (picked && !signal.aborted) void send(picked);
+      else report(IDLE);
+    } catch (error) {
+      report({ phase: 'failed', error });
+    }
+  }
+
+  return {
+    state,
+    busy: state.phase === 'picking' || state.phase === 'sending',
+    /** Resolves when the picker has closed. */
+    pick: (kind: MediaKind) => choose(kind, pickByKind),
+    pickFromFiles: (kind: MediaKind) => choose(kind, pickDocument),
+    send,
+    cancel: () => void begin(IDLE),
+  };
+}
+
+export type Upload = ReturnType<typeof useUpload>;

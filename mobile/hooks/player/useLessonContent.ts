@@ -1,0 +1,40 @@
+import type { LessonOutline } from '@pathlamp/domain/lessons';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useClient } from '@/hooks/client/useServices';
+import type { StoredFile } from '@/services/device/deviceFiles';
+
+/** Loaded once for each visit: what is open must not change under the learner. */
+export const FOR_THE_VISIT = { staleTime: 'static', gcTime: 0 } as const;
+
+export function useLessonText({ id, version }: LessonOutline) {
+  const { texts } = useClient().library;
+  return useQuery({
+    queryKey: ['lesson-text', id, version],
+    queryFn: () => texts.read({ id, version }),
+    placeholderData: (olderVersion) => olderVersion,
+    ...FOR_THE_VISIT,
+  });
+}
+
+/** The address of a file's copy on the device, or null when it has to be streamed. */
+export function useHeldFile({ name }: StoredFile) {
+  const { media, files } = useClient().library;
+  return useQuery({
+    queryKey: ['held-file', name],
+    queryFn: () => (media.has(name) ? files.addressOf(name) : null),
+    ...FOR_THE_VISIT,
+  });
+}
+
+/** Brings a file onto the device if need be, and gives its address there. */
+export function useKeptFile(file: StoredFile) {
+  const { media, files } = useClient().library;
+  const [arrived, setArrived] = useState(0);
+  const query = useQuery({
+    queryKey: ['kept-file', file.name],
+    queryFn: () => media.keep(file, { onProgress: setArrived }).then(() => files.addressOf(file.name)),
+    ...FOR_THE_VISIT,
+  });
+  return { ...query, percent: (arrived / file.bytes) * 100 };
+}

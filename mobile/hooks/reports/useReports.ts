@@ -1,0 +1,58 @@
+import { locate } from '@pathlamp/domain/endpoint';
+import { reportsApi } from '@pathlamp/domain/reports';
+import { type MemberFilter, trackingApi } from '@pathlamp/domain/tracking';
+import axios from 'axios';
+import { churchReportFile } from '@/documents/churchReport';
+import { memberReportFile } from '@/documents/memberReport';
+import { type PeriodName, periodOf } from '@/documents/periods';
+import { useMembership } from '@/hooks/accounts/useMe';
+import { useClient } from '@/hooks/client/useServices';
+import type { DescribeFile } from '@/hooks/exports/useExport';
+import { isoDay } from '@/lib/format';
+import { t } from '@/lib/i18n';
+
+export function isFiltering(filter: MemberFilter) {
+  return Object.values(filter).some(Boolean);
+}
+
+/** So that a file of some members isn't taken for the whole church. */
+function filterName(filter: MemberFilter) {
+  const { status, ...others } = filter;
+  if (isFiltering(others)) return t('reports.csv.filteredName');
+  return status && t(`tracking.statuses.${status}`);
+}
+
+/** The files that a church's leaders can export. Each is read afresh, and none stays in the app's own cache. */
+export function useReports(churchId: string) {
+  const { call } = useClient();
+  const churchName = useMembership(churchId)?.churchName ?? '';
+
+  function membersCsv(filter: MemberFilter): DescribeFile {
+    const { url, fields } = locate(reportsApi.membersCsv, { ...filter, churchId });
+    return ({ origin }) => ({
+      name: [t('reports.csv.name'), filterName(filter), churchName, isoDay(new Date())],
+      format: 'csv',
+      url: axios.getUri({ baseURL: `${origin}/api`, url, params: fields }),
+    });
+  }
+
+  function churchReport(periodName: PeriodName, groupId: string | undefined): DescribeFile {
+    return async (stationery) => {
+      const period = periodOf(periodName, new Date());
+      return churchReportFile(
+        await call(reportsApi.church, { churchId, groupId, ...period }),
+        period,
+        stationery,
+      );
+    };
+  }
+
+  function memberReport(userId: string): DescribeFile {
+    return async (stationery) => {
+      const member = await call(trackingApi.member, { churchId, userId });
+      return memberReportFile({ member, churchName, preparedAt: new Date().toISOString() }, stationery);
+    };
+  }
+
+  return { membersCsv, churchReport, memberReport };
+}

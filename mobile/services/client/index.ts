@@ -1,0 +1,77 @@
+import { usersApi } from '@pathlamp/domain/accounts/user';
+import type { Api } from '@/services/api/httpApi';
+import type { DeviceFiles } from '@/services/device/deviceFiles';
+import type { KeyValueStore } from '@/services/device/keyValueStore';
+import type { Media } from '@/services/media/media';
+import { watchClosedCourses } from '@/services/offline/closedCourses';
+import { openLibrary } from '@/services/offline/library';
+import { createSync } from '@/services/sync/sync';
+import { upgradeCachedRead, upgrading, withOldQueue } from '../device/upgrades';
+import { createProgressWrites } from '../progress/progressWrites';
+import { openWriteQueue } from '../sync/queue';
+import { createCaller, type SessionLink } from './caller';
+import { createQueryClient, refresh } from './queries';
+import { type CachedRead, openReadCache } from './readCache';
+
+interface ClientParts {
+  userId: string;
+  api: Api;
+  media: Media;
+  session: SessionLink;
+  storage: <Value>(name: string) => KeyValueStore<Value>;
+  files: DeviceFiles;
+  clearExports: () => unknown;
+  clock: () => Date;
+}
+
+/** All that belongs to one signed-in person on this device: their calls, copies and unsent writes. */
+export async function openUserClient({
+  userId,
+  api,
+  media,
+  session,
+  storage,
+  files,
+  clearExports,
+  clock,
+}: ClientParts) {
+  const caller = createCaller(api, session);
+  const queryClient = createQueryClient();
+  const library = await openLibrary(caller, media, files, storage('downloads'));
+  const cache = await openReadCache(queryClient, upgrading(storage<CachedRead>('reads'), upgradeCachedRead));
+  const stopWatching = watchClosedCourses(queryClient, library.forgetCourse);
+
+  // Unsent writes outrank every copy: on a full device, the copies go so that they can be stored.
+  const queue = await openWriteQueue(withOldQueue(storage('writes'), storage('queue')), [
+    cache.clear,
+    () => library.media.trimPlayed(0),
+    () => Promise.all(library.downloads.state.getState().wanted.map(library.downloads.remove)),
+  ]);
+
+  const writeKinds = { progress: createProgressWrites(caller, queryClient, clock) };
+  const sync = createSync({
+    queue,
+    kinds: Object.values(writeKinds),
+    onSent: cache.settled,
+    onRefused: () => void refresh(queryClient, [usersApi.me]),
+    onDrained: () =>
+      void queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.isInvalidated }),
+  });
+
+  function close() {
+    sync.stop();
+    stopWatching();
+    library.downloads.allow(false);
+    cache.close();
+    queryClient.clear();
+  }
+
+  async function forgetContent() {
+    cache.close();
+    await Promise.allSettled([cache.clear(), library.clear(), Promise.resolve().then(clearExports)]);
+  }
+
+  return { ...caller, userId, clock, queryClient, queue, writeKinds, sync, library, close, forgetContent };
+}
+
+export type UserClient = Awaited<ReturnType<typeof openUserClient>>;

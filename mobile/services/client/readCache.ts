@@ -1,0 +1,82 @@
+import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import pLimit from 'p-limit';
+import { isRetryable } from '@/services/api/errors';
+import type { KeyValueStore } from '@/services/device/keyValueStore';
+
+// In UTF-16 units. At three bytes each this is still half of Android's 6 MB, leaving room for the queue.
+const BUDGET = 1_000_000;
+// Android can't read back an entry over 2 MB.
+const LARGEST_ENTRY = 650_000;
+
+export interface CachedRead {
+  queryKey: QueryKey;
+  data: unknown;
+  updatedAt: number;
+  essential: boolean;
+}
+
+/** Set on a query that should outlast the app. What is essential for learning offline is evicted last. */
+export interface CachePolicy<Data> {
+  essential: (data: Data) => boolean;
+}
+
+/** Restores an account's reads from the device, and from then on stores each one that asks to be kept. */
+export async function openReadCache(queryClient: QueryClient, storage: KeyValueStore<CachedRead>) {
+  const index = new Map<string, { size: number; updatedAt: number; essential: boolean }>();
+  const oneAtATime = pLimit(1);
+  // A copy that can't be stored is only fetched again.
+  const inTurn = (work: () => unknown) => oneAtATime(work).catch(() => undefined);
+
+  function describe(read: CachedRead) {
+    return { size: JSON.stringify(read).length, updatedAt: read.updatedAt, essential: read.essential };
+  }
+
+  async function forget(hashes: string[]) {
+    for (const hash of hashes) index.delete(hash);
+    await storage.remove(hashes);
+  }
+
+  function overBudget() {
+    let total = 0;
+    return [...index]
+      .sort(([, a], [, b]) => Number(b.essential) - Number(a.essential) || b.updatedAt - a.updatedAt)
+      .filter(([, { size }]) => size > LARGEST_ENTRY || (total += size) > BUDGET)
+      .map(([hash]) => hash);
+  }
+
+  async function keep({ queryHash, queryKey, state, meta }: Query) {
+    const policy = meta?.keep as CachePolicy<unknown> | undefined;
+    if (state.data === undefined || (!policy && !index.has(queryHash))) return;
+    const essential = policy?.essential(state.data) ?? index.get(queryHash)?.essential === true;
+    const read = { queryKey, data: state.data, updatedAt: state.dataUpdatedAt, essential };
+    index.set(queryHash, describe(read));
+    await forget(overBudget());
+    if (index.has(queryHash)) await storage.write(queryHash, read);
+  }
+
+  for (const [hash, read] of await storage.readAll()) {
+    index.set(hash, describe(read));
+    const query = queryClient
+      .getQueryCache()
+      .build(queryClient, { queryKey: read.queryKey, gcTime: Infinity });
+    query.setData(read.data, { updatedAt: read.updatedAt, manual: true });
+    query.invalidate();
+  }
+
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    const query = event.query as Query;
+    const action = event.type === 'updated' ? event.action : undefined;
+    if (action?.type === 'success') void inTurn(() => keep(query));
+    // What the server now refuses must not live on, on screen or in a copy.
+    if (action?.type === 'error' && !isRetryable(action.error)) query.setState({ data: undefined });
+    const emptied =
+      event.type === 'removed' || (action?.type === 'setState' && query.state.data === undefined);
+    if (emptied) void inTurn(() => forget([query.queryHash].filter((hash) => index.has(hash))));
+  });
+
+  return {
+    settled: () => inTurn(() => undefined),
+    clear: () => inTurn(() => forget([...index.keys()])),
+    close: unsubscribe,
+  };
+}

@@ -1,0 +1,73 @@
+import { usersApi } from '@pathlamp/domain/accounts/user';
+import { assignmentsApi } from '@pathlamp/domain/assignments';
+import { attendanceApi } from '@pathlamp/domain/attendance';
+import { certificatesApi } from '@pathlamp/domain/certificates';
+import { churchesApi } from '@pathlamp/domain/churches';
+import { coursesApi } from '@pathlamp/domain/courses';
+import { editorApi } from '@pathlamp/domain/editor';
+import type { Endpoint } from '@pathlamp/domain/endpoint';
+import { groupsApi } from '@pathlamp/domain/groups';
+import { homeApi } from '@pathlamp/domain/home';
+import { leaderboardApi } from '@pathlamp/domain/leaderboard';
+import { marketplaceApi } from '@pathlamp/domain/marketplace';
+import { mediaApi } from '@pathlamp/domain/media';
+import { pathwaysApi } from '@pathlamp/domain/pathways';
+import { trackingApi } from '@pathlamp/domain/tracking';
+import type { Reads } from './queries';
+
+const within = (input: object, ...endpoints: Endpoint[]) =>
+  endpoints.map((endpoint): Reads => [endpoint, input]);
+
+const statuses: Reads[] = [
+  ...Object.values(trackingApi).filter((read) => read !== trackingApi.activity),
+  pathwaysApi.get,
+  pathwaysApi.people,
+];
+
+/** The reads that show each kind of thing. A write names those that it changed. */
+export const readsShowing = {
+  /** How members stand, as their leaders see it. */
+  statuses,
+  assignments: [...statuses, assignmentsApi.get, homeApi.get],
+  groupNames: [groupsApi.list, groupsApi.get],
+  groupMembers: [
+    ...statuses,
+    trackingApi.activity,
+    groupsApi.list,
+    groupsApi.get,
+    groupsApi.candidates,
+    pathwaysApi.list,
+    attendanceApi.recent,
+    homeApi.get,
+    usersApi.me,
+  ],
+  inviteCodes: [churchesApi.get, groupsApi.get],
+  pathways: [...statuses, pathwaysApi.list, assignmentsApi.get, homeApi.get],
+  courseLists: [editorApi.courses, mediaApi.storage],
+  lessons: (courseId: string) => [
+    ...within({ courseId }, coursesApi.get),
+    ...statuses,
+    editorApi.courses,
+    editorApi.lessonImpact,
+    marketplaceApi.search,
+    mediaApi.storage,
+    homeApi.get,
+    certificatesApi.list,
+  ],
+  course: (courseId: string) => [
+    ...within({ courseId }, coursesApi.get),
+    ...statuses,
+    editorApi.courses,
+    marketplaceApi.search,
+    pathwaysApi.list,
+    mediaApi.storage,
+    homeApi.get,
+  ],
+  ownMembership: (churchId: string) => [
+    ...within({ churchId }, churchesApi.contactSharing, ...Object.values(trackingApi)),
+    churchesApi.previewInvite,
+    coursesApi.get,
+    leaderboardApi.get,
+    homeApi.get,
+  ],
+};

@@ -1,0 +1,49 @@
+import { accountApi } from '@pathlamp/domain/accounts';
+import { usersApi } from '@pathlamp/domain/accounts/user';
+import type { CachedRead } from '../client/readCache';
+import type { UnsentProgress } from '../progress/progressWrites';
+import type { QueuedWrite } from '../sync/writes';
+import type { KeyValueStore } from './keyValueStore';
+
+// How what earlier releases stored on a device becomes what this one reads.
+
+type ProgressOf100 = UnsentProgress & Pick<QueuedWrite, 'key' | 'order' | 'refusal'>;
+
+/** 1.0.0 queued only progress. A tab of it may still be open, so every reading takes over what it has added. */
+export function withOldQueue(writes: KeyValueStore<QueuedWrite>, old: KeyValueStore<ProgressOf100>) {
+  async function readAll() {
+    const left = (await old.readAll()).map(
+      ([name, { key, order, refusal, ...payload }]): [string, QueuedWrite] => [
+        name,
+        { key, order, refusal, kind: 'progress', subject: payload.write.lessonId, payload },
+      ],
+    );
+    return [...new Map([...left, ...(await writes.readAll())])];
+  }
+  return {
+    ...writes,
+    readAll,
+    remove: (names: string[]) => old.remove(names).then(() => writes.remove(names)),
+  };
+}
+
+/** By endpoint, fills in the fields that a reply lacked when an earlier release cached it. */
+const READS: Record<string, (cached: never) => unknown> = {
+  [usersApi.me.path]: (me: object) => ({ mayCreateChurch: true, ...me }),
+  [accountApi.details.path]: (details: object) => ({ codeSentTo: null, ...details }),
+};
+
+export function upgradeCachedRead(stored: CachedRead): CachedRead {
+  return { ...stored, data: READS[stored.queryKey[0] as string]?.(stored.data as never) ?? stored.data };
+}
+
+export function upgrading<Value>(
+  store: KeyValueStore<Value>,
+  upgrade: (stored: Value) => Value,
+): KeyValueStore<Value> {
+  return {
+    ...store,
+    readAll: async () => (await store.readAll()).map(([name, value]) => [name, upgrade(value)]),
+    read: (name) => store.read(name).then((value) => value && upgrade(value)),
+  };
+}

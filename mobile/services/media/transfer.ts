@@ -1,0 +1,52 @@
+import { Unreachable } from '@/services/api/errors';
+import { TIMEOUT_MS } from '@/services/api/httpApi';
+
+/** A timer this late slept with the app, while iOS may have carried the transfer on. */
+const OVERSLEPT_MS = 2000;
+
+/** The person stopped a transfer. */
+export class Cancelled extends Error {}
+
+export interface TransferOptions {
+  signal?: AbortSignal;
+  onProgress?: (bytes: number) => void;
+}
+
+/** Runs an upload or download that may take any time, as long as it never stands still for 15 s. */
+export async function withStallTimeout<Result>(
+  { signal, onProgress }: TransferOptions,
+  transfer: (options: Required<TransferOptions>) => Promise<Result>,
+) {
+  if (signal?.aborted) throw new Cancelled();
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  function watch(): ReturnType<typeof setTimeout> {
+    const due = Date.now() + TIMEOUT_MS;
+    return setTimeout(() => {
+      if (Date.now() - due > OVERSLEPT_MS) stall = watch();
+      else abort();
+    }, TIMEOUT_MS);
+  }
+  let stall = watch();
+  let running = true;
+  signal?.addEventListener('abort', abort);
+  try {
+    return await transfer({
+      signal: controller.signal,
+      onProgress(bytes) {
+        // A throttled report can arrive after the end.
+        if (!running) return;
+        clearTimeout(stall);
+        stall = watch();
+        onProgress?.(bytes);
+      },
+    });
+  } catch (error) {
+    if (signal?.aborted) throw new Cancelled();
+    throw controller.signal.aborted ? new Unreachable(true) : error;
+  } finally {
+    running = false;
+    clearTimeout(stall);
+    signal?.removeEventListener('abort', abort);
+  }
+}

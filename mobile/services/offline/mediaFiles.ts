@@ -1,0 +1,62 @@
+import { MEGABYTE } from '@pathlamp/domain/media';
+import { createStore } from 'zustand/vanilla';
+import { DiskFull } from '@/services/api/errors';
+import type { DeviceFiles, StoredFile } from '@/services/device/deviceFiles';
+import type { TransferOptions } from '@/services/media/transfer';
+
+/** Always left free, so that media can never crowd out progress. */
+const RESERVE_BYTES = 50 * MEGABYTE;
+/** For media that was played but belongs to no downloaded course. */
+const PLAYED_BUDGET_BYTES = 600 * MEGABYTE;
+
+interface MediaParts {
+  files: DeviceFiles;
+  stored: StoredFile[];
+  download: (file: StoredFile, options: TransferOptions) => Promise<void>;
+  /** The files of downloaded courses, which stay until the learner removes them. */
+  pinned: () => Set<string>;
+}
+
+/** Whole media files on the device, named by their keys. */
+export function createMediaFiles({ files, stored, download, pinned }: MediaParts) {
+  const state = createStore(() => ({ held: new Map(stored.map(({ name, bytes }) => [name, bytes])) }));
+  const arriving = new Map<string, Promise<void>>();
+
+  const has = (name: string) => state.getState().held.has(name);
+
+  async function remove(names: string[]) {
+    const gone = new Set(names);
+    state.setState(({ held }) => ({ held: new Map([...held].filter(([name]) => !gone.has(name))) }));
+    for (const name of names) await files.remove(name);
+  }
+
+  /** Removes played media, oldest first, until what is left fits. */
+  function trimPlayed(allowedBytes: number) {
+    const kept = pinned();
+    let total = 0;
+    const newestFirst = [...state.getState().held].filter(([name]) => !kept.has(name)).reverse();
+    return remove(newestFirst.filter(([, bytes]) => (total += bytes) > allowedBytes).map(([name]) => name));
+  }
+
+  async function bring(file: StoredFile, options: TransferOptions) {
+    const fits = async () => (await files.freeBytes()) >= file.bytes + RESERVE_BYTES;
+    if (!(await fits())) await trimPlayed(0);
+    if (!(await fits())) throw new DiskFull();
+    await download(file, options);
+    state.setState(({ held }) => ({ held: new Map(held).set(file.name, file.bytes) }));
+    await trimPlayed(PLAYED_BUDGET_BYTES);
+  }
+
+  async function keep(file: StoredFile, options: TransferOptions = {}) {
+    // Another's attempt may be cancelled, in which case this one takes over.
+    while (arriving.has(file.name)) await arriving.get(file.name)?.catch(() => undefined);
+    if (has(file.name)) return;
+    const arrival = bring(file, options).finally(() => arriving.delete(file.name));
+    arriving.set(file.name, arrival);
+    await arrival;
+  }
+
+  return { state, has, keep, remove, trimPlayed };
+}
+
+export type MediaFiles = ReturnType<typeof createMediaFiles>;

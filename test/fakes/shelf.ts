@@ -1,8 +1,0 @@
-/** Device storage in a Map, which a test keeps across restarts. */
-export function memoryShelf(entries) {
-  return {
-    readAll: async () => structuredClone([...entries]),
-    write: async (name, value) => void entries.set(name, structuredClone(value)),
-    remove: async (names) => names.forEach((name) => entries.delete(name)),
-  };
-}

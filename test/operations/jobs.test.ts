@@ -1,0 +1,51 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { runDueJobs } from '../../backend/jobs/scheduler';
+import { startSourceServer } from '../../dev/sourceServer';
+import { DAY, MINUTE, startWorld } from '../support/server';
+
+const world = await startWorld();
+
+test('each job runs at its own pace on the injected clock', async () => {
+  const runs = [];
+  const jobs = [1, 60].map((everyMinutes) => ({
+    name: `every ${everyMinutes}`,
+    everyMinutes,
+    run: async () => runs.push(everyMinutes),
+  }));
+  for (const minutes of [0, 0, 1, 58, 1]) {
+    world.clock.advance(minutes * MINUTE);
+    await runDueJobs(world.services, undefined, jobs);
+  }
+  expect(runs).toEqual([1, 60, 1, 1, 1, 60]);
+});
+
+test('a job that is running isn’t started again, however long it takes', async () => {
+  let runs = 0;
+  async function run() {
+    if (++runs > 1) return;
+    world.clock.advance(DAY);
+    await runDueJobs(world.services, undefined, jobs);
+  }
+  const jobs = [{ name: 'slow', everyMinutes: 1, run }];
+  await runDueJobs(world.services, undefined, jobs);
+  expect(runs).toBe(1);
+});
+
+test('soon after a start, words and tallies that nothing uses are gone', async () => {
+  const church = await world.church();
+  const course = await church.course({ title: 'Habakkuk', description: '', visibility: 'public' });
+  await church.admin.patch(`/courses/${course.id}`, { title: 'Haggai' });
+  const ruth = await church.member();
+  await ruth.enroll(course);
+  await world.sql('SELECT tally_scores()');
+  await ruth.complete(course.lessons[0]);
+  await world.sql('SELECT tally_scores()');
+  await ruth.delete('/me');
+
+  const server = await startSourceServer({ ...world.environment, PORT: '0', LOG_LEVEL: 'error' });
+  onTestFinished(server.stop);
+
+  await expect.poll(() => world.sql('TABLE known_words'), { timeout: 20_000 }).toEqual([{ word: 'haggai' }]);
+  expect(await world.sql('TABLE enrollment_tallies')).toEqual([]);
+  expect(await world.sql('SELECT FROM score_tallies WHERE people = 0')).toEqual([]);
+});
