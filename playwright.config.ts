@@ -7,7 +7,7 @@ const scenes = { testDir: 'test/scenes', testMatch: '*.scenes.ts' };
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
-  workers: Math.min(3, availableParallelism()),
+  workers: Math.min(4, availableParallelism()),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
@@ -23,6 +23,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'test/browser' },
+    { name: 'sweeps', testDir: 'test/sweeps', testMatch: '*.spec.ts' },
     { name: 'native', testDir: 'test/native' },
     { name: 'accessibility', ...scenes },
     { name: 'pictures', ...scenes, timeout: 300_000 },

@@ -13,6 +13,6 @@ export function ScreenChrome({ title, darkTop = false }: { title?: string; darkT
   const dark = usePaletteName() === 'dark';
   useEffect(() => {
     if (focused && Platform.OS === 'web') document.title = dotted(title, t('common.appName'));
-  }, [focused, title]);
+  }, [focused, title, t]);
   return focused ? <StatusBar style={darkTop || dark ? 'light' : 'dark'} /> : null;
 }

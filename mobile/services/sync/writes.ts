@@ -41,7 +41,7 @@ export const isSendable = (write: QueuedWrite, queue: QueuedWrite[]) =>
   !isRefused(write) && awaitedBy(write, queue).length === 0;
 
 /** Whether it is on its way: not refused, and not waiting for one that was. */
-export function isPending(write: QueuedWrite, queue: QueuedWrite[]): boolean {
+function isPending(write: QueuedWrite, queue: QueuedWrite[]): boolean {
   return !isRefused(write) && awaitedBy(write, queue).every((other) => isPending(other, queue));
 }
 
