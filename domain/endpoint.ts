@@ -76,6 +76,8 @@ export interface Page<Item> {
 /** What a refusal may tell a program, besides its code. */
 export interface ErrorDetails {
   accountDeleted?: true;
+  /** With `key_reused`: what the request that first used the key was answered. */
+  earlierReply?: unknown;
 }
 
 export interface ErrorReply {
@@ -84,3 +86,6 @@ export interface ErrorReply {
 
 /** On every API reply, so that the app can tell it from a Wi-Fi login page or a proxy's error. */
 export const API_HEADER = 'pathlamp-api';
+
+/** How long the server remembers an idempotency key. */
+export const KEY_LIFETIME_DAYS = 7;

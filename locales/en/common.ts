@@ -8,6 +8,11 @@ export const common = {
   copied: 'Copied',
   save: 'Save',
   retry: 'Retry',
+  undo: 'Undo',
+  undone: 'Undone',
+  notUndone: 'That couldn’t be undone. {{reason}}',
+  savedEarlier:
+    'Your earlier try was saved after all. This one hasn’t been: send it again only if you want both.',
   notValid: 'Check this, and try again.',
   loading: 'Loading',
   showTyping: 'Show what I type',

@@ -3,7 +3,7 @@ import PQueue from 'p-queue';
 import type { UserCall } from '../../context';
 import type { Database } from '../../platform/database';
 import { claimKey, selectKeyUse, storeReply } from '../../queries/shared/idempotency';
-import { conflict, invalid } from '../../refusal';
+import { invalid, Refusal } from '../../refusal';
 import { digestOf } from '../auth/sessions';
 
 const MAX_KEY_LENGTH = 200;
@@ -38,7 +38,9 @@ export function once(
     }
     const earlier = await selectKeyUse(db, call.userId, key);
     if (!earlier.requestDigest.equals(digest)) {
-      throw conflict('key_reused', message('request.errors.keyReused'));
+      throw new Refusal(409, 'key_reused', message('request.errors.keyReused'), {
+        earlierReply: earlier.reply,
+      });
     }
     return earlier.reply ?? undefined;
   }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { useT } from '@/lib/i18n';
 import { useSessionStore } from '@/stores/session';
@@ -24,10 +24,10 @@ export function PasswordErased() {
   return (
     <Sheet open={erased} title={t('accounts.password.erased')} onClose={dismiss}>
       <Text tone="soft">{t('accounts.password.erasedHelp')}</Text>
-      <View className="gap-2">
+      <SheetActions>
         <Button label={t('accounts.password.set')} onPress={setPassword} />
         <Button label={t('common.notNow')} look="plain" onPress={dismiss} />
-      </View>
+      </SheetActions>
     </Sheet>
   );
 }

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Answers } from '@/components/ui/Confirm';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { useUnlinkProvider } from '@/hooks/accounts/useAccountSettings';
 import { useMe } from '@/hooks/accounts/useMe';
@@ -43,7 +44,9 @@ function Unlinking({ provider, details, onClose }: ProviderRowProps & { onClose:
     return (
       <>
         <Text tone="soft">{t('accounts.unlink.onlyWay', name)}</Text>
-        <Button label={t(email ? 'accounts.password.set' : 'accounts.email.add')} onPress={addWayIn} />
+        <SheetActions>
+          <Button label={t(email ? 'accounts.password.set' : 'accounts.email.add')} onPress={addWayIn} />
+        </SheetActions>
       </>
     );
   }

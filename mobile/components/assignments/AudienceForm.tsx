@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chips';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { DayPicker } from '@/components/ui/DayPicker';
-import { ErrorNotice } from '@/components/ui/Notice';
+import { SheetActions } from '@/components/ui/SheetActions';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { formatDay, isoDay } from '@/lib/format';
 import { useT } from '@/lib/i18n';
@@ -94,13 +94,14 @@ export function AudienceForm<Audience extends CourseAudience>(props: AudienceFor
       {draft.audience !== 'optional' && (
         <DueDate value={draft.dueOn} onChange={(dueOn) => change({ dueOn })} />
       )}
-      <ErrorNotice error={error} />
-      <Button
-        label={submitLabel}
-        busy={busy}
-        disabled={draft.audience === 'groups' && groupIds.length === 0}
-        onPress={() => onSubmit(draft.audience === 'optional' ? { ...draft, dueOn: null } : draft)}
-      />
+      <SheetActions error={error}>
+        <Button
+          label={submitLabel}
+          busy={busy}
+          disabled={draft.audience === 'groups' && groupIds.length === 0}
+          onPress={() => onSubmit(draft.audience === 'optional' ? { ...draft, dueOn: null } : draft)}
+        />
+      </SheetActions>
     </>
   );
 }

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
 import { isMailFailure } from '@/hooks/auth/useSignIn';
@@ -63,9 +64,16 @@ export function CodeForm({
         autoFocus
         onSubmitEditing={submit}
       />
-      <CodeOutcome resending={resending} submitting={submitting} />
-      <Button label={submitLabel} busy={submitting.isPending} onPress={submit} />
-      <Button label={t('auth.code.resend')} look="secondary" busy={resending.isPending} onPress={onResend} />
+      <SheetActions>
+        <CodeOutcome resending={resending} submitting={submitting} />
+        <Button label={submitLabel} busy={submitting.isPending} onPress={submit} />
+        <Button
+          label={t('auth.code.resend')}
+          look="secondary"
+          busy={resending.isPending}
+          onPress={onResend}
+        />
+      </SheetActions>
     </>
   );
 }

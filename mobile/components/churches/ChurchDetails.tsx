@@ -7,9 +7,9 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { ErrorNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetActions } from '@/components/ui/SheetActions';
 import { FormField } from '@/components/ui/TextField';
 import { useUpdateChurch } from '@/hooks/churches/useChurches';
 import { useT } from '@/lib/i18n';
@@ -76,8 +76,9 @@ export function ChurchDetails({ church, canEdit }: { church: Church; canEdit: bo
       <Row icon={ChurchIcon} title={church.name} detail={church.city} trailing={canEdit && edit} />
       <Sheet open={editing} title={t('churches.settings.details')} onClose={close}>
         <ChurchFields form={form} onSubmit={save} />
-        <ErrorNotice error={update.error} />
-        <Button label={t('common.save')} busy={update.isPending} onPress={save} />
+        <SheetActions error={update.error}>
+          <Button label={t('common.save')} busy={update.isPending} onPress={save} />
+        </SheetActions>
       </Sheet>
     </Card>
   );

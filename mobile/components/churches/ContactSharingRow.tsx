@@ -3,9 +3,9 @@ import Contact from 'lucide-react-native/icons/contact';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Pending } from '@/components/ui/Loaded';
-import { ErrorNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetActions } from '@/components/ui/SheetActions';
 import { useContactSharing, useShareContact } from '@/hooks/churches/useChurches';
 import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
@@ -27,8 +27,9 @@ function SharingForm({ churchId, onDone }: { churchId: string; onDone: () => voi
   return (
     <>
       <ContactConsent form={form} />
-      <ErrorNotice error={share.error} />
-      <Button label={t('common.save')} busy={share.isPending} onPress={() => save()} />
+      <SheetActions error={share.error}>
+        <Button label={t('common.save')} busy={share.isPending} onPress={() => save()} />
+      </SheetActions>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetActions } from '@/components/ui/SheetActions';
 import { useSelectedChurch } from '@/hooks/accounts/useMe';
 import { useT } from '@/lib/i18n';
 import { ChurchChoice, useChurchChoice } from './ChurchChoice';
@@ -20,7 +21,9 @@ export function AddChurch({ onDone }: { onDone: () => void }) {
   return (
     <>
       <ChurchChoice choice={choice} onSubmit={submit} />
-      <Button label={t('onboarding.continue')} busy={choice.busy} onPress={submit} />
+      <SheetActions>
+        <Button label={t('onboarding.continue')} busy={choice.busy} onPress={submit} />
+      </SheetActions>
     </>
   );
 }

@@ -7,8 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { Answers } from '@/components/ui/Confirm';
-import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useChangeRole, useRemoveMember } from '@/hooks/churches/useChurches';
@@ -81,8 +82,7 @@ export function RoleSheet({ church, member, onClose }: RoleSheetProps) {
       {own && role !== 'admin' && !changeRole.error && (
         <Notice tone="idle" message={t('churches.settings.ownRole')} />
       )}
-      <ErrorNotice error={changeRole.error} />
-      <View className="gap-2">
+      <SheetActions error={changeRole.error}>
         <Button
           label={t('churches.settings.saveRole')}
           disabled={role === member.role}
@@ -97,7 +97,7 @@ export function RoleSheet({ church, member, onClose }: RoleSheetProps) {
             onPress={() => setRemoving(true)}
           />
         )}
-      </View>
+      </SheetActions>
     </Sheet>
   );
 }

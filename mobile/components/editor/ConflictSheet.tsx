@@ -2,6 +2,7 @@ import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { changesBetween, type DraftForm } from '@/hooks/editor/useDraftForm';
 import { useT } from '@/lib/i18n';
@@ -59,11 +60,11 @@ export function ConflictSheet<Values extends FieldValues>({
       <Text tone="soft">{t('editor.conflict.help')}</Text>
       {changesIn(saved.values, t('editor.conflict.theirs'))}
       {changesIn(draft.values, t('editor.conflict.yours'))}
-      <View className="gap-2">
+      <SheetActions>
         <Button label={t('editor.conflict.keepMine')} onPress={() => onOverwrite(saved.version)} />
         <Button label={t('editor.conflict.takeTheirs')} look="danger" onPress={takeTheirs} />
         <Button label={t('editor.conflict.keepEditing')} look="plain" onPress={saving.reset} />
-      </View>
+      </SheetActions>
     </Sheet>
   );
 }

@@ -6,8 +6,8 @@ import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
 import { useFollowUpForm } from '@/hooks/followUps/useFollowUpForm';
@@ -73,8 +73,9 @@ export function FollowUpButton({ churchId, members, onSaved }: FollowUpButtonPro
           name="checkAgainOn"
           render={({ field }) => <CheckAgainField value={field.value} onChange={field.onChange} />}
         />
-        <ErrorNotice error={followUp.error} />
-        <Button label={t('common.save')} busy={followUp.isPending} onPress={() => save()} />
+        <SheetActions error={followUp.error}>
+          <Button label={t('common.save')} busy={followUp.isPending} onPress={() => save()} />
+        </SheetActions>
       </Sheet>
     </>
   );

@@ -7,8 +7,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
-import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { useMe, useSelectChurch, useSelectedChurch } from '@/hooks/accounts/useMe';
 import { useCopyCourse, useEarlierCopy } from '@/hooks/marketplace/useMarketplace';
@@ -65,21 +66,20 @@ export function CopyCourse({ course }: { course: Course }) {
         )}
         <Text tone="soft">{t('marketplace.copy.help', { church: target.churchName })}</Text>
         <Text variant="meta">{t('marketplace.copy.terms')}</Text>
-        <ErrorNotice error={copy.error} />
         {earlier && (
-          <>
-            <Notice
-              message={t('marketplace.copy.already', { church: target.churchName, title: earlier.title })}
-            />
-            <Button label={t('marketplace.copy.openExisting')} onPress={() => openCopy(earlier)} />
-          </>
+          <Notice
+            message={t('marketplace.copy.already', { church: target.churchName, title: earlier.title })}
+          />
         )}
-        <Button
-          label={t(earlier ? 'marketplace.copy.again' : 'marketplace.copy.confirm')}
-          look={earlier ? 'secondary' : 'primary'}
-          busy={copy.isPending}
-          onPress={() => copy.mutate({ churchId: target.churchId, courseId: course.id }, { onSuccess })}
-        />
+        <SheetActions error={copy.error}>
+          {earlier && <Button label={t('marketplace.copy.openExisting')} onPress={() => openCopy(earlier)} />}
+          <Button
+            label={t(earlier ? 'marketplace.copy.again' : 'marketplace.copy.confirm')}
+            look={earlier ? 'secondary' : 'primary'}
+            busy={copy.isPending}
+            onPress={() => copy.mutate({ churchId: target.churchId, courseId: course.id }, { onSuccess })}
+          />
+        </SheetActions>
       </Sheet>
     </>
   );

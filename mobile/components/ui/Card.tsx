@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { Children, isValidElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { CARD_SHADOW } from '@/constants/theme';
+import { SlideGuard } from './TapGuard';
 
 export function Card({ className, style, ...view }: ViewProps) {
   return (
@@ -22,6 +23,7 @@ export function RowGroup({ children, ...card }: ViewProps) {
         .map((row, index) => (
           <View key={row.key} className={clsx('border-line', index > 0 ? 'border-t' : 'border-t-0')}>
             {row}
+            <SlideGuard place={index} />
           </View>
         ))}
     </Card>
@@ -40,6 +42,7 @@ export function RowSlice({ index, count, children }: ViewProps & { index: number
       )}
     >
       {children}
+      <SlideGuard place={index} />
     </View>
   );
 }

@@ -1,9 +1,9 @@
-import { View } from 'react-native';
+import { useState } from 'react';
 import { useT } from '@/lib/i18n';
 import { Button } from './Button';
 import type { SheetProps } from './Dialog';
-import { ErrorNotice } from './Notice';
 import { Sheet } from './Sheet';
+import { SheetActions } from './SheetActions';
 import { TapGuard } from './TapGuard';
 import { Text } from './Text';
 
@@ -21,29 +21,28 @@ interface AnswersProps {
 export function Answers({ confirmLabel, onConfirm, onClose, destructive, error, ...state }: AnswersProps) {
   const t = useT();
   return (
-    <>
-      <ErrorNotice error={error} />
-      <View className="gap-2">
-        <Button
-          {...state}
-          label={confirmLabel}
-          look={destructive ? 'danger' : 'primary'}
-          onPress={onConfirm}
-        />
-        <Button label={t('common.cancel')} look="plain" onPress={onClose} />
-        <TapGuard />
-      </View>
-    </>
+    <SheetActions error={error}>
+      <Button {...state} label={confirmLabel} look={destructive ? 'danger' : 'primary'} onPress={onConfirm} />
+      <Button label={t('common.cancel')} look="plain" onPress={onClose} />
+      <TapGuard />
+    </SheetActions>
   );
 }
 
 type ConfirmProps = AnswersProps & Omit<SheetProps, 'children'> & { message: string };
 
-export function Confirm({ open, title, message, ...answers }: ConfirmProps) {
+function OpenConfirm(props: ConfirmProps) {
+  const [{ title, message, confirmLabel, onConfirm }] = useState(props);
+  const { onClose, destructive, disabled, busy, error } = props;
   return (
-    <Sheet open={open} title={title} onClose={answers.onClose}>
+    <Sheet open title={title} onClose={onClose}>
       <Text tone="soft">{message}</Text>
-      <Answers {...answers} />
+      <Answers {...{ confirmLabel, onConfirm, onClose, destructive, disabled, busy, error }} />
     </Sheet>
   );
+}
+
+/** The question and what confirming does are fixed on opening, so that a refetch can't change what is agreed to. */
+export function Confirm(props: ConfirmProps) {
+  return props.open ? <OpenConfirm {...props} /> : null;
 }

@@ -3,10 +3,12 @@ import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { useReducedMotion } from '@/stores/motion';
 import { IconButton } from './IconButton';
+import { SheetActionsProvider, SheetFoot } from './SheetActions';
 import { TapGuard } from './TapGuard';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
@@ -43,7 +45,7 @@ export function Overlay({ open, title, onClose, children }: SheetProps) {
     >
       <ThemeScope className="flex-1 bg-scrim" onAccessibilityEscape={onClose}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          {children}
+          <SheetActionsProvider>{children}</SheetActionsProvider>
         </KeyboardAvoidingView>
         <TapGuard />
       </ThemeScope>
@@ -76,6 +78,7 @@ export function SheetContent({ title, onClose, children }: SheetProps) {
 /** At the centre of a wide screen, and at the foot of a narrow one. */
 export function Dialog(props: SheetProps) {
   const wide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
   return (
     <Overlay {...props}>
       <View className={clsx('flex-1 items-center', wide ? 'justify-center' : 'justify-end')}>
@@ -89,6 +92,7 @@ export function Dialog(props: SheetProps) {
           <ScrollView keyboardShouldPersistTaps="handled">
             <SheetContent {...props} />
           </ScrollView>
+          <SheetFoot inset={wide ? 0 : bottom} />
         </View>
       </View>
     </Overlay>

@@ -5,8 +5,8 @@ import type { TextInputProps } from 'react-native';
 import * as z from 'zod';
 import { Button } from './Button';
 import type { SheetProps } from './Dialog';
-import { ErrorNotice } from './Notice';
 import { Sheet } from './Sheet';
+import { SheetActions } from './SheetActions';
 import { FormField } from './TextField';
 
 interface NameFormProps extends Pick<TextInputProps, 'placeholder' | 'autoComplete' | 'autoCapitalize'> {
@@ -36,8 +36,9 @@ function NameForm({ rule, initial = '', submitLabel, onSubmit, busy, error, ...f
         enterKeyHint="done"
         onSubmitEditing={() => void submit()}
       />
-      <ErrorNotice error={error} />
-      <Button label={submitLabel} busy={busy} onPress={submit} />
+      <SheetActions error={error}>
+        <Button label={submitLabel} busy={busy} onPress={submit} />
+      </SheetActions>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII } from '@/constants/theme';
 import { useColors, useIsWide } from '@/hooks/ui/useTheme';
 import { Backdrop, Dialog, Overlay, SheetContent, type SheetProps } from './Dialog';
+import { SheetFoot } from './SheetActions';
 
 // The library's own background and handle are each a stop for screen readers.
 function Ground({ style }: BottomSheetBackgroundProps) {
@@ -43,14 +44,12 @@ function OpenSheet(props: SheetProps) {
           backgroundComponent={Ground}
           handleComponent={Grip}
         >
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingBottom: bottom }}
-          >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <SheetContent {...props} />
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
+      <SheetFoot inset={bottom} />
     </Overlay>
   );
 }

@@ -11,3 +11,10 @@ export function TapGuard() {
   }, []);
   return guarding ? <View className="absolute inset-0" onStartShouldSetResponder={() => true} /> : null;
 }
+
+/** Covers a row that has just slid to a new place, where a finger was aiming at another. */
+export function SlideGuard({ place }: { place: number }) {
+  const [firstPlace, setFirstPlace] = useState<number | undefined>(place);
+  if (firstPlace !== undefined && place !== firstPlace) setFirstPlace(undefined);
+  return place === firstPlace ? null : <TapGuard key={place} />;
+}

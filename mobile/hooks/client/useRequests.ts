@@ -1,4 +1,11 @@
-import type { Endpoint, InputOf, Page, ReplyOf } from '@pathlamp/domain/endpoint';
+import {
+  type Endpoint,
+  type InputOf,
+  KEY_LIFETIME_DAYS,
+  locate,
+  type Page,
+  type ReplyOf,
+} from '@pathlamp/domain/endpoint';
 import {
   keepPreviousData,
   queryOptions,
@@ -10,6 +17,7 @@ import { randomUUID } from 'expo-crypto';
 import { useIsFocused } from 'expo-router';
 import { useMemo, useRef } from 'react';
 import type * as z from 'zod';
+import { isRetryable } from '@/services/api/errors';
 import type { UserClient } from '@/services/client';
 import { keyOf, type Reads, refresh } from '@/services/client/queries';
 import type { CachePolicy } from '@/services/client/readCache';
@@ -76,25 +84,55 @@ interface WriteOptions<E extends Endpoint> {
   /** 'none' for a write that deletes what its screen shows, so that the screen doesn't read it again. */
   refetchType?: 'none';
   onSuccess?: (reply: ReplyOf<E>, input: InputOf<E>) => unknown;
+  /** The `id` of the draft that is being saved. All its saves are one write, until one is heard to succeed. */
+  draftId?: string;
+  /** With `draftId`: sends the input as a change to what an earlier save turns out to have stored. */
+  amend?: (earlier: ReplyOf<E>, input: InputOf<E>, send: UserClient['call']) => Promise<ReplyOf<E>>;
 }
 
-/** Writes to an endpoint. Trying the same input again reuses its idempotency key, so nothing is made twice. */
+const HOUR_MS = 60 * 60 * 1000;
+
+/**
+ * Writes to an endpoint once, through a double tap, a lost reply and a retry. A write that saves a draft or
+ * creates something (status 201) is also still the same write after more typing, or after a restart.
+ */
 export function useWrite<E extends Endpoint>(
   endpoint: E,
-  { refreshes = [], refetchType, onSuccess }: WriteOptions<E> = {},
+  { refreshes = [], refetchType, onSuccess, draftId, amend }: WriteOptions<E> = {},
 ) {
   const client = useClient();
-  const attempt = useRef<{ input: string; key: string }>(undefined);
+  const last = useRef<{ input: string; key: string; running?: Promise<ReplyOf<E>> }>(undefined);
+
+  function send(input: InputOf<E>, keyOfInput: string) {
+    const creates = endpoint.status === 201;
+    if (!creates && !draftId) return client.call(endpoint, input, keyOfInput);
+    return client.sendOnce<ReplyOf<E>>({
+      name: `${endpoint.method} ${locate(endpoint, input).url} ${draftId ?? ''}`,
+      // Without a draft, the same request on another day is meant as another one.
+      lifetimeMs: draftId ? KEY_LIFETIME_DAYS * 24 * HOUR_MS : HOUR_MS,
+      creates,
+      send: (key) => client.call(endpoint, input, key),
+      amend:
+        amend &&
+        ((earlier, key) => amend(earlier, input, (other, fields) => client.call(other, fields, key))),
+    });
+  }
+
   return useMutation({
     mutationFn(input: InputOf<E>) {
       const text = JSON.stringify(input);
-      if (attempt.current?.input !== text) attempt.current = { input: text, key: randomUUID() };
-      return client.call(endpoint, input, attempt.current.key);
+      if (last.current?.input !== text) last.current = { input: text, key: randomUUID() };
+      const attempt = last.current;
+      return (attempt.running ??= send(input, attempt.key).finally(() => (attempt.running = undefined)));
     },
     async onSuccess(reply, input) {
-      attempt.current = undefined;
+      last.current = undefined;
       await onSuccess?.(reply, input);
       void refresh(client.queryClient, refreshes, refetchType);
+    },
+    // Unless the server refused it, it may have happened.
+    onError(error) {
+      if (isRetryable(error)) void refresh(client.queryClient, refreshes, refetchType);
     },
   });
 }

@@ -9,6 +9,7 @@ import { createSync } from '@/services/sync/sync';
 import { upgradeCachedRead, upgrading, withOldQueue } from '../device/upgrades';
 import { createProgressWrites } from '../progress/progressWrites';
 import { openWriteQueue } from '../sync/queue';
+import { createAttempts } from './attempts';
 import { createCaller, type SessionLink } from './caller';
 import { createQueryClient, refresh } from './queries';
 import { type CachedRead, openReadCache } from './readCache';
@@ -71,7 +72,21 @@ export async function openUserClient({
     await Promise.allSettled([cache.clear(), library.clear(), Promise.resolve().then(clearExports)]);
   }
 
-  return { ...caller, userId, clock, queryClient, queue, writeKinds, sync, library, close, forgetContent };
+  const sendOnce = createAttempts(storage('attempts'), clock);
+
+  return {
+    ...caller,
+    sendOnce,
+    userId,
+    clock,
+    queryClient,
+    queue,
+    writeKinds,
+    sync,
+    library,
+    close,
+    forgetContent,
+  };
 }
 
 export type UserClient = Awaited<ReturnType<typeof openUserClient>>;
