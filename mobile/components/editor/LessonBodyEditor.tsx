@@ -8,10 +8,10 @@ import { toast } from '@/lib/toast';
 import { Unreachable } from '@/services/api/errors';
 import type { RichTextEditorProps } from './richText/RichTextEditor';
 
-type LessonTextProps = Omit<RichTextEditorProps, 'palette' | 'fontScale' | 'onWarning'>;
+type LessonBodyEditorProps = Omit<RichTextEditorProps, 'palette' | 'fontScale' | 'onWarning'>;
 
 /** Fetches the rich-text editor, which is large, only when someone writes. */
-export function LessonText(props: LessonTextProps) {
+export function LessonBodyEditor(props: LessonBodyEditorProps) {
   const palette = usePaletteName();
   const { fontScale } = useWindowDimensions();
   const {

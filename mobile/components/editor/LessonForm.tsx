@@ -15,7 +15,7 @@ import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
 import { ConflictSheet } from './ConflictSheet';
 import type { Editing } from './EditorLoader';
-import { LessonText } from './LessonBodyEditor';
+import { LessonBodyEditor } from './LessonBodyEditor';
 import { BLANK_LESSON, describeLesson, LESSON_FORM, lessonInput, type LessonValues } from './lessonValues';
 import { MediaField } from './MediaField';
 import { PreviewDialog } from './PreviewDialog';
@@ -93,7 +93,7 @@ export function LessonForm({ course, reloadCourse, stored, saved, existing }: Le
       }
     >
       <WritingLayout fields={fields} writing={writing}>
-        <LessonText
+        <LessonBodyEditor
           html={values.bodyHtml}
           revision={draft.revision}
           locked={saving.isPending}

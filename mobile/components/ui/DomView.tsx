@@ -1,3 +1,6 @@
+import type { DOMProps } from 'expo/dom';
+import { type ReactNode, useDeferredValue } from 'react';
+
 /** What a DOM component takes. It draws nothing until it is `ready`. */
 export type DomProps<Props> = { dom?: DOMProps } & ({ ready: false } | ({ ready: true } & Props));
 
@@ -15,5 +18,3 @@ export function DomView<Props>({ as: Component, props, dom }: DomViewProps<Props
   const ready = useDeferredValue(true, false);
   return ready ? <Component {...props} ready dom={dom} /> : <Component ready={false} dom={dom} />;
 }
-import type { DOMProps } from 'expo/dom';
-import { type ReactNode, useDeferredValue } from 'react';

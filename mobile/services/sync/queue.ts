@@ -1,3 +1,9 @@
+import { randomUUID } from 'expo-crypto';
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import type { KeyValueStore } from '../device/keyValueStore';
+import { isNamed, type QueuedWrite, type WriteKind, type WriteName } from './writes';
+
 /** An account's unsent writes. Each change is on the device before it shows in `state`. */
 export async function openWriteQueue(
   storage: KeyValueStore<QueuedWrite>,
@@ -67,8 +73,3 @@ export async function openWriteQueue(
 }
 
 export type WriteQueue = Awaited<ReturnType<typeof openWriteQueue>>;
-import { randomUUID } from 'expo-crypto';
-import pLimit from 'p-limit';
-import { createStore } from 'zustand/vanilla';
-import type { KeyValueStore } from '../device/keyValueStore';
-import { isNamed, type QueuedWrite, type WriteKind, type WriteName } from './writes';
