@@ -20,7 +20,7 @@ export const churches = {
   relation: {
     own: 'Your church',
     namesake: 'Not your church',
-    namesakeHelp: 'This is another church that is also called {{name}}.',
+    namesakeHelp: 'This is another church that is also called “{{name}}”.',
   },
   contact: {
     leadersSee:

@@ -27,6 +27,7 @@ export const courses = {
   draft: 'Draft',
   archived: 'Archived',
   credit: 'Adapted from “{{title}}” by {{author}}.',
+  creditIndependent: 'Adapted from “{{title}}” by an independent author.',
   noLessons: 'This course has no lessons yet.',
   edit: 'Edit course',
   enroll: 'Enroll',

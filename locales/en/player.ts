@@ -41,7 +41,7 @@ export const player = {
   forward: 'Forward {{seconds}} seconds',
   seek: 'Position in the recording',
   clockOf: '{{second}} of {{duration}}',
-  speed: 'Speed: {{rate}}×',
+  speed: 'Speed: {{rate, number}}×',
   fullScreen: 'Full screen',
   recordingOffline: 'This recording isn’t on this device. Connect to play it.',
   recordingFailed: 'This recording couldn’t be played.',

@@ -1,6 +1,6 @@
 import { css, html } from '@pathlamp/domain/html';
 import type { MemberCourse, MemberDetail } from '@pathlamp/domain/tracking';
-import { dotted, formatDay, isoDay } from '@/lib/format';
+import { dotted, formatDay, formatPercent, isoDay } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import type { Stationery } from './paper';
 import { INKS } from './parts';
@@ -64,7 +64,7 @@ function rowOf(course: MemberCourse): CourseRow {
   const { title, percent, status } = course;
   const progress = html`<div class="progress">
     <div class="track"><div class="${status === 'done' && status}" style="width: ${percent}%"></div></div>
-    <p>${percent}%</p>
+    <p>${formatPercent(percent)}</p>
   </div>`;
   const standing = html`<p class="status ${status}">${t(`tracking.statuses.${status}`)}</p>`;
   return { title, detail: whereTheyAre(course), cells: [progress, standing] };

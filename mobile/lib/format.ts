@@ -68,6 +68,8 @@ export function formatCount(count: number) {
   return numbers().format(count);
 }
 
+export const formatPercent = (percent: number) => t('formats.percent', { percent });
+
 export const formatList = (items: string[]) => items.join(t('formats.listSeparator'));
 
 /** Joins the facts that are present into one line. */

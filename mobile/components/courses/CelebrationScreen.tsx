@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useCourse } from '@/hooks/courses/useCourses';
-import { dotted } from '@/lib/format';
+import { dotted, formatPercent } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { familiarName } from '@/lib/names';
 import { CoverThumb } from './Cover';
@@ -74,7 +74,7 @@ export function CelebrationScreen() {
               <ProgressBar
                 percent={percent}
                 label={t('courses.progressOf', { title: course.title })}
-                caption={`${percent}%`}
+                caption={formatPercent(percent)}
               />
             </View>
           </View>

@@ -69,10 +69,9 @@ export function CourseHeader({ course }: { course: CourseDetail }) {
         {course.description ? <Text tone="soft">{course.description}</Text> : null}
         {copiedFrom && (
           <Text variant="meta">
-            {t('courses.credit', {
-              title: copiedFrom.title,
-              author: copiedFrom.author ?? t('courses.independentAuthor'),
-            })}
+            {copiedFrom.author
+              ? t('courses.credit', { title: copiedFrom.title, author: copiedFrom.author })
+              : t('courses.creditIndependent', { title: copiedFrom.title })}
           </Text>
         )}
         {enrollment && (

@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { dotted, formatClock } from '@/lib/format';
+import { dotted, formatClock, formatPercent } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { openLesson } from '@/lib/navigation';
 
@@ -41,7 +41,7 @@ export function OpenCourseCard({ open }: { open: OpenCourse }) {
           <ProgressBar
             percent={percent}
             label={t('courses.progressOf', { title: course.title })}
-            caption={`${percent}%`}
+            caption={formatPercent(percent)}
           />
           <DueBadge dueOn={dueOn} />
         </View>

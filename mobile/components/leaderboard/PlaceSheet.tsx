@@ -1,7 +1,7 @@
 import type { BoardKey, BoardRow } from '@pathlamp/domain/leaderboard';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
-import { AbuseReportForm, useReportForm } from '@/components/moderation/AbuseReportForm';
+import { AbuseReportForm, useAbuseReportForm } from '@/components/moderation/AbuseReportForm';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -18,7 +18,7 @@ interface PlaceSheetProps {
 export function PlaceSheet({ board, row: { rank, name, points }, open, onClose }: PlaceSheetProps) {
   const t = useT();
   const [reporting, setReporting] = useState(false);
-  const form = useReportForm();
+  const form = useAbuseReportForm();
   const report = useReportName();
 
   function close() {

@@ -14,12 +14,12 @@ const reasonOptions = () =>
   ABUSE_REASONS.map((value) => ({ value, label: t(`moderation.abuseReport.reasons.${value}`) }));
 
 /** Held outside the sheet, so that closing it by accident loses nothing. */
-export function useReportForm() {
+export function useAbuseReportForm() {
   return useForm({ resolver: zodResolver(abuseReportFields), defaultValues: { note: '' } });
 }
 
 interface AbuseReportFormProps<Subject> {
-  form: ReturnType<typeof useReportForm>;
+  form: ReturnType<typeof useAbuseReportForm>;
   subject: Subject;
   report: {
     mutate: (input: Subject & AbuseReportFields, options: { onSuccess: () => void }) => void;

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useBlockAuthor, useReportCourse } from '@/hooks/moderation/useModeration';
 import { t, useT } from '@/lib/i18n';
-import { AbuseReportForm, useReportForm } from './AbuseReportForm';
+import { AbuseReportForm, useAbuseReportForm } from './AbuseReportForm';
 
 const titles = () => ({
   menu: t('marketplace.more'),
@@ -24,10 +24,12 @@ const titles = () => ({
 function BlockAuthor({ course, onDone }: { course: Course; onDone: () => void }) {
   const t = useT();
   const block = useBlockAuthor();
-  const author = course.churchName ?? t('moderation.blockAuthor.thisAuthor');
+  const author = course.churchName;
   return (
     <>
-      <Text tone="soft">{t('moderation.blockAuthor.help', { author })}</Text>
+      <Text tone="soft">
+        {author ? t('moderation.blockAuthor.help', { author }) : t('moderation.blockAuthor.helpIndependent')}
+      </Text>
       <ErrorNotice error={block.error} />
       <Button
         label={t('moderation.blockAuthor.confirm')}
@@ -44,7 +46,7 @@ export function ReportOrBlock({ course, blocked }: { course: Course; blocked: bo
   const t = useT();
   const { user, memberships } = useMe();
   const [step, setStep] = useState<keyof ReturnType<typeof titles>>();
-  const form = useReportForm();
+  const form = useAbuseReportForm();
   const report = useReportCourse();
   const close = () => setStep(undefined);
   const firstStep = !blocked && isBlockable(course, user.id, memberships) ? 'menu' : 'report';

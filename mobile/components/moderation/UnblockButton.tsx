@@ -9,11 +9,14 @@ export function UnblockButton({ block, look }: { block: BlockedAuthor; look: But
   const t = useT();
   const { publisherId, churchName, courseTitle } = block;
   const unblock = useUnblockAuthor();
-  const author = churchName ?? t('moderation.blockAuthor.authorOf', { title: courseTitle });
   return (
     <Button
       label={t('moderation.blockAuthor.undo')}
-      aria-label={t('moderation.blockAuthor.undoFor', { author })}
+      aria-label={
+        churchName
+          ? t('moderation.blockAuthor.undoFor', { author: churchName })
+          : t('moderation.blockAuthor.undoForAuthorOf', { title: courseTitle })
+      }
       look={look}
       compact
       busy={unblock.isPending}

@@ -4,7 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useMemo, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useDownloadStatus } from '@/hooks/offline/useDownloads';
-import { dotted, formatSize } from '@/lib/format';
+import { dotted, formatPercent, formatSize } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { downloadOf } from '@/services/offline/downloads';
 import { DownloadSheet } from './DownloadSheet';
@@ -22,7 +22,7 @@ export function CourseDownload({ course }: { course: CourseDetail }) {
         label={dotted(
           t(`offline.stages.${stage}`),
           stage === 'absent' && formatSize(totalBytes),
-          stage === 'running' && `${percent}%`,
+          stage === 'running' && formatPercent(percent),
         )}
         icon={stage === 'whole' ? CircleCheck : Download}
         look="plain"

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useClient } from '@/hooks/client/useServices';
 import { useDownloadStatus } from '@/hooks/offline/useDownloads';
-import { dotted, formatSize } from '@/lib/format';
+import { dotted, formatPercent, formatSize } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import type { Download } from '@/services/offline/downloads';
 import { setPreferences, usePreferences } from '@/stores/preferences';
@@ -42,7 +42,7 @@ export function DownloadProgress({ download }: { download: Download }) {
   return (
     <View className="gap-0.5">
       <Text variant="meta">{dotted(label, t('offline.sizeOf', { done: formatSize(doneBytes), total }))}</Text>
-      <ProgressBar percent={percent} label={label} caption={`${percent}%`} />
+      <ProgressBar percent={percent} label={label} caption={formatPercent(percent)} />
     </View>
   );
 }

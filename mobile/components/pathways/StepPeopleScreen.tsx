@@ -12,7 +12,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { usePathway, usePathwayPeople, useStepToggles } from '@/hooks/pathways/usePathways';
-import { dotted, shortDay } from '@/lib/format';
+import { dotted, formatPercent, shortDay } from '@/lib/format';
 import { t, useT } from '@/lib/i18n';
 
 type Place = { pathwayId: string; stepId?: string; groupId?: string };
@@ -76,7 +76,9 @@ function LearnerList({ churchId, place }: { churchId: string; place: Place }) {
           detail={place.stepId && percent === null ? t('tracking.notStarted') : null}
           onPress={() => openMember(churchId, userId)}
         >
-          {percent !== null && <ProgressBar percent={percent} label={displayName} caption={`${percent}%`} />}
+          {percent !== null && (
+            <ProgressBar percent={percent} label={displayName} caption={formatPercent(percent)} />
+          )}
         </Row>
       )}
     />

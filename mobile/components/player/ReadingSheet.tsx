@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePaletteName } from '@/hooks/ui/useTheme';
+import { formatPercent } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 
@@ -29,7 +30,7 @@ function TextSize() {
     <View className="flex-row items-center gap-3">
       <IconButton icon={AArrowDown} label={t('player.smaller')} {...step(-1)} />
       <Text variant="subhead" aria-live="polite" className="flex-1 text-center">
-        {Math.round(scale * 100)}%
+        {formatPercent(Math.round(scale * 100))}
       </Text>
       <IconButton icon={AArrowUp} label={t('player.larger')} {...step(1)} />
     </View>

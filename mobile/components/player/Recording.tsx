@@ -83,7 +83,7 @@ function Player({
             onPress={playback.changeRate}
           >
             <Text variant="control" tone="white">
-              {playback.rate}×
+              {t('formats.rate', { rate: playback.rate })}
             </Text>
           </Touchable>
           {!isAudio && (

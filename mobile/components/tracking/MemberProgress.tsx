@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { dotted, shortDay } from '@/lib/format';
+import { dotted, formatPercent, shortDay } from '@/lib/format';
 import { t, useT } from '@/lib/i18n';
 import { Remark } from './Remark';
 
@@ -32,7 +32,7 @@ export function MemberProgress({ courses }: { courses: MemberCourse[] }) {
               <Text variant="strong" className="flex-1">
                 {course.title}
               </Text>
-              <Text variant="control">{`${course.percent}%`}</Text>
+              <Text variant="control">{formatPercent(course.percent)}</Text>
             </View>
             <ProgressBar percent={course.percent} label={course.title} done={course.status === 'done'} />
             <Text variant="meta">{placeIn(course)}</Text>
