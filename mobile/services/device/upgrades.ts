@@ -1,5 +1,5 @@
 import { accountApi } from '@pathlamp/domain/accounts';
-import { usersApi } from '@pathlamp/domain/accounts/user';
+import { type User, usersApi } from '@pathlamp/domain/accounts/user';
 import type { CachedRead } from '../client/readCache';
 import type { UnsentProgress } from '../progress/progressWrites';
 import type { QueuedWrite } from '../sync/writes';
@@ -27,9 +27,19 @@ export function withOldQueue(writes: KeyValueStore<QueuedWrite>, old: KeyValueSt
   };
 }
 
+/** 1.0.0 never asked about the global board, so only a No was an answer. */
+function upgradeUser(user: Partial<User>) {
+  if (user.answeredAboutName !== undefined) return user;
+  return { ...user, showsNameGlobally: false, answeredAboutName: !user.showsNameGlobally };
+}
+
 /** By endpoint, fills in the fields that a reply lacked when an earlier release cached it. */
 const READS: Record<string, (cached: never) => unknown> = {
-  [usersApi.me.path]: (me: object) => ({ mayCreateChurch: true, ...me }),
+  [usersApi.me.path]: (me: { user: Partial<User> }) => ({
+    mayCreateChurch: true,
+    ...me,
+    user: upgradeUser(me.user),
+  }),
   [accountApi.details.path]: (details: object) => ({ codeSentTo: null, ...details }),
 };
 
