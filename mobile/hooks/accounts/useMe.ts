@@ -1,10 +1,10 @@
 import { type Me, usersApi } from '@pathlamp/domain/accounts/user';
 import { leads, type Membership } from '@pathlamp/domain/churches';
-import { leaderboardApi } from '@pathlamp/domain/leaderboard';
 import { useQuery } from '@tanstack/react-query';
 import { KEEP_ALWAYS, readOptions, useWrite } from '@/hooks/client/useRequests';
 import { useClient } from '@/hooks/client/useServices';
 import { keyOf } from '@/services/client/queries';
+import { readsShowing } from '@/services/client/readsShowing';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 
 export function useMeQuery() {
@@ -28,7 +28,7 @@ export function useChangeMe() {
 export function useUpdateMe() {
   const changeMe = useChangeMe();
   return useWrite(usersApi.update, {
-    refreshes: [usersApi.me, leaderboardApi.get],
+    refreshes: readsShowing.ownName,
     onSuccess: (user) => changeMe((me) => ({ ...me, user })),
   });
 }

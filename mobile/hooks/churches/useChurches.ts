@@ -1,5 +1,6 @@
 import { usersApi } from '@pathlamp/domain/accounts/user';
 import { churchesApi } from '@pathlamp/domain/churches';
+import { coursesApi } from '@pathlamp/domain/courses';
 import { groupsApi } from '@pathlamp/domain/groups';
 import { trackingApi } from '@pathlamp/domain/tracking';
 import { useChangeMe, useSelectChurch } from '@/hooks/accounts/useMe';
@@ -55,7 +56,7 @@ export function useChurch(churchId: string) {
 }
 
 export function useUpdateChurch() {
-  return useWrite(churchesApi.update, { refreshes: [churchesApi.get, usersApi.me] });
+  return useWrite(churchesApi.update, { refreshes: readsShowing.churchName });
 }
 
 export function useRegenerateCode() {
@@ -74,7 +75,8 @@ export function useRegenerateCode() {
 
 export function useChangeRole() {
   return useWrite(churchesApi.changeRole, {
-    refreshes: [trackingApi.members, trackingApi.member, usersApi.me],
+    // An admin who steps down may no longer edit the church's courses.
+    refreshes: [trackingApi.members, trackingApi.member, usersApi.me, coursesApi.get],
   });
 }
 
