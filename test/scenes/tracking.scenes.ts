@@ -67,6 +67,9 @@ scene('a new church invites its first people', async ({ page, world, capture }) 
   await page.getByRole('searchbox').fill('amara');
   await button(page, /Amara Eze/).click();
   await capture('church-role');
+  await button(page, 'Remove from church').click();
+  await page.getByRole('switch', { name: /Also renew the invite code/ }).click();
+  await capture('church-remove');
   await page.goto('/lead/removed');
   await expect(text(page, 'Sam Reid')).toBeVisible();
   await capture('church-removed');

@@ -1,4 +1,4 @@
-import { isSignedIn, newEmail, openMail, recoveryMail, verifyEmail } from '../support/accounts';
+import { ageSessions, isSignedIn, newEmail, openMail, recoveryMail, verifyEmail } from '../support/accounts';
 import { button, expect, loseReplies, openAs, test, text } from '../support/browser';
 import { field } from '../support/socialBrowser';
 import { PASSWORD } from '../support/world';
@@ -87,4 +87,40 @@ test('an email change outlasts a reload at its code, and a lost reply', async ({
   await field(page, 'Code').fill((await openMail(world, email, /Confirm/)).code);
   await button(page, 'Confirm email').click();
   await expect(text(page, 'Your email is changed')).toBeVisible();
+});
+
+test('a proof by code whose reply was lost counts on the next try', async ({ page, world }) => {
+  const ruth = await verifyEmail(world, await world.person());
+  await ageSessions(world, ruth.email);
+  await openAs(page, ruth, '/account/password');
+  await field(page, 'New password').fill('a new and better one');
+  await button(page, 'Save password').click();
+  await button(page, 'Email me a code').click();
+  await field(page, 'Code').fill((await openMail(world, ruth.email, /./)).code);
+  await loseReplies(page, 'POST', '/me/proof');
+  await button(page, 'Confirm').click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await button(page, 'Confirm').click();
+  await expect(text(page, 'Your new password is saved')).toBeVisible();
+});
+
+test('a removal that renews the code shows the new one, though its reply was lost', async ({
+  page,
+  world,
+}) => {
+  const church = await world.church();
+  await church.member();
+  await openAs(page, church.admin, '/lead/settings');
+  await button(page, /Ruth Adeyemi/).click();
+  await button(page, 'Remove from church').click();
+  await page.getByRole('switch', { name: /Also renew the invite code/ }).click();
+  await loseReplies(page, 'DELETE', '/churches/*/members/*');
+  await button(page, 'Remove').click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  const { inviteCode } = await church.admin.get(`/churches/${church.id}`);
+  expect(inviteCode).not.toBe(church.inviteCode);
+
+  await button(page, 'Remove').click();
+  await expect(button(page, /Ruth Adeyemi/)).toBeHidden();
+  await expect(text(page, `${inviteCode.slice(0, 4)} ${inviteCode.slice(4)}`)).toBeVisible();
 });

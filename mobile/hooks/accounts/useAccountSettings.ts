@@ -3,10 +3,11 @@ import { usersApi } from '@pathlamp/domain/accounts/user';
 import type { Proof, Provider } from '@pathlamp/domain/auth';
 import type { InputOf } from '@pathlamp/domain/endpoint';
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { isMailFailure } from '@/hooks/auth/useSignIn';
 import { KEEP_ALWAYS, useRead, useWrite } from '@/hooks/client/useRequests';
 import { useClient, useServices } from '@/hooks/client/useServices';
-import { Unreachable } from '@/services/api/errors';
+import { isRefusal, Unreachable } from '@/services/api/errors';
 import { refresh } from '@/services/client/queries';
 import { eraseFromDevice } from '@/services/device/erase';
 import { endSession, useSessionStore } from '@/stores/session';
@@ -20,11 +21,22 @@ export function useAccountDetails() {
 export function useProof(onProven: () => void) {
   const { signIn } = useServices();
   const client = useClient();
+  const unansweredCode = useRef<string>(undefined);
+
+  async function prove(proof: Proof) {
+    try {
+      await client.call(accountApi.prove, proof);
+    } catch (error) {
+      if (error instanceof Unreachable) unansweredCode.current = proof.code;
+      // A try whose reply was lost may have used the code up. If it didn't, the write asks for a proof again.
+      if (!isRefusal(error, 'wrong_code') || unansweredCode.current !== proof.code) throw error;
+    }
+    onProven();
+  }
+
   return {
     sendCode: useMutation({ mutationFn: () => client.call(accountApi.sendProofCode, {}) }),
-    prove: useMutation({
-      mutationFn: (proof: Proof) => client.call(accountApi.prove, proof).then(onProven),
-    }),
+    prove: useMutation({ mutationFn: prove }),
     askProvider: useMutation({
       async mutationFn(provider: Provider) {
         const answer = await signIn.askProvider(provider);
