@@ -36,7 +36,7 @@ export function dialable(phone: string) {
   return phone.replace(/^(\+\d+) ?\(0\)/, '$1').replace(/[ ()./-]/g, '');
 }
 
-const phone = rawText(30, PHONE_HINT)
+export const phone = rawText(30, PHONE_HINT)
   .overwrite((typed) =>
     cleanLine(typed.normalize('NFKC').replace(/[\u200E\u200F]/g, '')).replace(/[\u2010-\u2015\u2212]/g, '-'),
   )

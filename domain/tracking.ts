@@ -5,11 +5,14 @@ import { type Role, ROLES } from './churches';
 import type { Course } from './courses';
 import { endpoint, type Page, replies } from './endpoint';
 import { cursor, id, line } from './fields';
-import type { FollowUp } from './followUps';
+import { type FollowUp, MAX_MARKED_AT_ONCE } from './followUps';
 import { churchScope } from './groups';
 
 export const MEMBER_STATUSES = ['on-track', 'idle', 'done'] as const;
 export type MemberStatus = (typeof MEMBER_STATUSES)[number];
+
+/** Someone with no account has none of the three until they have some activity. */
+export type PersonStatus = MemberStatus | 'not-joined';
 
 const IDLE_DAYS = 14;
 
@@ -32,6 +35,14 @@ export const memberFilter = z.object({
   groupId: id.optional(),
   followUp: z.literal('due').optional(),
   role: z.enum(ROLES, message('churches.errors.role')).optional(),
+  /** Whether they have an account. Without it, those who have one of the three statuses or are due a call. */
+  joined: z.enum(['true', 'false', 'any'], message('tracking.errors.joined')).optional(),
+  /** A selection of people, parted by commas. */
+  userIds: z
+    .string()
+    .max(MAX_MARKED_AT_ONCE * 37, { abort: true })
+    .refine((list) => list.split(',').every((each) => id.safeParse(each).success))
+    .optional(),
 });
 export type MemberFilter = z.output<typeof memberFilter>;
 
@@ -49,6 +60,10 @@ export function headcount({ onTrack, idle, done }: MemberTotals, status?: Member
 export interface MemberCounts {
   members: MemberTotals;
   followUpsDue: number;
+  /** Those with no account, whether or not they have a status. */
+  notJoined: number;
+  /** How many the member list holds under the same filter. */
+  listed: number;
 }
 
 export interface CourseCounts extends Pick<
@@ -75,7 +90,9 @@ export interface Member {
   userId: string;
   displayName: string;
   role: Role;
-  status: MemberStatus;
+  /** False for a person with no account, whose role is always disciple and means nothing. */
+  joined: boolean;
+  status: PersonStatus;
   /** Null for someone who has not started. */
   lastActivityAt: string | null;
   joinedAt: string;
@@ -99,7 +116,7 @@ export interface MemberCourse {
 }
 
 export interface MemberDetail extends Member {
-  /** Null until the member agrees to share it. */
+  /** Null until the member agrees to share it. For a person with no account, what their leaders entered. */
   contact: { email: string | null; phone: string | null } | null;
   courses: MemberCourse[];
   /** Newest first. Always empty when the caller asks about themselves. */

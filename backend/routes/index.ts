@@ -18,6 +18,7 @@ import { mediaRoutes } from './media';
 import { moderationRoutes } from './moderation';
 import { noticeRoutes } from './notices';
 import { pathwayRoutes } from './pathways';
+import { peopleRoutes } from './people';
 import { progressRoutes } from './progress';
 import { reportRoutes } from './reports';
 import { trackingRoutes } from './tracking';
@@ -45,5 +46,6 @@ export const routes = [
   ...assignmentRoutes,
   ...groupRoutes,
   ...pathwayRoutes,
+  ...peopleRoutes,
   ...healthRoutes,
 ];

@@ -33,9 +33,9 @@ FOR EACH ROW EXECUTE FUNCTION note_global_score();
 CREATE FUNCTION note_church_score() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO score_changes (board, points, people, day)
-  SELECT OLD.church_id, OLD.points, -1, entry_day(OLD.joined_at) WHERE TG_OP <> 'INSERT' AND OLD.left_at IS NULL
+  SELECT OLD.church_id, OLD.points, -1, entry_day(OLD.joined_at) WHERE OLD.has_account AND OLD.left_at IS NULL
   UNION ALL
-  SELECT NEW.church_id, NEW.points, 1, entry_day(NEW.joined_at) WHERE TG_OP <> 'DELETE' AND NEW.left_at IS NULL;
+  SELECT NEW.church_id, NEW.points, 1, entry_day(NEW.joined_at) WHERE NEW.has_account AND NEW.left_at IS NULL;
   RETURN NULL;
 END $$;
 

@@ -2,19 +2,22 @@
 --   done      has finished a course, has none open, and has left none unstarted since the cutoff
 --   idle      otherwise, has been quiet since the cutoff
 --   on-track  everyone else
+-- Someone with no account and no activity is `not-joined` instead.
 -- `due` says why they are waiting for a follow-up at `moment`, if they are.
 CREATE FUNCTION member_statuses(church uuid, cutoff timestamptz, moment timestamptz) RETURNS TABLE (
   user_id uuid, role church_role, folded_name text, joined_at timestamptz, last_activity_at timestamptz,
-  followed_up_at timestamptz, check_again_on date, quiet_since timestamptz, status text, due text
+  followed_up_at timestamptz, check_again_on date, quiet_since timestamptz, status text, due text, has_account boolean
 ) LANGUAGE sql STABLE AS $$
   SELECT user_id, role, folded_name, joined_at, last_activity_at, followed_up_at, check_again_on, quiet_since, status,
          CASE WHEN check_again_at <= moment THEN 'check-again'
               WHEN followed_up_at >= quiet_since OR quiet_since > cutoff THEN NULL
-              WHEN status = 'idle' THEN 'not-contacted' END
+              WHEN status = 'idle' THEN 'not-contacted' END,
+         has_account
   FROM memberships m,
        assigned_courses(church, m.user_id, m.joined_at, as_of => cutoff) assigned,
        LATERAL (SELECT coalesce(last_activity_at, joined_at) AS quiet_since) quiet,
-       LATERAL (SELECT CASE WHEN open_courses = 0 AND completed_courses > 0
+       LATERAL (SELECT CASE WHEN NOT has_account AND last_activity_at IS NULL THEN 'not-joined'
+                            WHEN open_courses = 0 AND completed_courses > 0
                              AND completed_course_ids @> assigned.to_everyone
                              AND completed_course_ids @> assigned.to_member THEN 'done'
                             WHEN quiet_since <= cutoff THEN 'idle'

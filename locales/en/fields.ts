@@ -4,6 +4,11 @@ export const fields = {
     notText: 'Your name must be text.',
     tooLong: 'Your name can have at most {{max}} characters.',
   },
+  personName: {
+    required: 'A name is required.',
+    notText: 'A name must be text.',
+    tooLong: 'A name can have at most {{max}} characters.',
+  },
   password: {
     required: 'Password is required.',
     notText: 'Password must be text.',

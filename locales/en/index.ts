@@ -25,6 +25,7 @@ export { notices } from './notices';
 export { offline } from './offline';
 export { onboarding } from './onboarding';
 export { pathways } from './pathways';
+export { people } from './people';
 export { permissions } from './permissions';
 export { player } from './player';
 export { profile } from './profile';

@@ -6,6 +6,7 @@ export const notFound = {
   certificate: 'Certificate not found',
   code: 'Code not found',
   member: 'Member not found',
+  person: 'Person not found',
   removedMember: 'Removed member not found',
   church: 'Church not found',
   enrollment: 'Enrollment not found',

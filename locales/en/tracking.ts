@@ -1,5 +1,5 @@
 export const tracking = {
-  statuses: { 'on-track': 'On track', idle: 'Idle', done: 'Done' },
+  statuses: { 'on-track': 'On track', idle: 'Idle', done: 'Done', 'not-joined': 'Not joined yet' },
   lists: {
     all: 'Members',
     'on-track': 'Members on track',
@@ -118,11 +118,13 @@ export const tracking = {
     whichCourse: 'Say which course with “courseId”.',
     status: 'Choose on-track, idle or done.',
     stage: 'Choose not-started, active or completed.',
+    joined: 'Choose true, false or any.',
     order: 'Choose need or name.',
   },
   days_one: '1 day',
   days_other: '{{count, number}} days',
   joinedOn: 'joined {{day}}',
+  addedOn: 'Added {{day}}',
   when: {
     active: {
       today: 'Active today',

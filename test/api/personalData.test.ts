@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { tablesMentioning, verifyEmail } from '../support/accounts';
 import { finish, makeGroup, makePathway, tickPath } from '../support/groups';
+import { addPerson, mergePath } from '../support/people';
 import { startSocialWorld } from '../support/socialWorld';
 
 const world = await startSocialWorld();
@@ -31,8 +32,10 @@ const REFERENCES = {
   'lesson_progress.enrollment_id': ['erased', 'lessonProgress'],
   'media.owner_id': ['unnamed', 'uploads'],
   'memberships.user_id': ['erased', 'churches'],
+  'merged_people.church_id,user_id': ['erased'],
   'milestones_reached.marked_by': ['unnamed'],
   'milestones_reached.user_id': ['erased', 'stepsReached'],
+  'people.church_id,user_id': ['erased'],
   'sessions.user_id': ['erased', 'devices'],
   'upload_reservations.owner_id': ['erased'],
 };
@@ -56,6 +59,7 @@ async function startBusyLeader() {
   ]);
   await makeGroup(church, 'Tuesday', { members: [tabitha, daniel] });
 
+  await admin.post(mergePath(church, tabitha), { fromId: (await addPerson(church, NAME)).id });
   const course = await world.course(tabitha, { churchId, visibility: 'church' });
   const own = await world.course(tabitha, { title: 'Psalms', lessons: [{ file: 'one-page.pdf' }] });
   const pathway = await makePathway(church, ['Baptised']);
@@ -101,7 +105,9 @@ test('the download holds all that is a person’s own, and deletion leaves no tr
     tabitha.id,
   ]);
   const tables = new Set(['users', ...Object.keys(REFERENCES).map((name) => name.split('.')[0])]);
-  expect(new Set([...(await tablesMentioning(world, tabitha.id)), 'lesson_progress'])).toEqual(tables);
+  expect(new Set([...(await tablesMentioning(world, tabitha.id)), 'lesson_progress', 'people'])).toEqual(
+    tables,
+  );
 
   const data = await tabitha.get('/me/data');
   for (const [, section] of Object.values(REFERENCES))

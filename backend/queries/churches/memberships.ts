@@ -30,7 +30,8 @@ export async function wasRemoved(db: Database, { churchId, userId }: MemberKey) 
 }
 
 export function selectOthers(db: Database, { churchId, userId }: MemberKey) {
-  const others = 'SELECT FROM memberships WHERE church_id = $1 AND user_id <> $2 AND left_at IS NULL';
+  const others =
+    'SELECT FROM memberships WHERE church_id = $1 AND user_id <> $2 AND left_at IS NULL AND has_account';
   return db.one<{ anyMember: boolean; anyAdmin: boolean }>(
     `SELECT EXISTS (${others}) AS "anyMember", EXISTS (${others} AND role = 'admin') AS "anyAdmin"`,
     [churchId, userId],

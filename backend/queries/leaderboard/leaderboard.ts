@@ -45,7 +45,7 @@ const churchBoard = boardQuery({
   board: '$2',
   people: `
     SELECT user_id AS id, (SELECT display_name FROM users WHERE id = user_id) AS name, points, joined_at AS entered_at
-    FROM memberships WHERE church_id = $2 AND left_at IS NULL`,
+    FROM memberships WHERE church_id = $2 AND left_at IS NULL AND has_account`,
 });
 
 const knownToViewer = `u.id = $1 OR EXISTS (

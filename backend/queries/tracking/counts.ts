@@ -8,7 +8,14 @@ import {
   type MemberTotals,
 } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
-import { type Condition, type MemberScope, scoped, trackedMembers, yetToStart } from './trackedMembers';
+import {
+  type Condition,
+  LISTED_UNASKED,
+  type MemberScope,
+  scoped,
+  trackedMembers,
+  yetToStart,
+} from './trackedMembers';
 
 export async function selectMemberCounts(
   db: Database,
@@ -16,15 +23,17 @@ export async function selectMemberCounts(
   filter: MemberFilter,
   now: Date,
 ): Promise<MemberCounts> {
-  const { sql, values } = trackedMembers(scope, filter, now);
+  const { sql, values } = trackedMembers(scope, { ...filter, joined: filter.joined ?? 'any' }, now);
   // OFFSET 0 has each status worked out once, and not once for every count.
-  const { followUpsDue, ...members } = await db.one<MemberTotals & { followUpsDue: number }>(
+  const { onTrack, idle, done, ...others } = await db.one<MemberTotals & Omit<MemberCounts, 'members'>>(
     `SELECT count(*) FILTER (WHERE status = 'on-track') AS "onTrack", count(*) FILTER (WHERE status = 'idle') AS idle,
-            count(*) FILTER (WHERE status = 'done') AS done, count(due) AS "followUpsDue"
-     FROM (SELECT status, due FROM (${sql}) m OFFSET 0) m`,
+            count(*) FILTER (WHERE status = 'done') AS done, count(due) AS "followUpsDue",
+            count(*) FILTER (WHERE NOT has_account) AS "notJoined",
+            count(*) FILTER (WHERE ${filter.joined ? 'true' : LISTED_UNASKED}) AS listed
+     FROM (SELECT status, due, has_account, last_activity_at FROM (${sql}) m OFFSET 0) m`,
     values,
   );
-  return { members, followUpsDue };
+  return { members: { onTrack, idle, done }, ...others };
 }
 
 const cutoffDay = `($2::timestamptz AT TIME ZONE 'UTC')::date`;

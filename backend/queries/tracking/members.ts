@@ -11,7 +11,8 @@ import { type MemberScope, trackedMembers } from './trackedMembers';
 
 const memberColumns = `
   m.user_id AS "userId", ${memberName} AS "displayName", m.role, m.status, m.last_activity_at AS "lastActivityAt",
-  m.joined_at AS "joinedAt", m.followed_up_at AS "followedUpAt", m.check_again_on AS "checkAgainOn", m.due`;
+  m.joined_at AS "joinedAt", m.followed_up_at AS "followedUpAt", m.check_again_on AS "checkAgainOn", m.due,
+  m.has_account AS joined`;
 
 interface Listing {
   scope: MemberScope;
@@ -66,11 +67,12 @@ export function selectMembersByNeed(
 }
 
 export function selectMember(db: Database, scope: MemberScope, userId: string, now: Date) {
-  const { sql, values, bind } = trackedMembers(scope, {}, now);
+  const { sql, values, bind } = trackedMembers(scope, { joined: 'any' }, now);
   return db.maybe<Omit<MemberDetail, 'courses' | 'followUps'>>(
     `SELECT ${memberColumns},
             (SELECT json_build_object('email', u.email, 'phone', phone) FROM memberships
-             WHERE church_id = ${bind(scope.churchId)} AND user_id = u.id AND shares_contact) AS contact
+             WHERE church_id = ${bind(scope.churchId)} AND user_id = u.id AND shares_contact
+             UNION ALL SELECT json_build_object('email', email, 'phone', phone) FROM people WHERE user_id = u.id) AS contact
      FROM (${sql}) m JOIN users u ON u.id = m.user_id WHERE m.user_id = ${bind(userId)}`,
     values,
   );

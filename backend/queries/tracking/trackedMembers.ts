@@ -26,13 +26,20 @@ export function scoped({ churchId, groupIds }: MemberScope, ...first: unknown[])
   return { values, bind, inScope };
 }
 
+/** Whether the membership `m` has one of the three statuses. */
+export const HAS_STATUS = '(m.has_account OR m.last_activity_at IS NOT NULL)';
+
+export const LISTED_UNASKED = `(${HAS_STATUS} OR m.due IS NOT NULL)`;
+
+const JOINED = { true: 'm.has_account', false: 'NOT m.has_account', any: 'true' };
+
 const learnersOf = (church: string, course: string) =>
   `SELECT e.user_id FROM enrollments e WHERE e.course_id = ${course} AND e.church_id = ${church}`;
 
 /** The `user_id` of each member who is meant to take a course and hasn't begun. */
 export const yetToStart = (church: string, course: string, inScope: Condition) => `
   SELECT user_id FROM memberships m, assigned_courses(${church}, m.user_id, m.joined_at) assigned
-  WHERE m.church_id = ${church} AND m.left_at IS NULL AND ${inScope('m.user_id')}
+  WHERE m.church_id = ${church} AND m.left_at IS NULL AND ${HAS_STATUS} AND ${inScope('m.user_id')}
     AND (${course} = ANY(assigned.to_everyone) OR ${course} = ANY(assigned.to_member))
     AND m.user_id NOT IN (${learnersOf(church, course)})`;
 
@@ -66,7 +73,9 @@ export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Da
     inScope('m.user_id'),
     filter.status && `m.status = ${bind(filter.status)}`,
     filter.followUp && 'm.due IS NOT NULL',
-    filter.role && `m.role = ${bind(filter.role)}`,
+    filter.joined ? JOINED[filter.joined] : LISTED_UNASKED,
+    filter.role && `m.has_account AND m.role = ${bind(filter.role)}`,
+    filter.userIds && `m.user_id = ANY(${bind(filter.userIds.split(','))})`,
     filter.query && named(bind(filter.query)),
     filter.courseId && `m.user_id IN (${inCourse(bind(filter.courseId))})`,
   ]);

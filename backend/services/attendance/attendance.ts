@@ -5,6 +5,7 @@ import { lockEarners, recordAttendance, selectMeetings } from '../../queries/att
 import { lockCourse } from '../../queries/courses/courses';
 import { lockEnrollments } from '../../queries/enrollments/enrollments';
 import { selectLesson } from '../../queries/lessons/lessons';
+import { followMerges } from '../../queries/people/people';
 import { found } from '../../refusal';
 import { assertMembers } from '../churches/people';
 import { enrollMissing } from '../enrollments/enrollments';
@@ -19,8 +20,8 @@ export function markAttendance(
   grant: GrantOf<'lessonOverseer'>,
 ) {
   const { churchId, courseId } = grant;
-  const userIds = [...new Set(memberIds)].sort();
   return call.db.transaction(async (db) => {
+    const userIds = await followMerges(db, churchId, memberIds);
     const course = found(await lockCourse(db, courseId, 'shared'), 'lesson');
     found(await selectLesson(db, lessonId), 'lesson');
     const enrollments = await lockEnrollments(db, userIds, courseId);

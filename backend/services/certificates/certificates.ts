@@ -1,5 +1,6 @@
 import type { Call, UserCall } from '../../context';
 import { selectCertificateFace, selectCertificates } from '../../queries/certificates/certificates';
+import { selectMergedCertificate } from '../../queries/people/merging';
 import { found } from '../../refusal';
 
 export async function listCertificates({ db, userId }: UserCall) {
@@ -8,5 +9,7 @@ export async function listCertificates({ db, userId }: UserCall) {
 
 /** A serial holds 80 random bits, so guessing needs no limit. */
 export async function checkCertificate({ db }: Call, { serial }: { serial: string }) {
-  return found(await selectCertificateFace(db, serial), 'certificate');
+  const merged = await selectMergedCertificate(db, serial);
+  const face = found(await selectCertificateFace(db, merged?.keptSerial ?? serial), 'certificate');
+  return { ...face, ...merged?.printed };
 }

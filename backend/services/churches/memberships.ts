@@ -18,7 +18,10 @@ import {
   updateRole,
 } from '../../queries/churches/memberships';
 import { archiveChurchCourses } from '../../queries/courses/courses';
+import { deletePeopleOf, selectPerson } from '../../queries/people/people';
 import { conflict, found, notFound } from '../../refusal';
+import { erasePerson } from '../people/people';
+import { assertHasAccount } from '../people/roles';
 import { pageOf, readCursor } from '../shared/paging';
 import { regenerateInviteCode } from './churches';
 
@@ -42,6 +45,7 @@ async function guardLastAdmin(db: Database, member: MemberKey, becomes: Role | '
 export function changeRole(call: UserCall, { role, ...member }: MemberKey & { role: Role }) {
   return call.db.transaction(async (db) => {
     const { membership } = await guardLastAdmin(db, member, role);
+    if (role !== 'disciple') await assertHasAccount(db, member);
     await updateRole(db, member, role);
     return { ...membership, role };
   });
@@ -56,10 +60,12 @@ export function removeMember(
   return call.db.transaction(async (db) => {
     const { closesChurch } = await guardLastAdmin(db, member, 'gone');
     if (removed && renewCode) await regenerateInviteCode({ ...call, db }, member);
+    if (await selectPerson(db, member)) return erasePerson({ ...call, db }, member);
     await endMembership(db, member, removed, call.now);
     if (!closesChurch) return;
     await closeChurch(db, member.churchId, call.now);
     await archiveChurchCourses(db, member.churchId, call.now);
+    await deletePeopleOf(db, member.churchId);
   });
 }
 

@@ -18,6 +18,7 @@ import type { ChurchAccess } from '../../queries/permissions/access';
 import { conflict, found, invalid } from '../../refusal';
 import { newInviteCode } from '../churches/churches';
 import { assertMembers, pageOfPeople } from '../churches/people';
+import { assertHasAccount } from '../people/roles';
 import type { Oversight } from '../permissions/permissions';
 
 type Input<Name extends keyof typeof groupsApi> = ParsedInputOf<(typeof groupsApi)[Name]>;
@@ -80,6 +81,7 @@ export function listCandidates({ db }: UserCall, input: Input<'candidates'>, { c
 export function putGroupMember(call: UserCall, input: Input<'putMember'>, { churchId }: ChurchAccess) {
   return withChurchLock(call, churchId, async ({ db, now }) => {
     await assertMembers(db, { churchId, groupIds: null }, [input.userId]);
+    if (input.leads) await assertHasAccount(db, { churchId, userId: input.userId });
     await saveGroupMember(db, input, input.leads, now);
   });
 }

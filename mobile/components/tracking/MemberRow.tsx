@@ -1,4 +1,4 @@
-import type { Member, MemberStatus } from '@pathlamp/domain/tracking';
+import type { Member, PersonStatus } from '@pathlamp/domain/tracking';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
@@ -10,9 +10,9 @@ import { useT } from '@/lib/i18n';
 import { Remark } from './Remark';
 import { activitySummary } from './wording';
 
-const LOOKS = { 'on-track': 'steady', idle: 'idle', done: 'done' } as const;
+const LOOKS = { 'on-track': 'steady', idle: 'idle', done: 'done', 'not-joined': 'neutral' } as const;
 
-export function StatusBadge({ status }: { status: MemberStatus }) {
+export function StatusBadge({ status }: { status: PersonStatus }) {
   const t = useT();
   return <Badge label={t(`tracking.statuses.${status}`)} look={LOOKS[status]} />;
 }

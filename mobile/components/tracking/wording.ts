@@ -16,6 +16,7 @@ export function counted(count: number) {
 /** How long a member has been quiet, and whether anyone has been in touch. */
 export function activitySummary({ status, lastActivityAt, joinedAt, followedUpAt, due }: Member) {
   const followedUp = followedUpAt && happened('followedUp', followedUpAt);
+  if (status === 'not-joined') return dotted(t('tracking.addedOn', { day: shortDay(joinedAt) }), followedUp);
   if (!lastActivityAt) {
     const joined =
       status === 'idle' ? happened('joined', joinedAt) : t('tracking.joinedOn', { day: shortDay(joinedAt) });

@@ -23,7 +23,7 @@ export const useRemoveGroupMember = () =>
   useWrite(groupsApi.removeMember, { refreshes: readsShowing.groupMembers });
 
 export function useGroupMembers(churchId: string, groupId: string | undefined, search: string) {
-  return useMembers({ churchId, groupId, query: useDebounced(search), order: 'name' });
+  return useMembers({ churchId, groupId, query: useDebounced(search), order: 'name', joined: 'any' });
 }
 
 export function useCandidates(groupId: string, search: string) {

@@ -1,0 +1,11 @@
+import { peopleApi } from '@pathlamp/domain/people';
+import { mergePerson } from '../services/people/merging';
+import { addPerson, correctPerson, erasePerson } from '../services/people/people';
+import { route } from './route';
+
+export const peopleRoutes = [
+  route(peopleApi.add, addPerson),
+  route(peopleApi.correct, correctPerson),
+  route(peopleApi.erase, erasePerson),
+  route(peopleApi.merge, mergePerson),
+];
