@@ -14,7 +14,7 @@ export const MAX_NESTING = 100;
 export const MAX_ELEMENTS = 20_000;
 
 /** Gives nothing for markup that is past those limits. Comments are left out. */
-export function parseMarkup(html: string): MarkupNode[] | undefined {
+export function parseMarkup(html: string, maxElements = MAX_ELEMENTS): MarkupNode[] | undefined {
   const root: MarkupNode[] = [];
   const open = [root];
   let elements = 0;
@@ -23,7 +23,7 @@ export function parseMarkup(html: string): MarkupNode[] | undefined {
     onopentag(tag, attributes) {
       const children: MarkupNode[] = [];
       open.at(-1)?.push({ tag, attributes, style: parseStyle(attributes.style), children });
-      tooMuch ||= open.length > MAX_NESTING || ++elements > MAX_ELEMENTS;
+      tooMuch ||= open.length > MAX_NESTING || ++elements > maxElements;
       if (tooMuch) parser.pause();
       open.push(children);
     },
@@ -52,4 +52,20 @@ function parseStyle(style: string | undefined) {
 
 export function textOf(node: MarkupNode): string {
   return typeof node === 'string' ? node : node.children.map(textOf).join('');
+}
+
+export function elementOf(tag: string, children: MarkupNode[] = [], attributes = {}): MarkupElement {
+  return { tag, attributes, style: new Map(), children };
+}
+
+export const isBlank = (node: MarkupNode) => typeof node === 'string' && !node.trim();
+
+/** Every element with this tag, in the document's order. */
+export function elementsIn(nodes: MarkupNode[], tag: string, found: MarkupElement[] = []) {
+  for (const node of nodes) {
+    if (typeof node === 'string') continue;
+    if (node.tag === tag) found.push(node);
+    elementsIn(node.children, tag, found);
+  }
+  return found;
 }

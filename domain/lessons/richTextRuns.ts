@@ -6,7 +6,12 @@ export interface Marks {
   a?: string;
   strong?: boolean;
   em?: boolean;
+  s?: boolean;
+  u?: boolean;
+  sub?: boolean;
   sup?: boolean;
+  /** Small or full capitals, which are written as capital letters. */
+  capitals?: boolean;
 }
 
 /** In `text`, a newline is a line break. */
@@ -16,26 +21,61 @@ export interface Run {
 }
 
 /** A style outranks its tag: Google Docs wraps all that it copies in a `b` of normal weight. */
-export function marksInside(
-  { tag, attributes }: MarkupElement,
-  style: Map<string, string>,
-  outer: Marks,
-): Marks {
+export function marksInside({ tag, attributes, style }: MarkupElement, outer: Marks): Marks {
   const styled = (property: string, on: RegExp) => {
     const value = style.get(property);
     return value && value !== 'inherit' ? on.test(value) : undefined;
   };
+  const decorated = (line: string) =>
+    (style.get('text-decoration-line') ?? style.get('text-decoration') ?? '').includes(line);
   const address = attributes.href?.trim() ?? '';
   return {
     a: outer.a ?? (tag === 'a' && isLessonLink(address) ? address : undefined),
     strong: styled('font-weight', /^(bold|[6-9]00)/) ?? (tag === 'b' || tag === 'strong' || outer.strong),
     em: styled('font-style', /^(italic|oblique)/) ?? (tag === 'i' || tag === 'em' || outer.em),
+    s: /^(s|strike|del)$/.test(tag) || decorated('line-through') || outer.s,
+    u: tag === 'u' || decorated('underline') || outer.u,
+    sub: tag === 'sub' || styled('vertical-align', /^sub/) || outer.sub,
     sup: tag === 'sup' || styled('vertical-align', /^super/) || outer.sup,
+    capitals:
+      styled('font-variant', /small-caps/) ||
+      styled('font-variant-caps', /small-caps/) ||
+      styled('text-transform', /^uppercase/) ||
+      outer.capitals,
   };
 }
 
-function escapeText(text: string) {
+const BLANK_LENGTH = { tab: 8, most: 60 };
+
+/** Underlined spaces are a blank to fill in, unless they only indent the markup. */
+function drawBlank(spaces: string) {
+  const typed = /[\r\n]/.test(spaces) ? spaces.replace(/[^\u00A0]/g, '') : spaces;
+  const length = typed.replace(/\t/g, ' '.repeat(BLANK_LENGTH.tab)).length;
+  return length < 3 ? spaces : '_'.repeat(Math.min(length, BLANK_LENGTH.most));
+}
+
+/** A piece of the markup's text as it reads on the page. */
+export function runOf(source: string, marks: Marks, keepsLines: boolean): Run {
+  const drawn = marks.u ? source.replace(/\s+/g, drawBlank) : source;
+  const lines = keepsLines ? drawn.split('\n') : [drawn];
+  const text = lines.map((line) => line.replace(/[ \t\r\n\f\u00A0]{2,}|[\t\r\n\f]/g, ' ')).join('\n');
+  // A link and a blank have a line of their own.
+  const ownLine = marks.u && (marks.a !== undefined || /^_+$/.test(text));
+  return {
+    text: marks.capitals ? text.toUpperCase() : text,
+    marks: ownLine ? { ...marks, u: false } : marks,
+  };
+}
+
+export function escapeText(text: string) {
   return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
+}
+
+export function writeAttributes(attributes: Record<string, string | number | undefined>) {
+  return Object.entries(attributes)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => ` ${name}="${escapeText(String(value)).replace(/"/g, '&quot;')}"`)
+    .join('');
 }
 
 /** Neighbours that share a mark share its tag, however many spans they came in. */
@@ -49,8 +89,7 @@ function wrap(runs: Run[], [mark, ...inner]: (keyof Marks)[]): string {
   }
   return groups
     .map(({ value, runs: grouped }) => {
-      const attribute =
-        typeof value === 'string' ? ` href="${escapeText(value).replace(/"/g, '&quot;')}"` : '';
+      const attribute = typeof value === 'string' ? writeAttributes({ href: value }) : '';
       return value ? `<${mark}${attribute}>${wrap(grouped, inner)}</${mark}>` : wrap(grouped, inner);
     })
     .join('');
@@ -68,5 +107,5 @@ export function writeRuns(runs: Run[]) {
   while (kept.at(-1)?.text.trim() === '') kept.pop();
   const last = kept.at(-1);
   if (last) last.text = last.text.trimEnd();
-  return wrap(kept, ['a', 'strong', 'em', 'sup']);
+  return wrap(kept, ['a', 'strong', 'em', 's', 'u', 'sub', 'sup']);
 }

@@ -14,7 +14,7 @@ test.each([
   [
     'Word’s title and quotation styles',
     '<p class=MsoTitle>Grace</p><p class=MsoQuote>Jesus wept.</p>',
-    '<h2>Grace</h2><blockquote>Jesus wept.</blockquote>',
+    '<h2>Grace</h2><blockquote><p>Jesus wept.</p></blockquote>',
   ],
   [
     'the number of a Word heading',
@@ -35,7 +35,7 @@ test.each([
   [
     'the words of tables and mail',
     '<table><tr><td>Monday</td><td>Psalm 1</td></tr></table><div>One</div><div><br></div><div>Two</div>',
-    '<p>Monday</p><p>Psalm 1</p><p>One</p><p>Two</p>',
+    '<table><tbody><tr><td>Monday</td><td>Psalm 1</td></tr></tbody></table><p>One</p><p>Two</p>',
   ],
   ['lines of verse', '<p> The Lord <br>\n is my  shepherd<br></p>', '<p>The Lord <br>is my shepherd</p>'],
   ['preformatted lines', '<pre>One\nTwo</pre>', '<p>One<br>Two</p>'],
@@ -48,7 +48,7 @@ test.each([
 });
 
 test('tidying loses no word, and indents at most six times', () => {
-  const tags = 'p div b i ul ol li blockquote cite h1 h5 table td span a'.split(' ');
+  const tags = 'p div b i ul ol li blockquote cite h1 h5 table tr td th caption s u span a'.split(' ');
   const piece = fc.constantFrom(
     'α',
     'β',
