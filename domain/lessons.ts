@@ -2,11 +2,23 @@ import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
 import { id, line, listOf, version } from './fields';
-import { mediaKey, type MediaType } from './media';
+import { mediaKey, type MediaKind, type MediaType } from './media';
 
 export const MAX_BODY_BYTES = 50 * 1024;
 export const MAX_LESSONS = 1000;
 export const MAX_DURATION_SEC = 24 * 60 * 60;
+
+export const MAX_HANDOUTS = 5;
+/** What an editor sends to say that it keeps tables and pictures. */
+export const BODY_FORMAT = 2;
+
+export interface Handout {
+  key: string;
+  name: string;
+  mediaType: MediaKind;
+  bytes: number;
+  durationSec: number | null;
+}
 
 export interface LessonOutline {
   id: string;
@@ -18,6 +30,8 @@ export interface LessonOutline {
   mediaType: MediaType;
   mediaBytes: number;
   durationSec: number | null;
+  /** Its handouts, and the pictures in its text. */
+  extraFiles: { key: string; bytes: number }[];
   /** Time to play or, failing that, to read. */
   lengthSec: number;
   version: number;
@@ -27,12 +41,22 @@ export interface Lesson extends LessonOutline {
   bodyHtml: string;
   /** Characters of the body without its markup. */
   textLength: number;
+  handouts: Handout[];
+}
+
+/** All the files that a lesson needs. */
+export function filesOf({ mediaKey, mediaBytes, extraFiles }: LessonOutline) {
+  return mediaKey ? [{ key: mediaKey, bytes: mediaBytes }, ...extraFiles] : extraFiles;
 }
 
 export const lessonFields = z.object({
   title: line('title', { min: 1, max: 100 }),
   bodyHtml: z.string(message('lessons.errors.bodyNotText')),
+  bodyFormat: z.int().min(1).optional(),
   mediaKey: mediaKey.nullable(),
+  handouts: listOf(z.object({ key: mediaKey, name: line('title', { min: 1, max: 100 }) }), MAX_HANDOUTS, {
+    tooMany: message('lessons.errors.tooManyHandouts', { max: MAX_HANDOUTS }),
+  }).optional(),
   durationSec: z
     .number()
     .min(0)

@@ -63,7 +63,10 @@ export function createFakeApi() {
   on(usersApi.update, (change) => Object.assign(state.user, change));
   on(coursesApi.get, ({ courseId }) => {
     const course = courseWhere(({ id }) => id === courseId);
-    return { ...course, lessons: course.lessons.map(({ bodyHtml, textLength, ...outline }) => outline) };
+    return {
+      ...course,
+      lessons: course.lessons.map(({ bodyHtml, textLength, handouts, ...outline }) => outline),
+    };
   });
   on(lessonsApi.get, ({ lessonId }) => openCourseWith(lessonId) && contentOf(lessonOf(lessonId)));
   on(certificatesApi.list, () => ({ items: state.certificates, nextCursor: null }));

@@ -80,6 +80,8 @@ export function aCourse({ lessons = [{}, {}], ...fields } = {}) {
       title: `Lesson ${index + 1}`,
       bodyHtml: '<p>Grace comes first.</p>',
       textLength: 18,
+      handouts: [],
+      extraFiles: [],
       mediaKey: null,
       mediaType: 'none',
       mediaBytes: 0,

@@ -3,18 +3,36 @@ import type { Database } from '../../platform/database';
 
 export const outlineColumns = `
   l.id, l.course_id AS "courseId", l.position, l.title, l.media_key AS "mediaKey", l.media_type AS "mediaType",
-  l.media_bytes AS "mediaBytes", l.duration_sec AS "durationSec", l.length_sec AS "lengthSec", l.version`;
+  l.media_bytes AS "mediaBytes", l.duration_sec AS "durationSec", l.length_sec AS "lengthSec", l.version,
+  l.extra_files AS "extraFiles"`;
 
-const lessonColumns = `${outlineColumns}, l.body_html AS "bodyHtml", l.text_length AS "textLength"`;
+const lessonColumns = `${outlineColumns}, l.body_html AS "bodyHtml", l.text_length AS "textLength", l.handouts`;
 
 export type LessonContent = Omit<Lesson, 'id' | 'courseId' | 'position' | 'lengthSec' | 'version'>;
 
-export const contentColumns =
-  'title, body_html, text_length, media_key, media_type, media_bytes, duration_sec';
+/** The column for each part of a lesson that is saved and copied. */
+const CONTENT: Record<keyof LessonContent, string> = {
+  title: 'title',
+  bodyHtml: 'body_html',
+  textLength: 'text_length',
+  mediaKey: 'media_key',
+  mediaType: 'media_type',
+  mediaBytes: 'media_bytes',
+  durationSec: 'duration_sec',
+  handouts: 'handouts',
+  extraFiles: 'extra_files',
+};
+
+export const contentColumns = Object.values(CONTENT).join(', ');
+
+const contentParameters = (first: number) =>
+  Object.keys(CONTENT)
+    .map((_, index) => `$${first + index}`)
+    .join(', ');
 
 function contentValues(lesson: LessonContent) {
-  const { title, bodyHtml, textLength, mediaKey, mediaType, mediaBytes, durationSec } = lesson;
-  return [title, bodyHtml, textLength, mediaKey, mediaType, mediaBytes, durationSec];
+  const values = Object.keys(CONTENT).map((field) => lesson[field as keyof LessonContent]);
+  return values.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
 }
 
 export function selectLesson(db: Database, lessonId: string) {
@@ -24,14 +42,14 @@ export function selectLesson(db: Database, lessonId: string) {
 export function insertLesson(db: Database, courseId: string, position: number, content: LessonContent) {
   return db.one<Lesson>(
     `INSERT INTO lessons AS l (course_id, position, ${contentColumns})
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) RETURNING ${lessonColumns}`,
+     VALUES ($1, $2, ${contentParameters(3)}) RETURNING ${lessonColumns}`,
     [courseId, position, ...contentValues(content)],
   );
 }
 
 export function saveLesson(db: Database, lessonId: string, content: LessonContent) {
   return db.one<Lesson>(
-    `UPDATE lessons l SET (${contentColumns}) = ($2, $3, $4, $5, $6, $7, $8), version = version + 1
+    `UPDATE lessons l SET (${contentColumns}) = (${contentParameters(2)}), version = version + 1
      WHERE l.id = $1 RETURNING ${lessonColumns}`,
     [lessonId, ...contentValues(content)],
   );

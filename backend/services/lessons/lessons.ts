@@ -1,6 +1,6 @@
 import { type Course, needsItsOnlyLesson, ONLY_LESSON_MESSAGE } from '@pathlamp/domain/courses';
 import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
-import { type lessonsApi, MAX_LESSONS } from '@pathlamp/domain/lessons';
+import { BODY_FORMAT, type lessonsApi, MAX_LESSONS } from '@pathlamp/domain/lessons';
 import { isPlayable } from '@pathlamp/domain/media';
 import { message } from '@pathlamp/locales/message';
 import type { UserCall } from '../../context';
@@ -18,14 +18,22 @@ import type { CourseAccess } from '../../queries/permissions/access';
 import { conflict, found, invalid } from '../../refusal';
 import { assertCurrent, withCourseLock } from '../courses/courses';
 import { attachMedia } from '../media/media';
+import { attachExtraFiles } from './lessonFiles';
 import { cleanLessonHtml } from './lessonHtml';
 
-type LessonChange = Partial<Pick<LessonContent, 'title' | 'mediaKey' | 'durationSec'>> & {
+type LessonChange = Omit<ParsedInputOf<typeof lessonsApi.update>, 'lessonId'> & {
   body: Awaited<ReturnType<typeof cleanBody>>;
 };
 
 const NO_MEDIA = { mediaKey: null, mediaType: 'none', mediaBytes: 0, durationSec: null } as const;
-const BLANK: LessonContent = { title: '', bodyHtml: '', textLength: 0, ...NO_MEDIA };
+export const BLANK_LESSON: LessonContent = {
+  title: '',
+  bodyHtml: '',
+  textLength: 0,
+  handouts: [],
+  extraFiles: [],
+  ...NO_MEDIA,
+};
 
 /** A text this short is cleaned sooner than it is handed to another thread. */
 const SHORT_HTML = 8000;
@@ -55,7 +63,17 @@ async function applyChange(
     ...(mediaKey !== lesson.mediaKey && (await mediaFields(call, mediaKey, churchId))),
   };
   const { durationSec = changed.durationSec } = change;
-  return { ...changed, durationSec: (isPlayable(changed.mediaType) && durationSec) || null };
+  return {
+    ...changed,
+    ...(await attachExtraFiles(call, churchId, changed, change.handouts)),
+    durationSec: (isPlayable(changed.mediaType) && durationSec) || null,
+  };
+}
+
+/** An editor that doesn't know tables and pictures drops them on opening a text, so its save would erase them. */
+function assertEditorKeepsAll({ bodyHtml }: LessonContent, { body, bodyFormat = 1 }: LessonChange) {
+  if (body && body.bodyHtml !== bodyHtml && bodyFormat < BODY_FORMAT && /<(table|img)\b/.test(bodyHtml))
+    throw conflict('app_outdated', message('lessons.errors.appOutdated'));
 }
 
 export async function getLesson({ db }: UserCall, { lessonId }: { lessonId: string }) {
@@ -74,7 +92,7 @@ export async function addLesson(
       call.db,
       courseId,
       lessonCount + 1,
-      await applyChange(call, course, BLANK, { ...fields, body }),
+      await applyChange(call, course, BLANK_LESSON, { ...fields, body }),
     );
     await recountCourse(call.db, courseId, call.now);
     return lesson;
@@ -90,6 +108,7 @@ export async function updateLesson(
   return withCourseLock(outer, courseId, async (call, course) => {
     const lesson = await getLesson(call, input);
     assertCurrent('lesson', lesson, input.version);
+    assertEditorKeepsAll(lesson, { ...input, body });
     const saved = await saveLesson(
       call.db,
       lesson.id,

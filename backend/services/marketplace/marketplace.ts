@@ -5,7 +5,8 @@ import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
 import type { UserCall } from '../../context';
 import { lockCourse } from '../../queries/courses/courses';
-import { insertCopy, selectPublicCourses } from '../../queries/marketplace/marketplace';
+import { insertCourseCopy } from '../../queries/lessons/copies';
+import { selectPublicCourses } from '../../queries/marketplace/marketplace';
 import { forbidden, notFound } from '../../refusal';
 import { pageOf, readCursor } from '../shared/paging';
 
@@ -32,6 +33,8 @@ export async function copyCourse(
     const source = await lockCourse(db, courseId, 'shared');
     if (source?.visibility !== 'public') throw notFound('course');
     if (!source.allowsCopies) throw forbidden(message('marketplace.errors.noCopies'));
-    return insertCopy(db, source, { churchId, authorId: call.userId }, call.now);
+    const { title, churchName: author } = source;
+    const copy = { churchId, authorId: call.userId, title, copiedFrom: { title, author } };
+    return insertCourseCopy(db, courseId, copy, call.now);
   });
 }

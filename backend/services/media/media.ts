@@ -52,12 +52,17 @@ export function locateMedia(
 }
 
 /** Someone else's file is refused in the same words as one that an old draft has outlived. */
-export async function attachMedia(call: UserCall, key: string, churchId: string | null) {
+export async function attachMedia(
+  call: UserCall,
+  key: string,
+  churchId: string | null,
+  gone = message('media.errors.gone'),
+) {
   try {
     await assertMayAttach(call, key, churchId);
     return found(await markAttached(call.db, key), 'file');
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    throw new Refusal(404, 'file_not_found', message('media.errors.gone'));
+    throw new Refusal(404, 'file_not_found', gone);
   }
 }

@@ -1,5 +1,7 @@
 import { accountApi } from '@pathlamp/domain/accounts';
 import { type User, usersApi } from '@pathlamp/domain/accounts/user';
+import { coursesApi } from '@pathlamp/domain/courses';
+import type { Lesson } from '@pathlamp/domain/lessons';
 import type { CachedRead } from '../client/readCache';
 import type { UnsentProgress } from '../progress/progressWrites';
 import type { QueuedWrite } from '../sync/writes';
@@ -33,12 +35,21 @@ function upgradeUser(user: Partial<User>) {
   return { ...user, showsNameGlobally: false, answeredAboutName: !user.showsNameGlobally };
 }
 
+const upgradeOutline = (outline: object) => ({ extraFiles: [], ...outline });
+
+export const upgradeLesson = (stored: object) =>
+  ({ handouts: [], ...upgradeOutline(stored) }) as Partial<Lesson> as Lesson;
+
 /** By endpoint, fills in the fields that a reply lacked when an earlier release cached it. */
 const READS: Record<string, (cached: never) => unknown> = {
   [usersApi.me.path]: (me: { user: Partial<User> }) => ({
     mayCreateChurch: true,
     ...me,
     user: upgradeUser(me.user),
+  }),
+  [coursesApi.get.path]: (course: { lessons: object[] }) => ({
+    ...course,
+    lessons: course.lessons.map(upgradeOutline),
   }),
   [accountApi.details.path]: (details: object) => ({ codeSentTo: null, ...details }),
 };

@@ -1,7 +1,8 @@
-import type { Lesson } from '@pathlamp/domain/lessons';
+import { filesOf, type Lesson } from '@pathlamp/domain/lessons';
 import pLimit from 'p-limit';
 import { DiskFull, isRetryable } from '@/services/api/errors';
 import type { DeviceFiles, StoredFile } from '@/services/device/deviceFiles';
+import { upgradeLesson } from '../device/upgrades';
 
 type LessonVersion = Pick<Lesson, 'id' | 'version'>;
 
@@ -29,7 +30,7 @@ export function createLessonTexts(
     const version = versions.get(id);
     if (!version) return undefined;
     try {
-      return JSON.parse(await files.readText(nameOf({ id, version }))) as Lesson;
+      return upgradeLesson(JSON.parse(await files.readText(nameOf({ id, version }))) as object);
     } catch {
       // Cut short by a crash or a full disk.
       versions.delete(id);
@@ -70,8 +71,9 @@ export function createLessonTexts(
     const [own, others] = [new Set<string>(), new Set<string>()];
     for (const id of [...versions.keys()]) {
       const lesson = await readStored(id);
-      if (lesson?.mediaKey) (lesson.courseId === courseId ? own : others).add(lesson.mediaKey);
-      if (lesson?.courseId !== courseId) continue;
+      if (!lesson) continue;
+      for (const { key } of filesOf(lesson)) (lesson.courseId === courseId ? own : others).add(key);
+      if (lesson.courseId !== courseId) continue;
       versions.delete(id);
       await files.remove(nameOf(lesson));
     }
