@@ -40,6 +40,11 @@ const layering = Object.entries(LAYERS).flatMap(([workspace, layers]) =>
   }),
 );
 
+const screensOnDemand = {
+  regex: '^@/components/(?!shell/|auth/|onboarding/|churches/JoinScreen|home/HomeScreen)',
+  message: 'This would join every first visit. Use learnerScreen or leaderScreen.',
+};
+
 const notInHermes = 'Hermes, the engine on phones, lacks this.';
 
 export default defineConfig(
@@ -98,6 +103,15 @@ export default defineConfig(
     },
   },
   layering,
+  {
+    files: ['mobile/app/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { ...FORBIDDEN.mobile, patterns: [...FORBIDDEN.mobile.patterns, screensOnDemand] },
+      ],
+    },
+  },
   {
     files: ['mobile/*.config.js', 'test/app/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },

@@ -5,15 +5,22 @@ import { generateSW } from 'workbox-build';
 /** Anything larger that the page doesn't name, such as the editor or the PDF reader, is cached on first use. */
 const SMALL_FILE_BYTES = 60 * 1024;
 
+/** What the page fetched before the worker took over, such as its language, is handed to the worker to keep. */
+const REGISTER = `addEventListener('load', () => navigator.serviceWorker?.register('/worker.js').catch(() => {}));
+navigator.serviceWorker?.controller ?? navigator.serviceWorker?.ready.then(({ active }) => {
+  new PerformanceObserver((fetched) => {
+    const urlsToCache = fetched.getEntries().map(({ name }) => name).filter((name) => name.includes('/_expo/'));
+    if (urlsToCache.length) active.postMessage({ type: 'CACHE_URLS', payload: { urlsToCache } });
+  }).observe({ type: 'resource', buffered: true });
+});
+`;
+
 /** Lets the exported web app start with no network after one visit. */
 export async function addServiceWorker(folder: string) {
   const pageFile = path.join(folder, 'index.html');
   const page = await readFile(pageFile, 'utf8');
   await writeFile(pageFile, page.replace('</body>', '<script src="/offline.js" defer></script></body>'));
-  await writeFile(
-    path.join(folder, 'offline.js'),
-    `addEventListener('load', () => navigator.serviceWorker?.register('/worker.js').catch(() => {}));\n`,
-  );
+  await writeFile(path.join(folder, 'offline.js'), REGISTER);
   await generateSW({
     swDest: path.join(folder, 'worker.js'),
     globDirectory: folder,
@@ -23,7 +30,10 @@ export async function addServiceWorker(folder: string) {
     maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
     manifestTransforms: [
       (files) => ({
-        manifest: files.filter(({ url, size }) => size < SMALL_FILE_BYTES || page.includes(url)),
+        manifest: files.filter(
+          ({ url, size }) =>
+            size < SMALL_FILE_BYTES || page.includes(url) || url.includes('/learnerScreens-'),
+        ),
       }),
     ],
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,

@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '@/components/legal/LegalScreens';
+import { learnerScreen } from '@/components/shell/screensOnDemand';
+
+export default learnerScreen('PrivacyScreen');

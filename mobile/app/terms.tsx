@@ -1,1 +1,3 @@
-export { TermsScreen as default } from '@/components/legal/LegalScreens';
+import { learnerScreen } from '@/components/shell/screensOnDemand';
+
+export default learnerScreen('TermsScreen');

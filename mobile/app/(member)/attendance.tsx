@@ -1,1 +1,3 @@
-export { AttendanceScreen as default } from '@/components/attendance/AttendanceScreen';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('AttendanceScreen');

@@ -1,1 +1,3 @@
-export { BlockedScreen as default } from '@/components/moderation/BlockedScreen';
+import { learnerScreen } from '@/components/shell/screensOnDemand';
+
+export default learnerScreen('BlockedScreen');

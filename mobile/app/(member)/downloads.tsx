@@ -1,1 +1,3 @@
-export { DownloadsScreen as default } from '@/components/offline/DownloadsScreen';
+import { learnerScreen } from '@/components/shell/screensOnDemand';
+
+export default learnerScreen('DownloadsScreen');

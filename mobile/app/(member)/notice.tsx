@@ -1,1 +1,3 @@
-export { NoticeScreen as default } from '@/components/notices/NoticeScreen';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('NoticeScreen');

@@ -1,1 +1,3 @@
-export { CertificateCheckScreen as default } from '@/components/certificates/CertificateCheckScreen';
+import { learnerScreen } from '@/components/shell/screensOnDemand';
+
+export default learnerScreen('CertificateCheckScreen');

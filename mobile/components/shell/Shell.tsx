@@ -6,6 +6,7 @@ import { ThemeScope } from '@/components/ui/ThemeScope';
 import { Toasts } from '@/components/ui/Toasts';
 import { useFontsSettled } from '@/constants/fonts';
 import { useSystemPartsAppearance } from '@/hooks/accounts/useAppearance';
+import { useLanguageSettled } from '@/hooks/accounts/useLanguage';
 import { useRevokeEndedSessions } from '@/hooks/auth/useSignOut';
 import { useServices } from '@/hooks/client/useServices';
 import { useBrowserKeyboard } from '@/hooks/ui/useBrowserKeyboard';
@@ -43,7 +44,7 @@ export function Shell({ children }: { children: ReactNode }) {
   const { origin } = useServices();
   const palette = usePalette();
   const [signedOutQueries] = useState(createQueryClient);
-  const ready = [useFontsSettled(), useStoresRestored()].every(Boolean);
+  const ready = [useFontsSettled(), useStoresRestored(), useLanguageSettled()].every(Boolean);
 
   useSystemPartsAppearance();
   useBrowserKeyboard();

@@ -1,1 +1,11 @@
-export { HomeScreen as default } from '@/components/home/HomeScreen';
+import { HomeScreen } from '@/components/home/HomeScreen';
+import { ScreensAhead } from '@/components/shell/screensOnDemand';
+
+export default function HomeRoute() {
+  return (
+    <>
+      <HomeScreen />
+      <ScreensAhead />
+    </>
+  );
+}

@@ -1,1 +1,3 @@
-export { LeadScreen as default } from '@/components/tracking/LeadScreen';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('LeadScreen');

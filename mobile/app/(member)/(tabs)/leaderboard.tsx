@@ -1,1 +1,3 @@
-export { LeaderboardScreen as default } from '@/components/leaderboard/LeaderboardScreen';
+import { learnerScreen } from '@/components/shell/screensOnDemand';
+
+export default learnerScreen('LeaderboardScreen');

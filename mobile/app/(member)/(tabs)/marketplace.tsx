@@ -1,1 +1,3 @@
-export { MarketplaceScreen as default } from '@/components/marketplace/MarketplaceScreen';
+import { learnerScreen } from '@/components/shell/screensOnDemand';
+
+export default learnerScreen('MarketplaceScreen');

@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/components/profile/ProfileScreen';
+import { learnerScreen } from '@/components/shell/screensOnDemand';
+
+export default learnerScreen('ProfileScreen');

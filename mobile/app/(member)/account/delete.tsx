@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from '@/components/accounts/DeleteAccountScreen';
+import { learnerScreen } from '@/components/shell/screensOnDemand';
+
+export default learnerScreen('DeleteAccountScreen');

@@ -1,1 +1,3 @@
-export { EmailScreen as default } from '@/components/accounts/EmailScreen';
+import { learnerScreen } from '@/components/shell/screensOnDemand';
+
+export default learnerScreen('EmailScreen');

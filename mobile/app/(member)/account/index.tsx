@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '@/components/accounts/AccountScreen';
+import { learnerScreen } from '@/components/shell/screensOnDemand';
+
+export default learnerScreen('AccountScreen');

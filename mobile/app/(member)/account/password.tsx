@@ -1,1 +1,3 @@
-export { PasswordScreen as default } from '@/components/accounts/PasswordScreen';
+import { learnerScreen } from '@/components/shell/screensOnDemand';
+
+export default learnerScreen('PasswordScreen');

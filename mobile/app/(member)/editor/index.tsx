@@ -1,1 +1,3 @@
-export { CourseListScreen as default } from '@/components/editor/CourseListScreen';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('CourseListScreen');

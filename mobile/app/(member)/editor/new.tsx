@@ -1,1 +1,3 @@
-export { NewCourseScreen as default } from '@/components/editor/NewCourseScreen';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('NewCourseScreen');

@@ -1,1 +1,3 @@
-export { GroupsScreen as default } from '@/components/groups/GroupsScreen';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('GroupsScreen');

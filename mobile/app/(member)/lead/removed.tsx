@@ -1,1 +1,3 @@
-export { RemovedMembersScreen as default } from '@/components/churches/RemovedMembersScreen';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('RemovedMembersScreen');

@@ -1,1 +1,3 @@
-export { ChurchSettingsScreen as default } from '@/components/churches/ChurchSettingsScreen';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('ChurchSettingsScreen');

@@ -1,1 +1,3 @@
-export { CelebrationScreen as default } from '@/components/courses/CelebrationScreen';
+import { learnerScreen } from '@/components/shell/screensOnDemand';
+
+export default learnerScreen('CelebrationScreen');

@@ -1,1 +1,3 @@
-export { CourseScreen as default } from '@/components/courses/CourseScreen';
+import { learnerScreen } from '@/components/shell/screensOnDemand';
+
+export default learnerScreen('CourseScreen');

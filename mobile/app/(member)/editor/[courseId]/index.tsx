@@ -1,1 +1,3 @@
-export { CourseEditorScreen as default } from '@/components/editor/CourseEditorScreen';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('CourseEditorScreen');

@@ -1,1 +1,3 @@
-export { AddPeopleScreen as default } from '@/components/groups/AddPeopleScreen';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('AddPeopleScreen');

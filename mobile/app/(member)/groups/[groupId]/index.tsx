@@ -1,1 +1,3 @@
-export { GroupScreen as default } from '@/components/groups/GroupScreen';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('GroupScreen');

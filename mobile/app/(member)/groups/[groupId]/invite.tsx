@@ -1,1 +1,3 @@
-export { GroupInviteScreen as default } from '@/components/groups/GroupInviteScreen';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('GroupInviteScreen');

@@ -1,1 +1,3 @@
-export { CourseInsightScreen as default } from '@/components/tracking/CourseInsightScreen';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('CourseInsightScreen');

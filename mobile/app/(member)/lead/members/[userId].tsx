@@ -1,1 +1,3 @@
-export { MemberScreen as default } from '@/components/tracking/MemberScreen';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('MemberScreen');

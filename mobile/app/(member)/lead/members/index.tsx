@@ -1,1 +1,3 @@
-export { MembersScreen as default } from '@/components/tracking/MembersScreen';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('MembersScreen');

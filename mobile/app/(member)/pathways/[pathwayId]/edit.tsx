@@ -1,1 +1,3 @@
-export { EditPathwayScreen as default } from '@/components/pathways/PathwayEditorScreen';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('EditPathwayScreen');

@@ -1,1 +1,3 @@
-export { PathwayScreen as default } from '@/components/pathways/PathwayScreen';
+import { learnerScreen } from '@/components/shell/screensOnDemand';
+
+export default learnerScreen('PathwayScreen');

@@ -1,1 +1,3 @@
-export { StepPeopleScreen as default } from '@/components/pathways/StepPeopleScreen';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('StepPeopleScreen');

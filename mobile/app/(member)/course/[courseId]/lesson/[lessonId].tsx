@@ -1,1 +1,3 @@
-export { PlayerScreen as default } from '@/components/player/PlayerScreen';
+import { learnerScreen } from '@/components/shell/screensOnDemand';
+
+export default learnerScreen('PlayerScreen');

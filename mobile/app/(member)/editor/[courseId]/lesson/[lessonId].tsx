@@ -1,1 +1,3 @@
-export { LessonEditorScreen as default } from '@/components/editor/LessonEditorScreen';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('LessonEditorScreen');

@@ -1,0 +1,20 @@
+// What only leaders and authors open. A learner's browser never fetches it.
+export { AttendanceScreen } from '@/components/attendance/AttendanceScreen';
+export { ChurchSettingsScreen } from '@/components/churches/ChurchSettingsScreen';
+export { RemovedMembersScreen } from '@/components/churches/RemovedMembersScreen';
+export { CourseEditorScreen } from '@/components/editor/CourseEditorScreen';
+export { CourseListScreen } from '@/components/editor/CourseListScreen';
+export { LessonEditorScreen } from '@/components/editor/LessonEditorScreen';
+export { NewCourseScreen } from '@/components/editor/NewCourseScreen';
+export { AddPeopleScreen } from '@/components/groups/AddPeopleScreen';
+export { GroupInviteScreen } from '@/components/groups/GroupInviteScreen';
+export { GroupScreen } from '@/components/groups/GroupScreen';
+export { GroupsScreen } from '@/components/groups/GroupsScreen';
+export { NoticeScreen } from '@/components/notices/NoticeScreen';
+export { NewPathwayScreen } from '@/components/pathways/PathwayEditorScreen';
+export { EditPathwayScreen } from '@/components/pathways/PathwayEditorScreen';
+export { StepPeopleScreen } from '@/components/pathways/StepPeopleScreen';
+export { CourseInsightScreen } from '@/components/tracking/CourseInsightScreen';
+export { LeadScreen } from '@/components/tracking/LeadScreen';
+export { MemberScreen } from '@/components/tracking/MemberScreen';
+export { MembersScreen } from '@/components/tracking/MembersScreen';

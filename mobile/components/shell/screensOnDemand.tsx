@@ -1,0 +1,72 @@
+import { leads } from '@pathlamp/domain/churches';
+import { type ComponentType, useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { type Loadable, Pending } from '@/components/ui/Loaded';
+import { Screen } from '@/components/ui/Screen';
+import { useMe } from '@/hooks/accounts/useMe';
+import { useHome } from '@/hooks/home/useHome';
+import { useIsOnTab } from '@/hooks/ui/useIsOnTab';
+import { useT } from '@/lib/i18n';
+import { Unreachable } from '@/services/api/errors';
+import { useConnection } from '@/stores/connection';
+
+function Arriving({ code }: { code: Loadable<unknown> }) {
+  const t = useT();
+  const { top } = useSafeAreaInsets();
+  const pending = <Pending query={code} />;
+  if (!useIsOnTab()) return <Screen title={t('common.appName')}>{pending}</Screen>;
+  return (
+    <View className="w-full max-w-reading self-center p-5" style={{ marginTop: top }}>
+      {pending}
+    </View>
+  );
+}
+
+/** Screens whose code a browser fetches as one file. Unlike `React.lazy`, it can try again after a failure. */
+function onDemand<Screens extends Record<keyof Screens, ComponentType>>(load: () => Promise<Screens>) {
+  const useCode = create<Loadable<Screens>>((set, get) => ({
+    data: undefined,
+    error: undefined,
+    isFetching: false,
+    refetch() {
+      if (get().data || get().isFetching) return;
+      set({ isFetching: true });
+      load().then(
+        (data) => set({ data, isFetching: false }),
+        () => set({ error: new Unreachable(), isFetching: false }),
+      );
+    },
+  }));
+
+  function useFetching(wanted: boolean) {
+    const online = useConnection((connection) => connection.online);
+    useEffect(() => {
+      if (wanted) useCode.getState().refetch();
+    }, [wanted, online]);
+  }
+
+  const screen = (name: keyof Screens) =>
+    function ScreenOnDemand() {
+      const code = useCode();
+      useFetching(true);
+      const Shown: ComponentType | undefined = code.data?.[name];
+      return Shown ? <Shown /> : <Arriving code={code} />;
+    };
+
+  return [screen, useFetching] as const;
+}
+
+const [learnerScreen, useLearnerCode] = onDemand(() => import('./learnerScreens'));
+const [leaderScreen, useLeaderCode] = onDemand(() => import('./leaderScreens'));
+export { leaderScreen, learnerScreen };
+
+/** Once Home shows, fetches the screens that this person may open next. */
+export function ScreensAhead() {
+  const shown = !useHome().isPending;
+  const isLeader = useMe().memberships.some(({ role, leadsGroup }) => leads(role) || leadsGroup);
+  useLearnerCode(shown);
+  useLeaderCode(shown && isLeader);
+  return null;
+}
