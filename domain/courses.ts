@@ -93,7 +93,11 @@ export const coursesApi = {
     method: 'DELETE',
     path: '/courses/:courseId',
     access: 'courseEditor',
-    input: oneCourse.extend({ version: z.coerce.number().pipe(version).optional() }),
+    input: oneCourse.extend({
+      version: z.coerce.number().pipe(version).optional(),
+      /** As last seen. Unlike the version, it also follows the lessons. */
+      updatedAt: z.iso.datetime().optional(),
+    }),
     reply: replies<Course>(),
   }),
 };

@@ -82,7 +82,12 @@ export const lessonsApi = {
     method: 'PUT',
     path: '/courses/:courseId/lesson-order',
     access: 'courseEditor',
-    input: z.object({ courseId: id, lessonIds: listOf(id, MAX_LESSONS) }),
+    input: z.object({
+      courseId: id,
+      lessonIds: listOf(id, MAX_LESSONS),
+      /** The order as last seen. */
+      replaces: listOf(id, MAX_LESSONS).optional(),
+    }),
     reply: replies(),
   }),
   get: endpoint({

@@ -13,3 +13,11 @@ export function linkFrom(typed: string) {
   if (/^[^\s@:/]+@[^\s@:/]+$/.test(text)) return `mailto:${text}`;
   return /^[^\s:/.]+\.\S+$/.test(text) ? `https://${text}` : undefined;
 }
+
+/** Whether text should become a link unasked. A missing space makes "love.So" or "pray.in" look like an address too. */
+export function isPlainlyAnAddress(text: string) {
+  return (
+    /^(https?:\/\/|mailto:|www\.)|@/i.test(text) ||
+    /^[^/]+\.(com|org|net|edu|gov|(co|com|org|ac)\.[a-z]{2})([/?#:]|$)/.test(text)
+  );
+}

@@ -43,6 +43,8 @@ export const courses = {
     publicCopy: 'A copy of someone else’s course can’t be made public.',
     topic: 'Choose a topic: {{topics}}.',
     visibility: 'Choose draft, church or public.',
+    changedBeforeDelete:
+      'Someone has just worked on this course, so it wasn’t deleted. Close this and look at it first.',
     stale: 'Someone else saved this course after you opened it.',
   },
 } as const;

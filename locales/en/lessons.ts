@@ -14,6 +14,10 @@ export const lessons = {
     onlyLesson: 'A course that is published or has learners needs a lesson. Add another one first.',
     bodyNotText: 'The lesson text must be text.',
     tooLongRecording: 'A recording can be at most 24 hours long.',
+    movedMeanwhile:
+      'Someone else has just moved, added or deleted a lesson, so your move wasn’t made. Check the order, and try again.',
+    changedBeforeDelete:
+      'Someone has just changed this lesson, so it wasn’t deleted. Close this and look at it first.',
     stale: 'Someone else saved this lesson after you opened it.',
   },
 } as const;

@@ -37,6 +37,7 @@ const ROUTES = {
   '/course/[courseId]/lesson/[lessonId]': 'Next lesson',
   '/course/[courseId]/finished': 'Foundations of Faith',
   '/editor': 'Riverside Chapel',
+  '/editor/drafts': 'Nothing is waiting to be saved',
   '/editor/new': 'Baptism',
   '/editor/[courseId]': 'Add lesson',
   '/editor/[courseId]/lesson/[lessonId]': 'Save',

@@ -33,6 +33,7 @@ test('Acceptance check 2: Create a church and course', async ({ page, world }) =
   await button(page, 'Continue to publishing').click();
   await radio(page, /^Church/).click();
   await button(page, 'Publish').click();
+  await button(page, 'Show to the church').click();
   await expect(text(page, 'All changes saved')).toBeVisible();
   const course = await leader.get(`/courses/${page.url().split('/').at(-1)}`);
   expect(course).toMatchObject({
@@ -75,6 +76,7 @@ test('Acceptance check 3: Publishing needs a lesson', async ({ page, world }) =>
   // A rename from another device is kept alongside this one's choices.
   await author.patch(`/courses/${id}`, { title: 'First Steps' });
   await button(page, 'Publish').click();
+  await button(page, 'Make it public').click();
   await button(page, 'Keep mine').click();
   await expect(text(page, 'Course published')).toBeVisible();
   expect(await author.get(`/courses/${id}`)).toMatchObject({

@@ -97,6 +97,7 @@ test('by keyboard alone, a leader publishes a course, follows up and removes a m
     button(page, 'Continue to publishing'),
     radio(page, /^Church/),
     button(page, 'Publish'),
+    button(page, 'Show to the church'),
   );
   await expect(text(page, 'All changes saved')).toBeVisible();
   expect((await ruth.get('/home')).assigned).toMatchObject([{ title: 'Learning to Pray', lessonCount: 1 }]);

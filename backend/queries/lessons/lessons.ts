@@ -56,7 +56,10 @@ export function saveLesson(db: Database, lessonId: string, content: LessonConten
 }
 
 export async function selectLessonIds(db: Database, courseId: string) {
-  const rows = await db.rows<{ id: string }>('SELECT id FROM lessons WHERE course_id = $1', [courseId]);
+  const rows = await db.rows<{ id: string }>(
+    'SELECT id FROM lessons WHERE course_id = $1 ORDER BY position',
+    [courseId],
+  );
   return rows.map(({ id }) => id);
 }
 

@@ -72,10 +72,15 @@ export function updateCourse(
 }
 
 /** A course with learners is archived instead, so that their progress and certificates stay. */
-export function removeCourse(call: UserCall, { courseId, version }: ParsedInputOf<typeof coursesApi.remove>) {
+export function removeCourse(
+  call: UserCall,
+  { courseId, version, updatedAt }: ParsedInputOf<typeof coursesApi.remove>,
+) {
   return withCourseLock(call, courseId, async ({ db, now }, course) => {
     assertCurrent('course', course, version);
     if (course.learnerCount > 0) return archiveCourse(db, courseId, now);
+    if (updatedAt && updatedAt !== course.updatedAt)
+      throw conflict('stale_version', message('courses.errors.changedBeforeDelete'));
     await deleteCourse(db, courseId);
     return course;
   });

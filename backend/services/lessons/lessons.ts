@@ -126,7 +126,8 @@ export function removeLesson(
 ) {
   return withCourseLock(outer, courseId, async (call, course) => {
     const lesson = await getLesson(call, input);
-    assertCurrent('lesson', lesson, input.version);
+    if (input.version && input.version !== lesson.version)
+      throw conflict('stale_version', message('lessons.errors.changedBeforeDelete'));
     if (needsItsOnlyLesson(course)) throw conflict('only_lesson', ONLY_LESSON_MESSAGE);
     await deleteLesson(call.db, lesson);
     await recountCourse(call.db, courseId, call.now);
@@ -136,11 +137,13 @@ export function removeLesson(
 
 export function reorderLessons(
   call: UserCall,
-  { courseId, lessonIds }: ParsedInputOf<typeof lessonsApi.reorder>,
+  { courseId, lessonIds, replaces }: ParsedInputOf<typeof lessonsApi.reorder>,
 ) {
   return withCourseLock(call, courseId, async ({ db }) => {
     const wanted = new Set(lessonIds);
     const present = await selectLessonIds(db, courseId);
+    if (replaces && ![replaces, lessonIds].some((order) => order.join() === present.join()))
+      throw conflict('lessons_changed', message('lessons.errors.movedMeanwhile'));
     if (lessonIds.length !== present.length || !present.every((id) => wanted.has(id))) {
       throw conflict('lessons_changed', message('lessons.errors.orderChanged'));
     }

@@ -8,8 +8,11 @@ import { changesBetween, type DraftForm } from '@/hooks/editor/useDraftForm';
 import { useT } from '@/lib/i18n';
 import { isRefusal } from '@/services/api/errors';
 
-/** Each field's name, and how it now reads. */
-export type Describe<Values> = (values: Values, before: Values) => Record<keyof Values, [string, string]>;
+/** Each field's name, how it now reads, and any parts that have been deleted from it. */
+export type Describe<Values> = (
+  values: Values,
+  before: Values,
+) => Record<keyof Values, [label: string, text: string, deleted?: string[]]>;
 
 interface ConflictSheetProps<Values extends FieldValues> {
   draft: DraftForm<Values>;
@@ -40,10 +43,20 @@ export function ConflictSheet<Values extends FieldValues>({
           {title}
         </Text>
         {lines.length === 0 && <Text tone="soft">{t('editor.conflict.nothing')}</Text>}
-        {lines.map(([field, [label, text]]) => (
+        {lines.map(([field, [label, text, deleted = []]]) => (
           <View key={field}>
             <Text variant="meta">{label}</Text>
-            <Text>{text}</Text>
+            {text ? <Text>{text}</Text> : null}
+            {deleted.length > 0 && (
+              <View className="mt-1.5 rounded-input bg-danger-wash p-2.5">
+                <Text variant="control" tone="danger">
+                  {t('editor.conflict.deleted')}
+                </Text>
+                <Text variant="small" tone="danger" className="line-through">
+                  {deleted.join('\n')}
+                </Text>
+              </View>
+            )}
           </View>
         ))}
       </View>

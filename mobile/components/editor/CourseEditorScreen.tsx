@@ -1,3 +1,4 @@
+import type { Visibility } from '@pathlamp/domain/courses';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Send from 'lucide-react-native/icons/send';
@@ -10,7 +11,7 @@ import { OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
-import { changesBetween, useDraftForm } from '@/hooks/editor/useDraftForm';
+import { useDraftForm } from '@/hooks/editor/useDraftForm';
 import { draftNames } from '@/hooks/editor/useDrafts';
 import { useUpdateCourse } from '@/hooks/editor/useEditor';
 import { useUpload } from '@/hooks/media/useUpload';
@@ -25,7 +26,9 @@ import { type Editing, EditorLoader } from './EditorLoader';
 import { LessonList } from './LessonList';
 import { RemoveCourse } from './RemoveCourse';
 import { SaveBar } from './SaveBar';
+import { UploadStatus } from './UploadStatus';
 import { VisibilityFields } from './VisibilityFields';
+import { VisibilityQuestion } from './VisibilityQuestion';
 
 /** A phone shows one part of a course at a time, so that a long list of lessons buries nothing. */
 const partOptions = () =>
@@ -43,8 +46,9 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
   const fields = useRef<ScrollView>(null);
   const detailsHeight = useRef(0);
   const draft = useDraftForm({ ...COURSE_FORM, saved: savedCourse(course), stored });
-  const upload = useUpload(({ key }) => draft.form.setValue('coverKey', key));
-  const saving = useUpdateCourse(draft.markSaved);
+  const upload = useUpload(({ key }) => draft.form.setValue('coverKey', key), draft);
+  const saving = useUpdateCourse(draft);
+  const [askedVisibility, askVisibility] = useState<Visibility>();
   const { reset, isPending: locked } = saving;
   // A refusal such as "add a lesson first" may no longer hold on coming back.
   useFocusEffect(useCallback(() => reset, [reset]));
@@ -58,22 +62,32 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
     if (wide) fields.current?.scrollTo({ y: detailsHeight.current });
   }
 
+  const whenValid = (act: (valid: CourseValues) => void) =>
+    draft.form.handleSubmit(act, () => setPart('details'))();
+
   function save(version: number) {
-    return draft.form.handleSubmit(
-      (valid) =>
-        saving.mutate(
-          { ...changesBetween(draft.base.values, valid), courseId: course.id, version },
-          {
-            onSuccess: () => toast(t(publishes ? 'editor.course.published' : 'editor.course.saved')),
-            onError: () => void reloadCourse(),
-          },
-        ),
-      () => setPart('details'),
-    )();
+    askVisibility(undefined);
+    return whenValid((valid) =>
+      saving.mutate(
+        { ...draft.beginSave(valid), courseId: course.id, version },
+        {
+          onSuccess: () => toast(t(publishes ? 'editor.course.published' : 'editor.course.saved')),
+          onError: () => void reloadCourse(),
+        },
+      ),
+    );
+  }
+
+  function saveOrAsk(valid: CourseValues) {
+    const { visibility = course.visibility } = draft.changesIn(valid);
+    if (visibility === course.visibility) return void save(draft.base.version);
+    if (firstLesson) return askVisibility(visibility);
+    toast(t('courses.errors.noLessons'), 'error');
+    setPart('lessons');
   }
 
   function footer() {
-    const settled = !draft.dirty && !upload.busy;
+    const settled = !draft.dirty && !upload.busy && !upload.failed;
     if (settled && unpublished && firstLesson) {
       if (part === 'visibility')
         return (
@@ -91,7 +105,7 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
         upload={upload}
         saving={saving}
         label={label}
-        onSave={() => save(draft.base.version)}
+        onSave={() => whenValid(saveOrAsk)}
       />
     );
   }
@@ -120,6 +134,7 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
             />
           )}
           <OfflineNotice message={t('editor.draft.offline')} />
+          {!shows('details') && <UploadStatus upload={upload} />}
         </View>
         <View className="flex-1 flex-row">
           {(wide || part !== 'lessons') && (
@@ -142,6 +157,14 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
         </View>
       </View>
       <ConflictSheet draft={draft} saving={saving} describe={describeCourse} onOverwrite={save} />
+      {askedVisibility && (
+        <VisibilityQuestion
+          course={{ ...course, title: draft.values.title }}
+          visibility={askedVisibility}
+          onConfirm={() => void save(draft.base.version)}
+          onClose={() => askVisibility(undefined)}
+        />
+      )}
     </Screen>
   );
 }

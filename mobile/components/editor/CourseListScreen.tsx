@@ -26,6 +26,7 @@ import { useDebounced } from '@/hooks/ui/useDebounced';
 import { dotted, formatSize } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { courseListAddress } from './addresses';
+import { DraftsRow } from './drafts/DraftsRow';
 
 const COLUMN = 'w-full max-w-reading self-center px-5';
 const SEARCH_FROM = 8;
@@ -130,6 +131,7 @@ export function CourseListScreen() {
         ListHeaderComponent={
           <View className={`${COLUMN} gap-3 pb-3 pt-1`}>
             {courses.data && <OfflineNotice message={t('editor.draft.offline')} />}
+            <DraftsRow />
             {(count >= SEARCH_FROM || typed !== undefined) && (
               <SearchField label={t('editor.list.search')} value={typed ?? ''} onChange={setTyped} />
             )}

@@ -10,6 +10,7 @@ import { useCourse } from '@/hooks/courses/useCourses';
 import { type StoredDraft, useStoredDraft } from '@/hooks/editor/useDrafts';
 import { useLastKnown } from '@/hooks/ui/useLastKnown';
 import { useT } from '@/lib/i18n';
+import { DraftsRow } from './drafts/DraftsRow';
 
 export interface Editing<Values> {
   course: CourseDetail;
@@ -56,6 +57,7 @@ export function EditorLoader<Values>({
       ) : (
         <Pending query={course.data ? stored : course} />
       )}
+      {stored.data?.draft && !course.isFetching && <DraftsRow />}
     </Screen>
   );
 }

@@ -40,7 +40,7 @@ export function LessonEditorScreen() {
   const t = useT();
   const { courseId, lessonId } = useLocalSearchParams<{ courseId: string; lessonId: string }>();
   const draftName = draftNames.lesson(courseId, lessonId);
-  const isNew = lessonId === NEW_LESSON;
+  const isNew = lessonId.startsWith(NEW_LESSON);
   return (
     <EditorLoader<LessonValues>
       key={draftName}

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice, OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { FormField } from '@/components/ui/TextField';
-import { changesBetween, useDraftForm } from '@/hooks/editor/useDraftForm';
+import { useDraftForm } from '@/hooks/editor/useDraftForm';
 import type { Saved } from '@/hooks/editor/useDrafts';
 import { useSaveLesson } from '@/hooks/editor/useEditor';
 import { useUpload } from '@/hooks/media/useUpload';
@@ -32,8 +32,8 @@ export function LessonForm({ course, reloadCourse, stored, saved, existing }: Le
   const t = useT();
   const draft = useDraftForm({ ...LESSON_FORM, saved, stored });
   const { form, values, base } = draft;
-  const upload = useUpload((media) => form.setValue('media', media));
-  const { create, update } = useSaveLesson(draft.markSaved);
+  const upload = useUpload((media) => form.setValue('media', media), draft);
+  const { create, update } = useSaveLesson(course.id, draft);
   const saving = existing ? update : create;
   const [writing, setWriting] = useState(false);
   const [previewing, setPreviewing] = useState(false);
@@ -46,9 +46,10 @@ export function LessonForm({ course, reloadCourse, stored, saved, existing }: Le
 
   function save(version: number) {
     return form.handleSubmit((valid) => {
+      const changes = draft.beginSave(valid);
       if (!existing) return create.mutate({ ...lessonInput(valid), courseId: course.id }, { onSuccess });
       update.mutate(
-        { ...lessonInput(changesBetween(base.values, valid)), lessonId: existing.lessonId, version },
+        { ...lessonInput(changes), lessonId: existing.lessonId, version },
         { onSuccess, onError: () => void Promise.all([existing.reload(), reloadCourse()]) },
       );
     })();

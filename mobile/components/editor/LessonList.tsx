@@ -13,12 +13,13 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { NEW_LESSON, useLessonDrafts } from '@/hooks/editor/useDrafts';
+import { useLessonDrafts } from '@/hooks/editor/useDrafts';
 import { useMoveLesson } from '@/hooks/editor/useEditor';
 import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
 import { messageOf } from '@/services/api/errors';
-import { editLesson } from './addresses';
+import { addLesson } from './addresses';
+import { openDraft } from './drafts/draftPlace';
 import { DraggableLesson } from './DraggableLesson';
 import { LessonOptions } from './LessonOptions';
 
@@ -30,7 +31,7 @@ interface HeaderProps {
 
 function Header({ course: { id, lessons, learnerCount }, unlisted }: HeaderProps) {
   const t = useT();
-  const add = { label: t('editor.lesson.add'), icon: Plus, onPress: () => editLesson(id, NEW_LESSON) };
+  const add = { label: t('editor.lesson.add'), icon: Plus, onPress: () => addLesson(id) };
   return (
     <View className="gap-3 pb-3 pt-3">
       {lessons.length > 0 && (
@@ -43,14 +44,14 @@ function Header({ course: { id, lessons, learnerCount }, unlisted }: HeaderProps
       {learnerCount > 0 && lessons.length > 1 && (
         <Text variant="meta">{t('editor.impact.reorder', { count: learnerCount })}</Text>
       )}
-      {unlisted.map(({ lessonId, title }) => (
-        <Card key={lessonId}>
+      {unlisted.map(({ name, title, sent }) => (
+        <Card key={name}>
           <Row
             icon={PencilLine}
             tone="gold-ink"
             title={title.trim() || t('editor.lesson.untitled')}
-            detail={t('editor.lesson.onlyHere')}
-            onPress={() => editLesson(id, lessonId)}
+            detail={t(sent ? 'editor.lesson.unconfirmed' : 'editor.lesson.onlyHere')}
+            onPress={() => openDraft(name)}
           />
         </Card>
       ))}

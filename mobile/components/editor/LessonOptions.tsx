@@ -58,7 +58,7 @@ function DeleteQuestion({ lesson, onClose }: Pick<LessonOptionsProps, 'lesson' |
         disabled={!impact}
         busy={remove.isPending}
         error={remove.error}
-        onConfirm={() => remove.mutate({ lessonId: lesson.id })}
+        onConfirm={() => remove.mutate({ lessonId: lesson.id, version: lesson.version })}
         onClose={onClose}
       />
     </>
@@ -108,6 +108,7 @@ export function LessonOptions(props: LessonOptionsProps) {
   const t = useT();
   const { course, lesson, onClose } = props;
   const [deleting, setDeleting] = useState(false);
+  const [seen] = useState(lesson);
 
   function preview() {
     onClose();
@@ -117,7 +118,7 @@ export function LessonOptions(props: LessonOptionsProps) {
   if (deleting && !needsItsOnlyLesson(course)) {
     return (
       <Sheet open title={t('editor.lesson.deleteQuestion')} onClose={onClose}>
-        <DeleteQuestion lesson={lesson} onClose={onClose} />
+        <DeleteQuestion lesson={seen} onClose={onClose} />
       </Sheet>
     );
   }

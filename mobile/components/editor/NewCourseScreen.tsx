@@ -16,11 +16,13 @@ import { SaveBar } from './SaveBar';
 function NewCourseForm({ churchId, stored }: { churchId?: string; stored: StoredDraft<CourseValues> }) {
   const t = useT();
   const draft = useDraftForm({ ...COURSE_FORM, saved: BLANK_COURSE, stored });
-  const upload = useUpload(({ key }) => draft.form.setValue('coverKey', key));
-  const create = useCreateCourse(draft.markSaved);
-  const save = draft.form.handleSubmit(({ visibility, allowsCopies, ...fields }) =>
-    create.mutate({ ...fields, churchId }, { onSuccess: ({ id }) => router.replace(`/editor/${id}`) }),
-  );
+  const upload = useUpload(({ key }) => draft.form.setValue('coverKey', key), draft);
+  const create = useCreateCourse(draft);
+  const save = draft.form.handleSubmit((valid) => {
+    const { visibility, allowsCopies, ...fields } = valid;
+    draft.beginSave(valid);
+    create.mutate({ ...fields, churchId }, { onSuccess: ({ id }) => router.replace(`/editor/${id}`) });
+  });
   return (
     <Screen
       title={t('editor.course.new')}

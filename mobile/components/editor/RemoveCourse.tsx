@@ -13,7 +13,7 @@ import { courseListAddress } from './addresses';
 
 export function RemoveCourse({ course }: { course: Course }) {
   const t = useT();
-  const { id: courseId, title, learnerCount: count } = course;
+  const { id: courseId, title, updatedAt, learnerCount: count } = course;
   const [asking, setAsking] = useState(false);
   const remove = useRemoveCourse(courseId);
   if (course.archived && count > 0) return null;
@@ -43,7 +43,7 @@ export function RemoveCourse({ course }: { course: Course }) {
         confirmLabel={t(`editor.${action}.confirm`)}
         busy={remove.isPending}
         error={remove.error}
-        onConfirm={() => remove.mutate({ courseId }, { onSuccess })}
+        onConfirm={() => remove.mutate({ courseId, updatedAt }, { onSuccess })}
         onClose={() => setAsking(false)}
       />
     </Card>

@@ -25,6 +25,7 @@ export function SaveBar({ draft, upload, saving, isNew, label = t('common.save')
 
   function status() {
     if (upload?.busy) return t('editor.draft.waitingForUpload');
+    if (upload?.failed) return t('editor.draft.uploadFailed');
     if (draft.dirty) return t(draft.onDevice ? 'editor.draft.kept' : 'editor.draft.unsaved');
     return isNew ? '' : t('editor.draft.allSaved');
   }
@@ -41,7 +42,12 @@ export function SaveBar({ draft, upload, saving, isNew, label = t('common.save')
       {notKept ? <Notice tone="danger" message={notKept} /> : null}
       {draft.dirty && <ErrorNotice error={saving.error} />}
       <View className="flex-row flex-wrap items-center justify-end gap-x-4 gap-y-1">
-        <Text variant="meta" role="status" className="min-w-[5.5rem] flex-1">
+        <Text
+          variant="meta"
+          role="status"
+          {...(upload?.failed && { tone: 'danger' })}
+          className="min-w-[5.5rem] flex-1"
+        >
           {status()}
         </Text>
         {draft.dirty && !saving.isPending && (

@@ -45,6 +45,19 @@ export function UploadStatus({ upload }: { upload: Upload }) {
     );
   }
 
+  const dismiss = <Button label={t('editor.media.dismiss')} look="plain" compact onPress={cancel} />;
+  if (state.phase === 'interrupted') {
+    return (
+      <Notice
+        tone="danger"
+        title={t('editor.media.failed', { name: state.name })}
+        message={t('editor.media.interrupted')}
+      >
+        {dismiss}
+      </Notice>
+    );
+  }
+
   if (state.phase === 'failed') {
     const { file, error } = state;
     const title = file ? t('editor.media.failed', { name: file.name }) : t('editor.media.notOpened');
@@ -59,7 +72,7 @@ export function UploadStatus({ upload }: { upload: Upload }) {
             onPress={() => upload.send(file)}
           />
         )}
-        <Button label={t('editor.media.dismiss')} look="plain" compact onPress={cancel} />
+        {dismiss}
       </Notice>
     );
   }

@@ -1,4 +1,6 @@
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
+import { NEW_LESSON } from '@/hooks/editor/useDrafts';
 
 export function courseListAddress(churchId: string | null | undefined) {
   return churchId ? (`/editor?churchId=${churchId}` as const) : '/editor';
@@ -10,4 +12,9 @@ export function editLesson(courseId: string, lessonId: string) {
 
 export function previewLesson({ id, courseId }: { id: string; courseId: string }) {
   router.navigate(`/course/${courseId}/lesson/${id}?preview=1`);
+}
+
+/** Each new lesson has a draft of its own. */
+export function addLesson(courseId: string) {
+  editLesson(courseId, `${NEW_LESSON}-${randomUUID()}`);
 }

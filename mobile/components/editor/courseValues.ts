@@ -3,6 +3,7 @@ import { type Course, courseFields } from '@pathlamp/domain/courses';
 import type * as z from 'zod';
 import type { Saved } from '@/hooks/editor/useDrafts';
 import { t } from '@/lib/i18n';
+import { lackedBy } from '@/lib/paragraphs';
 import type { Describe } from './ConflictSheet';
 
 export type CourseValues = z.output<typeof courseFields>;
@@ -29,9 +30,13 @@ export function savedCourse(course: Course): Saved<CourseValues> {
   return { version, values: { title, description, topic, coverKey, visibility, allowsCopies } };
 }
 
-export const describeCourse: Describe<CourseValues> = (values) => ({
+export const describeCourse: Describe<CourseValues> = (values, before) => ({
   title: [t('editor.title'), values.title],
-  description: [t('editor.course.description'), values.description || t('editor.conflict.removed')],
+  description: [
+    t('editor.course.description'),
+    values.description,
+    lackedBy(values.description.split('\n'), before.description.split('\n')),
+  ],
   topic: [t('editor.course.topic'), t(`courses.topics.${values.topic}`)],
   coverKey: [
     t('editor.cover.label'),

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import type { Saved } from '@/hooks/editor/useDrafts';
 import type { Attachment } from '@/hooks/media/useUpload';
 import { t } from '@/lib/i18n';
+import { lackedBy, paragraphsOf } from '@/lib/paragraphs';
 import type { Describe } from './ConflictSheet';
 
 const schema = lessonFields
@@ -33,22 +34,17 @@ export function lessonInput<Values extends Partial<LessonValues>>({ media, ...te
   return { ...text, mediaKey: media && media.key };
 }
 
-const ENTITIES: Record<string, string> = { '&amp;': '&', '&lt;': '<', '&gt;': '>', '&nbsp;': ' ' };
-
-/** Enough for the plain markup that the editor and the server write. */
-function paragraphsOf(html: string) {
-  return html
-    .split(/<\/(?:p|h2|h3|li|cite|blockquote)>|<br ?\/?>/)
-    .map((part) => part.replace(/<[^>]*>|&\w+;/g, (markup) => ENTITIES[markup] ?? '').trim())
-    .filter(Boolean);
-}
-
 export const describeLesson: Describe<LessonValues> = ({ title, bodyHtml, media }, before) => {
-  const earlier = new Set(paragraphsOf(before.bodyHtml));
-  const written = paragraphsOf(bodyHtml).filter((paragraph) => !earlier.has(paragraph));
+  const [earlier, now] = [paragraphsOf(before.bodyHtml), paragraphsOf(bodyHtml)];
+  const [written, deleted] = [lackedBy(earlier, now), lackedBy(now, earlier)];
+  const reworded = written.length + deleted.length > 0;
   return {
     title: [t('editor.title'), title],
-    bodyHtml: [t('editor.text.label'), written.join('\n') || t('editor.conflict.trimmed')],
+    bodyHtml: [
+      t('editor.text.label'),
+      reworded ? written.join('\n') : t('editor.conflict.rearranged'),
+      deleted,
+    ],
     media: [
       t('editor.media.label'),
       media ? (media.name ?? t(`editor.media.kinds.${media.mediaType}`)) : t('editor.conflict.removed'),

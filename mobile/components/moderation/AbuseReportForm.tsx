@@ -4,7 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
-import { ErrorNotice } from '@/components/ui/Notice';
+import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
 import { t, useT } from '@/lib/i18n';
@@ -64,12 +64,13 @@ export function AbuseReportForm<Subject>({ form, subject, report, onSent }: Abus
         hint={t('moderation.abuseReport.privacy')}
         multiline
       />
-      <ErrorNotice error={report.error} />
-      <Button
-        label={t('moderation.abuseReport.send')}
-        busy={report.isPending}
-        onPress={form.handleSubmit((fields) => report.mutate({ ...subject, ...fields }, { onSuccess }))}
-      />
+      <SheetActions error={report.error}>
+        <Button
+          label={t('moderation.abuseReport.send')}
+          busy={report.isPending}
+          onPress={form.handleSubmit((fields) => report.mutate({ ...subject, ...fields }, { onSuccess }))}
+        />
+      </SheetActions>
     </>
   );
 }

@@ -6,9 +6,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { ErrorNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useBlockAuthor, useReportCourse } from '@/hooks/moderation/useModeration';
@@ -30,13 +30,14 @@ function BlockAuthor({ course, onDone }: { course: Course; onDone: () => void })
       <Text tone="soft">
         {author ? t('moderation.blockAuthor.help', { author }) : t('moderation.blockAuthor.helpIndependent')}
       </Text>
-      <ErrorNotice error={block.error} />
-      <Button
-        label={t('moderation.blockAuthor.confirm')}
-        look="danger"
-        busy={block.isPending}
-        onPress={() => block.mutate({ courseId: course.id }, { onSuccess: onDone })}
-      />
+      <SheetActions error={block.error}>
+        <Button
+          label={t('moderation.blockAuthor.confirm')}
+          look="danger"
+          busy={block.isPending}
+          onPress={() => block.mutate({ courseId: course.id }, { onSuccess: onDone })}
+        />
+      </SheetActions>
     </>
   );
 }

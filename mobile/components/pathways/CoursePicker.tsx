@@ -14,7 +14,8 @@ import { dotted } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 
 interface CoursePickerProps {
-  churchId: string;
+  /** Without one, the person's own courses. */
+  churchId: string | undefined;
   takenIds: (string | null)[];
   onPick: (course: Course) => void;
 }

@@ -7,6 +7,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserCog from 'lucide-react-native/icons/user-cog';
+import { DraftsRow } from '@/components/editor/drafts/DraftsRow';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
@@ -40,6 +41,7 @@ export function ProfileSettings() {
   const t = useT();
   return (
     <Section title={t('profile.settings')} icon={Settings}>
+      <DraftsRow />
       <RowGroup>
         <Row
           icon={UserCog}

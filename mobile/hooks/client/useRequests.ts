@@ -17,7 +17,7 @@ import { randomUUID } from 'expo-crypto';
 import { useIsFocused } from 'expo-router';
 import { useMemo, useRef } from 'react';
 import type * as z from 'zod';
-import { isRetryable } from '@/services/api/errors';
+import { isRefusal, isRetryable } from '@/services/api/errors';
 import type { UserClient } from '@/services/client';
 import { keyOf, type Reads, refresh } from '@/services/client/queries';
 import type { CachePolicy } from '@/services/client/readCache';
@@ -130,9 +130,10 @@ export function useWrite<E extends Endpoint>(
       await onSuccess?.(reply, input);
       void refresh(client.queryClient, refreshes, refetchType);
     },
-    // Unless the server refused it, it may have happened.
     onError(error) {
+      // It may have happened all the same, or someone else's change has made the screen untrue.
       if (isRetryable(error)) void refresh(client.queryClient, refreshes, refetchType);
+      else if (isRefusal(error, 409)) void refresh(client.queryClient, refreshes);
     },
   });
 }

@@ -1,7 +1,10 @@
 import { mediaApi } from '@pathlamp/domain/media';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type DefaultValues, type FieldValues, type Resolver, useForm } from 'react-hook-form';
 import { useClient } from '@/hooks/client/useServices';
+import { createDraftWriter } from '@/services/editor/draftWriter';
 import { type Draft, type Saved, type StoredDraft, useDraftStorage } from './useDrafts';
 
 export function changesBetween<Values extends FieldValues>(before: Values, after: Values) {
@@ -31,6 +34,12 @@ export function useDraftForm<Values extends FieldValues>({
   const client = useClient();
   const storage = useDraftStorage<Values>();
   const [draft, setDraft] = useState(stored.draft);
+  // An upload or a save reports long after the render that began it.
+  const latest = useRef(draft);
+  const navigation = useNavigation<{ setParams: (params: { branch: string }) => void }>();
+  const [write] = useState(() =>
+    createDraftWriter(storage, stored, (branch) => navigation.setParams({ branch })),
+  );
   const [onDevice, setOnDevice] = useState(true);
   const [discards, setDiscards] = useState(0);
   const base = draft?.base ?? saved;
@@ -38,11 +47,30 @@ export function useDraftForm<Values extends FieldValues>({
   const form = useForm({ resolver, defaultValues: values as DefaultValues<Values> });
 
   function store(next: Draft<Values> | undefined) {
+    latest.current = next;
     setDraft(next);
-    (next ? storage.write(stored.name, next) : storage.remove([stored.name])).then(
+    write(next).then(
       () => setOnDevice(true),
       () => setOnDevice(!next),
     );
+  }
+
+  function change(part: Partial<Draft<Values>>) {
+    const next = { ...(latest.current ?? { id: randomUUID(), base: saved, values: saved.values }), ...part };
+    if (next.uploading || Object.keys(changesBetween(next.base.values, next.values)).length > 0) store(next);
+    else if (latest.current) store(undefined);
+  }
+
+  /** A field that has been put back is among them if a save whose reply was lost may have changed it. */
+  function changesIn(valid: Values) {
+    const sent = Object.entries(valid).filter(([field]) => draft?.sent?.includes(field));
+    return { ...Object.fromEntries(sent), ...changesBetween(base.values, valid) } as Partial<Values>;
+  }
+
+  function beginSave(valid: Values) {
+    const changes = changesIn(valid);
+    change({ sent: Object.keys(changes) });
+    return changes;
   }
 
   function giveBackUpload(next: Values) {
@@ -54,8 +82,7 @@ export function useDraftForm<Values extends FieldValues>({
 
   const onChange = useEffectEvent((next: Values) => {
     giveBackUpload(next);
-    if (Object.keys(changesBetween(base.values, next)).length > 0) store({ base, values: { ...next } });
-    else if (draft) store(undefined);
+    change({ values: { ...next } });
   });
   useEffect(
     () => form.subscribe({ formState: { values: true }, callback: (state) => onChange(state.values) }),
@@ -75,6 +102,13 @@ export function useDraftForm<Values extends FieldValues>({
     revision,
     dirty: draft !== undefined,
     onDevice,
+    id: draft && (draft.id ?? `${stored.name}.${base.version}`),
+    /** The file that was being sent when the app last closed, until that has been dealt with. */
+    unfinishedUpload: draft?.uploading,
+    noteUpload: (uploading: string | undefined) => change({ uploading }),
+    changesIn,
+    /** Gives the fields to send, and remembers that they were. */
+    beginSave,
     markSaved: () => store(undefined),
     discard: () => {
       giveBackUpload(saved.values);

@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useClient } from '@/hooks/client/useServices';
 import { openKeyValueStore } from '@/services/device/keyValueStore';
+import { branchName } from '@/services/editor/draftWriter';
 
 /** A form's values as the server holds them. */
 export interface Saved<Values> {
@@ -13,9 +15,28 @@ export interface Saved<Values> {
 export interface Draft<Values> {
   base: Saved<Values>;
   values: Values;
+  /** Lasts until it is saved or discarded. Drafts from 1.0.0 have none. */
+  id?: string;
+  /** The fields that have been in a save that wasn't heard to succeed. */
+  sent?: string[];
+  /** The name of a file whose upload began and hasn't ended well. */
+  uploading?: string;
+  /** Changes each time that it is stored. */
+  stamp?: string;
 }
 
-/** Stands in an address or a draft's name for the id that a lesson doesn't have yet. */
+/** What a write needs of the draft that it saves. */
+export interface DraftSaving {
+  id: string | undefined;
+  markSaved: () => void;
+}
+
+/** For `amend`: a change to the version that one's own earlier save made, unless it is already to a later one. */
+export function afterEarlier<Input extends { version?: number }>(earlier: { version: number }, input: Input) {
+  return { ...input, version: Math.max(earlier.version, input.version ?? 0) };
+}
+
+/** Begins the name that stands, in an address or a draft's name, for the id that a lesson doesn't have yet. */
 export const NEW_LESSON = 'new';
 
 /** A lesson's name begins with its course's. */
@@ -33,7 +54,10 @@ export function useDraftStorage<Values>() {
 }
 
 /** The draft as it was when the screen opened. */
-export function useStoredDraft<Values>(name: string) {
+export function useStoredDraft<Values>(subject: string) {
+  // Read once, since an open form that branches only notes that in the address, for a reload.
+  const [{ branch }] = useState(useLocalSearchParams<{ branch?: string }>());
+  const name = branchName(subject, branch);
   const storage = useDraftStorage<Values>();
   return useQuery({
     queryKey: ['draft', name],
@@ -50,21 +74,26 @@ function useDraftsUnder(prefix: string) {
   return async () => (await storage.readAll()).filter(([name]) => name.startsWith(prefix));
 }
 
-/** The lessons of a course that have unsaved work on this device. */
-export function useLessonDrafts(courseId: string) {
-  const prefix = draftNames.lesson(courseId, '');
+/** The unsaved work on this device. */
+export function useDrafts(prefix = '') {
   const read = useDraftsUnder(prefix);
-  const { data } = useQuery({
+  return useQuery({
     queryKey: ['drafts', prefix],
-    queryFn: async () =>
-      (await read()).map(([name, { values }]) => ({
-        lessonId: name.slice(prefix.length),
-        title: (values as { title: string }).title,
-      })),
+    queryFn: async () => (await read()).map(([name, draft]) => ({ name, draft })),
     staleTime: 0,
     subscribed: useIsFocused(),
   });
-  return data ?? [];
+}
+
+/** The lessons of a course that have unsaved work on this device. */
+export function useLessonDrafts(courseId: string) {
+  const prefix = draftNames.lesson(courseId, '');
+  return (useDrafts(prefix).data ?? []).map(({ name, draft }) => ({
+    name,
+    lessonId: name.slice(prefix.length),
+    title: (draft.values as { title: string }).title,
+    sent: draft.sent !== undefined,
+  }));
 }
 
 /** For a course or lesson that has been deleted. */

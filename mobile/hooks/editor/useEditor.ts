@@ -9,7 +9,7 @@ import { usePages, useRead, useWrite } from '@/hooks/client/useRequests';
 import { useClient } from '@/hooks/client/useServices';
 import { keyOf, type Reads, refresh } from '@/services/client/queries';
 import { readsShowing } from '@/services/client/readsShowing';
-import { draftNames, useForgetDrafts } from './useDrafts';
+import { afterEarlier, draftNames, type DraftSaving, useForgetDrafts } from './useDrafts';
 
 export const useEditableCourses = (filter: InputOf<typeof editorApi.courses>) =>
   usePages(editorApi.courses, filter);
@@ -36,15 +36,22 @@ function useApplyEdit() {
   };
 }
 
-export function useCreateCourse(onSaved: () => void) {
-  return useWrite(coursesApi.create, { refreshes: readsShowing.courseLists, onSuccess: () => onSaved() });
+export function useCreateCourse(draft: DraftSaving) {
+  return useWrite(coursesApi.create, {
+    refreshes: readsShowing.courseLists,
+    draftId: draft.id,
+    amend: ({ id, version }, input, send) => send(coursesApi.update, { ...input, courseId: id, version }),
+    onSuccess: draft.markSaved,
+  });
 }
 
-export function useUpdateCourse(onSaved: () => void) {
+export function useUpdateCourse(draft: DraftSaving) {
   const { show, outdate } = useApplyEdit();
   return useWrite(coursesApi.update, {
+    draftId: draft.id,
+    amend: (earlier, input, send) => send(coursesApi.update, afterEarlier(earlier, input)),
     onSuccess(course) {
-      onSaved();
+      draft.markSaved();
       show(course.id, () => course);
       outdate(readsShowing.course(course.id));
     },
@@ -62,37 +69,43 @@ export function useRemoveCourse(courseId: string) {
   });
 }
 
-export function useSaveLesson(onSaved: () => void) {
+export function useSaveLesson(courseId: string, draft: DraftSaving) {
   const { queryClient } = useClient();
-  const { show, outdate } = useApplyEdit();
+  const { show } = useApplyEdit();
 
   function onSuccess(lesson: Lesson) {
     const { bodyHtml, textLength, ...outline } = lesson;
-    onSaved();
+    draft.markSaved();
     queryClient.setQueryData(keyOf(lessonsApi.get, { lessonId: lesson.id }), lesson);
     show(lesson.courseId, ({ lessons }) => ({
       lessons: lessons.some(({ id }) => id === lesson.id)
         ? lessons.map((listed) => (listed.id === lesson.id ? { ...listed, ...outline } : listed))
         : [...lessons, { ...NO_PROGRESS, ...outline }],
     }));
-    outdate(readsShowing.lessons(lesson.courseId));
   }
 
+  const saving = { refreshes: readsShowing.lessons(courseId), draftId: draft.id, onSuccess };
   return {
-    create: useWrite(lessonsApi.create, { onSuccess }),
-    update: useWrite(lessonsApi.update, { onSuccess }),
+    create: useWrite(lessonsApi.create, {
+      ...saving,
+      amend: ({ id, version }, input, send) => send(lessonsApi.update, { ...input, lessonId: id, version }),
+    }),
+    update: useWrite(lessonsApi.update, {
+      ...saving,
+      amend: (earlier, input, send) => send(lessonsApi.update, afterEarlier(earlier, input)),
+    }),
   };
 }
 
 export function useRemoveLesson({ id, courseId }: Pick<Lesson, 'id' | 'courseId'>, onRemoved: () => void) {
-  const { show, outdate } = useApplyEdit();
+  const { show } = useApplyEdit();
   const forgetDrafts = useForgetDrafts(draftNames.lesson(courseId, id));
   return useWrite(lessonsApi.remove, {
+    refreshes: readsShowing.lessons(courseId),
     async onSuccess() {
       onRemoved();
       show(courseId, ({ lessons }) => ({ lessons: lessons.filter((lesson) => lesson.id !== id) }));
       await forgetDrafts();
-      outdate(readsShowing.lessons(courseId));
     },
   });
 }
@@ -105,9 +118,9 @@ export function useMoveLesson({ id: courseId, lessons }: CourseDetail, onError: 
   const { mutate } = useMutation({
     mutationKey,
     scope: { id: courseId },
-    mutationFn: (order: typeof lessons) =>
-      client.call(lessonsApi.reorder, { courseId, lessonIds: order.map(({ id }) => id) }),
-    onMutate(order) {
+    mutationFn: ({ order, replaces }: { order: typeof lessons; replaces: string[] }) =>
+      client.call(lessonsApi.reorder, { courseId, replaces, lessonIds: order.map(({ id }) => id) }),
+    onMutate({ order }) {
       show(courseId, () => ({ lessons: order.map((lesson, index) => ({ ...lesson, position: index + 1 })) }));
       return { lessons };
     },
@@ -123,6 +136,6 @@ export function useMoveLesson({ id: courseId, lessons }: CourseDetail, onError: 
   return (from: number, to: number) => {
     const order = [...lessons];
     order.splice(to, 0, ...order.splice(from, 1));
-    mutate(order);
+    mutate({ order, replaces: lessons.map(({ id }) => id) });
   };
 }

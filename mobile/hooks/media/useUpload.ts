@@ -22,7 +22,14 @@ type UploadState =
   | { phase: 'picking' }
   | { phase: 'denied'; kind: MediaKind }
   | { phase: 'sending'; file: PickedFile; sentBytes: number }
-  | { phase: 'failed'; file?: PickedFile; error: unknown };
+  | { phase: 'failed'; file?: PickedFile; error: unknown }
+  | { phase: 'interrupted'; name: string };
+
+/** Where an upload is noted while it runs, so that a restart can't end it unnoticed. A draft form is one. */
+interface UploadRecord {
+  unfinishedUpload: string | undefined;
+  noteUpload: (name: string | undefined) => void;
+}
 
 const IDLE = { phase: 'idle' } as const;
 
@@ -31,10 +38,12 @@ function pickByKind(kind: MediaKind) {
 }
 
 /** Picks one file at a time and sends it. Starting another, or leaving the screen, stops the one under way. */
-export function useUpload(onUploaded: (attachment: Attachment) => void) {
+export function useUpload(onUploaded: (attachment: Attachment) => void, record?: UploadRecord) {
   const { media } = useServices();
   const client = useClient();
-  const [state, setState] = useState<UploadState>(IDLE);
+  const [state, setState] = useState<UploadState>(
+    record?.unfinishedUpload ? { phase: 'interrupted', name: record.unfinishedUpload } : IDLE,
+  );
   const running = useRef<AbortController>(undefined);
   useEffect(() => () => running.current?.abort(), []);
 
@@ -43,6 +52,7 @@ export function useUpload(onUploaded: (attachment: Attachment) => void) {
     running.current = new AbortController();
     const { signal } = running.current;
     setState(first);
+    record?.noteUpload(undefined);
     return { signal, report: (next: UploadState) => void (signal.aborted || setState(next)) };
   }
 
@@ -52,11 +62,14 @@ export function useUpload(onUploaded: (attachment: Attachment) => void) {
     try {
       const problem = problemWithFile(file);
       if (problem) throw new Refused(400, 'invalid', translate(t, problem));
+      record?.noteUpload(file.name);
       const storage = await client.call(mediaApi.storage, {});
       if (!hasRoom(storage, file.bytes))
         throw new Refused(413, 'storage_full', translate(t, storageFullMessage(storage)));
       const uploaded = await client.withToken((token) => media.upload(file, token, { signal, onProgress }));
-      if (!signal.aborted) onUploaded({ ...uploaded, name: file.name });
+      if (signal.aborted) return;
+      onUploaded({ ...uploaded, name: file.name });
+      record?.noteUpload(undefined);
       report(IDLE);
     } catch (error) {
       report({ phase: 'failed', file, error });
@@ -78,6 +91,7 @@ export function useUpload(onUploaded: (attachment: Attachment) => void) {
   return {
     state,
     busy: state.phase === 'picking' || state.phase === 'sending',
+    failed: state.phase === 'failed' || state.phase === 'interrupted',
     /** Resolves when the picker has closed. */
     pick: (kind: MediaKind) => choose(kind, pickByKind),
     pickFromFiles: (kind: MediaKind) => choose(kind, pickDocument),

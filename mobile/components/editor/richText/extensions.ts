@@ -1,4 +1,4 @@
-import { linkFrom } from '@pathlamp/domain/lessons/links';
+import { isPlainlyAnAddress, linkFrom } from '@pathlamp/domain/lessons/links';
 import { Mark } from '@tiptap/core';
 import { Placeholder } from '@tiptap/extensions';
 import { StarterKit } from '@tiptap/starter-kit';
@@ -24,6 +24,7 @@ export const EXTENSIONS = [
     link: {
       openOnClick: false,
       defaultProtocol: 'https',
+      shouldAutoLink: isPlainlyAnAddress,
       isAllowedUri: (address) => linkFrom(address) !== undefined,
       HTMLAttributes: { target: null, rel: null },
     },

@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import { BRANCH_MARK } from '@/services/editor/draftWriter';
+
+interface DraftPlace {
+  kind: 'course' | 'lesson' | 'pathway' | 'notice';
+  pathname: string;
+  churchId?: string;
+  courseId?: string;
+}
+
+/** Reads a name that `draftNames` made: what the draft is of, and which screen edits it. */
+export function placeOf(name: string): DraftPlace {
+  const [first = '', second] = (name.split(BRANCH_MARK)[0] ?? '').split('/');
+  if (first === 'new-course')
+    return { kind: 'course', pathname: '/editor/new', churchId: second === 'own' ? undefined : second };
+  if (first === 'new-pathway') return { kind: 'pathway', pathname: '/pathways/new', churchId: second };
+  if (first === 'pathway') return { kind: 'pathway', pathname: `/pathways/${second}/edit` };
+  if (first === 'notice') return { kind: 'notice', pathname: '/notice', churchId: second };
+  if (!second) return { kind: 'course', pathname: `/editor/${first}`, courseId: first };
+  return { kind: 'lesson', pathname: `/editor/${first}/lesson/${second}`, courseId: first };
+}
+
+export function openDraft(name: string) {
+  const { pathname, churchId } = placeOf(name);
+  router.navigate({ pathname, params: { churchId, branch: name.split(BRANCH_MARK)[1] } });
+}
