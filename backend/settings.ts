@@ -51,6 +51,7 @@ const fields = z.object({
   ),
   SMTP_URL: address(/^smtps?:\/\//, 'smtps://user:password@mail.example.org'),
   MAIL_FROM: required.includes('@', 'must hold an email address'),
+  MAIL_PER_HOUR: wholeNumber(1, 10_000_000).default(300),
   MEDIA_DIR: required.transform((folder) => path.resolve(folder)),
   PORT: wholeNumber(0, 65535).default(3000),
   HOST: z.string().default('127.0.0.1'),

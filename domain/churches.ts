@@ -2,6 +2,7 @@ import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
 import { cleanLine, cursor, id, line, rawText } from './fields';
+import { timeZone } from './timeZones';
 
 export const ROLES = ['disciple', 'leader', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
@@ -52,6 +53,10 @@ export interface Church {
   name: string;
   city: string | null;
   inviteCode: string;
+  /** Without one, its days are those of UTC and it sends no mail. */
+  timeZone: string | null;
+  /** Whether its admins allow the mail about its courses and people. */
+  sendsMail: boolean;
   createdBy: string | null;
   createdAt: string;
 }
@@ -65,6 +70,8 @@ export interface Membership {
   joinedAt: string;
   churchName: string;
   churchCity: string | null;
+  /** The church's. */
+  timeZone: string | null;
   leadsGroup: boolean;
 }
 
@@ -112,7 +119,7 @@ export const churchesApi = {
     method: 'POST',
     path: '/churches',
     access: 'signedIn',
-    input: churchFields,
+    input: churchFields.extend({ timeZone: timeZone.optional() }),
     reply: replies<Church>(),
     status: 201,
   }),
@@ -127,7 +134,11 @@ export const churchesApi = {
     method: 'PATCH',
     path: '/churches/:churchId',
     access: 'churchAdmin',
-    input: church.extend(churchFields.partial().shape),
+    input: church.extend({
+      ...churchFields.partial().shape,
+      timeZone: timeZone.optional(),
+      sendsMail: z.boolean().optional(),
+    }),
     reply: replies<Church>(),
     repeatable: true,
   }),

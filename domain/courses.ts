@@ -5,6 +5,7 @@ import type { Enrollment } from './enrollments';
 import { id, line, paragraphs, version } from './fields';
 import type { LessonOutline } from './lessons';
 import { mediaKey } from './media';
+import type { Pace, Plan } from './pace';
 import type { LessonProgress } from './progress';
 
 export const TOPICS = ['foundations', 'baptism', 'leadership', 'theology', 'family', 'other'] as const;
@@ -31,18 +32,21 @@ export interface Course {
   archived: boolean;
   lessonCount: number;
   lengthSec: number;
+  /** A lesson a day or a week. */
+  pace: Pace | null;
   learnerCount: number;
   version: number;
   publishedAt: string | null;
   updatedAt: string;
 }
 
-export type CourseLesson = LessonOutline & LessonProgress;
+export type CourseLesson = LessonOutline & LessonProgress & { plannedOn: string | null };
 
 export interface CourseDetail extends Course {
   lessons: CourseLesson[];
   enrollment: Enrollment | null;
   resume: { lessonId: string; positionSec: number } | null;
+  plan: Plan | null;
   canEdit: boolean;
 }
 

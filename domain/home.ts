@@ -4,6 +4,8 @@ import { endpoint, replies } from './endpoint';
 import type { Enrollment } from './enrollments';
 import { id } from './fields';
 import type { ChurchNotice } from './notices';
+import type { Plan } from './pace';
+import { planAmong } from './pace/plan';
 import { type MyPathway, withCourseDone } from './pathways';
 import { nextLesson, pointsBetween } from './progress/completion';
 
@@ -18,12 +20,13 @@ export interface ResumePoint {
 export interface OpenCourse extends Enrollment {
   course: Course;
   resume: ResumePoint | null;
+  plan: Plan | null;
   dueOn: string | null;
 }
 
 export interface Home {
   continueLearning: OpenCourse[];
-  assigned: (Course & { dueOn: string | null })[];
+  assigned: (Course & { dueOn: string | null; plan: Plan | null })[];
   /** The church's optional courses that they haven't started. */
   optional: Course[];
   pathways: MyPathway[];
@@ -57,7 +60,7 @@ export function withStarted(home: Home, { enrollment, lessons, ...course }: Cour
   return {
     ...home,
     continueLearning: [
-      { ...enrollment, course, resume: resumePointOf(lessons), dueOn },
+      { ...enrollment, course, resume: resumePointOf(lessons), plan: course.plan, dueOn },
       ...home.continueLearning,
     ],
     assigned: home.assigned.filter(({ id }) => id !== course.id),
@@ -66,7 +69,7 @@ export function withStarted(home: Home, { enrollment, lessons, ...course }: Cour
 }
 
 /** Home as it stands with a newer state of one of its open courses, which moves to the top. */
-export function withCourse(home: Home, { id: courseId, enrollment, lessons }: CourseDetail): Home {
+export function withCourse(home: Home, { id: courseId, enrollment, lessons, plan }: CourseDetail): Home {
   const shown = home.continueLearning.find((open) => open.courseId === courseId);
   if (!shown || !enrollment || enrollment.completedLessons < shown.completedLessons) return home;
   const others = home.continueLearning.filter((open) => open !== shown);
@@ -75,7 +78,10 @@ export function withCourse(home: Home, { id: courseId, enrollment, lessons }: Co
     ...home,
     continueLearning: finished
       ? others
-      : [{ ...shown, ...enrollment, resume: resumePointOf(lessons) }, ...others],
+      : [
+          { ...shown, ...enrollment, resume: resumePointOf(lessons), plan: planAmong(plan, lessons) },
+          ...others,
+        ],
     pathways: finished ? home.pathways.map((pathway) => withCourseDone(pathway, courseId)) : home.pathways,
     points: home.points + pointsBetween(shown, enrollment),
     certificateCount: home.certificateCount + Number(finished),

@@ -1,4 +1,5 @@
 import { setMaxListeners } from 'node:events';
+import type { Readable } from 'node:stream';
 import { setTimeout } from 'node:timers/promises';
 import { createTransport } from 'nodemailer';
 import PQueue from 'p-queue';
@@ -33,15 +34,34 @@ export function describeMailFailure(error: unknown) {
     command,
     responseCode = 0,
     response = '',
-  } = error as { code?: string; command?: string; responseCode?: number; response?: string };
+    handedOver = false,
+  } = error as {
+    code?: string;
+    command?: string;
+    responseCode?: number;
+    response?: string;
+    handedOver?: boolean;
+  };
   return {
     reason: code,
     command,
     responseCode,
     temporary: responseCode < 500 && command !== 'API',
+    // The mail server fell silent after it had been given the text.
+    mayHaveArrived: handedOver && !responseCode,
     // 5.1.7 and 5.1.8 are about the sender.
     badAddress: command !== 'MAIL FROM' && /^5\d\d[ -]#?5\.1\.(?![78]\b)\d/.test(response),
   };
+}
+
+/** The header fields of RFC 8058, with which a mail program unsubscribes its reader in one click. */
+const unsubscribeHeaders = (url: string) => ({
+  'List-Unsubscribe': { prepared: true, value: `<${url}>` },
+  'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+});
+
+interface Watched {
+  onStream: (text: Readable) => Readable;
 }
 
 export function createMailer(settings: Settings): Mailer {
@@ -55,6 +75,10 @@ export function createMailer(settings: Settings): Mailer {
     greetingTimeout: SILENCE_MS,
     socketTimeout: SILENCE_MS,
   });
+  transport.use('stream', ({ message, data }, done) => {
+    message.processFunc((data as Watched).onStream);
+    done();
+  });
   const operator = operatorOf(settings);
   const queue = new PQueue({ concurrency: CONNECTIONS });
   const stopping = new AbortController();
@@ -64,14 +88,22 @@ export function createMailer(settings: Settings): Mailer {
   async function sendNow({ to, ...letter }: Mail) {
     stopping.signal.throwIfAborted();
     const signature = translatorFor(letter.language)('mail.signature', operator);
-    await transport.sendMail({
+    let stream: Readable | undefined;
+    const message = {
       from: settings.MAIL_FROM,
       replyTo: operator.email,
       to,
       subject: letter.subject,
       text: asText(letter, signature),
       html: asHtml(letter, signature),
-      headers: { 'Auto-Submitted': 'auto-generated' },
+      headers: {
+        'Auto-Submitted': 'auto-generated',
+        ...(letter.unsubscribe && unsubscribeHeaders(letter.unsubscribe.oneClickUrl)),
+      },
+      onStream: (text: Readable) => (stream = text),
+    };
+    await transport.sendMail(message).catch((error: Error) => {
+      throw Object.assign(error, { handedOver: stream?.readableDidRead });
     });
   }
 

@@ -17,10 +17,12 @@ import { marketplaceRoutes } from './marketplace';
 import { mediaRoutes } from './media';
 import { moderationRoutes } from './moderation';
 import { noticeRoutes } from './notices';
+import { paceRoutes } from './pace';
 import { pathwayRoutes } from './pathways';
 import { peopleRoutes } from './people';
 import { progressRoutes } from './progress';
 import { reportRoutes } from './reports';
+import { timeZoneRoutes } from './timeZones';
 import { trackingRoutes } from './tracking';
 
 export const routes = [
@@ -46,6 +48,8 @@ export const routes = [
   ...assignmentRoutes,
   ...groupRoutes,
   ...pathwayRoutes,
+  ...paceRoutes,
+  ...timeZoneRoutes,
   ...peopleRoutes,
   ...healthRoutes,
 ];

@@ -25,28 +25,38 @@ CREATE FUNCTION spread_assignments(church uuid, moment timestamptz) RETURNS void
 $$;
 
 -- A church's courses that were published by a moment: those for everyone, or else the others.
-CREATE FUNCTION published_courses(church uuid, as_of timestamptz, for_everyone boolean)
+CREATE FUNCTION published_courses(church uuid, as_of timestamptz, for_everyone boolean, other_than uuid[] DEFAULT '{}')
 RETURNS uuid[] LANGUAGE plpgsql STABLE AS $$
 BEGIN
   RETURN ARRAY(
     SELECT id FROM courses
     WHERE church_id = church AND visibility <> 'draft' AND greatest(published_at, for_everyone_since) <= as_of
-      AND (for_everyone_since IS NOT NULL) = for_everyone);
+      AND (for_everyone_since IS NOT NULL) = for_everyone AND id <> ALL(other_than));
 END $$;
 
--- The courses that a member has been meant to take since `as_of` or earlier.
+-- The courses that a member has been meant to take since `as_of` or earlier: with `once_begun`, none before its start.
 -- `to_everyone` is read once for a whole list of members, so test it before `to_member`, which is looked up for each.
-CREATE FUNCTION assigned_courses(church uuid, member uuid, member_since timestamptz, as_of timestamptz DEFAULT 'infinity')
-RETURNS TABLE (to_everyone uuid[], to_member uuid[]) LANGUAGE sql STABLE AS $$
+CREATE FUNCTION assigned_courses(
+  church uuid, member uuid, member_since timestamptz, as_of timestamptz DEFAULT 'infinity', once_begun boolean DEFAULT true
+) RETURNS TABLE (to_everyone uuid[], to_member uuid[]) LANGUAGE sql STABLE AS $$
   SELECT CASE WHEN member_since > as_of THEN '{}' ELSE published.for_everyone END,
          CASE WHEN member_since > as_of OR published.for_some = '{}' THEN '{}' ELSE ARRAY(
            SELECT r.course_id
            -- OFFSET 0 has it start from a member's few groups, and not from a course's many.
            FROM group_members gm, LATERAL (SELECT * FROM course_reach WHERE group_id = gm.group_id OFFSET 0) r
            WHERE gm.user_id = member AND greatest(r.since, gm.joined_at) <= as_of AND r.course_id = ANY(published.for_some)
-           GROUP BY r.course_id) END
-  FROM (SELECT (SELECT published_courses(church, as_of, for_everyone => true)) AS for_everyone,
-               (SELECT published_courses(church, as_of, for_everyone => false)) AS for_some) published
+           GROUP BY r.course_id
+           HAVING r.course_id <> ALL(published.late) OR NOT starts_after(r.course_id, member, published.that_day)) END
+         -- A late course for everyone has still begun for the groups that started it early.
+         || CASE WHEN member_since > as_of OR published.late = '{}' THEN '{}' ELSE ARRAY(
+           SELECT id FROM unnest(published.late) id
+           WHERE id = ANY((SELECT published_courses(church, as_of, for_everyone => true))::uuid[])
+             AND NOT starts_after(id, member, published.that_day)) END
+  FROM (SELECT (SELECT published_courses(church, as_of, for_everyone => true,
+                                         other_than => courses_starting_after(church, as_of, once_begun))) AS for_everyone,
+               (SELECT published_courses(church, as_of, for_everyone => false)) AS for_some,
+               (SELECT courses_starting_after(church, as_of, once_begun)) AS late,
+               (SELECT church_day(church, as_of)) AS that_day) published
 $$;
 
 -- All of one member's assigned courses, and those of them that were assigned by `cutoff`.

@@ -33,10 +33,13 @@ BEGIN
   WHERE id = enrollment.id RETURNING * INTO enrollment;
   IF enrollment.church_id IS NULL THEN RETURN; END IF;
 
-  UPDATE memberships SET last_activity_at = greatest(last_activity_at, active_at)
+  UPDATE memberships
+  SET last_activity_at = greatest(last_activity_at, active_at),
+      returned_at = CASE WHEN active_at - coalesce(last_activity_at, joined_at) >= interval '14 days'
+                         THEN active_at ELSE returned_at END
   WHERE church_id = enrollment.church_id AND user_id = enrollment.user_id;
   INSERT INTO activity_days (church_id, user_id, day)
-  VALUES (enrollment.church_id, enrollment.user_id, (active_at AT TIME ZONE 'UTC')::date) ON CONFLICT DO NOTHING;
+  VALUES (enrollment.church_id, enrollment.user_id, church_day(enrollment.church_id, active_at)) ON CONFLICT DO NOTHING;
 END $$;
 
 -- The latest place wins, and what was played or unlocked adds up. Null if the lesson has been deleted.

@@ -2,6 +2,7 @@
 --   done      has finished a course, has none open, and has left none unstarted since the cutoff
 --   idle      otherwise, has been quiet since the cutoff
 --   on-track  everyone else
+-- Someone who was never active is on track while they wait for their first course to start, and for 14 days after.
 -- Someone with no account and no activity is `not-joined` instead.
 -- `due` says why they are waiting for a follow-up at `moment`, if they are.
 CREATE FUNCTION member_statuses(church uuid, cutoff timestamptz, moment timestamptz) RETURNS TABLE (
@@ -20,6 +21,11 @@ CREATE FUNCTION member_statuses(church uuid, cutoff timestamptz, moment timestam
                             WHEN open_courses = 0 AND completed_courses > 0
                              AND completed_course_ids @> assigned.to_everyone
                              AND completed_course_ids @> assigned.to_member THEN 'done'
+                            WHEN last_activity_at IS NULL AND (SELECT courses_starting_after(church, cutoff)) <> '{}'
+                             AND assigned.to_everyone = '{}' AND assigned.to_member = '{}' AND EXISTS (
+                               SELECT FROM assigned_courses(church, m.user_id, m.joined_at) today,
+                                           unnest(today.to_everyone || today.to_member) course
+                               WHERE starts_after(course, m.user_id, (SELECT church_day(church, cutoff)))) THEN 'on-track'
                             WHEN quiet_since <= cutoff THEN 'idle'
                             ELSE 'on-track' END AS status) standing
   WHERE church_id = church AND left_at IS NULL

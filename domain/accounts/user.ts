@@ -4,6 +4,7 @@ import { endpoint, replies } from '../endpoint';
 import type { Enrollment } from '../enrollments';
 import { line, noInput } from '../fields';
 import { pointsBetween } from '../progress/completion';
+import { timeZone } from '../timeZones';
 
 export const displayName = line('yourName', { min: 1, max: 40 });
 
@@ -16,6 +17,8 @@ export interface User {
   showsNameGlobally: boolean;
   /** Until they have answered, the global board names them only to people who share a church with them. */
   answeredAboutName: boolean;
+  /** Null until one of their devices has named it. */
+  timeZone: string | null;
   totalPoints: number;
   createdAt: string;
 }
@@ -47,7 +50,11 @@ export const usersApi = {
     method: 'PATCH',
     path: '/me',
     access: 'signedIn',
-    input: z.object({ displayName: displayName.optional(), showsNameGlobally: z.boolean().optional() }),
+    input: z.object({
+      displayName: displayName.optional(),
+      showsNameGlobally: z.boolean().optional(),
+      timeZone: timeZone.optional(),
+    }),
     reply: replies<User>(),
     repeatable: true,
   }),

@@ -6,6 +6,7 @@ import { enrollmentsApi } from '@pathlamp/domain/enrollments';
 import { homeApi, resumePointOf } from '@pathlamp/domain/home';
 import { lessonsApi } from '@pathlamp/domain/lessons';
 import { marketplaceApi } from '@pathlamp/domain/marketplace';
+import { planAmong } from '@pathlamp/domain/pace/plan';
 import { NO_PROGRESS, progressApi } from '@pathlamp/domain/progress';
 import { pointsBetween, withWrites } from '@pathlamp/domain/progress/completion';
 import { translate } from '@pathlamp/locales/message';
@@ -13,9 +14,9 @@ import { t } from '@/lib/i18n';
 import { Refused, Unreachable } from '../../mobile/services/api/errors';
 import { aCourse, anEnrollment, aUser } from './records';
 
-const bare = ({ lessons, enrollment, resume, canEdit, ...course }) => course;
+const bare = ({ lessons, enrollment, resume, plan, canEdit, ...course }) => course;
 const progressOf = (lesson) => Object.fromEntries(Object.keys(NO_PROGRESS).map((key) => [key, lesson[key]]));
-const contentOf = (lesson) =>
+const contentOf = ({ plannedOn, ...lesson }) =>
   Object.fromEntries(Object.entries(lesson).filter(([key]) => !(key in NO_PROGRESS)));
 const copy = (value) => value && JSON.parse(JSON.stringify(value));
 
@@ -88,6 +89,7 @@ export function createFakeApi() {
         ...course.enrollment,
         course: bare(course),
         resume: resumePointOf(course.lessons),
+        plan: planAmong(course.plan, course.lessons),
         dueOn: null,
       })),
     assigned: courses()
@@ -95,7 +97,7 @@ export function createFakeApi() {
         ({ enrollment, visibility, churchId }) =>
           !enrollment && visibility !== 'draft' && state.memberships.some((own) => own.churchId === churchId),
       )
-      .map((course) => ({ ...bare(course), dueOn: null })),
+      .map((course) => ({ ...bare(course), dueOn: null, plan: course.plan })),
     optional: [],
     pathways: [],
     notice: null,

@@ -5,7 +5,7 @@ import { objectOf } from '../shared/json';
 const userColumns = `
   u.id, u.email, u.email_verified_at IS NOT NULL AS "emailVerified", u.display_name AS "displayName",
   u.shows_name_globally IS TRUE AS "showsNameGlobally", u.shows_name_globally IS NOT NULL AS "answeredAboutName",
-  u.total_points AS "totalPoints", iso(u.created_at) AS "createdAt"`;
+  u.time_zone AS "timeZone", u.total_points AS "totalPoints", iso(u.created_at) AS "createdAt"`;
 
 export function insertUser(
   db: Database,
@@ -57,12 +57,13 @@ export function selectUser(db: Database, userId: string) {
 export function updateUser(
   db: Database,
   userId: string,
-  change: { displayName?: string; showsNameGlobally?: boolean },
+  change: { displayName?: string; showsNameGlobally?: boolean; timeZone?: string },
 ) {
   return db.one<User>(
     `UPDATE users u
-     SET display_name = coalesce($2, display_name), shows_name_globally = coalesce($3, shows_name_globally)
+     SET display_name = coalesce($2, display_name), shows_name_globally = coalesce($3, shows_name_globally),
+         time_zone = coalesce($4, time_zone)
      WHERE u.id = $1 RETURNING ${userColumns}`,
-    [userId, change.displayName, change.showsNameGlobally],
+    [userId, change.displayName, change.showsNameGlobally, change.timeZone],
   );
 }

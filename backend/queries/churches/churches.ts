@@ -1,13 +1,27 @@
 import type { Church } from '@pathlamp/domain/churches';
 import type { Database } from '../../platform/database';
 
-const churchColumns = `id, name, city, invite_code AS "inviteCode", created_by AS "createdBy", created_at AS "createdAt"`;
+const churchColumns = `
+  id, name, city, invite_code AS "inviteCode", time_zone AS "timeZone", sends_mail AS "sendsMail",
+  created_by AS "createdBy", created_at AS "createdAt"`;
 
-export function insertChurch(db: Database, church: Omit<Church, 'id' | 'createdAt'>, now: Date) {
+export function insertChurch(
+  db: Database,
+  church: Omit<Church, 'id' | 'sendsMail' | 'createdAt'>,
+  now: Date,
+) {
   return db.one<Church>(
-    `INSERT INTO churches (name, city, invite_code, created_by, created_at) VALUES ($1, $2, $3, $4, $5)
-     RETURNING ${churchColumns}`,
-    [church.name, church.city, church.inviteCode, church.createdBy, now],
+    `INSERT INTO churches (name, city, invite_code, created_by, created_at, time_zone, mail_since)
+     VALUES ($1, $2, $3, $4, $5, $6, $7) RETURNING ${churchColumns}`,
+    [
+      church.name,
+      church.city,
+      church.inviteCode,
+      church.createdBy,
+      now,
+      church.timeZone,
+      church.timeZone && now,
+    ],
   );
 }
 
@@ -16,11 +30,15 @@ export function selectChurch(db: Database, churchId: string) {
 }
 
 /** An empty city clears it. */
-export function saveChurch(db: Database, churchId: string, change: { name?: string; city?: string }) {
+export function saveChurch(db: Database, churchId: string, change: Partial<Church>, now: Date) {
   return db.one<Church>(
-    `UPDATE churches SET name = coalesce($2, name), city = nullif(coalesce($3, city), '') WHERE id = $1
-     RETURNING ${churchColumns}`,
-    [churchId, change.name, change.city],
+    `UPDATE churches
+     SET name = coalesce($2, name), city = nullif(coalesce($3, city), ''),
+         time_zone = coalesce($4, time_zone), sends_mail = coalesce($5, sends_mail),
+         mail_since = CASE WHEN coalesce($4, time_zone) IS NOT NULL AND coalesce($5, sends_mail)
+                           THEN coalesce(mail_since, $6) END
+     WHERE id = $1 RETURNING ${churchColumns}`,
+    [churchId, change.name, change.city, change.timeZone, change.sendsMail, now],
   );
 }
 

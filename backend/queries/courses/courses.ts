@@ -6,7 +6,7 @@ export const courseColumns = `
   c.author_id AS "authorId", c.title, c.description, c.topic, c.cover_key AS "coverKey", c.visibility,
   c.allows_copies AS "allowsCopies", c.copied_from AS "copiedFrom", c.archived_at IS NOT NULL AS archived,
   c.lesson_count AS "lessonCount", c.length_sec AS "lengthSec", c.learner_count AS "learnerCount", c.version,
-  iso(c.published_at) AS "publishedAt", iso(c.updated_at) AS "updatedAt"`;
+  c.pace, iso(c.published_at) AS "publishedAt", iso(c.updated_at) AS "updatedAt"`;
 
 type NewCourse = Pick<Course, 'churchId' | 'authorId' | 'title' | 'description' | 'topic' | 'coverKey'>;
 

@@ -3,6 +3,7 @@ import type { Database } from '../../platform/database';
 import { courseColumns } from '../courses/courses';
 import { enrollmentColumns } from '../enrollments/enrollments';
 import { noticeColumns } from '../notices/notices';
+import { planColumn } from '../pace/pace';
 import { isPublished, stepsOf } from '../pathways/pathways';
 import { shutOut } from '../permissions/access';
 import { objectOf } from '../shared/json';
@@ -18,12 +19,12 @@ const chosenChurch = 'm.user_id = $1 AND m.church_id = coalesce($2, m.church_id)
 
 const continueLearning = `
   SELECT ${enrollmentColumns}, ${objectOf(courseColumns)} AS course, (${resumePoint}) AS resume,
-         CASE WHEN c.id = ANY(me.assigned) THEN c.due_on END AS "dueOn"
+         CASE WHEN c.id = ANY(me.assigned) THEN c.due_on END AS "dueOn", ${planColumn}
   FROM enrollments e JOIN courses c ON c.id = e.course_id
   WHERE e.user_id = $1 AND e.completed_at IS NULL AND NOT ${shutOut} ORDER BY e.last_activity_at DESC, e.id`;
 
 const unstarted = `
-  SELECT ${courseColumns}, c.due_on AS "dueOn" FROM courses c
+  SELECT ${courseColumns}, c.due_on AS "dueOn", ${planColumn} FROM courses c
   WHERE c.church_id = ANY(me.churches) AND c.id <> ALL(ARRAY(SELECT course_id FROM enrollments WHERE user_id = $1))
     AND (c.id = ANY(me.assigned) OR c.audience = 'optional' AND ${isPublished})
   ORDER BY c.due_on, c.published_at, c.id`;

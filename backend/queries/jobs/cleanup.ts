@@ -2,7 +2,13 @@ import { KEY_LIFETIME_DAYS } from '@pathlamp/domain/endpoint';
 import type { Database } from '../../platform/database';
 
 export async function deleteExpiredRows(db: Database, now: Date) {
-  for (const table of ['sessions', 'deleted_account_sessions', 'email_confirmations', 'upload_reservations'])
+  for (const table of [
+    'sessions',
+    'deleted_account_sessions',
+    'email_confirmations',
+    'upload_reservations',
+    'mail_tallies',
+  ])
     await db.run(`DELETE FROM ${table} WHERE expires_at <= $1`, [now]);
   await db.run(
     `DELETE FROM idempotency_keys WHERE created_at < $1::timestamptz - make_interval(days => $2)`,

@@ -1,5 +1,6 @@
 import type { Lesson } from '@pathlamp/domain/lessons';
 import type { Database } from '../../platform/database';
+import { planForOrder } from '../pace/pace';
 
 export const outlineColumns = `
   l.id, l.course_id AS "courseId", l.position, l.title, l.media_key AS "mediaKey", l.media_type AS "mediaType",
@@ -64,6 +65,7 @@ export async function selectLessonIds(db: Database, courseId: string) {
 }
 
 export async function saveLessonOrder(db: Database, lessonIds: string[]) {
+  await planForOrder(db, lessonIds);
   await db.run(
     `UPDATE lessons l SET position = wanted.position
      FROM unnest($1::uuid[]) WITH ORDINALITY wanted (id, position)

@@ -14,8 +14,10 @@ import {
   updateInviteCode,
 } from '../../queries/churches/churches';
 import { admitMember } from '../../queries/churches/memberships';
+import { knowsTimeZone } from '../../queries/timeZones/timeZones';
 import { forbidden } from '../../refusal';
 import { getMe } from '../accounts/profile';
+import { assertKnownZone } from '../timeZones/timeZones';
 
 const CHURCHES_PER_ACCOUNT = { name: 'new-church', tries: 50, minutes: 60 };
 
@@ -33,13 +35,22 @@ export async function newInviteCode(db: Database) {
   return code as string;
 }
 
-export async function createChurch(call: UserCall, { name, city }: ParsedInputOf<typeof churchesApi.create>) {
+export async function createChurch(
+  call: UserCall,
+  { name, city, timeZone: zone }: ParsedInputOf<typeof churchesApi.create>,
+) {
   const { userId, now } = call;
   if (!(await getMe(call)).mayCreateChurch) throw forbidden(message('churches.errors.mayNotCreate'));
   await call.limiter.spend([CHURCHES_PER_ACCOUNT, userId]);
+  // A device's zone that the database lacks mustn't stop the church being made. Lead asks for another.
+  const timeZone = zone && (await knowsTimeZone(call.db, zone)) ? zone : null;
   return call.db.transaction(async (db) => {
     const inviteCode = await newInviteCode(db);
-    const church = await insertChurch(db, { name, city: city || null, inviteCode, createdBy: userId }, now);
+    const church = await insertChurch(
+      db,
+      { name, city: city || null, inviteCode, timeZone, createdBy: userId },
+      now,
+    );
     await admitMember(db, { churchId: church.id, userId }, 'admin', now);
     return church;
   });
@@ -49,11 +60,12 @@ export function getChurch({ db }: UserCall, { churchId }: { churchId: string }) 
   return selectChurch(db, churchId);
 }
 
-export function updateChurch(
-  { db }: UserCall,
-  { churchId, name, city }: ParsedInputOf<typeof churchesApi.update>,
+export async function updateChurch(
+  call: UserCall,
+  { churchId, city, ...change }: ParsedInputOf<typeof churchesApi.update>,
 ) {
-  return saveChurch(db, churchId, { name, city: city === null ? '' : city });
+  await assertKnownZone(call, change.timeZone);
+  return saveChurch(call.db, churchId, { ...change, city: city === null ? '' : city }, call.now);
 }
 
 /** A group's code opens the church too, so those are renewed with it. */

@@ -14,6 +14,7 @@ import {
   selectLesson,
   selectLessonIds,
 } from '../../queries/lessons/lessons';
+import { planWithout } from '../../queries/pace/pace';
 import type { CourseAccess } from '../../queries/permissions/access';
 import { conflict, found, invalid } from '../../refusal';
 import { assertCurrent, withCourseLock } from '../courses/courses';
@@ -129,6 +130,7 @@ export function removeLesson(
     if (input.version && input.version !== lesson.version)
       throw conflict('stale_version', message('lessons.errors.changedBeforeDelete'));
     if (needsItsOnlyLesson(course)) throw conflict('only_lesson', ONLY_LESSON_MESSAGE);
+    await planWithout(call.db, lesson.id, call.now);
     await deleteLesson(call.db, lesson);
     await recountCourse(call.db, courseId, call.now);
     return lesson;

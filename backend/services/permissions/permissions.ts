@@ -106,6 +106,18 @@ async function lessonOverseer(call: UserCall, input: { lessonId: string }) {
   return { ...(await overseer(call, { churchId })), courseId };
 }
 
+/** A course's editors, with null for `groupIds`, and those who lead a group of its church. */
+async function courseOverseer(call: UserCall, input: { courseId: string; groupId?: string | null }) {
+  const course = await onCourse(mayView)(call, input);
+  if (mayEdit(course) && !input.groupId) return { groupIds: null };
+  if (!course.churchId || !course.role) throw forbidden(EDITORS_ONLY);
+  const { groupIds } = await overseer(call, {
+    churchId: course.churchId,
+    groupId: input.groupId ?? undefined,
+  });
+  return { groupIds };
+}
+
 async function mediaViewer({ db, userId }: UserCall, { key }: { key: string }) {
   const uses = await selectMediaAccess(db, userId, key);
   const admitted = uses.some((course) => (course.asCover ? mayView(course) : mayRead(course)));
@@ -144,7 +156,9 @@ const RULES = {
     if (churchId) await churchLeader(call, { churchId });
   },
   courseViewer: onCourse(mayView),
+  courseLearner: onCourse(isLearner, ENROLL_FIRST),
   courseEditor: onCourse(mayEdit),
+  courseOverseer,
   lessonReader: onLesson(mayRead, ENROLL_FIRST),
   lessonLearner: onLesson(isLearner, ENROLL_FIRST),
   lessonEditor: onLesson(mayEdit),

@@ -20,6 +20,7 @@ import { found } from '../../refusal';
 import { readFollowUps } from '../followUps/followUps';
 import type { Oversight } from '../permissions/permissions';
 import { pageOf, readCursor } from '../shared/paging';
+import { churchToday } from '../timeZones/timeZones';
 
 const PAGE_SIZE = 30;
 const CHART_WEEKS = 12;
@@ -35,8 +36,9 @@ export async function getDashboard({ db, now }: UserCall, _input: unknown, overs
   return { ...counts, courses };
 }
 
-export async function getActivity({ db, now }: UserCall, _input: unknown, oversight: Oversight) {
-  return { weeks: await selectWeeklyActivity(db, oversight, now, CHART_WEEKS) };
+export async function getActivity(call: UserCall, _input: unknown, oversight: Oversight) {
+  const today = new Date(await churchToday(call, oversight.churchId));
+  return { weeks: await selectWeeklyActivity(call.db, oversight, today, CHART_WEEKS) };
 }
 
 export function countMembers({ db, now }: UserCall, filter: MemberFilter, oversight: Oversight) {

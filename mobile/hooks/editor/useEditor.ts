@@ -80,7 +80,7 @@ export function useSaveLesson(courseId: string, draft: DraftSaving) {
     show(lesson.courseId, ({ lessons }) => ({
       lessons: lessons.some(({ id }) => id === lesson.id)
         ? lessons.map((listed) => (listed.id === lesson.id ? { ...listed, ...outline } : listed))
-        : [...lessons, { ...NO_PROGRESS, ...outline }],
+        : [...lessons, { ...NO_PROGRESS, plannedOn: null, ...outline }],
     }));
   }
 
