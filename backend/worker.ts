@@ -1,8 +1,9 @@
 import { Refusal } from './refusal';
 import { cleanLessonHtml } from './services/lessons/lessonHtml';
+import { planRoster } from './services/roster/plan';
 
 /** Work that would hold up other requests if it ran on the server's own thread. */
-const TASKS = { cleanLessonHtml };
+const TASKS = { cleanLessonHtml, planRoster };
 
 export type Tasks = typeof TASKS;
 

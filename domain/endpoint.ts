@@ -39,6 +39,8 @@ export interface Endpoint<Input extends z.ZodType = z.ZodType, Reply = unknown, 
   status?: 201;
   /** A write that is safe to run twice, so that no reply is stored for its idempotency key. */
   repeatable?: true;
+  /** Its body is a multipart form with a `file`, so its other fields travel in the query. */
+  takesFile?: true;
 }
 
 export type InputOf<E extends Endpoint> = z.input<E['input']>;
@@ -55,8 +57,8 @@ export function replies<Reply = void>(): ReplyMarker<Reply> {
   return {};
 }
 
-export function takesBody({ method }: Pick<Endpoint, 'method'>) {
-  return method !== 'GET' && method !== 'DELETE';
+export function takesBody({ method, takesFile }: Pick<Endpoint, 'method' | 'takesFile'>) {
+  return method !== 'GET' && method !== 'DELETE' && !takesFile;
 }
 
 /** Fills an endpoint's path from its input and returns the fields that are left over. */

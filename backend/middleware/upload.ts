@@ -23,12 +23,13 @@ export function announcedFileBytes(request: Request) {
   return bytes;
 }
 
-function openForm(request: Request) {
+export function openForm(request: Request, fileBytes: number, fieldSize = FORM_BYTES) {
   try {
     // One byte over, because busboy reports a file of exactly its limit as cut.
     return busboy({
       headers: request.headers,
-      limits: { files: 1, parts: 10, fieldSize: FORM_BYTES, fileSize: maxBytes('video') + 1 },
+      defParamCharset: 'utf8',
+      limits: { files: 1, parts: 10, fieldSize, fileSize: fileBytes + 1 },
     });
   } catch {
     throw invalid(NO_FILE);
@@ -52,7 +53,7 @@ function inspecting(inspect: Inspect) {
 
 /** Streams a request's file to `target`. `inspect` is called now and then during a large or slow one, and may refuse the rest. */
 export async function receiveFile(request: Request, target: string, inspect: Inspect) {
-  const form = openForm(request);
+  const form = openForm(request, maxBytes('video'));
   let written: Promise<void> | undefined;
   try {
     await new Promise<void>((resolve, reject) => {

@@ -22,6 +22,7 @@ import { pathwayRoutes } from './pathways';
 import { peopleRoutes } from './people';
 import { progressRoutes } from './progress';
 import { reportRoutes } from './reports';
+import { rosterRoutes } from './roster';
 import { timeZoneRoutes } from './timeZones';
 import { trackingRoutes } from './tracking';
 
@@ -51,5 +52,6 @@ export const routes = [
   ...paceRoutes,
   ...timeZoneRoutes,
   ...peopleRoutes,
+  ...rosterRoutes,
   ...healthRoutes,
 ];

@@ -28,7 +28,7 @@ function describeInput({ endpoint: declared }: Route) {
       required: required.includes(name),
       schema,
     }));
-  if (declared === mediaApi.upload)
+  if (declared.takesFile || declared === mediaApi.upload)
     return { parameters, requestBody: { required: true, content: FILE_FORM } };
 
   const bodyFields = fields.filter(([name]) => inBody(name));
@@ -43,9 +43,10 @@ function describeInput({ endpoint: declared }: Route) {
 
 function describeOperation(served: Route) {
   const { access, path, status } = served.endpoint;
-  const success = served.repliesItself
-    ? { description: 'A file, or a redirect.' }
-    : { description: 'The result, or 204 where there is none.', content: json({ type: 'object' }) };
+  const success =
+    served.repliesItself && !served.endpoint.takesFile
+      ? { description: 'A file, or a redirect.' }
+      : { description: 'The result, or 204 where there is none.', content: json({ type: 'object' }) };
   return {
     tags: [path.split('/')[1]],
     description: `Access: ${access}.`,

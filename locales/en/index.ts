@@ -32,5 +32,6 @@ export { player } from './player';
 export { profile } from './profile';
 export { reports } from './reports';
 export { request } from './request';
+export { roster } from './roster';
 export { timeZones } from './timeZones';
 export { tracking } from './tracking';

@@ -7,6 +7,8 @@ export const notFound = {
   code: 'Code not found',
   member: 'Member not found',
   person: 'Person not found',
+  import: 'Import not found',
+  invitation: 'This invitation is no longer open',
   removedMember: 'Removed member not found',
   church: 'Church not found',
   enrollment: 'Enrollment not found',

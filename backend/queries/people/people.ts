@@ -12,7 +12,13 @@ export async function countPeople(db: Database, churchId: string) {
 }
 
 /** `json` is a list of `{ id, name, email, phone }`. As text, a long one costs the server's thread nothing. */
-export async function insertPeople(db: Database, churchId: string, json: string, now: Date) {
+export async function insertPeople(
+  db: Database,
+  churchId: string,
+  json: string,
+  now: Date,
+  importId?: string,
+) {
   const listed = 'json_to_recordset($1) person (id uuid, name text, email text, phone text)';
   const added = await db.run(
     `INSERT INTO users (id, display_name, hidden_from_board, created_at) SELECT id, name, true, $2 FROM ${listed}`,
@@ -26,8 +32,9 @@ export async function insertPeople(db: Database, churchId: string, json: string,
     [json, churchId, now],
   );
   await db.run(
-    `INSERT INTO people (user_id, church_id, email, phone) SELECT id, $2, email, phone FROM ${listed}`,
-    [json, churchId],
+    `INSERT INTO people (user_id, church_id, email, phone, added_by_import)
+     SELECT id, $2, email, phone, $3 FROM ${listed}`,
+    [json, churchId, importId],
   );
 }
 
@@ -40,14 +47,16 @@ export function selectPerson(db: Database, { churchId, userId }: MemberKey) {
   );
 }
 
-/** An empty email or phone clears it. */
+/** An empty email or phone clears it. Undoing an earlier import no longer changes either. */
 export async function updatePerson(db: Database, userId: string, change: Partial<PersonFields>) {
   await db.run('UPDATE users SET display_name = coalesce($2, display_name) WHERE id = $1', [
     userId,
     change.displayName,
   ]);
   await db.run(
-    `UPDATE people SET email = nullif(coalesce($2, email), ''), phone = nullif(coalesce($3, phone), '')
+    `UPDATE people
+     SET email = nullif(coalesce($2, email), ''), phone = nullif(coalesce($3, phone), ''),
+         changed_by_import = NULL, former_email = NULL, former_phone = NULL
      WHERE user_id = $1`,
     [userId, change.email, change.phone],
   );

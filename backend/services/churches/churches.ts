@@ -25,7 +25,7 @@ const drawCode = () =>
   Array.from({ length: INVITE_CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 
 /** Different codes that no church and no group has. */
-async function newInviteCodes(db: Database, count: number): Promise<string[]> {
+export async function newInviteCodes(db: Database, count: number): Promise<string[]> {
   const codes = [...new Set(Array.from({ length: count }, drawCode))];
   return codes.length < count || (await isAnyCodeTaken(db, codes)) ? newInviteCodes(db, count) : codes;
 }

@@ -1,4 +1,6 @@
+import { insertImport } from '../../../backend/queries/roster/imports';
 import { addPerson, mergePath } from '../../support/people';
+import { rosterForm } from '../../support/roster';
 import { LEADERS, OVERSEERS } from './stage';
 
 /** A request about a new person with no account, in the stage's group. */
@@ -18,5 +20,20 @@ export default {
   'POST /churches/:churchId/members/:userId/merge': [
     LEADERS,
     onPerson(({ id }, { church, member }) => [mergePath(church, member), { fromId: id }]),
+  ],
+
+  'POST /churches/:churchId/roster': [
+    LEADERS,
+    ({ church }) => [`/churches/${church.id}/roster?dryRun=true`, rosterForm('Name\nEdna Pruitt')],
+  ],
+  'GET /churches/:churchId/imports': [LEADERS, ({ church }) => [`/churches/${church.id}/imports`]],
+  'POST /churches/:churchId/imports/:importId/undo': [
+    LEADERS,
+    async ({ world, church }) => {
+      // A real import has connections of its own, outside the transaction that takes a row's changes back.
+      const record = { churchId: church.id, digest: '', added: 0, updated: 0, newGroupIds: [] };
+      const { id } = await insertImport(world.services.db, record, new Date());
+      return [`/churches/${church.id}/imports/${id}/undo`];
+    },
   ],
 };

@@ -1,0 +1,25 @@
+import { MEGABYTE } from '@pathlamp/domain/media';
+import { message } from '@pathlamp/locales/message';
+import readWorkbook from 'read-excel-file/node';
+import { invalid, Refusal } from '../refusal';
+import { addRow, type Sheet, type SheetRow } from './spreadsheet';
+import { unpacksBeyond } from './zip';
+
+const MAX_UNPACKED_MB = 50;
+
+/** No name, address, number or group is a date or a truth value. */
+const plain = (value: unknown) => (typeof value === 'string' || typeof value === 'number' ? value : '');
+
+export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
+  try {
+    if (unpacksBeyond(bytes, MAX_UNPACKED_MB * MEGABYTE))
+      throw new Refusal(413, 'too_large', message('roster.errors.unpacksTooLarge', { max: MAX_UNPACKED_MB }));
+    return (await readWorkbook(Buffer.from(bytes))).map(({ data }) => {
+      const rows: SheetRow[] = [];
+      data.forEach((cells, index) => addRow(rows, index + 1, cells.map(plain)));
+      return { rows, encodingGuessed: false };
+    });
+  } catch (error) {
+    throw error instanceof Refusal ? error : invalid(message('roster.errors.badWorkbook'));
+  }
+}
