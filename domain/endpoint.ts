@@ -22,6 +22,7 @@ export type Access =
   | 'lessonLearner'
   | 'lessonEditor'
   | 'lessonOverseer'
+  | 'answerWriter'
   | 'mediaViewer';
 
 declare const replyType: unique symbol;

@@ -1,8 +1,9 @@
 import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
-import { id, line, listOf, version } from './fields';
+import { id, line, listOf, paragraphs, version } from './fields';
 import { mediaKey, type MediaKind, type MediaType } from './media';
+import { passMark, type Question, questionList } from './questions/question';
 
 export const MAX_BODY_BYTES = 50 * 1024;
 export const MAX_LESSONS = 1000;
@@ -34,6 +35,11 @@ export interface LessonOutline {
   extraFiles: { key: string; bytes: number }[];
   /** Time to play or, failing that, to read. */
   lengthSec: number;
+  questionCount: number;
+  /** The percent that passes its test. Without one, its multiple-choice questions are practice. */
+  passMark: number | null;
+  /** Whether only playing its recording, or watching it together, unlocks it. */
+  mustPlay: boolean;
   version: number;
 }
 
@@ -42,6 +48,9 @@ export interface Lesson extends LessonOutline {
   /** Characters of the body without its markup. */
   textLength: number;
   handouts: Handout[];
+  questions: Question[];
+  /** Only its editors are sent this. */
+  leaderNotes?: string;
 }
 
 /** All the files that a lesson needs. */
@@ -63,6 +72,10 @@ export const lessonFields = z.object({
     .max(MAX_DURATION_SEC, message('lessons.errors.tooLongRecording'))
     .overwrite(Math.round)
     .nullable(),
+  questions: questionList.optional(),
+  passMark: passMark.nullish(),
+  mustPlay: z.boolean().optional(),
+  leaderNotes: paragraphs('leaderNotes', { max: 5000 }).optional(),
 });
 
 const oneLesson = z.object({ lessonId: id });

@@ -1,4 +1,6 @@
 import { accountRoutes } from './accounts';
+import { answerRoutes } from './answers';
+import { askRoutes } from './asks';
 import { assignmentRoutes } from './assignments';
 import { attendanceRoutes } from './attendance';
 import { authRoutes } from './auth';
@@ -21,6 +23,7 @@ import { paceRoutes } from './pace';
 import { pathwayRoutes } from './pathways';
 import { peopleRoutes } from './people';
 import { progressRoutes } from './progress';
+import { questionRoutes } from './questions';
 import { reportRoutes } from './reports';
 import { rosterRoutes } from './roster';
 import { timeZoneRoutes } from './timeZones';
@@ -32,6 +35,9 @@ export const routes = [
   ...enrollmentRoutes,
   ...courseRoutes,
   ...lessonRoutes,
+  ...answerRoutes,
+  ...questionRoutes,
+  ...askRoutes,
   ...mediaRoutes,
   ...marketplaceRoutes,
   ...certificateRoutes,

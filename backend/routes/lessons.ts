@@ -1,7 +1,7 @@
 import { lessonsApi } from '@pathlamp/domain/lessons';
 import {
   addLesson,
-  getLesson,
+  readLesson,
   removeLesson,
   reorderLessons,
   updateLesson,
@@ -9,7 +9,7 @@ import {
 import { route } from './route';
 
 export const lessonRoutes = [
-  route(lessonsApi.get, getLesson),
+  route(lessonsApi.get, readLesson),
   route(lessonsApi.create, addLesson),
   route(lessonsApi.reorder, reorderLessons),
   route(lessonsApi.update, updateLesson),

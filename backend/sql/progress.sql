@@ -88,6 +88,7 @@ RETURNS integer LANGUAGE plpgsql AS $$
 DECLARE
   reward CONSTANT integer := 10;
 BEGIN
+  IF lacks_pass(enrollment, lesson) THEN RETURN 0; END IF;
   INSERT INTO lesson_progress AS p (enrollment_id, lesson_id, occurred_at, unlocked, completed_at, utc_offset_min)
   VALUES (enrollment.id, lesson, '-infinity', true, finished_at, offset_min)
   ON CONFLICT (enrollment_id, lesson_id) DO UPDATE
@@ -119,7 +120,7 @@ BEGIN
   progress := save_place(sent);
   IF progress IS NULL THEN RETURN; END IF;
 
-  IF sent.completed_at IS NOT NULL THEN
+  IF sent.completed_at IS NOT NULL AND NOT lacks_playing(enrollment, sent.lesson_id) THEN
     earned := complete_lesson(enrollment, sent.lesson_id, sent.completed_at, sent.utc_offset_min);
     SELECT * INTO progress FROM lesson_progress WHERE enrollment_id = enrollment.id AND lesson_id = sent.lesson_id;
   END IF;

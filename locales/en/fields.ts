@@ -66,4 +66,34 @@ export const fields = {
     notText: 'Pathway name must be text.',
     tooLong: 'Pathway name can have at most {{max}} characters.',
   },
+  question: {
+    required: 'Write the question.',
+    notText: 'A question must be text.',
+    tooLong: 'A question can have at most {{max}} characters.',
+  },
+  option: {
+    required: 'Write the option, or remove it.',
+    notText: 'An option must be text.',
+    tooLong: 'An option can have at most {{max}} characters.',
+  },
+  explanation: {
+    required: 'The explanation is required.',
+    notText: 'An explanation must be text.',
+    tooLong: 'An explanation can have at most {{max}} characters.',
+  },
+  answer: {
+    required: 'The answer’s text is required.',
+    notText: 'An answer must be text.',
+    tooLong: 'An answer or a note can have at most {{max}} characters.',
+  },
+  reply: {
+    required: 'Write your reply.',
+    notText: 'A reply must be text.',
+    tooLong: 'A reply can have at most {{max}} characters.',
+  },
+  leaderNotes: {
+    required: 'The notes for leaders are required.',
+    notText: 'The notes for leaders must be text.',
+    tooLong: 'The notes for leaders can have at most {{max}} characters.',
+  },
 } as const;

@@ -1,4 +1,6 @@
 export { accounts } from './accounts';
+export { answers } from './answers';
+export { asks } from './asks';
 export { assignments } from './assignments';
 export { attendance } from './attendance';
 export { auth } from './auth';
@@ -30,6 +32,7 @@ export { people } from './people';
 export { permissions } from './permissions';
 export { player } from './player';
 export { profile } from './profile';
+export { questions } from './questions';
 export { reports } from './reports';
 export { request } from './request';
 export { roster } from './roster';

@@ -2,6 +2,7 @@ export const notFound = {
   group: 'Group not found',
   course: 'Course not found',
   lesson: 'Lesson not found',
+  question: 'Question not found',
   account: 'Account not found',
   certificate: 'Certificate not found',
   code: 'Code not found',

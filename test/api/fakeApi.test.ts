@@ -7,6 +7,7 @@ import { homeApi } from '@pathlamp/domain/home';
 import { lessonsApi } from '@pathlamp/domain/lessons';
 import { marketplaceApi } from '@pathlamp/domain/marketplace';
 import { progressApi } from '@pathlamp/domain/progress';
+import { questionsApi } from '@pathlamp/domain/questions';
 import { describe, expect, test } from 'vitest';
 import { createHttpApi } from '@/services/api/httpApi';
 import { createFakeApi } from '../fakes/api';
@@ -51,6 +52,7 @@ async function takeCourse({ call, course: { id: courseId, lessons } }) {
     enrolling: [enrollmentsApi.enroll, { courseId }],
     'enrolling again': [enrollmentsApi.enroll, { courseId }],
     'a lesson': [lessonsApi.get, { lessonId: lessons[0].id }],
+    'the work in a lesson': [questionsApi.work, { lessonId: lessons[0].id }],
     'a place': save(1, { completed: false, positionSec: 9, played: [[0, 9]] }),
     'a completion': save(0),
     'the same again': save(0),

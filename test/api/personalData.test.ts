@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { tablesMentioning, verifyEmail } from '../support/accounts';
 import { finish, makeGroup, makePathway, tickPath } from '../support/groups';
 import { addPerson, mergePath } from '../support/people';
+import { answer, ask, attemptAt, TEST } from '../support/questions';
 import { startSocialWorld } from '../support/socialWorld';
 
 const world = await startSocialWorld();
@@ -11,6 +12,13 @@ const world = await startSocialWorld();
 // A new one belongs here, in backend/queries/personalData.ts, and on the privacy page.
 const REFERENCES = {
   'activity_days.church_id,user_id': ['erased', 'churches'],
+  'answer_readers.leader_id': ['erased'],
+  'answers.user_id': ['erased', 'answersAndNotes'],
+  'ask_readers.leader_id': ['erased'],
+  'asks.closed_by': ['unnamed'],
+  'asks.user_id': ['erased', 'questionsAsked'],
+  'attempts.entered_by': ['unnamed'],
+  'attempts.user_id': ['erased', 'testAttempts'],
   'attendance.marked_by': ['unnamed'],
   'attendance.user_id': ['erased', 'attendance'],
   'awards.user_id': ['erased', 'points'],
@@ -38,6 +46,7 @@ const REFERENCES = {
   'people.church_id,user_id': ['erased'],
   'sessions.user_id': ['erased', 'devices'],
   'upload_reservations.owner_id': ['erased'],
+  'worksheets.user_id': ['erased', 'choices'],
 };
 
 const NAME = 'Tabitha Quartey';
@@ -57,7 +66,7 @@ async function startBusyLeader() {
     tabitha.id,
     PHONE,
   ]);
-  await makeGroup(church, 'Tuesday', { members: [tabitha, daniel] });
+  await makeGroup(church, 'Tuesday', { leaders: [tabitha], members: [daniel] });
 
   await admin.post(mergePath(church, tabitha), { fromId: (await addPerson(church, NAME)).id });
   const course = await world.course(tabitha, { churchId, visibility: 'church' });
@@ -65,6 +74,13 @@ async function startBusyLeader() {
   const pathway = await makePathway(church, ['Baptised']);
   await finish(tabitha, course);
   await daniel.enroll(own);
+  const lesson = await tabitha.patch(`/lessons/${course.lessons[1].id}`, TEST);
+  await daniel.enroll(course);
+  for (const learner of [tabitha, daniel]) {
+    await answer(learner, lesson, 'At a summer camp.', { shared: true });
+    await learner.post('/attempts', attemptAt(lesson), keyed());
+    await ask(learner, lesson);
+  }
   for (const [leader, member, note] of [
     [admin, tabitha, NOTES.aboutHer],
     [tabitha, daniel, NOTES.byHer],

@@ -9,6 +9,7 @@ import { marketplaceApi } from '@pathlamp/domain/marketplace';
 import { planAmong } from '@pathlamp/domain/pace/plan';
 import { NO_PROGRESS, progressApi } from '@pathlamp/domain/progress';
 import { pointsBetween, withWrites } from '@pathlamp/domain/progress/completion';
+import { NO_WORK, questionsApi } from '@pathlamp/domain/questions';
 import { translate } from '@pathlamp/locales/message';
 import { t } from '@/lib/i18n';
 import { Refused, Unreachable } from '../../mobile/services/api/errors';
@@ -66,10 +67,11 @@ export function createFakeApi() {
     const course = courseWhere(({ id }) => id === courseId);
     return {
       ...course,
-      lessons: course.lessons.map(({ bodyHtml, textLength, handouts, ...outline }) => outline),
+      lessons: course.lessons.map(({ bodyHtml, textLength, handouts, questions, ...outline }) => outline),
     };
   });
   on(lessonsApi.get, ({ lessonId }) => openCourseWith(lessonId) && contentOf(lessonOf(lessonId)));
+  on(questionsApi.work, () => NO_WORK);
   on(certificatesApi.list, () => ({ items: state.certificates, nextCursor: null }));
   on(marketplaceApi.search, () => ({
     items: courses()

@@ -27,6 +27,20 @@ const SECTIONS = {
     FROM enrollments e JOIN courses c ON c.id = e.course_id
     JOIN lesson_progress p ON p.enrollment_id = e.id JOIN lessons l ON l.id = p.lesson_id
     WHERE e.user_id = $1 ORDER BY e.started_at, e.id, l.position`,
+  answersAndNotes: `
+    SELECT course_title AS course, lesson_title AS lesson, nullif(prompt, '') AS question, text,
+           shared_at AS "sharedAt", updated_at AS "updatedAt"
+    FROM answers WHERE user_id = $1 AND text <> '' ORDER BY created_at, position`,
+  choices: `
+    SELECT l.title AS lesson, w.step, w.ticks, w.first_choices AS "firstChoices"
+    FROM worksheets w JOIN lessons l ON l.id = w.lesson_id WHERE w.user_id = $1 ORDER BY l.course_id, l.position`,
+  testAttempts: `
+    SELECT c.title AS course, a.lesson_title AS lesson, a.right_count AS "right", a.total, a.pass_mark AS "passMark",
+           a.passed, a.questions, a.on_paper AS "onPaper", a.made_at AS "madeAt"
+    FROM attempts a JOIN courses c ON c.id = a.course_id WHERE a.user_id = $1 ORDER BY a.id`,
+  questionsAsked: `
+    SELECT course_title AS course, lesson_title AS lesson, text, asked_at AS "askedAt", reply, closed_at AS "closedAt"
+    FROM asks WHERE user_id = $1 ORDER BY sequence`,
   points: `
     SELECT points, awarded_at AS "awardedAt",
            coalesce((SELECT title FROM lessons WHERE id = source_id), (SELECT title FROM courses WHERE id = source_id))
@@ -45,7 +59,8 @@ const SECTIONS = {
     FROM certificates WHERE user_id = $1 ORDER BY issued_at`,
   coursesWritten: `
     SELECT c.title, c.description, c.topic, c.visibility, c.created_at AS "createdAt",
-           ARRAY(SELECT json_build_object('title', title, 'bodyHtml', body_html, 'mediaKey', media_key)
+           ARRAY(SELECT json_build_object('title', title, 'bodyHtml', body_html, 'mediaKey', media_key,
+                                          'questions', questions, 'leaderNotes', leader_notes)
                  FROM lessons WHERE course_id = c.id ORDER BY position) AS lessons
     FROM courses c WHERE c.author_id = $1 AND c.church_id IS NULL ORDER BY c.created_at`,
   coursesWrittenForChurches: `

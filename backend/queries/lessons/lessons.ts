@@ -5,11 +5,16 @@ import { planForOrder } from '../pace/pace';
 export const outlineColumns = `
   l.id, l.course_id AS "courseId", l.position, l.title, l.media_key AS "mediaKey", l.media_type AS "mediaType",
   l.media_bytes AS "mediaBytes", l.duration_sec AS "durationSec", l.length_sec AS "lengthSec", l.version,
-  l.extra_files AS "extraFiles"`;
+  l.extra_files AS "extraFiles", l.question_count AS "questionCount", l.pass_mark AS "passMark",
+  l.must_play AS "mustPlay"`;
 
-const lessonColumns = `${outlineColumns}, l.body_html AS "bodyHtml", l.text_length AS "textLength", l.handouts`;
+const lessonColumns = `${outlineColumns}, l.body_html AS "bodyHtml", l.text_length AS "textLength", l.handouts,
+  l.questions, l.leader_notes AS "leaderNotes"`;
 
-export type LessonContent = Omit<Lesson, 'id' | 'courseId' | 'position' | 'lengthSec' | 'version'>;
+export type LessonContent = Omit<
+  Lesson,
+  'id' | 'courseId' | 'position' | 'lengthSec' | 'questionCount' | 'version'
+>;
 
 /** The column for each part of a lesson that is saved and copied. */
 const CONTENT: Record<keyof LessonContent, string> = {
@@ -22,6 +27,10 @@ const CONTENT: Record<keyof LessonContent, string> = {
   durationSec: 'duration_sec',
   handouts: 'handouts',
   extraFiles: 'extra_files',
+  questions: 'questions',
+  passMark: 'pass_mark',
+  mustPlay: 'must_play',
+  leaderNotes: 'leader_notes',
 };
 
 export const contentColumns = Object.values(CONTENT).join(', ');

@@ -1,4 +1,5 @@
 import type { Database } from '../../platform/database';
+import { withdrawWork } from '../answers/answers';
 import { recountCourse } from '../courses/courses';
 
 export async function selectCopyIds(db: Database, sourceId: string) {
@@ -38,6 +39,7 @@ export async function emptyCourses(db: Database, courseIds: string[], now: Date)
     [courseIds],
   );
   await db.run('DELETE FROM enrollments WHERE course_id = ANY ($1) AND completed_at IS NULL', [courseIds]);
+  await withdrawWork(db, courseIds);
   for (const courseId of courseIds) await recountCourse(db, courseId, now);
   return db.rows<{ id: string; learnerCount: number }>(
     `UPDATE courses c

@@ -22,6 +22,7 @@ export const CARRIED_OVER = {
   milestones_reached: [handOver('milestones_reached', 'milestone_id')],
   activity_days: [handOver('activity_days', 'church_id', 'day')],
   merged_people: [handOver('merged_people')],
+  attempts: [handOver('attempts')],
   follow_ups: ['UPDATE follow_ups SET member_id = $2 WHERE member_id = $1'],
   // Inserted and not handed over, so that the member is paid for them.
   awards: [

@@ -19,6 +19,7 @@ import type { CourseAccess } from '../../queries/permissions/access';
 import { conflict, found, invalid } from '../../refusal';
 import { assertCurrent, withCourseLock } from '../courses/courses';
 import { attachMedia } from '../media/media';
+import { asReadBy, changeTasks, NO_TASKS } from '../questions/lessonQuestions';
 import { attachExtraFiles } from './lessonFiles';
 import { cleanLessonHtml } from './lessonHtml';
 
@@ -33,6 +34,7 @@ export const BLANK_LESSON: LessonContent = {
   textLength: 0,
   handouts: [],
   extraFiles: [],
+  ...NO_TASKS,
   ...NO_MEDIA,
 };
 
@@ -66,6 +68,7 @@ async function applyChange(
   const { durationSec = changed.durationSec } = change;
   return {
     ...changed,
+    ...changeTasks(changed, change),
     ...(await attachExtraFiles(call, churchId, changed, change.handouts)),
     durationSec: (isPlayable(changed.mediaType) && durationSec) || null,
   };
@@ -79,6 +82,10 @@ function assertEditorKeepsAll({ bodyHtml }: LessonContent, { body, bodyFormat = 
 
 export async function getLesson({ db }: UserCall, { lessonId }: { lessonId: string }) {
   return found(await selectLesson(db, lessonId), 'lesson');
+}
+
+export async function readLesson(call: UserCall, input: { lessonId: string }, course: CourseAccess) {
+  return asReadBy(call, course, await getLesson(call, input));
 }
 
 export async function addLesson(

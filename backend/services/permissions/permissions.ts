@@ -118,6 +118,13 @@ async function courseOverseer(call: UserCall, input: { courseId: string; groupId
   return { groupIds };
 }
 
+/** What a device held when its owner left the course's church is still theirs to keep. */
+function answerWriter(call: UserCall, write: { lessonId: string; seen?: unknown }) {
+  return selectLessonAccess(call.db, call.userId, write.lessonId).then((course) =>
+    course?.enrolled && write.seen ? course : admit(course, 'lesson', isLearner, ENROLL_FIRST),
+  );
+}
+
 async function mediaViewer({ db, userId }: UserCall, { key }: { key: string }) {
   const uses = await selectMediaAccess(db, userId, key);
   const admitted = uses.some((course) => (course.asCover ? mayView(course) : mayRead(course)));
@@ -163,6 +170,7 @@ const RULES = {
   lessonLearner: onLesson(isLearner, ENROLL_FIRST),
   lessonEditor: onLesson(mayEdit),
   lessonOverseer,
+  answerWriter,
   mediaViewer,
 } satisfies Record<Access, (call: UserCall, input: never) => Promise<unknown>>;
 

@@ -19,3 +19,15 @@ export function pageOf<Row>(rows: Row[], size: number, keyOf: (row: Row) => unkn
   const last = rows.length > size ? items.at(-1) : undefined;
   return { items, nextCursor: last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null };
 }
+
+/** One page of a list whose rows each bring their own sort key. */
+export async function keyedPage<Key, Row extends { key: Key }>(
+  cursor: string | undefined,
+  shape: z.ZodType<Key>,
+  size: number,
+  select: (page: { after?: Key; limit: number }) => Promise<Row[]>,
+): Promise<Page<Omit<Row, 'key'>>> {
+  const rows = await select({ after: readCursor(cursor, shape), limit: size + 1 });
+  const { items, nextCursor } = pageOf(rows, size, ({ key }) => key);
+  return { items: items.map(({ key, ...item }) => item), nextCursor };
+}

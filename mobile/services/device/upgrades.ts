@@ -35,10 +35,16 @@ function upgradeUser(user: Partial<User>) {
   return { ...user, showsNameGlobally: false, answeredAboutName: !user.showsNameGlobally };
 }
 
-const upgradeOutline = (outline: object) => ({ extraFiles: [], ...outline });
+const upgradeOutline = (outline: object) => ({
+  extraFiles: [],
+  questionCount: 0,
+  passMark: null,
+  mustPlay: false,
+  ...outline,
+});
 
 export const upgradeLesson = (stored: object) =>
-  ({ handouts: [], ...upgradeOutline(stored) }) as Partial<Lesson> as Lesson;
+  ({ handouts: [], questions: [], ...upgradeOutline(stored) }) as Partial<Lesson> as Lesson;
 
 /** By endpoint, fills in the fields that a reply lacked when an earlier release cached it. */
 const READS: Record<string, (cached: never) => unknown> = {
