@@ -36,6 +36,14 @@ export const assignmentFields = z.object({
 });
 
 export const assignmentsApi = {
+  /** The church's courses that have an audience of their own, which no pathway changes. */
+  chosen: endpoint({
+    method: 'GET',
+    path: '/churches/:churchId/assignments',
+    access: 'churchLeader',
+    input: z.object({ churchId: id }),
+    reply: replies<{ courseIds: string[] }>(),
+  }),
   get: endpoint({
     method: 'GET',
     path: '/courses/:courseId/assignment',

@@ -83,6 +83,8 @@ export interface ErrorDetails {
   accountDeleted?: true;
   /** With `key_reused`: what the request that first used the key was answered. */
   earlierReply?: unknown;
+  /** Those of the people named in the request for whom it was refused. */
+  memberIds?: string[];
 }
 
 export interface ErrorReply {

@@ -32,6 +32,8 @@ export function mayDelete({ leaderId }: FollowUp, { userId, role }: Pick<Members
 
 const followUpInput = followUpFields.extend({
   churchId: id,
+  /** Without this or a new day, a day to check again that has yet to come stays. */
+  cancelCheckAgain: z.boolean().optional(),
   /** The leader's minutes east of UTC, which say when the day to check again begins. */
   utcOffsetMin: z.int().min(-840).max(840).optional(),
 });

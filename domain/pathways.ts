@@ -116,10 +116,10 @@ export const pathwaysApi = {
     method: 'DELETE',
     path: '/pathways/:pathwayId',
     access: 'pathwayEditor',
-    input: onePathway,
+    input: onePathway.extend({ version: z.coerce.number().pipe(version).optional() }),
     reply: replies(),
   }),
-  /** Those who stand at a step or, without one, have finished. `who=everyone` lists all on the pathway. */
+  /** Those who stand at a step or, without one, have finished. `who=everyone` lists all to whom it is open. */
   people: endpoint({
     method: 'GET',
     path: '/pathways/:pathwayId/people',

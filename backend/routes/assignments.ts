@@ -1,8 +1,9 @@
 import { assignmentsApi } from '@pathlamp/domain/assignments';
-import { getAssignment, saveAssignment } from '../services/assignments/assignments';
+import { getAssignment, listCoursesWithAudience, saveAssignment } from '../services/assignments/assignments';
 import { route } from './route';
 
 export const assignmentRoutes = [
+  route(assignmentsApi.chosen, listCoursesWithAudience),
   route(assignmentsApi.get, getAssignment),
   route(assignmentsApi.save, saveAssignment),
 ];

@@ -13,6 +13,12 @@ export const common = {
   notUndone: 'That couldn’t be undone. {{reason}}',
   savedEarlier:
     'Your earlier try was saved after all. This one hasn’t been: send it again only if you want both.',
+  leftOut_one:
+    '{{names}} is no longer among your members, and has been left out. Try again to go on with the rest.',
+  leftOut_other:
+    '{{names}} are no longer among your members, and have been left out. Try again to go on with the rest.',
+  notMembers_one: '{{names}} is no longer among your members.',
+  notMembers_other: '{{names}} are no longer among your members.',
   notValid: 'Check this, and try again.',
   loading: 'Loading',
   showTyping: 'Show what I type',

@@ -36,6 +36,8 @@ export const groups = {
   leaderHelp: 'Sees this group’s progress, follows up and marks attendance.',
   seeProgress: 'See progress',
   removeMember: 'Remove from group',
+  removedMember: '{{name}} was removed from the group',
+  noLongerLeads: '{{name}} no longer leads the group',
   remove: 'Delete group',
   delete: 'Delete',
   removeTitle: 'Delete {{name}}?',

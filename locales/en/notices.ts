@@ -9,4 +9,5 @@ export const notices = {
   posted: 'Notice posted',
   remove: 'Remove notice',
   removed: 'Notice removed',
+  errors: { stale: 'Someone else has just posted a notice. Read theirs first.' },
 } as const;

@@ -16,7 +16,9 @@ export const pathways = {
   arrangeHelp: 'Tap a step to move or remove it. Nobody loses progress when you do.',
   audienceHelp: 'Its courses follow this choice, unless a course has one of its own.',
   narrows:
-    'These courses leave the Home of everyone outside the chosen groups: {{titles}}. Anyone who has started one keeps it.',
+    'Some people will no longer be asked to take these courses: {{titles}}. Anyone who has started one keeps it.',
+  widens: 'Everyone in the church will be asked to take these courses: {{titles}}.',
+  keeps: 'These courses stay with the audience that was chosen for them: {{titles}}.',
   addCourse: 'Add a course',
   searchCourses: 'Search courses',
   noCourses: 'There is no other course to add.',
@@ -28,7 +30,8 @@ export const pathways = {
   stepHint: 'A leader ticks it for each person. It is the same step on every pathway that has it.',
   addStep: 'Add step',
   renameStep: 'Rename step',
-  renameHint: 'Everyone keeps their tick, and the name changes on every pathway that has this step.',
+  renameHint:
+    'Everyone keeps their tick, and the name changes on every pathway that has this step. If another step has that name, their ticks join.',
   moveUp: 'Move up',
   moveDown: 'Move down',
   removeStep: 'Remove step',
@@ -63,6 +66,8 @@ export const pathways = {
     courseStep: 'This step is a course. It is done when its lessons are.',
     repeatedStep: 'A pathway can hold each step only once.',
     tooMany: 'A church can have at most {{max}} pathways.',
+    changedBeforeDelete:
+      'Someone has just changed this pathway, so it wasn’t deleted. Close this and look at it first.',
     stale: 'Someone else saved this pathway after you opened it.',
     emptyStep: 'Each step needs a course or a name.',
     noSteps: 'Add at least one step.',

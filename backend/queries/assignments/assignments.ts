@@ -33,3 +33,10 @@ export async function updateCourseAssignment(
     [courseId, audience, groupIds, dueOn],
   );
 }
+
+export function selectCoursesWithAudience(db: Database, churchId: string) {
+  return db.one<{ courseIds: string[] }>(
+    'SELECT ARRAY(SELECT id FROM courses WHERE church_id = $1 AND audience IS NOT NULL) AS "courseIds"',
+    [churchId],
+  );
+}

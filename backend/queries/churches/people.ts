@@ -50,7 +50,12 @@ export function selectPeople<Row extends Person>(
   );
 }
 
-export async function areAllIn(db: Database, scope: MemberScope, userIds: string[]) {
-  const { where, values } = peopleOf(scope, (bind) => `m.user_id = ANY(${bind(userIds)})`);
-  return (await db.run(`SELECT FROM memberships m WHERE ${where}`, values)) === userIds.length;
+/** Those of the people who aren't current members within the scope. */
+export async function selectOutsiders(db: Database, scope: MemberScope, userIds: string[]) {
+  const { where, values, bind } = peopleOf(scope, () => 'm.user_id = named.id');
+  const rows = await db.rows<{ id: string }>(
+    `SELECT id FROM unnest(${bind(userIds)}::uuid[]) named (id) WHERE NOT EXISTS (SELECT FROM memberships m WHERE ${where})`,
+    values,
+  );
+  return rows.map(({ id }) => id);
 }

@@ -17,7 +17,7 @@ export function selectFollowUps(db: Database, { churchId, userId }: MemberKey) {
   return db.rows<FollowUp>(`SELECT ${followUpColumns} FROM ${newestFirst}`, [churchId, userId]);
 }
 
-/** Locks those of the people who are current members within the scope, and says how many they are. */
+/** Locks those of the people who are current members within the scope. */
 export function lockMembers(db: Database, scope: MemberScope, userIds: string[]) {
   const { values, inScope } = scoped(scope, userIds);
   return db.run(
@@ -31,17 +31,21 @@ export function lockMembers(db: Database, scope: MemberScope, userIds: string[])
 interface NewFollowUps extends Pick<FollowUp, 'churchId' | 'leaderId' | 'note' | 'checkAgainOn'> {
   memberIds: string[];
   checkAgainAt: Date | null;
+  /** Whether a day that has yet to come stays as it is. */
+  keepsDay: boolean;
 }
 
 export function insertFollowUps(db: Database, followUps: NewFollowUps, now: Date) {
-  const { churchId, leaderId, memberIds, note, checkAgainOn, checkAgainAt } = followUps;
+  const { churchId, leaderId, memberIds, note, checkAgainOn, checkAgainAt, keepsDay } = followUps;
   return db.rows<FollowUp>(
     `WITH marked AS (
-       UPDATE memberships SET followed_up_at = $7, check_again_on = $5, check_again_at = $6
-       WHERE church_id = $1 AND user_id = ANY($3) RETURNING user_id)
+       UPDATE memberships SET followed_up_at = $7,
+         check_again_on = CASE WHEN $8 AND check_again_at > $7 THEN check_again_on ELSE $5 END,
+         check_again_at = CASE WHEN $8 AND check_again_at > $7 THEN check_again_at ELSE $6 END
+       WHERE church_id = $1 AND user_id = ANY($3) RETURNING user_id, check_again_on, check_again_at)
      INSERT INTO follow_ups AS f (church_id, leader_id, member_id, note, check_again_on, check_again_at, created_at)
-     SELECT $1, $2, user_id, $4, $5, $6, $7 FROM marked RETURNING ${followUpColumns}`,
-    [churchId, leaderId, memberIds, note, checkAgainOn, checkAgainAt, now],
+     SELECT $1, $2, user_id, $4, check_again_on, check_again_at, $7 FROM marked RETURNING ${followUpColumns}`,
+    [churchId, leaderId, memberIds, note, checkAgainOn, checkAgainAt, now, keepsDay],
   );
 }
 

@@ -14,3 +14,7 @@ export function saveNotice(db: Database, churchId: string, text: string, now: Da
 export async function deleteNotice(db: Database, churchId: string) {
   await db.run('DELETE FROM notices WHERE church_id = $1', [churchId]);
 }
+
+export function selectNotice(db: Database, churchId: string) {
+  return db.maybe<ChurchNotice>(`SELECT ${noticeColumns} FROM notices n WHERE n.church_id = $1`, [churchId]);
+}

@@ -5,8 +5,9 @@ import type { Bind, MemberScope } from '../tracking/trackedMembers';
 
 const idsOf = (steps: Pathway['steps']) => steps.filter(({ published }) => published).map(({ id }) => id);
 
-/** Whether the member `m` is on the pathway. Nobody is on an optional one until they begin a step of it. */
+/** Whether the member `m` is on the pathway. Nobody is until it has a published step or, if it is optional, until they begin one. */
 function isOn({ audience, groupIds, steps }: Pathway, bind: Bind) {
+  if (idsOf(steps).length === 0) return 'false';
   if (audience === 'everyone') return 'true';
   if (audience === 'groups')
     return `m.user_id IN (SELECT user_id FROM group_members WHERE group_id = ANY(${bind(groupIds)}))`;
@@ -39,11 +40,12 @@ export function selectPeopleOnPathway(
   { pathway, stepId, who }: { pathway: Pathway; stepId?: string; who: 'standing' | 'everyone' },
   page: PeoplePage,
 ) {
-  const people = peopleOf(scope, (bind) =>
-    who === 'everyone'
-      ? isOn(pathway, bind)
-      : `${isOn(pathway, bind)} AND ${standsAt(pathway, bind)} IS NOT DISTINCT FROM ${bind(stepId)}`,
-  );
+  const people = peopleOf(scope, (bind) => {
+    if (who === 'standing')
+      return `${isOn(pathway, bind)} AND ${standsAt(pathway, bind)} IS NOT DISTINCT FROM ${bind(stepId)}`;
+    // A tick may be how someone begins an optional pathway.
+    return pathway.audience === 'groups' ? isOn(pathway, bind) : 'true';
+  });
   const step = people.bind(stepId);
   const tick = `milestones_reached r WHERE r.milestone_id = ${step} AND r.user_id = m.user_id`;
   return selectPeople<PersonOnPathway>(db, people, page, [

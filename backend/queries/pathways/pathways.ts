@@ -1,5 +1,5 @@
 import type { Assignment } from '@pathlamp/domain/assignments';
-import { type Pathway, stepKey } from '@pathlamp/domain/pathways';
+import type { Pathway } from '@pathlamp/domain/pathways';
 import type { Database } from '../../platform/database';
 import type { MemberScope } from '../tracking/trackedMembers';
 
@@ -67,26 +67,5 @@ export async function replaceSteps(db: Database, pathwayId: string, stepIds: str
      SELECT $1, position, (SELECT id FROM courses WHERE id = step.id), (SELECT id FROM milestones WHERE id = step.id)
      FROM unnest($2::uuid[]) WITH ORDINALITY step (id, position)`,
     [pathwayId, stepIds],
-  );
-}
-
-/** Does nothing if the name is another milestone's. An older edit of any pathway that holds it is then stale. */
-export async function renameMilestone(db: Database, churchId: string, milestoneId: string, title: string) {
-  await db.run(
-    `WITH renamed AS (
-       UPDATE milestones SET title = $3, lower_title = $4 WHERE church_id = $1 AND id = $2 AND title <> $3
-       AND NOT EXISTS (SELECT FROM milestones WHERE church_id = $1 AND lower_title = $4 AND id <> $2) RETURNING id)
-     UPDATE pathways SET version = version + 1
-     WHERE id IN (SELECT s.pathway_id FROM pathway_steps s JOIN renamed ON renamed.id = s.milestone_id)`,
-    [churchId, milestoneId, title, stepKey(title)],
-  );
-}
-
-/** The church's milestone of this name, made if it has none. */
-export function ensureMilestone(db: Database, churchId: string, title: string) {
-  return db.one<{ id: string }>(
-    `INSERT INTO milestones (church_id, title, lower_title) VALUES ($1, $2, $3)
-     ON CONFLICT (church_id, lower_title) DO UPDATE SET title = milestones.title RETURNING id`,
-    [churchId, title, stepKey(title)],
   );
 }

@@ -5,6 +5,7 @@ import type { UserCall } from '../../context';
 import {
   holdCourses,
   selectCourseAssignment,
+  selectCoursesWithAudience,
   spreadAssignments,
   updateCourseAssignment,
 } from '../../queries/assignments/assignments';
@@ -53,4 +54,8 @@ export function saveAssignment(
     await updateCourseAssignment(call.db, input.courseId, await settleAssignment(call, churchId, input));
     return getAssignment(call, input);
   });
+}
+
+export function listCoursesWithAudience({ db }: UserCall, { churchId }: { churchId: string }) {
+  return selectCoursesWithAudience(db, churchId);
 }

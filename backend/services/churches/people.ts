@@ -1,9 +1,10 @@
 import type { Page } from '@pathlamp/domain/endpoint';
 import type { Person } from '@pathlamp/domain/groups';
+import { message } from '@pathlamp/locales/message';
 import type { Database } from '../../platform/database';
-import { areAllIn, type PeoplePage } from '../../queries/churches/people';
+import { type PeoplePage, selectOutsiders } from '../../queries/churches/people';
 import type { MemberScope } from '../../queries/tracking/trackedMembers';
-import { notFound } from '../../refusal';
+import { Refusal } from '../../refusal';
 import { pageOf, readCursor } from '../shared/paging';
 import { nameKey } from '../tracking/tracking';
 
@@ -20,5 +21,6 @@ export async function pageOfPeople<Row extends Person>(
 
 /** Someone outside the scope is refused just as someone who doesn't exist. */
 export async function assertMembers(db: Database, scope: MemberScope, userIds: string[]) {
-  if (!(await areAllIn(db, scope, userIds))) throw notFound('member');
+  const memberIds = await selectOutsiders(db, scope, userIds);
+  if (memberIds.length > 0) throw new Refusal(404, 'not_found', message('notFound.member'), { memberIds });
 }

@@ -9,7 +9,8 @@ import {
   lockMembers,
   selectFollowUps,
 } from '../../queries/followUps/followUps';
-import { forbidden, found, invalid, Refusal } from '../../refusal';
+import { forbidden, found, invalid } from '../../refusal';
+import { assertMembers } from '../churches/people';
 import type { Oversight } from '../permissions/permissions';
 
 const MINUTE = 60_000;
@@ -24,8 +25,8 @@ function startOfCheckDay({ checkAgainOn, utcOffsetMin = 0 }: FollowUpInput, now:
 }
 
 async function lockOverseen(db: Database, oversight: Oversight, memberIds: string[]) {
-  if ((await lockMembers(db, oversight, memberIds)) < memberIds.length)
-    throw new Refusal(404, 'not_found', message('followUps.errors.notYourMember'));
+  await lockMembers(db, oversight, memberIds);
+  await assertMembers(db, oversight, memberIds);
 }
 
 /** Marks all of the members, or none of them if any is not the caller's to see. */
@@ -35,6 +36,7 @@ function record(call: UserCall, input: FollowUpInput, memberIds: string[], overs
     leaderId: call.userId,
     memberIds,
     note: input.note ?? '',
+    keepsDay: !input.checkAgainOn && !input.cancelCheckAgain,
     checkAgainOn: input.checkAgainOn ?? null,
     checkAgainAt: startOfCheckDay(input, call.now),
   };

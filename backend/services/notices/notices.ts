@@ -1,10 +1,30 @@
+import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
+import type { noticesApi } from '@pathlamp/domain/notices';
+import { message } from '@pathlamp/locales/message';
 import type { UserCall } from '../../context';
-import { deleteNotice, saveNotice } from '../../queries/notices/notices';
+import type { Database } from '../../platform/database';
+import { deleteNotice, saveNotice, selectNotice } from '../../queries/notices/notices';
+import { conflict } from '../../refusal';
+import { withChurchLock } from '../groups/groups';
 
-export function postNotice({ db, now }: UserCall, { churchId, text }: { churchId: string; text: string }) {
-  return saveNotice(db, churchId, text, now);
+type Input<Name extends keyof typeof noticesApi> = ParsedInputOf<(typeof noticesApi)[Name]>;
+
+async function assertSeen(db: Database, { churchId, replaces }: Input<'remove'>) {
+  const present = await selectNotice(db, churchId);
+  if (present && replaces !== undefined && present.postedAt !== replaces)
+    throw conflict('stale_version', message('notices.errors.stale'));
 }
 
-export function removeNotice({ db }: UserCall, { churchId }: { churchId: string }) {
-  return deleteNotice(db, churchId);
+export function postNotice(call: UserCall, input: Input<'post'>) {
+  return withChurchLock(call, input.churchId, async ({ db, now }) => {
+    await assertSeen(db, input);
+    return saveNotice(db, input.churchId, input.text, now);
+  });
+}
+
+export function removeNotice(call: UserCall, input: Input<'remove'>) {
+  return withChurchLock(call, input.churchId, async ({ db }) => {
+    await assertSeen(db, input);
+    await deleteNotice(db, input.churchId);
+  });
 }

@@ -2,12 +2,11 @@ import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
 import { MAX_PATHWAYS, type Pathway, type pathwaysApi, type StepInput } from '@pathlamp/domain/pathways';
 import { message } from '@pathlamp/locales/message';
 import type { UserCall } from '../../context';
+import { ensureMilestone, renameMilestones } from '../../queries/pathways/milestones';
 import {
   countPathways,
   deletePathway,
-  ensureMilestone,
   insertPathway,
-  renameMilestone,
   replaceSteps,
   savePathway,
   selectPathway,
@@ -35,8 +34,8 @@ async function saveSteps(
   courseIds: Set<string>,
 ) {
   // Renaming comes first, since a new step may take the name that another gives up.
-  for (const { id, courseId, title } of steps)
-    if (id && title && !courseId) await renameMilestone(db, churchId, id, title);
+  const named = steps.flatMap(({ id, courseId, title }) => (id && title && !courseId ? [{ id, title }] : []));
+  await renameMilestones(db, churchId, named);
 
   const stepIds = new Set<string>();
   for (const { courseId, title = '' } of steps) {
@@ -79,6 +78,14 @@ export function updatePathway(
   });
 }
 
-export function removePathway(call: UserCall, { pathwayId }: Input<'remove'>, { churchId }: ChurchAccess) {
-  return withAssignmentsRefreshed(call, churchId, ({ db }) => deletePathway(db, pathwayId));
+export function removePathway(
+  outer: UserCall,
+  { pathwayId, version }: Input<'remove'>,
+  { churchId }: ChurchAccess,
+) {
+  return withAssignmentsRefreshed(outer, churchId, async (call) => {
+    if (version && version !== (await getPathway(call, pathwayId)).version)
+      throw conflict('stale_version', message('pathways.errors.changedBeforeDelete'));
+    await deletePathway(call.db, pathwayId);
+  });
 }

@@ -17,7 +17,7 @@ function Choice({ churchId, courseId, stored }: ChurchCourse & { stored: CourseA
   const save = useSaveAssignment();
   const { pathways, ...value } = stored;
   const onPathway = pathways.length > 0;
-  // On no pathway, the default reads as "Everyone". Keeping it lets a later pathway take the course over.
+  // On no pathway, the default reads as "Everyone". Once that is saved, no later pathway takes the course over.
   const shownDefault = onPathway ? 'pathways' : 'everyone';
   const following = onPathway
     ? [{ audience: 'pathways' as const, detail: formatList(pathways.map(({ title }) => title)) }]
@@ -27,12 +27,11 @@ function Choice({ churchId, courseId, stored }: ChurchCourse & { stored: CourseA
   );
 
   function submit(chosen: typeof value, close: () => void) {
-    const audience = chosen.audience === shownDefault ? 'pathways' : chosen.audience;
     function onSuccess() {
       close();
       toast(t('assignments.saved'));
     }
-    save.mutate({ ...chosen, courseId, audience }, { onSuccess });
+    save.mutate({ ...chosen, courseId }, { onSuccess });
   }
 
   return (

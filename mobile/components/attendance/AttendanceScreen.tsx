@@ -63,7 +63,7 @@ function Attendance({ church: { churchId } }: { church: Membership }) {
   const { groupId } = useLocalSearchParams<{ groupId?: string }>();
   const [search, setSearch] = useState('');
   const [present, setPresent] = useState<Person[]>([]);
-  const choice = useLessonChoice({ churchId, groupId });
+  const choice = useLessonChoice({ churchId, groupId }, present.length > 0);
   const roll = useGroupMembers(churchId, groupId, search);
 
   const isPresent = ({ userId }: Person) => present.some((person) => person.userId === userId);

@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Spinner } from '@/components/ui/Spinner';
 import { ToggleRow } from '@/components/ui/ToggleRow';
+import { offerUndo } from '@/hooks/client/offerUndo';
 import { usePutGroupMember, useRemoveGroupMember } from '@/hooks/groups/useGroups';
 import { useT } from '@/lib/i18n';
 
@@ -29,6 +30,17 @@ export function GroupMemberSheet({
   const [put, remove] = [usePutGroupMember(), useRemoveGroupMember()];
   const member = { groupId: group.id, userId: person.userId };
   const busy = put.isPending || remove.isPending;
+  const leading = put.isPending || put.isSuccess ? put.variables.leads : isLeaderOf(group, person);
+
+  const undoable = (done: 'removedMember' | 'noLongerLeads') => ({
+    onSuccess() {
+      onClose();
+      offerUndo(t(`groups.${done}`, { name: person.displayName }), () =>
+        put.mutateAsync({ ...member, leads: leading }),
+      );
+    },
+  });
+
   function seeProgress() {
     onClose();
     openMember(group.churchId, person.userId);
@@ -41,8 +53,10 @@ export function GroupMemberSheet({
           title={t('groups.leader')}
           detail={t('groups.leaderHelp')}
           disabled={busy}
-          value={put.isPending || put.isSuccess ? put.variables.leads : isLeaderOf(group, person)}
-          onChange={(leads) => put.mutate({ ...member, leads })}
+          value={leading}
+          onChange={(leads) =>
+            put.mutate({ ...member, leads }, leads ? undefined : undoable('noLongerLeads'))
+          }
         />
         <Row icon={TrendingUp} title={t('groups.seeProgress')} onPress={seeProgress} />
         <Row
@@ -51,7 +65,7 @@ export function GroupMemberSheet({
           title={t('groups.removeMember')}
           disabled={busy}
           trailing={remove.isPending ? <Spinner /> : null}
-          onPress={() => remove.mutate(member, { onSuccess: onClose })}
+          onPress={() => remove.mutate(member, undoable('removedMember'))}
         />
       </RowGroup>
       <ErrorNotice error={put.error ?? remove.error} />

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Membership } from '@pathlamp/domain/churches';
 import { characterCount } from '@pathlamp/domain/fields';
-import { MAX_NOTICE_LENGTH, noticeFields } from '@pathlamp/domain/notices';
+import { type ChurchNotice, MAX_NOTICE_LENGTH, noticeFields } from '@pathlamp/domain/notices';
+import { ConflictSheet, type Describe } from '@/components/editor/ConflictSheet';
 import { DraftLoader } from '@/components/editor/DraftLoader';
 import { SaveBar } from '@/components/editor/SaveBar';
 import { LeadersOnly } from '@/components/tracking/LeadersOnly';
@@ -11,6 +12,7 @@ import { ErrorNotice, Notice, OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
+import { offerUndo } from '@/hooks/client/offerUndo';
 import { useDraftForm } from '@/hooks/editor/useDraftForm';
 import { draftNames, type StoredDraft } from '@/hooks/editor/useDrafts';
 import { useHome } from '@/hooks/home/useHome';
@@ -21,12 +23,7 @@ import { toast } from '@/lib/toast';
 
 type NoticeValues = { text: string };
 
-const thenLeave = (outcome: 'posted' | 'removed') => ({
-  onSuccess() {
-    toast(t(`notices.${outcome}`));
-    goBack('/lead');
-  },
-});
+const describe: Describe<NoticeValues> = ({ text }) => ({ text: [t('notices.title'), text] });
 
 function NoticeForm({
   church: { churchId, churchName },
@@ -42,15 +39,37 @@ function NoticeForm({
     saved: { values: { text: notice?.text ?? '' }, version: notice ? Date.parse(notice.postedAt) : 0 },
     stored,
   });
-  const [post, remove] = [usePostNotice(draft.markSaved), useRemoveNotice(draft.discard)];
-  const submit = draft.form.handleSubmit(({ text }) => post.mutate({ churchId, text }, thenLeave('posted')));
+  const [post, putBack, remove] = [usePostNotice(draft), usePostNotice(), useRemoveNotice(draft.discard)];
+
+  function save(version: number) {
+    const replaces = version ? new Date(version).toISOString() : null;
+    function onSuccess() {
+      toast(t('notices.posted'));
+      goBack('/lead');
+    }
+    return draft.form.handleSubmit(({ text }) => post.mutate({ churchId, text, replaces }, { onSuccess }))();
+  }
+
+  function takeDown({ text, postedAt }: ChurchNotice) {
+    function onSuccess() {
+      offerUndo(t('notices.removed'), () => putBack.mutateAsync({ churchId, text, replaces: null }));
+      goBack('/lead');
+    }
+    remove.mutate({ churchId, replaces: postedAt }, { onSuccess });
+  }
 
   return (
     <Screen
       title={t('notices.title')}
       parent="/lead"
       footer={
-        <SaveBar draft={draft} saving={post} isNew={!notice} label={t('notices.post')} onSave={submit} />
+        <SaveBar
+          draft={draft}
+          saving={post}
+          isNew={!notice}
+          label={t('notices.post')}
+          onSave={() => save(draft.base.version)}
+        />
       }
     >
       <OfflineNotice message={t('editor.draft.offline')} />
@@ -77,9 +96,10 @@ function NoticeForm({
           label={t('notices.remove')}
           look="danger"
           busy={remove.isPending}
-          onPress={() => remove.mutate({ churchId }, thenLeave('removed'))}
+          onPress={() => takeDown(notice)}
         />
       )}
+      <ConflictSheet draft={draft} saving={post} describe={describe} onOverwrite={save} />
     </Screen>
   );
 }

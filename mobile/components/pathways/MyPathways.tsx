@@ -1,5 +1,5 @@
 import type { Home } from '@pathlamp/domain/home';
-import { type MyPathway, nextStep } from '@pathlamp/domain/pathways';
+import { type MyPathway, nextStep, type Step } from '@pathlamp/domain/pathways';
 import { router } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
@@ -21,6 +21,8 @@ interface Walk {
   pathway: MyPathway;
   home: Home;
 }
+
+const dueOnOf = ({ courseId }: Step, home: Home) => home.assigned.find(({ id }) => id === courseId)?.dueOn;
 
 function MyStep({ step, pathway, home }: Walk & { step: MyPathway['steps'][number] }) {
   const t = useT();
@@ -45,18 +47,19 @@ function MyStep({ step, pathway, home }: Walk & { step: MyPathway['steps'][numbe
       detail={dotted(isNext && t('pathways.next'), detail())}
       onPress={courseId ? () => router.navigate(`/course/${courseId}`) : undefined}
     >
-      <DueBadge dueOn={home.assigned.find(({ id }) => id === courseId)?.dueOn} />
+      <DueBadge dueOn={dueOnOf(step, home)} />
     </Stop>
   );
 }
 
-/** The next step with its neighbours. A finished pathway folds away. */
-function stepsAtAGlance(pathway: MyPathway) {
+/** The next step with its neighbours, and any course that has a due date. A finished pathway folds away. */
+function stepsAtAGlance({ pathway, home }: Walk) {
   const { steps } = pathway;
   const next = nextStep(pathway);
   if (!next) return [];
   const from = Math.max(0, Math.min(steps.indexOf(next) - 1, steps.length - STEPS_AT_A_GLANCE));
-  return steps.slice(from, from + STEPS_AT_A_GLANCE);
+  const near = steps.slice(from, from + STEPS_AT_A_GLANCE);
+  return steps.filter((step) => near.includes(step) || dueOnOf(step, home));
 }
 
 function PathwayCard({ pathway, home }: Walk) {
@@ -65,7 +68,7 @@ function PathwayCard({ pathway, home }: Walk) {
   const { title, steps, optional, dueOn } = pathway;
   const [done, total] = [steps.filter((step) => step.done).length, steps.length];
   const wide = useIsWide();
-  const glance = stepsAtAGlance(pathway);
+  const glance = stepsAtAGlance({ pathway, home });
   return (
     <Card>
       <View className="gap-1 border-b border-line p-4">

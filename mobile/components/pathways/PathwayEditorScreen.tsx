@@ -9,13 +9,14 @@ import { Controller } from 'react-hook-form';
 import { audienceOptions, AudienceRow, AudienceSection } from '@/components/assignments/AudienceSection';
 import { ConflictSheet } from '@/components/editor/ConflictSheet';
 import { DraftLoader } from '@/components/editor/DraftLoader';
+import { DraftsRow } from '@/components/editor/drafts/DraftsRow';
 import { SaveBar } from '@/components/editor/SaveBar';
 import { LeadersOnly, NotALeader } from '@/components/tracking/LeadersOnly';
 import { Card } from '@/components/ui/Card';
 import { Confirm } from '@/components/ui/Confirm';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pending } from '@/components/ui/Loaded';
-import { Notice, OfflineNotice } from '@/components/ui/Notice';
+import { OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -24,8 +25,8 @@ import { useMembership } from '@/hooks/accounts/useMe';
 import type { DraftForm } from '@/hooks/editor/useDraftForm';
 import { draftNames } from '@/hooks/editor/useDrafts';
 import { usePathway, useRemovePathway } from '@/hooks/pathways/usePathways';
-import { formatList } from '@/lib/format';
 import { useT } from '@/lib/i18n';
+import { ReachWarnings } from './ReachWarnings';
 import { StepsField } from './StepsField';
 import { type PathwayEditing, type PathwayValues, usePathwayForm } from './usePathwayForm';
 
@@ -49,28 +50,13 @@ function RemoveButton({ pathway, onRemoved }: { pathway: Pathway; onRemoved: () 
         destructive
         busy={remove.isPending}
         error={remove.error}
-        onConfirm={() => remove.mutate({ pathwayId: pathway.id }, { onSuccess })}
+        onConfirm={() => remove.mutate({ pathwayId: pathway.id, version: pathway.version }, { onSuccess })}
       />
     </>
   );
 }
 
-/** The courses that a pathway keeps for its groups. */
-function keptForGroups({ assignment, steps }: PathwayValues) {
-  return assignment.audience === 'groups'
-    ? steps.filter(({ courseId, published }) => courseId && published)
-    : [];
-}
-
-function Narrowing({ base, values }: DraftForm<PathwayValues>) {
-  const t = useT();
-  const already = keptForGroups(base.values).map(({ id }) => id);
-  const titles = keptForGroups(values).flatMap(({ id, title }) => (already.includes(id) ? [] : title));
-  if (titles.length === 0) return null;
-  return <Notice tone="idle" message={t('pathways.narrows', { titles: formatList(titles) })} />;
-}
-
-function Fields({ churchId, draft }: { churchId: string; draft: DraftForm<PathwayValues> }) {
+function Fields({ churchId, pathway, draft }: PathwayEditing & { draft: DraftForm<PathwayValues> }) {
   const t = useT();
   const { control } = draft.form;
   return (
@@ -112,7 +98,7 @@ function Fields({ churchId, draft }: { churchId: string; draft: DraftForm<Pathwa
                 close();
               }}
             />
-            <Narrowing {...draft} />
+            <ReachWarnings churchId={churchId} pathway={pathway} values={draft.values} />
             <Text variant="meta">{t('pathways.audienceHelp')}</Text>
           </AudienceSection>
         )}
@@ -123,7 +109,7 @@ function Fields({ churchId, draft }: { churchId: string; draft: DraftForm<Pathwa
 
 function PathwayEditor(editing: PathwayEditing) {
   const t = useT();
-  const { churchId, pathway } = editing;
+  const { pathway } = editing;
   const { save, describe, ...form } = usePathwayForm(editing);
   return (
     <Screen
@@ -133,7 +119,7 @@ function PathwayEditor(editing: PathwayEditing) {
       footer={<SaveBar {...form} isNew={!pathway} onSave={() => save(form.draft.base.version)} />}
     >
       <OfflineNotice message={t('editor.draft.offline')} />
-      <Fields churchId={churchId} draft={form.draft} />
+      <Fields {...editing} draft={form.draft} />
       <ConflictSheet {...form} describe={describe} onOverwrite={save} />
     </Screen>
   );
@@ -168,6 +154,7 @@ export function EditPathwayScreen() {
   return (
     <Screen title={t('pathways.edit')} parent="/lead">
       <Pending query={query} />
+      {!query.isFetching && <DraftsRow />}
     </Screen>
   );
 }

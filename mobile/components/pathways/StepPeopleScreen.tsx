@@ -1,4 +1,4 @@
-import type { PersonOnPathway, Step } from '@pathlamp/domain/pathways';
+import type { Pathway, PersonOnPathway, Step } from '@pathlamp/domain/pathways';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { openMember } from '@/components/tracking/navigation';
@@ -36,9 +36,12 @@ function describeTick({ markedAt, markedBy }: PersonOnPathway) {
   return dotted(by, markedAt && shortDay(markedAt));
 }
 
-function TickList({ place, step }: { place: Place; step: Step }) {
+function TickList({ place, pathway, step }: { place: Place; pathway: Pathway; step: Step }) {
   const t = useT();
-  const [who, setWho] = useState<Who>('standing');
+  // Nobody stands at the start of an optional pathway.
+  const opensIt =
+    pathway.audience === 'optional' && pathway.steps.find(({ published }) => published) === step;
+  const [who, setWho] = useState<Who>(opensIt ? 'everyone' : 'standing');
   const tickOf = useStepToggles(place.pathwayId, step.id);
   return (
     <PeopleSearch
@@ -95,11 +98,11 @@ export function StepPeopleScreen() {
   return (
     <Screen title={title} parent={`/pathways/${place.pathwayId}`} scrolls={!pathway.data}>
       <Loaded query={pathway}>
-        {({ churchId }) =>
+        {(loaded) =>
           step?.courseId === null ? (
-            <TickList place={place} step={step} />
+            <TickList place={place} pathway={loaded} step={step} />
           ) : (
-            <LearnerList churchId={churchId} place={place} />
+            <LearnerList churchId={loaded.churchId} place={place} />
           )
         }
       </Loaded>

@@ -13,13 +13,14 @@ import * as z from 'zod';
 import { describeAudience } from '@/components/assignments/AudienceSection';
 import type { Describe } from '@/components/editor/ConflictSheet';
 import { useClient } from '@/hooks/client/useServices';
-import { changesBetween, useDraftForm } from '@/hooks/editor/useDraftForm';
+import { useDraftForm } from '@/hooks/editor/useDraftForm';
 import type { Saved, StoredDraft } from '@/hooks/editor/useDrafts';
 import { useGroups } from '@/hooks/groups/useGroups';
 import { useCreatePathway, useUpdatePathway } from '@/hooks/pathways/usePathways';
 import { dotted, formatDay } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
+import { lackedBy } from '@/lib/paragraphs';
 import { toast } from '@/lib/toast';
 import { refresh } from '@/services/client/queries';
 
@@ -53,6 +54,8 @@ function savedOf({
   };
 }
 
+const titlesOf = (steps: Pathway['steps']) => steps.map(({ title }) => title);
+
 export interface PathwayEditing {
   churchId: string;
   /** Absent for a new one. */
@@ -67,7 +70,7 @@ export function usePathwayForm({ churchId, pathway, stored }: PathwayEditing) {
     stored,
   });
   const groups = useGroups(churchId).data?.items;
-  const [create, update] = [useCreatePathway(draft.markSaved), useUpdatePathway(draft.markSaved)];
+  const [create, update] = [useCreatePathway(draft), useUpdatePathway(draft)];
   const { queryClient } = useClient();
 
   function onSuccess({ id }: Pathway) {
@@ -78,18 +81,22 @@ export function usePathwayForm({ churchId, pathway, stored }: PathwayEditing) {
 
   function send(valid: PathwayValues, version: number) {
     const audience = amongGroups(valid.assignment, groups);
+    const { assignment, ...changes } = draft.beginSave(valid);
     if (!pathway)
       return create.mutate({ title: valid.title, steps: valid.steps, ...audience, churchId }, { onSuccess });
-    const { assignment, ...changes } = changesBetween(draft.base.values, valid);
     update.mutate(
       { ...changes, ...(assignment && audience), pathwayId: pathway.id, version },
       { onSuccess, onError: () => void refresh(queryClient, [pathwaysApi.get, groupsApi.list]) },
     );
   }
 
-  const describe: Describe<PathwayValues> = ({ title, steps, assignment }) => ({
+  const describe: Describe<PathwayValues> = ({ title, steps, assignment }, before) => ({
     title: [t('pathways.name'), title],
-    steps: [t('pathways.steps'), dotted(...steps.map((step) => step.title))],
+    steps: [
+      t('pathways.steps'),
+      dotted(...titlesOf(steps)),
+      lackedBy(titlesOf(steps), titlesOf(before.steps)),
+    ],
     assignment: [
       t('assignments.title'),
       dotted(describeAudience(assignment, groups), assignment.dueOn && formatDay(assignment.dueOn)),

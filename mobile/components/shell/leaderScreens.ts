@@ -18,3 +18,4 @@ export { CourseInsightScreen } from '@/components/tracking/CourseInsightScreen';
 export { LeadScreen } from '@/components/tracking/LeadScreen';
 export { MemberScreen } from '@/components/tracking/MemberScreen';
 export { MembersScreen } from '@/components/tracking/MembersScreen';
+export { DraftsScreen } from '@/components/editor/drafts/DraftsScreen';

@@ -5,3 +5,6 @@ import { useWrite } from '../client/useRequests';
 
 export const useAssignment = (courseId: string) => useRead(assignmentsApi.get, { courseId });
 export const useSaveAssignment = () => useWrite(assignmentsApi.save, { refreshes: readsShowing.assignments });
+
+export const useCoursesWithAudience = (churchId: string) =>
+  useRead(assignmentsApi.chosen, { churchId }, { staleTime: 0 });

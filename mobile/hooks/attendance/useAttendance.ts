@@ -28,12 +28,17 @@ export const useMarkAttendance = () =>
     ],
   });
 
-/** The lesson to mark. Until the leader chooses, it follows these people's last meeting or opens their pathway. */
-export function useLessonChoice(scope: Scope) {
+/**
+ * The lesson to mark. Until the leader chooses one or has `begun` to tick
+ * people, it follows their last meeting or opens their pathway.
+ */
+export function useLessonChoice(scope: Scope, begun: boolean) {
   const dashboard = useDashboard({ churchId: scope.churchId });
   const recent = useRead(attendanceApi.recent, scope);
   const pathways = usePathways(scope.churchId, scope.groupId);
-  const [choice, choose] = useState<{ courseId: string; lessonId?: string }>();
+  const [chosen, choose] = useState<{ courseId: string; lessonId?: string }>();
+  const [offered, keepOffered] = useState<typeof chosen>();
+  const choice = chosen ?? offered;
 
   const meetings = recent.data?.items ?? [];
   const courses = dashboard.data?.courses.filter(({ visibility }) => visibility !== 'draft');
@@ -48,6 +53,9 @@ export function useLessonChoice(scope: Scope) {
   const following = lessons[lessons.findIndex(({ id }) => id === lastId) + 1] ?? lessons.at(-1);
   const lesson =
     lessons.find(({ id }) => id === choice?.lessonId) ?? (recent.data && pathways.data && following);
+  if (begun && !choice && lesson) keepOffered({ courseId: lesson.courseId, lessonId: lesson.id });
+  if (!begun && offered) keepOffered(undefined);
+
   const awaited = [dashboard, recent, pathways].find(({ data }) => !data) ?? outline;
   return { meetings, courses, course, lessons, lesson, choose, awaited };
 }

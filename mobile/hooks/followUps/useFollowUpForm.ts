@@ -7,7 +7,7 @@ import type { UserClient } from '@/services/client';
 
 // In memory only, since notes are never stored on a device.
 const unsentNotes = new WeakMap<UserClient, Map<string, string>>();
-const BLANK = { note: '', checkAgainOn: null };
+const BLANK = { note: '' };
 
 /** A note about one member outlasts its form, which goes when a tablet is turned or someone else is opened. */
 export function useFollowUpForm(subject: string | undefined) {

@@ -1,9 +1,16 @@
 import { homeApi } from '@pathlamp/domain/home';
 import { noticesApi } from '@pathlamp/domain/notices';
 import { useWrite } from '../client/useRequests';
+import type { DraftSaving } from '../editor/useDrafts';
 
-export const usePostNotice = (onSaved: () => void) =>
-  useWrite(noticesApi.post, { refreshes: [homeApi.get], onSuccess: () => onSaved() });
+export const usePostNotice = (draft?: DraftSaving) =>
+  useWrite(noticesApi.post, {
+    refreshes: [homeApi.get],
+    draftId: draft?.id,
+    amend: ({ postedAt }, { replaces, ...input }, send) =>
+      send(noticesApi.post, { ...input, replaces: replaces && replaces > postedAt ? replaces : postedAt }),
+    onSuccess: draft?.markSaved,
+  });
 
 export const useRemoveNotice = (onSaved: () => void) =>
   useWrite(noticesApi.remove, { refreshes: [homeApi.get], onSuccess: () => onSaved() });

@@ -7,15 +7,30 @@ import { useClient } from '@/hooks/client/useServices';
 import { useDebounced } from '@/hooks/ui/useDebounced';
 import { readsShowing } from '@/services/client/readsShowing';
 import { useWrite } from '../client/useRequests';
+import { afterEarlier, type DraftSaving } from '../editor/useDrafts';
 
 export const usePathways = (churchId: string, groupId?: string) =>
   useRead(pathwaysApi.list, { churchId, groupId });
 export const usePathway = (pathwayId: string, groupId?: string) =>
   useRead(pathwaysApi.get, { pathwayId, groupId });
-export const useCreatePathway = (onSaved: () => void) =>
-  useWrite(pathwaysApi.create, { refreshes: readsShowing.pathways, onSuccess: () => onSaved() });
-export const useUpdatePathway = (onSaved: () => void) =>
-  useWrite(pathwaysApi.update, { refreshes: readsShowing.pathways, onSuccess: () => onSaved() });
+const saving = (draft: DraftSaving) => ({
+  refreshes: readsShowing.pathways,
+  draftId: draft.id,
+  onSuccess: draft.markSaved,
+});
+
+export const useCreatePathway = (draft: DraftSaving) =>
+  useWrite(pathwaysApi.create, {
+    ...saving(draft),
+    amend: ({ id, version }, input, send) => send(pathwaysApi.update, { ...input, pathwayId: id, version }),
+  });
+
+export const useUpdatePathway = (draft: DraftSaving) =>
+  useWrite(pathwaysApi.update, {
+    ...saving(draft),
+    amend: (earlier, input, send) => send(pathwaysApi.update, afterEarlier(earlier, input)),
+  });
+
 export const useRemovePathway = () =>
   useWrite(pathwaysApi.remove, { refreshes: readsShowing.pathways, refetchType: 'none' });
 

@@ -27,6 +27,7 @@ export default {
     ({ group, member }) => [`/groups/${group.id}/members/${member.id}`],
   ],
 
+  'GET /churches/:churchId/assignments': [LEADERS, ({ church }) => [`/churches/${church.id}/assignments`]],
   'GET /courses/:courseId/assignment': [LEADERS, ({ course }) => [`/courses/${course.id}/assignment`]],
   'PUT /courses/:courseId/assignment': [
     LEADERS,

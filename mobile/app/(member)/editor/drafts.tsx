@@ -1,1 +1,3 @@
-export { DraftsScreen as default } from '@/components/editor/drafts/DraftsScreen';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('DraftsScreen');
