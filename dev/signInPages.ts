@@ -26,7 +26,7 @@ function page(title: string, content: Markup) {
           margin: 20px 0;
         }
         button,
-        input[type='email'] {
+        input:not([type='checkbox']) {
           padding: 12px;
           border: 1px solid gray;
           border-radius: 10px;
@@ -51,6 +51,8 @@ export function chooserPage(provider: string, people: Person[]) {
       <form method="post">
         <label for="email">Email</label>
         <input id="email" name="email" type="email" required />
+        <label for="name">Name</label>
+        <input id="name" name="name" />
         <label><input name="verified" type="checkbox" checked /> ${provider} has verified it</label>
         <button>Continue</button>
         <button name="cancel" value="on" formnovalidate>Cancel</button>

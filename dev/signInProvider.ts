@@ -5,8 +5,8 @@ import express from 'express';
 import { OAuth2Issuer, OAuth2Service } from 'oauth2-mock-server';
 import { answerPage, chooserPage, type Person } from './signInPages';
 
-type Question = Record<'client_id' | 'redirect_uri' | 'response_type' | 'state' | 'nonce', string>;
-type Choice = { email: string; verified?: string; cancel?: string };
+type Question = Record<'client_id' | 'redirect_uri' | 'response_type' | 'scope' | 'state' | 'nonce', string>;
+type Choice = { email: string; name?: string; verified?: string; cancel?: string };
 
 /** oauth2-mock-server does all but the sign-in page, since it has none and can't answer by form_post. */
 async function standIn(name: 'Google' | 'Apple', url: string, people: Person[]) {
@@ -20,7 +20,10 @@ async function standIn(name: 'Google' | 'Apple', url: string, people: Person[]) 
   async function answer(question: Question, choice: Choice): Promise<Record<string, string>> {
     if (choice.cancel) return { error: name === 'Apple' ? 'user_cancelled_authorize' : 'access_denied' };
     const verified = Boolean(choice.verified);
+    const [firstName, lastName] = choice.name?.split(/ (.*)/) ?? [];
     return {
+      ...(firstName &&
+        question.scope.includes('name') && { user: JSON.stringify({ name: { firstName, lastName } }) }),
       ...(question.response_type.includes('code') && { code: randomUUID() }),
       id_token: await idToken({
         aud: question.client_id,

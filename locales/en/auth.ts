@@ -14,11 +14,12 @@ export const auth = {
   toDelete: 'Sign in to the account that you want to delete.',
   offline: 'Connect to the internet to sign in.',
   agreement: 'By continuing you accept the terms of use.',
-  orContinueWith: 'Or continue with',
+  or: 'Or',
   continueWith: 'Continue with {{provider}}',
   providerFailed: '{{provider}} couldn’t sign you in. Please try again.',
   windowBlocked: 'Your browser blocked {{provider}}’s window. Allow pop-ups for this site and try again.',
   returning: 'Signing you in',
+  backFromProvider: 'Welcome back. Make your change once more to finish it.',
   code: {
     label: 'Code',
     sentTo: 'Enter the 6-digit code that we sent to {{email}}.',

@@ -118,6 +118,9 @@ export const WIDE_FROM = 768;
 
 export const CRAMPED_BELOW = 270;
 
+/** On a shorter screen Sign-in's lamp moves beside the name, which keeps the form's buttons in view. */
+export const TALL_FROM = 900;
+
 export const CARD_SHADOW = { boxShadow: '0 2px 8px rgba(15, 23, 42, 0.07)' };
 
 export const DOUBLE_TAP_MS = 400;

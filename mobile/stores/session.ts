@@ -1,8 +1,11 @@
 import type { SignedIn } from '@pathlamp/domain/auth';
 import { createPersistedStore } from './persisted';
 
+/** `suggestedName` is what a provider called this person, for Onboarding to offer. */
+export type Session = SignedIn & { suggestedName?: string };
+
 interface SessionState {
-  session: SignedIn | null;
+  session: Session | null;
   /** The link that someone opened before they had signed in. */
   destination: string | null;
   /** When that link stops waiting, so that it doesn't steer whoever uses the device next. */
@@ -28,7 +31,7 @@ export function waitingLink({ destination, destinationUntil } = useSessionStore.
 
 export const inviteCodeIn = (link: string | null) => /^\/join\/([^/?#]+)/.exec(link ?? '')?.[1];
 
-export function startSession(session: SignedIn) {
+export function startSession(session: Session) {
   const link = waitingLink();
   // A link to an account's settings was never meant for an account that didn't exist.
   const misleads = !session.user.displayName && link?.startsWith('/account');

@@ -65,6 +65,26 @@ describe('the way to the provider and back', () => {
     },
   );
 
+  test('Apple is asked for the name, with spaces written as %20', async () => {
+    const address = (await start('apple', 'pathlamp://signing-in')).headers.get('Location');
+    expect(address).toContain('response_type=code%20id_token&scope=name%20email');
+    expect(address).not.toContain('+');
+  });
+
+  test.each([
+    [{ name: { firstName: 'María José', lastName: 'O’Neil & Co' } }, 'María José O’Neil & Co'],
+    [{ name: { lastName: '李' } }, '李'],
+    [{ name: { firstName: 'Ruth', lastName: 'A'.repeat(40) } }, 'Ruth'],
+    [{ name: { firstName: 7 } }, null],
+    [{ name: {} }, null],
+    [null, null],
+    [undefined, null],
+  ])('the user %j that Apple posts suggests the name %s', async (user, name) => {
+    const back = await post({ state: 'web.my-state', id_token: 'a.b.c', user: JSON.stringify(user) });
+    const answer = new URLSearchParams(new URL(back.headers.get('Location')).hash.slice(1));
+    expect([answer.get('id_token'), answer.get('name')]).toEqual(['a.b.c', name]);
+  });
+
   test('no other address is handed an answer', async () => {
     for (const address of [
       'https://other.example/signing-in',

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { displayName } from '@pathlamp/domain/accounts/user';
 import {
   authApi,
   email,
@@ -31,7 +32,7 @@ function clientsOf(settings: Settings) {
       clientId: settings.APPLE_CLIENT_ID,
       issuer: settings.APPLE_ISSUER,
       otherNames: [],
-      asks: { response_type: 'code id_token', scope: 'email' },
+      asks: { response_type: 'code id_token', scope: 'name email' },
     },
   };
 }
@@ -80,10 +81,23 @@ export async function addressOfProvider(
     nonce,
   });
   try {
-    return `${(await discover(issuer)).authorization_endpoint}?${question.toString()}`;
+    // Apple takes a space only as %20.
+    return `${(await discover(issuer)).authorization_endpoint}?${question.toString().replaceAll('+', '%20')}`;
   } catch (error) {
     logProviderFailure(call, provider, error);
     return handOver(redirect_uri, { state, error: 'temporarily_unavailable' });
+  }
+}
+
+const appleUser = z.object({ name: z.object({ firstName: z.string(), lastName: z.string() }).partial() });
+
+/** Apple posts the name as JSON beside the token, the first time only. Nobody signs it, so it is a mere suggestion. */
+function nameIn(json: string) {
+  try {
+    const { firstName = '', lastName = '' } = appleUser.parse(JSON.parse(json)).name;
+    return displayName.safeParse(`${firstName} ${lastName}`).data ?? displayName.parse(firstName);
+  } catch {
+    return undefined;
   }
 }
 
@@ -95,14 +109,16 @@ const postedAnswer = z.object({
   id_token: z.string().max(8000).exactOptional(),
   code: z.string().max(1000).exactOptional(),
   error: z.string().max(100).exactOptional(),
+  user: z.string().max(2000).transform(nameIn).optional().catch(undefined),
 });
 
 export function addressOfApp({ settings }: Call, form: unknown) {
   const { data } = postedAnswer.safeParse(form);
   const addresses = returnAddresses(settings.PUBLIC_URL);
   if (!data) return handOver(addresses.web, { error: 'invalid_request' });
-  const [app, state] = data.state;
-  return handOver(addresses[app], { ...data, state });
+  const { user: name, ...answer } = data;
+  const [app, state] = answer.state;
+  return handOver(addresses[app], { ...answer, state, ...(name && { name }) });
 }
 
 const claims = z.object({

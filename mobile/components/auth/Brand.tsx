@@ -2,10 +2,8 @@ import { clsx } from 'clsx';
 import { useWindowDimensions, View } from 'react-native';
 import { LampMark } from '@/components/ui/LampMark';
 import { Text } from '@/components/ui/Text';
+import { TALL_FROM } from '@/constants/theme';
 import { useT } from '@/lib/i18n';
-
-// On a shorter screen the lamp moves beside the name, which keeps the form's buttons in view.
-const TALL_FROM = 780;
 
 export function Brand() {
   const t = useT();

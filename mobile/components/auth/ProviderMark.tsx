@@ -29,8 +29,8 @@ const MARKS: Record<Provider, { d: string; fill?: string }[]> = {
   ],
 };
 
-export function ProviderMark({ provider }: { provider: Provider }) {
-  const { ink } = useColors();
+export function ProviderMark({ provider, tone = 'ink' }: { provider: Provider; tone?: 'ink' | 'black' }) {
+  const ink = useColors()[tone];
   return (
     <Svg width={20} height={20} viewBox="0 0 24 24" aria-hidden>
       {MARKS[provider].map(({ d, fill = ink }) => (

@@ -1,21 +1,31 @@
-import { useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { useCallback } from 'react';
 import { NightScreen } from '@/components/ui/NightScreen';
 import { Spinner } from '@/components/ui/Spinner';
-import { useT } from '@/lib/i18n';
+import { useServices } from '@/hooks/client/useServices';
+import { t, useT } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
+import { toast } from '@/lib/toast';
+import { endTrip } from '@/services/auth/providerTrip';
+import { useSessionStore } from '@/stores/session';
 
-function handOver() {
-  if (maybeCompleteAuthSession().type === 'failed') goBack();
+async function handOver(origin: string) {
+  const askedAt = await endTrip(origin);
+  if (askedAt) {
+    if (useSessionStore.getState().session) toast(t('auth.backFromProvider'));
+    router.replace(askedAt);
+  } else if (maybeCompleteAuthSession().type === 'failed') goBack();
 }
 
 /**
  * Where a provider's answer arrives. A browser's pop-up passes it to the page that asked, which closes the pop-up.
- * On Android the screen that asked has it already, so this one steps aside.
+ * An installed web app goes back to the screen that asked. On Android that screen has it already.
  */
 export function ProviderReturnScreen() {
   const t = useT();
-  useFocusEffect(handOver);
+  const { origin } = useServices();
+  useFocusEffect(useCallback(() => void handOver(origin), [origin]));
   return (
     <NightScreen title={t('auth.returning')}>
       <Spinner tone="gold" large />

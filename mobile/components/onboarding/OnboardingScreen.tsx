@@ -27,9 +27,10 @@ export function OnboardingScreen() {
   const updateMe = useUpdateMe();
   const church = useChurchChoice();
   const signOut = useSignOut();
+  const suggestedName = useSessionStore(({ session }) => session?.suggestedName);
   const form = useForm({
     resolver: zodResolver(z.object({ displayName })),
-    defaultValues: { displayName: user.displayName ?? '' },
+    defaultValues: { displayName: user.displayName ?? suggestedName ?? '' },
   });
 
   const finish = () => router.replace(destination ?? '/');

@@ -5,14 +5,14 @@ import {
   type Proof,
   PROOF_NEEDED,
   type Provider,
-  type SignedIn,
 } from '@pathlamp/domain/auth';
 import type { InputOf } from '@pathlamp/domain/endpoint';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '@/hooks/client/useServices';
 import { isRefusal, type Refused } from '@/services/api/errors';
-import { inviteCodeIn, setDestination, startSession, waitingLink } from '@/stores/session';
+import type { NamedAnswer } from '@/services/auth/providerRequest';
+import { inviteCodeIn, type Session, setDestination, startSession, waitingLink } from '@/stores/session';
 
 export function needsProof(error: unknown): error is Refused {
   return isRefusal(error, PROOF_NEEDED);
@@ -25,7 +25,7 @@ export function useAbout() {
 }
 
 /** Someone who needed an invite code to make an account goes on to join its church. */
-function enter(signedIn: SignedIn, inviteCode: string | undefined) {
+function enter(signedIn: Session, inviteCode: string | undefined) {
   if (inviteCode && !signedIn.user.displayName) setDestination(`/join/${inviteCode}`);
   startSession(signedIn);
 }
@@ -46,7 +46,7 @@ export function useRecovery() {
   };
 }
 
-type SocialInput = InputOf<typeof authApi.social>;
+type SocialInput = InputOf<typeof authApi.social> & NamedAnswer;
 
 /** A provider's answer that the server accepts only with a proof or an invite code. */
 export interface HeldSignIn {
@@ -60,7 +60,7 @@ export function useSocialSignIn() {
 
   async function attempt(input: SocialInput) {
     try {
-      enter(await signIn.social(input), input.inviteCode);
+      enter({ ...(await signIn.social(input)), suggestedName: input.name }, input.inviteCode);
     } catch (refusal) {
       const asksForMore = needsProof(refusal) || isRefusal(refusal, INVITE_NEEDED);
       if (!asksForMore || refusal.code === held?.refusal.code) throw refusal;

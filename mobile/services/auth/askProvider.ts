@@ -1,40 +1,26 @@
-import {
-  authApi,
-  type Provider,
-  PROVIDER_NAMES,
-  type ProviderAnswer,
-  returnAddresses,
-} from '@pathlamp/domain/auth';
-import { AuthRequest, ResponseType } from 'expo-auth-session';
-import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
-import { Platform } from 'react-native';
-import { t } from '@/lib/i18n';
-import { UserFacingError } from '@/services/api/errors';
+import type { Provider } from '@pathlamp/domain/auth';
+import { randomUUID } from 'expo-crypto';
+import { isInstalledWindow } from '@/lib/installation';
+import { answerIn, providerFailure, requestFor } from './providerRequest';
+import { beginTrip, takeReturned } from './providerTrip';
 
-const CANCELLATIONS = ['access_denied', 'user_cancelled_authorize'];
+/**
+ * Opens the provider's page by way of our server. Gives null when the person backs out. An installed web app
+ * leaves for the page, and gets the answer when it asks again on its return.
+ */
+export async function askProvider(origin: string, provider: Provider) {
+  const returned = takeReturned();
+  if (returned) return answerIn(returned.result, returned.trip);
 
-/** Opens the provider's page by way of our server. Gives null when the person backs out. */
-export async function askProvider(origin: string, provider: Provider): Promise<ProviderAnswer | null> {
-  const nonce = randomUUID();
-  const request = new AuthRequest({
-    clientId: 'pathlamp',
-    redirectUri: returnAddresses(origin)[Platform.OS === 'web' ? 'web' : 'phone'],
-    responseType: ResponseType.IdToken,
-    state: randomUUID(),
-    usePKCE: false,
-    // Only the secret's hash passes through the browser, so a token that is caught on its way back is useless.
-    extraParams: { nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce) },
+  const attempt = { provider, state: randomUUID(), nonce: randomUUID() };
+  if (isInstalledWindow()) return beginTrip(origin, attempt).then(() => null);
+
+  const { request, discovery } = requestFor(origin, attempt);
+  const result = await request.promptAsync(discovery).catch((error: { code?: string }) => {
+    throw providerFailure(
+      provider,
+      error.code === 'ERR_WEB_BROWSER_BLOCKED' ? 'windowBlocked' : 'providerFailed',
+    );
   });
-  const failure = (reason: 'providerFailed' | 'windowBlocked') =>
-    new UserFacingError(t(`auth.${reason}`, { provider: PROVIDER_NAMES[provider] }));
-
-  const authorizationEndpoint = `${origin}/api${authApi.goToProvider.path.replace(':provider', provider)}`;
-  const result = await request.promptAsync({ authorizationEndpoint }).catch((error: { code?: string }) => {
-    throw failure(error.code === 'ERR_WEB_BROWSER_BLOCKED' ? 'windowBlocked' : 'providerFailed');
-  });
-  if (!('params' in result)) return null;
-  const { id_token: idToken, code: authorizationCode, error = '' } = result.params;
-  if (CANCELLATIONS.includes(error)) return null;
-  if (result.type === 'error' || !idToken) throw failure('providerFailed');
-  return { provider, idToken, nonce, authorizationCode };
+  return answerIn(result, attempt);
 }

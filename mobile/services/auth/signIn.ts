@@ -1,8 +1,9 @@
-import { authApi, type Provider, type ProviderAnswer } from '@pathlamp/domain/auth';
+import { authApi, type Provider } from '@pathlamp/domain/auth';
 import type { InputOf, ReplyOf } from '@pathlamp/domain/endpoint';
 import { isRefusal, Unreachable } from '@/services/api/errors';
 import type { Api } from '@/services/api/httpApi';
 import { askProvider } from './askProvider';
+import type { NamedAnswer } from './providerRequest';
 
 type AuthApi = typeof authApi;
 type Request<Name extends keyof AuthApi> = (input: InputOf<AuthApi[Name]>) => Promise<ReplyOf<AuthApi[Name]>>;
@@ -14,7 +15,7 @@ export interface SignIn {
   revoke: Request<'revoke'>;
   sendRecoveryCode: Request<'sendRecoveryCode'>;
   recover: Request<'recover'>;
-  askProvider: (provider: Provider) => Promise<ProviderAnswer | null>;
+  askProvider: (provider: Provider) => Promise<NamedAnswer | null>;
   social: Request<'social'>;
   sendLinkingCode: Request<'sendLinkingCode'>;
 }
