@@ -21,15 +21,19 @@ function sky(cornerRadius = 0) {
 
 // Android crops an adaptive icon, and its splash icon, to a circle about two thirds as wide.
 const PICTURES: [name: string, size: number, drawing: string][] = [
-  ['icon', 1024, sky() + lamp(0.68)],
-  ['adaptive-background', 1024, sky()],
-  ['adaptive-foreground', 1024, lamp(0.46)],
-  ['adaptive-monochrome', 1024, lamp(0.46, white)],
-  ['splash', 1024, lamp(0.62)],
-  ['favicon', 96, sky(22) + lamp(0.82)],
+  ['assets/icon', 1024, sky() + lamp(0.68)],
+  ['assets/adaptive-background', 1024, sky()],
+  ['assets/adaptive-foreground', 1024, lamp(0.46)],
+  ['assets/adaptive-monochrome', 1024, lamp(0.46, white)],
+  ['assets/splash', 1024, lamp(0.62)],
+  ['assets/favicon', 96, sky(22) + lamp(0.82)],
+  ['public/icons/apple', 180, sky() + lamp(0.68)],
+  ['public/icons/192', 192, sky(22) + lamp(0.68)],
+  ['public/icons/512', 512, sky(22) + lamp(0.68)],
+  ['public/icons/maskable', 512, sky() + lamp(0.56)],
 ];
 
 for (const [name, size, drawing] of PICTURES) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 100 100">${drawing}</svg>`;
-  await sharp(Buffer.from(svg)).toFile(path.join(APP_FOLDER, 'assets', `${name}.png`));
+  await sharp(Buffer.from(svg)).toFile(path.join(APP_FOLDER, `${name}.png`));
 }

@@ -15,6 +15,7 @@ export { followUps } from './followUps';
 export { formats } from './formats';
 export { groups } from './groups';
 export { home } from './home';
+export { install } from './install';
 export { leaderboard } from './leaderboard';
 export { legal } from './legal';
 export { lessons } from './lessons';

@@ -4,6 +4,8 @@ export const reports = {
     working: 'Preparing your file',
     starting: 'This can take a moment.',
     received: '{{size}} so far',
+    ready: 'Your file is ready.',
+    share: 'Share',
     failed: 'The file wasn’t shared',
   },
   prepared: 'Prepared with Pathlamp on {{day}}',

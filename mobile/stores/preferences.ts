@@ -10,6 +10,7 @@ interface Preferences {
   readingScale: number;
   playbackRate: number;
   wifiOnly: boolean;
+  installOffered: boolean;
 }
 
 export const usePreferences = createPersistedStore<Preferences>('preferences', {
@@ -19,6 +20,7 @@ export const usePreferences = createPersistedStore<Preferences>('preferences', {
   readingScale: 1,
   playbackRate: 1,
   wifiOnly: true,
+  installOffered: false,
 });
 
 export function setPreferences(change: Partial<Preferences>) {

@@ -27,7 +27,7 @@ export function ExportControl({ title, file, options, children }: ExportControlP
   const [choosing, setChoosing] = useState(false);
   const { state, share, cancel } = useExport(control, () => setChoosing(false));
   const busy = state.step === 'working';
-  const hasNews = state.step === 'failed' || (busy && state.slow);
+  const hasNews = busy ? state.slow : state.step !== 'resting';
 
   function close() {
     cancel();

@@ -1,4 +1,6 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Share from 'lucide-react-native/icons/share';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -35,7 +37,13 @@ export function ExportStatus({ state, onCancel }: { state: ExportState; onCancel
       {state.step === 'failed' && (
         <Notice tone="danger" title={t('reports.export.failed')} message={messageOf(state.error)} />
       )}
+      {state.step === 'ready' && (
+        <Notice tone="done" icon={CircleCheck} message={t('reports.export.ready')} />
+      )}
       <View className="gap-2">
+        {state.step === 'ready' && (
+          <Button label={t('reports.export.share')} icon={Share} onPress={state.share} />
+        )}
         {state.step === 'failed' && (
           <Button label={t('common.retry')} icon={RotateCw} onPress={state.retry} />
         )}

@@ -12,6 +12,7 @@ import Store from 'lucide-react-native/icons/store';
 import { View } from 'react-native';
 import { DueBadge } from '@/components/assignments/DueBadge';
 import { CourseCard } from '@/components/courses/CourseCard';
+import { InstallOffer } from '@/components/install/InstallOffer';
 import { NoticeCard } from '@/components/notices/NoticeCard';
 import { RefusedWrites, WaitingMarker } from '@/components/offline/SyncStatus';
 import { MyPathways } from '@/components/pathways/MyPathways';
@@ -60,6 +61,7 @@ function HomeSections({ home }: { home: Home }) {
         </Section>
       )}
       <WaitingMarker />
+      <InstallOffer points={home.points} />
       <NoticeCard home={home} />
       <MyPathways home={home} />
       {assigned.length > 0 && (

@@ -8,6 +8,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import { DraftsRow } from '@/components/editor/drafts/DraftsRow';
+import { InstallRow } from '@/components/install/InstallRow';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
@@ -41,6 +42,7 @@ export function ProfileSettings() {
   const t = useT();
   return (
     <Section title={t('profile.settings')} icon={Settings}>
+      <InstallRow />
       <DraftsRow />
       <RowGroup>
         <Row

@@ -13,10 +13,12 @@ import { useBrowserKeyboard } from '@/hooks/ui/useBrowserKeyboard';
 import { createQueryClient } from '@/services/client/queries';
 import { setMediaCookie } from '@/services/media/mediaAccess';
 import { useConnection, watchConnection } from '@/stores/connection';
+import { watchInstallation } from '@/stores/installation';
 import { usePreferences } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
 
 void SplashScreen.preventAutoHideAsync();
+watchInstallation();
 
 useSessionStore.subscribe(({ session }) => setMediaCookie(session?.token));
 onlineManager.setEventListener((setOnline) => useConnection.subscribe(({ online }) => setOnline(online)));

@@ -12,6 +12,7 @@ import {
   type ExportJob,
   type ExportProgress,
   MIME_TYPES,
+  TapNeeded,
 } from '@/services/exports/types';
 
 const SLOW_AFTER_MS = 2000;
@@ -23,6 +24,7 @@ export type DescribeFile = (stationery: Stationery) => ExportFile | Promise<Expo
 export type ExportState =
   | { step: 'resting' }
   | { step: 'working'; slow: boolean; progress?: ExportProgress }
+  | { step: 'ready'; share: () => unknown }
   | { step: 'failed'; error: unknown; retry: () => unknown };
 
 // One at a time in the whole app: Android throws at a second share while one is open.
@@ -62,6 +64,24 @@ export function useExport(control: RefObject<View | null>, onShared: () => void)
     let anchor: Anchor | undefined;
     control.current?.measureInWindow((x, y, width, height) => (anchor = { x, y, width, height }));
 
+    // A retry keeps the sheet that offered it open.
+    const fail = (error: unknown) => setState({ step: 'failed', error, retry: () => run(describe, true) });
+
+    async function handOver(path: string, mime: string) {
+      try {
+        await shareFile(path, mime, anchor);
+      } catch (error) {
+        if (!(error instanceof TapNeeded)) throw error;
+        const share = () => {
+          setState({ step: 'working', slow: true });
+          handOver(path, mime).catch(fail);
+        };
+        return setState({ step: 'ready', share });
+      }
+      setState({ step: 'resting' });
+      onShared();
+    }
+
     try {
       const file = await describe({ origin, paper: paperFor(getLocales()[0]?.regionCode) });
       if (signal.aborted) return;
@@ -70,12 +90,9 @@ export function useExport(control: RefObject<View | null>, onShared: () => void)
       clearTimeout(patience);
       await sheetOpened;
       if (signal.aborted) return;
-      await shareFile(path, MIME_TYPES[file.format], anchor);
-      setState({ step: 'resting' });
-      onShared();
+      await handOver(path, MIME_TYPES[file.format]);
     } catch (error) {
-      // A retry keeps the sheet that offered it open.
-      if (!signal.aborted) setState({ step: 'failed', error, retry: () => run(describe, true) });
+      if (!signal.aborted) fail(error);
     } finally {
       clearTimeout(patience);
       controller.abort();

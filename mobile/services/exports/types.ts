@@ -9,6 +9,9 @@ export interface Anchor {
 /** Hands a file in the cache to the system's share sheet. It resolves when the person cancels, too. */
 export type ShareFile = (path: string, mime: string, anchor?: Anchor) => Promise<void>;
 
+/** The file is ready, but the browser opens its share sheet only on a fresh tap. */
+export class TapNeeded extends Error {}
+
 export const MIME_TYPES = { pdf: 'application/pdf', csv: 'text/csv', json: 'application/json' };
 
 /** In points. */
