@@ -1,6 +1,7 @@
 import { API_HEADER } from '@pathlamp/domain/endpoint';
 import { healthApi } from '@pathlamp/domain/health';
 import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 
 /** `online` means that our own server answers, which a Wi-Fi login page doesn't. */
@@ -20,12 +21,22 @@ export function watchConnection(origin: string) {
     reachabilityLongTimeout: 300_000,
     useNativeReachability: false,
   });
-  return NetInfo.addEventListener(({ isInternetReachable, type }) =>
+  const unsubscribe = NetInfo.addEventListener(({ isInternetReachable, type }) =>
     useConnection.setState(({ online }) => ({
       online: isInternetReachable ?? online,
       onMobileData: type === NetInfoStateType.cellular,
     })),
   );
+  const listening = new AbortController();
+  // In Chromium netinfo hears only `navigator.connection`, which can stay silent as the browser goes offline.
+  if (Platform.OS === 'web') {
+    for (const event of ['online', 'offline'])
+      addEventListener(event, () => void NetInfo.refresh(), { signal: listening.signal });
+  }
+  return () => {
+    unsubscribe();
+    listening.abort();
+  };
 }
 
 /** A call's outcome is fresher than the last probe. When they disagree, netinfo looks again. */
