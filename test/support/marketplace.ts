@@ -50,5 +50,11 @@ export async function crowdBoards(world) {
     2400 - index * 20,
   ]);
   await addRivals(world, church, rivals);
+  // Four in five have said yes to the global board.
+  await world.sql(
+    `UPDATE users SET shows_name_globally = true
+     WHERE id IN (SELECT user_id FROM memberships WHERE church_id = $1) AND total_points % 100 <> 0`,
+    [church.id],
+  );
   return { church, ruth: await church.member() };
 }
