@@ -10,3 +10,5 @@ export const t: Translate = i18n.t;
 
 /** Renders a component again when the language changes. */
 export const useT = (): Translate => useTranslation(undefined, { i18n }).t;
+
+export const useLanguage = () => useTranslation(undefined, { i18n }).i18n.language;

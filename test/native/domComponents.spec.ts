@@ -61,7 +61,7 @@ for (const system of Object.keys(WRAPPERS)) {
       page,
       system,
       pageWhoseScriptHolds('ProseMirror-'),
-      { html: '<p>Grace</p>', revision: '1', locked: false, palette: 'light', fontScale: 1 },
+      { html: '<p>Grace</p>', revision: '1', locked: false, language: 'en', palette: 'light', fontScale: 1 },
       { onChange: (html) => (reported = html), onFocusChange() {}, onWarning() {} },
     );
     await page.getByRole('textbox').click();

@@ -4,14 +4,16 @@ import { DomView } from '@/components/ui/DomView';
 import { ErrorState } from '@/components/ui/Loaded';
 import { Spinner } from '@/components/ui/Spinner';
 import { usePaletteName } from '@/hooks/ui/useTheme';
+import { useLanguage } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
 import { Unreachable } from '@/services/api/errors';
 import type { RichTextEditorProps } from './richText/RichTextEditor';
 
-type LessonBodyEditorProps = Omit<RichTextEditorProps, 'palette' | 'fontScale' | 'onWarning'>;
+type LessonBodyEditorProps = Omit<RichTextEditorProps, 'language' | 'palette' | 'fontScale' | 'onWarning'>;
 
 /** Fetches the rich-text editor, which is large, only when someone writes. */
 export function LessonBodyEditor(props: LessonBodyEditorProps) {
+  const language = useLanguage();
   const palette = usePaletteName();
   const { fontScale } = useWindowDimensions();
   const {
@@ -36,6 +38,7 @@ export function LessonBodyEditor(props: LessonBodyEditorProps) {
       as={code.default}
       props={{
         ...props,
+        language,
         palette,
         // Browsers and Android's web view follow the system's text size by themselves.
         fontScale: Platform.OS === 'ios' ? fontScale : 1,

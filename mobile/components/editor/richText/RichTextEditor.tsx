@@ -6,7 +6,7 @@ import { type Editor, EditorContent, useEditor } from '@tiptap/react';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { DomProps } from '@/components/ui/DomView';
 import type { PaletteName } from '@/constants/theme';
-import { useT } from '@/lib/i18n';
+import { i18n, useT } from '@/lib/i18n';
 import { EXTENSIONS } from './extensions';
 import { editorCss } from './styles';
 import { Toolbar } from './Toolbar';
@@ -19,6 +19,7 @@ export interface RichTextEditorProps {
   /** A new one says that `html` is a different text, and not the echo of what was typed. */
   revision: string;
   locked: boolean;
+  language: string;
   palette: PaletteName;
   fontScale: number;
   onChange: (html: string) => void;
@@ -79,7 +80,11 @@ function Page({ html, onChange, onFocusChange, onWarning }: RichTextEditorProps)
 }
 
 function Writer(props: RichTextEditorProps) {
-  const { html, revision, locked, palette, fontScale, onChange } = props;
+  const { html, revision, locked, language, palette, fontScale, onChange } = props;
+  useEffect(() => {
+    // A phone's web view has a translator of its own.
+    if (i18n.language !== language) void i18n.changeLanguage(language);
+  }, [language]);
   const [opened, setOpened] = useState({ html, revision, typed: false, count: 0 });
   if (revision !== opened.revision || (!opened.typed && html !== opened.html)) {
     setOpened({ html, revision, typed: false, count: opened.count + 1 });
