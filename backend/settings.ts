@@ -52,6 +52,7 @@ const fields = z.object({
   SMTP_URL: address(/^smtps?:\/\//, 'smtps://user:password@mail.example.org'),
   MAIL_FROM: required.includes('@', 'must hold an email address'),
   MAIL_PER_HOUR: wholeNumber(1, 10_000_000).default(300),
+  INVITATIONS_PER_DAY: wholeNumber(0, 1_000_000).default(50),
   MEDIA_DIR: required.transform((folder) => path.resolve(folder)),
   PORT: wholeNumber(0, 65535).default(3000),
   HOST: z.string().default('127.0.0.1'),

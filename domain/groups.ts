@@ -1,6 +1,8 @@
+import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
-import { cursor, id, line } from './fields';
+import { cursor, id, line, listOf } from './fields';
+import { MAX_MARKED_AT_ONCE } from './followUps';
 
 export const MAX_GROUPS = 2000;
 
@@ -28,6 +30,11 @@ export const peopleSearch = z.object({ query: line('search', { max: 100 }).optio
 
 /** A church, or the one of its groups that a leader is looking at. */
 export const churchScope = z.object({ churchId: id, groupId: id.optional() });
+
+export const selectedPeople = listOf(id, MAX_MARKED_AT_ONCE, {
+  empty: message('people.errors.nobody'),
+  tooMany: message('people.errors.tooMany', { max: MAX_MARKED_AT_ONCE }),
+});
 
 const oneGroup = z.object({ groupId: id });
 
@@ -76,6 +83,15 @@ export const groupsApi = {
     access: 'groupManager',
     input: peopleSearch.extend({ groupId: id }),
     reply: replies<Page<Person>>(),
+  }),
+  /** `missing` are those who are no longer in the church. The rest are added. */
+  addMembers: endpoint({
+    method: 'POST',
+    path: '/groups/:groupId/members',
+    access: 'groupManager',
+    input: oneGroup.extend({ userIds: selectedPeople }),
+    reply: replies<{ missing: string[] }>(),
+    repeatable: true,
   }),
   putMember: endpoint({
     method: 'PUT',

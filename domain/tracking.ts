@@ -86,7 +86,29 @@ export interface ActivityWeek {
   learners: number;
 }
 
+export const MEMBER_ORDERS = ['need', 'name', 'status', 'activity', 'followUp'] as const;
+export type MemberOrder = (typeof MEMBER_ORDERS)[number];
+
+export const memberSorting = z.object({
+  /** By status, idle comes first. By a date, those who have none and then the oldest. */
+  order: z.enum(MEMBER_ORDERS, message('tracking.errors.order')).optional(),
+  /** Reverses any order but need. */
+  descending: z.stringbool().or(z.boolean()).optional(),
+});
+export type MemberSorting = z.output<typeof memberSorting>;
+
+export interface MemberPlace {
+  /** Names, of those groups that the caller is looking at. */
+  groups: string[];
+  /** The open course that they last worked on. */
+  course: { title: string; percent: number } | null;
+  /** Null if they are on no pathway. Its title is null once they have finished all of theirs. */
+  step: { title: string | null } | null;
+}
+
 export interface Member {
+  /** In a list that was asked for `withPlaces`. */
+  place?: MemberPlace;
   userId: string;
   displayName: string;
   role: Role;
@@ -159,7 +181,8 @@ export const trackingApi = {
     path: '/churches/:churchId/members',
     access: 'overseer',
     input: filtered.extend({
-      order: z.enum(['need', 'name'], message('tracking.errors.order')).optional(),
+      ...memberSorting.shape,
+      withPlaces: z.stringbool().or(z.boolean()).optional(),
       cursor,
     }),
     reply: replies<Page<Member>>(),

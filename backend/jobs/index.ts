@@ -1,5 +1,6 @@
 import type { Services } from '../context';
 import { compactTallies, deleteExpiredRows, pruneKnownWords } from '../queries/jobs/cleanup';
+import { sendDueInvitations } from '../services/invitations/invitationMail';
 import { sweepMedia } from '../services/media/mediaStorage';
 import { mailAbuseReports } from '../services/moderation/abuseReports';
 
@@ -17,4 +18,6 @@ export const JOBS: Job[] = [
   { name: 'sweep media', everyMinutes: 60, run: sweepMedia },
   { name: 'prune known words', everyMinutes: 24 * 60, run: ({ db }) => pruneKnownWords(db) },
   { name: 'mail abuse reports', everyMinutes: 5, run: mailAbuseReports },
+  // Last, so that a large church's invitations get only what other mail leaves of the hour.
+  { name: 'mail invitations', everyMinutes: 1, run: sendDueInvitations },
 ];

@@ -1,5 +1,6 @@
 import { groupsApi } from '@pathlamp/domain/groups';
 import {
+  addGroupMembers,
   createGroup,
   getGroup,
   listCandidates,
@@ -18,6 +19,7 @@ export const groupRoutes = [
   route(groupsApi.rename, renameGroup),
   route(groupsApi.remove, removeGroup),
   route(groupsApi.candidates, listCandidates),
+  route(groupsApi.addMembers, addGroupMembers),
   route(groupsApi.putMember, putGroupMember),
   route(groupsApi.removeMember, removeGroupMember),
 ];

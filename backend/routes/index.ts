@@ -13,6 +13,7 @@ import { followUpRoutes } from './followUps';
 import { groupRoutes } from './groups';
 import { healthRoutes } from './health';
 import { homeRoutes } from './home';
+import { invitationRoutes } from './invitations';
 import { leaderboardRoutes } from './leaderboard';
 import { lessonRoutes } from './lessons';
 import { marketplaceRoutes } from './marketplace';
@@ -59,5 +60,6 @@ export const routes = [
   ...timeZoneRoutes,
   ...peopleRoutes,
   ...rosterRoutes,
+  ...invitationRoutes,
   ...healthRoutes,
 ];

@@ -16,6 +16,7 @@ export { formats } from './formats';
 export { groups } from './groups';
 export { home } from './home';
 export { install } from './install';
+export { invitations } from './invitations';
 export { leaderboard } from './leaderboard';
 export { legal } from './legal';
 export { lessons } from './lessons';

@@ -119,7 +119,7 @@ export const tracking = {
     status: 'Choose on-track, idle or done.',
     stage: 'Choose not-started, active or completed.',
     joined: 'Choose true, false or any.',
-    order: 'Choose need or name.',
+    order: 'Choose need, name, status, activity or followUp.',
   },
   days_one: '1 day',
   days_other: '{{count, number}} days',

@@ -5,3 +5,9 @@ export async function addPerson(church, displayName = 'Edna Pruitt', fields = {}
 }
 
 export const mergePath = (church, member) => `/churches/${church.id}/members/${member.id}/merge`;
+
+export async function inviteByLink(church, person) {
+  const { url } = await church.admin.put(`${person.path}/invitation`);
+  const code = url.split('/').at(-1);
+  return { url, code, path: `/invitations/${code}` };
+}

@@ -19,18 +19,54 @@ interface Listing {
   filter: MemberFilter;
   now: Date;
   limit: number;
+  descending?: boolean;
 }
 
 type NameKey = [foldedName: string, userId: string];
 
-export function selectMembersByName(db: Database, { scope, filter, now, limit }: Listing, after?: NameKey) {
+export function selectMembersByName(
+  db: Database,
+  { scope, filter, now, limit, descending }: Listing,
+  after?: NameKey,
+) {
   const { sql, values, bind } = trackedMembers(scope, filter, now);
+  const [beyond, way] = descending ? ['<', 'DESC'] : ['>', 'ASC'];
+  const order = `ORDER BY m.folded_name COLLATE "C" ${way}, m.user_id ${way}`;
   return db.rows<Member & { key: NameKey }>(
     `SELECT ${memberColumns}, json_build_array(m.folded_name, m.user_id) AS key
      FROM (SELECT * FROM (${sql}) m
-           ${after ? `WHERE (folded_name COLLATE "C", user_id) > (${after.map(bind).join()})` : ''}
-           ORDER BY folded_name COLLATE "C", user_id LIMIT ${bind(limit)}) m
-     JOIN users u ON u.id = m.user_id ORDER BY m.folded_name COLLATE "C", m.user_id`,
+           ${after ? `WHERE (folded_name COLLATE "C", user_id) ${beyond} (${after.map(bind).join()})` : ''}
+           ${order} LIMIT ${bind(limit)}) m
+     JOIN users u ON u.id = m.user_id ${order}`,
+    values,
+  );
+}
+
+const microsOf = (moment: string) => `coalesce((extract(epoch FROM ${moment}) * 1e6)::bigint, 0)`;
+
+const RANKS = {
+  status: `array_position(ARRAY['idle', 'on-track', 'done', 'not-joined'], status)::bigint`,
+  activity: microsOf('last_activity_at'),
+  followUp: microsOf('followed_up_at'),
+};
+
+type ColumnKey = [rank: number, ...NameKey];
+
+/** Those who are level stay in order of name, whichever way the column runs. */
+export function selectMembersByColumn(
+  db: Database,
+  { scope, filter, now, limit, descending }: Listing,
+  column: keyof typeof RANKS,
+  after?: ColumnKey,
+) {
+  const { sql, values, bind } = trackedMembers(scope, filter, now);
+  const key = 'm.rank, m.folded_name COLLATE "C", m.user_id';
+  return db.rows<Member & { key: ColumnKey }>(
+    `SELECT ${memberColumns}, json_build_array(${key}) AS key
+     FROM (SELECT * FROM (SELECT *, ${descending ? '-' : ''}${RANKS[column]} AS rank FROM (${sql}) m) m
+           ${after ? `WHERE (${key}) > (${after.map(bind).join()})` : ''}
+           ORDER BY ${key} LIMIT ${bind(limit)}) m
+     JOIN users u ON u.id = m.user_id ORDER BY ${key}`,
     values,
   );
 }

@@ -14,6 +14,7 @@ import {
   selectNamesake,
   updateGroupName,
 } from '../../queries/groups/groups';
+import { insertGroupMembers } from '../../queries/groups/selection';
 import type { ChurchAccess } from '../../queries/permissions/access';
 import { conflict, found, invalid } from '../../refusal';
 import { newInviteCode } from '../churches/churches';
@@ -76,6 +77,16 @@ export function removeGroup(call: UserCall, { groupId }: Input<'remove'>, { chur
 
 export function listCandidates({ db }: UserCall, input: Input<'candidates'>, { churchId }: ChurchAccess) {
   return pageOfPeople(input, (page) => selectCandidates(db, churchId, input.groupId, page));
+}
+
+export function addGroupMembers(
+  call: UserCall,
+  { groupId, userIds }: Input<'addMembers'>,
+  { churchId }: ChurchAccess,
+) {
+  return withChurchLock(call, churchId, async ({ db, now }) => ({
+    missing: await insertGroupMembers(db, { churchId, groupId }, userIds, now),
+  }));
 }
 
 export function putGroupMember(call: UserCall, input: Input<'putMember'>, { churchId }: ChurchAccess) {

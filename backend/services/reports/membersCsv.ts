@@ -14,10 +14,13 @@ import type { Oversight } from '../permissions/permissions';
 const LINES_PER_BATCH = 2500;
 const BATCHES_AT_ONCE = 2;
 
-/** Quotes each text and defuses any formula. A name or title recurs on many lines, and is encoded once. */
+/** Quotes each text and defuses any formula. */
+export const AS_TEXT = { escape_formulas: true, quoted_match: /[;\t\r\n]/ };
+
+/** A name or title recurs on many lines, and is encoded once. */
 function cellsOf(texts: string[]) {
   // PostgreSQL can't store NUL, so no text holds one.
-  const options = { record_delimiter: '\0', escape_formulas: true, quoted_match: /[;\t\r\n]/ };
+  const options = { ...AS_TEXT, record_delimiter: '\0' };
   return stringify(
     texts.map((text) => [text]),
     options,

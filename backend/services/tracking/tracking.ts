@@ -13,6 +13,7 @@ import {
 import {
   selectMember,
   selectMemberCourses,
+  selectMembersByColumn,
   selectMembersByName,
   selectMembersByNeed,
 } from '../../queries/tracking/members';
@@ -21,12 +22,15 @@ import { readFollowUps } from '../followUps/followUps';
 import type { Oversight } from '../permissions/permissions';
 import { pageOf, readCursor } from '../shared/paging';
 import { churchToday } from '../timeZones/timeZones';
+import { addPlaces } from './memberPlaces';
 
 const PAGE_SIZE = 30;
 const CHART_WEEKS = 12;
 
 const needKey = z.tuple([z.int32(), z.int(), id]);
-export const nameKey = z.tuple([z.string().refine((name) => !name.includes('\0')), id]);
+const foldedName = z.string().refine((name) => !name.includes('\0'));
+export const nameKey = z.tuple([foldedName, id]);
+const columnKey = z.tuple([z.int(), foldedName, id]);
 
 export async function getDashboard({ db, now }: UserCall, _input: unknown, oversight: Oversight) {
   const [counts, courses] = await Promise.all([
@@ -47,16 +51,19 @@ export function countMembers({ db, now }: UserCall, filter: MemberFilter, oversi
 
 export async function listMembers(
   { db, now, userId }: UserCall,
-  { order, cursor, ...filter }: ParsedInputOf<typeof trackingApi.members>,
+  { order = 'need', descending, withPlaces, cursor, ...filter }: ParsedInputOf<typeof trackingApi.members>,
   scope: Oversight,
 ) {
-  const listing = { scope, filter, now, limit: PAGE_SIZE + 1 };
-  const rows = await (order === 'name'
-    ? selectMembersByName(db, listing, readCursor(cursor, nameKey))
-    : selectMembersByNeed(db, listing, userId, readCursor(cursor, needKey)));
-  const keyed = rows.map(({ key, ...member }) => ({ key, member }));
+  const listing = { scope, filter, now, descending, limit: PAGE_SIZE + 1 };
+  function selectRows() {
+    if (order === 'name') return selectMembersByName(db, listing, readCursor(cursor, nameKey));
+    if (order === 'need') return selectMembersByNeed(db, listing, userId, readCursor(cursor, needKey));
+    return selectMembersByColumn(db, listing, order, readCursor(cursor, columnKey));
+  }
+  const keyed = (await selectRows()).map(({ key, ...member }) => ({ key, member }));
   const { items, nextCursor } = pageOf(keyed, PAGE_SIZE, ({ key }) => key);
-  return { items: items.map(({ member }) => member), nextCursor };
+  const members = items.map(({ member }) => member);
+  return { items: withPlaces ? await addPlaces(db, scope, members) : members, nextCursor };
 }
 
 export async function getMember(call: UserCall, { userId }: { userId: string }, oversight: Oversight) {

@@ -22,6 +22,12 @@ export default {
     onPerson(({ id }, { church, member }) => [mergePath(church, member), { fromId: id }]),
   ],
 
+  'POST /groups/:groupId/members': [
+    LEADERS,
+    ({ group, member }) => [`/groups/${group.id}/members`, { userIds: [member.id] }],
+  ],
+  'GET /reports/records.csv': [OVERSEERS, ({ church }) => [`/reports/records.csv?churchId=${church.id}`]],
+
   'POST /churches/:churchId/roster': [
     LEADERS,
     ({ church }) => [`/churches/${church.id}/roster?dryRun=true`, rosterForm('Name\nEdna Pruitt')],
