@@ -27,7 +27,10 @@ export interface ChurchReport {
 }
 
 const NOT_A_MOMENT = message('reports.errors.time');
-const moment = z.iso.datetime({ offset: true, error: NOT_A_MOMENT }).startsWith('2', NOT_A_MOMENT);
+/** A moment, or a day on the church's calendar. */
+const moment = z
+  .union([z.iso.datetime({ offset: true }), z.iso.date()], NOT_A_MOMENT)
+  .refine((text) => text.startsWith('2'), NOT_A_MOMENT);
 
 export const reportsApi = {
   membersCsv: endpoint({

@@ -3,6 +3,7 @@ import { compactTallies, deleteExpiredRows, pruneKnownWords } from '../queries/j
 import { sendDueInvitations } from '../services/invitations/invitationMail';
 import { sweepMedia } from '../services/media/mediaStorage';
 import { mailAbuseReports } from '../services/moderation/abuseReports';
+import { sendDueMail } from '../services/reminders/sending';
 
 export interface Job {
   name: string;
@@ -20,4 +21,5 @@ export const JOBS: Job[] = [
   { name: 'mail abuse reports', everyMinutes: 5, run: mailAbuseReports },
   // Last, so that a large church's invitations get only what other mail leaves of the hour.
   { name: 'mail invitations', everyMinutes: 1, run: sendDueInvitations },
+  { name: 'send due mail', everyMinutes: 1, run: sendDueMail },
 ];

@@ -25,6 +25,7 @@ import { pathwayRoutes } from './pathways';
 import { peopleRoutes } from './people';
 import { progressRoutes } from './progress';
 import { questionRoutes } from './questions';
+import { reminderRoutes } from './reminders';
 import { reportRoutes } from './reports';
 import { rosterRoutes } from './roster';
 import { timeZoneRoutes } from './timeZones';
@@ -57,6 +58,7 @@ export const routes = [
   ...groupRoutes,
   ...pathwayRoutes,
   ...paceRoutes,
+  ...reminderRoutes,
   ...timeZoneRoutes,
   ...peopleRoutes,
   ...rosterRoutes,

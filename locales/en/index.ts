@@ -35,6 +35,8 @@ export { permissions } from './permissions';
 export { player } from './player';
 export { profile } from './profile';
 export { questions } from './questions';
+export { reminderLetters } from './reminderLetters';
+export { reminders } from './reminders';
 export { reports } from './reports';
 export { request } from './request';
 export { roster } from './roster';

@@ -38,6 +38,10 @@ const REFERENCES = {
   'idempotency_keys.user_id': ['erased'],
   'identities.user_id': ['erased', 'linkedSignIns'],
   'lesson_progress.enrollment_id': ['erased', 'lessonProgress'],
+  'mail_changes.user_id': ['erased'],
+  'mail_looks.user_id': ['erased'],
+  'mail_settings.user_id': ['erased', 'mailChoices'],
+  'mail_stamps.user_id': ['erased', 'mailStamps'],
   'media.owner_id': ['unnamed', 'uploads'],
   'memberships.user_id': ['erased', 'churches'],
   'merged_people.church_id,user_id': ['erased'],
@@ -73,6 +77,10 @@ async function startBusyLeader() {
   const own = await world.course(tabitha, { title: 'Psalms', lessons: [{ file: 'one-page.pdf' }] });
   const pathway = await makePathway(church, ['Baptised']);
   await finish(tabitha, course);
+  await tabitha.put(`/courses/${course.id}/pace`, { every: 'week' });
+  await tabitha.post(`/courses/${course.id}/pace/today`);
+  await world.sql('SELECT take_mail_changes(now())');
+  await tabitha.patch('/me/mail', { away: false });
   await daniel.enroll(own);
   const lesson = await tabitha.patch(`/lessons/${course.lessons[1].id}`, TEST);
   await daniel.enroll(course);

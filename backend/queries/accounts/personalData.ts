@@ -4,12 +4,19 @@ import type { Database } from '../../platform/database';
 const SECTIONS = {
   linkedSignIns: `SELECT provider, subject, linked_at AS "linkedAt" FROM identities WHERE user_id = $1 ORDER BY linked_at`,
   emailsToConfirm: 'SELECT email, expires_at AS "expiresAt" FROM email_confirmations WHERE user_id = $1',
+  mailChoices: 'SELECT choices FROM mail_settings WHERE user_id = $1',
+  mailStamps: `
+    SELECT kind, occasion, stamped_at AS "stampedAt",
+           coalesce((SELECT title FROM courses WHERE id = subject_id), (SELECT name FROM churches WHERE id = subject_id))
+             AS about
+    FROM mail_stamps WHERE user_id = $1 ORDER BY stamped_at`,
   devices: `
     SELECT created_at AS "signedInAt", expires_at AS "expiresAt" FROM sessions WHERE user_id = $1 ORDER BY created_at`,
   churches: `
     SELECT ch.name, ch.city, ch.created_by IS NOT DISTINCT FROM $1 AS "createdByMe", m.role, m.points,
            m.shares_contact AS "sharesContact", m.phone,
            m.joined_at AS "joinedAt", m.left_at AS "leftAt", m.removed, m.last_activity_at AS "lastActivityAt",
+           m.returned_at AS "returnedAt",
            ARRAY(SELECT day::text FROM activity_days WHERE church_id = m.church_id AND user_id = $1 ORDER BY day)
              AS "activeDays"
     FROM memberships m JOIN churches ch ON ch.id = m.church_id WHERE m.user_id = $1 ORDER BY m.joined_at`,
@@ -19,7 +26,7 @@ const SECTIONS = {
     WHERE gm.user_id = $1 ORDER BY gm.joined_at`,
   enrollments: `
     SELECT c.title AS course, e.percent, e.started_at AS "startedAt", e.last_activity_at AS "lastActivityAt",
-           e.completed_at AS "completedAt"
+           e.completed_at AS "completedAt", e.plan_starts_on AS "planStartsOn"
     FROM enrollments e JOIN courses c ON c.id = e.course_id WHERE e.user_id = $1 ORDER BY e.started_at`,
   lessonProgress: `
     SELECT c.title AS course, l.title AS lesson, p.position_sec AS "positionSec", p.scroll_ratio AS "scrollRatio",

@@ -1,4 +1,5 @@
 import { type FollowUpInput, mayDelete } from '@pathlamp/domain/followUps';
+import { momentIn } from '@pathlamp/domain/timeZones/moments';
 import { message } from '@pathlamp/locales/message';
 import type { UserCall } from '../../context';
 import type { Database } from '../../platform/database';
@@ -9,6 +10,7 @@ import {
   lockMembers,
   selectFollowUps,
 } from '../../queries/followUps/followUps';
+import { selectChurchZone } from '../../queries/timeZones/timeZones';
 import { forbidden, found, invalid } from '../../refusal';
 import { assertMembers } from '../churches/people';
 import type { Oversight } from '../permissions/permissions';
@@ -16,9 +18,14 @@ import type { Oversight } from '../permissions/permissions';
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
 
-function startOfCheckDay({ checkAgainOn, utcOffsetMin = 0 }: FollowUpInput, now: Date) {
+/** On the church's calendar or, until it has a time zone, the leader's. */
+async function startOfCheckDay(
+  { db, now }: UserCall,
+  { churchId, checkAgainOn, utcOffsetMin = 0 }: FollowUpInput,
+) {
   if (!checkAgainOn) return null;
-  const start = Date.parse(checkAgainOn) - utcOffsetMin * MINUTE;
+  const zone = await selectChurchZone(db, churchId);
+  const start = zone ? +momentIn(zone, checkAgainOn) : Date.parse(checkAgainOn) - utcOffsetMin * MINUTE;
   const daysAhead = (start - now.getTime()) / DAY;
   if (daysAhead <= -1 || daysAhead > 366) throw invalid(message('followUps.errors.dayRange'));
   return new Date(start);
@@ -30,7 +37,7 @@ async function lockOverseen(db: Database, oversight: Oversight, memberIds: strin
 }
 
 /** Marks all of the members, or none of them if any is not the caller's to see. */
-function record(call: UserCall, input: FollowUpInput, memberIds: string[], oversight: Oversight) {
+async function record(call: UserCall, input: FollowUpInput, memberIds: string[], oversight: Oversight) {
   const followUps = {
     churchId: oversight.churchId,
     leaderId: call.userId,
@@ -38,7 +45,7 @@ function record(call: UserCall, input: FollowUpInput, memberIds: string[], overs
     note: input.note ?? '',
     keepsDay: !input.checkAgainOn && !input.cancelCheckAgain,
     checkAgainOn: input.checkAgainOn ?? null,
-    checkAgainAt: startOfCheckDay(input, call.now),
+    checkAgainAt: await startOfCheckDay(call, input),
   };
   return call.db.transaction(async (db) => {
     await lockOverseen(db, oversight, memberIds);

@@ -9,6 +9,7 @@ import {
   selectPace,
   updateCoursePace,
 } from '../../queries/pace/pace';
+import { stampTodaysLesson } from '../../queries/reminders/stamps';
 import { conflict, forbidden, found } from '../../refusal';
 import { withCourseLock } from '../courses/courses';
 import type { GrantOf } from '../permissions/permissions';
@@ -37,4 +38,5 @@ export function savePace(
 export async function moveToToday({ db, userId, now }: UserCall, { courseId }: { courseId: string }) {
   if (!(await moveOwnPlan(db, userId, courseId, now)))
     throw conflict('not_own_plan', message('pace.errors.notOwn'));
+  await stampTodaysLesson(db, userId, courseId, now);
 }

@@ -6,6 +6,7 @@ import type { UserCall } from '../../context';
 import { selectCoursesInPeriod, selectPeopleInPeriod, selectScopeNames } from '../../queries/reports/reports';
 import { selectCourseCounts, selectMemberCounts, selectWeeklyActivity } from '../../queries/tracking/counts';
 import type { Oversight } from '../permissions/permissions';
+import { readPeriod } from './period';
 
 type ReportRequest = ParsedInputOf<typeof reportsApi.church>;
 
@@ -19,9 +20,14 @@ function sinceFirstActivity(weeks: ActivityWeek[]) {
 }
 
 /** Activity is kept by the day, so the chart goes by the days as the caller's calendar names them. */
-async function chartWeeks({ db, now }: UserCall, { from, to }: ReportRequest, oversight: Oversight) {
+async function chartWeeks(
+  { db }: UserCall,
+  { from, to }: ReportRequest,
+  oversight: Oversight,
+  today: string,
+) {
   const dayOf = (moment: string) => new Date(moment.slice(0, 10));
-  const last = to && new Date(to) < now ? dayOf(to) : now;
+  const last = dayOf(to && to < today ? to : today);
   if (!from) return sinceFirstActivity(await selectWeeklyActivity(db, oversight, last, MOST_WEEKS));
   const count = Math.max(0, differenceInWeeks(last, dayOf(from))) + 1;
   return selectWeeklyActivity(db, oversight, last, Math.min(count, MOST_WEEKS));
@@ -33,11 +39,11 @@ export async function getChurchReport(
   oversight: Oversight,
 ): Promise<ChurchReport> {
   const { db, now } = call;
-  const [from, to] = [request.from, request.to].map((moment) => (moment ? new Date(moment) : undefined));
+  const { from, to, today } = await readPeriod(call, oversight.churchId, request);
   const [people, inPeriod, weeks] = await Promise.all([
     selectPeopleInPeriod(db, oversight, { from, to }),
     selectCoursesInPeriod(db, oversight, { from, to }),
-    chartWeeks(call, request, oversight),
+    chartWeeks(call, request, oversight, today),
   ]);
   const [names, { members }, courses] = await Promise.all([
     selectScopeNames(db, oversight),

@@ -1,6 +1,7 @@
 import { accountApi } from '@pathlamp/domain/accounts';
 import { type User, usersApi } from '@pathlamp/domain/accounts/user';
 import { coursesApi } from '@pathlamp/domain/courses';
+import { homeApi } from '@pathlamp/domain/home';
 import type { Lesson } from '@pathlamp/domain/lessons';
 import type { CachedRead } from '../client/readCache';
 import type { UnsentProgress } from '../progress/progressWrites';
@@ -46,16 +47,27 @@ const upgradeOutline = (outline: object) => ({
 export const upgradeLesson = (stored: object) =>
   ({ handouts: [], questions: [], ...upgradeOutline(stored) }) as Partial<Lesson> as Lesson;
 
+const withDefaults = (defaults: object, items: object[]) => items.map((item) => ({ ...defaults, ...item }));
+
+const UNPACED = { pace: null, plan: null };
+
 /** By endpoint, fills in the fields that a reply lacked when an earlier release cached it. */
 const READS: Record<string, (cached: never) => unknown> = {
-  [usersApi.me.path]: (me: { user: Partial<User> }) => ({
+  [usersApi.me.path]: (me: { user: Partial<User>; memberships: object[] }) => ({
     mayCreateChurch: true,
     ...me,
-    user: upgradeUser(me.user),
+    user: { timeZone: null, ...upgradeUser(me.user) },
+    memberships: withDefaults({ timeZone: null }, me.memberships),
   }),
   [coursesApi.get.path]: (course: { lessons: object[] }) => ({
+    ...UNPACED,
     ...course,
-    lessons: course.lessons.map(upgradeOutline),
+    lessons: withDefaults({ plannedOn: null }, course.lessons).map(upgradeOutline),
+  }),
+  [homeApi.get.path]: (home: { continueLearning: object[]; assigned: object[] }) => ({
+    ...home,
+    continueLearning: withDefaults({ plan: null }, home.continueLearning),
+    assigned: withDefaults(UNPACED, home.assigned),
   }),
   [accountApi.details.path]: (details: object) => ({ codeSentTo: null, ...details }),
 };
