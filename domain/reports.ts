@@ -40,6 +40,14 @@ export const reportsApi = {
     input: memberFilter.extend({ churchId: id.optional() }),
     reply: replies(),
   }),
+  /** Unless `joined` says otherwise, it holds those who haven't joined too. */
+  recordsCsv: endpoint({
+    method: 'GET',
+    path: '/reports/records.csv',
+    access: 'overseer',
+    input: memberFilter.extend({ churchId: id.optional() }),
+    reply: replies(),
+  }),
   church: endpoint({
     method: 'GET',
     path: '/reports/church',
