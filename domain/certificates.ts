@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
-import { noInput } from './fields';
+import { id, noInput } from './fields';
 
 /** What is printed on a certificate. */
 export interface CertificateFace {
@@ -12,13 +12,23 @@ export interface CertificateFace {
   serial: string;
 }
 
+interface Corrected {
+  /** The day on which an admin corrected the holder's name, if one has. */
+  correctedOn: string | null;
+}
+
+/** A certificate as an admin of its course's church sees it. */
+export interface IssuedCertificate extends CertificateFace, Corrected {
+  presentName: string;
+}
+
 /** All that its public page shows. */
-export interface CertificateCheck extends CertificateFace {
+export interface CertificateCheck extends CertificateFace, Corrected {
   /** Tells churches of one name apart. */
   churchCity: string | null;
 }
 
-export interface Certificate extends CertificateFace {
+export interface Certificate extends CertificateFace, Corrected {
   id: string;
   enrollmentId: string;
   userId: string;
@@ -26,6 +36,8 @@ export interface Certificate extends CertificateFace {
   issuedAt: string;
   /** Those added to the course since, which the holder has yet to complete. */
   newLessons: number;
+  /** Whether the course has closed to the holder, who is no longer in its church. */
+  courseClosed: boolean;
 }
 
 /** As copied from paper: case, spaces and dashes don't matter. */
@@ -54,5 +66,20 @@ export const certificatesApi = {
     access: 'anyone',
     input: z.object({ serial }),
     reply: replies<CertificateCheck>(),
+  }),
+  issued: endpoint({
+    method: 'GET',
+    path: '/churches/:churchId/certificates/:serial/name',
+    access: 'churchAdmin',
+    input: z.object({ churchId: id, serial }),
+    reply: replies<IssuedCertificate>(),
+  }),
+  correct: endpoint({
+    method: 'PUT',
+    path: '/churches/:churchId/certificates/:serial/name',
+    access: 'churchAdmin',
+    // The name is the holder's present one, as the admin saw it.
+    input: z.object({ churchId: id, serial, holderName: z.string().max(500) }),
+    reply: replies<IssuedCertificate>(),
   }),
 };

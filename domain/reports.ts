@@ -1,6 +1,6 @@
 import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
-import { endpoint, replies } from './endpoint';
+import { endpoint, type Page, replies } from './endpoint';
 import { id } from './fields';
 import { type ActivityWeek, type CourseCounts, memberFilter, type MemberTotals } from './tracking';
 
@@ -26,6 +26,13 @@ export interface ChurchReport {
   weeks: ActivityWeek[];
 }
 
+export interface PeopleWithoutRows {
+  reason: 'no-course' | 'not-joined';
+  count: number;
+  /** The first few. */
+  names: string[];
+}
+
 const NOT_A_MOMENT = message('reports.errors.time');
 /** A moment, or a day on the church's calendar. */
 const moment = z
@@ -47,6 +54,14 @@ export const reportsApi = {
     access: 'overseer',
     input: memberFilter.extend({ churchId: id.optional() }),
     reply: replies(),
+  }),
+  /** Whom members.csv leaves out under the same filter. */
+  withoutRows: endpoint({
+    method: 'GET',
+    path: '/reports/members-without-rows',
+    access: 'overseer',
+    input: memberFilter.extend({ churchId: id.optional() }),
+    reply: replies<Page<PeopleWithoutRows>>(),
   }),
   church: endpoint({
     method: 'GET',

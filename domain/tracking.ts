@@ -1,6 +1,7 @@
 import { message } from '@pathlamp/locales/message';
 import { subHours } from 'date-fns/subHours';
 import * as z from 'zod';
+import type { Certificate } from './certificates';
 import { type Role, ROLES } from './churches';
 import type { Course } from './courses';
 import { endpoint, type Page, replies } from './endpoint';
@@ -26,7 +27,7 @@ export const COURSE_STAGES = ['not-started', 'active', 'completed'] as const;
 export const memberFilter = z.object({
   status: z.enum(MEMBER_STATUSES, message('tracking.errors.status')).optional(),
   query: line('search', { max: 100 }).optional(),
-  /** Alone, those enrolled in the course. */
+  /** Alone, those enrolled in the course. Each member's status and last activity are then that course's. */
   courseId: id.optional(),
   /** With `courseId`. "not-started" is those who are meant to take it and have not enrolled. */
   stage: z.enum(COURSE_STAGES, message('tracking.errors.stage')).optional(),
@@ -134,7 +135,7 @@ export interface MemberCourse {
   completedAt: string | null;
   /** Their first incomplete lesson, while the course is open. */
   lesson: { position: number; title: string } | null;
-  certificate: { serial: string; issuedOn: string } | null;
+  certificate: Pick<Certificate, 'serial' | 'issuedOn' | 'holderName' | 'correctedOn'> | null;
 }
 
 export interface MemberDetail extends Member {

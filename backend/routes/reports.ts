@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { reportsApi } from '@pathlamp/domain/reports';
 import type { Response } from 'express';
-import { exportMembers } from '../services/reports/membersCsv';
+import { exportMembers, listWithoutRows } from '../services/reports/membersCsv';
 import { exportRecords } from '../services/reports/recordsCsv';
 import { getChurchReport } from '../services/reports/reports';
 import { rawRoute, route } from './route';
@@ -21,5 +21,6 @@ export const reportRoutes = [
   rawRoute(reportsApi.recordsCsv, async (call, filter, oversight, { response }) =>
     sendCsv(response, 'records.csv', await exportRecords(call, filter, oversight)),
   ),
+  route(reportsApi.withoutRows, listWithoutRows),
   route(reportsApi.church, getChurchReport),
 ];

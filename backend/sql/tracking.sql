@@ -1,16 +1,29 @@
 -- How each of a church's members stands. Whatever happened last at or before `cutoff` is too long ago.
---   done      has finished a course, has none open, and has left none unstarted since the cutoff
+--   done      has finished a course, has no published one open, and has left none unstarted since the cutoff
 --   idle      otherwise, has been quiet since the cutoff
 --   on-track  everyone else
 -- Someone who was never active is on track while they wait for their first course to start, and for 14 days after.
 -- Someone with no account and no activity is `not-joined` instead.
 -- `due` says why they are waiting for a follow-up at `moment`, if they are.
-CREATE FUNCTION member_statuses(church uuid, cutoff timestamptz, moment timestamptz) RETURNS TABLE (
+-- The `viewer` is told nothing of their own follow-ups. With `about_course`, status and last activity are that course's.
+CREATE FUNCTION member_statuses(
+  church uuid, cutoff timestamptz, moment timestamptz, viewer uuid DEFAULT NULL, about_course uuid DEFAULT NULL
+) RETURNS TABLE (
   user_id uuid, role church_role, folded_name text, joined_at timestamptz, last_activity_at timestamptz,
   followed_up_at timestamptz, check_again_on date, quiet_since timestamptz, status text, due text, has_account boolean
 ) LANGUAGE sql STABLE AS $$
-  SELECT user_id, role, folded_name, joined_at, last_activity_at, followed_up_at, check_again_on, quiet_since, status,
-         CASE WHEN check_again_at <= moment THEN 'check-again'
+  SELECT user_id, role, folded_name, joined_at,
+         CASE WHEN about_course IS NULL THEN last_activity_at ELSE (
+           SELECT e.last_activity_at FROM enrollments e WHERE e.user_id = m.user_id AND e.course_id = about_course) END,
+         CASE WHEN user_id IS DISTINCT FROM viewer THEN followed_up_at END,
+         CASE WHEN user_id IS DISTINCT FROM viewer THEN check_again_on END,
+         quiet_since,
+         CASE WHEN about_course IS NULL OR NOT has_account AND last_activity_at IS NULL THEN status ELSE coalesce(
+           (SELECT course_status(e.completed_at, e.last_activity_at <= cutoff) FROM enrollments e
+            WHERE e.user_id = m.user_id AND e.course_id = about_course),
+           course_status(NULL, about_course = ANY(assigned.to_everyone || assigned.to_member))) END,
+         CASE WHEN user_id = viewer THEN NULL
+              WHEN check_again_at <= moment THEN 'check-again'
               WHEN followed_up_at >= quiet_since OR quiet_since > cutoff THEN NULL
               WHEN status = 'idle' THEN 'not-contacted' END,
          has_account
@@ -18,9 +31,12 @@ CREATE FUNCTION member_statuses(church uuid, cutoff timestamptz, moment timestam
        assigned_courses(church, m.user_id, m.joined_at, as_of => cutoff) assigned,
        LATERAL (SELECT coalesce(last_activity_at, joined_at) AS quiet_since) quiet,
        LATERAL (SELECT CASE WHEN NOT has_account AND last_activity_at IS NULL THEN 'not-joined'
-                            WHEN open_courses = 0 AND completed_courses > 0
+                            WHEN completed_courses > 0 AND open_courses <= (SELECT cardinality(withdrawn_courses(church)))
                              AND completed_course_ids @> assigned.to_everyone
-                             AND completed_course_ids @> assigned.to_member THEN 'done'
+                             AND completed_course_ids @> assigned.to_member
+                             AND (open_courses = 0 OR open_courses = (
+                               SELECT count(*) FROM enrollments e WHERE e.user_id = m.user_id AND e.completed_at IS NULL
+                                 AND e.course_id = ANY((SELECT withdrawn_courses(church))::uuid[]))) THEN 'done'
                             WHEN last_activity_at IS NULL AND (SELECT courses_starting_after(church, cutoff)) <> '{}'
                              AND assigned.to_everyone = '{}' AND assigned.to_member = '{}' AND EXISTS (
                                SELECT FROM assigned_courses(church, m.user_id, m.joined_at) today,
@@ -31,7 +47,13 @@ CREATE FUNCTION member_statuses(church uuid, cutoff timestamptz, moment timestam
   WHERE church_id = church AND left_at IS NULL
 $$;
 
--- The same for one course. It is `quiet` when it was last opened or, failing that, assigned too long ago.
+-- A church's courses that still have learners, and have been archived or made drafts again.
+CREATE FUNCTION withdrawn_courses(church uuid) RETURNS uuid[] LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN ARRAY(SELECT id FROM courses WHERE church_id = church AND visibility = 'draft' AND learner_count > 0);
+END $$;
+
+-- A member's status in one course. It is `quiet` when it was last opened or, failing that, assigned too long ago.
 CREATE FUNCTION course_status(completed_at timestamptz, quiet boolean)
 RETURNS text LANGUAGE sql IMMUTABLE AS $$
   SELECT CASE WHEN completed_at IS NOT NULL THEN 'done' WHEN quiet THEN 'idle' ELSE 'on-track' END

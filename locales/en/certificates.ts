@@ -15,6 +15,27 @@ export const certificates = {
   unknownHelp:
     'Compare the address with the one printed beside the QR code. A certificate also ends when its holder deletes their account.',
   openApp: 'Open Pathlamp',
+  correctedOn: 'The holder’s name was corrected on {{day}}.',
+  otherName: 'Made out to {{name}}. An admin of {{church}} can correct the name, once.',
+  correction: {
+    row: 'Correct a certificate',
+    rowHelp: 'For a name that was misspelt',
+    action: 'Correct the name',
+    serial: 'Serial',
+    serialHint: 'It is printed on the certificate.',
+    find: 'Find certificate',
+    help: 'The certificate for “{{courseTitle}}” says {{holderName}}. It will say {{presentName}}, with the same serial and date. This can be done only once, and its check page will say when.',
+    confirm: 'Correct it',
+    done: 'Certificate corrected',
+  },
+  errors: {
+    notPresentName:
+      'A certificate can be corrected only to its holder’s present name, which is now {{name}}.',
+    nameIsRight:
+      'This certificate already has its holder’s present name. They can change that in their Profile first.',
+    alreadyCorrected: 'This certificate has been corrected once already.',
+    serial: 'Enter the 16 letters and digits of the serial.',
+  },
   name: {
     line: 'Certificate for {{name}}',
     change: 'Change',

@@ -66,6 +66,7 @@ export const churches = {
     regenerateHelp:
       'The old code stops working, with its links and printed QR codes, and so do those of your groups. Current members stay.',
     regenerateConfirm: 'Regenerate',
+    overtaken: 'Someone has just renewed the code, so that one no longer works. Send the new one instead.',
     regenerated: 'The new code is ready',
   },
   settings: {

@@ -16,7 +16,17 @@ export const reports = {
     name: 'Members',
     who: 'Who to include',
     everyone: 'Everyone',
-    rows: 'A member has a row for each course that is assigned to them or that they have started. Someone with neither isn’t in the file.',
+    rows: 'A member has a row for each course that is assigned to them or that they have started.',
+    withoutRows: {
+      'no-course_one': '1 member has no row, since no course is assigned to them and they have started none',
+      'no-course_other':
+        '{{count, number}} members have no row, since no course is assigned to them and they have started none',
+      'not-joined_one': '1 person has no row, since they haven’t joined yet',
+      'not-joined_other': '{{count, number}} people have no row, since they haven’t joined yet',
+    },
+    andOthers_one: '{{names}} and 1 other',
+    andOthers_other: '{{names}} and {{count, number}} others',
+    thisList: 'Export this list',
     filtered: 'Current filter',
     filteredName: 'Filtered',
     oneGroup: 'The chosen group',

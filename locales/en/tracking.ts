@@ -104,6 +104,7 @@ export const tracking = {
     onLesson: 'On lesson {{position}}, {{title}}',
     completed: 'Completed {{day}}',
     certificate: 'Certificate {{serial}}',
+    madeOutTo: 'It is made out to {{name}}.',
   },
   tools: {
     wayIn: 'Pathways, groups and notices',

@@ -10,6 +10,7 @@ import { planAmong } from '@pathlamp/domain/pace/plan';
 import { NO_PROGRESS, progressApi } from '@pathlamp/domain/progress';
 import { pointsBetween, withWrites } from '@pathlamp/domain/progress/completion';
 import { NO_WORK, questionsApi } from '@pathlamp/domain/questions';
+import { reportsApi } from '@pathlamp/domain/reports';
 import { translate } from '@pathlamp/locales/message';
 import { t } from '@/lib/i18n';
 import { Refused, Unreachable } from '../../mobile/services/api/errors';
@@ -57,6 +58,8 @@ export function createFakeApi() {
       issuedAt: enrollment.completedAt,
       issuedOn: enrollment.completedAt.slice(0, 10),
       newLessons: 0,
+      correctedOn: null,
+      courseClosed: false,
       serial: '7K2M-9QXR-4TB8-HD3W',
     });
   }
@@ -73,6 +76,7 @@ export function createFakeApi() {
   on(lessonsApi.get, ({ lessonId }) => openCourseWith(lessonId) && contentOf(lessonOf(lessonId)));
   on(questionsApi.work, () => NO_WORK);
   on(certificatesApi.list, () => ({ items: state.certificates, nextCursor: null }));
+  on(reportsApi.withoutRows, () => ({ items: [], nextCursor: null }));
   on(marketplaceApi.search, () => ({
     items: courses()
       .filter(({ visibility }) => visibility === 'public')

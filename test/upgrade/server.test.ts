@@ -34,7 +34,7 @@ test('a Google account that was linked in 1.0.0 still signs in', async () => {
   expect((await world.signInWith({ ...claims, hd: undefined })).user.id).toBe(userId);
 });
 
-/** The changelog's one exception: a Yes to showing one's name was only the default, and is now "not asked". */
+/** An exception that the changelog names: a Yes to showing one's name was only the default, and is now "not asked". */
 function withNamesUnasked({ as, method, path, reply }) {
   if (method === 'PATCH' && path === '/me') return reply;
   const strangers =
@@ -43,6 +43,15 @@ function withNamesUnasked({ as, method, path, reply }) {
     if (key === 'showsNameGlobally') return false;
     return key === 'name' && strangers.includes(value) ? 'A learner' : value;
   });
+}
+
+/** Another: Grace, who is idle, is no longer told to follow herself up. */
+function withoutOwnFollowUp({ as, path }, reply) {
+  if (as !== 'grace') return reply;
+  if (path.endsWith('/dashboard')) return { ...reply, followUpsDue: reply.followUpsDue - 1 };
+  return JSON.parse(JSON.stringify(reply), (_key, value) =>
+    value?.userId === release.people.grace.id && value.due ? { ...value, due: null } : value,
+  );
 }
 
 test('a stored No to showing one’s name stands, and a stored Yes is asked again', async () => {
@@ -56,9 +65,10 @@ test('the calls of 1.0.0 get all that they got then, from its data and with its 
   for (const { as, method, path, body, headers, status, reply } of release.calls) {
     const today = await sendAs(as, method, path, body, headers);
     const answer = Buffer.isBuffer(today.body) ? today.body.toString() : today.body;
-    expect
-      .soft({ status: today.status, reply: answer }, `${as} ${method} ${path}`)
-      .toMatchObject({ status, reply: withNamesUnasked({ as, method, path, reply }) });
+    expect.soft({ status: today.status, reply: answer }, `${as} ${method} ${path}`).toMatchObject({
+      status,
+      reply: withoutOwnFollowUp({ as, path }, withNamesUnasked({ as, method, path, reply })),
+    });
   }
   expect(await findMiscounts(world.services.db, [])).toEqual([]);
 });

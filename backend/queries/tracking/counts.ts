@@ -73,21 +73,28 @@ export function selectCourseCounts(db: Database, scope: MemberScope, now: Date, 
 }
 
 /**
- * How many current members learned in each run of seven UTC days, oldest first. The last run ends with `until`.
+ * How many current members learned in each run of seven UTC days, oldest first. The last run ends with `until`,
+ * and the first is cut short where it would begin before the day `since`.
  * A member's weeks are the bits of a bigint, so there can be at most 63.
  */
-export function selectWeeklyActivity(db: Database, scope: MemberScope, until: Date, weeks: number) {
-  const { values, inScope } = scoped(scope, until.toISOString().slice(0, 10), weeks);
+export function selectWeeklyActivity(
+  db: Database,
+  scope: MemberScope,
+  until: Date,
+  weeks: number,
+  since = '-infinity',
+) {
+  const { values, inScope } = scoped(scope, until.toISOString().slice(0, 10), weeks, since);
   return db.rows<ActivityWeek>(
     `WITH patterns AS MATERIALIZED (
        SELECT weeks, count(*) AS people FROM (
          SELECT user_id, bit_or(1::bigint << ($2::date - day) / 7) AS weeks FROM activity_days d
-         WHERE church_id = $1 AND day > $2::date - 7 * $3::int AND day <= $2::date AND ${inScope('d.user_id')}
+         WHERE church_id = $1 AND day > $2::date - 7 * $3::int AND day >= $4 AND day <= $2::date AND ${inScope('d.user_id')}
          GROUP BY user_id OFFSET 0) seen
        WHERE user_id NOT IN (SELECT user_id FROM memberships m
                              WHERE church_id = $1 AND left_at IS NOT NULL AND ${inScope('m.user_id')})
        GROUP BY weeks)
-     SELECT $2::date - 7 * ago - 6 AS "startsOn",
+     SELECT greatest($2::date - 7 * ago - 6, $4::date) AS "startsOn",
             (SELECT coalesce(sum(people), 0)::int FROM patterns WHERE (weeks >> ago) & 1 = 1) AS learners
      FROM generate_series(0, $3::int - 1) ago ORDER BY ago DESC`,
     values,

@@ -73,21 +73,15 @@ export function selectMembersByColumn(
 
 type NeedKey = [tier: number, waitingSinceMicros: number, userId: string];
 
-/** Those who most need a call come first. Nobody is asked to call themselves. */
-export function selectMembersByNeed(
-  db: Database,
-  { scope, filter, now, limit }: Listing,
-  viewerId: string,
-  after?: NeedKey,
-) {
+/** Those who most need a call come first. */
+export function selectMembersByNeed(db: Database, { scope, filter, now, limit }: Listing, after?: NeedKey) {
   const { sql, values, bind } = trackedMembers(scope, filter, now);
   const [tier, micros, userId] = after?.map(bind) ?? [];
-  const viewer = bind(viewerId);
   // OFFSET 0 has each status worked out once, however often the ranking reads it.
   const ranked = `
     SELECT *,
-      CASE WHEN due = 'check-again' AND user_id <> ${viewer} THEN 0
-           WHEN due = 'not-contacted' AND user_id <> ${viewer} THEN 1
+      CASE WHEN due = 'check-again' THEN 0
+           WHEN due = 'not-contacted' THEN 1
            WHEN status = 'idle' THEN 2 WHEN status = 'on-track' THEN 3 ELSE 4 END AS tier,
       greatest(quiet_since, followed_up_at) AS waiting_since
     FROM (${sql} OFFSET 0) m`;
@@ -122,7 +116,8 @@ export function selectMemberCourses(db: Database, { churchId, userId }: MemberKe
             coalesce(e.percent, 0) AS percent, e.last_activity_at AS "lastActivityAt", e.completed_at AS "completedAt",
             (SELECT json_build_object('position', position, 'title', title) FROM current_lesson(e.id, e.course_id)
              WHERE e.completed_at IS NULL) AS lesson,
-            (SELECT json_build_object('serial', serial, 'issuedOn', issued_on) FROM certificates
+            (SELECT json_build_object('serial', serial, 'issuedOn', issued_on, 'holderName', holder_name,
+                                      'correctedOn', corrected_on) FROM certificates
              WHERE enrollment_id = e.id) AS certificate
      FROM courses c
      LEFT JOIN enrollments e ON e.course_id = c.id AND e.user_id = $2

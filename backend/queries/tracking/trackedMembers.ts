@@ -6,6 +6,8 @@ import { invalid } from '../../refusal';
 export interface MemberScope {
   churchId: string;
   groupIds: string[] | null;
+  /** Who is looking, and so is shown nothing of their own follow-ups. */
+  viewerId?: string;
 }
 
 /** Adds a value to a statement and gives its placeholder. */
@@ -79,6 +81,7 @@ export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Da
     filter.query && named(bind(filter.query)),
     filter.courseId && `m.user_id IN (${inCourse(bind(filter.courseId))})`,
   ]);
-  const sql = `SELECT * FROM member_statuses(${church}, ${cutoff}, ${bind(now)}) m WHERE ${conditions}`;
+  const viewpoint = [bind(scope.viewerId), filter.courseId ? bind(filter.courseId) : 'NULL'].join();
+  const sql = `SELECT * FROM member_statuses(${church}, ${cutoff}, ${bind(now)}, ${viewpoint}) m WHERE ${conditions}`;
   return { sql, values, bind };
 }

@@ -11,5 +11,5 @@ export async function listCertificates({ db, userId }: UserCall) {
 export async function checkCertificate({ db }: Call, { serial }: { serial: string }) {
   const merged = await selectMergedCertificate(db, serial);
   const face = found(await selectCertificateFace(db, merged?.keptSerial ?? serial), 'certificate');
-  return { ...face, ...merged?.printed };
+  return { ...face, ...(merged && { ...merged.printed, correctedOn: null }) };
 }

@@ -9,6 +9,7 @@ import {
   selectMemberBatches,
   selectMemberLines,
 } from '../../queries/reports/membersCsv';
+import { selectWithoutRows } from '../../queries/reports/withoutRows';
 import type { Oversight } from '../permissions/permissions';
 
 const LINES_PER_BATCH = 2500;
@@ -59,4 +60,8 @@ export async function exportMembers({ db, now }: UserCall, filter: MemberFilter,
   const batches = await selectMemberBatches(db, oversight, filter, now, batchSize);
   const readBatch = (userIds: string) => selectMemberLines(db, { churchId, userIds, courseIds, now });
   return encodeFile(Readable.from(batches).map(readBatch, { concurrency: BATCHES_AT_ONCE }), titles);
+}
+
+export async function listWithoutRows({ db, now }: UserCall, filter: MemberFilter, oversight: Oversight) {
+  return { items: await selectWithoutRows(db, oversight, filter, now), nextCursor: null };
 }

@@ -30,7 +30,7 @@ async function chartWeeks(
   const last = dayOf(to && to < today ? to : today);
   if (!from) return sinceFirstActivity(await selectWeeklyActivity(db, oversight, last, MOST_WEEKS));
   const count = Math.max(0, differenceInWeeks(last, dayOf(from))) + 1;
-  return selectWeeklyActivity(db, oversight, last, Math.min(count, MOST_WEEKS));
+  return selectWeeklyActivity(db, oversight, last, Math.min(count, MOST_WEEKS), from.slice(0, 10));
 }
 
 export async function getChurchReport(

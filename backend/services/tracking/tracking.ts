@@ -50,14 +50,14 @@ export function countMembers({ db, now }: UserCall, filter: MemberFilter, oversi
 }
 
 export async function listMembers(
-  { db, now, userId }: UserCall,
+  { db, now }: UserCall,
   { order = 'need', descending, withPlaces, cursor, ...filter }: ParsedInputOf<typeof trackingApi.members>,
   scope: Oversight,
 ) {
   const listing = { scope, filter, now, descending, limit: PAGE_SIZE + 1 };
   function selectRows() {
     if (order === 'name') return selectMembersByName(db, listing, readCursor(cursor, nameKey));
-    if (order === 'need') return selectMembersByNeed(db, listing, userId, readCursor(cursor, needKey));
+    if (order === 'need') return selectMembersByNeed(db, listing, readCursor(cursor, needKey));
     return selectMembersByColumn(db, listing, order, readCursor(cursor, columnKey));
   }
   const keyed = (await selectRows()).map(({ key, ...member }) => ({ key, member }));

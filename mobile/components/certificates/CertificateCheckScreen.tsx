@@ -87,6 +87,11 @@ function Verdict({ serial }: { serial: string }) {
         </Text>
       </View>
       <Face {...data} />
+      {data.correctedOn ? (
+        <Text variant="small" tone="mist" className="text-center">
+          {t('certificates.correctedOn', { day: formatDay(data.correctedOn) })}
+        </Text>
+      ) : null}
     </>
   );
 }

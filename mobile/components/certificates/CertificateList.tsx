@@ -7,17 +7,24 @@ import { Pending } from '@/components/ui/Loaded';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { certificateFile } from '@/documents/certificate';
+import { useMe } from '@/hooks/accounts/useMe';
 import { useCertificates, useWaitingCertificates } from '@/hooks/certificates/useCertificates';
 import { dotted, formatDay } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 
 function CertificateRow({ certificate }: { certificate: Certificate }) {
+  const t = useT();
+  const { holderName: name, churchName: church, issuedOn, correctedOn } = certificate;
+  const misnamed = useMe().user.displayName !== name && !correctedOn;
   return (
     <ExportRow
       icon={Award}
       tone="gold-ink"
       title={certificate.courseTitle}
-      detail={dotted(formatDay(certificate.issuedOn), certificate.churchName)}
+      detail={dotted(
+        formatDay(issuedOn),
+        church && misnamed ? t('certificates.otherName', { name, church }) : church,
+      )}
       file={(stationery) => certificateFile(certificate, stationery)}
     />
   );

@@ -7,12 +7,13 @@ import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { CorrectCertificateRow } from '@/components/certificates/CorrectCertificate';
 import { LeadersOnly } from '@/components/tracking/LeadersOnly';
 import { MemberRow } from '@/components/tracking/MemberRow';
 import { openMember } from '@/components/tracking/navigation';
 import { PeopleList } from '@/components/tracking/PeopleList';
 import { Badge } from '@/components/ui/Badge';
-import { Card } from '@/components/ui/Card';
+import { RowGroup } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
@@ -38,25 +39,27 @@ const roleOptions = () => [
 
 function About({ churchId, isAdmin }: { churchId: string; isAdmin: boolean }) {
   const t = useT();
+  const query = useChurch(churchId);
   return (
-    <Loaded query={useChurch(churchId)} skeletonCards={2}>
+    <Loaded query={query} skeletonCards={2}>
       {(church) => (
         <>
           <ChurchDetails church={church} canEdit={isAdmin} />
           <Section title={t('churches.invite.title')} icon={UserPlus}>
-            <InviteCard churchName={church.name} inviteCode={church.inviteCode}>
+            <InviteCard churchName={church.name} inviteCode={church.inviteCode} source={query}>
               {isAdmin && <RegenerateCode churchId={churchId} />}
             </InviteCard>
           </Section>
           {isAdmin && (
-            <Card>
+            <RowGroup>
               <Row
                 icon={UserX}
                 title={t('churches.removed.title')}
                 detail={t('churches.removed.rowHelp')}
                 onPress={() => router.navigate('/lead/removed')}
               />
-            </Card>
+              <CorrectCertificateRow churchId={churchId} />
+            </RowGroup>
           )}
         </>
       )}

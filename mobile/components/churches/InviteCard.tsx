@@ -16,6 +16,7 @@ import { useServices } from '@/hooks/client/useServices';
 import { useT } from '@/lib/i18n';
 import { links } from '@/lib/links';
 import { copyText, shareText } from '@/lib/shareText';
+import { toast } from '@/lib/toast';
 
 interface Invite {
   name: string;
@@ -64,11 +65,13 @@ interface InviteCardProps {
   churchName: string;
   inviteCode: string;
   groupName?: string;
+  /** The read that the code came from. Someone else may renew the code while it shows. */
+  source: { refetch: (options?: { throwOnError: boolean }) => Promise<{ data?: { inviteCode: string } }> };
   /** More actions, under the card's own. */
   children?: ReactNode;
 }
 
-export function InviteCard({ children, ...invitation }: InviteCardProps) {
+export function InviteCard({ children, source, ...invitation }: InviteCardProps) {
   const t = useT();
   const { churchName, inviteCode, groupName } = invitation;
   const [enlarged, setEnlarged] = useState(false);
@@ -78,6 +81,22 @@ export function InviteCard({ children, ...invitation }: InviteCardProps) {
     code: `${inviteCode.slice(0, 4)} ${inviteCode.slice(4)}`,
   };
   const action = { look: 'secondary', compact: true, className: 'grow' } as const;
+
+  async function readInvite() {
+    const { data } = await source.refetch({ throwOnError: true });
+    return { ...invitation, inviteCode: data?.inviteCode ?? inviteCode };
+  }
+
+  /** A browser copies or shares only straight after a tap, so the code is checked afterwards. */
+  async function handOut(sending: Promise<void>) {
+    const [{ data }] = await Promise.all([source.refetch(), sending]);
+    if (data && data.inviteCode !== inviteCode) toast(t('churches.invite.overtaken'), 'error');
+  }
+
+  function enlarge() {
+    setEnlarged(true);
+    return source.refetch();
+  }
   return (
     <Card className="flex-row flex-wrap items-center justify-center gap-x-5 gap-y-2 p-4">
       <QrCode link={invite.link} label={t('churches.invite.qr', invite)} size={156} />
@@ -93,24 +112,19 @@ export function InviteCard({ children, ...invitation }: InviteCardProps) {
             {...action}
             label={t('churches.invite.copy')}
             icon={Copy}
-            onPress={() => copyText(inviteCode)}
+            onPress={() => handOut(copyText(inviteCode))}
           />
           <Button
             {...action}
             label={t('churches.invite.share')}
             icon={Share}
-            onPress={() => shareText(t('churches.invite.message', invite))}
+            onPress={() => handOut(shareText(t('churches.invite.message', invite)))}
           />
         </View>
         <View className="flex-row flex-wrap gap-2">
-          <Button
-            {...action}
-            label={t('churches.invite.enlarge')}
-            icon={Maximize}
-            onPress={() => setEnlarged(true)}
-          />
+          <Button {...action} label={t('churches.invite.enlarge')} icon={Maximize} onPress={enlarge} />
           <View className="grow">
-            <InviteSheetButton {...invitation} />
+            <InviteSheetButton readInvite={readInvite} />
           </View>
         </View>
         {children}

@@ -15,6 +15,7 @@ import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useChangeRole, useRemoveMember } from '@/hooks/churches/useChurches';
 import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
+import { WhoThisIs } from './WhoThisIs';
 
 interface RoleSheetProps {
   church: Membership;
@@ -44,6 +45,7 @@ export function RoleSheet({ church, member, onClose }: RoleSheetProps) {
   if (removing) {
     return (
       <Sheet open title={t('churches.settings.removeQuestion', { name })} onClose={onClose}>
+        <WhoThisIs churchId={church.churchId} member={member} />
         <Text tone="soft">{t('churches.settings.removeHelp')}</Text>
         <RowGroup className="border border-line">
           <ToggleRow
@@ -68,6 +70,7 @@ export function RoleSheet({ church, member, onClose }: RoleSheetProps) {
   }
   return (
     <Sheet open title={name} onClose={onClose}>
+      <WhoThisIs churchId={church.churchId} member={member} />
       <View role="radiogroup" aria-label={t('churches.settings.role')} className="gap-2">
         {ROLES.map((each) => (
           <ChoiceCard

@@ -9,20 +9,20 @@ export interface Sharing {
   busy: boolean;
 }
 
-/** Either the file that a press shares, or the options that a press first offers in a sheet. */
-export type ExportAction =
-  | { file: DescribeFile; options?: undefined }
-  | { file?: undefined; options: (sharing: Sharing) => ReactNode };
+/** The file that a press shares, or the options that it first offers in a sheet. With both, `needsOptions` chooses. */
+export interface ExportAction {
+  file?: DescribeFile;
+  options?: (sharing: Sharing) => ReactNode;
+  needsOptions?: () => Promise<boolean>;
+}
 
-interface ExportControlProps {
+interface ExportControlProps extends ExportAction {
   title: string;
-  file: ExportAction['file'];
-  options: ExportAction['options'];
   children: (control: { onPress: () => unknown; busy: boolean }) => ReactNode;
 }
 
 /** Wraps the control that starts an export. Its one sheet holds the options, slow progress or a failure. */
-export function ExportControl({ title, file, options, children }: ExportControlProps) {
+export function ExportControl({ title, file, options, needsOptions, children }: ExportControlProps) {
   const control = useRef<View>(null);
   const [choosing, setChoosing] = useState(false);
   const { state, share, cancel } = useExport(control, () => setChoosing(false));
@@ -34,9 +34,20 @@ export function ExportControl({ title, file, options, children }: ExportControlP
     setChoosing(false);
   }
 
+  function onPress() {
+    if (!file) return setChoosing(true);
+    share(async (stationery) => {
+      if (await needsOptions?.()) {
+        cancel();
+        setChoosing(true);
+      }
+      return file(stationery);
+    });
+  }
+
   return (
     <View ref={control} collapsable={false} className="max-w-full">
-      {children({ busy, onPress: () => (file ? share(file) : setChoosing(true)) })}
+      {children({ busy, onPress })}
       <Sheet open={choosing || hasNews} title={title} onClose={close}>
         {hasNews ? <ExportStatus state={state} onCancel={close} /> : options?.({ share, busy })}
       </Sheet>

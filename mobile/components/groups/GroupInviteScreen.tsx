@@ -17,7 +17,7 @@ export function GroupInviteScreen() {
       <Loaded query={group} skeletonCards={1}>
         {({ name, inviteCode }) => (
           <>
-            <InviteCard churchName={church} groupName={name} inviteCode={inviteCode} />
+            <InviteCard churchName={church} groupName={name} inviteCode={inviteCode} source={group} />
             <Text variant="small" tone="soft" className="text-center">
               {t('groups.inviteHelp', { church, group: name })}
             </Text>

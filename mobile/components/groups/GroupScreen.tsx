@@ -4,6 +4,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { ListExport } from '@/components/reports/ListExport';
 import { NotALeader } from '@/components/tracking/LeadersOnly';
 import { MemberRow } from '@/components/tracking/MemberRow';
 import { PeopleSearch } from '@/components/tracking/PeopleSearch';
@@ -91,7 +92,12 @@ export function GroupScreen() {
   const church = useSelectedChurch();
   if (isRefusal(group.error, 403)) return <NotALeader church={church} />;
   return (
-    <Screen title={t('groups.group')} parent="/groups" scrolls={!group.data}>
+    <Screen
+      title={t('groups.group')}
+      parent="/groups"
+      scrolls={!group.data}
+      action={group.data && <ListExport churchId={group.data.churchId} filter={{ groupId }} />}
+    >
       <Loaded query={group}>{(data) => <Members group={data} />}</Loaded>
     </Screen>
   );

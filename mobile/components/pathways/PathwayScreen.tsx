@@ -9,6 +9,7 @@ import { GroupFilter } from '@/components/groups/GroupFilter';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Loaded } from '@/components/ui/Loaded';
+import { OutdatedNotice } from '@/components/ui/OutdatedNotice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -98,6 +99,7 @@ export function PathwayScreen() {
         )
       }
     >
+      {pathway.data && <OutdatedNotice />}
       <Loaded query={pathway}>{(data) => <Overview pathway={data} groupId={groupId} />}</Loaded>
     </Screen>
   );

@@ -7,6 +7,7 @@ import type { Sharing } from '@/components/exports/ExportControl';
 import { ExportRow } from '@/components/exports/ExportRow';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
+import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { describePeriod, PERIOD_NAMES, type PeriodName, periodOf } from '@/documents/periods';
 import { useSelectedChurch } from '@/hooks/accounts/useMe';
@@ -37,12 +38,14 @@ function PeriodOptions({ churchId, groupId, share, busy }: ReportScope & Sharing
           {t('reports.church.contents')}
         </Text>
       </View>
-      <Button
-        label={t('reports.church.share')}
-        icon={Share}
-        busy={busy}
-        onPress={() => share(churchReport(period, groupId))}
-      />
+      <SheetActions>
+        <Button
+          label={t('reports.church.share')}
+          icon={Share}
+          busy={busy}
+          onPress={() => share(churchReport(period, groupId))}
+        />
+      </SheetActions>
     </>
   );
 }

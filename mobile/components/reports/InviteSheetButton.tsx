@@ -3,8 +3,8 @@ import { ExportButton } from '@/components/exports/ExportButton';
 import { type Invite, inviteSheetFile } from '@/documents/inviteSheet';
 import { useT } from '@/lib/i18n';
 
-/** Shares a sheet with the invite code and its QR. */
-export function InviteSheetButton(invite: Invite) {
+/** Shares a sheet with the invite code, as it is at this moment, and its QR. */
+export function InviteSheetButton({ readInvite }: { readInvite: () => Promise<Invite> }) {
   const t = useT();
   return (
     <ExportButton
@@ -12,7 +12,7 @@ export function InviteSheetButton(invite: Invite) {
       icon={Printer}
       look="secondary"
       compact
-      file={(stationery) => inviteSheetFile(invite, stationery)}
+      file={async (stationery) => inviteSheetFile(await readInvite(), stationery)}
     />
   );
 }

@@ -12,6 +12,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
+import { OutdatedNotice } from '@/components/ui/OutdatedNotice';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -77,6 +78,7 @@ function Course({ church: { churchId, role } }: { church: Membership }) {
         groupId={groupId}
         onChange={(chosen) => router.setParams({ groupId: chosen })}
       />
+      {insight.data && <OutdatedNotice />}
       <Loaded query={insight}>{(course) => <Insight course={course} scope={{ churchId, groupId }} />}</Loaded>
     </Screen>
   );

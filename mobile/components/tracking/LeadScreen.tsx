@@ -23,7 +23,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { FoldingPage } from '@/components/ui/FoldingPage';
 import { Hero } from '@/components/ui/Hero';
 import { Loaded } from '@/components/ui/Loaded';
-import { OfflineNotice } from '@/components/ui/Notice';
+import { OutdatedNotice } from '@/components/ui/OutdatedNotice';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -108,7 +108,7 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
 
   const sections = (data: Dashboard) => (
     <>
-      <OfflineNotice message={t('tracking.offline')} />
+      <OutdatedNotice offlineMessage={t('tracking.offline')} />
       <View className={wide ? 'flex-row gap-5' : 'gap-6'}>
         <View className={column}>
           {leads(role) && !filter.groupId && <FirstSteps churchId={churchId} dashboard={data} />}

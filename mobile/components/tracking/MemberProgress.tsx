@@ -1,7 +1,8 @@
-import type { MemberCourse } from '@pathlamp/domain/tracking';
+import type { MemberCourse, MemberDetail } from '@pathlamp/domain/tracking';
 import Award from 'lucide-react-native/icons/award';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { View } from 'react-native';
+import { CorrectCertificateButton } from '@/components/certificates/CorrectCertificate';
 import { RowGroup } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';
@@ -19,7 +20,13 @@ function placeIn({ status, lesson, lastActivityAt, completedAt, certificate }: M
   );
 }
 
-export function MemberProgress({ courses }: { courses: MemberCourse[] }) {
+export function MemberProgress({
+  churchId,
+  member: { courses, displayName },
+}: {
+  churchId: string;
+  member: MemberDetail;
+}) {
   const t = useT();
   const started = courses.filter(({ lastActivityAt }) => lastActivityAt);
   const waiting = courses.filter(({ lastActivityAt }) => !lastActivityAt);
@@ -42,6 +49,14 @@ export function MemberProgress({ courses }: { courses: MemberCourse[] }) {
                 tone="gold-ink"
                 text={t('tracking.member.certificate', course.certificate)}
               />
+            )}
+            {course.certificate?.correctedOn === null && course.certificate.holderName !== displayName && (
+              <>
+                <Text variant="meta">
+                  {t('tracking.member.madeOutTo', { name: course.certificate.holderName })}
+                </Text>
+                <CorrectCertificateButton churchId={churchId} serial={course.certificate.serial} />
+              </>
             )}
           </View>
         ))}

@@ -7,7 +7,7 @@ import { FollowUpButton } from '@/components/followUps/FollowUpButton';
 import { FollowUpHistory } from '@/components/followUps/FollowUpHistory';
 import { MemberReportButton } from '@/components/reports/MemberReportButton';
 import { Loaded } from '@/components/ui/Loaded';
-import { OfflineNotice } from '@/components/ui/Notice';
+import { OutdatedNotice } from '@/components/ui/OutdatedNotice';
 import { Screen } from '@/components/ui/Screen';
 import { useMember } from '@/hooks/tracking/useTracking';
 import { useT } from '@/lib/i18n';
@@ -30,7 +30,7 @@ function Sections({
         <MemberCard member={member} />
         {action}
       </View>
-      <MemberProgress courses={member.courses} />
+      <MemberProgress churchId={churchId} member={member} />
       <FollowUpHistory member={member} />
       <MemberReportButton churchId={churchId} userId={member.userId} />
     </>
@@ -62,7 +62,7 @@ function Member({ church: { churchId } }: { church: Membership }) {
       parent="/lead"
       footer={query.data && <FollowUpButton key={userId} churchId={churchId} members={[query.data]} />}
     >
-      {query.data && <OfflineNotice message={t('tracking.offline')} />}
+      {query.data && <OutdatedNotice offlineMessage={t('tracking.offline')} />}
       <Loaded query={query}>{(member) => <Sections churchId={churchId} member={member} />}</Loaded>
     </Screen>
   );

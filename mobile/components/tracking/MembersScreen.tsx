@@ -8,9 +8,10 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { FollowUpButton } from '@/components/followUps/FollowUpButton';
+import { ListExport } from '@/components/reports/ListExport';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { OfflineNotice } from '@/components/ui/Notice';
+import { OutdatedNotice } from '@/components/ui/OutdatedNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
@@ -62,7 +63,7 @@ function Members({ church: { churchId } }: { church: Membership }) {
 
   const header = (
     <View className="gap-3 pb-3">
-      {members.data && <OfflineNotice message={t('tracking.offline')} />}
+      {members.data && <OutdatedNotice offlineMessage={t('tracking.offline')} />}
       <SearchField label={t('tracking.filters.search')} value={typed} onChange={setTyped} />
       <MemberFilters churchId={churchId} filter={filter} onChange={(change) => router.setParams(change)} />
       <View className="mt-2">
@@ -97,6 +98,7 @@ function Members({ church: { churchId } }: { church: Membership }) {
       title={t('tracking.lists.all')}
       parent="/lead"
       scrolls={false}
+      action={<ListExport churchId={churchId} filter={filter} />}
       footer={
         selection.members && (
           <FollowUpButton churchId={churchId} members={selection.members} onSaved={selection.stop} />

@@ -8,6 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/lib/format';
 import { useT } from '@/lib/i18n';
+import { toldApart } from '@/lib/names';
 import { MemberRow } from './MemberRow';
 import { type Listing, openMembers } from './navigation';
 import { counted } from './wording';
@@ -44,14 +45,16 @@ export function NeediestMembers({ dashboard, listing, members, openId, onOpen }:
       <Loaded query={members} skeletonCards={2}>
         {(items) => (
           <RowGroup>
-            {items.slice(0, SHOWN).map((member) => (
-              <MemberRow
-                key={member.userId}
-                member={member}
-                highlighted={member.userId === openId}
-                onPress={() => onOpen(member.userId)}
-              />
-            ))}
+            {toldApart(items)
+              .slice(0, SHOWN)
+              .map((member) => (
+                <MemberRow
+                  key={member.userId}
+                  member={member}
+                  highlighted={member.userId === openId}
+                  onPress={() => onOpen(member.userId)}
+                />
+              ))}
             {items.length === 0 && (
               <Text tone="soft" className="p-6 text-center">
                 {t(`tracking.nobody.${status ?? 'all'}`)}

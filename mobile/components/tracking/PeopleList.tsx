@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RowSlice } from '@/components/ui/Card';
 import { ErrorState, type Loadable, Loaded } from '@/components/ui/Loaded';
 import { Spinner } from '@/components/ui/Spinner';
+import { toldApart } from '@/lib/names';
 
 interface PeopleListProps<Person> {
   query: Loadable<Person[]> & {
@@ -18,7 +19,7 @@ interface PeopleListProps<Person> {
 }
 
 /** A card of people that pages as it scrolls, and mounts only the rows near the screen. */
-export function PeopleList<Person extends { userId: string }>({
+export function PeopleList<Person extends { userId: string; displayName: string }>({
   query,
   header,
   empty,
@@ -27,7 +28,7 @@ export function PeopleList<Person extends { userId: string }>({
   const { bottom } = useSafeAreaInsets();
   // Someone whose standing changes between two pages can be in both.
   const people = useMemo(
-    () => [...new Map(query.data?.map((person) => [person.userId, person])).values()],
+    () => toldApart([...new Map(query.data?.map((person) => [person.userId, person])).values()]),
     [query.data],
   );
   return (

@@ -1,6 +1,6 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useMembers } from '@/hooks/tracking/useTracking';
+import { useIsGone, useMembers } from '@/hooks/tracking/useTracking';
 import { useIsWide } from '@/hooks/ui/useTheme';
 import { type Listing, openMember } from './navigation';
 
@@ -24,6 +24,14 @@ export function useMemberList(listing: Listing) {
   });
   const openId = wide && chosen.key === key ? chosen.userId : undefined;
   const open = (userId: string) => (wide ? setChosen({ key, userId }) : openMember(churchId, userId));
+
+  // Whoever is removed while they are open gives way to the one who has moved up into their row.
+  const gone = useIsGone(churchId, openId);
+  const row = members.data?.findIndex(({ userId }) => userId === openId) ?? -1;
+  const [lastRow, setLastRow] = useState(0);
+  if (row >= 0 && row !== lastRow) setLastRow(row);
+  if (gone && row < 0 && members.data)
+    setChosen({ key, userId: (members.data[lastRow] ?? members.data.at(-1))?.userId });
 
   const first = members.isPlaceholderData ? undefined : members.data?.[0];
   if (wide && !openId && first) open(first.userId);

@@ -20,7 +20,15 @@ interface NameFormProps extends Pick<TextInputProps, 'placeholder' | 'autoComple
   error?: unknown;
 }
 
-function NameForm({ rule, initial = '', submitLabel, onSubmit, busy, error, ...field }: NameFormProps) {
+export function NameForm({
+  rule,
+  initial = '',
+  submitLabel,
+  onSubmit,
+  busy,
+  error,
+  ...field
+}: NameFormProps) {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ name: rule })),
     defaultValues: { name: initial },

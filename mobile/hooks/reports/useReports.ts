@@ -10,6 +10,7 @@ import { useClient } from '@/hooks/client/useServices';
 import type { DescribeFile } from '@/hooks/exports/useExport';
 import { isoDay } from '@/lib/format';
 import { t } from '@/lib/i18n';
+import { useRead } from '../client/useRequests';
 
 export function isFiltering(filter: MemberFilter) {
   return Object.values(filter).some(Boolean);
@@ -54,5 +55,12 @@ export function useReports(churchId: string) {
     };
   }
 
-  return { membersCsv, churchReport, memberReport };
+  async function leavesAnyoneOut(filter: MemberFilter) {
+    return (await call(reportsApi.withoutRows, { ...filter, churchId })).items.length > 0;
+  }
+
+  return { membersCsv, leavesAnyoneOut, churchReport, memberReport };
 }
+
+export const useWithoutRows = (churchId: string, filter: MemberFilter) =>
+  useRead(reportsApi.withoutRows, { ...filter, churchId }, { staleTime: 0 });

@@ -1,6 +1,10 @@
 import type { InputOf } from '@pathlamp/domain/endpoint';
 import { trackingApi } from '@pathlamp/domain/tracking';
+import { useEffect } from 'react';
 import { usePages, useRead } from '@/hooks/client/useRequests';
+import { isRefusal } from '@/services/api/errors';
+import { refresh } from '@/services/client/queries';
+import { useClient } from '../client/useServices';
 
 export type Scope = InputOf<typeof trackingApi.dashboard>;
 
@@ -27,4 +31,20 @@ export function useMember(churchId: string, userId: string) {
 export function useCourseInsight(scope: Scope, courseId: string | undefined) {
   const input = { ...scope, courseId: courseId ?? '' };
   return useRead(trackingApi.courseInsight, input, { enabled: Boolean(courseId) });
+}
+
+/** Whether someone turns out to be a member no longer. The lists that may still hold them are then read again. */
+export function useIsGone(churchId: string, userId: string | undefined) {
+  const { queryClient } = useClient();
+  const { error } = useRead(
+    trackingApi.member,
+    { churchId, userId: userId ?? '' },
+    { enabled: Boolean(userId) },
+  );
+  const gone = isRefusal(error, 404);
+  useEffect(() => {
+    if (gone)
+      void refresh(queryClient, [trackingApi.members, trackingApi.memberCounts, trackingApi.dashboard]);
+  }, [gone, queryClient]);
+  return gone;
 }

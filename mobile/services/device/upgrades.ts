@@ -1,6 +1,8 @@
 import { accountApi } from '@pathlamp/domain/accounts';
 import { type User, usersApi } from '@pathlamp/domain/accounts/user';
+import { certificatesApi } from '@pathlamp/domain/certificates';
 import { coursesApi } from '@pathlamp/domain/courses';
+import type { Page } from '@pathlamp/domain/endpoint';
 import { homeApi } from '@pathlamp/domain/home';
 import type { Lesson } from '@pathlamp/domain/lessons';
 import type { CachedRead } from '../client/readCache';
@@ -68,6 +70,10 @@ const READS: Record<string, (cached: never) => unknown> = {
     ...home,
     continueLearning: withDefaults({ plan: null }, home.continueLearning),
     assigned: withDefaults(UNPACED, home.assigned),
+  }),
+  [certificatesApi.list.path]: (page: Page<object>) => ({
+    ...page,
+    items: page.items.map((certificate) => ({ correctedOn: null, courseClosed: false, ...certificate })),
   }),
   [accountApi.details.path]: (details: object) => ({ codeSentTo: null, ...details }),
 };

@@ -1,4 +1,5 @@
-import { EVERYONE, OVERSEERS } from './stage';
+import { finish } from '../../support/groups';
+import { ADMINS, EVERYONE, OVERSEERS } from './stage';
 
 /** Earned apart from the stage's church, which other rows read. */
 async function earnCertificate(world) {
@@ -9,7 +10,25 @@ async function earnCertificate(world) {
   return (await holder.get('/certificates')).items[0];
 }
 
+/** A certificate of the stage's church whose holder has been renamed since. */
+async function misnamed(stage) {
+  const { church, course, member } = stage;
+  stage.renamed ??= await finish(member, course).then(() =>
+    member.patch('/me', { displayName: 'Dan Okoro' }),
+  );
+  return `/churches/${church.id}/certificates/${(await member.get('/certificates')).items[0].serial}/name`;
+}
+
 export default {
+  'GET /churches/:churchId/certificates/:serial/name': [ADMINS, async (stage) => [await misnamed(stage)]],
+  'PUT /churches/:churchId/certificates/:serial/name': [
+    ADMINS,
+    async (stage) => [await misnamed(stage), { holderName: 'Dan Okoro' }],
+  ],
+  'GET /reports/members-without-rows': [
+    OVERSEERS,
+    ({ church }) => [`/reports/members-without-rows?churchId=${church.id}`],
+  ],
   'GET /reports/members.csv': [OVERSEERS, ({ church }) => [`/reports/members.csv?churchId=${church.id}`]],
   'GET /reports/church': [
     OVERSEERS,
