@@ -10,6 +10,7 @@ import {
   lockMembers,
   selectFollowUps,
 } from '../../queries/followUps/followUps';
+import { followMerges } from '../../queries/people/people';
 import { selectChurchZone } from '../../queries/timeZones/timeZones';
 import { forbidden, found, invalid } from '../../refusal';
 import { assertMembers } from '../churches/people';
@@ -41,15 +42,15 @@ async function record(call: UserCall, input: FollowUpInput, memberIds: string[],
   const followUps = {
     churchId: oversight.churchId,
     leaderId: call.userId,
-    memberIds,
     note: input.note ?? '',
     keepsDay: !input.checkAgainOn && !input.cancelCheckAgain,
     checkAgainOn: input.checkAgainOn ?? null,
     checkAgainAt: await startOfCheckDay(call, input),
   };
   return call.db.transaction(async (db) => {
-    await lockOverseen(db, oversight, memberIds);
-    return insertFollowUps(db, followUps, call.now);
+    const currentIds = await followMerges(db, oversight.churchId, memberIds);
+    await lockOverseen(db, oversight, currentIds);
+    return insertFollowUps(db, { ...followUps, memberIds: currentIds }, call.now);
   });
 }
 

@@ -8,6 +8,7 @@ import {
   selectPeopleOnPathway,
   selectStandingCounts,
 } from '../../queries/pathways/pathwayPeople';
+import { followMerges } from '../../queries/people/people';
 import { found, invalid } from '../../refusal';
 import { assertMembers, pageOfPeople } from '../churches/people';
 import type { Oversight } from '../permissions/permissions';
@@ -51,8 +52,12 @@ export async function tickStep(
 ) {
   const step = stepOf(await getPathway(call, input.pathwayId), input.stepId);
   if (step.courseId) throw invalid(message('pathways.errors.courseStep'));
-  await assertMembers(call.db, oversight, [input.userId]);
-  await (input.done
-    ? insertMilestoneReached(call.db, input, call.userId, call.now)
-    : deleteMilestoneReached(call.db, input));
+  await call.db.transaction(async (db) => {
+    const [userId = input.userId] = await followMerges(db, oversight.churchId, [input.userId]);
+    await assertMembers(db, oversight, [userId]);
+    const tick = { stepId: input.stepId, userId };
+    await (input.done
+      ? insertMilestoneReached(db, tick, call.userId, call.now)
+      : deleteMilestoneReached(db, tick));
+  });
 }
