@@ -1,9 +1,11 @@
 import { Refusal } from './refusal';
+import { previewDocument, splitDocument } from './services/imports/outline';
 import { cleanLessonHtml } from './services/lessons/lessonHtml';
+import { identifyMedia } from './services/media/identifyMedia';
 import { planRoster } from './services/roster/plan';
 
 /** Work that would hold up other requests if it ran on the server's own thread. */
-const TASKS = { cleanLessonHtml, planRoster };
+const TASKS = { identifyMedia, previewDocument, splitDocument, cleanLessonHtml, planRoster };
 
 export type Tasks = typeof TASKS;
 

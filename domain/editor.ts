@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { Course } from './courses';
 import { endpoint, type Page, replies } from './endpoint';
 import { cursor, id, line } from './fields';
+import type { Lesson } from './lessons';
 
 /** What deleting a lesson would do to its course's learners. */
 export interface LessonImpact {
@@ -33,5 +34,29 @@ export const editorApi = {
     access: 'lessonEditor',
     input: z.object({ lessonId: id }),
     reply: replies<LessonImpact>(),
+  }),
+  duplicateLesson: endpoint({
+    method: 'POST',
+    path: '/lessons/:lessonId/duplicate',
+    access: 'lessonEditor',
+    input: z.object({ lessonId: id }),
+    reply: replies<Lesson>(),
+    status: 201,
+  }),
+  duplicateCourse: endpoint({
+    method: 'POST',
+    path: '/courses/:courseId/duplicate',
+    access: 'courseEditor',
+    input: z.object({ courseId: id }),
+    reply: replies<Course>(),
+    status: 201,
+  }),
+  /** Gives a course of one's own to a church that one leads. */
+  moveCourse: endpoint({
+    method: 'POST',
+    path: '/courses/:courseId/move',
+    access: 'courseEditor',
+    input: z.object({ courseId: id, churchId: id }),
+    reply: replies<Course>(),
   }),
 };

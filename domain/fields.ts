@@ -6,6 +6,16 @@ export function characterCount(text: string) {
   return Array.from(text).length;
 }
 
+export function shortened(text: string, max: number) {
+  const characters = Array.from(text);
+  return characters.length > max
+    ? `${characters
+        .slice(0, max - 1)
+        .join('')
+        .trimEnd()}…`
+    : text;
+}
+
 // Joiners (U+200C, U+200D) are kept: Persian, Indic scripts and emoji need them.
 const INVISIBLE = /(?!\s)\p{Cc}|\p{Cs}|[\u00AD\u200B\u2060\uFEFF\u202A-\u202E\u2066-\u2069]/gu;
 

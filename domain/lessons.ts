@@ -9,6 +9,9 @@ export const MAX_BODY_BYTES = 50 * 1024;
 export const MAX_LESSONS = 1000;
 export const MAX_DURATION_SEC = 24 * 60 * 60;
 
+export const MAX_TITLE_LENGTH = 100;
+/** Leaves room in a title for an ending such as “(part 2)”. */
+export const TITLE_STEM_LENGTH = 80;
 export const MAX_HANDOUTS = 5;
 /** What an editor sends to say that it keeps tables and pictures. */
 export const BODY_FORMAT = 2;
@@ -59,13 +62,17 @@ export function filesOf({ mediaKey, mediaBytes, extraFiles }: LessonOutline) {
 }
 
 export const lessonFields = z.object({
-  title: line('title', { min: 1, max: 100 }),
+  title: line('title', { min: 1, max: MAX_TITLE_LENGTH }),
   bodyHtml: z.string(message('lessons.errors.bodyNotText')),
   bodyFormat: z.int().min(1).optional(),
   mediaKey: mediaKey.nullable(),
-  handouts: listOf(z.object({ key: mediaKey, name: line('title', { min: 1, max: 100 }) }), MAX_HANDOUTS, {
-    tooMany: message('lessons.errors.tooManyHandouts', { max: MAX_HANDOUTS }),
-  }).optional(),
+  handouts: listOf(
+    z.object({ key: mediaKey, name: line('title', { min: 1, max: MAX_TITLE_LENGTH }) }),
+    MAX_HANDOUTS,
+    {
+      tooMany: message('lessons.errors.tooManyHandouts', { max: MAX_HANDOUTS }),
+    },
+  ).optional(),
   durationSec: z
     .number()
     .min(0)

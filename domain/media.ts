@@ -57,6 +57,9 @@ export interface UploadedMedia {
   durationSec: number | null;
   /** False for a recording, such as an HEVC video, that some devices can't decode. */
   playsEverywhere: boolean;
+  /** A picture's size in pixels. */
+  width?: number;
+  height?: number;
 }
 
 export interface StorageUse {

@@ -42,40 +42,6 @@ async function descend(file: FileHandle, from: Pick<Box, 'start' | 'end'> | unde
   return box;
 }
 
-async function nameAt(file: FileHandle, box: Box | undefined, offset: number) {
-  return box ? (await readAt(file, box.start + offset, 4)).toString('latin1') : '';
-}
-
-async function secondsIn(file: FileHandle, movieHeader: Box | undefined) {
-  if (!movieHeader) return undefined;
-  const header = await readAt(file, movieHeader.start, 32);
-  return header[0] === 1
-    ? Number(header.readBigUInt64BE(24)) / header.readUInt32BE(20)
-    : header.readUInt32BE(16) / header.readUInt32BE(12);
-}
-
-/** A recording's length and the codecs of its tracks, from a few small reads. */
-export function describeMp4(path: string) {
-  return withOpenFile(path, async (file, size) => {
-    const movie = await descend(file, { start: 0, end: size }, 'moov');
-    const video: string[] = [];
-    const audio: string[] = [];
-    for (const track of (await boxesIn(file, movie)).filter(({ type }) => type === 'trak')) {
-      const handler = await nameAt(file, await descend(file, track, 'mdia/hdlr'), 8);
-      const codec = await nameAt(file, await descend(file, track, 'mdia/minf/stbl/stsd'), 12);
-      if (handler === 'vide') video.push(codec);
-      if (handler === 'soun') audio.push(codec);
-    }
-    const hasLabel = (await descend(file, { start: 0, end: size }, 'ftyp')) !== undefined;
-    return {
-      isMovie: hasLabel || movie !== undefined,
-      video,
-      audio,
-      seconds: await secondsIn(file, await descend(file, movie, 'mvhd')),
-    };
-  });
-}
-
 /** Blanks the notes in which phones record where a video was filmed. Nothing else in the file moves. */
 export function eraseMp4Location(path: string) {
   return withOpenFile(path, async (file, size) => {

@@ -1,6 +1,7 @@
+import { readFile } from 'node:fs/promises';
 import { message } from '@pathlamp/locales/message';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { invalid, Refusal } from '../refusal';
 
 /** A progressive image can't be read line by line, and so must fit in memory whole. */
@@ -18,11 +19,62 @@ const LANES = { small: pLimit(1), large: pLimit(1) };
 
 const damaged = () => Promise.reject(invalid(message('media.errors.damagedImage')));
 
-/** Encodes a photo again: upright, no larger than a screen needs, and without its location. */
-export async function preparePhoto(file: string) {
+const SCREEN_GAMMA = 2.2;
+const BACKINGS = { light: '#FFFFFF', dark: '#1A1A2E' };
+const PALE_FROM = 0.85;
+
+/** A PNG may state how its tones are to be shown. Browsers follow that, and sharp would drop it. */
+function applyStatedGamma(photo: Sharp, png: Buffer) {
+  const head = png.subarray(0, png.indexOf('IDAT'));
+  const at = head.indexOf('gAMA');
+  if (at < 0 || head.includes('sRGB') || head.includes('iCCP')) return;
+  const brightening = (png.readUInt32BE(at + 4) / 100_000) * SCREEN_GAMMA;
+  const allowed = (gamma: number) => Math.min(3, Math.max(1, gamma));
+  if (brightening === 0 || Math.abs(brightening - 1) < 0.05) return;
+  photo.gamma(allowed(1 / brightening), allowed(brightening));
+}
+
+/** What is see-through gets a ground on which it can be read, whatever the colour of the page. */
+async function backingFor(photo: Sharp) {
+  const pixels = await photo.clone().resize(256, 256, SHRINK).toColourspace('srgb').raw().toBuffer();
+  let [ink, light, clear] = [0, 0, 0];
+  for (let at = 0; at < pixels.length; at += 4) {
+    const [red = 0, green = 0, blue = 0, alpha = 0] = pixels.subarray(at, at + 4);
+    ink += alpha;
+    clear += 255 - alpha;
+    light += (alpha * (0.3 * red + 0.59 * green + 0.11 * blue)) / 255;
+  }
+  // A white screenshot with round corners is pale too, but is mostly solid.
+  return light / ink > PALE_FROM && clear > ink ? BACKINGS.dark : BACKINGS.light;
+}
+
+/** The shares of a picture to cut off its left, top, right and bottom. */
+export type Crop = number[];
+
+function regionLeft(
+  [left = 0, top = 0, right = 0, bottom = 0]: Crop,
+  { width, height }: { width: number; height: number },
+) {
+  return {
+    left: Math.floor(width * left),
+    top: Math.floor(height * top),
+    width: Math.max(1, Math.floor(width * (1 - left - right))),
+    height: Math.max(1, Math.floor(height * (1 - top - bottom))),
+  };
+}
+
+/** Encodes a picture again: upright, solid, no larger than a screen needs, and without its location. */
+export async function preparePhoto(file: string | Uint8Array, format: 'jpeg' | 'png', crop?: Crop) {
   // Some phones write photos that draw a harmless warning.
   const photo = sharp(file, { failOn: 'error', limitInputPixels: false });
-  const { width, height, isProgressive } = await photo.metadata().catch(damaged);
+  const {
+    width,
+    height,
+    isProgressive,
+    hasAlpha,
+    format: sentAs,
+    autoOrient: upright,
+  } = await photo.metadata().catch(damaged);
   const kind = isProgressive ? 'progressive' : 'plain';
   const megapixels = MAX_MEGAPIXELS[kind];
   if (width * height > megapixels * 1_000_000) {
@@ -31,7 +83,14 @@ export async function preparePhoto(file: string) {
   if (width > MAX_WIDTH)
     throw new Refusal(413, 'too_large', message('media.errors.tooWide', { max: MAX_WIDTH }));
   return LANES[width * height > SMALL_MEGAPIXELS[kind] * 1_000_000 ? 'large' : 'small'](async () => {
-    const full = await photo.autoOrient().resize(2048, 4096, SHRINK).toBuffer().catch(damaged);
-    return { full, small: await sharp(full).resize(720, 1080, SHRINK).webp({ quality: 70 }).toBuffer() };
+    if (hasAlpha) photo.flatten({ background: await backingFor(photo).catch(damaged) });
+    if (sentAs === 'png')
+      applyStatedGamma(photo, typeof file === 'string' ? await readFile(file) : Buffer.from(file));
+    photo.autoOrient();
+    if (crop) photo.extract(regionLeft(crop, upright));
+    const fitted = photo.resize(2048, 4096, SHRINK).toFormat(format);
+    const { data: full, info } = await fitted.toBuffer({ resolveWithObject: true }).catch(damaged);
+    const small = await sharp(full).resize(720, 1080, SHRINK).webp({ quality: 70 }).toBuffer();
+    return { full, small, width: info.width, height: info.height };
   });
 }

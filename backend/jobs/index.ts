@@ -1,6 +1,7 @@
 import type { Services } from '../context';
 import { compactTallies, deleteExpiredRows, pruneKnownWords } from '../queries/jobs/cleanup';
 import { sendDueInvitations } from '../services/invitations/invitationMail';
+import { measureOldRecordings } from '../services/media/lengths';
 import { sweepMedia } from '../services/media/mediaStorage';
 import { mailAbuseReports } from '../services/moderation/abuseReports';
 import { sendDueMail } from '../services/reminders/sending';
@@ -17,6 +18,7 @@ export const JOBS: Job[] = [
   { name: 'compact tallies', everyMinutes: 1, run: ({ db }) => compactTallies(db) },
   { name: 'delete expired rows', everyMinutes: 60, run: ({ db, clock }) => deleteExpiredRows(db, clock()) },
   { name: 'sweep media', everyMinutes: 60, run: sweepMedia },
+  { name: 'measure old recordings', everyMinutes: 10, run: measureOldRecordings },
   { name: 'prune known words', everyMinutes: 24 * 60, run: ({ db }) => pruneKnownWords(db) },
   { name: 'mail abuse reports', everyMinutes: 5, run: mailAbuseReports },
   // Last, so that a large church's invitations get only what other mail leaves of the hour.

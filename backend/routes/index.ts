@@ -7,12 +7,14 @@ import { authRoutes } from './auth';
 import { certificateRoutes } from './certificates';
 import { churchRoutes } from './churches';
 import { courseRoutes } from './courses';
+import { coverRoutes } from './covers';
 import { editorRoutes } from './editor';
 import { enrollmentRoutes } from './enrollments';
 import { followUpRoutes } from './followUps';
 import { groupRoutes } from './groups';
 import { healthRoutes } from './health';
 import { homeRoutes } from './home';
+import { importRoutes } from './imports';
 import { invitationRoutes } from './invitations';
 import { leaderboardRoutes } from './leaderboard';
 import { lessonRoutes } from './lessons';
@@ -49,6 +51,8 @@ export const routes = [
   ...trackingRoutes,
   ...reportRoutes,
   ...editorRoutes,
+  ...importRoutes,
+  ...coverRoutes,
   ...leaderboardRoutes,
   ...moderationRoutes,
   ...followUpRoutes,

@@ -3,7 +3,7 @@ import type { Request, Response } from 'express';
 import { announcedFileBytes, receiveFile } from '../middleware/upload';
 import { notFound } from '../refusal';
 import { locateMedia, storeUpload } from '../services/media/media';
-import { identifyMedia } from '../services/media/mediaFormat';
+import { assertPlausible } from '../services/media/mediaFormat';
 import {
   discardUpload,
   getStorageUse,
@@ -32,7 +32,7 @@ function receiveUpload(upload: UploadCall, request: Request) {
       await reserveRoom(upload, announced, 0);
       await receiveFile(request, file, async (received) => {
         await reserveRoom(upload, announced, received);
-        if (received > maxBytes('pdf')) await identifyMedia(file);
+        if (received > maxBytes('pdf')) await assertPlausible(file);
       });
       return storeUpload(upload, file);
     })

@@ -68,6 +68,61 @@ export const editor = {
     confirm: 'Delete',
     done: 'Course deleted',
   },
+  duplicate: {
+    title: '{{title}} (copy)',
+    lesson: 'Duplicate lesson',
+    confirm: 'Duplicate',
+    reaches_one:
+      '1 learner gets the copy at once, as a new lesson. Their percent drops, and a certificate stays.',
+    reaches_other:
+      '{{count, number}} learners get the copy at once, as a new lesson. Their percent drops, and certificates stay.',
+    lessonDone: 'Lesson duplicated',
+    course: 'Duplicate course',
+    courseHelp: 'A new draft with the same lessons',
+    courseDone: 'Course duplicated. This is the copy.',
+  },
+  give: {
+    row: 'Move to {{churchName}}',
+    question: 'Move this course to {{churchName}}?',
+    help: '“{{title}}” will belong to the church for good, even if you leave. Its leaders can change it, and see how far its members have come.',
+    confirm: 'Move course',
+    done: 'Course moved to {{churchName}}',
+  },
+  shrink: {
+    title: 'This recording is {{size}}, and the limit is 25 MB',
+    offer: 'Pathlamp can shrink it for speech. Voices stay clear, and your own file isn’t changed.',
+    start: 'Shrink for speech',
+    working: 'Shrinking for speech · {{percent}}',
+    progress: 'Shrinking progress',
+    cancel: 'Cancel shrinking',
+    onPhone:
+      'Open Pathlamp in a browser on a computer and add it there, which offers to shrink it. Or save it again from your recording app as mono at 64 kbit/s, which fits 50 minutes.',
+    unable:
+      'This browser can’t shrink this recording. Try Chrome, or export it as a mono mp3 at 64 kbit/s, which fits 50 minutes.',
+    tooLong:
+      'This recording is too long to fit in 25 MB and stay clear. Split it into parts of under two hours.',
+  },
+  picture: {
+    add: 'Add a picture',
+    description: 'Describe the picture',
+    remove: 'Remove picture',
+    pasted: 'Pasted picture',
+  },
+  table: {
+    add: 'Add a table',
+    tools: 'Table',
+    addRowAfter: 'Add row',
+    addColumnAfter: 'Add column',
+    toggleHeaderRow: 'Heading row',
+    deleteRow: 'Delete row',
+    deleteColumn: 'Delete column',
+    deleteTable: 'Delete table',
+  },
+  errors: {
+    notPersonal: 'Only a course of your own can be moved. This one belongs to a church.',
+    foreignFile:
+      'This course uses a file that someone else uploaded. Replace that file, then move the course.',
+  },
   archive: {
     course: 'Archive course',
     question: 'Archive this course?',
@@ -79,6 +134,8 @@ export const editor = {
     edit: 'Edit lesson',
     add: 'Add lesson',
     saved: 'Lesson saved',
+    saveAndAdd: 'Save and add another',
+    outline: 'Lessons in this course',
     untitled: 'Untitled lesson',
     none: 'No lessons yet',
     noneHelp: 'Paste your notes, or add a video, a recording or a PDF. One lesson is enough to publish.',
@@ -127,7 +184,7 @@ export const editor = {
     tools: 'Formatting',
     undo: 'Undo',
     redo: 'Redo',
-    picturesLeftOut: 'Pictures can’t go inside the text. Attach one with “Add media”.',
+    picturesLeftOut: 'Some pictures didn’t come with the paste. Save them, then use “Add a picture”.',
     pasteTooLong: 'That is far more than the 50 KB of text a lesson holds. Paste one part at a time.',
   },
   formats: {
@@ -135,6 +192,8 @@ export const editor = {
     subheading: 'Subheading',
     bold: 'Bold',
     italic: 'Italic',
+    underline: 'Underline',
+    strike: 'Strike through',
     blockquote: 'Scripture quotation',
     bulletList: 'Bulleted list',
     orderedList: 'Numbered list',
@@ -155,7 +214,7 @@ export const editor = {
       image: 'jpg or png\nup to 25 MB',
       video: 'mp4 or mov\nup to 500 MB',
       audio: 'mp3 or m4a\nup to 25 MB',
-      pdf: 'a handout\nup to 25 MB',
+      pdf: 'a document\nup to 25 MB',
     },
     view: 'Preview',
     replace: 'Replace media',

@@ -2,6 +2,12 @@ export const media = {
   errors: {
     gone: 'That file is no longer on the server. Remove it or add it again.',
     damagedImage: 'That image is damaged and can’t be opened.',
+    damagedRecording:
+      'That recording is damaged or cut short, so it can’t be played to its end. Copy or export it again.',
+    damagedPdf:
+      'That PDF is damaged or cut short, so it can’t be read to its end. Save or download it again.',
+    lockedPdf: 'That PDF is locked with a password. Save a copy without one, and add that.',
+    tooIntricate: 'That file is too intricate to read. Try a smaller or simpler one.',
     tooManyPixels: 'That image is too large. Make it {{max}} megapixels or fewer.',
     tooWide: 'That image is too wide. Make it {{max}} pixels or fewer.',
     badRange: 'That part is outside the file.',

@@ -7,7 +7,7 @@ import { eraseMp4Location } from '../../backend/formats/mp4';
 import { Refusal } from '../../backend/refusal';
 import { routes } from '../../backend/routes';
 import { cleanLessonHtml } from '../../backend/services/lessons/lessonHtml';
-import { identifyMedia } from '../../backend/services/media/mediaFormat';
+import { identifyMedia } from '../../backend/services/media/identifyMedia';
 import { accentedPassword, nestedWordLists, repetitiveHtml, repetitiveText } from '../../bench/awkwardInputs';
 import { sampleFile } from '../support/world';
 

@@ -1,7 +1,8 @@
 import type { Course } from '@pathlamp/domain/courses';
+import type { LessonOutline } from '@pathlamp/domain/lessons';
 import type { Database } from '../../platform/database';
 import { courseColumns } from '../courses/courses';
-import { contentColumns } from './lessons';
+import { contentColumns, saveLessonOrder, selectLessonIds } from './lessons';
 
 /** What a copy takes over from its source, beside its lessons. */
 const copiedCourseColumns = 'description, topic, cover_key, pace, lesson_count, length_sec';
@@ -10,7 +11,7 @@ const copiedCourseColumns = 'description, topic, cover_key, pace, lesson_count, 
  * Every copy of a lesson is made here: all of a course's, or just one. They take the positions after `after`,
  * which must be free. A copy shares its source's files, which are kept for as long as any course uses them.
  */
-export async function copyLessons(
+function copyLessons(
   db: Database,
   from: { courseId: string; lessonId?: string },
   to: { courseId: string; after: number },
@@ -21,6 +22,22 @@ export async function copyLessons(
      FROM lessons WHERE course_id = $1 AND ($2::uuid IS NULL OR id = $2) RETURNING id`,
     [from.courseId, from.lessonId, to.courseId, to.after],
   );
+}
+
+/** Puts a copy right after its source, and gives its id. */
+export async function insertLessonCopy(
+  db: Database,
+  { id, courseId, position }: LessonOutline,
+  title: string,
+) {
+  const order = await selectLessonIds(db, courseId);
+  const [added] = await copyLessons(db, { courseId, lessonId: id }, { courseId, after: order.length });
+  const copy = await db.one<{ id: string }>('UPDATE lessons SET title = $2 WHERE id = $1 RETURNING id', [
+    added?.id,
+    title,
+  ]);
+  await saveLessonOrder(db, order.toSpliced(position, 0, copy.id));
+  return copy.id;
 }
 
 type CourseCopy = Pick<Course, 'churchId' | 'authorId' | 'title' | 'copiedFrom'>;

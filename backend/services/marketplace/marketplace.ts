@@ -11,7 +11,7 @@ import { forbidden, notFound } from '../../refusal';
 import { pageOf, readCursor } from '../shared/paging';
 
 const PAGE_SIZE = 24;
-const COPIES_PER_ACCOUNT = { name: 'course-copy', tries: 100, minutes: 60 };
+export const COPIES_PER_ACCOUNT = { name: 'course-copy', tries: 100, minutes: 60 };
 const position = z.tuple([z.int().min(1).max(4), z.int32(), id]);
 
 export async function searchMarketplace(

@@ -5,12 +5,12 @@ import { isMediaExtension, MEDIA_FORMATS, type mediaApi, type UploadedMedia } fr
 import { message } from '@pathlamp/locales/message';
 import type { UserCall } from '../../context';
 import { eraseMp4Location } from '../../formats/mp4';
-import { preparePhoto } from '../../formats/photo';
+import { type Crop, preparePhoto } from '../../formats/photo';
 import { smallCopyOf } from '../../platform/mediaStore';
 import { markAttached } from '../../queries/media/media';
-import { found, notFound, Refusal } from '../../refusal';
-import { assertMayAttach } from '../permissions/permissions';
-import { identifyMedia } from './mediaFormat';
+import { notFound, Refusal } from '../../refusal';
+import { mayAttach } from '../permissions/permissions';
+import { assertPlausible } from './mediaFormat';
 import { discardUpload, registerMedia, type UploadCall } from './mediaStorage';
 
 /** `files` maps each name in the store to the scratch file that takes it. */
@@ -25,18 +25,34 @@ async function keep(call: UploadCall, media: UploadedMedia, files: Record<string
   return media;
 }
 
-export async function storeUpload(call: UploadCall, file: string) {
-  const { extension, ...facts } = await identifyMedia(file);
-  const key = `${randomUUID()}.${extension}`;
-  if (facts.mediaType === 'video') await eraseMp4Location(file);
-  if (facts.mediaType !== 'image') return keep(call, { key, ...facts }, { [key]: file });
+/** Stores a picture in the format that its key names. */
+export async function storePicture(call: UploadCall, key: string, source: string | Uint8Array, crop?: Crop) {
+  const { mediaStore } = call;
+  const { full, small, ...size } = await preparePhoto(source, key.endsWith('.jpg') ? 'jpeg' : 'png', crop);
+  const media = {
+    key,
+    mediaType: 'image',
+    bytes: full.length,
+    durationSec: null,
+    playsEverywhere: true,
+    ...size,
+  } as const;
+  return mediaStore.withScratchFile((fullFile) =>
+    mediaStore.withScratchFile(async (smallFile) => {
+      await writeFile(fullFile, full);
+      await writeFile(smallFile, small);
+      return keep(call, media, { [key]: fullFile, [smallCopyOf(key)]: smallFile });
+    }),
+  );
+}
 
-  const { full, small } = await preparePhoto(file);
-  return call.mediaStore.withScratchFile(async (smallFile) => {
-    await writeFile(file, full);
-    await writeFile(smallFile, small);
-    return keep(call, { key, ...facts, bytes: full.length }, { [key]: file, [smallCopyOf(key)]: smallFile });
-  });
+export async function storeUpload(call: UploadCall, file: string) {
+  const label = await assertPlausible(file);
+  if (label === 'jpg' || label === 'png') return storePicture(call, `${randomUUID()}.${label}`, file);
+  const { extension, ...facts } = await call.workers.run('identifyMedia', file);
+  const key = `${randomUUID()}.${extension}`;
+  if (label !== 'pdf' && extension !== 'mp3') await eraseMp4Location(file);
+  return keep(call, { key, ...facts }, { [key]: file });
 }
 
 export function locateMedia(
@@ -58,11 +74,7 @@ export async function attachMedia(
   churchId: string | null,
   gone = message('media.errors.gone'),
 ) {
-  try {
-    await assertMayAttach(call, key, churchId);
-    return found(await markAttached(call.db, key), 'file');
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    throw new Refusal(404, 'file_not_found', gone);
-  }
+  const media = (await mayAttach(call, key, churchId)) && (await markAttached(call.db, key));
+  if (!media) throw new Refusal(404, 'file_not_found', gone);
+  return media;
 }

@@ -53,13 +53,16 @@ async function assertRoom(call: UploadCall, bytes: number) {
   return storage;
 }
 
+export async function assertDiskRoom({ mediaStore, log }: Services, bytes: number) {
+  if ((await mediaStore.freeBytes()) - bytes >= DISK_RESERVE_BYTES) return;
+  log.warn('An upload was refused, since the disk of MEDIA_DIR is nearly full');
+  throw diskFull();
+}
+
 /** Holds room for an upload for the next few minutes, if its account and the disk have it. */
 export async function reserveRoom(upload: UploadCall, announced: number, received: number) {
   const bytes = Math.max(announced, received);
-  if ((await upload.mediaStore.freeBytes()) - (bytes - received) < DISK_RESERVE_BYTES) {
-    upload.log.warn('An upload was refused, since the disk of MEDIA_DIR is nearly full');
-    throw diskFull();
-  }
+  await assertDiskRoom(upload, bytes - received);
   upload.reservationId = await upload.db.transaction(async (db) => {
     const now = upload.clock();
     await assertRoom({ ...upload, db, now }, bytes);
@@ -82,9 +85,13 @@ export function registerMedia(outer: UploadCall, media: UploadedMedia) {
   });
 }
 
+/** Removes an upload of the caller's unless a course has taken it, and says whether it did. */
+export async function discardUnsaved(call: UserCall, key: string) {
+  return (await removeMedia(call, (db) => deleteUnsavedUpload(db, call.userId, key))) > 0;
+}
+
 export async function discardUpload(call: UserCall, { key }: { key: string }) {
-  if ((await removeMedia(call, (db) => deleteUnsavedUpload(db, call.userId, key))) === 0)
-    throw notFound('file');
+  if (!(await discardUnsaved(call, key))) throw notFound('file');
 }
 
 export async function sweepMedia(services: Services) {

@@ -135,10 +135,10 @@ async function mediaViewer({ db, userId }: UserCall, { key }: { key: string }) {
  * An editor may attach their own uploads, and the files of the same church's courses or, outside a church, of their
  * own. A church's file in any other course would stay theirs after they had left.
  */
-export async function assertMayAttach({ db, userId }: UserCall, key: string, churchId: string | null) {
-  if (await ownsMedia(db, userId, key)) return;
+export async function mayAttach({ db, userId }: UserCall, key: string, churchId: string | null) {
+  if (await ownsMedia(db, userId, key)) return true;
   const uses = await selectMediaAccess(db, userId, key);
-  if (!uses.some((course) => course.churchId === churchId && mayEdit(course))) throw notFound('file');
+  return uses.some((course) => course.churchId === churchId && mayEdit(course));
 }
 
 const open = () => Promise.resolve();
