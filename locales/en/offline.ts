@@ -29,6 +29,9 @@ export const offline = {
   noDownloads: 'No downloads yet',
   noDownloadsHelp:
     'The text of your courses is always kept for you. To take recordings along too, open a course and tap Download.',
+  storageRefused: 'This browser won’t keep files, as in a private tab. You can still learn online.',
+  keepVideo: 'Keep this video offline',
+  videoKept: 'This video is kept on this device.',
   played: 'Media you have opened',
   playedHelp: '{{size}}, kept so that it opens offline',
 } as const;

@@ -7,6 +7,14 @@ import { create } from 'zustand';
 /** `online` means that our own server answers, which a Wi-Fi login page doesn't. */
 export const useConnection = create(() => ({ online: true, onMobileData: false }));
 
+/** Phones know whether they are on mobile data. Of browsers, only Chromium on Android and ChromeOS does. */
+export function knowsMobileData() {
+  return (
+    process.env.EXPO_OS !== 'web' ||
+    Boolean((navigator as { connection?: { type?: string } }).connection?.type)
+  );
+}
+
 export function watchConnection(origin: string) {
   // Configured before any listener, or netinfo would probe a Google host.
   NetInfo.configure({

@@ -16,7 +16,13 @@ const http = createHttpApi(world.origin);
 
 /** The app's real cache, queue and sync, against the real server, over a network that misbehaves on request. */
 async function createDevice(courseId, clockError) {
-  const stores = { reads: new Map(), queue: new Map(), writes: new Map(), downloads: new Map() };
+  const stores = {
+    reads: new Map(),
+    queue: new Map(),
+    writes: new Map(),
+    downloads: new Map(),
+    played: new Map(),
+  };
   const stragglers = [];
   const clock = () => new Date(world.clock.now().getTime() + clockError);
   const queryKey = keyOf(coursesApi.get, { courseId });

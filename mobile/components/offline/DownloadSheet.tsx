@@ -13,6 +13,7 @@ import { useDownloadStatus } from '@/hooks/offline/useDownloads';
 import { dotted, formatPercent, formatSize } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import type { Download } from '@/services/offline/downloads';
+import { knowsMobileData } from '@/stores/connection';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 
 export function WifiOnlySwitch() {
@@ -57,9 +58,12 @@ export function DownloadSheet({
   onClose: () => void;
 }) {
   const t = useT();
-  const { downloads } = useClient().library;
+  const { downloads, files } = useClient().library;
   const { stage, totalBytes, failure } = useDownloadStatus(download);
-  const start = useMutation({ mutationFn: () => downloads.want(download) });
+  const start = useMutation({
+    mutationFn: () => downloads.want(download),
+    onMutate: () => void files.askToLast(),
+  });
   const remove = useMutation({ mutationFn: () => downloads.remove(download), onMutate: onClose });
   return (
     <Sheet
@@ -69,7 +73,7 @@ export function DownloadSheet({
     >
       <Text tone="soft">{t('offline.downloadHelp', { size: formatSize(totalBytes) })}</Text>
       {stage !== 'absent' && <DownloadProgress download={download} />}
-      {stage !== 'whole' && (
+      {stage !== 'whole' && knowsMobileData() && (
         <View className="rounded-card border border-line">
           <WifiOnlySwitch />
         </View>

@@ -15,6 +15,7 @@ import { useDownloads } from '@/hooks/offline/useDownloads';
 import { formatSize } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import type { Download } from '@/services/offline/downloads';
+import { knowsMobileData } from '@/stores/connection';
 import { DownloadProgress, DownloadSheet, WifiOnlySwitch } from './DownloadSheet';
 
 function DownloadRow({ download }: { download: Download }) {
@@ -40,7 +41,7 @@ export function DownloadsScreen() {
   return (
     <Screen title={t('offline.downloads')} parent="/profile">
       <RowGroup>
-        <WifiOnlySwitch />
+        {knowsMobileData() && <WifiOnlySwitch />}
         {playedBytes > 0 && (
           <Row
             icon={CirclePlay}

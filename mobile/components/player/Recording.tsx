@@ -4,6 +4,7 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Cover } from '@/components/courses/Cover';
+import { KeepVideoOffer } from '@/components/offline/KeepVideoOffer';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -39,7 +40,7 @@ function Player({
 }: RecordingProps & { copy?: string | null; retried: boolean; onRetry: () => void }) {
   const t = useT();
   const online = useConnection((connection) => connection.online);
-  const [useCaching] = useState(playerCaches({ isAudio, afresh: retried && online }));
+  const [useCaching] = useState(playerCaches(file, { isAudio, afresh: retried && online }));
   const remote = useMediaSource(file.name);
   // Fixed for the player's life: any change would build a new one.
   const [source] = useState({
@@ -49,7 +50,7 @@ function Player({
   const playback = usePlayback(source, tracker, { inBackground: isAudio });
   const view = useRef<VideoView>(null);
   const [fullScreen, setFullScreen] = useState(false);
-  useKeepPlayed(file, tracker, playback.started && !useCaching);
+  const offersToKeep = useKeepPlayed(file, tracker, playback.started && !useCaching && !copy);
 
   return (
     <>
@@ -96,6 +97,7 @@ function Player({
           )}
         </View>
       )}
+      {offersToKeep && !playback.failed && <KeepVideoOffer file={file} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { loadPdfPage } from '@/components/player/loadPdfPage';
 import { useMeQuery } from '@/hooks/accounts/useMe';
 import { useOpenClient } from '@/hooks/client/useOpenClient';
 import { useOfflineCopies } from '@/hooks/offline/useOfflineCopies';
+import { useCopyPlayedVideos } from '@/hooks/offline/usePlayedMedia';
 import { useIsOnTab } from '@/hooks/ui/useIsOnTab';
 import { useSystemBackToHome } from '@/hooks/ui/useSystemBack';
 import { launchPath } from '@/lib/navigation';
@@ -29,6 +30,7 @@ function useKeepLink(detour: boolean) {
 }
 
 function OfflineCopies() {
+  useCopyPlayedVideos();
   useOfflineCopies(loadPdfPage);
   return null;
 }

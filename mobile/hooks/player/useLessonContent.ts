@@ -27,13 +27,13 @@ export function useHeldFile({ name }: StoredFile) {
   });
 }
 
-/** Brings a file onto the device if need be, and gives its address there. */
+/** Fetches a file if need be, keeps it if it can, and gives its address on the device. */
 export function useKeptFile(file: StoredFile) {
-  const { media, files } = useClient().library;
+  const { media } = useClient().library;
   const [arrived, setArrived] = useState(0);
   const query = useQuery({
     queryKey: ['kept-file', file.name],
-    queryFn: () => media.keep(file, { onProgress: setArrived }).then(() => files.addressOf(file.name)),
+    queryFn: () => media.open(file, { onProgress: setArrived }),
     ...FOR_THE_VISIT,
   });
   return { ...query, percent: (arrived / file.bytes) * 100 };

@@ -38,7 +38,7 @@ export async function openUserClient({
 }: ClientParts) {
   const caller = createCaller(api, session);
   const queryClient = createQueryClient();
-  const library = await openLibrary(caller, media, files, storage('downloads'));
+  const library = await openLibrary(caller, media, files, storage('downloads'), storage('played'));
   const cache = await openReadCache(queryClient, upgrading(storage<CachedRead>('reads'), upgradeCachedRead));
   const stopWatching = watchClosedCourses(queryClient, library.forgetCourse);
 

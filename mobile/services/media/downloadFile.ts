@@ -5,18 +5,17 @@ import type { MediaSource } from './media';
 import { type TransferOptions, withStallTimeout } from './transfer';
 
 /** The native download tells why it failed only in its message. */
-function explain({ message }: Error) {
+export function explainFailure({ message }: Error) {
   if (/ENOSPC|no space|enough space/i.test(message)) return new DiskFull();
-  const status = /has status:? (\d{3})/.exec(message)?.[1];
+  const status = /(?:has status:?|HTTP) (\d{3})/.exec(message)?.[1];
   return status
     ? new Refused(Number(status), 'download_refused', t('common.downloadRefused'))
     : new Unreachable();
 }
 
-const PARTIAL = '.part';
-export const isPartial = ({ name }: File) => name.endsWith(PARTIAL);
+export const PARTIAL = '.part';
 
-/** Streams a file to a phone's disk. It takes the target's name only once it is whole and passes `isRight`. */
+/** Streams a reply to a phone's disk. It takes the target's name only once it is whole and passes `isRight`. */
 export async function downloadFile(
   { uri, headers }: MediaSource,
   target: File,
@@ -30,7 +29,7 @@ export async function downloadFile(
         signal,
         idempotent: true,
         onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
-      }).catch((error: Error) => Promise.reject(explain(error))),
+      }).catch((error: Error) => Promise.reject(explainFailure(error))),
     );
     // The reply's headers are out of reach, so only its content can show that a Wi-Fi login page answered.
     if (!isRight(partial())) throw new Unreachable();

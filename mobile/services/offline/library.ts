@@ -1,11 +1,12 @@
 import { lessonsApi } from '@pathlamp/domain/lessons';
 import type { Caller } from '@/services/client/caller';
-import type { DeviceFiles } from '@/services/device/deviceFiles';
+import type { DeviceFiles, StoredFile } from '@/services/device/deviceFiles';
 import type { KeyValueStore } from '@/services/device/keyValueStore';
 import type { Media } from '@/services/media/media';
 import { type Download, openDownloads, pinnedBy } from './downloads';
 import { createLessonTexts, isLessonText } from './lessonTexts';
 import { createMediaFiles } from './mediaFiles';
+import { openPlayedVideos } from './playedVideos';
 
 /** What an account has on this device for learning offline: lesson texts, media and downloaded courses. */
 export async function openLibrary(
@@ -13,6 +14,7 @@ export async function openLibrary(
   server: Media,
   files: DeviceFiles,
   storage: KeyValueStore<Download>,
+  playedStorage: KeyValueStore<StoredFile>,
 ) {
   // A browser that blocks storage can still learn online.
   const stored = await files.list().catch(() => []);
@@ -32,15 +34,17 @@ export async function openLibrary(
   const media = createMediaFiles({
     files,
     stored: stored.filter((file) => !isLessonText(file)),
-    download: (file, options) =>
-      unlessCleared(withToken((token) => files.download(file, server.source(file.name, token), options))),
+    fetchFile: (way, file, options) =>
+      unlessCleared(withToken((token) => files[way](file, server.source(file.name, token), options))),
     pinned: (): Set<string> => pinnedBy(downloads.state.getState().wanted),
   });
   const downloads = await openDownloads(storage, texts, media);
+  const playedVideos = await openPlayedVideos(playedStorage, media);
 
   async function clear() {
     cleared = true;
     downloads.allow(false);
+    await playedVideos.clear();
     await storage.remove(downloads.state.getState().wanted.map(({ id }) => id));
     await files.clear();
   }
@@ -51,5 +55,5 @@ export async function openLibrary(
     await media.remove(await texts.removeCourse(courseId));
   }
 
-  return { files, texts, media, downloads, forgetCourse, clear };
+  return { files, texts, media, downloads, playedVideos, forgetCourse, clear };
 }

@@ -1,8 +1,8 @@
 import { MEGABYTE } from '@pathlamp/domain/media';
 import { createStore } from 'zustand/vanilla';
-import { DiskFull } from '@/services/api/errors';
-import type { DeviceFiles, StoredFile } from '@/services/device/deviceFiles';
-import type { TransferOptions } from '@/services/media/transfer';
+import { DiskFull, Refused, Unreachable } from '@/services/api/errors';
+import type { DeviceFiles, DownloadOptions, StoredFile } from '@/services/device/deviceFiles';
+import { Cancelled, type TransferOptions } from '@/services/media/transfer';
 
 /** Always left free, so that media can never crowd out progress. */
 const RESERVE_BYTES = 50 * MEGABYTE;
@@ -12,13 +12,13 @@ const PLAYED_BUDGET_BYTES = 600 * MEGABYTE;
 interface MediaParts {
   files: DeviceFiles;
   stored: StoredFile[];
-  download: (file: StoredFile, options: TransferOptions) => Promise<void>;
+  fetchFile: (way: 'download' | 'borrow', file: StoredFile, options: DownloadOptions) => Promise<void>;
   /** The files of downloaded courses, which stay until the learner removes them. */
   pinned: () => Set<string>;
 }
 
 /** Whole media files on the device, named by their keys. */
-export function createMediaFiles({ files, stored, download, pinned }: MediaParts) {
+export function createMediaFiles({ files, stored, fetchFile, pinned }: MediaParts) {
   const state = createStore(() => ({ held: new Map(stored.map(({ name, bytes }) => [name, bytes])) }));
   const arriving = new Map<string, Promise<void>>();
 
@@ -38,16 +38,16 @@ export function createMediaFiles({ files, stored, download, pinned }: MediaParts
     return remove(newestFirst.filter(([, bytes]) => (total += bytes) > allowedBytes).map(([name]) => name));
   }
 
-  async function bring(file: StoredFile, options: TransferOptions) {
-    const fits = async () => (await files.freeBytes()) >= file.bytes + RESERVE_BYTES;
+  async function bring(file: StoredFile, options: DownloadOptions) {
+    const fits = async () => (await files.roomFor(file.name)) >= file.bytes + RESERVE_BYTES;
     if (!(await fits())) await trimPlayed(0);
     if (!(await fits())) throw new DiskFull();
-    await download(file, options);
+    await fetchFile('download', file, options);
     state.setState(({ held }) => ({ held: new Map(held).set(file.name, file.bytes) }));
     await trimPlayed(PLAYED_BUDGET_BYTES);
   }
 
-  async function keep(file: StoredFile, options: TransferOptions = {}) {
+  async function keep(file: StoredFile, options: DownloadOptions = {}) {
     // Another's attempt may be cancelled, in which case this one takes over.
     while (arriving.has(file.name)) await arriving.get(file.name)?.catch(() => undefined);
     if (has(file.name)) return;
@@ -56,7 +56,19 @@ export function createMediaFiles({ files, stored, download, pinned }: MediaParts
     await arrival;
   }
 
-  return { state, has, keep, remove, trimPlayed };
+  /** Makes a file readable, and gives its address. It is kept if it can be, and shown even if it can't. */
+  async function open(file: StoredFile, options: TransferOptions = {}) {
+    try {
+      await keep(file, { ...options, awaited: true });
+      return await files.addressOf(file.name);
+    } catch (error) {
+      if ([Unreachable, Refused, Cancelled].some((kind) => error instanceof kind)) throw error;
+      await fetchFile('borrow', file, options);
+      return files.addressOf(file.name);
+    }
+  }
+
+  return { state, has, keep, open, remove, trimPlayed };
 }
 
 export type MediaFiles = ReturnType<typeof createMediaFiles>;

@@ -1,3 +1,7 @@
+import { downloadTaskOn } from './downloadTask';
+
+const writtenAt = new WeakMap();
+
 const ROOTS = ['file:///cache', 'file:///document'];
 
 /** A phone's disk in memory. A test sets `capacity`, and `serve(url, options)` to give a download's bytes. */
@@ -6,9 +10,11 @@ export const disk = {
   folders: new Set(ROOTS),
   capacity: 0,
   serve: undefined,
+  line: {},
   free: () => [...disk.files.values()].reduce((left, bytes) => left - bytes.length, disk.capacity),
   reset() {
     disk.files.clear();
+    disk.line = {};
     disk.folders = new Set(ROOTS);
     disk.capacity = 2 ** 33;
     disk.serve = () => Promise.reject(new Error('Unable to resolve host'));
@@ -50,7 +56,7 @@ export class File {
     return disk.files.get(this.uri)?.length ?? 0;
   }
   get lastModified() {
-    return [...disk.files.keys()].indexOf(this.uri);
+    return writtenAt.get(disk.files.get(this.uri)) ?? 0;
   }
 
   create({ overwrite = false, intermediates = false } = {}) {
@@ -63,6 +69,7 @@ export class File {
     insist(disk.folders.has(parentOf(this.uri)), 'open failed: ENOENT (No such file or directory)');
     insist(bytes.length - this.size <= disk.free(), 'write failed: ENOSPC (No space left on device)');
     disk.files.set(this.uri, bytes);
+    writtenAt.set(bytes, Date.now());
   }
   bytesSync() {
     insist(this.exists, 'open failed: ENOENT (No such file or directory)');
@@ -139,5 +146,7 @@ export const Paths = {
     return disk.free();
   },
 };
+
+export const DownloadTask = downloadTaskOn(disk, File);
 
 export const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 };
