@@ -30,8 +30,12 @@ export function secondsToUnlock(played: Span[], durationSec: number) {
 }
 
 /** Whether reaching the end of the page unlocks the lesson. A recording's caption doesn't. */
-export function readingUnlocks({ mediaType, textLength }: Pick<Lesson, 'mediaType' | 'textLength'>) {
-  return !isPlayable(mediaType) || textLength >= CAPTION_LENGTH;
+export function readingUnlocks({
+  mediaType,
+  textLength,
+  mustPlay,
+}: Pick<Lesson, 'mediaType' | 'textLength'> & { mustPlay?: boolean }) {
+  return !isPlayable(mediaType) || (!mustPlay && textLength >= CAPTION_LENGTH);
 }
 
 /** A place at the very end, or past the end of a replaced file, starts over. */

@@ -8,6 +8,7 @@ export const common = {
   copied: 'Copied',
   save: 'Save',
   retry: 'Retry',
+  showMore: 'Show more',
   undo: 'Undo',
   undone: 'Undone',
   notUndone: 'That couldn’t be undone. {{reason}}',

@@ -4,6 +4,7 @@ export { asks } from './asks';
 export { assignments } from './assignments';
 export { attendance } from './attendance';
 export { auth } from './auth';
+export { booklets } from './booklets';
 export { certificates } from './certificates';
 export { churches } from './churches';
 export { common } from './common';

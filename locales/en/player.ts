@@ -1,6 +1,7 @@
 export const player = {
   lesson: 'Lesson',
   close: 'Close lesson',
+  menu: 'Lesson menu',
   position: '{{position}} of {{total}}',
   previous: 'Previous',
   next: 'Next',

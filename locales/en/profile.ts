@@ -13,6 +13,8 @@ export const profile = {
   signOutQuestion: 'Sign out?',
   signOutHelp:
     'Saved lessons and downloads are removed from this device. Your progress stays with your account.',
+  unsentWords:
+    'Some of what you wrote hasn’t been sent yet. It stays on this device and is sent when you next sign in here.',
   unsent_zero:
     'Your place hasn’t been sent yet. It stays on this device and is sent when you next sign in here.',
   unsent_one:

@@ -6,6 +6,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CourseBookletButton } from '@/components/booklets/BookletControls';
 import { RowSlice } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pending } from '@/components/ui/Loaded';
@@ -37,8 +38,17 @@ function TopBar({ course, scrolled }: { course: CourseDetail; scrolled: Animated
       <Animated.View
         style={[StyleSheet.absoluteFill, { opacity, backgroundColor: TOPIC_GRADIENTS[course.topic][0] }]}
       />
-      <View className="flex-row justify-between px-4 py-2">
-        <IconButton icon={ArrowLeft} label={t('common.back')} look="scrim" onPress={goBack} />
+      <View className="flex-row gap-2 px-4 py-2">
+        <IconButton
+          icon={ArrowLeft}
+          label={t('common.back')}
+          look="scrim"
+          className="mr-auto"
+          onPress={goBack}
+        />
+        {(course.enrollment || course.canEdit) && course.lessons.length > 0 && (
+          <CourseBookletButton course={course} />
+        )}
         {course.canEdit && (
           <IconButton
             icon={Pencil}

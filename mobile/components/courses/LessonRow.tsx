@@ -1,4 +1,5 @@
 import type { CourseLesson } from '@pathlamp/domain/courses';
+import type { LessonOutline } from '@pathlamp/domain/lessons';
 import { isPlayable } from '@pathlamp/domain/media';
 import { startingSecond } from '@pathlamp/domain/progress/playback';
 import { clsx } from 'clsx';
@@ -13,7 +14,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { formatLength } from '@/lib/format';
+import { dotted, formatLength } from '@/lib/format';
 import { t, useT } from '@/lib/i18n';
 
 export const MEDIA_ICONS = {
@@ -30,6 +31,10 @@ function lengthOf({ mediaType, lengthSec, durationSec, positionSec, completed }:
   const reached = completed || !durationSec ? 0 : startingSecond(positionSec, durationSec);
   const length = formatLength(lengthSec - reached);
   return reached > 0 ? t('courses.left', { length }) : length;
+}
+
+export function questionsIn({ questionCount: count, passMark }: LessonOutline) {
+  return count > 0 && t(passMark ? 'questions.testCount' : 'questions.count', { count });
 }
 
 function Marker({ lesson, current }: { lesson: CourseLesson; current: boolean }) {
@@ -72,7 +77,7 @@ export function LessonRow({ lesson, current, isNew, onPress }: LessonRowProps) {
       <View className="flex-row items-center gap-1.5">
         <Icon as={MEDIA_ICONS[lesson.mediaType]} tone="quiet" size={14} />
         <Text variant="meta" className="shrink">
-          {lengthOf(lesson)}
+          {dotted(lengthOf(lesson), questionsIn(lesson))}
         </Text>
       </View>
     </Row>

@@ -40,15 +40,17 @@ export function LengthenedNotice({ enrollment }: { enrollment: Enrollment }) {
 export function RefusedWrites({ lessonId }: { lessonId?: string }) {
   const t = useT();
   const { queue, sync } = useClient();
-  const refused = useRefusedWrites().filter(({ subject }) => !lessonId || subject === lessonId);
-  return refused.map(({ key, title, refusal = '' }) => (
+  const refused = useRefusedWrites().filter(({ subject }) => !lessonId || subject.startsWith(lessonId));
+  return refused.map(({ key, title, refusal = '', isFinal }) => (
     <Notice key={key} tone="danger" title={title} message={refusal}>
-      <Button
-        label={t('offline.tryAgain')}
-        look="plain"
-        compact
-        onPress={() => queue.setRefusal(key, undefined).then(sync.run)}
-      />
+      {!isFinal && (
+        <Button
+          label={t('offline.tryAgain')}
+          look="plain"
+          compact
+          onPress={() => queue.setRefusal(key, undefined).then(sync.run)}
+        />
+      )}
       <Button label={t('offline.dismiss')} look="plain" compact onPress={() => queue.remove(key)} />
     </Notice>
   ));

@@ -1,5 +1,6 @@
 import type { CourseDetail, CourseLesson } from '@pathlamp/domain/courses';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -10,7 +11,13 @@ import { goBack } from '@/lib/navigation';
 import { LessonSteps, useStepsFitFooter } from './LessonSteps';
 import { ReadingSheet } from './ReadingSheet';
 
-export function PlayerBar({ course, lesson }: { course: CourseDetail; lesson: CourseLesson }) {
+interface PlayerBarProps {
+  course: CourseDetail;
+  lesson: CourseLesson;
+  onMenu: () => void;
+}
+
+export function PlayerBar({ course, lesson, onMenu }: PlayerBarProps) {
   const t = useT();
   const [adjusting, setAdjusting] = useState(false);
   const position = (
@@ -23,13 +30,14 @@ export function PlayerBar({ course, lesson }: { course: CourseDetail; lesson: Co
       <View className="min-h-13 flex-row items-center px-2.5">
         <IconButton icon={X} label={t('player.close')} onPress={() => goBack(`/course/${course.id}`)} />
         {useStepsFitFooter() ? (
-          position
+          <View className="flex-1 flex-row pl-11">{position}</View>
         ) : (
           <LessonSteps course={course} lesson={lesson} look="plain">
             {position}
           </LessonSteps>
         )}
         <IconButton icon={ALargeSmall} label={t('player.reading')} onPress={() => setAdjusting(true)} />
+        <IconButton icon={EllipsisVertical} label={t('player.menu')} onPress={onMenu} />
       </View>
       <View className="h-[3px] bg-line">
         <View className="h-full bg-accent" style={{ width: `${course.enrollment?.percent ?? 0}%` }} />

@@ -5,6 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { CertificateName } from '@/components/certificates/CertificateName';
+import type { NextStep } from '@/components/questions/useTestAction';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Footer } from '@/components/ui/Screen';
@@ -47,7 +48,15 @@ function mainAction(visit: Visit, tracker: LessonTracker, unlocked: boolean): Bu
   };
 }
 
-function Status({ lesson, preview, tracker, brief }: Visit & { tracker: LessonTracker; brief: boolean }) {
+interface PlayerFooterProps extends Visit {
+  tracker: LessonTracker;
+  /** What must be done before the lesson can be completed. It takes the main button. */
+  first?: NextStep;
+  /** The way to questions that are optional. */
+  offer?: ButtonProps;
+}
+
+function Status({ lesson, preview, tracker, first, brief }: PlayerFooterProps & { brief: boolean }) {
   const t = useT();
   const task = useStore(tracker.state, (state) => whatIsLeft(lesson.mediaType, state, brief));
   const done = lesson.completed && !preview;
@@ -55,7 +64,7 @@ function Status({ lesson, preview, tracker, brief }: Visit & { tracker: LessonTr
   function wording() {
     if (preview) return t('player.preview');
     if (done) return t('player.complete');
-    return task ?? t('player.left.nothing');
+    return task ?? first?.hint ?? t('player.left.nothing');
   }
 
   return (
@@ -73,22 +82,28 @@ function Status({ lesson, preview, tracker, brief }: Visit & { tracker: LessonTr
   );
 }
 
-export function PlayerFooter({ tracker, ...visit }: Visit & { tracker: LessonTracker }) {
+export function PlayerFooter({ tracker, first, offer, ...visit }: PlayerFooterProps) {
   const { course, lesson } = visit;
   const unlocked = useStore(tracker.state, (state) => state.unlocked);
   const roomy = useRoom() >= ROOMY;
-  const action = mainAction(visit, tracker, unlocked);
+  const action = first?.action ?? mainAction(visit, tracker, unlocked);
+  const offerLeads = offer && !lesson.completed;
 
   const main = (
     <View className="shrink grow">
-      <Button {...action} icon={roomy ? action.icon : undefined} />
+      <Button
+        look={offerLeads ? 'secondary' : 'primary'}
+        {...action}
+        icon={roomy ? action.icon : undefined}
+      />
       <TapGuard key={action.label} />
     </View>
   );
   return (
     <Footer>
-      {finishesCourse(visit) && unlocked && <CertificateName />}
-      <Status {...visit} tracker={tracker} brief={!roomy} />
+      {finishesCourse(visit) && unlocked && !first && <CertificateName />}
+      {(!offerLeads || visit.preview) && <Status {...visit} tracker={tracker} first={first} brief={!roomy} />}
+      {offer && <Button {...offer} look={offerLeads ? 'primary' : 'secondary'} compact={!offerLeads} />}
       <View className="flex-row items-center gap-3">
         {useStepsFitFooter() ? (
           <LessonSteps course={course} lesson={lesson} look="outline">

@@ -1,28 +1,26 @@
 import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { ScrollView, View } from 'react-native';
+import { useState } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LessonRow } from '@/components/courses/LessonRow';
-import { RefusedWrites } from '@/components/offline/SyncStatus';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState, Loaded } from '@/components/ui/Loaded';
+import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenChrome } from '@/components/ui/ScreenChrome';
-import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { useCourse } from '@/hooks/courses/useCourses';
-import { useLessonText } from '@/hooks/player/useLessonContent';
-import { useLessonTracker, type Visit } from '@/hooks/progress/useLessonTracker';
+import type { Visit } from '@/hooks/progress/useLessonTracker';
 import { useIsLow, useIsWide } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { usePreferences } from '@/stores/preferences';
+import { LessonMenu, useLinkedPart } from './LessonMenu';
 import { showLesson } from './LessonSteps';
-import { LessonView } from './LessonView';
+import { LessonVisit } from './LessonVisit';
 import { PlayerBar } from './PlayerBar';
-import { PlayerFooter } from './PlayerFooter';
 
 /** The list opens this many rows above the current lesson. */
 const ROWS_BEFORE = 5;
@@ -45,49 +43,29 @@ function LessonList({ course, lesson }: Visit) {
   );
 }
 
-function LessonVisit(visit: Visit) {
-  const t = useT();
-  const tracker = useLessonTracker(visit);
-  const text = useLessonText(visit.lesson);
-  return (
-    <View className="flex-1">
-      <View className="flex-1">
-        {text.data ? (
-          <LessonView course={visit.course} lesson={text.data} tracker={tracker} />
-        ) : (
-          <ScrollView contentContainerClassName="grow justify-center">
-            {text.isFetching ? (
-              <Spinner large />
-            ) : (
-              <ErrorState
-                error={text.error}
-                offlineMessage={t('player.notOnDevice')}
-                onRetry={() => text.refetch()}
-              />
-            )}
-          </ScrollView>
-        )}
-      </View>
-      <RefusedWrites lessonId={visit.lesson.id} />
-      <PlayerFooter {...visit} tracker={tracker} />
-    </View>
-  );
-}
-
 function Player(visit: Visit) {
+  const linked = useLinkedPart(visit.lesson.id);
+  const [menuPage, setMenuPage] = useState(linked.page);
   const { top, left, right } = useSafeAreaInsets();
   const page = usePreferences((preferences) => preferences.readingPage);
   const [wide, low] = [useIsWide(), useIsLow()];
   return (
     <ThemeScope palette={page ?? undefined} className="flex-1">
-      <View className="flex-1 bg-card" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
-        <ScreenChrome title={visit.lesson.title} />
-        <PlayerBar {...visit} />
-        <View className="flex-1 flex-row">
-          {wide && !low && <LessonList {...visit} />}
-          <LessonVisit key={visit.lesson.id} {...visit} />
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className="flex-1 bg-card" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
+          <ScreenChrome title={visit.lesson.title} />
+          <PlayerBar {...visit} onMenu={() => setMenuPage('menu')} />
+          <LessonMenu key={visit.lesson.id} {...visit} page={menuPage} onChange={setMenuPage} />
+          <View className="flex-1 flex-row">
+            {wide && !low && <LessonList {...visit} />}
+            <LessonVisit
+              key={`${visit.lesson.id}.${visit.lesson.mustPlay}`}
+              {...visit}
+              linkedStep={linked.step}
+            />
+          </View>
         </View>
-      </View>
+      </KeyboardAvoidingView>
     </ThemeScope>
   );
 }

@@ -3,6 +3,7 @@ export { AccountScreen } from '@/components/accounts/AccountScreen';
 export { DeleteAccountScreen } from '@/components/accounts/DeleteAccountScreen';
 export { EmailScreen } from '@/components/accounts/EmailScreen';
 export { PasswordScreen } from '@/components/accounts/PasswordScreen';
+export { NotesScreen } from '@/components/answers/NotesScreen';
 export { CertificateCheckScreen } from '@/components/certificates/CertificateCheckScreen';
 export { CelebrationScreen } from '@/components/courses/CelebrationScreen';
 export { CourseScreen } from '@/components/courses/CourseScreen';

@@ -10,6 +10,7 @@ import { courseOptions } from '@/hooks/courses/useCourses';
 import { homeOptions } from '@/hooks/home/useHome';
 import type { UserClient } from '@/services/client';
 import type { DownloadsState } from '@/services/offline/downloads';
+import { myLeadersOptions } from '../asks/useMyLeaders';
 import { useDownloadHold } from './useDownloads';
 
 /** Fetches what Home shows to be newer on the server than on the device. */
@@ -39,8 +40,11 @@ function catchUp(client: UserClient, { continueLearning, certificateCount }: Hom
 }
 
 /** A failure needs no word: the next reply about Home or the course tries again. */
-function keepLessons({ library }: UserClient, course: CourseDetail) {
+function keepLessons(client: UserClient, course: CourseDetail) {
   if (!course.enrollment) return;
+  const { library, queryClient } = client;
+  const leaders = course.enrollment.churchId && myLeadersOptions(client, course.enrollment.churchId);
+  if (leaders) void queryClient.prefetchQuery({ ...leaders, staleTime: Infinity });
   const aheadFirst = [...course.lessons].sort((a, b) => Number(a.completed) - Number(b.completed));
   void Promise.allSettled([library.texts.keep(aheadFirst), library.downloads.follow(course)]);
 }

@@ -1,22 +1,37 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { isRefused, pendingPayloads, type WriteKind } from '@/services/sync/writes';
+import { useShallow } from 'zustand/react/shallow';
+import {
+  isNamed,
+  isRefused,
+  pendingPayloads,
+  type QueuedWrite,
+  type WriteKind,
+  type WriteName,
+} from '@/services/sync/writes';
 import { useClient } from '../client/useServices';
 
-const useQueue = () => useStore(useClient().queue.state, (state) => state.writes);
+/** Only a change in the chosen part draws the screen again, so typing an answer leaves the rest alone. */
+function useQueuePart<Item>(choose: (writes: QueuedWrite[]) => Item[]) {
+  return useStore(
+    useClient().queue.state,
+    useShallow(({ writes }) => choose(writes)),
+  );
+}
 
 /** The writes of one kind that are on their way to the server, oldest first. */
 export function usePendingWrites<Payload>(kind: WriteKind<Payload>) {
-  const queue = useQueue();
-  return useMemo(() => pendingPayloads(queue, kind), [queue, kind]);
+  return useQueuePart((writes) => pendingPayloads(writes, kind));
 }
+
+export const useHasUnsentWrites = () => useStore(useClient().queue.state, ({ writes }) => writes.length > 0);
+
+export const useWritesNamed = (name: WriteName) =>
+  useQueuePart((writes) => writes.filter((write) => isNamed(write, name)));
 
 export function useRefusedWrites() {
   const kinds: WriteKind[] = Object.values(useClient().writeKinds);
-  return useQueue()
-    .filter(isRefused)
-    .map((write) => ({
-      ...write,
-      title: kinds.find(({ name }) => name === write.kind)?.describeRefused(write.payload),
-    }));
+  return useQueuePart((writes) => writes.filter(isRefused)).map((write) => {
+    const kind = kinds.find(({ name }) => name === write.kind);
+    return { ...write, title: kind?.describeRefused(write.payload), isFinal: kind?.refusalIsFinal };
+  });
 }

@@ -1,4 +1,6 @@
 import { usersApi } from '@pathlamp/domain/accounts/user';
+import { coursesApi } from '@pathlamp/domain/courses';
+import { questionsApi } from '@pathlamp/domain/questions';
 import type { Api } from '@/services/api/httpApi';
 import type { DeviceFiles } from '@/services/device/deviceFiles';
 import type { KeyValueStore } from '@/services/device/keyValueStore';
@@ -6,8 +8,12 @@ import type { Media } from '@/services/media/media';
 import { watchClosedCourses } from '@/services/offline/closedCourses';
 import { openLibrary } from '@/services/offline/library';
 import { createSync } from '@/services/sync/sync';
+import { createAnswerWrites } from '../answers/answerWrites';
+import { createAskWrites } from '../asks/askWrites';
 import { upgradeCachedRead, upgrading, withOldQueue } from '../device/upgrades';
 import { createProgressWrites } from '../progress/progressWrites';
+import { createAttemptWrites } from '../questions/attemptWrites';
+import { createWorksheetWrites } from '../questions/worksheetWrites';
 import { openWriteQueue } from '../sync/queue';
 import { createAttempts } from './attempts';
 import { createCaller, type SessionLink } from './caller';
@@ -49,12 +55,18 @@ export async function openUserClient({
     () => Promise.all(library.downloads.state.getState().wanted.map(library.downloads.remove)),
   ]);
 
-  const writeKinds = { progress: createProgressWrites(caller, queryClient, clock) };
+  const writeKinds = {
+    progress: createProgressWrites(caller, queryClient, clock),
+    answer: createAnswerWrites(caller, queryClient),
+    worksheet: createWorksheetWrites(caller, queryClient, clock),
+    attempt: createAttemptWrites(caller, queryClient, queue),
+    ask: createAskWrites(caller, queryClient),
+  };
   const sync = createSync({
     queue,
     kinds: Object.values(writeKinds),
     onSent: cache.settled,
-    onRefused: () => void refresh(queryClient, [usersApi.me]),
+    onRefused: () => void refresh(queryClient, [usersApi.me, coursesApi.get, questionsApi.work]),
     onDrained: () =>
       void queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.isInvalidated }),
   });

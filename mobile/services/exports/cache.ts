@@ -50,9 +50,11 @@ export const exportCache: ExportCache = {
     };
     return store(job, (file) => downloadFile({ uri, headers: bearer(token) }, file, options));
   },
-  async print({ html, size }, job) {
+  async print({ html, size, margin }, job) {
+    // iOS takes its margins from here, and Android from the document's @page rule.
+    const margins = margin ? { top: margin, right: margin, bottom: margin, left: margin } : undefined;
     // Android would otherwise enlarge the text by the system's setting, and overflow the page.
-    const { uri } = await printToFileAsync({ html, ...size, textZoom: 100 });
+    const { uri } = await printToFileAsync({ html, ...size, margins, textZoom: 100 });
     return store(job, (file) => new File(uri).move(file));
   },
   // A phone has all it needs built in.

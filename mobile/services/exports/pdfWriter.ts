@@ -1,6 +1,7 @@
 import { toPng } from 'html-to-image';
 import { PDFDocument } from 'pdf-lib/cjs';
 import { t } from '@/lib/i18n';
+import { paginate } from './paginate';
 import { createTextLayer } from './pdfText';
 import type { ExportJob, PrintDocument } from './types';
 // Its ES build imports tslib 1 in a way that throws under Metro.
@@ -16,17 +17,22 @@ function layOut(html: string) {
   const root = host.attachShadow({ mode: 'closed' });
   root.innerHTML = html;
   document.body.append(host);
-  return { host, sheets: Array.from(root.querySelectorAll<HTMLElement>('.page')) };
+  return { host, root };
 }
 
 /** A browser can't print to a file, so each page is its picture, with the same words laid invisibly over it. */
-export async function writePdf({ title, size, html }: PrintDocument, { signal, onProgress }: ExportJob) {
+export async function writePdf(
+  { title, size, html, margin }: PrintDocument,
+  { signal, onProgress }: ExportJob,
+) {
   const pdf = await PDFDocument.create();
   pdf.setTitle(title, { showInWindowTitleBar: true });
   pdf.setCreator(t('common.appName'));
   const textLayer = createTextLayer(pdf);
-  const { host, sheets } = layOut(html);
+  const { host, root } = layOut(html);
   try {
+    if (margin) await paginate(root, size, margin, signal);
+    const sheets = Array.from(root.querySelectorAll<HTMLElement>('.page'));
     for (const [index, sheet] of sheets.entries()) {
       onProgress({ page: index + 1, pages: sheets.length });
       const picture = await pdf.embedPng(

@@ -25,6 +25,8 @@ export interface PrintDocument {
   title: string;
   size: PageSize;
   html: string;
+  /** For a document that has `.flow` sections instead: the margin of the pages that they run over, in points. */
+  margin?: number;
 }
 
 /** A file to make. The parts of its name are joined by hyphens, and its format is its extension. */

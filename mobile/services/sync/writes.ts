@@ -27,6 +27,8 @@ export interface WriteKind<Payload = unknown, Answer = unknown> {
   overlay(answer: Answer, payloads: Payload[]): Answer;
   /** Says what wasn't saved. */
   describeRefused(payload: Payload): string;
+  /** A refused one is made afresh on its own screen, and never sent again as it was. */
+  refusalIsFinal?: true;
 }
 
 export const isNamed = (write: WriteName, name: WriteName | undefined) =>

@@ -1,0 +1,20 @@
+export const booklets = {
+  printLesson: 'Print this lesson',
+  lessonHelp: 'A PDF to print or send',
+  printCourse: 'Print the course',
+  courseHelp: 'A booklet, with lines to write on',
+  inParts: 'A booklet holds up to {{max}} lessons. Choose the part to print.',
+  range: 'Lessons {{first}}–{{last}}',
+  share: 'Share the booklet',
+  booklet: 'Booklet',
+  name: 'Name',
+  lesson: 'Lesson {{position}}',
+  test: 'Test: {{needed}} of {{total}} right to pass',
+  inApp: {
+    image: 'This lesson has a picture, which is in the app.',
+    video: 'This lesson has a video, which is in the app.',
+    audio: 'This lesson has a recording, which is in the app.',
+    pdf: 'This lesson has a document, which is in the app.',
+  },
+  handouts: 'Its handouts are in the app: {{names}}.',
+} as const;
