@@ -41,7 +41,7 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: ['/join/', '/course/'].map((pathPrefix) => ({
+            data: ['/join/', '/course/', '/lead'].map((pathPrefix) => ({
               scheme: 'https',
               host: linkHost,
               pathPrefix,
@@ -63,6 +63,7 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    ['expo-notifications', { icon: './assets/adaptive-monochrome.png', color: DUSK }],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ],
   extra: { publicUrl: PUBLIC_URL },

@@ -24,6 +24,8 @@ export const accounts = {
   verify: {
     title: 'Confirm your email',
     why: 'If you ever forget your password, {{email}} is your way back in.',
+    forMail: 'Confirm {{email}} to hear when a course or this week’s lesson is ready.',
+    decline: 'No thanks',
     toCreate: 'If you run this server, confirm {{email}} and you can create your church.',
     start: 'Confirm now',
     done: 'Your email is confirmed',

@@ -1,7 +1,7 @@
 export const home = {
-  morning: 'Good morning',
-  afternoon: 'Good afternoon',
-  evening: 'Good evening',
+  morning: 'Good morning, {{name}}',
+  afternoon: 'Good afternoon, {{name}}',
+  evening: 'Good evening, {{name}}',
   independent: 'Learning on your own',
   openProfile: 'Your profile',
   inProgress: 'In progress',

@@ -11,6 +11,7 @@ export const legal = {
       points: [
         'Your name, your email, a scrambled form of your password, and when each device signed in.',
         'If you use Google or Apple: the email and the identifier that they give us.',
+        'Your time zone, the emails and reminders that you choose, and when each was last sent. The emails themselves are not kept, and nothing tracks whether you open them.',
         'Your churches, groups and roles, and a phone number if you choose to give one.',
         'The courses you take, your place in each lesson, the days you learned, your points and your certificates.',
         'What leaders record about you: follow-up notes, attendance, and steps such as baptism.',
@@ -24,6 +25,7 @@ export const legal = {
         'Its leaders, and the leaders of your group, see your name and your progress, activity and certificates in that church’s courses. They can export this. They never see what you study elsewhere.',
         'They see your email and phone number only if you say yes. You can change that in your Profile.',
         'They can write follow-up notes about you, which only leaders read.',
+        'On Mondays they may be emailed your name, if you are waiting for a call, asked something, came back or finished a course.',
         'Other members see your name and points on the church’s leaderboard.',
         'When you leave a church, it stops seeing you. If you are removed, its admins keep your name, so that they can let you back in.',
       ],

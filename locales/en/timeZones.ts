@@ -1,14 +1,13 @@
 export const timeZones = {
   title: 'Time zone',
   none: 'Not set, so days follow UTC',
-  search: 'Search for a large city near you',
+  search: 'Search for a large city',
   thisDevice: 'This device’s time zone',
   noMatch: 'No time zone has that name. Try your capital, or another large city.',
   saved: 'Time zone saved',
   ask: {
     title: 'Confirm your church’s time zone',
     help: 'Charts and due days will follow it. Members will start getting a gentle email about their courses, and leaders one on Mondays.',
-    helpWithoutMail: 'Charts and due days will follow it.',
     use: 'Use {{place}} time',
     another: 'Choose another',
     choose: 'Choose a time zone',

@@ -1,13 +1,12 @@
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { endOfYear } from 'date-fns/endOfYear';
-import { format } from 'date-fns/format';
-import { startOfDay } from 'date-fns/startOfDay';
+import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
 import { subDays } from 'date-fns/subDays';
 import { subMonths } from 'date-fns/subMonths';
 import { subYears } from 'date-fns/subYears';
-import { formatDay } from '@/lib/format';
+import { formatDay, isoDay } from '@/lib/format';
 import { t } from '@/lib/i18n';
 
 export const PERIOD_NAMES = [
@@ -26,17 +25,17 @@ export interface Period {
 }
 
 const BOUNDS: Record<PeriodName, (now: Date) => Date[]> = {
-  last30Days: (now) => [startOfDay(subDays(now, 29))],
-  last90Days: (now) => [startOfDay(subDays(now, 89))],
+  last30Days: (now) => [subDays(now, 29)],
+  last90Days: (now) => [subDays(now, 89)],
   lastMonth: (now) => [startOfMonth(subMonths(now, 1)), endOfMonth(subMonths(now, 1))],
   thisYear: (now) => [startOfYear(now)],
   lastYear: (now) => [startOfYear(subYears(now, 1)), endOfYear(subYears(now, 1))],
   allTime: () => [],
 };
 
-/** On the device's own calendar. */
-export function periodOf(name: PeriodName, now: Date): Period {
-  const [from, to] = BOUNDS[name](now).map((moment) => format(moment, "yyyy-MM-dd'T'HH:mm:ss.SSSXXX"));
+/** Its first and last days, on the church's calendar. */
+export function periodOf(name: PeriodName, today: string): Period {
+  const [from, to = today] = BOUNDS[name](parseISO(today)).map(isoDay);
   return { from, to };
 }
 

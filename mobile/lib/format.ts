@@ -49,6 +49,19 @@ const dayAndMonth = dateFormat({ day: 'numeric', month: 'short' });
 export const formatMonth = dateFormat({ month: 'long', year: 'numeric' });
 export const weekdayInitial = dateFormat({ weekday: 'narrow' });
 
+const weekdayAndDate = dateFormat({ weekday: 'short', day: 'numeric', month: 'short' });
+const shortWeekday = dateFormat({ weekday: 'short' });
+
+/** From 1 for Monday to 7 for Sunday, as the year 2001 began. */
+export const weekdayName = (weekday: number) => shortWeekday(new Date(2001, 0, weekday));
+
+/** Takes HH:mm. No clock was changed on that day. */
+export const timeOnAnyDay = (time: string) => parseISO(`2025-01-15T${time}`);
+
+export function formatTime(time: string) {
+  return timeOnAnyDay(time).toLocaleTimeString(t('formats.locale'), { hour: 'numeric', minute: '2-digit' });
+}
+
 /** A calendar day, or a moment on the device's calendar, as 3 July 2027. */
 export function formatDay(iso: string) {
   return longDate(parseISO(iso));
@@ -56,13 +69,19 @@ export function formatDay(iso: string) {
 
 export const daysSince = (iso: string) => differenceInCalendarDays(new Date(), parseISO(iso));
 
-/** As 15 Dec, with the year when it is over half a year away. It never breaks across lines. */
-export function shortDay(iso: string) {
-  return (Math.abs(daysSince(iso)) > 182 ? shortDate : dayAndMonth)(parseISO(iso)).replaceAll(' ', '\u00A0');
-}
+/** It gives the year instead when the day is over half a year away, and never breaks across lines. */
+const briefly = (nearby: (date: Date) => string) => (iso: string) =>
+  (Math.abs(daysSince(iso)) > 182 ? shortDate : nearby)(parseISO(iso)).replaceAll(' ', '\u00A0');
+
+/** As 15 Dec. */
+export const shortDay = briefly(dayAndMonth);
+
+/** As Tue 15 Dec. */
+export const namedDay = briefly(weekdayAndDate);
 
 /** A day on the device's calendar, as YYYY-MM-DD. */
-export const isoDay = (moment: Date | string) => format(moment, 'yyyy-MM-dd');
+export const isoDay = (moment: Date | string) =>
+  format(typeof moment === 'string' ? parseISO(moment) : moment, 'yyyy-MM-dd');
 
 export function formatCount(count: number) {
   return numbers().format(count);

@@ -1,3 +1,4 @@
+import type { Reminder } from '@pathlamp/domain/reminders';
 import type { PaletteName } from '@/constants/theme';
 import { createPersistedStore } from './persisted';
 
@@ -5,6 +6,9 @@ interface Preferences {
   appearance: 'system' | 'light' | 'dark';
   /** The church that each account on this device last chose. */
   churchByUser: Record<string, string>;
+  reminderByUser: Record<string, Reminder | null>;
+  /** The accounts that Home no longer asks to confirm their email. */
+  declinedToVerify: string[];
   /** Null follows the app's appearance. */
   readingPage: PaletteName | null;
   readingScale: number;
@@ -16,6 +20,8 @@ interface Preferences {
 export const usePreferences = createPersistedStore<Preferences>('preferences', {
   appearance: 'system',
   churchByUser: {},
+  reminderByUser: {},
+  declinedToVerify: [],
   readingPage: null,
   readingScale: 1,
   playbackRate: 1,

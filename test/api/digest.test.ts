@@ -47,7 +47,7 @@ test('each leader gets one digest of those whom they may see, with no note, ques
     ...waiting,
     ...cheering,
   ]);
-  expect(linesFor(joel)).toEqual([...asked, ...cheering]);
+  expect(linesFor(joel)).toEqual([...asked, 'Waiting for a call', 'Grace Mensah', ...cheering]);
   const [mail] = mailsTo(world, admin);
   expect(linksIn(mail)).toContain(`/lead/members/${daniel.id}?churchId=${church.id}`);
   for (const secret of ['night shifts', 'suffering', '07700 900123', daniel.email])
@@ -55,7 +55,7 @@ test('each leader gets one digest of those whom they may see, with no note, ques
 
   expect(await runAt('03-02T14:00', admin)).toEqual([]);
   expect(await runAt('03-08T14:00', joel)).toEqual([DIGEST]);
-  expect(linesFor(joel)).toEqual(asked);
+  expect(linesFor(joel)).toEqual([...asked, 'Waiting for a call', 'Grace Mensah']);
 
   await fetch(world.origin + linksIn(mail).at(-1), { method: 'POST' });
   await admin.put(`/groups/${tuesday.id}/members/${joel.id}`, { leads: false });

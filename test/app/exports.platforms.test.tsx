@@ -1,5 +1,5 @@
-import { CSV_HEADER, reportsApi } from '@pathlamp/domain/reports';
 import { progressApi } from '@pathlamp/domain/progress';
+import { CSV_HEADER, reportsApi } from '@pathlamp/domain/reports';
 import { trackingApi } from '@pathlamp/domain/tracking';
 import { printToFileAsync } from 'expo-print';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
@@ -16,7 +16,10 @@ import { launch, press } from './launch';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'US' }] }));
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getLocales: () => [{ regionCode: 'US' }],
+}));
 
 /** Its "PDF" is the HTML that it was given. */
 async function print({ html }) {

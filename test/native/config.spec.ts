@@ -44,7 +44,9 @@ test('the generated native config asks only for the permissions that the app use
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
     'INTERNET',
+    'POST_NOTIFICATIONS',
     'READ_EXTERNAL_STORAGE',
+    'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);

@@ -22,7 +22,10 @@ test('it vouches for the phone apps only once they are named in its settings', a
     { target: { package_name: 'org.pathlamp.app', sha256_cert_fingerprints: [FINGERPRINT] } },
   ]);
   expect((await (await claim(proxied, 'apple-app-site-association')).json()).applinks.details).toEqual([
-    { appIDs: ['ABCDE12345.org.pathlamp.app'], components: [{ '/': '/join/*' }, { '/': '/course/*' }] },
+    {
+      appIDs: ['ABCDE12345.org.pathlamp.app'],
+      components: [{ '/': '/join/*' }, { '/': '/course/*' }, { '/': '/lead*' }],
+    },
   ]);
 });
 

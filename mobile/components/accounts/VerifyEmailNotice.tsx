@@ -12,9 +12,12 @@ import { toast } from '@/lib/toast';
 import { messageOf } from '@/services/api/errors';
 import { EmailCodeForm } from './EmailCodeForm';
 
-type Reason = 'why' | 'toCreate';
+interface VerifyProps {
+  reason?: 'why' | 'toCreate' | 'forMail';
+  onDecline?: () => void;
+}
 
-function Unverified({ email, reason }: { email: string; reason: Reason }) {
+function Unverified({ email, reason = 'why', onDecline }: VerifyProps & { email: string }) {
   const t = useT();
   const details = useAccountDetails();
   const [entering, setEntering] = useState(false);
@@ -52,6 +55,9 @@ function Unverified({ email, reason }: { email: string; reason: Reason }) {
             onPress={() => router.navigate('/account/email')}
           />
         )}
+        {onDecline && (
+          <Button label={t('accounts.verify.decline')} look="plain" compact onPress={onDecline} />
+        )}
       </Notice>
       <Sheet open={entering} title={t('accounts.verify.title')} onClose={() => setEntering(false)}>
         <EmailCodeForm email={email} onConfirmed={() => toast(t('accounts.verify.done'))} />
@@ -61,7 +67,7 @@ function Unverified({ email, reason }: { email: string; reason: Reason }) {
 }
 
 /** Asks someone whose address is unverified to enter their code. */
-export function VerifyEmailNotice({ reason = 'why' }: { reason?: Reason }) {
+export function VerifyEmailNotice(props: VerifyProps) {
   const { email, emailVerified } = useMe().user;
-  return email && !emailVerified ? <Unverified email={email} reason={reason} /> : null;
+  return email && !emailVerified ? <Unverified email={email} {...props} /> : null;
 }

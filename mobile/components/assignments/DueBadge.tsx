@@ -1,12 +1,15 @@
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
-import { isoDay, shortDay } from '@/lib/format';
+import { useSelectedChurch } from '@/hooks/accounts/useMe';
+import { useTodayIn } from '@/hooks/ui/useToday';
+import { shortDay } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 
 export function DueBadge({ dueOn }: { dueOn: string | null | undefined }) {
   const t = useT();
+  const today = useTodayIn(useSelectedChurch()?.timeZone);
   if (!dueOn) return null;
-  const past = dueOn < isoDay(new Date());
+  const past = dueOn < today;
   return (
     <View className="mt-1 items-start">
       <Badge

@@ -12,6 +12,7 @@ import { FormField } from '@/components/ui/TextField';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useCreateChurch, useJoinChurch } from '@/hooks/churches/useChurches';
 import { useT } from '@/lib/i18n';
+import { deviceTimeZone } from '@/lib/timeZone';
 import { ChurchFields, useChurchForm } from './ChurchDetails';
 import { ContactConsent, useContactForm } from './ContactConsent';
 
@@ -27,7 +28,10 @@ export function useChurchChoice(firstWay?: 'join' | 'create') {
     const joinWith = ({ code }: { code: string }) =>
       contactForm.handleSubmit((contact) => join.mutate({ code, ...contact }, { onSuccess }))();
     if (way === 'join') void joinForm.handleSubmit(joinWith)();
-    if (way === 'create') void createForm.handleSubmit((input) => create.mutate(input, { onSuccess }))();
+    if (way === 'create')
+      void createForm.handleSubmit((input) =>
+        create.mutate({ ...input, timeZone: deviceTimeZone() }, { onSuccess }),
+      )();
   }
 
   return {

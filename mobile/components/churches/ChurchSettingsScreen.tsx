@@ -8,6 +8,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { CorrectCertificateRow } from '@/components/certificates/CorrectCertificate';
+import { ChurchTimeAndMail } from '@/components/timeZones/ChurchTimeAndMail';
 import { LeadersOnly } from '@/components/tracking/LeadersOnly';
 import { MemberRow } from '@/components/tracking/MemberRow';
 import { openMember } from '@/components/tracking/navigation';
@@ -50,6 +51,7 @@ function About({ churchId, isAdmin }: { churchId: string; isAdmin: boolean }) {
               {isAdmin && <RegenerateCode churchId={churchId} />}
             </InviteCard>
           </Section>
+          {isAdmin && <ChurchTimeAndMail church={church} />}
           {isAdmin && (
             <RowGroup>
               <Row

@@ -1,4 +1,4 @@
-import type { Course } from '@pathlamp/domain/courses';
+import type { Course, CourseDetail } from '@pathlamp/domain/courses';
 import { router } from 'expo-router';
 import Church from 'lucide-react-native/icons/church';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -18,8 +18,15 @@ export function authorOf({ churchName }: Pick<Course, 'churchName'>) {
   return churchName ?? t('courses.independentAuthor');
 }
 
-export function extentOf({ lessonCount, lengthSec }: Course) {
-  return dotted(t('courses.lessonCount', { count: lessonCount }), lessonCount > 0 && formatLength(lengthSec));
+export function extentOf({
+  lessonCount: count,
+  lengthSec,
+  pace,
+  plan,
+}: Course & Partial<Pick<CourseDetail, 'plan'>>) {
+  const every = plan?.every ?? pace;
+  const length = every ? t(`pace.length.${every}`, { count }) : formatLength(lengthSec);
+  return dotted(t('courses.lessonCount', { count }), count > 0 && length);
 }
 
 function Listing({ course }: { course: Course }) {

@@ -8,6 +8,7 @@ import { ChurchMark, NamesakeNotice } from '@/components/churches/ChurchMark';
 import { PublicCourseActions } from '@/components/marketplace/PublicCourseActions';
 import { CourseDownload } from '@/components/offline/CourseDownload';
 import { LengthenedNotice } from '@/components/offline/SyncStatus';
+import { PlanCard } from '@/components/pace/PlanCard';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -86,6 +87,7 @@ export function CourseHeader({ course }: { course: CourseDetail }) {
             })}
           />
         )}
+        <PlanCard course={course} />
         {course.visibility === 'public' && <PublicCourseActions course={course} />}
         <Section
           title={t('courses.lessons')}

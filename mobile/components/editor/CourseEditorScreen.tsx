@@ -5,6 +5,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useCallback, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { CourseAudience } from '@/components/assignments/CourseAudience';
+import { PaceSection } from '@/components/pace/PaceSection';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineNotice } from '@/components/ui/Notice';
@@ -148,6 +149,9 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
                   )}
                   {shows('visibility') && <VisibilityFields course={course} draft={draft} locked={locked} />}
                   {shows('visibility') && course.churchId && <CourseAudience course={course} />}
+                  {shows('visibility') && (
+                    <PaceSection courseId={course.id} churchId={course.churchId} canEdit />
+                  )}
                   {shows('details') && <RemoveCourse course={course} />}
                 </View>
               </ScrollView>

@@ -2,6 +2,7 @@ import type { Group } from '@pathlamp/domain/groups';
 import { type ReactNode, useState } from 'react';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
+import { fold } from '@/lib/fold';
 import { dotted, formatList } from '@/lib/format';
 import { t, useT } from '@/lib/i18n';
 
@@ -13,13 +14,6 @@ const leadersOf = ({ leaders }: Group) => formatList(leaders.map(({ displayName 
 export function describeGroup(group: Group) {
   const names = leadersOf(group);
   return dotted(t('groups.peopleCount', { count: group.memberCount }), names && t('groups.ledBy', { names }));
-}
-
-function fold(text: string) {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036F'’]/g, '')
-    .toLowerCase();
 }
 
 /** A church's groups, searchable by name or leader once there are too many to take in at a glance. */

@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Church from 'lucide-react-native/icons/church';
-import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Signpost from 'lucide-react-native/icons/signpost';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Star from 'lucide-react-native/icons/star';
@@ -15,9 +14,12 @@ import { CourseCard } from '@/components/courses/CourseCard';
 import { InstallOffer } from '@/components/install/InstallOffer';
 import { NoticeCard } from '@/components/notices/NoticeCard';
 import { RefusedWrites, WaitingMarker } from '@/components/offline/SyncStatus';
+import { PlanBadge } from '@/components/pace/PlanBadge';
 import { MyPathways } from '@/components/pathways/MyPathways';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FigureStrip } from '@/components/ui/FigureStrip';
 import { FoldingPage } from '@/components/ui/FoldingPage';
 import { Grid } from '@/components/ui/Grid';
 import { Loaded } from '@/components/ui/Loaded';
@@ -25,9 +27,10 @@ import { OfflineNotice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useHome } from '@/hooks/home/useHome';
 import { useT } from '@/lib/i18n';
+import { ContinueLearning } from './ContinueLearning';
 import { FinishedCourses } from './FinishedCourses';
 import { HomeHeader } from './HomeHeader';
-import { OpenCourseCard } from './OpenCourseCard';
+import { VerifyOnce } from './VerifyOnce';
 
 function NothingOpen({ caughtUp }: { caughtUp: boolean }) {
   const t = useT();
@@ -51,17 +54,10 @@ function HomeSections({ home }: { home: Home }) {
   const [assigned, optional] = [home.assigned.filter(offPathway), home.optional.filter(offPathway)];
   return (
     <>
-      {continueLearning.length > 0 && (
-        <Section title={t('home.continueLearning')} icon={CirclePlay}>
-          <Grid>
-            {continueLearning.map((open) => (
-              <OpenCourseCard key={open.id} open={open} />
-            ))}
-          </Grid>
-        </Section>
-      )}
+      <ContinueLearning courses={continueLearning} />
       <WaitingMarker />
       <InstallOffer points={home.points} />
+      <VerifyOnce />
       <NoticeCard home={home} />
       <MyPathways home={home} />
       {assigned.length > 0 && (
@@ -69,6 +65,7 @@ function HomeSections({ home }: { home: Home }) {
           <Grid>
             {assigned.map((course) => (
               <CourseCard key={course.id} course={course}>
+                <PlanBadge plan={course.plan} />
                 <DueBadge dueOn={course.dueOn} />
               </CourseCard>
             ))}
@@ -88,6 +85,16 @@ function HomeSections({ home }: { home: Home }) {
         <NothingOpen caughtUp={home.certificateCount > 0} />
       )}
       {home.certificateCount > 0 && <FinishedCourses />}
+      <Card>
+        <FigureStrip
+          onCard
+          figures={[
+            { icon: BookOpen, label: t('home.inProgress'), value: continueLearning.length },
+            { icon: Star, label: t('home.points'), value: home.points },
+            { icon: Award, label: t('home.certificates'), value: home.certificateCount },
+          ]}
+        />
+      </Card>
     </>
   );
 }
@@ -98,14 +105,7 @@ export function HomeScreen() {
   return (
     <View className="flex-1">
       <HomeHeader />
-      <FoldingPage
-        onRefresh={home.refetch}
-        figures={[
-          { icon: BookOpen, label: t('home.inProgress'), value: home.data?.continueLearning.length },
-          { icon: Star, label: t('home.points'), value: home.data?.points },
-          { icon: Award, label: t('home.certificates'), value: home.data?.certificateCount },
-        ]}
-      >
+      <FoldingPage onRefresh={home.refetch}>
         <OfflineNotice message={t('offline.keepLearning')} />
         <RefusedWrites />
         <Loaded query={home}>{(data) => <HomeSections home={data} />}</Loaded>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
 import Download from 'lucide-react-native/icons/download';
 import Globe from 'lucide-react-native/icons/globe';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -50,6 +51,12 @@ export function ProfileSettings() {
           title={t('profile.account')}
           detail={t('profile.accountHelp')}
           onPress={open('/account')}
+        />
+        <Row
+          icon={Bell}
+          title={t('reminders.title')}
+          detail={t('reminders.rowHelp')}
+          onPress={open('/reminders')}
         />
         <Row
           icon={NotebookPen}

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { describePeriod, PERIOD_NAMES, type PeriodName, periodOf } from '@/documents/periods';
 import { useSelectedChurch } from '@/hooks/accounts/useMe';
 import { useReports } from '@/hooks/reports/useReports';
+import { useTodayIn } from '@/hooks/ui/useToday';
 import { useT } from '@/lib/i18n';
 
 interface ReportScope {
@@ -23,7 +24,7 @@ function PeriodOptions({ churchId, groupId, share, busy }: ReportScope & Sharing
   const t = useT();
   const { churchReport } = useReports(churchId);
   const [period, setPeriod] = useState<PeriodName>('last90Days');
-  const [now] = useState(() => new Date());
+  const today = useTodayIn(useSelectedChurch()?.timeZone);
   return (
     <>
       <Chips
@@ -33,7 +34,7 @@ function PeriodOptions({ churchId, groupId, share, busy }: ReportScope & Sharing
         onChange={setPeriod}
       />
       <View className="gap-1 rounded-input bg-gold-wash p-4">
-        <Text variant="strong">{describePeriod(periodOf(period, now), now.toISOString())}</Text>
+        <Text variant="strong">{describePeriod(periodOf(period, today), today)}</Text>
         <Text variant="small" tone="soft">
           {t('reports.church.contents')}
         </Text>

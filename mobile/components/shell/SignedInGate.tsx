@@ -6,6 +6,8 @@ import { useMeQuery } from '@/hooks/accounts/useMe';
 import { useOpenClient } from '@/hooks/client/useOpenClient';
 import { useOfflineCopies } from '@/hooks/offline/useOfflineCopies';
 import { useCopyPlayedVideos } from '@/hooks/offline/usePlayedMedia';
+import { useKeepReminder } from '@/hooks/reminders/useKeepReminder';
+import { useOwnTimeZone } from '@/hooks/timeZones/useOwnTimeZone';
 import { useIsOnTab } from '@/hooks/ui/useIsOnTab';
 import { useSystemBackToHome } from '@/hooks/ui/useSystemBack';
 import { launchPath } from '@/lib/navigation';
@@ -35,6 +37,12 @@ function OfflineCopies() {
   return null;
 }
 
+function Timekeeping() {
+  useOwnTimeZone();
+  useKeepReminder();
+  return null;
+}
+
 /** What goes on whichever screen is open. */
 function BackgroundWork() {
   const me = useMeQuery().data;
@@ -51,6 +59,7 @@ function BackgroundWork() {
     return (
       <>
         <OfflineCopies />
+        <Timekeeping />
         {!onboarding && <PasswordErased />}
       </>
     );

@@ -8,6 +8,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { CoverThumb } from '@/components/courses/Cover';
 import { GroupFilter } from '@/components/groups/GroupFilter';
+import { PaceSection } from '@/components/pace/PaceSection';
 import { RowGroup } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Loaded } from '@/components/ui/Loaded';
@@ -80,6 +81,9 @@ function Course({ church: { churchId, role } }: { church: Membership }) {
       />
       {insight.data && <OutdatedNotice />}
       <Loaded query={insight}>{(course) => <Insight course={course} scope={{ churchId, groupId }} />}</Loaded>
+      {insight.data && (insight.data.visibility !== 'draft' || leads(role)) && (
+        <PaceSection courseId={courseId} churchId={churchId} canEdit={leads(role)} />
+      )}
     </Screen>
   );
 }

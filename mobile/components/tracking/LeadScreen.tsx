@@ -19,6 +19,7 @@ import { ChurchSwitcher } from '@/components/churches/ChurchSwitcher';
 import { GroupFilter } from '@/components/groups/GroupFilter';
 import { ChurchReportRow } from '@/components/reports/ChurchReportRow';
 import { DashboardExports } from '@/components/reports/DashboardExports';
+import { TimeZoneQuestion } from '@/components/timeZones/TimeZoneQuestion';
 import { RowGroup } from '@/components/ui/Card';
 import { FoldingPage } from '@/components/ui/FoldingPage';
 import { Hero } from '@/components/ui/Hero';
@@ -146,6 +147,7 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
         </View>
       </Hero>
       <FoldingPage figures={figures} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+        <TimeZoneQuestion churchId={churchId} />
         <GroupFilter {...scope} onChange={(groupId) => narrow({ groupId })} />
         <Loaded query={dashboard}>{sections}</Loaded>
       </FoldingPage>

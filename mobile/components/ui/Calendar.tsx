@@ -1,9 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { Platform } from 'react-native';
-import { useColors, usePaletteName } from '@/hooks/ui/useTheme';
 import { formatDay } from '@/lib/format';
 import { Button } from './Button';
+import { useCompactPicker } from './useCompactPicker';
 
 export interface CalendarProps {
   label: string;
@@ -15,8 +15,7 @@ export interface CalendarProps {
 
 /** Shows a date that opens the system's own calendar. */
 export function Calendar({ label, onChange, ...dates }: CalendarProps) {
-  const { accent } = useColors();
-  const dark = usePaletteName() === 'dark';
+  const compact = useCompactPicker(label);
   const picker = { ...dates, onValueChange: (_event: unknown, date: Date) => onChange(date) };
   if (Platform.OS === 'android') {
     return (
@@ -29,14 +28,5 @@ export function Calendar({ label, onChange, ...dates }: CalendarProps) {
       />
     );
   }
-  return (
-    <DateTimePicker
-      {...picker}
-      accessibilityLabel={label}
-      display="compact"
-      accentColor={accent}
-      themeVariant={dark ? 'dark' : 'light'}
-      style={{ alignSelf: 'flex-start' }}
-    />
-  );
+  return <DateTimePicker {...picker} {...compact} />;
 }

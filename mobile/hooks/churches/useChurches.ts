@@ -56,7 +56,11 @@ export function useChurch(churchId: string) {
 }
 
 export function useUpdateChurch() {
-  return useWrite(churchesApi.update, { refreshes: readsShowing.churchName });
+  const { queryClient } = useClient();
+  return useWrite(churchesApi.update, {
+    onSuccess: (church) => queryClient.setQueryData(keyOf(churchesApi.get, { churchId: church.id }), church),
+    refreshes: readsShowing.churchName,
+  });
 }
 
 export function useRegenerateCode() {

@@ -1,5 +1,6 @@
 import { locate } from '@pathlamp/domain/endpoint';
 import { reportsApi } from '@pathlamp/domain/reports';
+import { dayIn } from '@pathlamp/domain/timeZones/days';
 import { type MemberFilter, trackingApi } from '@pathlamp/domain/tracking';
 import axios from 'axios';
 import { churchReportFile } from '@/documents/churchReport';
@@ -26,7 +27,7 @@ function filterName(filter: MemberFilter) {
 /** The files that a church's leaders can export. Each is read afresh, and none stays in the app's own cache. */
 export function useReports(churchId: string) {
   const { call } = useClient();
-  const churchName = useMembership(churchId)?.churchName ?? '';
+  const { churchName = '', timeZone } = useMembership(churchId) ?? {};
 
   function membersCsv(filter: MemberFilter): DescribeFile {
     const { url, fields } = locate(reportsApi.membersCsv, { ...filter, churchId });
@@ -39,7 +40,7 @@ export function useReports(churchId: string) {
 
   function churchReport(periodName: PeriodName, groupId: string | undefined): DescribeFile {
     return async (stationery) => {
-      const period = periodOf(periodName, new Date());
+      const period = periodOf(periodName, dayIn(timeZone, new Date()));
       return churchReportFile(
         await call(reportsApi.church, { churchId, groupId, ...period }),
         period,

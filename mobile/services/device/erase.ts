@@ -4,8 +4,14 @@ import { setPreferences, usePreferences } from '@/stores/preferences';
 
 /** Removes what signing out keeps for an account's next sign-in, such as unsent progress and drafts. */
 export async function eraseFromDevice(userId: string) {
-  const { [userId]: _forgotten, ...churchByUser } = usePreferences.getState().churchByUser;
-  setPreferences({ churchByUser });
+  const kept = usePreferences.getState();
+  const { [userId]: _church, ...churchByUser } = kept.churchByUser;
+  const { [userId]: _reminder, ...reminderByUser } = kept.reminderByUser;
+  setPreferences({
+    churchByUser,
+    reminderByUser,
+    declinedToVerify: kept.declinedToVerify.filter((id) => id !== userId),
+  });
   const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
     key.startsWith(`${DEVICE_FORMAT}/${userId}/`),
   );

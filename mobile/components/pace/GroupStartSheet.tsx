@@ -1,0 +1,79 @@
+import type { CoursePace } from '@pathlamp/domain/pace';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Chips } from '@/components/ui/Chips';
+import { Sheet } from '@/components/ui/Sheet';
+import { SheetActions } from '@/components/ui/SheetActions';
+import { useSavePace } from '@/hooks/pace/usePace';
+import { useToday } from '@/hooks/ui/useToday';
+import { useT } from '@/lib/i18n';
+import type { Group } from '@pathlamp/domain/groups';
+import { describeGroup, GroupSearch } from '@/components/groups/GroupSearch';
+import { Row } from '@/components/ui/Row';
+import { paceOptions, thenClose } from './PaceSheet';
+import { StartField } from './StartField';
+
+interface Pacing {
+  courseId: string;
+  pace: CoursePace;
+  onClose: () => void;
+}
+
+function StartForm({ courseId, pace, groupId, onClose }: Pacing & { groupId: string }) {
+  const t = useT();
+  const today = useToday();
+  const [stored] = useState(pace.groups.find((start) => start.groupId === groupId));
+  const [every, setEvery] = useState(stored?.every ?? pace.every ?? 'week');
+  const [startsOn, setStartsOn] = useState(stored?.startsOn ?? today);
+  const [save, remove] = [useSavePace(courseId), useSavePace(courseId)];
+  return (
+    <>
+      <Chips label={t('pace.title')} options={paceOptions()} value={every} onChange={setEvery} />
+      <StartField value={startsOn} onChange={setStartsOn} />
+      <SheetActions error={save.error ?? remove.error}>
+        <Button
+          label={t('pace.save')}
+          busy={save.isPending}
+          onPress={() => save.mutate({ courseId, groupId, every, startsOn }, thenClose(onClose))}
+        />
+        {stored && (
+          <Button
+            label={t('pace.groups.remove')}
+            look="plain"
+            busy={remove.isPending}
+            onPress={() => remove.mutate({ courseId, groupId, every: null }, thenClose(onClose))}
+          />
+        )}
+      </SheetActions>
+    </>
+  );
+}
+
+/** Sets a group's own start for a course. Given several groups, it first asks which. */
+export function GroupStartSheet({ groups, ...pacing }: Pacing & { groups: Group[] }) {
+  const t = useT();
+  const [group, setGroup] = useState(groups.length === 1 ? groups[0] : undefined);
+  return (
+    <Sheet open title={group?.name ?? t('pace.groups.which')} onClose={pacing.onClose}>
+      {group ? (
+        <StartForm {...pacing} groupId={group.id} />
+      ) : (
+        <GroupSearch groups={groups}>
+          {(shown) => (
+            <View className="-mx-4">
+              {shown.map((each) => (
+                <Row
+                  key={each.id}
+                  title={each.name}
+                  detail={describeGroup(each)}
+                  onPress={() => setGroup(each)}
+                />
+              ))}
+            </View>
+          )}
+        </GroupSearch>
+      )}
+    </Sheet>
+  );
+}
