@@ -44,6 +44,8 @@ export interface LessonOutline {
   /** Whether only playing its recording, or watching it together, unlocks it. */
   mustPlay: boolean;
   version: number;
+  /** Tells apart two texts of one version, which restoring a backup can bring about. */
+  stamp: number;
 }
 
 export interface Lesson extends LessonOutline {

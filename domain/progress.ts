@@ -36,7 +36,13 @@ const moment = z.iso.datetime({ offset: true }).nullish();
 
 const progressWrite = z.object({
   lessonId: id,
-  positionSec: second,
+  /** The file that was open. If it has been replaced since, only the place in the text and a completion count. */
+  mediaKey: z
+    .string()
+    .regex(/^[\w.-]{1,100}$/)
+    .optional(),
+  // A part of the place that is left out stays as it is.
+  positionSec: second.optional(),
   scrollRatio: z.number().min(0).max(1).optional(),
   page: z.int().min(1).max(100_000).optional(),
   played: listOf(z.tuple([second, second]), MAX_SPANS).optional(),
@@ -68,13 +74,19 @@ export const progressApi = {
   }),
 };
 
+/** What still counts of a write, given the lesson's present file. */
+export function forFile(write: ProgressWrite, mediaKey: string | null): ProgressWrite {
+  const { positionSec, page, played, unlocked, ...rest } = write;
+  return write.mediaKey && write.mediaKey !== mediaKey ? rest : write;
+}
+
 /** Merges a write that is newer than the progress. The `save_progress` SQL function is its twin. */
 export function mergeProgress(progress: LessonProgress, write: ProgressWrite): LessonProgress {
   const finishedAt = write.completed ? (write.completedAt ?? write.occurredAt) : null;
   const finishedLater =
     finishedAt && (!progress.completedAt || Date.parse(finishedAt) > Date.parse(progress.completedAt));
   return {
-    positionSec: write.positionSec,
+    positionSec: write.positionSec ?? progress.positionSec,
     scrollRatio: write.scrollRatio ?? progress.scrollRatio,
     page: write.page ?? progress.page,
     played: joinSpans([...progress.played, ...(write.played ?? [])]),

@@ -1,6 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
+import { READER_CACHE, READER_FILE, READER_SCRIPT, writeReaderScript } from './pdfReaderCache';
 
 /** Anything larger that the page doesn't name, such as the editor or the PDF reader, is cached on first use. */
 const SMALL_FILE_BYTES = 60 * 1024;
@@ -39,7 +40,9 @@ export async function addServiceWorker(folder: string) {
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(api|\.well-known)\//],
+    importScripts: [READER_SCRIPT],
     runtimeCaching: [
+      { urlPattern: READER_FILE, handler: 'CacheFirst', options: { cacheName: READER_CACHE } },
       {
         urlPattern: /\/(_expo|assets)\//,
         handler: 'CacheFirst',
@@ -51,4 +54,5 @@ export async function addServiceWorker(folder: string) {
     inlineWorkboxRuntime: true,
     sourcemap: false,
   });
+  await writeReaderScript(folder);
 }

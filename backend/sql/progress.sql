@@ -42,18 +42,24 @@ BEGIN
   VALUES (enrollment.church_id, enrollment.user_id, church_day(enrollment.church_id, active_at)) ON CONFLICT DO NOTHING;
 END $$;
 
--- The latest place wins, and what was played or unlocked adds up. Null if the lesson has been deleted.
+-- The latest place in the file wins, and apart from it the latest in the text. What was played or unlocked adds up.
+-- Null if the lesson has been deleted.
 CREATE FUNCTION save_place(place lesson_progress, OUT saved lesson_progress) LANGUAGE plpgsql AS $$
+DECLARE
+  file_at CONSTANT timestamptz := CASE WHEN num_nonnulls(place.position_sec, place.page) > 0 THEN place.occurred_at ELSE '-infinity' END;
+  text_at CONSTANT timestamptz := CASE WHEN place.scroll_ratio IS NOT NULL THEN place.occurred_at ELSE '-infinity' END;
 BEGIN
-  INSERT INTO lesson_progress AS p (enrollment_id, lesson_id, position_sec, scroll_ratio, page, occurred_at, played, unlocked)
-  SELECT place.enrollment_id, id, place.position_sec, coalesce(place.scroll_ratio, 0), coalesce(place.page, 1),
-         place.occurred_at, place.played, place.unlocked
+  INSERT INTO lesson_progress AS p (
+    enrollment_id, lesson_id, position_sec, scroll_ratio, page, occurred_at, scrolled_at, played, unlocked)
+  SELECT place.enrollment_id, id, coalesce(place.position_sec, 0), coalesce(place.scroll_ratio, 0), coalesce(place.page, 1),
+         file_at, text_at, place.played, place.unlocked
   FROM lessons WHERE id = place.lesson_id
   ON CONFLICT (enrollment_id, lesson_id) DO UPDATE SET
-    position_sec = coalesce(CASE WHEN place.occurred_at >= p.occurred_at THEN place.position_sec END, p.position_sec),
-    scroll_ratio = coalesce(CASE WHEN place.occurred_at >= p.occurred_at THEN place.scroll_ratio END, p.scroll_ratio),
-    page = coalesce(CASE WHEN place.occurred_at >= p.occurred_at THEN place.page END, p.page),
-    occurred_at = greatest(p.occurred_at, place.occurred_at),
+    position_sec = coalesce(CASE WHEN file_at >= p.occurred_at THEN place.position_sec END, p.position_sec),
+    scroll_ratio = coalesce(CASE WHEN text_at >= coalesce(p.scrolled_at, p.occurred_at) THEN place.scroll_ratio END, p.scroll_ratio),
+    page = coalesce(CASE WHEN file_at >= p.occurred_at THEN place.page END, p.page),
+    occurred_at = greatest(p.occurred_at, file_at),
+    scrolled_at = greatest(coalesce(p.scrolled_at, p.occurred_at), text_at),
     played = p.played + place.played,
     unlocked = p.unlocked OR place.unlocked
   RETURNING * INTO saved;
@@ -107,7 +113,7 @@ END $$;
 
 -- One write from a device, in one round trip: its place and, if it has a completed_at, its completion.
 CREATE FUNCTION save_progress(
-  learner uuid, course uuid, sent lesson_progress,
+  learner uuid, course uuid, sent lesson_progress, sent_media_key text DEFAULT NULL,
   OUT enrollment enrollments, OUT progress lesson_progress, OUT earned integer
 ) LANGUAGE plpgsql AS $$
 BEGIN
@@ -117,6 +123,9 @@ BEGIN
   IF NOT FOUND THEN RETURN; END IF;
 
   sent.enrollment_id := enrollment.id;
+  IF sent_media_key IS NOT NULL AND NOT EXISTS (SELECT FROM lessons WHERE id = sent.lesson_id AND media_key = sent_media_key) THEN
+    SELECT NULL, NULL, '{}', false INTO sent.position_sec, sent.page, sent.played, sent.unlocked;
+  END IF;
   progress := save_place(sent);
   IF progress IS NULL THEN RETURN; END IF;
 

@@ -1,6 +1,6 @@
 import type { CourseDetail, CourseLesson } from '../courses';
 import type { Enrollment } from '../enrollments';
-import { mergeProgress, type ProgressWrite } from '../progress';
+import { forFile, mergeProgress, type ProgressWrite } from '../progress';
 
 export const LESSON_POINTS = 10;
 export const COURSE_POINTS = 50;
@@ -29,7 +29,7 @@ export function withWrites(course: CourseDetail, writes: ProgressWrite[]): Cours
   for (const write of writes) {
     const lesson = byId.get(write.lessonId);
     if (!lesson) continue;
-    const merged = { ...lesson, ...mergeProgress(lesson, write) };
+    const merged = { ...lesson, ...mergeProgress(lesson, forFile(write, lesson.mediaKey)) };
     byId.set(lesson.id, merged);
     if (merged.completed && !lesson.completed) finishedAt = merged.completedAt;
   }

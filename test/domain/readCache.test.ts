@@ -4,9 +4,9 @@ import { createQueryClient } from '@/services/client/queries';
 import { openReadCache } from '@/services/client/readCache';
 import { memoryStore } from '../fakes/keyValueStore';
 
-async function start(stored) {
+async function start(stored, files = new Map()) {
   const queryClient = createQueryClient();
-  const cache = await openReadCache(queryClient, memoryStore(stored));
+  const cache = await openReadCache(queryClient, memoryStore(stored), memoryStore(files));
   async function read(name, queryFn, keep = { essential: () => false }) {
     await queryClient.prefetchQuery({ queryKey: [name], queryFn, staleTime: 0, meta: { keep } });
     await cache.settled();
@@ -40,4 +40,18 @@ test('a copy outlasts a lost connection but not a refusal, and nothing is stored
 
   expect(app.held('closed')).toBeUndefined();
   expect([...stored.values()].map(({ data }) => data)).toEqual(['open']);
+});
+
+test('nine courses of 365 lessons are all kept, and no number of courses evicts Home or the profile', async () => {
+  const [stored, files] = [new Map(), new Map()];
+  const app = await start(stored, files);
+  const keep = (name, length) => app.read(name, () => 'a'.repeat(length), { essential: () => true });
+  const years = Array.from({ length: 9 }, (_, index) => `year ${index}`);
+  for (const name of ['/me', '/home']) await keep(name, 9000);
+  for (const name of years) await keep(name, 170_000);
+  for (let index = 0; index < 80; index++) await keep(`short ${index}`, 19_000);
+
+  const { held } = await start(stored, files);
+  expect(['/me', '/home', ...years].filter((name) => !held(name))).toEqual([]);
+  expect(JSON.stringify([...stored.values()]).length).toBeLessThan(1_001_000);
 });

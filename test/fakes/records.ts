@@ -96,6 +96,7 @@ export function aCourse({ lessons = [{}, {}], ...fields } = {}) {
       durationSec: null,
       lengthSec: 60,
       version: 1,
+      stamp: 0,
       plannedOn: null,
       ...NO_PROGRESS,
       ...lesson,

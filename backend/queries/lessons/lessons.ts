@@ -4,7 +4,7 @@ import { planForOrder } from '../pace/pace';
 
 export const outlineColumns = `
   l.id, l.course_id AS "courseId", l.position, l.title, l.media_key AS "mediaKey", l.media_type AS "mediaType",
-  l.media_bytes AS "mediaBytes", l.duration_sec AS "durationSec", l.length_sec AS "lengthSec", l.version,
+  l.media_bytes AS "mediaBytes", l.duration_sec AS "durationSec", l.length_sec AS "lengthSec", l.version, l.stamp,
   l.extra_files AS "extraFiles", l.question_count AS "questionCount", l.pass_mark AS "passMark",
   l.must_play AS "mustPlay"`;
 
@@ -13,7 +13,7 @@ const lessonColumns = `${outlineColumns}, l.body_html AS "bodyHtml", l.text_leng
 
 export type LessonContent = Omit<
   Lesson,
-  'id' | 'courseId' | 'position' | 'lengthSec' | 'questionCount' | 'version'
+  'id' | 'courseId' | 'position' | 'lengthSec' | 'questionCount' | 'version' | 'stamp'
 >;
 
 /** The column for each part of a lesson that is saved and copied. */

@@ -13,7 +13,7 @@ export const progressColumns = `
 const record = `
   SELECT ${objectOf(enrollmentColumns)} AS enrollment, r.earned AS "pointsAwarded",
          CASE WHEN p.lesson_id IS NOT NULL THEN ${objectOf(progressColumns)} END AS progress
-  FROM save_progress($1, $2, json_populate_record(NULL::lesson_progress, $3)) r,
+  FROM save_progress($1, $2, json_populate_record(NULL::lesson_progress, $3), $4) r,
        LATERAL (SELECT (r.enrollment).*) e, LATERAL (SELECT (r.progress).*) p
   WHERE e.id IS NOT NULL`;
 
@@ -38,5 +38,6 @@ export function recordProgress(
       completed_at: write.completed ? times.completedAt : null,
       utc_offset_min: write.utcOffsetMin ?? 0,
     },
+    write.mediaKey,
   ]);
 }

@@ -13,7 +13,7 @@ import {
   selectMediaAccess,
   selectOwnChurchOf,
 } from '../../queries/permissions/access';
-import { forbidden, found, invalid, notFound } from '../../refusal';
+import { forbidden, found, invalid, notFound, Refusal } from '../../refusal';
 
 export function mayEdit(course: CourseAccess) {
   return course.churchId ? leads(course.role) : course.isAuthor;
@@ -41,8 +41,10 @@ const EDITORS_ONLY = message('permissions.errors.editorsOnly');
 const LEADERS_ONLY = message('permissions.errors.leadersOnly');
 const ADMINS_ONLY = message('permissions.errors.adminsOnly');
 
-/** Someone who may not even see a course is told that it doesn't exist. */
+/** Someone who may not even see a course is told that it doesn't exist, unless they were taking it. */
 function admit(course: CourseAccess | undefined, thing: Thing, allows: typeof mayView, refusal: Message) {
+  if (course?.enrolled && course.shutOut)
+    throw new Refusal(404, 'not_found', message('permissions.errors.leftChurch'));
   if (!course || !mayView(course)) throw notFound(thing);
   if (!allows(course)) throw forbidden(refusal);
   return course;
@@ -80,16 +82,18 @@ export interface Oversight {
   churchId: string;
   role: Role;
   groupIds: string[] | null;
+  viewerId: string;
 }
 
 async function overseer(call: UserCall, input: { churchId?: string; groupId?: string }): Promise<Oversight> {
   const { churchId, role, ledGroupIds } = await anyLeader(call, input);
-  if (!input.groupId) return { churchId, role, groupIds: leads(role) ? null : ledGroupIds };
+  const caller = { churchId, role, viewerId: call.userId };
+  if (!input.groupId) return { ...caller, groupIds: leads(role) ? null : ledGroupIds };
   const allowed = leads(role)
     ? await isChurchGroup(call.db, churchId, input.groupId)
     : ledGroupIds.includes(input.groupId);
   if (!allowed) throw notFound('group');
-  return { churchId, role, groupIds: [input.groupId] };
+  return { ...caller, groupIds: [input.groupId] };
 }
 
 async function groupManager(call: UserCall, { groupId }: { groupId: string }) {

@@ -6,7 +6,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { usePaletteName } from '@/hooks/ui/useTheme';
 import { useLanguage } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
-import { Unreachable } from '@/services/api/errors';
+import { loadCode } from '@/services/code/loadCode';
 import type { RichTextEditorProps } from './richText/RichTextEditor';
 
 type LessonBodyEditorProps = Omit<RichTextEditorProps, 'language' | 'palette' | 'fontScale' | 'onWarning'>;
@@ -22,7 +22,7 @@ export function LessonBodyEditor(props: LessonBodyEditorProps) {
     refetch,
   } = useQuery({
     queryKey: ['rich text editor'],
-    queryFn: () => import('./richText/RichTextEditor').catch(() => Promise.reject(new Unreachable())),
+    queryFn: () => loadCode(() => import('./richText/RichTextEditor')),
     staleTime: 'static',
     gcTime: Infinity,
   });

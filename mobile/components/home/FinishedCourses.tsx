@@ -6,18 +6,22 @@ import { Badge } from '@/components/ui/Badge';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { useCertificateList } from '@/hooks/certificates/useCertificates';
+import { useCertificateList, useWaitingCertificates } from '@/hooks/certificates/useCertificates';
 import { useT } from '@/lib/i18n';
 
 /** The way back into a finished course, which no other list holds unless it is public. */
 export function FinishedCourses() {
   const t = useT();
-  const certificates = useCertificateList().data?.items;
-  if (!certificates?.length) return null;
+  const certificates = useCertificateList().data?.items ?? [];
+  const unsent = useWaitingCertificates()
+    .filter(({ id }) => !certificates.some(({ courseId }) => courseId === id))
+    .map(({ id, title }) => ({ courseId: id, courseTitle: title, newLessons: 0 }));
+  const finished = [...unsent, ...certificates.filter(({ courseClosed }) => !courseClosed)];
+  if (finished.length === 0) return null;
   return (
     <Section title={t('home.finishedCourses')} icon={CircleCheck}>
       <RowGroup>
-        {certificates.map(({ courseId, courseTitle, newLessons }) => (
+        {finished.map(({ courseId, courseTitle, newLessons }) => (
           <Row
             key={courseId}
             icon={BookCheck}

@@ -1,10 +1,12 @@
 import type { Course } from '@pathlamp/domain/courses';
 import type { Lesson } from '@pathlamp/domain/lessons';
+import { isPlayable } from '@pathlamp/domain/media';
 import { readingUnlocks } from '@pathlamp/domain/progress/playback';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useHint } from '@/hooks/progress/useLessonTracker';
 import { useT } from '@/lib/i18n';
 import type { StoredFile } from '@/services/device/deviceFiles';
 import type { LessonTracker } from '@/services/progress/lessonTracker';
@@ -28,6 +30,7 @@ function PictureLesson({ text, file, hasText }: WithFile) {
   useEffect(() => {
     if (shown && read) unlock();
   }, [shown, read, unlock]);
+  useHint(text.tracker, shown === read ? undefined : shown ? 'text' : 'picture');
   return (
     <MediaLayout
       kind="image"
@@ -81,6 +84,7 @@ export interface LessonViewProps {
 export function LessonView({ course, lesson, tracker }: LessonViewProps) {
   const { title, bodyHtml, mediaKey, mediaType } = lesson;
   const text = { courseTitle: course.title, title, bodyHtml, tracker };
+  useHint(tracker, isPlayable(mediaType) && readingUnlocks(lesson) ? 'orRead' : undefined);
   if (!mediaKey) return <LessonText {...text} onEnd={tracker.unlock} />;
 
   const parts = { text, file: { name: mediaKey, bytes: lesson.mediaBytes }, hasText: lesson.textLength > 0 };

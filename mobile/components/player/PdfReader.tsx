@@ -9,8 +9,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useClient } from '@/hooks/client/useServices';
 import { FOR_THE_VISIT, useKeptFile } from '@/hooks/player/useLessonContent';
-import { useRelocations } from '@/hooks/progress/useLessonTracker';
+import { useHint, useRelocations } from '@/hooks/progress/useLessonTracker';
 import { useT } from '@/lib/i18n';
+import { loadCode } from '@/services/code/loadCode';
 import type { StoredFile } from '@/services/device/deviceFiles';
 import type { LessonTracker } from '@/services/progress/lessonTracker';
 import { loadPdfPage } from './loadPdfPage';
@@ -30,12 +31,13 @@ export function PdfReader({
   const t = useT();
   const { files } = useClient().library;
   const kept = useKeptFile(file);
-  const code = useQuery({ queryKey: ['pdf-reader'], queryFn: loadPdfPage, ...FOR_THE_VISIT });
+  const code = useQuery({ queryKey: ['pdf-reader'], queryFn: () => loadCode(loadPdfPage), ...FOR_THE_VISIT });
   const [page, setPage] = useState(tracker.place().page);
   const [total, setTotal] = useState(0);
   const [zoom, setZoom] = useState(1);
   const [failed, setFailed] = useState(false);
   useRelocations(tracker, () => setPage(tracker.place().page));
+  useHint(tracker, page === total ? 'pageEnd' : undefined);
 
   if (!kept.data || !code.data) return <StagePending file={kept.data ? code : kept} />;
   if (failed) return <StageFailure message={t('player.pdfFailed')} onRetry={() => setFailed(false)} />;

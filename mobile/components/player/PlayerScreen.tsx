@@ -55,7 +55,12 @@ function Player(visit: Visit) {
         <View className="flex-1 bg-card" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
           <ScreenChrome title={visit.lesson.title} />
           <PlayerBar {...visit} onMenu={() => setMenuPage('menu')} />
-          <LessonMenu key={visit.lesson.id} {...visit} page={menuPage} onChange={setMenuPage} />
+          <LessonMenu
+            key={`${visit.lesson.id}.${visit.lesson.mediaKey}`}
+            {...visit}
+            page={menuPage}
+            onChange={setMenuPage}
+          />
           <View className="flex-1 flex-row">
             {wide && !low && <LessonList {...visit} />}
             <LessonVisit

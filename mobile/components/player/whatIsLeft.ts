@@ -1,16 +1,25 @@
 import type { MediaType } from '@pathlamp/domain/media';
 import { secondsToUnlock, type Span } from '@pathlamp/domain/progress/playback';
 import { t } from '@/lib/i18n';
+import type { Hint } from '@/services/progress/lessonTracker';
+
+interface Standing {
+  unlocked: boolean;
+  played: Span[];
+  durationSec: number | null;
+  hint?: Hint;
+}
 
 /** What still stands between the learner and "Mark complete". */
 export function whatIsLeft(
   type: MediaType,
-  visit: { unlocked: boolean; played: Span[]; durationSec: number | null },
+  { hint, ...visit }: Standing,
   brief: boolean,
-) {
+): string | undefined {
   const tasks = brief ? 'player.leftBriefly' : 'player.left';
   if (visit.unlocked) return undefined;
-  if (type === 'none') return t(`${tasks}.text`);
+  if (hint === 'orRead') return t('player.left.orRead', { task: whatIsLeft(type, visit, true) ?? '' });
+  if (hint || type === 'none') return t(`${tasks}.${hint ?? 'text'}`);
   if (type === 'image' || type === 'pdf' || !visit.durationSec) return t(`${tasks}.${type}`);
   const seconds = secondsToUnlock(visit.played, visit.durationSec);
   return seconds <= 90

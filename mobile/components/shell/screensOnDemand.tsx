@@ -9,7 +9,7 @@ import { useMe } from '@/hooks/accounts/useMe';
 import { useHome } from '@/hooks/home/useHome';
 import { useIsOnTab } from '@/hooks/ui/useIsOnTab';
 import { useT } from '@/lib/i18n';
-import { Unreachable } from '@/services/api/errors';
+import { loadCode } from '@/services/code/loadCode';
 import { useConnection } from '@/stores/connection';
 
 function Arriving({ code }: { code: Loadable<unknown> }) {
@@ -33,24 +33,32 @@ function onDemand<Screens extends Record<keyof Screens, ComponentType>>(load: ()
     refetch() {
       if (get().data || get().isFetching) return;
       set({ isFetching: true });
-      load().then(
+      loadCode(load).then(
         (data) => set({ data, isFetching: false }),
-        () => set({ error: new Unreachable(), isFetching: false }),
+        (error: unknown) => set({ error, isFetching: false }),
       );
     },
   }));
 
-  function useFetching(wanted: boolean) {
+  /** Nobody is waiting for this, so it never reloads the page. */
+  function fetchAhead() {
+    load().then(
+      (data) => useCode.setState({ data }),
+      () => undefined,
+    );
+  }
+
+  function useFetching(wanted: boolean, fetchCode: () => unknown = fetchAhead) {
     const online = useConnection((connection) => connection.online);
     useEffect(() => {
-      if (wanted) useCode.getState().refetch();
-    }, [wanted, online]);
+      if (wanted) fetchCode();
+    }, [wanted, fetchCode, online]);
   }
 
   const screen = (name: keyof Screens) =>
     function ScreenOnDemand() {
       const code = useCode();
-      useFetching(true);
+      useFetching(true, code.refetch);
       const Shown: ComponentType | undefined = code.data?.[name];
       return Shown ? <Shown /> : <Arriving code={code} />;
     };

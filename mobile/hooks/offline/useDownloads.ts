@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useClient } from '@/hooks/client/useServices';
 import type { StoredFile } from '@/services/device/deviceFiles';
-import { type Download, pinnedBy } from '@/services/offline/downloads';
+import { type Download, needsPdfReader, pinnedBy } from '@/services/offline/downloads';
 import { useConnection } from '@/stores/connection';
 import { usePreferences } from '@/stores/preferences';
 
@@ -17,13 +17,13 @@ export function useDownloadHold() {
 
 export function useDownloadStatus(download: Download) {
   const { downloads, media } = useClient().library;
-  const { wanted, active, failures } = useStore(downloads.state);
+  const { wanted, active, failures, hasPdfReader } = useStore(downloads.state);
   const { held } = useStore(media.state);
   const hold = useDownloadHold();
 
   function stageOf() {
     if (!wanted.some(({ id }) => id === download.id)) return 'absent';
-    if (downloads.isWhole(download)) return 'whole';
+    if (downloads.isWhole(download) && (hasPdfReader || !needsPdfReader(download))) return 'whole';
     if (failures[download.id]) return 'failed';
     return hold ?? 'running';
   }

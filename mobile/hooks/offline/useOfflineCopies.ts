@@ -1,17 +1,25 @@
+import { usersApi } from '@pathlamp/domain/accounts/user';
 import { certificatesApi } from '@pathlamp/domain/certificates';
 import { type CourseDetail, coursesApi } from '@pathlamp/domain/courses';
 import { type Home, homeApi } from '@pathlamp/domain/home';
-import type { Query } from '@tanstack/react-query';
+import { type Query, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useSelectedChurch } from '@/hooks/accounts/useMe';
+import { useStore } from 'zustand';
 import { KEEP_ALWAYS, readOptions } from '@/hooks/client/useRequests';
 import { useClient } from '@/hooks/client/useServices';
 import { courseOptions } from '@/hooks/courses/useCourses';
 import { homeOptions } from '@/hooks/home/useHome';
 import type { UserClient } from '@/services/client';
-import type { DownloadsState } from '@/services/offline/downloads';
+import { keyOf } from '@/services/client/queries';
+import { keepPdfReader } from '@/services/code/loadCode';
+import { needsPdfReader } from '@/services/offline/downloads';
+import { useMe } from '../accounts/useMe';
 import { myLeadersOptions } from '../asks/useMyLeaders';
 import { useDownloadHold } from './useDownloads';
+
+const RECHECK_DOWNLOADS_MS = 10 * 60_000;
+const RECHECK_HOMES_MS = 60_000;
+const READER_RETRY_MS = 5000;
 
 /** Fetches what Home shows to be newer on the server than on the device. */
 function catchUp(client: UserClient, { continueLearning, certificateCount }: Home) {
@@ -34,9 +42,22 @@ function catchUp(client: UserClient, { continueLearning, certificateCount }: Hom
     )
       void queryClient.prefetchQuery(courseOptions(client, copy.id));
   }
+  // A finished course that is downloaded may have gained a lesson.
+  for (const { id } of client.library.downloads.state.getState().wanted) {
+    if (!continueLearning.some(({ courseId }) => courseId === id))
+      void queryClient.prefetchQuery({ ...courseOptions(client, id), staleTime: RECHECK_DOWNLOADS_MS });
+  }
   const certificates = readOptions(client, certificatesApi.list, {}, { keep: KEEP_ALWAYS, staleTime: 0 });
   const held = queryClient.getQueryData(certificates.queryKey)?.items.length ?? 0;
   if (certificateCount > held) void queryClient.prefetchQuery(certificates);
+}
+
+function keepHomes(client: UserClient) {
+  const churchIds = client.queryClient
+    .getQueryData(keyOf(usersApi.me, {}))
+    ?.memberships.map(({ churchId }) => churchId);
+  for (const churchId of churchIds?.length ? churchIds : [undefined])
+    void client.queryClient.prefetchQuery({ ...homeOptions(client, churchId), staleTime: RECHECK_HOMES_MS });
 }
 
 /** A failure needs no word: the next reply about Home or the course tries again. */
@@ -49,38 +70,39 @@ function keepLessons(client: UserClient, course: CourseDetail) {
   void Promise.allSettled([library.texts.keep(aheadFirst), library.downloads.follow(course)]);
 }
 
-/** A browser fetches the PDF reader only when it is needed, and a downloaded PDF will need it offline. */
-function needsPdfReader({ wanted }: DownloadsState, before: DownloadsState) {
-  return (
-    wanted !== before.wanted && wanted.some(({ files }) => files.some(({ name }) => name.endsWith('.pdf')))
-  );
-}
-
 /** Keeps all that the learner is taking ready for use offline, without being asked. */
 export function useOfflineCopies(loadPdfReader: () => Promise<unknown>) {
   const client = useClient();
   const { downloads } = client.library;
   const hold = useDownloadHold();
-  const churchId = useSelectedChurch()?.churchId;
+  const churchIds = useMe()
+    .memberships.map(({ churchId }) => churchId)
+    .join();
 
   useEffect(() => downloads.allow(!hold), [downloads, hold]);
-  useEffect(
-    () =>
-      downloads.state.subscribe((state, before) => {
-        if (needsPdfReader(state, before)) loadPdfReader().catch(() => undefined);
-      }),
-    [downloads, loadPdfReader],
-  );
+  useQuery({
+    queryKey: ['kept-pdf-reader'],
+    async queryFn() {
+      await keepPdfReader(loadPdfReader);
+      downloads.state.setState({ hasPdfReader: true });
+      return true;
+    },
+    enabled: useStore(downloads.state, ({ wanted }) => wanted.some(needsPdfReader)),
+    staleTime: 'static',
+    retry: true,
+    retryDelay: READER_RETRY_MS,
+  });
   useEffect(
     () =>
       client.queryClient.getQueryCache().subscribe((event) => {
         if (event.type !== 'updated' || event.action.type !== 'success') return;
         const { queryKey, state } = event.query as Query;
         if (queryKey[0] === homeApi.get.path) catchUp(client, state.data as Home);
+        if (queryKey[0] === homeApi.get.path && !event.action.manual) keepHomes(client);
         if (queryKey[0] === coursesApi.get.path) keepLessons(client, state.data as CourseDetail);
       }),
     [client],
   );
-  // Someone who came by a link may not see Home before they go offline.
-  useEffect(() => void client.queryClient.prefetchQuery(homeOptions(client, churchId)), [client, churchId]);
+  // Someone may go offline before they have seen Home, or switch church afterwards.
+  useEffect(() => keepHomes(client), [client, churchIds]);
 }

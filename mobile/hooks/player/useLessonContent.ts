@@ -7,11 +7,11 @@ import type { StoredFile } from '@/services/device/deviceFiles';
 /** Loaded once for each visit: what is open must not change under the learner. */
 export const FOR_THE_VISIT = { staleTime: 'static', gcTime: 0 } as const;
 
-export function useLessonText({ id, version }: LessonOutline) {
+export function useLessonText({ id, version, stamp }: LessonOutline) {
   const { texts } = useClient().library;
   return useQuery({
-    queryKey: ['lesson-text', id, version],
-    queryFn: () => texts.read({ id, version }),
+    queryKey: ['lesson-text', id, version, stamp],
+    queryFn: () => texts.read({ id, version, stamp }),
     placeholderData: (olderVersion) => olderVersion,
     ...FOR_THE_VISIT,
   });

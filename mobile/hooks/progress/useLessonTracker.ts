@@ -7,6 +7,7 @@ import { toast } from '@/lib/toast';
 import type { UserClient } from '@/services/client';
 import {
   createLessonTracker,
+  type Hint,
   type LessonTracker,
   SAVE_EVERY_MS,
   type TrackedProgress,
@@ -27,6 +28,7 @@ async function queueProgress(
   const write = {
     ...progress,
     lessonId: lesson.id,
+    mediaKey: lesson.mediaKey ?? undefined,
     occurredAt: now.toISOString(),
     completedAt: progress.completed ? now.toISOString() : undefined,
     utcOffsetMin: -now.getTimezoneOffset(),
@@ -83,4 +85,12 @@ export function useRelocations(tracker: LessonTracker, relocate: () => void) {
       }),
     [tracker],
   );
+}
+
+export function useHint({ state }: LessonTracker, hint: Hint | undefined) {
+  useEffect(() => {
+    if (!hint) return;
+    state.setState({ hint });
+    return () => state.setState({ hint: undefined });
+  }, [state, hint]);
 }

@@ -10,7 +10,7 @@ import { openLibrary } from '@/services/offline/library';
 import { createSync } from '@/services/sync/sync';
 import { createAnswerWrites } from '../answers/answerWrites';
 import { createAskWrites } from '../asks/askWrites';
-import { upgradeCachedRead, upgrading, withOldQueue } from '../device/upgrades';
+import { withOldQueue } from '../device/upgrades';
 import { createProgressWrites } from '../progress/progressWrites';
 import { createAttemptWrites } from '../questions/attemptWrites';
 import { createWorksheetWrites } from '../questions/worksheetWrites';
@@ -18,7 +18,7 @@ import { openWriteQueue } from '../sync/queue';
 import { createAttempts } from './attempts';
 import { createCaller, type SessionLink } from './caller';
 import { createQueryClient, refresh } from './queries';
-import { type CachedRead, openReadCache } from './readCache';
+import { openReadCache } from './readCache';
 
 interface ClientParts {
   userId: string;
@@ -45,7 +45,7 @@ export async function openUserClient({
   const caller = createCaller(api, session);
   const queryClient = createQueryClient();
   const library = await openLibrary(caller, media, files, storage('downloads'), storage('played'));
-  const cache = await openReadCache(queryClient, upgrading(storage<CachedRead>('reads'), upgradeCachedRead));
+  const cache = await openReadCache(queryClient, storage('reads'), library.longReads);
   const stopWatching = watchClosedCourses(queryClient, library.forgetCourse);
 
   // Unsent writes outrank every copy: on a full device, the copies go so that they can be stored.

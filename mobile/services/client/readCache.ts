@@ -1,12 +1,20 @@
+import { usersApi } from '@pathlamp/domain/accounts/user';
+import { homeApi } from '@pathlamp/domain/home';
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { isRetryable } from '@/services/api/errors';
 import type { KeyValueStore } from '@/services/device/keyValueStore';
+import { upgradeCachedRead } from '../device/upgrades';
 
 // In UTF-16 units. At three bytes each this is still half of Android's 6 MB, leaving room for the queue.
 const BUDGET = 1_000_000;
 // Android can't read back an entry over 2 MB.
 const LARGEST_ENTRY = 650_000;
+
+// An essential read that is longer, such as the outline of a year's lessons, goes in a file, outside the budget.
+const LONG_READ = 20_000;
+// Without these the app has nothing to open on, so they are the very last to go.
+const NEEDED_TO_START: unknown[] = [usersApi.me.path, homeApi.get.path];
 
 export interface CachedRead {
   queryKey: QueryKey;
@@ -21,25 +29,34 @@ export interface CachePolicy<Data> {
 }
 
 /** Restores an account's reads from the device, and from then on stores each one that asks to be kept. */
-export async function openReadCache(queryClient: QueryClient, storage: KeyValueStore<CachedRead>) {
-  const index = new Map<string, { size: number; updatedAt: number; essential: boolean }>();
+export async function openReadCache(
+  queryClient: QueryClient,
+  storage: KeyValueStore<CachedRead>,
+  files: Omit<KeyValueStore<CachedRead>, 'read'>,
+) {
+  const index = new Map<string, ReturnType<typeof describe>>();
   const oneAtATime = pLimit(1);
   // A copy that can't be stored is only fetched again.
   const inTurn = (work: () => unknown) => oneAtATime(work).catch(() => undefined);
 
   function describe(read: CachedRead) {
-    return { size: JSON.stringify(read).length, updatedAt: read.updatedAt, essential: read.essential };
+    const { updatedAt, essential } = read;
+    const { length } = JSON.stringify(read);
+    const neededToStart = NEEDED_TO_START.includes(read.queryKey[0]);
+    const inFile = essential && !neededToStart && length > LONG_READ;
+    return { size: length, updatedAt, essential, inFile, rank: Number(essential) + Number(neededToStart) };
   }
 
   async function forget(hashes: string[]) {
     for (const hash of hashes) index.delete(hash);
-    await storage.remove(hashes);
+    await Promise.all([storage.remove(hashes), files.remove(hashes)]);
   }
 
   function overBudget() {
     let total = 0;
     return [...index]
-      .sort(([, a], [, b]) => Number(b.essential) - Number(a.essential) || b.updatedAt - a.updatedAt)
+      .filter(([, { inFile }]) => !inFile)
+      .sort(([, a], [, b]) => b.rank - a.rank || b.updatedAt - a.updatedAt)
       .filter(([, { size }]) => size > LARGEST_ENTRY || (total += size) > BUDGET)
       .map(([hash]) => hash);
   }
@@ -49,13 +66,23 @@ export async function openReadCache(queryClient: QueryClient, storage: KeyValueS
     if (state.data === undefined || (!policy && !index.has(queryHash))) return;
     const essential = policy?.essential(state.data) ?? index.get(queryHash)?.essential === true;
     const read = { queryKey, data: state.data, updatedAt: state.dataUpdatedAt, essential };
-    index.set(queryHash, describe(read));
+    const entry = describe(read);
+    // A browser that stores no files may still store this.
+    entry.inFile &&= await files.write(queryHash, read).then(
+      () => true,
+      () => false,
+    );
+    index.set(queryHash, entry);
+    if (entry.inFile) return storage.remove([queryHash]);
+    await files.remove([queryHash]);
     await forget(overBudget());
     if (index.has(queryHash)) await storage.write(queryHash, read);
   }
 
-  for (const [hash, read] of await storage.readAll()) {
-    index.set(hash, describe(read));
+  const [short, long] = await Promise.all([storage.readAll(), files.readAll()]);
+  for (const [hash, stored] of [...short, ...long]) {
+    const read = upgradeCachedRead(stored);
+    index.set(hash, { ...describe(read), inFile: long.some(([name]) => name === hash) });
     const query = queryClient
       .getQueryCache()
       .build(queryClient, { queryKey: read.queryKey, gcTime: Infinity });

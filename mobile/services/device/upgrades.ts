@@ -39,6 +39,7 @@ function upgradeUser(user: Partial<User>) {
 }
 
 const upgradeOutline = (outline: object) => ({
+  stamp: 0,
   extraFiles: [],
   questionCount: 0,
   passMark: null,
@@ -80,15 +81,4 @@ const READS: Record<string, (cached: never) => unknown> = {
 
 export function upgradeCachedRead(stored: CachedRead): CachedRead {
   return { ...stored, data: READS[stored.queryKey[0] as string]?.(stored.data as never) ?? stored.data };
-}
-
-export function upgrading<Value>(
-  store: KeyValueStore<Value>,
-  upgrade: (stored: Value) => Value,
-): KeyValueStore<Value> {
-  return {
-    ...store,
-    readAll: async () => (await store.readAll()).map(([name, value]) => [name, upgrade(value)]),
-    read: (name) => store.read(name).then((value) => value && upgrade(value)),
-  };
 }

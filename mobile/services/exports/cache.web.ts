@@ -1,6 +1,6 @@
-import { Unreachable } from '@/services/api/errors';
 import { bearer } from '@/services/api/httpApi';
 import { fetchBlob } from '@/services/media/fetchBlob';
+import { loadCode } from '../code/loadCode';
 import type { ExportCache, ExportJob } from './types';
 
 // A browser's cache is the page's memory, and holds the latest export alone.
@@ -19,9 +19,7 @@ export function readExport(path: string, mime: string) {
   return new File([content], path, { type: mime });
 }
 
-function loadPdfWriter() {
-  return import('./pdfWriter').catch(() => Promise.reject(new Unreachable()));
-}
+const loadPdfWriter = () => import('./pdfWriter');
 
 export const exportCache: ExportCache = {
   write: (text, job) => Promise.resolve(store(job, text)),
@@ -30,7 +28,7 @@ export const exportCache: ExportCache = {
     return store(job, await fetchBlob({ uri, headers: bearer(token) }, options));
   },
   async print(document, job) {
-    const { writePdf } = await loadPdfWriter();
+    const { writePdf } = await loadCode(loadPdfWriter);
     return store(job, await writePdf(document, job));
   },
   preparePrinting: () => void loadPdfWriter().catch(() => undefined),

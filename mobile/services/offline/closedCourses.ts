@@ -1,4 +1,5 @@
 import { usersApi } from '@pathlamp/domain/accounts/user';
+import { certificatesApi } from '@pathlamp/domain/certificates';
 import { type CourseDetail, coursesApi } from '@pathlamp/domain/courses';
 import { type Home, homeApi } from '@pathlamp/domain/home';
 import type { Query, QueryClient } from '@tanstack/react-query';
@@ -27,6 +28,9 @@ export function watchClosedCourses(
 
   function leave(churchId: string) {
     queryClient.removeQueries({ queryKey: keyOf(homeApi.get, { churchId }) });
+    // These list courses of every church, and may not be opened again before the connection goes.
+    for (const { path } of [homeApi.get, certificatesApi.list])
+      void queryClient.invalidateQueries({ queryKey: [path], refetchType: 'all' });
     for (const [queryKey, course] of queryClient.getQueriesData<CourseDetail>({
       queryKey: [coursesApi.get.path],
     })) {

@@ -1,18 +1,17 @@
 import type { Course, CourseDetail } from '@pathlamp/domain/courses';
-import type { LessonOutline } from '@pathlamp/domain/lessons';
 import { createStore } from 'zustand/vanilla';
 import { Unreachable } from '@/services/api/errors';
 import type { StoredFile } from '@/services/device/deviceFiles';
 import type { KeyValueStore } from '@/services/device/keyValueStore';
 import { Cancelled } from '@/services/media/transfer';
-import type { LessonTexts } from './lessonTexts';
+import type { LessonTexts, LessonVersion } from './lessonTexts';
 import type { MediaFiles } from './mediaFiles';
 
 const RETRY_MS = 20_000;
 
 /** A course that the learner wants on this device. */
 export interface Download extends Pick<Course, 'id' | 'title' | 'topic' | 'coverKey'> {
-  lessons: Pick<LessonOutline, 'id' | 'version'>[];
+  lessons: LessonVersion[];
   files: StoredFile[];
 }
 
@@ -21,6 +20,8 @@ export interface DownloadsState {
   /** The course being fetched, and how much of its current file has come. */
   active?: { id: string; fileBytes: number };
   failures: Record<string, unknown>;
+  /** Whether a PDF will open offline, for which a browser must have fetched the reader. */
+  hasPdfReader?: boolean;
 }
 
 export function downloadOf({ id, title, topic, coverKey, lessons }: CourseDetail): Download {
@@ -32,10 +33,12 @@ export function downloadOf({ id, title, topic, coverKey, lessons }: CourseDetail
     title,
     topic,
     coverKey,
-    lessons: lessons.map((lesson) => ({ id: lesson.id, version: lesson.version })),
+    lessons: lessons.map((lesson) => ({ id: lesson.id, version: lesson.version, stamp: lesson.stamp })),
     files: [...files].map(([name, bytes]) => ({ name, bytes })),
   };
 }
+
+export const needsPdfReader = ({ files }: Download) => files.some(({ name }) => name.endsWith('.pdf'));
 
 export function pinnedBy(wanted: Download[]) {
   return new Set(wanted.flatMap(({ files }) => files.map(({ name }) => name)));

@@ -4,9 +4,11 @@ import { DiskFull, isRetryable } from '@/services/api/errors';
 import type { DeviceFiles, StoredFile } from '@/services/device/deviceFiles';
 import { upgradeLesson } from '../device/upgrades';
 
-type LessonVersion = Pick<Lesson, 'id' | 'version'>;
+/** What 1.0.0 stored has no stamp. */
+export type LessonVersion = Pick<Lesson, 'id' | 'version'> & { stamp?: number };
 
-const nameOf = ({ id, version }: LessonVersion) => `${id}.${version}.json`;
+const nameOf = ({ id, version, stamp }: LessonVersion) =>
+  [id, version, stamp, 'json'].filter(Boolean).join('.');
 
 export const isLessonText = ({ name }: StoredFile) => name.endsWith('.json');
 
@@ -16,33 +18,32 @@ export function createLessonTexts(
   stored: StoredFile[],
   fetchLesson: (id: string) => Promise<Lesson>,
 ) {
-  const versions = new Map(
-    stored.map(({ name }) => {
-      const [id = '', version] = name.split('.');
-      return [id, Number(version)];
-    }),
+  /** By lesson: its file, and the one that was asked for when the server gave that. */
+  const held = new Map<string, { name: string; asked?: string }>(
+    stored.map(({ name }) => [name.split('.')[0] ?? '', { name }]),
   );
   const inTurn = pLimit(1);
 
-  const has = ({ id, version }: LessonVersion) => (versions.get(id) ?? 0) >= version;
+  // Not "this version or a later one", since a server that is restored from a backup goes back to earlier ones.
+  const has = (wanted: LessonVersion) => Object.values(held.get(wanted.id) ?? {}).includes(nameOf(wanted));
 
   async function readStored(id: string) {
-    const version = versions.get(id);
-    if (!version) return undefined;
+    const name = held.get(id)?.name;
+    if (!name) return undefined;
     try {
-      return upgradeLesson(JSON.parse(await files.readText(nameOf({ id, version }))) as object);
+      return upgradeLesson(JSON.parse(await files.readText(name)) as object);
     } catch {
       // Cut short by a crash or a full disk.
-      versions.delete(id);
+      held.delete(id);
       return undefined;
     }
   }
 
-  async function store(lesson: Lesson) {
-    const older = versions.get(lesson.id);
+  async function store(lesson: Lesson, asked: LessonVersion) {
+    const older = held.get(lesson.id)?.name;
     await files.writeText(nameOf(lesson), JSON.stringify(lesson)).catch(() => Promise.reject(new DiskFull()));
-    versions.set(lesson.id, lesson.version);
-    if (older && older !== lesson.version) await files.remove(nameOf({ id: lesson.id, version: older }));
+    held.set(lesson.id, { name: nameOf(lesson), asked: nameOf(asked) });
+    if (older && older !== nameOf(lesson)) await files.remove(older);
   }
 
   async function read(wanted: LessonVersion) {
@@ -51,7 +52,7 @@ export function createLessonTexts(
     try {
       const lesson = await fetchLesson(wanted.id);
       // A full disk doesn't stop the reading.
-      await store(lesson).catch(() => undefined);
+      await store(lesson, wanted).catch(() => undefined);
       return lesson;
     } catch (error) {
       if (copy && isRetryable(error)) return copy;
@@ -62,19 +63,19 @@ export function createLessonTexts(
   /** Fetches what is missing, one lesson at a time, so that a thin connection stays free for the learner. */
   function keep(lessons: LessonVersion[]) {
     return inTurn(async () => {
-      for (const lesson of lessons) if (!has(lesson)) await store(await fetchLesson(lesson.id));
+      for (const lesson of lessons) if (!has(lesson)) await store(await fetchLesson(lesson.id), lesson);
     });
   }
 
   /** Removes a course's texts, and gives the files that they alone used. */
   async function removeCourse(courseId: string) {
     const [own, others] = [new Set<string>(), new Set<string>()];
-    for (const id of [...versions.keys()]) {
+    for (const id of [...held.keys()]) {
       const lesson = await readStored(id);
       if (!lesson) continue;
       for (const { key } of filesOf(lesson)) (lesson.courseId === courseId ? own : others).add(key);
       if (lesson.courseId !== courseId) continue;
-      versions.delete(id);
+      held.delete(id);
       await files.remove(nameOf(lesson));
     }
     return [...own].filter((name) => !others.has(name));

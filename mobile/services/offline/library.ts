@@ -3,6 +3,8 @@ import type { Caller } from '@/services/client/caller';
 import type { DeviceFiles, StoredFile } from '@/services/device/deviceFiles';
 import type { KeyValueStore } from '@/services/device/keyValueStore';
 import type { Media } from '@/services/media/media';
+import type { CachedRead } from '../client/readCache';
+import { createFileStore, isStoreEntry } from '../device/fileStore';
 import { type Download, openDownloads, pinnedBy } from './downloads';
 import { createLessonTexts, isLessonText } from './lessonTexts';
 import { createMediaFiles } from './mediaFiles';
@@ -33,7 +35,7 @@ export async function openLibrary(
   );
   const media = createMediaFiles({
     files,
-    stored: stored.filter((file) => !isLessonText(file)),
+    stored: stored.filter((file) => !isLessonText(file) && !isStoreEntry(file)),
     fetchFile: (way, file, options) =>
       unlessCleared(withToken((token) => files[way](file, server.source(file.name, token), options))),
     pinned: (): Set<string> => pinnedBy(downloads.state.getState().wanted),
@@ -55,5 +57,7 @@ export async function openLibrary(
     await media.remove(await texts.removeCourse(courseId));
   }
 
-  return { files, texts, media, downloads, playedVideos, forgetCourse, clear };
+  const longReads = createFileStore<CachedRead>(files, stored.filter(isStoreEntry));
+
+  return { files, longReads, texts, media, downloads, playedVideos, forgetCourse, clear };
 }

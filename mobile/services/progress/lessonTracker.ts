@@ -7,7 +7,13 @@ export const SAVE_EVERY_MS = 10_000;
 const DRIFT_SEC = 1;
 const SEEK_SETTLES_SEC = 2;
 
-export type TrackedProgress = Omit<LessonProgress, 'completedAt'>;
+export const PLACE_PARTS = ['positionSec', 'scrollRatio', 'page'] as const;
+
+/** It holds only those parts of the place that have moved, since another device may know better about the rest. */
+export type TrackedProgress = Omit<LessonProgress, 'completedAt' | keyof Place> & Partial<Place>;
+
+/** What a view knows about what is left to do: one last thing, or that reading would do as well as playing. */
+export type Hint = 'text' | 'picture' | 'pageEnd' | 'orRead';
 
 interface TrackerParts {
   progress: LessonProgress;
@@ -17,7 +23,16 @@ interface TrackerParts {
 }
 
 const placeOf = ({ positionSec, scrollRatio, page }: Place): Place => ({ positionSec, scrollRatio, page });
-const differs = (a: Place, b: Place) => JSON.stringify(placeOf(a)) !== JSON.stringify(placeOf(b));
+function partsThatDiffer(
+  place: Place,
+  other: Partial<Place>,
+  among: readonly (keyof Place)[] = PLACE_PARTS,
+): Partial<Place> {
+  const parts = among.filter((part) => other[part] !== undefined && other[part] !== place[part]);
+  return Object.fromEntries(parts.map((part) => [part, other[part]]));
+}
+
+const isEmpty = (parts: Partial<Place>) => Object.keys(parts).length === 0;
 
 /** Owns one visit to a lesson: where the learner is, what has played, and whether they may mark it complete. */
 export function createLessonTracker({ progress, durationSec, save }: TrackerParts) {
@@ -27,10 +42,12 @@ export function createLessonTracker({ progress, durationSec, save }: TrackerPart
     durationSec,
     /** Counts the times that a newer place came from another device. */
     relocations: 0,
+    hint: undefined as Hint | undefined,
   }));
   let place = placeOf(progress);
   let playhead: { second: number; at: number; rate: number; seeking: boolean } | undefined;
-  let moved = false;
+  let moved: Partial<Place> = {};
+  let unsavedParts: Partial<Place> = {};
   let unsaved = false;
   let savedAt = performance.now();
 
@@ -38,7 +55,10 @@ export function createLessonTracker({ progress, durationSec, save }: TrackerPart
     unsaved = false;
     savedAt = performance.now();
     const { played, unlocked } = state.getState();
-    const stored = await save({ ...place, played, unlocked, completed });
+    const parts = unsavedParts;
+    unsavedParts = {};
+    const stored = await save({ ...parts, played, unlocked, completed });
+    if (!stored) unsavedParts = { ...parts, ...unsavedParts };
     unsaved ||= !stored;
     return stored;
   }
@@ -48,17 +68,20 @@ export function createLessonTracker({ progress, durationSec, save }: TrackerPart
   }
 
   function moveTo(change: Partial<Place>) {
-    if (!differs(place, { ...place, ...change })) return;
-    place = { ...place, ...change };
-    moved = unsaved = true;
+    const parts = partsThatDiffer(place, change);
+    if (isEmpty(parts)) return;
+    place = { ...place, ...parts };
+    moved = { ...moved, ...parts };
+    unsavedParts = { ...unsavedParts, ...parts };
+    unsaved = true;
   }
 
   function unlock() {
     if (state.getState().unlocked) return;
     state.setState({ unlocked: true });
     unsaved = true;
-    // Until the learner moves, a newer place may still be on its way from the server.
-    if (moved) flush();
+    // A lesson that unlocks as it opens is saved with whatever the learner does next.
+    if (!isEmpty(moved)) flush();
   }
 
   function count(spans: Span[], duration = state.getState().durationSec) {
@@ -102,12 +125,17 @@ export function createLessonTracker({ progress, durationSec, save }: TrackerPart
       playhead = { second, at: performance.now(), rate: playhead?.rate ?? 0, seeking: true };
     },
 
-    /** Takes in what the server now knows. Its place is followed only while the learner hasn't moved. */
+    /** Takes in what the server now knows. Each part of its place is followed until the learner moves that part. */
     adopt(latest: LessonProgress) {
       if (latest.unlocked) state.setState({ unlocked: true });
       count(latest.played);
-      if (moved || !differs(place, latest)) return;
-      place = placeOf(latest);
+      const parts = partsThatDiffer(
+        place,
+        latest,
+        PLACE_PARTS.filter((part) => !(part in moved)),
+      );
+      if (isEmpty(parts)) return;
+      place = { ...place, ...parts };
       state.setState(({ relocations }) => ({ relocations: relocations + 1 }));
     },
   };

@@ -7,6 +7,7 @@ import { createStore } from 'zustand/vanilla';
 import { t } from '@/lib/i18n';
 import type { Caller } from '../client/caller';
 import type { WriteKind } from '../sync/writes';
+import { PLACE_PARTS } from './lessonTracker';
 import { applySavedProgress } from './savedProgress';
 
 export interface UnsentProgress {
@@ -22,9 +23,13 @@ function longestSpans(spans: Span[]) {
   return joinSpans(byLength.slice(0, MAX_SPANS));
 }
 
-/** The newest place, with all that the write it replaces had earned. A completion is never replaced. */
+/**
+ * The newest place, with all that the write it replaces had earned. A completion is never
+ * replaced, nor is a part of the place that hasn't moved again, which must keep its own time.
+ */
 function merge({ write: older }: UnsentProgress, { write: newer, ...about }: UnsentProgress) {
-  if (older.completed) return undefined;
+  const movedAgain = PLACE_PARTS.every((part) => older[part] === undefined || newer[part] !== undefined);
+  if (older.completed || !movedAgain || older.mediaKey !== newer.mediaKey) return undefined;
   const played = longestSpans([...(older.played ?? []), ...(newer.played ?? [])]);
   return { ...about, write: { ...older, ...newer, played, unlocked: older.unlocked || newer.unlocked } };
 }

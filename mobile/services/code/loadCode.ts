@@ -1,0 +1,7 @@
+// A phone's app holds all of its code.
+
+/** Runs an `import()` that someone is waiting for. */
+export const loadCode = <Code>(load: () => Promise<Code>) => load();
+
+/** Resolves once a PDF can be opened with no connection, also after a restart. */
+export const keepPdfReader = (load: () => Promise<unknown>) => load();
