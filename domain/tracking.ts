@@ -1,6 +1,7 @@
 import { message } from '@pathlamp/locales/message';
 import { subHours } from 'date-fns/subHours';
 import * as z from 'zod';
+import type { Ask } from './asks';
 import type { Certificate } from './certificates';
 import { type Role, ROLES } from './churches';
 import type { Course } from './courses';
@@ -121,8 +122,10 @@ export interface Member {
   joinedAt: string;
   followedUpAt: string | null;
   checkAgainOn: string | null;
-  /** Why they need a call: the day to check again has come, or nobody has been in touch since they stalled. */
-  due: 'check-again' | 'not-contacted' | null;
+  /** Their longest-waiting question that the caller may read. */
+  ask: Pick<Ask, 'courseTitle' | 'lessonTitle' | 'text' | 'askedAt'> | null;
+  /** Why they need a call: they asked, the day to check again has come, or nobody has been in touch since they stalled. */
+  due: 'asked' | 'check-again' | 'not-contacted' | null;
 }
 
 export interface MemberCourse {
@@ -153,6 +156,7 @@ export interface LessonStop {
   /** Learners whose first incomplete lesson this is, by whether they have worked on the course lately. */
   active: number;
   stalled: number;
+  questionCount: number;
 }
 
 export interface CourseInsight extends CourseCounts {

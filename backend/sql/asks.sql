@@ -21,3 +21,16 @@ CREATE FUNCTION asks_put_to(church uuid, reader uuid) RETURNS SETOF asks LANGUAG
          OR EXISTS (SELECT FROM ask_readers WHERE ask_id = a.id AND leader_id = reader)
             AND reader IN (SELECT leader FROM group_leaders_of(church, a.user_id) leader))
 $$;
+
+CREATE FUNCTION waiting_askers(church uuid, reader uuid) RETURNS uuid[] LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN ARRAY(SELECT DISTINCT user_id FROM asks_put_to(church, reader) WHERE closed_at IS NULL);
+END $$;
+
+-- A member's longest-waiting question, as a list of members shows it.
+CREATE FUNCTION waiting_ask(church uuid, reader uuid, member uuid) RETURNS jsonb LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN (SELECT jsonb_build_object('courseTitle', course_title, 'lessonTitle', lesson_title, 'text', text,
+                                    'askedAt', iso(asked_at))
+          FROM asks_put_to(church, reader) WHERE user_id = member AND closed_at IS NULL ORDER BY sequence LIMIT 1);
+END $$;

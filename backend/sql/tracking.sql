@@ -10,7 +10,8 @@ CREATE FUNCTION member_statuses(
   church uuid, cutoff timestamptz, moment timestamptz, viewer uuid DEFAULT NULL, about_course uuid DEFAULT NULL
 ) RETURNS TABLE (
   user_id uuid, role church_role, folded_name text, joined_at timestamptz, last_activity_at timestamptz,
-  followed_up_at timestamptz, check_again_on date, quiet_since timestamptz, status text, due text, has_account boolean
+  followed_up_at timestamptz, check_again_on date, quiet_since timestamptz, status text, due text, has_account boolean,
+  ask jsonb
 ) LANGUAGE sql STABLE AS $$
   SELECT user_id, role, folded_name, joined_at,
          CASE WHEN about_course IS NULL THEN last_activity_at ELSE (
@@ -23,11 +24,14 @@ CREATE FUNCTION member_statuses(
             WHERE e.user_id = m.user_id AND e.course_id = about_course),
            course_status(NULL, about_course = ANY(assigned.to_everyone || assigned.to_member))) END,
          CASE WHEN user_id = viewer THEN NULL
+              WHEN user_id = ANY(askers) THEN 'asked'
               WHEN check_again_at <= moment THEN 'check-again'
               WHEN followed_up_at >= quiet_since OR quiet_since > cutoff THEN NULL
               WHEN status = 'idle' THEN 'not-contacted' END,
-         has_account
+         has_account,
+         CASE WHEN user_id = ANY(askers) THEN waiting_ask(church, viewer, user_id) END
   FROM memberships m,
+       (SELECT (SELECT waiting_askers(church, viewer)) AS askers) asking,
        assigned_courses(church, m.user_id, m.joined_at, as_of => cutoff) assigned,
        LATERAL (SELECT coalesce(last_activity_at, joined_at) AS quiet_since) quiet,
        LATERAL (SELECT CASE WHEN NOT has_account AND last_activity_at IS NULL THEN 'not-joined'

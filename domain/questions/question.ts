@@ -41,7 +41,7 @@ function idsDiffer(items: { id?: string }[]) {
 const option = z.object({
   id: id.optional(),
   text: line('option', { min: 1, max: 300 }),
-  right: z.boolean().default(false),
+  right: z.boolean().optional(),
 });
 
 const question = z.discriminatedUnion(
@@ -80,7 +80,11 @@ export function reviseQuestions(earlier: Question[], sent: QuestionInput[], newI
   return sent.map((input): Question => {
     const named = { id: input.id ?? newId(), prompt: input.prompt };
     if (input.kind === 'open') return { ...named, kind: 'open' };
-    const options = input.options.map((one) => ({ ...one, id: one.id ?? newId() }));
+    const options = input.options.map((one) => ({
+      id: one.id ?? newId(),
+      text: one.text,
+      right: one.right === true,
+    }));
     const before = earlier.filter(isChoice).find((one) => one.id === named.id);
     const unchanged = before && wordingOf(before) === wordingOf({ ...named, options });
     return {

@@ -41,7 +41,7 @@ export const editor = {
     copy: 'This course is a copy of someone else’s, so it can’t be made public.',
     copies: 'Let other churches copy it',
     copiesHelp:
-      'They can adapt it for their own members, with credit to you. A copy stays theirs if you switch this off.',
+      'They can adapt it for their own members, with credit to you. This gives away the keys to its tests, and its notes for leaders. A copy stays theirs if you switch this off.',
     archived: 'This course is archived. Publish it to bring it back.',
   },
   visibilityChange: {

@@ -113,7 +113,8 @@ export function selectLessonStops(db: Database, scope: MemberScope, courseId: st
      ), stops AS MATERIALIZED (
        SELECT l.id, sum(active)::int AS active, sum(stalled)::int AS stalled
        FROM alike, first_unfinished_lesson($3, done) l GROUP BY 1)
-     SELECT id, position, title, coalesce(active, 0) AS active, coalesce(stalled, 0) AS stalled
+     SELECT id, position, title, coalesce(active, 0) AS active, coalesce(stalled, 0) AS stalled,
+            question_count AS "questionCount"
      FROM lessons LEFT JOIN stops USING (id) WHERE course_id = $3 ORDER BY position`,
     values,
   );

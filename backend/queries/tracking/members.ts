@@ -12,7 +12,7 @@ import { type MemberScope, trackedMembers } from './trackedMembers';
 const memberColumns = `
   m.user_id AS "userId", ${memberName} AS "displayName", m.role, m.status, m.last_activity_at AS "lastActivityAt",
   m.joined_at AS "joinedAt", m.followed_up_at AS "followedUpAt", m.check_again_on AS "checkAgainOn", m.due,
-  m.has_account AS joined`;
+  m.has_account AS joined, m.ask`;
 
 interface Listing {
   scope: MemberScope;
@@ -80,10 +80,11 @@ export function selectMembersByNeed(db: Database, { scope, filter, now, limit }:
   // OFFSET 0 has each status worked out once, however often the ranking reads it.
   const ranked = `
     SELECT *,
-      CASE WHEN due = 'check-again' THEN 0
+      CASE WHEN due = 'asked' THEN -1
+           WHEN due = 'check-again' THEN 0
            WHEN due = 'not-contacted' THEN 1
            WHEN status = 'idle' THEN 2 WHEN status = 'on-track' THEN 3 ELSE 4 END AS tier,
-      greatest(quiet_since, followed_up_at) AS waiting_since
+      coalesce((ask ->> 'askedAt')::timestamptz, greatest(quiet_since, followed_up_at)) AS waiting_since
     FROM (${sql} OFFSET 0) m`;
   return db.rows<Member & { key: NeedKey }>(
     `SELECT ${memberColumns},

@@ -3,7 +3,7 @@ import { clsx } from 'clsx';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { Platform, Pressable, View } from 'react-native';
-import { MEDIA_ICONS } from '@/components/courses/LessonRow';
+import { MEDIA_ICONS, questionsIn } from '@/components/courses/LessonRow';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -68,6 +68,7 @@ export function DraggableLesson({
               t('editor.lesson.number', { number }),
               t(`editor.media.kinds.${mediaType}`),
               mediaType !== 'pdf' && formatLength(lengthSec),
+              questionsIn(lesson),
             )}
           </Text>
         </View>

@@ -2,6 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { TaskFields } from '@/components/questions/editor/TaskFields';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice, OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -74,6 +75,7 @@ export function LessonForm({ course, reloadCourse, stored, saved, existing }: Le
         onPreview={() => setPreviewing(true)}
         onRemove={() => form.setValue('media', null)}
       />
+      <TaskFields course={course} draft={draft} />
     </View>
   );
 

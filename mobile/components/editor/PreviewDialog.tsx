@@ -1,4 +1,6 @@
 import type { Course } from '@pathlamp/domain/courses';
+import { reviseQuestions } from '@pathlamp/domain/questions/question';
+import { randomUUID } from 'expo-crypto';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,11 +14,14 @@ import type { LessonValues } from './lessonValues';
 interface PreviewDialogProps {
   course: Course;
   values: LessonValues;
+  /** The question to begin at, in place of the reading. */
+  firstStep?: string;
   onClose: () => void;
 }
 
 /** The lesson as it stands in the form, saved or not. */
-export function PreviewDialog({ course, values: { title, bodyHtml, media }, onClose }: PreviewDialogProps) {
+export function PreviewDialog({ course, values, firstStep, onClose }: PreviewDialogProps) {
+  const { title, bodyHtml, media, questions = [], passMark = null } = values;
   const t = useT();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const lesson = {
@@ -26,6 +31,8 @@ export function PreviewDialog({ course, values: { title, bodyHtml, media }, onCl
     mediaType: media?.mediaType ?? ('none' as const),
     mediaBytes: media?.bytes ?? 0,
     durationSec: media?.durationSec ?? null,
+    questions: reviseQuestions([], questions, randomUUID),
+    passMark,
   };
   return (
     <Overlay open title={t('editor.preview')} onClose={onClose}>
@@ -39,7 +46,7 @@ export function PreviewDialog({ course, values: { title, bodyHtml, media }, onCl
             {t('editor.preview')}
           </Text>
         </View>
-        <LessonPreview course={course} lesson={lesson} />
+        <LessonPreview course={course} lesson={lesson} firstStep={firstStep} />
       </View>
     </Overlay>
   );

@@ -1,6 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Lesson, lessonFields } from '@pathlamp/domain/lessons';
 import * as z from 'zod';
+import {
+  describeTasks,
+  NO_TASKS,
+  savedTasks,
+  taskFields,
+} from '@/components/questions/editor/questionValues';
 import type { Saved } from '@/hooks/editor/useDrafts';
 import type { Attachment } from '@/hooks/media/useUpload';
 import { t } from '@/lib/i18n';
@@ -9,7 +15,7 @@ import type { Describe } from './ConflictSheet';
 
 const schema = lessonFields
   .pick({ title: true, bodyHtml: true })
-  .extend({ media: z.custom<Attachment | null>() });
+  .extend({ media: z.custom<Attachment | null>(), ...taskFields.shape });
 
 export type LessonValues = z.output<typeof schema>;
 
@@ -20,21 +26,22 @@ export const LESSON_FORM = {
 
 export const BLANK_LESSON: Saved<LessonValues> = {
   version: 0,
-  values: { title: '', bodyHtml: '', media: null },
+  values: { title: '', bodyHtml: '', media: null, ...NO_TASKS },
 };
 
 export function savedLesson(lesson: Lesson): Saved<LessonValues> {
   const { title, bodyHtml, mediaKey: key, mediaType, mediaBytes: bytes, durationSec, version } = lesson;
   const media =
     key && mediaType !== 'none' ? { key, mediaType, bytes, durationSec, playsEverywhere: true } : null;
-  return { version, values: { title, bodyHtml, media } };
+  return { version, values: { title, bodyHtml, media, ...savedTasks(lesson) } };
 }
 
 export function lessonInput<Values extends Partial<LessonValues>>({ media, ...text }: Values) {
   return { ...text, mediaKey: media && media.key };
 }
 
-export const describeLesson: Describe<LessonValues> = ({ title, bodyHtml, media }, before) => {
+export const describeLesson: Describe<LessonValues> = (values, before) => {
+  const { title, bodyHtml, media } = values;
   const [earlier, now] = [paragraphsOf(before.bodyHtml), paragraphsOf(bodyHtml)];
   const [written, deleted] = [lackedBy(earlier, now), lackedBy(now, earlier)];
   const reworded = written.length + deleted.length > 0;
@@ -49,5 +56,6 @@ export const describeLesson: Describe<LessonValues> = ({ title, bodyHtml, media 
       t('editor.media.label'),
       media ? (media.name ?? t(`editor.media.kinds.${media.mediaType}`)) : t('editor.conflict.removed'),
     ],
+    ...describeTasks(values, before),
   };
 };

@@ -9,6 +9,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { CoverThumb } from '@/components/courses/Cover';
 import { GroupFilter } from '@/components/groups/GroupFilter';
 import { PaceSection } from '@/components/pace/PaceSection';
+import { CourseResponses } from '@/components/questions/leaders/CourseResponses';
 import { RowGroup } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Loaded } from '@/components/ui/Loaded';
@@ -57,6 +58,7 @@ function Insight({ course, scope }: { course: CourseInsight; scope: Scope }) {
         <LessonChart lessons={course.lessons} onOpen={(lessonId) => open({ lessonId })} />
         <Text variant="meta">{t('tracking.insight.help')}</Text>
       </Section>
+      <CourseResponses scope={scope} lessons={course.lessons} />
     </>
   );
 }

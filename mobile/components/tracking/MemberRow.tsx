@@ -2,6 +2,7 @@ import type { Member, PersonStatus } from '@pathlamp/domain/tracking';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
+import { WaitingAsk } from '@/components/asks/WaitingAsk';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { ChoiceRow } from '@/components/ui/ChoiceCard';
@@ -32,6 +33,7 @@ export function MemberRow({ member, ...row }: { member: Member } & Partial<Compo
       }
       {...row}
     >
+      {row.detail === undefined && <WaitingAsk ask={member.ask} />}
       {member.due === 'check-again' && row.detail === undefined && (
         <Remark icon={BellRing} tone="gold-ink" text={t('tracking.timeToCheck')} />
       )}

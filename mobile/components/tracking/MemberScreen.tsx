@@ -3,8 +3,10 @@ import type { MemberDetail } from '@pathlamp/domain/tracking';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { MemberAsks } from '@/components/asks/MemberAsks';
 import { FollowUpButton } from '@/components/followUps/FollowUpButton';
 import { FollowUpHistory } from '@/components/followUps/FollowUpHistory';
+import { MemberWork } from '@/components/questions/leaders/MemberWork';
 import { MemberReportButton } from '@/components/reports/MemberReportButton';
 import { Loaded } from '@/components/ui/Loaded';
 import { OutdatedNotice } from '@/components/ui/OutdatedNotice';
@@ -30,7 +32,9 @@ function Sections({
         <MemberCard member={member} />
         {action}
       </View>
+      <MemberAsks churchId={churchId} userId={member.userId} />
       <MemberProgress churchId={churchId} member={member} />
+      <MemberWork churchId={churchId} member={member} />
       <FollowUpHistory member={member} />
       <MemberReportButton churchId={churchId} userId={member.userId} />
     </>

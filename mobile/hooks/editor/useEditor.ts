@@ -74,7 +74,7 @@ export function useSaveLesson(courseId: string, draft: DraftSaving) {
   const { show } = useApplyEdit();
 
   function onSuccess(lesson: Lesson) {
-    const { bodyHtml, textLength, ...outline } = lesson;
+    const { bodyHtml, textLength, questions, leaderNotes, ...outline } = lesson;
     draft.markSaved();
     queryClient.setQueryData(keyOf(lessonsApi.get, { lessonId: lesson.id }), lesson);
     show(lesson.courseId, ({ lessons }) => ({

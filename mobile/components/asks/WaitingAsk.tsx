@@ -1,0 +1,23 @@
+import type { Member } from '@pathlamp/domain/tracking';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import { Remark } from '@/components/tracking/Remark';
+import { Text } from '@/components/ui/Text';
+import { useT } from '@/lib/i18n';
+
+/** A member's waiting question, under their name in a list. */
+export function WaitingAsk({ ask }: Pick<Member, 'ask'>) {
+  const t = useT();
+  if (!ask) return null;
+  return (
+    <>
+      <Remark
+        icon={MessageCircleQuestionMark}
+        tone="gold-ink"
+        text={t('asks.leaders.askedIn', { title: ask.lessonTitle ?? ask.courseTitle })}
+      />
+      <Text variant="small" numberOfLines={2}>
+        {ask.text}
+      </Text>
+    </>
+  );
+}
