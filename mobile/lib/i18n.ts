@@ -1,4 +1,4 @@
-import 'intl-pluralrules';
+import './pluralRules';
 import { createI18n } from '@pathlamp/locales/i18n';
 import type { Translate } from '@pathlamp/locales/message';
 import { useTranslation } from 'react-i18next';

@@ -14,7 +14,9 @@ function sourcesUnder(folder) {
 for (const platform of ['ios', 'android', 'web']) {
   test(`the ${platform} bundle holds the app and nothing from dev/ or test/`, () => {
     const sources = sourcesUnder(`_expo/static/js/${platform}`);
-    expect(sources).toEqual(expect.arrayContaining(['/mobile/services/api.ts', '/domain/progress.ts']));
+    expect(sources).toEqual(
+      expect.arrayContaining(['/mobile/services/api/httpApi.ts', '/domain/progress.ts']),
+    );
     expect(sources.filter((source) => STAND_IN.test(source))).toEqual([]);
   });
 }

@@ -1,0 +1,66 @@
+import { hash } from 'node:crypto';
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { LANGUAGES } from '@pathlamp/locales/i18n';
+import { build } from 'esbuild';
+import { TALL_FROM } from '../mobile/constants/theme';
+import { APP_FOLDER } from './expo';
+import { openRenderer } from './renderScreen';
+
+/** The addresses at which a newcomer arrives, each of which words the form its own way. */
+const WAYS_IN = {
+  '^/(sign-in)?$': '/sign-in',
+  '^/join/[^/]+$': '/join/any',
+  '^/course/[^/]+$': '/course/any',
+};
+
+/** The first that matches is shown. */
+const LOOKS = [
+  { dark: true, height: TALL_FROM, media: `(prefers-color-scheme: dark) and (min-height: ${TALL_FROM}px)` },
+  { dark: true, height: TALL_FROM - 1, media: '(prefers-color-scheme: dark)' },
+  { dark: false, height: TALL_FROM, media: `(min-height: ${TALL_FROM}px)` },
+  { dark: false, height: TALL_FROM - 1, media: 'all' },
+];
+
+const OWN_CSS = `#early-form { position: fixed; inset: 0; display: flex }
+#early-form [aria-busy=true] { animation: waiting 0.7s infinite alternate }
+@keyframes waiting { to { opacity: 0.5 } }`;
+
+async function writeScript(folder: string) {
+  const { outputFiles } = await build({
+    entryPoints: [path.join(APP_FOLDER, 'page/earlyForm.ts')],
+    bundle: true,
+    minify: true,
+    target: 'safari15',
+    write: false,
+  });
+  const code = outputFiles.map(({ text }) => text).join('');
+  const name = `early-form-${hash('md5', code)}.js`;
+  await writeFile(path.join(folder, name), code);
+  return name;
+}
+
+/** Puts the sign-in form into the exported page, as the app renders it, so that it shows before the app arrives. */
+export async function addEarlyForm(folder: string) {
+  const render = await openRenderer(folder);
+  const templates: string[] = [];
+  let styles = '';
+  for (const language of LANGUAGES)
+    for (const [pattern, address] of Object.entries(WAYS_IN))
+      for (const { media, ...look } of LOOKS) {
+        const { markup, css } = await render({ address, language, ...look }, 'input[type=password]');
+        templates.push(
+          `<template lang="${language}" data-path="${pattern}" data-media="${media}">${markup}</template>`,
+        );
+        styles = css;
+      }
+
+  const added = `${templates.join('')}<template id="early-style"><style>${styles}${OWN_CSS}</style></template>
+    <script src="/${await writeScript(folder)}"></script>`;
+  const pageFile = path.join(folder, 'index.html');
+  const page = await readFile(pageFile, 'utf8');
+  await writeFile(
+    pageFile,
+    page.replace('</body>', (end) => added + end),
+  );
+}
