@@ -8,7 +8,11 @@ import type { Timeline } from './timeline';
 /** A second, smaller church whose courses are all public. Grace, who leads Riverside, is a learner here. */
 export async function startHillside(origin: string, timeline: Timeline, grace: Person) {
   const peter = await register(origin, 'Peter Kamau');
-  const church = await peter.call(churchesApi.create, { name: 'Hillside Fellowship', city: 'Nairobi' });
+  const church = await peter.call(churchesApi.create, {
+    name: 'Hillside Fellowship',
+    city: 'Nairobi',
+    timeZone: 'Africa/Nairobi',
+  });
   const path: Lesson[] = [];
   for (const course of [psalms, work, grief])
     path.push(...(await writeCourse(peter, church.id, course)).lessons);

@@ -39,6 +39,8 @@ export async function seedSample(environment: Record<string, string>) {
       [['Tomás Herrera', 'Priya Nair', 'Frank Holloway'], ['Amir Hosseini']],
     );
     await db.run(`UPDATE churches SET invite_code = $1 WHERE name = 'Riverside Chapel'`, [INVITE_CODE]);
+    // Their mail begins now, or three months of it would fill the terminal.
+    await db.run('UPDATE churches SET mail_since = now() WHERE mail_since IS NOT NULL');
   } finally {
     await server.stop();
     await unread.stop();

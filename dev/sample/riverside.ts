@@ -14,7 +14,8 @@ import { home } from './courses/home';
 import { leading } from './courses/leading';
 import { rest } from './courses/rest';
 import { story } from './courses/story';
-import { TUESDAY_REGULARS, FOLLOW_UPS, GROUPS, IN_NO_GROUP, type Story } from './people';
+import { setPaces } from './pace';
+import { FOLLOW_UPS, GROUPS, IN_NO_GROUP, type Story, TUESDAY_REGULARS } from './people';
 import type { Timeline } from './timeline';
 
 const NOTICE =
@@ -24,6 +25,7 @@ async function foundChurch(grace: Person) {
   const { id: churchId, inviteCode } = await grace.call(churchesApi.create, {
     name: 'Riverside Chapel',
     city: 'Leeds',
+    timeZone: 'Europe/London',
   });
   const courses = {
     foundations: await writeCourse(grace, churchId, foundations),
@@ -102,6 +104,7 @@ export async function startRiverside(origin: string, timeline: Timeline, grace: 
     members.forEach((life, index) => arrive(life, group.inviteCode, index === 0 ? makeLeader : undefined));
     groupCodes.push(group.inviteCode);
   }
+  await setPaces(timeline, grace, { churchId, daily: courses.rest, weekly: courses.foundations });
   for (const life of IN_NO_GROUP) arrive(life, inviteCode);
   arrive(['David Thornton', 88, 20, 19], inviteCode, (userId) =>
     grace.call(churchesApi.changeRole, { churchId, userId, role: 'leader' }),

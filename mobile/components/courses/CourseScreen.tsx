@@ -1,4 +1,5 @@
 import type { CourseDetail } from '@pathlamp/domain/courses';
+import { currentPosition } from '@pathlamp/domain/pace/plan';
 import { nextLesson } from '@pathlamp/domain/progress/completion';
 import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -15,6 +16,7 @@ import { ScreenChrome } from '@/components/ui/ScreenChrome';
 import { MOTION, TOPIC_GRADIENTS } from '@/constants/theme';
 import { useCourse } from '@/hooks/courses/useCourses';
 import { useScrollOffset } from '@/hooks/ui/useScrollOffset';
+import { useToday } from '@/hooks/ui/useToday';
 import { useT } from '@/lib/i18n';
 import { goBack, openLesson } from '@/lib/navigation';
 import { CourseActions } from './CourseActions';
@@ -66,6 +68,7 @@ function CoursePage({ course }: { course: CourseDetail }) {
   const { scrolled, onScroll } = useScrollOffset();
   const { enrollment, lessons } = course;
   const next = enrollment && nextLesson(lessons);
+  const planned = currentPosition(course.plan, useToday());
   return (
     <View className="flex-1 bg-page">
       <ScreenChrome title={course.title} darkTop />
@@ -85,6 +88,7 @@ function CoursePage({ course }: { course: CourseDetail }) {
               <LessonRow
                 lesson={lesson}
                 current={lesson === next}
+                plannedForThis={lesson.position === planned ? course.plan?.every : undefined}
                 isNew={enrollment?.status === 'completed' && !lesson.completed}
                 onPress={enrollment ? () => openLesson(course.id, lesson.id) : undefined}
               />

@@ -1,6 +1,7 @@
 import type { CourseLesson } from '@pathlamp/domain/courses';
 import type { LessonOutline } from '@pathlamp/domain/lessons';
 import { isPlayable } from '@pathlamp/domain/media';
+import type { Pace } from '@pathlamp/domain/pace';
 import { startingSecond } from '@pathlamp/domain/progress/playback';
 import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
@@ -14,7 +15,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { dotted, formatLength } from '@/lib/format';
+import { dotted, formatLength, namedDay } from '@/lib/format';
 import { t, useT } from '@/lib/i18n';
 
 export const MEDIA_ICONS = {
@@ -61,23 +62,29 @@ interface LessonRowProps {
   current: boolean;
   /** Added after the learner had finished the course. */
   isNew?: boolean;
+  /** Set on today's or this week's lesson. */
+  plannedForThis?: Pace;
   onPress?: () => void;
 }
 
-export function LessonRow({ lesson, current, isNew, onPress }: LessonRowProps) {
+export function LessonRow({ lesson, current, isNew, plannedForThis, onPress }: LessonRowProps) {
   const t = useT();
+  const badge = isNew ? t('courses.new') : plannedForThis && t(`pace.now.${plannedForThis}`);
   return (
     <Row
       title={lesson.title}
       leading={<Marker lesson={lesson} current={current} />}
-      trailing={isNew ? <Badge label={t('courses.new')} look="gold" /> : undefined}
+      trailing={badge && <Badge label={badge} look="gold" />}
       highlighted={current}
       onPress={onPress}
     >
       <View className="flex-row items-center gap-1.5">
         <Icon as={MEDIA_ICONS[lesson.mediaType]} tone="quiet" size={14} />
         <Text variant="meta" className="shrink">
-          {dotted(lengthOf(lesson), questionsIn(lesson))}
+          {dotted(
+            dotted(lesson.plannedOn && namedDay(lesson.plannedOn), lengthOf(lesson)),
+            questionsIn(lesson),
+          )}
         </Text>
       </View>
     </Row>

@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenChrome } from '@/components/ui/ScreenChrome';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
+import { useMembership } from '@/hooks/accounts/useMe';
 import { useCourse } from '@/hooks/courses/useCourses';
 import type { Visit } from '@/hooks/progress/useLessonTracker';
 import { useIsLow, useIsWide } from '@/hooks/ui/useTheme';
@@ -21,6 +22,7 @@ import { LessonMenu, useLinkedPart } from './LessonMenu';
 import { showLesson } from './LessonSteps';
 import { LessonVisit } from './LessonVisit';
 import { PlayerBar } from './PlayerBar';
+import { StartFromLink } from './StartFromLink';
 
 /** The list opens this many rows above the current lesson. */
 const ROWS_BEFORE = 5;
@@ -77,11 +79,17 @@ function Player(visit: Visit) {
 
 export function PlayerScreen() {
   const t = useT();
-  const params = useLocalSearchParams<{ courseId: string; lessonId: string; preview?: string }>();
+  const params = useLocalSearchParams<{
+    courseId: string;
+    lessonId: string;
+    preview?: string;
+    start?: string;
+  }>();
   const query = useCourse(params.courseId);
   const course = query.data;
   const lesson = course?.lessons.find(({ id }) => id === params.lessonId);
   const preview = Boolean(params.preview && course?.canEdit);
+  const ofOwnChurch = useMembership(course?.churchId ?? undefined);
   if (course && lesson && (course.enrollment || preview))
     return <Player course={course} lesson={lesson} preview={preview} />;
 
@@ -92,11 +100,15 @@ export function PlayerScreen() {
         query={{ ...query, data: query.isFetching ? undefined : course }}
         offlineMessage={t('player.notOnDevice')}
       >
-        {({ id }) => (
-          <EmptyState icon={BookOpen} title={t(lesson ? 'player.enrollFirst' : 'player.removed')}>
-            <Button label={t('player.backToCourse')} onPress={() => router.dismissTo(`/course/${id}`)} />
-          </EmptyState>
-        )}
+        {({ id }) =>
+          params.start && lesson && ofOwnChurch ? (
+            <StartFromLink courseId={id} />
+          ) : (
+            <EmptyState icon={BookOpen} title={t(lesson ? 'player.enrollFirst' : 'player.removed')}>
+              <Button label={t('player.backToCourse')} onPress={() => router.dismissTo(`/course/${id}`)} />
+            </EmptyState>
+          )
+        }
       </Loaded>
     </Screen>
   );

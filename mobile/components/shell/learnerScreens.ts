@@ -16,3 +16,4 @@ export { DownloadsScreen } from '@/components/offline/DownloadsScreen';
 export { PathwayScreen } from '@/components/pathways/PathwayScreen';
 export { PlayerScreen } from '@/components/player/PlayerScreen';
 export { ProfileScreen } from '@/components/profile/ProfileScreen';
+export { RemindersScreen } from '@/components/reminders/RemindersScreen';

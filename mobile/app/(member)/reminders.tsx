@@ -1,0 +1,3 @@
+import { learnerScreen } from '@/components/shell/screensOnDemand';
+
+export default learnerScreen('RemindersScreen');
