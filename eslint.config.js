@@ -16,6 +16,12 @@ const wholeLibraries = ['lucide-react-native', 'date-fns', '@expo-google-fonts/i
   message: 'Import by subpath: the index brings the whole library into the bundle.',
 }));
 
+const flashList = {
+  name: '@shopify/flash-list',
+  allowTypeImports: true,
+  message: 'This would join every first visit. Use LongList.',
+};
+
 /** From the top down. Each imports only from those after it. */
 const LAYERS = {
   backend: ['jobs', 'routes', 'middleware', 'services', 'queries', 'formats', 'platform'],
@@ -23,7 +29,7 @@ const LAYERS = {
 };
 const FORBIDDEN = {
   backend: { patterns: [standIns, appCode] },
-  mobile: { paths: wholeLibraries, patterns: [standIns, serverCode, appCode] },
+  mobile: { paths: [...wholeLibraries, flashList], patterns: [standIns, serverCode, appCode] },
 };
 
 const layering = Object.entries(LAYERS).flatMap(([workspace, layers]) =>

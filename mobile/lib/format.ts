@@ -1,6 +1,6 @@
 import { MEGABYTE } from '@pathlamp/domain/media';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from './i18n';
 
@@ -81,7 +81,7 @@ export const namedDay = briefly(weekdayAndDate);
 
 /** A day on the device's calendar, as YYYY-MM-DD. */
 export const isoDay = (moment: Date | string) =>
-  format(typeof moment === 'string' ? parseISO(moment) : moment, 'yyyy-MM-dd');
+  lightFormat(typeof moment === 'string' ? parseISO(moment) : moment, 'yyyy-MM-dd');
 
 export function formatCount(count: number) {
   return numbers().format(count);

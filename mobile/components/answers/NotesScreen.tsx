@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -9,6 +8,7 @@ import { ExportButton } from '@/components/exports/ExportButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
+import { LongList } from '@/components/ui/LongList';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -58,7 +58,7 @@ export function NotesScreen() {
           {items.length > 0 && <OfflineNotice message={t('answers.notes.offline')} />}
         </View>
       )}
-      <FlashList
+      <LongList
         data={items}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"

@@ -1,6 +1,5 @@
 import { leads } from '@pathlamp/domain/churches';
 import type { Course } from '@pathlamp/domain/courses';
-import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import Church from 'lucide-react-native/icons/church';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -14,6 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup, RowSlice } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Pending } from '@/components/ui/Loaded';
+import { LongList } from '@/components/ui/LongList';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -121,7 +121,7 @@ export function CourseListScreen() {
         />
       }
     >
-      <FlashList
+      <LongList
         data={courses.data}
         tabIndex={0}
         keyExtractor={({ id }) => id}

@@ -1,10 +1,10 @@
 import type { BoardKey, BoardRow } from '@pathlamp/domain/leaderboard';
-import { FlashList } from '@shopify/flash-list';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Card, RowSlice } from '@/components/ui/Card';
 import { Pending } from '@/components/ui/Loaded';
+import { LongList } from '@/components/ui/LongList';
 import { Notice, OfflineNotice } from '@/components/ui/Notice';
 import { useBoard } from '@/hooks/leaderboard/useLeaderboard';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
@@ -40,7 +40,7 @@ export function BoardList({ board }: { board: BoardKey }) {
   return (
     <View className="w-full max-w-page flex-1 flex-row self-center">
       <View className="flex-1">
-        <FlashList
+        <LongList
           data={rows}
           tabIndex={0}
           keyExtractor={({ rank }) => String(rank)}

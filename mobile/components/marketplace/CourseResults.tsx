@@ -1,5 +1,5 @@
 import type { Course } from '@pathlamp/domain/courses';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
@@ -7,6 +7,7 @@ import { CourseCard } from '@/components/courses/CourseCard';
 import { Button } from '@/components/ui/Button';
 import { useGridColumns } from '@/components/ui/Grid';
 import { ErrorState, Loaded } from '@/components/ui/Loaded';
+import { LongList } from '@/components/ui/LongList';
 import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
 import type { MarketplaceSearch } from '@/hooks/marketplace/useMarketplace';
@@ -55,7 +56,7 @@ export function CourseResults({ search, children }: { search: MarketplaceSearch;
   const list = useRef<FlashListRef<Course>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, topic]);
   return (
-    <FlashList
+    <LongList
       ref={list}
       data={courses.data}
       renderItem={renderCourse}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { type Loadable, Pending } from '@/components/ui/Loaded';
+import { loadLongList } from '@/components/ui/LongList';
 import { Screen } from '@/components/ui/Screen';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useHome } from '@/hooks/home/useHome';
@@ -25,7 +26,8 @@ function Arriving({ code }: { code: Loadable<unknown> }) {
 }
 
 /** Screens whose code a browser fetches as one file. Unlike `React.lazy`, it can try again after a failure. */
-function onDemand<Screens extends Record<keyof Screens, ComponentType>>(load: () => Promise<Screens>) {
+function onDemand<Screens>(loadScreens: () => Promise<Screens>) {
+  const load = () => Promise.all([loadScreens(), loadLongList()]).then(([screens]) => screens);
   const useCode = create<Loadable<Screens>>((set, get) => ({
     data: undefined,
     error: undefined,
@@ -55,20 +57,25 @@ function onDemand<Screens extends Record<keyof Screens, ComponentType>>(load: ()
     }, [wanted, fetchCode, online]);
   }
 
+  function useScreens() {
+    const code = useCode();
+    useFetching(true, code.refetch);
+    return code;
+  }
+
   const screen = (name: keyof Screens) =>
     function ScreenOnDemand() {
-      const code = useCode();
-      useFetching(true, code.refetch);
-      const Shown: ComponentType | undefined = code.data?.[name];
+      const code = useScreens();
+      const Shown = code.data?.[name] as ComponentType | undefined;
       return Shown ? <Shown /> : <Arriving code={code} />;
     };
 
-  return [screen, useFetching] as const;
+  return [screen, useFetching, useScreens] as const;
 }
 
-const [learnerScreen, useLearnerCode] = onDemand(() => import('./learnerScreens'));
+const [learnerScreen, useLearnerCode, useLearnerScreens] = onDemand(() => import('./learnerScreens'));
 const [leaderScreen, useLeaderCode] = onDemand(() => import('./leaderScreens'));
-export { leaderScreen, learnerScreen };
+export { leaderScreen, learnerScreen, useLearnerScreens };
 
 /** Once Home shows, fetches the screens that this person may open next. */
 export function ScreensAhead() {

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RowSlice } from '@/components/ui/Card';
 import { ErrorState, type Loadable, Loaded } from '@/components/ui/Loaded';
+import { LongList } from '@/components/ui/LongList';
 import { Spinner } from '@/components/ui/Spinner';
 import { toldApart } from '@/lib/names';
 
@@ -32,7 +32,7 @@ export function PeopleList<Person extends { userId: string; displayName: string 
     [query.data],
   );
   return (
-    <FlashList
+    <LongList
       data={people}
       keyExtractor={({ userId }) => userId}
       keyboardShouldPersistTaps="handled"
