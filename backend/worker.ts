@@ -1,17 +1,19 @@
 import { Refusal } from './refusal';
-import { previewDocument, splitDocument } from './services/imports/outline';
-import { cleanLessonHtml } from './services/lessons/lessonHtml';
-import { identifyMedia } from './services/media/identifyMedia';
-import { planRoster } from './services/roster/plan';
 
-/** Work that would hold up other requests if it ran on the server's own thread. */
-const TASKS = { identifyMedia, previewDocument, splitDocument, cleanLessonHtml, planRoster };
+/** Work that would hold up other requests if it ran on the server's own thread. Each is loaded on first use. */
+const TASKS = {
+  cleanLessonHtml: async () => (await import('./services/lessons/lessonHtml')).cleanLessonHtml,
+  identifyMedia: async () => (await import('./services/media/identifyMedia')).identifyMedia,
+  planRoster: async () => (await import('./services/roster/plan')).planRoster,
+  previewDocument: async () => (await import('./services/imports/outline')).previewDocument,
+  splitDocument: async () => (await import('./services/imports/outline')).splitDocument,
+};
 
-export type Tasks = typeof TASKS;
+export type Tasks = { [Name in keyof typeof TASKS]: Awaited<ReturnType<(typeof TASKS)[Name]>> };
 
 export default async function runTask({ task, input }: { task: keyof Tasks; input: never }) {
   try {
-    return { result: await Promise.resolve(TASKS[task](input)) };
+    return { result: await Promise.resolve((await TASKS[task]())(input)) };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     // An error loses its class on the way to another thread.

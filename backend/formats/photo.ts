@@ -20,7 +20,7 @@ const LANES = { small: pLimit(1), large: pLimit(1) };
 const damaged = () => Promise.reject(invalid(message('media.errors.damagedImage')));
 
 const SCREEN_GAMMA = 2.2;
-const BACKINGS = { light: '#FFFFFF', dark: '#1A1A2E' };
+const BACKINGS = { light: '#FFFFFF', dark: '#1A1A1A' };
 const PALE_FROM = 0.85;
 
 /** A PNG may state how its tones are to be shown. Browsers follow that, and sharp would drop it. */

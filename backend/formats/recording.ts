@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import {
   BufferSource,
-  EncodedPacketSink,
   FilePathSource,
   Input,
   type InputTrack,
@@ -20,12 +19,9 @@ const LONG_PADDING = Buffer.alloc(4000);
 Logging.level = LogLevel.Silent;
 
 async function describeTrack(track: InputTrack) {
-  // A file that was cut still lists its last moment, but no longer holds it.
-  const last = await new EncodedPacketSink(track).getPacket(Infinity);
-  return {
-    isWhole: last !== null,
-    isCommon: COMMON_CODEC.test((await track.getCodecParameterString()) ?? ''),
-  };
+  // A file that was cut still states its whole length.
+  const missing = ((await track.getDurationFromMetadata()) ?? 0) - (await track.computeDuration());
+  return { isShort: missing > 1, isCommon: COMMON_CODEC.test((await track.getCodecParameterString()) ?? '') };
 }
 
 async function describe(input: Input) {

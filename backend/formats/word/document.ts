@@ -23,6 +23,7 @@ function readParagraph(paragraph: XmlElement, context: Context) {
   const marker = item ? `<span style="mso-list:Ignore">${escapeText(item.marker)} </span>` : '';
   if (heading) return `<${heading}>${html && marker}${html}</${heading}>${boxes}`;
   if (item) return `<p style="mso-list:level${item.level + 1}">${marker}${html}</p>${boxes}`;
+  if (nameOf(styles[0]) === 'subtitle') return `<p class="subtitle">${html}</p>${boxes}`;
   const quoted = styles.some((style) => /^((intense )?quote|quotations|block text)$/.test(nameOf(style)));
   return `<p${quoted ? ' class="MsoQuote"' : ''}>${html}</p>${boxes}`;
 }
@@ -104,5 +105,9 @@ export function readWordDocument(bytes: Uint8Array) {
   const context = contextOf(main.relations);
   const root = readXml(main.bytes, (block) => blocks.push(readBlock(block, context)));
   if (root?.name !== 'document') throw new Refusal(415, 'wrong_type', message('imports.errors.wrongType'));
-  return { html: blocks.join(''), notes, pictureAt: (name: string) => parts.get(name) };
+  // A short subtitle joins the title, or it would make a lesson by itself.
+  const html = blocks
+    .join('')
+    .replace(/<\/h0><p class="subtitle">((?:(?!<\/p>).){1,100})<\/p>/, ' – $1</h0>');
+  return { html, notes, pictureAt: (name: string) => parts.get(name) };
 }

@@ -23,7 +23,9 @@ async function identifyRecording(file: string, label = 'mp3') {
   // The picture in an m4a is its cover.
   const video = label === 'm4a' ? null : recording.video;
   const tracks = [video, audio].filter((track) => track !== null);
-  if (!(seconds > 0) || tracks.length === 0 || tracks.some(({ isWhole }) => !isWhole)) throw damaged();
+  // The length that an MP3 states may be only a guess.
+  const cut = label !== 'mp3' && tracks.some(({ isShort }) => isShort);
+  if (!(seconds > 0) || tracks.length === 0 || cut) throw damaged();
   if (seconds > MAX_DURATION_SEC) throw invalid(message('lessons.errors.tooLongRecording'));
   return {
     extension: video || label === 'mp3' ? label.replace('m4v', 'mp4') : 'm4a',
