@@ -23,6 +23,7 @@ export const offline = {
   sizeOf: '{{done}} of {{total}}',
   wifiOnly: 'Wi-Fi only',
   wifiOnlyHelp: 'Downloads wait while you are on mobile data.',
+  openCourse: 'Open course',
   cancelDownload: 'Cancel download',
   removeDownload: 'Remove download',
   courses: 'Courses',

@@ -5,7 +5,8 @@ import { ScrollView, View } from 'react-native';
 import { Card, RowSlice } from '@/components/ui/Card';
 import { Pending } from '@/components/ui/Loaded';
 import { LongList } from '@/components/ui/LongList';
-import { Notice, OfflineNotice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/Notice';
+import { OutdatedNotice } from '@/components/ui/OutdatedNotice';
 import { useBoard } from '@/hooks/leaderboard/useLeaderboard';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { useIsWide } from '@/hooks/ui/useTheme';
@@ -50,7 +51,7 @@ export function BoardList({ board }: { board: BoardKey }) {
           ListHeaderComponent={
             query.data ? (
               <View className="gap-4">
-                <OfflineNotice message={t('leaderboard.offline')} />
+                <OutdatedNotice offlineMessage={t('leaderboard.offline')} />
                 {board.scope === 'global' && query.data.me && <NameQuestion />}
                 <View />
               </View>

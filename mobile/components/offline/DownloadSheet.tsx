@@ -1,11 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import DownloadIcon from 'lucide-react-native/icons/download';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { ErrorNotice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetActions } from '@/components/ui/SheetActions';
+import { SlideGuard } from '@/components/ui/TapGuard';
 import { Text } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useClient } from '@/hooks/client/useServices';
@@ -48,15 +50,15 @@ export function DownloadProgress({ download }: { download: Download }) {
   );
 }
 
-export function DownloadSheet({
-  download,
-  open,
-  onClose,
-}: {
+interface DownloadSheetProps {
   download: Download;
   open: boolean;
   onClose: () => void;
-}) {
+  /** Anywhere but on the course's own page. */
+  leadsToCourse?: boolean;
+}
+
+export function DownloadSheet({ download, open, onClose, leadsToCourse }: DownloadSheetProps) {
   const t = useT();
   const { downloads, files } = useClient().library;
   const { stage, totalBytes, failure } = useDownloadStatus(download);
@@ -65,6 +67,11 @@ export function DownloadSheet({
     onMutate: () => void files.askToLast(),
   });
   const remove = useMutation({ mutationFn: () => downloads.remove(download), onMutate: onClose });
+
+  function openCourse() {
+    onClose();
+    router.navigate(`/course/${download.id}`);
+  }
   return (
     <Sheet
       open={open}
@@ -78,21 +85,25 @@ export function DownloadSheet({
           <WifiOnlySwitch />
         </View>
       )}
-      <ErrorNotice error={stage === 'failed' ? failure : start.error} />
-      {(stage === 'absent' || stage === 'failed') && (
-        <Button
-          label={t(stage === 'absent' ? 'offline.download' : 'common.retry')}
-          icon={DownloadIcon}
-          onPress={() => start.mutate()}
-        />
-      )}
-      {stage !== 'absent' && (
-        <Button
-          label={t(stage === 'whole' ? 'offline.removeDownload' : 'offline.cancelDownload')}
-          look="outline"
-          onPress={() => remove.mutate()}
-        />
-      )}
+      <SheetActions error={stage === 'failed' ? failure : start.error}>
+        {leadsToCourse && <Button label={t('offline.openCourse')} onPress={openCourse} />}
+        {(stage === 'absent' || stage === 'failed') && (
+          <Button
+            label={t(stage === 'absent' ? 'offline.download' : 'common.retry')}
+            icon={DownloadIcon}
+            onPress={() => start.mutate()}
+          />
+        )}
+        {stage !== 'absent' && (
+          <Button
+            label={t(stage === 'whole' ? 'offline.removeDownload' : 'offline.cancelDownload')}
+            look="outline"
+            onPress={() => remove.mutate()}
+          />
+        )}
+        {/* "Cancel download" takes the place of "Download". */}
+        <SlideGuard place={Number(stage === 'absent')} />
+      </SheetActions>
     </Sheet>
   );
 }

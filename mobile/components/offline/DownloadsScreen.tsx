@@ -29,7 +29,7 @@ function DownloadRow({ download }: { download: Download }) {
       >
         <DownloadProgress download={download} />
       </Row>
-      <DownloadSheet download={download} open={open} onClose={() => setOpen(false)} />
+      <DownloadSheet download={download} leadsToCourse open={open} onClose={() => setOpen(false)} />
     </>
   );
 }

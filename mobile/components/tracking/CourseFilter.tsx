@@ -6,6 +6,7 @@ import { Chip, Chips } from '@/components/ui/Chips';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { Loaded } from '@/components/ui/Loaded';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetActions } from '@/components/ui/SheetActions';
 import { useCourseInsight, useDashboard } from '@/hooks/tracking/useTracking';
 import { dotted } from '@/lib/format';
 import { useT } from '@/lib/i18n';
@@ -64,7 +65,9 @@ export function CourseFilter({ churchId, filter, onChange }: FilterProps) {
             </View>
           )}
         </Loaded>
-        <Button label={t('tracking.filters.apply')} onPress={() => setOpen(false)} />
+        <SheetActions>
+          <Button label={t('tracking.filters.apply')} onPress={() => setOpen(false)} />
+        </SheetActions>
       </Sheet>
     </>
   );
