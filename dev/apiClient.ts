@@ -1,7 +1,7 @@
 import { openAsBlob } from 'node:fs';
 import path from 'node:path';
 import { type Endpoint, type InputOf, locate, type ReplyOf, takesBody } from '@pathlamp/domain/endpoint';
-import { mediaApi, type UploadedMedia } from '@pathlamp/domain/media';
+import { mediaApi } from '@pathlamp/domain/media';
 
 /** An endpoint and its input, as they go over HTTP. */
 export function httpRequest<E extends Endpoint>(endpoint: E, input: InputOf<E>, token?: string) {
@@ -25,18 +25,22 @@ export function apiClient(origin: string, token?: string) {
     return (text ? JSON.parse(text) : undefined) as Reply;
   }
 
+  function sendFile<E extends Endpoint>(endpoint: E, input: InputOf<E>, file: Blob, name = 'upload') {
+    const body = new FormData();
+    body.append('file', file, name);
+    return send<ReplyOf<E>>({
+      ...httpRequest(endpoint, input),
+      headers: { Authorization: `Bearer ${token}` },
+      body,
+    });
+  }
+
   return {
     call: <E extends Endpoint>(endpoint: E, input: InputOf<E>) =>
       send<ReplyOf<E>>(httpRequest(endpoint, input, token)),
-    async upload(file: string) {
-      const body = new FormData();
-      body.append('file', await openAsBlob(file), path.basename(file));
-      return send<UploadedMedia>({
-        ...httpRequest(mediaApi.upload, {}),
-        headers: { Authorization: `Bearer ${token}` },
-        body,
-      });
-    },
+    sendFile,
+    upload: async (file: string) =>
+      sendFile(mediaApi.upload, {}, await openAsBlob(file), path.basename(file)),
   };
 }
 

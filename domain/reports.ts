@@ -7,6 +7,23 @@ import { type ActivityWeek, type CourseCounts, memberFilter, type MemberTotals }
 /** Without the byte-order mark, Excel reads a file in the computer's own code page. */
 export const CSV_HEADER = '\uFEFFname,course,percent,lastActivityAt,status\r\n';
 
+export const RECORD_COLUMNS = [
+  'id',
+  'name',
+  'groups',
+  'course',
+  'status',
+  'percent',
+  'startedAt',
+  'lastActivityAt',
+  'completedAt',
+  'serial',
+  'testScores',
+  'joined',
+  'formerIds',
+] as const;
+export const RECORDS_HEADER = `\uFEFF${RECORD_COLUMNS.join()}\r\n`;
+
 /** What happened within a report's period. */
 export interface PeriodCounts {
   started: number;

@@ -11,7 +11,8 @@ export function unpacksBeyond(bytes: Uint8Array, maxBytes: number) {
       if (error) throw error;
       unpacked += chunk.length;
     };
-    part.start();
+    if ((part.originalSize ?? 0) > maxBytes) unpacked = Infinity;
+    else part.start();
   });
   archive.register(UnzipInflate);
   for (let at = 0; at < bytes.length && unpacked <= maxBytes; at += PIECE_BYTES)

@@ -7,6 +7,7 @@ import type { Lesson } from '@pathlamp/domain/lessons';
 import { noticesApi } from '@pathlamp/domain/notices';
 import { pathwaysApi } from '@pathlamp/domain/pathways';
 import { type Person, register, study, writeCourse } from './actions';
+import { listCongregation } from './congregation';
 import { baptism } from './courses/baptism';
 import { foundations } from './courses/foundations';
 import { generosity } from './courses/generosity';
@@ -119,6 +120,7 @@ export async function startRiverside(origin: string, timeline: Timeline, grace: 
       return grace.call(attendanceApi.mark, { lessonId, memberIds });
     });
   }
+  listCongregation(timeline, grace, churchId, courses.foundations.lessons);
   timeline.at(3, () => writeCourse(grace, churchId, generosity));
   timeline.at(2, () => grace.call(noticesApi.post, { churchId, text: NOTICE }));
 }

@@ -27,6 +27,7 @@ export const accounts = {
     forMail: 'Confirm {{email}} to hear when a course or this week’s lesson is ready.',
     decline: 'No thanks',
     toCreate: 'If you run this server, confirm {{email}} and you can create your church.',
+    toInvite: 'You can send invitations by email once you have confirmed {{email}}.',
     start: 'Confirm now',
     done: 'Your email is confirmed',
   },

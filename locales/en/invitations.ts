@@ -20,7 +20,6 @@ export const invitations = {
   },
   many: {
     title: 'Invite by email',
-    help_zero: 'Everyone you selected has joined already.',
     help_one:
       '1 of those you selected hasn’t joined. If they have an email address, they get a link of their own.',
     help_other:
@@ -30,7 +29,6 @@ export const invitations = {
     queued_zero: 'No invitation will go out',
     queued_one: '1 invitation is waiting to go out',
     queued_other: '{{count, number}} invitations are waiting to go out',
-    done: 'Done',
   },
   obstacles: {
     joined: 'Joined already, or no longer on the list',

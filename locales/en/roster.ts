@@ -7,7 +7,7 @@ export const roster = {
   pasteHint: 'Copy the rows from your spreadsheet, with their headings if they have any.',
   pasted: 'Pasted rows',
   check: 'Check the list',
-  reading: 'Reading your list',
+  unreadable: 'This list can’t be imported',
   columns: {
     title: 'Columns',
     help: 'Choose a column to say what it holds. Whatever is left out is never stored.',
@@ -55,7 +55,6 @@ export const roster = {
     '{{count, number}} rows have a problem. Choose one to mend it, or import the others without them.',
   leaveOutDuplicates: 'Leave out possible duplicates',
   leaveOutDuplicatesHelp: 'Otherwise they are added, and you can merge them later.',
-  nobody: 'Nobody is in this part of the list',
   row: 'Row {{number}}',
   mend: {
     groups: 'Groups (optional)',
@@ -68,19 +67,15 @@ export const roster = {
   confirm_other: 'Import {{count, number}} people',
   another: 'Choose another list',
   loss: 'This list hasn’t been imported, and what you mended will be lost.',
-  done: 'Your list is in',
   summary: '{{added, number}} added, {{updated, number}} updated',
   doneHelp: 'Nobody has been sent anything. You can invite people from Members when you are ready.',
   seePeople: 'See who hasn’t joined',
   history: {
     title: 'Recent imports',
-    undo: 'Undo',
-    undoLabel: 'Undo the import of {{day}}',
     undoQuestion: 'Undo this import?',
     undoHelp:
       'The people it added are erased, with their invitations, and its other changes are taken back. Anyone who has joined, been active or been followed up since stays as they are.',
     undoConfirm: 'Undo import',
-    undone: 'Undone',
     kept_zero: 'The import was undone',
     kept_one: 'Undone, but for 1 person who has done something since',
     kept_other: 'Undone, but for {{count, number}} people who have done something since',

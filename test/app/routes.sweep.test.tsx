@@ -47,6 +47,8 @@ const ROUTES = {
   '/lead/courses/[courseId]': /\d+ enrolled/,
   '/lead/settings': 'GRAC E777',
   '/lead/removed': /removed/,
+  '/lead/people': /\d+ added/,
+  '/lead/merge/[recordId]': /^Who is/,
   '/groups': /led by/i,
   '/groups/[groupId]': 'Group leader',
   '/groups/[groupId]/add': 'David Thornton',
@@ -93,6 +95,7 @@ beforeAll(async () => {
     code: INVITE_CODE,
     lessonId: (await get(`/courses/${courseId}`)).lessons[0].id,
     userId: (await first('members')).userId,
+    recordId: (await first('members?joined=false')).userId,
     groupId: (await first('groups')).id,
     pathwayId: (await first('pathways')).id,
   };

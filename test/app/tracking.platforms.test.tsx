@@ -13,6 +13,7 @@ const daniel = {
   userId: randomUUID(),
   displayName: 'Daniel Okoro',
   role: 'disciple',
+  joined: true,
   status: 'idle',
   lastActivityAt: null,
   joinedAt: '2026-01-05T10:00:00.000Z',

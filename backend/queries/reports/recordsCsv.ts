@@ -1,3 +1,4 @@
+import { RECORD_COLUMNS } from '@pathlamp/domain/reports';
 import { idleCutoff, type Member, type MemberFilter } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import { nameOf } from '../churches/people';
@@ -39,8 +40,6 @@ const CELLS = {
   formerIds: 'person.former_ids',
 };
 
-export const RECORD_COLUMNS = Object.keys(CELLS);
-
 const people = `
   SELECT roll.*, assigned.long_ago, ${nameOf('roll.id')} AS name,
          array_to_string(${groupNamesOf('roll.id', '$5')}, '; ') AS groups,
@@ -60,9 +59,7 @@ export async function selectRecords(
   const column = (field: keyof Listed) => batch.people.map((person) => person[field]);
   const records = await db.rows<{ cells: (string | null)[] }>(
     `WITH person AS MATERIALIZED (${people})
-     SELECT json_build_array(${Object.values(CELLS)
-       .map((cell) => `(${cell})::text`)
-       .join()}) AS cells
+     SELECT json_build_array(${RECORD_COLUMNS.map((name) => `(${CELLS[name]})::text`).join()}) AS cells
      FROM person LEFT JOIN courses c ON c.church_id = $1 AND c.id = ANY(person.course_ids) AND c.id = coalesce($6, c.id)
      LEFT JOIN enrollments e ON e.user_id = person.id AND e.course_id = c.id
      ORDER BY person.place, c.visibility = 'draft', c.published_at, c.title, c.id`,

@@ -1,7 +1,8 @@
+import { RECORDS_HEADER } from '@pathlamp/domain/reports';
 import type { MemberFilter } from '@pathlamp/domain/tracking';
 import { stringify } from 'csv-stringify/sync';
 import type { UserCall } from '../../context';
-import { RECORD_COLUMNS, selectRecords, selectRoll } from '../../queries/reports/recordsCsv';
+import { selectRecords, selectRoll } from '../../queries/reports/recordsCsv';
 import type { Oversight } from '../permissions/permissions';
 import { AS_TEXT } from './membersCsv';
 
@@ -11,7 +12,7 @@ const PEOPLE_PER_BATCH = 50;
 export async function exportRecords({ db, now }: UserCall, filter: MemberFilter, scope: Oversight) {
   const roll = await selectRoll(db, scope, { ...filter, joined: filter.joined ?? 'any' }, now);
   async function* lines() {
-    yield `\uFEFF${RECORD_COLUMNS.join()}\r\n`;
+    yield RECORDS_HEADER;
     for (let first = 0; first < roll.length; first += PEOPLE_PER_BATCH) {
       const people = roll.slice(first, first + PEOPLE_PER_BATCH);
       const records = await selectRecords(db, scope, { people, courseId: filter.courseId }, now);

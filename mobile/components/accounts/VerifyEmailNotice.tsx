@@ -13,7 +13,7 @@ import { messageOf } from '@/services/api/errors';
 import { EmailCodeForm } from './EmailCodeForm';
 
 interface VerifyProps {
-  reason?: 'why' | 'toCreate' | 'forMail';
+  reason?: 'why' | 'toCreate' | 'toInvite' | 'forMail';
   onDecline?: () => void;
 }
 

@@ -76,7 +76,13 @@ function Settings({ church }: { church: Membership }) {
   const [typed, setTyped] = useState('');
   const [role, setRole] = useState<Member['role']>();
   const [editing, setEditing] = useState<Member>();
-  const members = useMembers({ churchId, role, order: 'name', query: useDebounced(typed.trim()) });
+  const members = useMembers({
+    churchId,
+    role,
+    joined: 'true',
+    order: 'name',
+    query: useDebounced(typed.trim()),
+  });
 
   const header = (
     <View className="gap-6 pb-3">

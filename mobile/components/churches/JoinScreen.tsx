@@ -1,26 +1,17 @@
 import type { InvitePreview } from '@pathlamp/domain/churches';
-import { router, useLocalSearchParams } from 'expo-router';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import { View } from 'react-native';
+import { isPersonalCode } from '@pathlamp/domain/invitations';
+import { useLocalSearchParams } from 'expo-router';
+import { learnerScreen } from '@/components/shell/screensOnDemand';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { LampMark } from '@/components/ui/LampMark';
-import { Pending } from '@/components/ui/Loaded';
-import { NightScreen } from '@/components/ui/NightScreen';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
-import { ThemeScope } from '@/components/ui/ThemeScope';
 import { useSelectChurch } from '@/hooks/accounts/useMe';
 import { useInvitePreview, useJoinChurch } from '@/hooks/churches/useChurches';
-import { dotted } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
-import { isRefusal } from '@/services/api/errors';
-import { NamesakeNotice } from './ChurchMark';
 import { ContactConsent, useContactForm } from './ContactConsent';
+import { goHome, InvitationFrame } from './InvitationFrame';
 
-const goHome = () => router.dismissTo('/');
+const ClaimScreen = learnerScreen('ClaimScreen');
 
 function Answer({ code, invite }: { code: string; invite: InvitePreview }) {
   const t = useT();
@@ -67,62 +58,17 @@ function Answer({ code, invite }: { code: string; invite: InvitePreview }) {
   );
 }
 
-function Invitation({ code }: { code: string }) {
+function ChurchInvitation({ code }: { code: string }) {
   const t = useT();
-  const preview = useInvitePreview(code);
-  const { data: invite, error } = preview;
-  if (!invite) {
-    const unknown = isRefusal(error, 404);
-    return (
-      <Card>
-        {unknown ? (
-          <EmptyState icon={KeyRound} title={error.message} message={t('churches.invitation.unknownHelp')} />
-        ) : (
-          <Pending query={preview} skeletonCards={1} />
-        )}
-      </Card>
-    );
-  }
-  const place = dotted(
-    invite.churchCity,
-    invite.groupName && t('churches.invitation.group', { name: invite.groupName }),
-  );
   return (
-    <>
-      <View className="items-center gap-1">
-        <Text variant="label" tone="gold">
-          {t('churches.invitation.title')}
-        </Text>
-        <Text variant="title" tone="white" heading={1} className="text-center">
-          {invite.churchName}
-        </Text>
-        {place ? (
-          <Text tone="mist" className="text-center">
-            {place}
-          </Text>
-        ) : null}
-      </View>
-      <Card className="gap-4 p-4">
-        <NamesakeNotice church={invite} />
-        <Answer code={code} invite={invite} />
-      </Card>
-    </>
+    <InvitationFrame preview={useInvitePreview(code)} unknownHelp={t('churches.invitation.unknownHelp')}>
+      {(invite) => <Answer code={code} invite={invite} />}
+    </InvitationFrame>
   );
 }
 
 /** Where an invite link or QR code leads. It names the church before anyone joins it. */
 export function JoinScreen() {
-  const t = useT();
   const { code } = useLocalSearchParams<{ code: string }>();
-  return (
-    <NightScreen title={t('churches.invitation.title')}>
-      <View className="items-center">
-        <LampMark size={56} />
-      </View>
-      <Invitation key={code} code={code} />
-      <ThemeScope palette="dark">
-        <Button label={t('common.goHome')} look="plain" onPress={goHome} />
-      </ThemeScope>
-    </NightScreen>
-  );
+  return isPersonalCode(code) ? <ClaimScreen /> : <ChurchInvitation key={code} code={code} />;
 }

@@ -22,6 +22,8 @@ import { CheckAgainField } from './CheckAgainField';
 interface FollowUpButtonProps {
   churchId: string;
   members: Member[];
+  /** Its note is then never kept as one member's. */
+  isSelection?: boolean;
   onSaved?: () => void;
 }
 
@@ -76,14 +78,13 @@ function Fields({ members, form: { control, handleSubmit, setValue, note }, savi
 }
 
 /** The form lives outside its sheet, so that neither closing the sheet nor a failed save loses the note. */
-export function FollowUpButton({ churchId, members: chosen, onSaved }: FollowUpButtonProps) {
+export function FollowUpButton({ churchId, members: chosen, isSelection, onSaved }: FollowUpButtonProps) {
   const t = useT();
   const { userId } = useClient();
   const members = chosen.filter((member) => member.userId !== userId);
   const [open, setOpen] = useState(false);
   const followUp = useFollowUp();
-  // A selection starts with nobody, so its note is never kept as one member's.
-  const [subject] = useState(members[0] && `${churchId}/${members[0].userId}`);
+  const [subject] = useState(isSelection ? undefined : members[0] && `${churchId}/${members[0].userId}`);
   const form = useFollowUpForm(subject);
   const label =
     members.length > 1 ? t('tracking.selection.mark', { total: members.length }) : t('followUps.mark');

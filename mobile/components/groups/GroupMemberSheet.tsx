@@ -1,4 +1,5 @@
 import type { Group, Person } from '@pathlamp/domain/groups';
+import type { Member } from '@pathlamp/domain/tracking';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import UserMinus from 'lucide-react-native/icons/user-minus';
@@ -23,7 +24,7 @@ export function GroupMemberSheet({
   onClose,
 }: {
   group: Group;
-  person: Person;
+  person: Member;
   onClose: () => void;
 }) {
   const t = useT();
@@ -48,16 +49,18 @@ export function GroupMemberSheet({
   return (
     <Sheet open title={person.displayName} onClose={onClose}>
       <RowGroup className="border border-line">
-        <ToggleRow
-          icon={ShieldCheck}
-          title={t('groups.leader')}
-          detail={t('groups.leaderHelp')}
-          disabled={busy}
-          value={leading}
-          onChange={(leads) =>
-            put.mutate({ ...member, leads }, leads ? undefined : undoable('noLongerLeads'))
-          }
-        />
+        {person.joined && (
+          <ToggleRow
+            icon={ShieldCheck}
+            title={t('groups.leader')}
+            detail={t('groups.leaderHelp')}
+            disabled={busy}
+            value={leading}
+            onChange={(leads) =>
+              put.mutate({ ...member, leads }, leads ? undefined : undoable('noLongerLeads'))
+            }
+          />
+        )}
         <Row icon={TrendingUp} title={t('groups.seeProgress')} onPress={seeProgress} />
         <Row
           icon={UserMinus}

@@ -1,4 +1,5 @@
-import type { Group, Person } from '@pathlamp/domain/groups';
+import type { Group } from '@pathlamp/domain/groups';
+import type { Member } from '@pathlamp/domain/tracking';
 import { router, useLocalSearchParams } from 'expo-router';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -59,7 +60,7 @@ function Summary({ group }: { group: Group }) {
 function Members({ group }: { group: Group }) {
   const t = useT();
   const [search, setSearch] = useState('');
-  const [chosen, setChosen] = useState<Person>();
+  const [chosen, setChosen] = useState<Member>();
   return (
     <>
       <PeopleSearch

@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import { DueBadge } from '@/components/assignments/DueBadge';
 import { CourseCard } from '@/components/courses/CourseCard';
 import { InstallOffer } from '@/components/install/InstallOffer';
+import { OwnRecordCard } from '@/components/invitations/OwnRecordCard';
 import { NoticeCard } from '@/components/notices/NoticeCard';
 import { RefusedWrites, WaitingMarker } from '@/components/offline/SyncStatus';
 import { PlanBadge } from '@/components/pace/PlanBadge';
@@ -108,6 +109,7 @@ export function HomeScreen() {
       <FoldingPage onRefresh={home.refetch}>
         <OfflineNotice message={t('offline.keepLearning')} />
         <RefusedWrites />
+        <OwnRecordCard />
         <Loaded query={home}>{(data) => <HomeSections home={data} />}</Loaded>
       </FoldingPage>
     </View>

@@ -19,7 +19,7 @@ export interface CsvProps {
 /** The end of a sheet that shares members.csv: who will have no row in it and why, then the button. */
 export function ShareCsv({ churchId, filter, share, busy }: CsvProps & Sharing) {
   const t = useT();
-  const { membersCsv } = useReports(churchId);
+  const { membersCsv, recordsCsv } = useReports(churchId);
   const missing = useWithoutRows(churchId, filter);
   return (
     <>
@@ -40,6 +40,7 @@ export function ShareCsv({ churchId, filter, share, busy }: CsvProps & Sharing) 
           ))
         }
       </Loaded>
+      <Text variant="meta">{t('people.records.instead')}</Text>
       <SheetActions>
         <Button
           label={t('reports.csv.share')}
@@ -47,6 +48,12 @@ export function ShareCsv({ churchId, filter, share, busy }: CsvProps & Sharing) 
           busy={busy}
           disabled={!missing.data}
           onPress={() => share(membersCsv(filter))}
+        />
+        <Button
+          label={t('people.records.share')}
+          look="secondary"
+          disabled={busy}
+          onPress={() => share(recordsCsv(filter))}
         />
       </SheetActions>
     </>

@@ -14,6 +14,8 @@ export { NoticeScreen } from '@/components/notices/NoticeScreen';
 export { NewPathwayScreen } from '@/components/pathways/PathwayEditorScreen';
 export { EditPathwayScreen } from '@/components/pathways/PathwayEditorScreen';
 export { StepPeopleScreen } from '@/components/pathways/StepPeopleScreen';
+export { MergeScreen } from '@/components/people/MergeScreen';
+export { RosterScreen } from '@/components/roster/RosterScreen';
 export { CourseInsightScreen } from '@/components/tracking/CourseInsightScreen';
 export { LeadScreen } from '@/components/tracking/LeadScreen';
 export { MemberScreen } from '@/components/tracking/MemberScreen';

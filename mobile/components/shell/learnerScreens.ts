@@ -7,6 +7,7 @@ export { NotesScreen } from '@/components/answers/NotesScreen';
 export { CertificateCheckScreen } from '@/components/certificates/CertificateCheckScreen';
 export { CelebrationScreen } from '@/components/courses/CelebrationScreen';
 export { CourseScreen } from '@/components/courses/CourseScreen';
+export { ClaimScreen } from '@/components/invitations/ClaimScreen';
 export { LeaderboardScreen } from '@/components/leaderboard/LeaderboardScreen';
 export { TermsScreen } from '@/components/legal/LegalScreens';
 export { PrivacyScreen } from '@/components/legal/LegalScreens';

@@ -13,12 +13,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Settings from 'lucide-react-native/icons/settings';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { ChurchSwitcher } from '@/components/churches/ChurchSwitcher';
 import { GroupFilter } from '@/components/groups/GroupFilter';
 import { ChurchReportRow } from '@/components/reports/ChurchReportRow';
 import { DashboardExports } from '@/components/reports/DashboardExports';
+import { RecordsRow } from '@/components/reports/RecordsRow';
 import { TimeZoneQuestion } from '@/components/timeZones/TimeZoneQuestion';
 import { RowGroup } from '@/components/ui/Card';
 import { FoldingPage } from '@/components/ui/FoldingPage';
@@ -101,7 +103,16 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
               onPress={() => router.navigate('/lead/settings')}
             />
           )}
+          {leads(role) && (
+            <Row
+              icon={UserPlus}
+              title={t('people.title')}
+              detail={t('people.rowHelp')}
+              onPress={() => router.navigate('/lead/people')}
+            />
+          )}
           <ChurchReportRow {...scope} />
+          <RecordsRow {...scope} />
         </RowGroup>
       </Section>
     </>

@@ -21,10 +21,11 @@ function Reach({ url, ...button }: Pick<ButtonProps, 'label' | 'icon'> & { url: 
   return <Button {...button} look="secondary" compact className="grow" onPress={open} />;
 }
 
-function Contact({ contact }: Pick<MemberDetail, 'contact'>) {
+function Contact({ contact, joined }: Pick<MemberDetail, 'contact' | 'joined'>) {
   const t = useT();
   const { email, phone } = contact ?? {};
-  if (!email && !phone) return <Text variant="meta">{t('tracking.member.notShared')}</Text>;
+  if (!email && !phone)
+    return <Text variant="meta">{t(joined ? 'tracking.member.notShared' : 'people.noContact')}</Text>;
   return (
     <View className="gap-2.5">
       <View className="flex-row flex-wrap gap-2">
@@ -71,11 +72,13 @@ export function MemberCard({ member }: { member: MemberDetail }) {
             {lastActivityAt ? happened('lastActivity', lastActivityAt) : t('tracking.notStarted')}
           </Text>
           <Text variant="meta">
-            {dotted(t(`churches.roles.${role}`), t('tracking.joinedOn', { day: shortDay(joinedAt) }))}
+            {member.joined
+              ? dotted(t(`churches.roles.${role}`), t('tracking.joinedOn', { day: shortDay(joinedAt) }))
+              : dotted(t('people.noAccount'), t('people.addedOn', { day: shortDay(joinedAt) }))}
           </Text>
         </View>
       </View>
-      <Contact contact={member.contact} />
+      <Contact contact={member.contact} joined={member.joined} />
     </Card>
   );
 }

@@ -1,42 +1,47 @@
-import { MEMBER_STATUSES } from '@pathlamp/domain/tracking';
-import { View } from 'react-native';
+import { Fragment, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 import { GroupFilter } from '@/components/groups/GroupFilter';
-import { Chip, Chips } from '@/components/ui/Chips';
-import { t, useT } from '@/lib/i18n';
+import { Chip } from '@/components/ui/Chips';
+import { useT } from '@/lib/i18n';
 import { CourseFilter, type FilterProps } from './CourseFilter';
+import { StatusFilter } from './StatusFilter';
 
-const statusOptions = () => [
-  { value: undefined, label: t('tracking.filters.all') },
-  ...MEMBER_STATUSES.map((value) => ({ value, label: t(`tracking.statuses.${value}`) })),
-];
+const FILTERS = ['status', 'courseId', 'groupId', 'followUp'] as const;
 
-export function MemberFilters(props: FilterProps) {
+/** `folded` is one line that scrolls. It starts with the filters that the screen opened with, so that they show. */
+export function MemberFilters({ folded, ...props }: FilterProps & { folded: boolean }) {
   const t = useT();
   const { churchId, filter, onChange } = props;
+  const [order] = useState(() => [...new Set([...FILTERS.filter((name) => filter[name]), ...FILTERS])]);
+  const controls = {
+    status: <StatusFilter {...props} folded={folded} />,
+    courseId: <CourseFilter {...props} />,
+    groupId: (
+      <GroupFilter
+        churchId={churchId}
+        groupId={filter.groupId}
+        onChange={(groupId) => onChange({ groupId })}
+      />
+    ),
+    followUp: (
+      <Chip
+        label={t('tracking.filters.due')}
+        chosen={Boolean(filter.followUp)}
+        onPress={() => onChange({ followUp: filter.followUp ? undefined : 'due' })}
+      />
+    ),
+  };
+  const chips = (folded ? order : FILTERS).map((name) => <Fragment key={name}>{controls[name]}</Fragment>);
+  if (!folded) return <View className="shrink flex-row flex-wrap gap-2">{chips}</View>;
   return (
-    <View className="gap-2">
-      <View className="-mx-5">
-        <Chips
-          scrolls
-          label={t('tracking.filters.status')}
-          options={statusOptions()}
-          value={filter.status}
-          onChange={(status) => onChange({ status })}
-        />
-      </View>
-      <View className="flex-row flex-wrap gap-2">
-        <Chip
-          label={t('tracking.filters.due')}
-          chosen={Boolean(filter.followUp)}
-          onPress={() => onChange({ followUp: filter.followUp ? undefined : 'due' })}
-        />
-        <CourseFilter {...props} />
-        <GroupFilter
-          churchId={churchId}
-          groupId={filter.groupId}
-          onChange={(groupId) => onChange({ groupId })}
-        />
-      </View>
-    </View>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-5 shrink-0 grow-0"
+      contentContainerClassName="gap-2 px-5"
+    >
+      {chips}
+    </ScrollView>
   );
 }

@@ -3,6 +3,7 @@ import Award from 'lucide-react-native/icons/award';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { View } from 'react-native';
 import { CorrectCertificateButton } from '@/components/certificates/CorrectCertificate';
+import { PrintCertificateButton } from '@/components/people/PrintCertificateButton';
 import { RowGroup } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';
@@ -22,7 +23,7 @@ function placeIn({ status, lesson, lastActivityAt, completedAt, certificate }: M
 
 export function MemberProgress({
   churchId,
-  member: { courses, displayName },
+  member: { courses, displayName, joined },
 }: {
   churchId: string;
   member: MemberDetail;
@@ -50,6 +51,7 @@ export function MemberProgress({
                 text={t('tracking.member.certificate', course.certificate)}
               />
             )}
+            {course.certificate && !joined && <PrintCertificateButton serial={course.certificate.serial} />}
             {course.certificate?.correctedOn === null && course.certificate.holderName !== displayName && (
               <>
                 <Text variant="meta">

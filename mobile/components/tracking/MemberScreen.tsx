@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { MemberAsks } from '@/components/asks/MemberAsks';
 import { FollowUpButton } from '@/components/followUps/FollowUpButton';
 import { FollowUpHistory } from '@/components/followUps/FollowUpHistory';
+import { RecordActions } from '@/components/people/RecordActions';
 import { MemberWork } from '@/components/questions/leaders/MemberWork';
 import { MemberReportButton } from '@/components/reports/MemberReportButton';
 import { Loaded } from '@/components/ui/Loaded';
@@ -13,6 +14,7 @@ import { OutdatedNotice } from '@/components/ui/OutdatedNotice';
 import { Screen } from '@/components/ui/Screen';
 import { useMember } from '@/hooks/tracking/useTracking';
 import { useT } from '@/lib/i18n';
+import { goBack } from '@/lib/navigation';
 import { LeadersOnly } from './LeadersOnly';
 import { MemberCard } from './MemberCard';
 import { MemberProgress } from './MemberProgress';
@@ -21,10 +23,12 @@ function Sections({
   churchId,
   member,
   action,
+  onErased,
 }: {
   churchId: string;
   member: MemberDetail;
   action?: ReactNode;
+  onErased?: () => void;
 }) {
   return (
     <>
@@ -33,6 +37,7 @@ function Sections({
         {action}
       </View>
       <MemberAsks churchId={churchId} userId={member.userId} />
+      <RecordActions churchId={churchId} member={member} onErased={onErased} />
       <MemberProgress churchId={churchId} member={member} />
       <MemberWork churchId={churchId} member={member} />
       <FollowUpHistory member={member} />
@@ -67,7 +72,9 @@ function Member({ church: { churchId } }: { church: Membership }) {
       footer={query.data && <FollowUpButton key={userId} churchId={churchId} members={[query.data]} />}
     >
       {query.data && <OutdatedNotice offlineMessage={t('tracking.offline')} />}
-      <Loaded query={query}>{(member) => <Sections churchId={churchId} member={member} />}</Loaded>
+      <Loaded query={query}>
+        {(member) => <Sections churchId={churchId} member={member} onErased={() => goBack('/lead')} />}
+      </Loaded>
     </Screen>
   );
 }

@@ -1,5 +1,12 @@
 import type { Membership } from '@pathlamp/domain/churches';
-import { headcount, type Member, type MemberFilter, memberFilter } from '@pathlamp/domain/tracking';
+import {
+  type Member,
+  type MemberFilter,
+  memberFilter,
+  type MemberSorting,
+  memberSorting,
+} from '@pathlamp/domain/tracking';
+import { clsx } from 'clsx';
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -7,7 +14,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { FollowUpButton } from '@/components/followUps/FollowUpButton';
+import { AddPeopleButton } from '@/components/people/AddPeopleButton';
 import { ListExport } from '@/components/reports/ListExport';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -17,17 +24,20 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
 import { useMemberCounts } from '@/hooks/tracking/useTracking';
 import { useDebounced } from '@/hooks/ui/useDebounced';
-import { useIsWide } from '@/hooks/ui/useTheme';
+import { useIsWide, useRoom } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { LeadersOnly } from './LeadersOnly';
 import { MemberFilters } from './MemberFilters';
 import { MemberChoiceRow, MemberRow } from './MemberRow';
 import { MemberPane } from './MemberScreen';
+import { MemberTable } from './MemberTable';
 import { PeopleList } from './PeopleList';
 import { SelectionActions, useSelection } from './Selection';
+import { SelectionBar } from './SelectionBar';
 import { useMemberList } from './useMemberList';
 import { counted } from './wording';
 
+const TABLE_FROM = 1180;
 const NO_FILTER = Object.fromEntries(Object.keys(memberFilter.shape).map((name) => [name, undefined]));
 
 function Nobody({ filter, onClear }: { filter: MemberFilter; onClear: () => void }) {
@@ -47,11 +57,17 @@ function Members({ church: { churchId } }: { church: Membership }) {
   const t = useT();
   // Filters live in the address, so that a reload keeps them. A typed name stays out of the browser's history.
   const [typed, setTyped] = useState('');
+  const params = useLocalSearchParams();
   const filter = {
-    ...memberFilter.safeParse(useLocalSearchParams()).data,
+    ...memberFilter.safeParse(params).data,
     query: useDebounced(typed.trim()) || undefined,
   };
-  const { members, openId, open } = useMemberList({ churchId, ...filter });
+  const asTable = useRoom() >= TABLE_FROM;
+  const sorting = memberSorting.safeParse(params).data ?? {};
+  const { members, openId, open } = useMemberList(
+    { churchId, ...filter },
+    asTable ? { ...sorting, withPlaces: true } : {},
+  );
   const counts = useMemberCounts({ churchId, ...filter }).data;
   const selection = useSelection();
   const wide = useIsWide();
@@ -61,24 +77,36 @@ function Members({ church: { churchId } }: { church: Membership }) {
     router.setParams(NO_FILTER);
   }
 
-  const header = (
+  const sort = ({ order, descending }: MemberSorting) =>
+    router.setParams({ order, descending: descending ? 'true' : undefined });
+  const empty = <Nobody filter={filter} onClear={clear} />;
+
+  const filters = (
     <View className="gap-3 pb-3">
       {members.data && <OutdatedNotice offlineMessage={t('tracking.offline')} />}
-      <SearchField label={t('tracking.filters.search')} value={typed} onChange={setTyped} />
-      <MemberFilters churchId={churchId} filter={filter} onChange={(change) => router.setParams(change)} />
-      <View className="mt-2">
-        <Section
-          title={counts ? t('tracking.people', counted(headcount(counts.members))) : t('tracking.lists.all')}
-          icon={Users}
-          action={
-            <SelectionActions
-              selection={selection}
-              listed={members.data ?? []}
-              partial={members.hasNextPage}
-            />
-          }
+      <View className={clsx('gap-3', asTable && 'flex-row items-center')}>
+        <View className={asTable ? 'w-64' : undefined}>
+          <SearchField label={t('tracking.filters.search')} value={typed} onChange={setTyped} />
+        </View>
+        <MemberFilters
+          churchId={churchId}
+          filter={filter}
+          folded={!wide}
+          onChange={(change) => router.setParams(change)}
         />
       </View>
+    </View>
+  );
+
+  const count = (
+    <View className="pb-3 pt-2">
+      <Section
+        title={counts ? t('tracking.people', counted(counts.listed)) : t('tracking.lists.all')}
+        icon={Users}
+        action={
+          <SelectionActions selection={selection} listed={members.data ?? []} partial={members.hasNextPage} />
+        }
+      />
     </View>
   );
 
@@ -98,23 +126,49 @@ function Members({ church: { churchId } }: { church: Membership }) {
       title={t('tracking.lists.all')}
       parent="/lead"
       scrolls={false}
-      action={<ListExport churchId={churchId} filter={filter} />}
+      action={
+        <View className="flex-row">
+          <AddPeopleButton churchId={churchId} groupId={filter.groupId} />
+          <ListExport churchId={churchId} filter={filter} />
+        </View>
+      }
       footer={
         selection.members && (
-          <FollowUpButton churchId={churchId} members={selection.members} onSaved={selection.stop} />
+          <SelectionBar churchId={churchId} members={selection.members} onDone={selection.stop} />
         )
       }
     >
-      <View className="w-full max-w-page flex-1 flex-row self-center">
-        <View className="flex-1">
-          <PeopleList
-            query={members}
-            header={header}
-            row={row}
-            empty={<Nobody filter={filter} onClear={clear} />}
-          />
-        </View>
-        {wide && !selection.members && (
+      {asTable && <View className="w-full max-w-[1600px] self-center px-5 pt-2">{filters}</View>}
+      <View className={clsx('w-full flex-1 flex-row self-center', asTable ? 'max-w-[1600px]' : 'max-w-page')}>
+        {asTable ? (
+          <View className="flex-[2.4]">
+            <View className="px-5">{count}</View>
+            <MemberTable
+              query={members}
+              empty={empty}
+              selection={selection}
+              sorting={sorting}
+              onSort={sort}
+              openId={openId}
+              onOpen={open}
+            />
+          </View>
+        ) : (
+          <View className="flex-1">
+            <PeopleList
+              query={members}
+              header={
+                <>
+                  {filters}
+                  {count}
+                </>
+              }
+              row={row}
+              empty={empty}
+            />
+          </View>
+        )}
+        {(asTable || (wide && !selection.members)) && (
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"

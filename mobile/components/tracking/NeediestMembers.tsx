@@ -1,6 +1,7 @@
 import { type Dashboard, headcount, type Member } from '@pathlamp/domain/tracking';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import PhoneOutgoing from 'lucide-react-native/icons/phone-outgoing';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { type Loadable, Loaded } from '@/components/ui/Loaded';
@@ -68,6 +69,16 @@ export function NeediestMembers({ dashboard, listing, members, openId, onOpen }:
                 compact
                 className="mx-4 my-1"
                 onPress={() => openMembers({ churchId, groupId, followUp: 'due' })}
+              />
+            )}
+            {dashboard.notJoined > 0 && !status && (
+              <Button
+                label={t('people.notJoined', { count: dashboard.notJoined })}
+                icon={UserRound}
+                look="plain"
+                compact
+                className="mx-4 my-1"
+                onPress={() => openMembers({ churchId, groupId, joined: 'false' })}
               />
             )}
           </RowGroup>

@@ -1,3 +1,4 @@
+import type { MemberSorting } from '@pathlamp/domain/tracking';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useIsGone, useMembers } from '@/hooks/tracking/useTracking';
@@ -11,8 +12,8 @@ type Address = { churchId?: string; member?: string };
  * A list whose members open beside it on a wide screen, and on a screen of their own elsewhere. The first row
  * opens by itself, once for each listing: a list that re-sorts must not swap the person under a half-written note.
  */
-export function useMemberList(listing: Listing) {
-  const members = useMembers(listing);
+export function useMemberList(listing: Listing, view?: MemberSorting & { withPlaces?: boolean }) {
+  const members = useMembers({ ...listing, ...view });
   const wide = useIsWide();
   const { churchId } = listing;
   const params = useLocalSearchParams<Address>();

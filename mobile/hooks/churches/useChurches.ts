@@ -17,7 +17,7 @@ function useRefreshMembership() {
   };
 }
 
-function useEnterChurch() {
+export function useEnterChurch() {
   const selectChurch = useSelectChurch();
   const refreshMembership = useRefreshMembership();
   return (churchId: string) => {

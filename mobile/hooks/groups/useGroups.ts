@@ -17,6 +17,8 @@ export const useRemoveGroup = () =>
     refreshes: [...readsShowing.groupMembers, assignmentsApi.get],
     refetchType: 'none',
   });
+export const useAddGroupMembers = () =>
+  useWrite(groupsApi.addMembers, { refreshes: readsShowing.groupMembers });
 export const usePutGroupMember = () =>
   useWrite(groupsApi.putMember, { refreshes: readsShowing.groupMembers });
 export const useRemoveGroupMember = () =>

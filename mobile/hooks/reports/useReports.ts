@@ -29,14 +29,22 @@ export function useReports(churchId: string) {
   const { call } = useClient();
   const { churchName = '', timeZone } = useMembership(churchId) ?? {};
 
-  function membersCsv(filter: MemberFilter): DescribeFile {
-    const { url, fields } = locate(reportsApi.membersCsv, { ...filter, churchId });
+  function csvFile(
+    endpoint: typeof reportsApi.membersCsv,
+    title: string,
+    filter: MemberFilter,
+  ): DescribeFile {
+    const { url, fields } = locate(endpoint, { ...filter, churchId });
     return ({ origin }) => ({
-      name: [t('reports.csv.name'), filterName(filter), churchName, isoDay(new Date())],
+      name: [title, filterName(filter), churchName, isoDay(new Date())],
       format: 'csv',
       url: axios.getUri({ baseURL: `${origin}/api`, url, params: fields }),
     });
   }
+
+  const membersCsv = (filter: MemberFilter) => csvFile(reportsApi.membersCsv, t('reports.csv.name'), filter);
+  const recordsCsv = (filter: MemberFilter) =>
+    csvFile(reportsApi.recordsCsv, t('people.records.fileName'), filter);
 
   function churchReport(periodName: PeriodName, groupId: string | undefined): DescribeFile {
     return async (stationery) => {
@@ -60,7 +68,7 @@ export function useReports(churchId: string) {
     return (await call(reportsApi.withoutRows, { ...filter, churchId })).items.length > 0;
   }
 
-  return { membersCsv, leavesAnyoneOut, churchReport, memberReport };
+  return { membersCsv, recordsCsv, leavesAnyoneOut, churchReport, memberReport };
 }
 
 export const useWithoutRows = (churchId: string, filter: MemberFilter) =>

@@ -1,4 +1,4 @@
-import { CSV_HEADER } from '@pathlamp/domain/reports';
+import { CSV_HEADER, RECORDS_HEADER } from '@pathlamp/domain/reports';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { bearer } from '@/services/api/httpApi';
@@ -33,11 +33,13 @@ async function store({ fileName, signal }: ExportJob, fill: (file: File) => unkn
 }
 
 function opensAsCsv(file: File) {
-  const header = new TextEncoder().encode(CSV_HEADER);
-  const handle = file.open();
-  const opening = handle.readBytes(header.length);
-  handle.close();
-  return header.every((byte, index) => opening[index] === byte);
+  return [CSV_HEADER, RECORDS_HEADER].some((text) => {
+    const header = new TextEncoder().encode(text);
+    const handle = file.open();
+    const opening = handle.readBytes(header.length);
+    handle.close();
+    return header.every((byte, index) => opening[index] === byte);
+  });
 }
 
 export const exportCache: ExportCache = {

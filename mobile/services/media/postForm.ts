@@ -7,8 +7,13 @@ export interface UploadRequest extends Required<TransferOptions> {
   headers: Record<string, string>;
 }
 
-export function postForm({ uri, blob }: PickedFile, { url, headers, signal, onProgress }: UploadRequest) {
+export function postForm(
+  { uri, blob }: Pick<PickedFile, 'uri' | 'blob'>,
+  { url, headers, signal, onProgress }: UploadRequest,
+  fields: Record<string, string> = {},
+) {
   const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.append(name, value);
   // React Native's form takes a file by its address. The server goes by neither name nor type.
   form.append('file', blob ?? ({ uri, name: 'upload', type: 'application/octet-stream' } as unknown as Blob));
   return axios.post<unknown>(url, form, {

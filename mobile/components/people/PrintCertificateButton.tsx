@@ -1,0 +1,21 @@
+import { certificatesApi } from '@pathlamp/domain/certificates';
+import Printer from 'lucide-react-native/icons/printer';
+import { ExportButton } from '@/components/exports/ExportButton';
+import { certificateFile } from '@/documents/certificate';
+import { useClient } from '@/hooks/client/useServices';
+import { useT } from '@/lib/i18n';
+
+/** For a leader, on behalf of someone who has no app to share it from. */
+export function PrintCertificateButton({ serial }: { serial: string }) {
+  const t = useT();
+  const { call } = useClient();
+  return (
+    <ExportButton
+      label={t('people.printCertificate')}
+      icon={Printer}
+      look="secondary"
+      compact
+      file={async (stationery) => certificateFile(await call(certificatesApi.check, { serial }), stationery)}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { invitationsApi } from '@pathlamp/domain/invitations';
+import { leaderboardApi } from '@pathlamp/domain/leaderboard';
+import { peopleApi } from '@pathlamp/domain/people';
+import { foldName } from '@pathlamp/domain/people/identity';
+import { trackingApi } from '@pathlamp/domain/tracking';
+import { useRead, useWrite } from '@/hooks/client/useRequests';
+import { useDebounced } from '@/hooks/ui/useDebounced';
+import { readsShowing } from '@/services/client/readsShowing';
+
+const refreshes = [...readsShowing.groupMembers, invitationsApi.state];
+
+export const useAddPerson = () => useWrite(peopleApi.add, { refreshes });
+export const useCorrectPerson = () => useWrite(peopleApi.correct, { refreshes });
+export const useErasePerson = () => useWrite(peopleApi.erase, { refreshes });
+export const useMergePerson = () =>
+  useWrite(peopleApi.merge, { refreshes: [...refreshes, leaderboardApi.get], refetchType: 'none' });
+
+/** Someone whom the leader already has under the name that is being typed. */
+export function useNamesake(churchId: string, typed: string) {
+  const query = useDebounced(foldName(typed).slice(0, 40));
+  const listing = { churchId, query, joined: 'any', order: 'name' } as const;
+  const { data } = useRead(trackingApi.members, listing, { enabled: query !== '' });
+  return data?.items.find(({ displayName }) => foldName(displayName) === query);
+}
