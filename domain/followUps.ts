@@ -34,7 +34,7 @@ const followUpInput = followUpFields.extend({
   churchId: id,
   /** Without this or a new day, a day to check again that has yet to come stays. */
   cancelCheckAgain: z.boolean().optional(),
-  /** The leader's minutes east of UTC, which say when the day to check again begins. */
+  /** The leader's minutes east of UTC, which begin the day to check again in a church with no time zone. */
   utcOffsetMin: z.int().min(-840).max(840).optional(),
 });
 export type FollowUpInput = z.output<typeof followUpInput>;

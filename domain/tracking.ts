@@ -83,7 +83,7 @@ export interface Dashboard extends MemberCounts {
 }
 
 export interface ActivityWeek {
-  /** The first of seven UTC days, as YYYY-MM-DD. */
+  /** The first of seven days on the church's calendar, as YYYY-MM-DD. */
   startsOn: string;
   learners: number;
 }

@@ -73,7 +73,7 @@ export function selectCourseCounts(db: Database, scope: MemberScope, now: Date, 
 }
 
 /**
- * How many current members learned in each run of seven UTC days, oldest first. The last run ends with `until`,
+ * How many current members learned in each run of seven days, oldest first. The last run ends with `until`,
  * and the first is cut short where it would begin before the day `since`.
  * A member's weeks are the bits of a bigint, so there can be at most 63.
  */
