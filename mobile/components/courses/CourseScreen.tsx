@@ -1,7 +1,6 @@
 import type { CourseDetail } from '@pathlamp/domain/courses';
 import { currentPosition } from '@pathlamp/domain/pace/plan';
 import { nextLesson } from '@pathlamp/domain/progress/completion';
-import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -11,6 +10,7 @@ import { CourseBookletButton } from '@/components/booklets/BookletControls';
 import { RowSlice } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pending } from '@/components/ui/Loaded';
+import { LongList } from '@/components/ui/LongList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenChrome } from '@/components/ui/ScreenChrome';
 import { MOTION, TOPIC_GRADIENTS } from '@/constants/theme';
@@ -73,7 +73,7 @@ function CoursePage({ course }: { course: CourseDetail }) {
     <View className="flex-1 bg-page">
       <ScreenChrome title={course.title} darkTop />
       <TopBar course={course} scrolled={scrolled} />
-      <FlashList
+      <LongList
         data={lessons}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState } from 'react';
@@ -8,6 +7,7 @@ import { LessonRow } from '@/components/courses/LessonRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
+import { LongList } from '@/components/ui/LongList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenChrome } from '@/components/ui/ScreenChrome';
 import { Text } from '@/components/ui/Text';
@@ -33,7 +33,7 @@ function LessonList({ course, lesson }: Visit) {
       <Text variant="subhead" heading={2} numberOfLines={3} className="p-4">
         {course.title}
       </Text>
-      <FlashList
+      <LongList
         data={course.lessons}
         keyExtractor={({ id }) => id}
         initialScrollIndex={lesson.position > ROWS_BEFORE ? lesson.position - ROWS_BEFORE : undefined}
