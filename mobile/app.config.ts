@@ -41,7 +41,7 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: ['/join/', '/course/', '/lead'].map((pathPrefix) => ({
+            data: ['/join/', '/course/', '/lead', '/reset-password'].map((pathPrefix) => ({
               scheme: 'https',
               host: linkHost,
               pathPrefix,

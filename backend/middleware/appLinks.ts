@@ -6,7 +6,12 @@ export function appLinks({ APP_ID, IOS_TEAM_ID, ANDROID_CERT_SHA256 }: Settings)
   const router = express.Router();
   if (IOS_TEAM_ID) {
     const apps = [`${IOS_TEAM_ID}.${APP_ID}`];
-    const components = [{ '/': '/join/*' }, { '/': '/course/*' }, { '/': '/lead*' }];
+    const components = [
+      { '/': '/join/*' },
+      { '/': '/course/*' },
+      { '/': '/lead*' },
+      { '/': '/reset-password' },
+    ];
     const claim = { applinks: { details: [{ appIDs: apps, components }] }, webcredentials: { apps } };
     router.get('/apple-app-site-association', (_request, response) => response.json(claim));
   }

@@ -4,31 +4,27 @@ import { trackingApi } from '@pathlamp/domain/tracking';
 import { printToFileAsync } from 'expo-print';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { shareFile } from '@/services/exports/shareFile';
 import { aMembership } from '../fakes/records';
 import { aChurchReport } from '../fakes/reports';
 import { createFakeServices } from '../fakes/services';
 import { FIXED_TOKEN } from '../fakes/signIn';
-import { disk, File } from './doubles/fileSystem';
+import { disk } from './doubles/fileSystem';
 import { setNetwork } from './doubles/netinfo';
+import { print } from './doubles/printing';
+import { shareSheet } from './doubles/sharing';
 import { launch, press } from './launch';
 
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-print', () => require('./doubles/printing'));
+jest.mock('expo-sharing', () => require('./doubles/sharing'));
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
   getLocales: () => [{ regionCode: 'US' }],
 }));
 
-/** Its "PDF" is the HTML that it was given. */
-async function print({ html }) {
-  const file = new File('file:///cache/printed.pdf');
-  file.write(html);
-  return { uri: file.uri };
-}
-
 beforeEach(() => printToFileAsync.mockReset().mockImplementation(print));
+afterEach(() => act(async () => shareSheet.close()));
 
 const cached = () => [...disk.files.keys()].filter((uri) => uri.startsWith('file:///cache'));
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -91,6 +87,30 @@ test('the system’s share sheet gets the file, its type, and the place that an 
       anchor: { x: 20, y: 300, width: 350, height: 60 },
     }),
   );
+});
+
+test('one share sheet is open at a time, with the printed file under its name, and closing it claims nothing', async () => {
+  await launch({ ...(await aGraduate()), shareFile }, { at: '/profile' });
+  await press(/Foundations of Faith/);
+  await waitFor(() => expect(shareSheet.showing).toBeDefined());
+  const { file, type } = shareSheet.showing;
+  expect([file.name, type]).toEqual([
+    'Certificate - Foundations of Faith.pdf',
+    Platform.OS === 'ios' ? 'pdf' : 'application/pdf',
+  ]);
+  expect(await file.text()).toMatch(/print-color-adjust: exact.*Ruth Adeyemi/s);
+
+  await pass(5000);
+  await press(/Foundations of Faith/);
+  await act(async () => shareSheet.close());
+  expect(printToFileAsync).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText(/Preparing your file|wasn’t shared|^Saved|^Sent/)).toBeNull();
+  expect(cached()).toEqual([file.uri]);
+
+  await pass(1000);
+  await press(/Foundations of Faith/);
+  await waitFor(() => expect(shareSheet.showing).toBeDefined());
+  expect(file.exists).toBe(true);
 });
 
 test('a slow export can be cancelled, a failed one retried, and old ones are cleared', async () => {

@@ -24,7 +24,7 @@ test('it vouches for the phone apps only once they are named in its settings', a
   expect((await (await claim(proxied, 'apple-app-site-association')).json()).applinks.details).toEqual([
     {
       appIDs: ['ABCDE12345.org.pathlamp.app'],
-      components: [{ '/': '/join/*' }, { '/': '/course/*' }, { '/': '/lead*' }],
+      components: [{ '/': '/join/*' }, { '/': '/course/*' }, { '/': '/lead*' }, { '/': '/reset-password' }],
     },
   ]);
 });
