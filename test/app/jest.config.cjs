@@ -27,7 +27,7 @@ function projectFor(platform) {
       ],
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@shopify/flash-list|@gorhom|standard-navigation|p-limit|yocto-queue))',
+      '/node_modules/(?!(@?react-native|@?expo|@shopify/flash-list|@gorhom|@noble|standard-navigation|p-limit|yocto-queue))',
     ],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/mobile/$1',

@@ -1,5 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import {
   authApi,
   type Provider,
@@ -33,7 +33,7 @@ export function requestFor(origin: string, { provider, state, nonce }: ProviderT
     usePKCE: false,
     // Only the secret's hash passes through the browser, so a token that is caught on its way back is useless.
     // The browser's own hashing is asynchronous, and Safari blocks a window that opens after such a wait.
-    extraParams: { nonce: bytesToHex(sha256(nonce)) },
+    extraParams: { nonce: bytesToHex(sha256(utf8ToBytes(nonce))) },
   });
   const authorizationEndpoint = `${origin}/api${authApi.goToProvider.path.replace(':provider', provider)}`;
   return { request, discovery: { authorizationEndpoint } };
