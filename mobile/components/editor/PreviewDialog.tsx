@@ -4,9 +4,10 @@ import { randomUUID } from 'expo-crypto';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { LessonPreview } from '@/components/player/LessonPreview';
+import { useLearnerScreens } from '@/components/shell/screensOnDemand';
 import { Overlay } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
+import { Loaded } from '@/components/ui/Loaded';
 import { Text } from '@/components/ui/Text';
 import { useT } from '@/lib/i18n';
 import type { LessonValues } from './lessonValues';
@@ -23,6 +24,8 @@ interface PreviewDialogProps {
 export function PreviewDialog({ course, values, firstStep, onClose }: PreviewDialogProps) {
   const { title, bodyHtml, media, questions = [], passMark = null } = values;
   const t = useT();
+  // Imported from here, the player would join every first visit.
+  const player = useLearnerScreens();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const lesson = {
     title: title.trim() || t('editor.lesson.untitled'),
@@ -46,7 +49,9 @@ export function PreviewDialog({ course, values, firstStep, onClose }: PreviewDia
             {t('editor.preview')}
           </Text>
         </View>
-        <LessonPreview course={course} lesson={lesson} firstStep={firstStep} />
+        <Loaded query={player}>
+          {({ LessonPreview }) => <LessonPreview course={course} lesson={lesson} firstStep={firstStep} />}
+        </Loaded>
       </View>
     </Overlay>
   );
