@@ -1,7 +1,8 @@
 import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
-import { rosterOf, workbookOf } from '../support/roster';
+import { workbookOf } from '../../dev/workbook';
+import { rosterOf } from '../support/roster';
 import { startWorld } from '../support/server';
 import { sampleFile } from '../support/world';
 

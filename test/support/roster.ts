@@ -1,4 +1,3 @@
-import { strToU8, zipSync } from 'fflate';
 import { formWith } from './world';
 
 export function rosterForm(file, choices = undefined) {
@@ -17,38 +16,22 @@ export function rosterOf({ id, admin }) {
   };
 }
 
-const MAIN = 'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"';
-const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
-const PACKAGE = 'http://schemas.openxmlformats.org/package/2006';
+export const FORMULA = '=HYPERLINK("x.example")';
 
-const relations = (targets, type) =>
-  `<Relationships xmlns="${PACKAGE}/relationships">${targets
-    .map((target, index) => `<Relationship Id="r${index}" Type="${RELATIONS}/${type}" Target="${target}"/>`)
-    .join('')}</Relationships>`;
+export const OFFICE_LIST = `Members 2027
 
-function sheetXml(rows) {
-  const cell = (value, at) =>
-    typeof value === 'number'
-      ? `<c r="${at}"><v>${value}</v></c>`
-      : `<c r="${at}" t="inlineStr"><is><t>${value.replaceAll('&', '&amp;').replaceAll('<', '&lt;')}</t></is></c>`;
-  const row = (cells, number) =>
-    `<row r="${number}">${cells.map((value, column) => cell(value, String.fromCharCode(65 + column) + number)).join('')}</row>`;
-  return `<worksheet ${MAIN}><sheetData>${rows.map((cells, index) => row(cells, index + 1)).join('')}</sheetData></worksheet>`;
-}
+First name;Last name;Medical notes;Email;Mobile;Groups
+Thomas;Ashby;;ashbys@example.org;07700 900302;Tuesday
+Susan;Ashby;Nut allergy;ashbys@example.org;;Tuesday, Choir
+Edna;Pruitt;;;07700 900301;
+Inés;Ibáñez;;ines at example.org;;Jóvenes
+Ruth;Adeyemi;;;;Choir
+${FORMULA};;;;;`;
 
-/** An .xlsx of these sheets, each a list of rows. */
-export function workbookOf(...sheets) {
-  const paths = sheets.map((_, index) => `worksheets/sheet${index + 1}.xml`);
-  const listed = sheets.map(
-    (_, index) => `<sheet name="S${index}" sheetId="${index + 1}" r:id="r${index}"/>`,
-  );
-  const parts = {
-    '[Content_Types].xml': `<Types xmlns="${PACKAGE}/content-types"><Override PartName="/xl/workbook.xml" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.sheet.main+xml"/></Types>`,
-    '_rels/.rels': relations(['xl/workbook.xml'], 'officeDocument'),
-    'xl/workbook.xml': `<workbook ${MAIN} xmlns:r="${RELATIONS}"><sheets>${listed.join('')}</sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': relations(paths, 'worksheet'),
-    ...Object.fromEntries(sheets.map((rows, index) => [`xl/${paths[index]}`, sheetXml(rows)])),
-  };
-  const packed = Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)]);
-  return zipSync(Object.fromEntries(packed), { level: 1 });
+export async function chooseRoster(page, content) {
+  const choosing = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose a file' }).click();
+  await (
+    await choosing
+  ).setFiles({ name: 'members.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
 }

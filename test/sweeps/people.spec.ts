@@ -1,0 +1,85 @@
+import { verifyEmail } from '../support/accounts';
+import { button, expect, loseReplies, openAs, test, text } from '../support/browser';
+import { receiveFile } from '../support/exports';
+import { makeGroup } from '../support/groups';
+import { addPerson } from '../support/people';
+import { trackingAs } from '../support/tracking';
+
+test('a leader corrects a record, prints its certificate, and merges it through a lost reply', async ({
+  page,
+  world,
+}) => {
+  const church = await world.church();
+  const [course, edna, record] = [
+    await church.course({ lessons: 1 }),
+    await church.member('Edna P'),
+    await addPerson(church),
+  ];
+  await church.admin.post('/attendance', { lessonId: course.lessons[0].id, memberIds: [record.id] });
+  await openAs(page, church.admin, '/lead');
+  await button(page, '1 person hasn’t joined yet').click();
+  await button(page, /Edna Pruitt/).click();
+  await button(page, 'Correct their details').click();
+  await page.getByLabel('Phone number (optional)').fill('07700 900301');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Call')).toBeVisible();
+  const certificate = await receiveFile(page, () => button(page, 'Print certificate').click());
+  expect(certificate.bytes.subarray(0, 5).toString()).toBe('%PDF-');
+
+  await button(page, /^Merge into a member/).click();
+  await button(page, /^Edna P\b/).click();
+  await button(page, 'These are the same person').click();
+  await loseReplies(page, 'POST', '/churches/*/members/*/merge');
+  await button(page, 'Merge').click();
+  await expect(text(page, /can’t be reached/)).toBeVisible();
+  await button(page, 'Merge').click();
+  await expect(text(page, 'Edna Pruitt was merged into Edna P')).toBeVisible();
+  expect(await edna.points()).toBe(60);
+});
+
+test('pasted rows are imported, one person is erased, and the import is undone', async ({ page, world }) => {
+  const church = await world.church();
+  await openAs(page, church.admin, '/lead/people');
+  await button(page, 'Paste rows').click();
+  await page.getByLabel('One person on each line').fill('Edna Pruitt\t07700 900301\nTom Ashby\t');
+  await button(page, 'Check the list').click();
+  await button(page, 'Import 2 people').click();
+  await button(page, 'See who hasn’t joined').click();
+  await button(page, /Tom Ashby/).click();
+  await button(page, 'Erase this person').click();
+  await button(page, 'Erase').click();
+  await expect(text(page, '1 person')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Undo').click();
+  await button(page, 'Undo import').click();
+  await expect(text(page, 'The import was undone')).toBeVisible();
+  expect(await trackingAs(church.admin, church).names({ joined: false })).toEqual([]);
+});
+
+test('a group’s leader adds a guest by name, and is offered nothing more', async ({ page, world }) => {
+  const church = await world.church();
+  const joel = await church.member('Joel Haddad');
+  await makeGroup(church, 'Tuesday', { leaders: [joel] });
+  await openAs(page, joel, '/lead/members');
+  await button(page, 'Add a guest').click();
+  await expect(page.getByRole('dialog').getByRole('textbox')).toHaveCount(1);
+  await page.getByLabel('Name', { exact: true }).fill('Sam Reid');
+  await button(page, 'Add').click();
+  await button(page, 'Status').click();
+  await page.getByRole('radio', { name: 'Not joined yet' }).click();
+  await button(page, /Sam Reid.*Added/).click();
+  await expect(button(page, 'Mark followed up')).toBeVisible();
+  await expect(button(page, /^(Invite|Correct|Merge|Erase)/)).toHaveCount(0);
+});
+
+test('Home offers the record that holds a verified address', async ({ page, world }) => {
+  const church = await world.church();
+  const [course, edna] = [await church.course(), await verifyEmail(world, await church.member('Edna'))];
+  const record = await addPerson(church, 'Edna Pruitt', { email: edna.email });
+  await church.admin.post('/attendance', { lessonId: course.lessons[0].id, memberIds: [record.id] });
+  await openAs(page, edna);
+  await expect(text(page, `You’re signed in as Edna (${edna.email}).`)).toBeVisible();
+  await button(page, 'Yes, that’s me').click();
+  await expect(button(page, /Resume/)).toBeVisible();
+  await expect(text(page, 'Are you Edna Pruitt?')).toBeHidden();
+});
