@@ -71,9 +71,12 @@ test('by id, an outsider or another group looks to a group leader like one that 
   const refusalsAbout = (person) =>
     Promise.all(requestsAbout(person).map(async (request) => (await joel.send(...request)).body.error));
 
-  const aboutNobody = await refusalsAbout({ id: randomUUID() });
+  const nobody = { id: randomUUID() };
+  const aboutNobody = await refusalsAbout(nobody);
   expect(aboutNobody).toMatchObject(Array(5).fill({ code: 'not_found' }));
-  expect(await refusalsAbout(daniel)).toEqual(aboutNobody);
+  expect(JSON.stringify(await refusalsAbout(daniel))).toBe(
+    JSON.stringify(aboutNobody).replaceAll(nobody.id, daniel.id),
+  );
   expect(await refusalsAbout(ruth)).toEqual(Array(5).fill(undefined));
 
   for (const endpoint of READS.filter(({ input }) => input.shape.groupId))

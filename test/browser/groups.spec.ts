@@ -45,7 +45,7 @@ test('a leader builds a pathway for one group, and a newcomer on its link sees t
   await checkbox(page, 'Newcomers').click();
   await button(page, 'Done').click();
   await expect(
-    text(page, /^These courses leave the Home.*Foundations of Faith, Preparing for Baptism/),
+    text(page, /^Some people will no longer be asked.*Foundations of Faith, Preparing for Baptism/),
   ).toBeVisible();
   await page.goBack();
   await button(page, /New pathway/).click();
@@ -154,6 +154,7 @@ test('a church that uses none of this finds one quiet way in, and posts and remo
   await page.reload();
   await expect(text(page, 'No service tonight.')).toBeVisible();
   await button(page, 'Post notice').click();
+  await button(page, 'Keep mine').click();
 
   await tab(page, 'Home').click();
   await expect(page.getByRole('note')).toContainText(notice);

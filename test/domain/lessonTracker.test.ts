@@ -103,3 +103,16 @@ test('a place that could not be stored is offered again', async () => {
   tracker.flush();
   expect(saves).toMatchObject([{ page: 7 }]);
 });
+
+test('only the part of the place that has moved is saved, and the other parts still follow another device', () => {
+  const { tracker, saves } = visit();
+  tracker.moveTo({ scrollRatio: 0.4 });
+  tracker.flush();
+  tracker.adopt({ ...NO_PROGRESS, positionSec: 123 });
+  void tracker.complete();
+  expect(saves).toEqual([
+    { scrollRatio: 0.4, played: [], unlocked: false, completed: false },
+    { played: [], unlocked: false, completed: true },
+  ]);
+  expect(tracker.place()).toMatchObject({ positionSec: 123, scrollRatio: 0.4 });
+});

@@ -47,7 +47,8 @@ test('nine courses of 365 lessons are all kept, and no number of courses evicts 
   const app = await start(stored, files);
   const keep = (name, length) => app.read(name, () => 'a'.repeat(length), { essential: () => true });
   const years = Array.from({ length: 9 }, (_, index) => `year ${index}`);
-  for (const name of ['/me', '/home']) await keep(name, 9000);
+  await app.read('/me', () => ({ user: {}, memberships: [] }), { essential: () => true });
+  await app.read('/home', () => ({ continueLearning: [], assigned: [] }), { essential: () => true });
   for (const name of years) await keep(name, 170_000);
   for (let index = 0; index < 80; index++) await keep(`short ${index}`, 19_000);
 

@@ -45,10 +45,12 @@ function withNamesUnasked({ as, method, path, reply }) {
   });
 }
 
-/** Another: Grace, who is idle, is no longer told to follow herself up. */
-function withoutOwnFollowUp({ as, path }, reply) {
+/** Two more: a leader who is idle isn't told to follow themselves up, and a removed learner is told why a course has closed. */
+function withTruerAnswers({ as, path, status }, reply) {
+  if (as === 'walter' && status === 404) return { error: { code: reply.error.code } };
+  if (path.includes('/dashboard') && status === 200)
+    return { ...reply, followUpsDue: reply.followUpsDue - 1 };
   if (as !== 'grace') return reply;
-  if (path.endsWith('/dashboard')) return { ...reply, followUpsDue: reply.followUpsDue - 1 };
   return JSON.parse(JSON.stringify(reply), (_key, value) =>
     value?.userId === release.people.grace.id && value.due ? { ...value, due: null } : value,
   );
@@ -67,7 +69,7 @@ test('the calls of 1.0.0 get all that they got then, from its data and with its 
     const answer = Buffer.isBuffer(today.body) ? today.body.toString() : today.body;
     expect.soft({ status: today.status, reply: answer }, `${as} ${method} ${path}`).toMatchObject({
       status,
-      reply: withoutOwnFollowUp({ as, path }, withNamesUnasked({ as, method, path, reply })),
+      reply: withTruerAnswers({ as, path, status }, withNamesUnasked({ as, method, path, reply })),
     });
   }
   expect(await findMiscounts(world.services.db, [])).toEqual([]);

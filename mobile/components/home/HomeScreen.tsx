@@ -24,7 +24,7 @@ import { FigureStrip } from '@/components/ui/FigureStrip';
 import { FoldingPage } from '@/components/ui/FoldingPage';
 import { Grid } from '@/components/ui/Grid';
 import { Loaded } from '@/components/ui/Loaded';
-import { OfflineNotice } from '@/components/ui/Notice';
+import { OutdatedNotice } from '@/components/ui/OutdatedNotice';
 import { Section } from '@/components/ui/Section';
 import { useHome } from '@/hooks/home/useHome';
 import { useT } from '@/lib/i18n';
@@ -107,7 +107,7 @@ export function HomeScreen() {
     <View className="flex-1">
       <HomeHeader />
       <FoldingPage onRefresh={home.refetch}>
-        <OfflineNotice message={t('offline.keepLearning')} />
+        <OutdatedNotice offlineMessage={t('offline.keepLearning')} />
         <RefusedWrites />
         <OwnRecordCard />
         <Loaded query={home}>{(data) => <HomeSections home={data} />}</Loaded>

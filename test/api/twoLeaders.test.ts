@@ -1,0 +1,152 @@
+import { reachChanges } from '@pathlamp/domain/pathways/reach';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { assign, forGroups, makePathway, startGroups, tickPath } from '../support/groups';
+import { startWorld } from '../support/server';
+
+const world = await startWorld();
+
+const codeOf = async (person, ...request) => (await person.send(...request)).body.error?.code;
+
+test('a key that is used for another request tells what the first one made', async () => {
+  const author = await world.person();
+  const create = (title) =>
+    author.send('POST', '/courses', { title, topic: 'other' }, { 'Idempotency-Key': 'k' });
+  const first = await create('Prayer');
+  expect((await create('Prayer at home')).body.error).toMatchObject({
+    code: 'key_reused',
+    earlierReply: first.body,
+  });
+});
+
+test('a move or a deletion that would undo unseen work is refused', async () => {
+  const church = await world.church();
+  const { admin } = church;
+  const course = await church.course({ lessons: 3 });
+  const pathway = await makePathway(church, ['Baptised']);
+  const [a, b, c] = course.lessons.map(({ id }) => id);
+  const move = (...lessonIds) =>
+    codeOf(admin, 'PUT', `/courses/${course.id}/lesson-order`, { lessonIds, replaces: [a, b, c] });
+  expect([await move(b, a, c), await move(b, a, c), await move(a, c, b)]).toEqual([
+    undefined,
+    undefined,
+    'lessons_changed',
+  ]);
+
+  await admin.patch(`/lessons/${a}`, { bodyHtml: '<p>An evening’s work.</p>' });
+  await admin.patch(`/pathways/${pathway.id}`, { title: 'Next steps' });
+  for (const path of [
+    `/lessons/${a}?version=1`,
+    `/courses/${course.id}?updatedAt=${course.updatedAt}`,
+    `/pathways/${pathway.id}?version=1`,
+  ])
+    expect(await codeOf(admin, 'DELETE', path), path).toBe('stale_version');
+
+  const { lessons, updatedAt } = await admin.get(`/courses/${course.id}`);
+  expect(lessons.map(({ id }) => id)).toEqual([b, a, c]);
+  expect(await codeOf(admin, 'DELETE', `/courses/${course.id}?updatedAt=${updatedAt}`)).toBeUndefined();
+});
+
+test('of two notices posted at once one is refused, and a notice is removed only as it was seen', async () => {
+  const { id, admin } = await world.church();
+  const path = `/churches/${id}/notice`;
+  const post = (text) => codeOf(admin, 'PUT', path, { text, replaces: null });
+  expect((await Promise.all(['Lunch', 'Baptisms'].map(post))).sort()).toEqual(['stale_version', undefined]);
+
+  const { postedAt } = (await admin.get('/home')).notice;
+  await admin.put(path, { text: 'Lunch and baptisms', replaces: postedAt });
+  expect(await codeOf(admin, 'DELETE', `${path}?replaces=${postedAt}`)).toBe('stale_version');
+});
+
+test('a refused batch says for whom', async () => {
+  const { church, admin, foundations, ruth, mei } = await startGroups(world);
+  await mei.delete(`/churches/${church.id}/members/${mei.id}`);
+  const batch = { churchId: church.id, lessonId: foundations.lessons[0].id, memberIds: [ruth.id, mei.id] };
+  for (const path of ['/followups/batch', '/attendance'])
+    expect((await admin.send('POST', path, batch)).body.error.memberIds).toEqual([mei.id]);
+});
+
+test('a step that takes a name that was ever used joins their ticks, and two steps can swap names', async () => {
+  const church = await world.church();
+  const { admin } = church;
+  const [ruth, mei] = [await church.member('Ruth'), await church.member('Mei')];
+  const old = await makePathway(church, ['Baptism']);
+  const both = await makePathway(church, ['Baptism', 'Serving', 'Baptised']);
+  const pathway = await makePathway(church, ['Baptised', 'Serving']);
+  for (const [step, person] of [
+    ['Baptism', mei],
+    ['Baptism', ruth],
+    ['Baptised', ruth],
+    ['Baptised', admin],
+  ])
+    await admin.put(tickPath(both, step, person), { done: true });
+  const rename = (...titles) =>
+    admin.patch(`/pathways/${pathway.id}`, {
+      steps: pathway.steps.map(({ id }, index) => ({ id, title: titles[index] })),
+    });
+  async function walkedBy(person) {
+    const { pathways } = await person.get('/home');
+    return pathways.map(({ steps }) => steps.map(({ title, done }) => (done ? `${title} ✓` : title)).join());
+  }
+
+  await rename('Baptism', 'Serving');
+  for (const person of [ruth, mei, admin])
+    expect(await walkedBy(person)).toEqual(['Baptism ✓', 'Baptism ✓,Serving', 'Baptism ✓,Serving']);
+  expect((await admin.get(`/pathways/${old.id}`)).version).toBeGreaterThan(old.version);
+
+  await rename('Serving', 'Baptism');
+  await expect(rename('Serving', 'Serving')).rejects.toThrow('400');
+  expect((await walkedBy(mei))[2]).toBe('Serving ✓,Baptism');
+});
+
+test('anyone can be ticked onto an optional pathway, and nobody has finished one of drafts', async () => {
+  const church = await world.church();
+  const { admin } = church;
+  await church.member();
+  const optional = await makePathway(church, ['Baptised'], { audience: 'optional' });
+  const people = `/pathways/${optional.id}/people?stepId=${optional.steps[0].id}&who=everyone`;
+  expect((await admin.get(people)).items).toHaveLength(2);
+
+  const drafts = await makePathway(church, [await church.course({ visibility: 'draft' })]);
+  expect((await admin.get(`/pathways/${drafts.id}`)).finished).toBe(0);
+  expect((await admin.get(`/pathways/${drafts.id}/people`)).items).toEqual([]);
+});
+
+test('the pathway editor warns of just the courses that someone then loses', async () => {
+  const { church, admin, foundations, baptism, ruth, daniel, mei, tuesday, friday } =
+    await startGroups(world);
+  const prayer = await church.course({ title: 'Prayer' });
+  await assign(church, prayer, { audience: 'everyone' });
+  const pathways = [
+    await makePathway(church, [foundations, baptism, prayer]),
+    await makePathway(church, [baptism]),
+  ];
+  const ownAudience = (await admin.get(`/churches/${church.id}/assignments`)).courseIds;
+  const assigned = () =>
+    Promise.all(
+      [ruth, daniel, mei].map(async (person) =>
+        (await person.get('/home')).assigned.map(({ title }) => title),
+      ),
+    );
+  const audiences = [
+    { audience: 'everyone' },
+    { audience: 'optional' },
+    forGroups(tuesday),
+    forGroups(friday),
+    forGroups(tuesday, friday),
+  ];
+  const edits = [fc.nat(1), fc.subarray(pathways[0].steps, { minLength: 1 }), fc.constantFrom(...audiences)];
+
+  const property = fc.asyncProperty(...edits, async (which, steps, audience) => {
+    const [before, had] = [[...pathways], await assigned()];
+    pathways[which] = await admin.patch(`/pathways/${pathways[which].id}`, { steps, ...audience });
+    const has = await assigned();
+    const { narrows, widens } = reachChanges({ before, after: pathways, ownAudience });
+    expect(new Set(narrows)).toEqual(
+      new Set(had.flatMap((titles, person) => titles.filter((title) => !has[person].includes(title)))),
+    );
+    expect(new Set(widens)).toEqual(new Set(has[2].filter((title) => !had[2].includes(title))));
+    expect(has[2]).toContain('Prayer');
+  });
+  await fc.assert(property, { numRuns: 20 });
+});
