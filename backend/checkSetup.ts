@@ -3,20 +3,34 @@ import { parseArgs } from 'node:util';
 import { MEGABYTE } from '@pathlamp/domain/media';
 import { pino } from 'pino';
 import { operatorOf } from './operator';
-import { createDatabase, openPool } from './platform/database';
+import { createDatabase, type Database, openPool } from './platform/database';
 import { createMailer } from './platform/mailer';
 import { openMediaFolder } from './platform/mediaStore';
+import { selectBibleNames } from './queries/bibles/bibles';
 import { selectDatabaseFacts } from './queries/health/health';
 import { DISK_RESERVE_BYTES } from './services/media/mediaStorage';
 import { readSettings, type Settings, SetupError } from './settings';
 
 const USAGE = 'Usage: npm run check-setup -- [--mail-to you@example.org]';
 
-async function checkDatabase({ DATABASE_URL }: Settings) {
+function askDatabase<Answer>({ DATABASE_URL }: Settings, ask: (db: Database) => Promise<Answer>) {
   const pool = openPool(DATABASE_URL, 1, pino({ level: 'silent' }));
-  const { version, encoding, hasIcu, mayCreate } = await selectDatabaseFacts(createDatabase(pool)).finally(
-    () => pool.end(),
+  return ask(createDatabase(pool)).finally(() => pool.end());
+}
+
+/** Having none is no fault. A database that can't be asked has been reported already. */
+async function reportBibles(settings: Settings) {
+  const names = await askDatabase(settings, selectBibleNames).catch(() => undefined);
+  if (!names) return;
+  console.log(
+    names.length > 0
+      ? `ok    Bibles: ${names.join(', ')}`
+      : 'note  There is no Bible, so references in lessons stay plain text. Add one with `npm run bibles`.',
   );
+}
+
+async function checkDatabase(settings: Settings) {
+  const { version, encoding, hasIcu, mayCreate } = await askDatabase(settings, selectDatabaseFacts);
   if (version < 15) throw new Error(`It is PostgreSQL ${version}, and 15 or later is needed.`);
   if (encoding !== 'UTF8') throw new Error(`Its encoding is ${encoding}. Create it with --encoding UTF8.`);
   if (!hasIcu) throw new Error('This PostgreSQL was built without ICU, which search needs.');
@@ -87,6 +101,7 @@ try {
     checkMail(settings, values['mail-to']),
     'Check SMTP_URL and MAIL_FROM with your mail host.',
   );
+  await reportBibles(settings);
   for (const advice of adviceOn(settings)) console.log(`note  ${advice}`);
 } catch (error) {
   console.error(error instanceof SetupError ? `${error.message}\nSee pathlamp.env.example.` : USAGE);

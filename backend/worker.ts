@@ -3,9 +3,11 @@ import { Refusal } from './refusal';
 /** Work that would hold up other requests if it ran on the server's own thread. Each is loaded on first use. */
 const TASKS = {
   cleanLessonHtml: async () => (await import('./services/lessons/lessonHtml')).cleanLessonHtml,
+  findLessonReferences: async () => (await import('./services/bibles/lessonReferences')).findLessonReferences,
   identifyMedia: async () => (await import('./services/media/identifyMedia')).identifyMedia,
   planRoster: async () => (await import('./services/roster/plan')).planRoster,
   previewDocument: async () => (await import('./services/imports/outline')).previewDocument,
+  readReadingList: async () => (await import('./services/readingPlans/readingList')).readReadingList,
   splitDocument: async () => (await import('./services/imports/outline')).splitDocument,
 };
 

@@ -12,6 +12,8 @@ export const TOPICS = ['foundations', 'baptism', 'leadership', 'theology', 'fami
 export type Topic = (typeof TOPICS)[number];
 export const topic = z.enum(TOPICS, message('courses.errors.topic', { topics: TOPICS.join(', ') }));
 
+export const languageCode = z.string().regex(/^[a-z]{2,3}$/, message('bibles.errors.language'));
+
 export const VISIBILITIES = ['draft', 'church', 'public'] as const;
 export type Visibility = (typeof VISIBILITIES)[number];
 
@@ -23,6 +25,10 @@ export interface Course {
   title: string;
   description: string;
   topic: Topic;
+  /** It picks the Bible for those who haven't chosen one. */
+  language: string;
+  /** Whether its lessons show their readings in full. */
+  isReadingPlan: boolean;
   coverKey: string | null;
   visibility: Visibility;
   /** Whether other churches may copy it while it is public. */
@@ -40,7 +46,12 @@ export interface Course {
   updatedAt: string;
 }
 
-export type CourseLesson = LessonOutline & LessonProgress & { plannedOn: string | null };
+export type CourseLesson = LessonOutline &
+  LessonProgress & {
+    plannedOn: string | null;
+    /** The Bible that its passages come in, if there is one. */
+    bibleId?: string;
+  };
 
 export interface CourseDetail extends Course {
   lessons: CourseLesson[];
@@ -60,6 +71,7 @@ export const courseFields = z.object({
   title: line('title', { min: 3, max: 100 }),
   description: paragraphs('description', { max: 2000 }),
   topic,
+  language: languageCode.optional(),
   coverKey: mediaKey.nullable(),
   visibility: z.enum(VISIBILITIES, message('courses.errors.visibility')),
   allowsCopies: z.boolean(),

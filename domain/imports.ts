@@ -52,7 +52,7 @@ export const importsApi = {
     path: '/courses/import',
     access: 'courseCreator',
     input: courseFields
-      .pick({ title: true, topic: true })
+      .pick({ title: true, topic: true, language: true })
       .extend({ churchId: id, splitAt: z.enum(SPLITS) })
       .partial(),
     reply: replies<Course>(),

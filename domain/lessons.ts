@@ -1,5 +1,6 @@
 import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
+import type { Scripture } from './bibles/passage';
 import { endpoint, replies } from './endpoint';
 import { id, line, listOf, paragraphs, version } from './fields';
 import { mediaKey, type MediaKind, type MediaType } from './media';
@@ -58,6 +59,8 @@ export interface Lesson extends LessonOutline {
   leaderNotes?: string;
 }
 
+export type LessonWithPassages = Lesson & Scripture;
+
 /** All the files that a lesson needs. */
 export function filesOf({ mediaKey, mediaBytes, extraFiles }: LessonOutline) {
   return mediaKey ? [{ key: mediaKey, bytes: mediaBytes }, ...extraFiles] : extraFiles;
@@ -97,7 +100,7 @@ export const lessonsApi = {
     input: lessonFields
       .partial({ bodyHtml: true, mediaKey: true, durationSec: true })
       .extend({ courseId: id }),
-    reply: replies<Lesson>(),
+    reply: replies<LessonWithPassages>(),
     status: 201,
   }),
   reorder: endpoint({
@@ -117,14 +120,14 @@ export const lessonsApi = {
     path: '/lessons/:lessonId',
     access: 'lessonReader',
     input: oneLesson,
-    reply: replies<Lesson>(),
+    reply: replies<LessonWithPassages>(),
   }),
   update: endpoint({
     method: 'PATCH',
     path: '/lessons/:lessonId',
     access: 'lessonEditor',
     input: lessonFields.partial().extend({ lessonId: id, version: version.optional() }),
-    reply: replies<Lesson>(),
+    reply: replies<LessonWithPassages>(),
   }),
   remove: endpoint({
     method: 'DELETE',

@@ -4,6 +4,7 @@ import { askRoutes } from './asks';
 import { assignmentRoutes } from './assignments';
 import { attendanceRoutes } from './attendance';
 import { authRoutes } from './auth';
+import { bibleRoutes } from './bibles';
 import { certificateRoutes } from './certificates';
 import { churchRoutes } from './churches';
 import { courseRoutes } from './courses';
@@ -27,6 +28,7 @@ import { pathwayRoutes } from './pathways';
 import { peopleRoutes } from './people';
 import { progressRoutes } from './progress';
 import { questionRoutes } from './questions';
+import { readingPlanRoutes } from './readingPlans';
 import { reminderRoutes } from './reminders';
 import { reportRoutes } from './reports';
 import { rosterRoutes } from './roster';
@@ -39,6 +41,7 @@ export const routes = [
   ...enrollmentRoutes,
   ...courseRoutes,
   ...lessonRoutes,
+  ...bibleRoutes,
   ...answerRoutes,
   ...questionRoutes,
   ...askRoutes,
@@ -62,6 +65,7 @@ export const routes = [
   ...groupRoutes,
   ...pathwayRoutes,
   ...paceRoutes,
+  ...readingPlanRoutes,
   ...reminderRoutes,
   ...timeZoneRoutes,
   ...peopleRoutes,

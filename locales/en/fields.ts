@@ -9,6 +9,11 @@ export const fields = {
     notText: 'A name must be text.',
     tooLong: 'A name can have at most {{max}} characters.',
   },
+  reference: {
+    required: 'Type a reference, such as John 3:16.',
+    notText: 'A reference must be text.',
+    tooLong: 'A reference can have at most {{max}} characters.',
+  },
   password: {
     required: 'Password is required.',
     notText: 'Password must be text.',

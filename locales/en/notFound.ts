@@ -3,6 +3,7 @@ export const notFound = {
   course: 'Course not found',
   lesson: 'Lesson not found',
   question: 'Question not found',
+  bible: 'Bible not found',
   account: 'Account not found',
   certificate: 'Certificate not found',
   code: 'Code not found',

@@ -70,7 +70,9 @@ export function createFakeApi() {
     const course = courseWhere(({ id }) => id === courseId);
     return {
       ...course,
-      lessons: course.lessons.map(({ bodyHtml, textLength, handouts, questions, ...outline }) => outline),
+      lessons: course.lessons.map(
+        ({ bodyHtml, textLength, handouts, questions, bible, passages, passageLinks, ...outline }) => outline,
+      ),
     };
   });
   on(lessonsApi.get, ({ lessonId }) => openCourseWith(lessonId) && contentOf(lessonOf(lessonId)));

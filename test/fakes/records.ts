@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { NO_SCRIPTURE } from '@pathlamp/domain/bibles/passage';
 import { NO_PROGRESS } from '@pathlamp/domain/progress';
 
 const USER_ID = '0b0e7c0e-5a54-4c0b-9d5e-0d6a1f1c2a01';
@@ -61,6 +62,8 @@ export function aCourse({ lessons = [{}, {}], ...fields } = {}) {
     title: 'Foundations of Faith',
     description: 'Grace, Scripture, prayer and life together.',
     topic: 'foundations',
+    language: 'en',
+    isReadingPlan: false,
     coverKey: null,
     visibility: 'church',
     allowsCopies: false,
@@ -98,6 +101,7 @@ export function aCourse({ lessons = [{}, {}], ...fields } = {}) {
       version: 1,
       stamp: 0,
       plannedOn: null,
+      ...NO_SCRIPTURE,
       ...NO_PROGRESS,
       ...lesson,
     })),

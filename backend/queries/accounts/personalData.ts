@@ -10,6 +10,7 @@ const SECTIONS = {
            coalesce((SELECT title FROM courses WHERE id = subject_id), (SELECT name FROM churches WHERE id = subject_id))
              AS about
     FROM mail_stamps WHERE user_id = $1 ORDER BY stamped_at`,
+  chosenBible: 'SELECT b.name FROM users u JOIN bibles b ON b.id = u.bible_id WHERE u.id = $1',
   devices: `
     SELECT created_at AS "signedInAt", expires_at AS "expiresAt" FROM sessions WHERE user_id = $1 ORDER BY created_at`,
   churches: `

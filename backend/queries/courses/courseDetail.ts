@@ -1,5 +1,6 @@
 import type { CourseDetail } from '@pathlamp/domain/courses';
 import type { Database } from '../../platform/database';
+import { readersBible } from '../bibles/bibles';
 import { enrollmentColumns } from '../enrollments/enrollments';
 import { outlineColumns } from '../lessons/lessons';
 import { ifPaced, planColumn } from '../pace/pace';
@@ -10,7 +11,7 @@ import { courseColumns } from './courses';
 const plannedDays = ifPaced('ARRAY(SELECT planned_on FROM planned_lessons(c.id, $1) ORDER BY place)');
 
 const courseDetail = `
-  SELECT ${courseColumns}, ${planColumn},
+  SELECT ${courseColumns}, ${planColumn}, ${readersBible} AS "bibleId",
     CASE WHEN e.id IS NOT NULL THEN ${objectOf(enrollmentColumns)} END AS enrollment,
     (SELECT coalesce(json_agg(lesson), '[]') FROM (
        SELECT ${outlineColumns}, planned.days[l.position] AS "plannedOn", ${progressColumns}
@@ -21,5 +22,8 @@ const courseDetail = `
   WHERE c.id = $2`;
 
 export function selectCourseDetail(db: Database, userId: string, courseId: string) {
-  return db.maybe<Omit<CourseDetail, 'resume' | 'canEdit'>>(courseDetail, [userId, courseId]);
+  return db.maybe<Omit<CourseDetail, 'resume' | 'canEdit'> & { bibleId: string | null }>(courseDetail, [
+    userId,
+    courseId,
+  ]);
 }

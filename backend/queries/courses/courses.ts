@@ -6,15 +6,28 @@ export const courseColumns = `
   c.author_id AS "authorId", c.title, c.description, c.topic, c.cover_key AS "coverKey", c.visibility,
   c.allows_copies AS "allowsCopies", c.copied_from AS "copiedFrom", c.archived_at IS NOT NULL AS archived,
   c.lesson_count AS "lessonCount", c.length_sec AS "lengthSec", c.learner_count AS "learnerCount", c.version,
+  c.language, c.is_reading_plan AS "isReadingPlan",
   c.pace, iso(c.published_at) AS "publishedAt", iso(c.updated_at) AS "updatedAt"`;
 
-type NewCourse = Pick<Course, 'churchId' | 'authorId' | 'title' | 'description' | 'topic' | 'coverKey'>;
+type NewCourse = Pick<Course, 'churchId' | 'authorId' | 'title' | 'description' | 'topic' | 'coverKey'> & {
+  language?: string;
+};
 
 export function insertCourse(db: Database, course: NewCourse, now: Date) {
   return db.one<Course>(
-    `INSERT INTO courses AS c (church_id, author_id, title, description, topic, cover_key, created_at, updated_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $7) RETURNING ${courseColumns}`,
-    [course.churchId, course.authorId, course.title, course.description, course.topic, course.coverKey, now],
+    `INSERT INTO courses AS c (church_id, author_id, title, description, topic, cover_key, language,
+                               created_at, updated_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $8) RETURNING ${courseColumns}`,
+    [
+      course.churchId,
+      course.authorId,
+      course.title,
+      course.description,
+      course.topic,
+      course.coverKey,
+      course.language ?? 'en',
+      now,
+    ],
   );
 }
 
@@ -29,7 +42,7 @@ export function saveCourse(db: Database, course: Course, now: Date) {
   return db.one<Course>(
     `UPDATE courses c
      SET title = $2, description = $3, topic = $4, cover_key = $5, allows_copies = $6,
-         visibility = $7::course_visibility,
+         visibility = $7::course_visibility, language = $9,
          published_at = CASE WHEN visibility = 'draft' AND $7 <> 'draft' THEN $8 ELSE published_at END,
          archived_at = CASE WHEN $7 = 'draft' THEN archived_at END,
          updated_at = $8, version = version + 1
@@ -43,6 +56,7 @@ export function saveCourse(db: Database, course: Course, now: Date) {
       course.allowsCopies,
       course.visibility,
       now,
+      course.language,
     ],
   );
 }

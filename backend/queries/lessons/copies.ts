@@ -5,7 +5,8 @@ import { courseColumns } from '../courses/courses';
 import { contentColumns, saveLessonOrder, selectLessonIds } from './lessons';
 
 /** What a copy takes over from its source, beside its lessons. */
-const copiedCourseColumns = 'description, topic, cover_key, pace, lesson_count, length_sec';
+const copiedCourseColumns =
+  'description, topic, language, is_reading_plan, cover_key, pace, lesson_count, length_sec';
 
 /**
  * Every copy of a lesson is made here: all of a course's, or just one. They take the positions after `after`,

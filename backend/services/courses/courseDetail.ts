@@ -11,6 +11,12 @@ export async function getCourseDetail(
   { courseId }: { courseId: string },
   standing: CourseAccess,
 ): Promise<CourseDetail> {
-  const course = found(await selectCourseDetail(db, userId, courseId), 'course');
-  return { ...course, resume: resumeOf(course.lessons, course.enrollment), canEdit: mayEdit(standing) };
+  const { bibleId, ...course } = found(await selectCourseDetail(db, userId, courseId), 'course');
+  const lessons = bibleId ? course.lessons.map((lesson) => ({ ...lesson, bibleId })) : course.lessons;
+  return {
+    ...course,
+    lessons,
+    resume: resumeOf(course.lessons, course.enrollment),
+    canEdit: mayEdit(standing),
+  };
 }

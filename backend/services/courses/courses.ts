@@ -48,11 +48,11 @@ function assertPublishable({ visibility, lessonCount, churchId, copiedFrom }: Co
 }
 
 export async function createCourse(call: UserCall, input: ParsedInputOf<typeof coursesApi.create>) {
-  const { title, topic, description = '', coverKey = null, churchId = null } = input;
+  const { title, topic, language, description = '', coverKey = null, churchId = null } = input;
   if (coverKey) await assertCover(call, coverKey, churchId);
   return insertCourse(
     call.db,
-    { title, topic, description, coverKey, churchId, authorId: call.userId },
+    { title, topic, language, description, coverKey, churchId, authorId: call.userId },
     call.now,
   );
 }

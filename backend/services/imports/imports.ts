@@ -33,9 +33,17 @@ export function previewImport({ workers, language }: UserCall, { file }: SentDoc
 }
 
 function insertDraft(outer: UserCall, input: ImportInput & { title: string }, { lessons }: SplitDocument) {
-  const { title, topic = 'other', churchId = null } = input;
+  const { title, language, topic = 'other', churchId = null } = input;
   return outer.db.transaction(async (db) => {
-    const fields = { title, topic, churchId, description: '', coverKey: null, authorId: outer.userId };
+    const fields = {
+      title,
+      topic,
+      language,
+      churchId,
+      description: '',
+      coverKey: null,
+      authorId: outer.userId,
+    };
     const { id } = await insertCourse(db, fields, outer.now);
     for (const [index, text] of lessons.entries()) {
       const lesson = { ...BLANK_LESSON, ...text };

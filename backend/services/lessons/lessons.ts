@@ -17,9 +17,11 @@ import {
 import { planWithout } from '../../queries/pace/pace';
 import type { CourseAccess } from '../../queries/permissions/access';
 import { conflict, found, invalid } from '../../refusal';
+import { withPassages } from '../bibles/lessonPassages';
 import { assertCurrent, withCourseLock } from '../courses/courses';
 import { attachMedia } from '../media/media';
 import { asReadBy, changeTasks, NO_TASKS } from '../questions/lessonQuestions';
+import { readingLengthOf } from '../readingPlans/readingPlans';
 import { attachExtraFiles } from './lessonFiles';
 import { cleanLessonHtml } from './lessonHtml';
 
@@ -54,10 +56,11 @@ async function mediaFields(call: UserCall, mediaKey: string | null, churchId: st
 
 async function applyChange(
   call: UserCall,
-  { churchId }: Course,
+  course: Course,
   lesson: LessonContent,
   change: LessonChange,
 ): Promise<LessonContent> {
+  const { churchId } = course;
   const { title = lesson.title, body, mediaKey = lesson.mediaKey } = change;
   const changed = {
     ...lesson,
@@ -65,6 +68,7 @@ async function applyChange(
     ...body,
     ...(mediaKey !== lesson.mediaKey && (await mediaFields(call, mediaKey, churchId))),
   };
+  if (body) changed.textLength += await readingLengthOf(call, course, body.bodyHtml);
   const { durationSec = changed.durationSec } = change;
   return {
     ...changed,
@@ -85,7 +89,8 @@ export async function getLesson({ db }: UserCall, { lessonId }: { lessonId: stri
 }
 
 export async function readLesson(call: UserCall, input: { lessonId: string }, course: CourseAccess) {
-  return asReadBy(call, course, await getLesson(call, input));
+  const lesson = await getLesson(call, input);
+  return withPassages(call, lesson, await asReadBy(call, course, lesson));
 }
 
 export async function addLesson(
@@ -93,7 +98,7 @@ export async function addLesson(
   { courseId, ...fields }: ParsedInputOf<typeof lessonsApi.create>,
 ) {
   const body = await cleanBody(outer, fields.bodyHtml);
-  return withCourseLock(outer, courseId, async (call, course) => {
+  const added = await withCourseLock(outer, courseId, async (call, course) => {
     const { lessonCount } = course;
     if (lessonCount >= MAX_LESSONS) throw invalid(message('lessons.errors.tooMany', { max: MAX_LESSONS }));
     const lesson = await insertLesson(
@@ -105,6 +110,7 @@ export async function addLesson(
     await recountCourse(call.db, courseId, call.now);
     return lesson;
   });
+  return withPassages(outer, added);
 }
 
 export async function updateLesson(
@@ -113,7 +119,7 @@ export async function updateLesson(
   { courseId }: CourseAccess,
 ) {
   const body = await cleanBody(outer, input.bodyHtml);
-  return withCourseLock(outer, courseId, async (call, course) => {
+  const updated = await withCourseLock(outer, courseId, async (call, course) => {
     const lesson = await getLesson(call, input);
     assertCurrent('lesson', lesson, input.version);
     assertEditorKeepsAll(lesson, { ...input, body });
@@ -125,6 +131,7 @@ export async function updateLesson(
     await recountCourse(call.db, courseId, call.now);
     return saved;
   });
+  return withPassages(outer, updated);
 }
 
 export function removeLesson(

@@ -8,6 +8,10 @@ import type { Describe } from './ConflictSheet';
 
 export type CourseValues = z.output<typeof courseFields>;
 
+/** Each is named in itself, whatever the app's language. */
+export const USUAL_LANGUAGES: Record<string, string> = { en: 'English', es: 'Español' };
+const languageName = (code = 'en') => USUAL_LANGUAGES[code] ?? code;
+
 export const COURSE_FORM = {
   resolver: zodResolver(courseFields),
   mediaKeyOf: ({ coverKey }: CourseValues) => coverKey,
@@ -26,8 +30,8 @@ export const BLANK_COURSE: Saved<CourseValues> = {
 };
 
 export function savedCourse(course: Course): Saved<CourseValues> {
-  const { title, description, topic, coverKey, visibility, allowsCopies, version } = course;
-  return { version, values: { title, description, topic, coverKey, visibility, allowsCopies } };
+  const { title, description, topic, language, coverKey, visibility, allowsCopies, version } = course;
+  return { version, values: { title, description, topic, language, coverKey, visibility, allowsCopies } };
 }
 
 export const describeCourse: Describe<CourseValues> = (values, before) => ({
@@ -38,6 +42,7 @@ export const describeCourse: Describe<CourseValues> = (values, before) => ({
     lackedBy(values.description.split('\n'), before.description.split('\n')),
   ],
   topic: [t('editor.course.topic'), t(`courses.topics.${values.topic}`)],
+  language: [t('bibles.courseLanguage'), languageName(values.language)],
   coverKey: [
     t('editor.cover.label'),
     t(values.coverKey ? 'editor.conflict.newPicture' : 'editor.conflict.removed'),

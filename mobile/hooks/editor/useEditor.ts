@@ -1,7 +1,7 @@
 import { type CourseDetail, coursesApi } from '@pathlamp/domain/courses';
 import { editorApi } from '@pathlamp/domain/editor';
 import type { InputOf } from '@pathlamp/domain/endpoint';
-import { type Lesson, lessonsApi } from '@pathlamp/domain/lessons';
+import { type Lesson, lessonsApi, type LessonWithPassages } from '@pathlamp/domain/lessons';
 import { mediaApi } from '@pathlamp/domain/media';
 import { NO_PROGRESS } from '@pathlamp/domain/progress';
 import { useMutation } from '@tanstack/react-query';
@@ -73,8 +73,9 @@ export function useSaveLesson(courseId: string, draft: DraftSaving) {
   const { queryClient } = useClient();
   const { show } = useApplyEdit();
 
-  function onSuccess(lesson: Lesson) {
-    const { bodyHtml, textLength, questions, leaderNotes, ...outline } = lesson;
+  function onSuccess(lesson: LessonWithPassages) {
+    const { bodyHtml, textLength, questions, leaderNotes, bible, passages, passageLinks, ...outline } =
+      lesson;
     draft.markSaved();
     queryClient.setQueryData(keyOf(lessonsApi.get, { lessonId: lesson.id }), lesson);
     show(lesson.courseId, ({ lessons }) => ({

@@ -1,17 +1,17 @@
-import type { LessonOutline } from '@pathlamp/domain/lessons';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useClient } from '@/hooks/client/useServices';
 import type { StoredFile } from '@/services/device/deviceFiles';
+import type { LessonVersion } from '@/services/offline/lessonTexts';
 
 /** Loaded once for each visit: what is open must not change under the learner. */
 export const FOR_THE_VISIT = { staleTime: 'static', gcTime: 0 } as const;
 
-export function useLessonText({ id, version, stamp }: LessonOutline) {
+export function useLessonText({ id, version, stamp, bibleId }: LessonVersion) {
   const { texts } = useClient().library;
   return useQuery({
-    queryKey: ['lesson-text', id, version, stamp],
-    queryFn: () => texts.read({ id, version, stamp }),
+    queryKey: ['lesson-text', id, version, stamp, bibleId],
+    queryFn: () => texts.read({ id, version, stamp, bibleId }),
     placeholderData: (olderVersion) => olderVersion,
     ...FOR_THE_VISIT,
   });

@@ -1,10 +1,11 @@
 import { accountApi } from '@pathlamp/domain/accounts';
 import { type User, usersApi } from '@pathlamp/domain/accounts/user';
+import { NO_SCRIPTURE } from '@pathlamp/domain/bibles/passage';
 import { certificatesApi } from '@pathlamp/domain/certificates';
 import { coursesApi } from '@pathlamp/domain/courses';
 import type { Page } from '@pathlamp/domain/endpoint';
 import { homeApi } from '@pathlamp/domain/home';
-import type { Lesson } from '@pathlamp/domain/lessons';
+import type { LessonWithPassages } from '@pathlamp/domain/lessons';
 import type { CachedRead } from '../client/readCache';
 import type { UnsentProgress } from '../progress/progressWrites';
 import type { QueuedWrite } from '../sync/writes';
@@ -48,7 +49,12 @@ const upgradeOutline = (outline: object) => ({
 });
 
 export const upgradeLesson = (stored: object) =>
-  ({ handouts: [], questions: [], ...upgradeOutline(stored) }) as Partial<Lesson> as Lesson;
+  ({
+    handouts: [],
+    questions: [],
+    ...NO_SCRIPTURE,
+    ...upgradeOutline(stored),
+  }) as Partial<LessonWithPassages> as LessonWithPassages;
 
 const withDefaults = (defaults: object, items: object[]) => items.map((item) => ({ ...defaults, ...item }));
 
@@ -64,6 +70,8 @@ const READS: Record<string, (cached: never) => unknown> = {
   }),
   [coursesApi.get.path]: (course: { lessons: object[] }) => ({
     ...UNPACED,
+    language: 'en',
+    isReadingPlan: false,
     ...course,
     lessons: withDefaults({ plannedOn: null }, course.lessons).map(upgradeOutline),
   }),

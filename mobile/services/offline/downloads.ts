@@ -33,7 +33,12 @@ export function downloadOf({ id, title, topic, coverKey, lessons }: CourseDetail
     title,
     topic,
     coverKey,
-    lessons: lessons.map((lesson) => ({ id: lesson.id, version: lesson.version, stamp: lesson.stamp })),
+    lessons: lessons.map((lesson) => ({
+      id: lesson.id,
+      version: lesson.version,
+      stamp: lesson.stamp,
+      bibleId: lesson.bibleId,
+    })),
     files: [...files].map(([name, bytes]) => ({ name, bytes })),
   };
 }

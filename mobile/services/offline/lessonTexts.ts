@@ -1,14 +1,17 @@
-import { filesOf, type Lesson } from '@pathlamp/domain/lessons';
+import type { CourseLesson } from '@pathlamp/domain/courses';
+import { filesOf, type LessonWithPassages } from '@pathlamp/domain/lessons';
 import pLimit from 'p-limit';
 import { DiskFull, isRetryable } from '@/services/api/errors';
 import type { DeviceFiles, StoredFile } from '@/services/device/deviceFiles';
 import { upgradeLesson } from '../device/upgrades';
 
 /** What 1.0.0 stored has no stamp. */
-export type LessonVersion = Pick<Lesson, 'id' | 'version'> & { stamp?: number };
+export type LessonVersion = Pick<CourseLesson, 'id' | 'version' | 'bibleId'> & { stamp?: number };
 
-const nameOf = ({ id, version, stamp }: LessonVersion) =>
-  [id, version, stamp, 'json'].filter(Boolean).join('.');
+const nameOf = ({ id, version, stamp, bibleId }: LessonVersion) =>
+  [id, version, stamp, bibleId, 'json'].filter(Boolean).join('.');
+
+const fileOf = (lesson: LessonWithPassages) => nameOf({ ...lesson, bibleId: lesson.bible?.id });
 
 export const isLessonText = ({ name }: StoredFile) => name.endsWith('.json');
 
@@ -16,7 +19,7 @@ export const isLessonText = ({ name }: StoredFile) => name.endsWith('.json');
 export function createLessonTexts(
   files: DeviceFiles,
   stored: StoredFile[],
-  fetchLesson: (id: string) => Promise<Lesson>,
+  fetchLesson: (id: string) => Promise<LessonWithPassages>,
 ) {
   /** By lesson: its file, and the one that was asked for when the server gave that. */
   const held = new Map<string, { name: string; asked?: string }>(
@@ -39,11 +42,11 @@ export function createLessonTexts(
     }
   }
 
-  async function store(lesson: Lesson, asked: LessonVersion) {
+  async function store(lesson: LessonWithPassages, asked: LessonVersion) {
     const older = held.get(lesson.id)?.name;
-    await files.writeText(nameOf(lesson), JSON.stringify(lesson)).catch(() => Promise.reject(new DiskFull()));
-    held.set(lesson.id, { name: nameOf(lesson), asked: nameOf(asked) });
-    if (older && older !== nameOf(lesson)) await files.remove(older);
+    await files.writeText(fileOf(lesson), JSON.stringify(lesson)).catch(() => Promise.reject(new DiskFull()));
+    held.set(lesson.id, { name: fileOf(lesson), asked: nameOf(asked) });
+    if (older && older !== fileOf(lesson)) await files.remove(older);
   }
 
   async function read(wanted: LessonVersion) {
@@ -76,7 +79,7 @@ export function createLessonTexts(
       for (const { key } of filesOf(lesson)) (lesson.courseId === courseId ? own : others).add(key);
       if (lesson.courseId !== courseId) continue;
       held.delete(id);
-      await files.remove(nameOf(lesson));
+      await files.remove(fileOf(lesson));
     }
     return [...own].filter((name) => !others.has(name));
   }

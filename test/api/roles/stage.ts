@@ -1,3 +1,4 @@
+import { addSmallBible } from '../../support/bibles';
 import { makeGroup } from '../../support/groups';
 
 export const ADMINS = ['admin'];
@@ -12,6 +13,7 @@ export const EVERYONE = [...SIGNED_IN, 'signedOut'];
  * enrolled. `member` is the person whom requests are about, and is in the group that `groupLeader` leads.
  */
 export async function buildStage(world) {
+  await addSmallBible(world);
   const church = await world.church();
   const otherChurch = await world.church('Hillside Fellowship');
   const course = await church.course({ lessons: [{ file: 'one-page.pdf' }, {}] });
