@@ -3,6 +3,11 @@ declare module '*.woff2' {
   export default url;
 }
 
+declare module '*.pfb' {
+  const url: string;
+  export default url;
+}
+
 declare module '*.wasm' {
   const url: string;
   export default url;

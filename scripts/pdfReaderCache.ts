@@ -2,7 +2,7 @@ import { readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 /** The reader's code, its decoders for scans, and its character maps. */
-export const READER_FILE = /\/PdfPage-\w+\.js$|\.(wasm|bcmap)$/;
+export const READER_FILE = /\/PdfPage-\w+\.js$|\.(wasm|bcmap|pfb)$/;
 export const READER_CACHE = 'pdf-reader';
 export const READER_SCRIPT = 'keepPdfReader.js';
 

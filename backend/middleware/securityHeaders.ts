@@ -19,6 +19,8 @@ export function securityHeaders({ PUBLIC_URL }: Settings) {
         fontSrc: ["'self'", 'data:'],
         mediaSrc: ["'self'", 'blob:'],
         connectSrc: ["'self'", 'data:', 'blob:'],
+        // The MP3 encoder starts its worker from its own code.
+        workerSrc: ["'self'", 'blob:'],
         objectSrc: ["'none'"],
         baseUri: ["'self'"],
         formAction: ["'self'"],

@@ -2,7 +2,7 @@
  * A place in a text is the share of its blocks that lie above the screen, which holds at any size of text or screen.
  * `marks` gives, in pixels, the top of the page, the top of each block, and the foot of the page.
  */
-export const TEXT_BLOCKS = 'body > :not(header), li';
+export const TEXT_BLOCKS = 'body > :not(header), :is(li, tr):not(tr *)';
 
 function blockAt(marks: number[], index: number) {
   const [top = 0, foot = top] = marks.slice(index, index + 2);

@@ -1,4 +1,5 @@
 import type { Course } from '@pathlamp/domain/courses';
+import { defaultCoverOf } from '@pathlamp/domain/covers/art';
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
@@ -7,8 +8,10 @@ import { Ornament } from '@/components/ui/Ornament';
 import { TOPIC_GRADIENTS } from '@/constants/theme';
 import { TOPIC_ICONS } from '@/constants/topics';
 import { useMediaSource } from '@/hooks/media/useMediaSource';
+import { DrawnCover } from './DrawnCover';
 
-type CoverOf = Pick<Course, 'topic' | 'coverKey'>;
+/** A course that is yet to be saved has no id. */
+type CoverOf = Pick<Course, 'topic' | 'coverKey'> & { id: string | undefined };
 
 const EMBLEMS = {
   thumb: { size: 26, place: 'left-1/2 top-1/2' },
@@ -21,10 +24,17 @@ function Halo({ diameter }: { diameter: number }) {
   return <View className="absolute rounded-full bg-glass" style={{ width: diameter, height: diameter }} />;
 }
 
-/** Fills its parent with a course's picture, over its topic's artwork. */
+/** Fills its parent with a course's picture, over its topic's emblem. Without a picture it gets a drawing of its own. */
 export function Cover({ course, size }: { course: CoverOf; size: keyof typeof EMBLEMS }) {
   const picture = useMediaSource(course.coverKey, size === 'thumb' || size === 'card' ? 'small' : undefined);
   const emblem = EMBLEMS[size];
+  if (course.id && !course.coverKey) {
+    return (
+      <View aria-hidden className="absolute inset-0 overflow-hidden">
+        <DrawnCover {...defaultCoverOf(course.id)} />
+      </View>
+    );
+  }
   return (
     <View aria-hidden className="absolute inset-0 overflow-hidden">
       <LinearGradient

@@ -1,6 +1,8 @@
 import { TOPICS } from '@pathlamp/domain/courses';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Images from 'lucide-react-native/icons/images';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Cover } from '@/components/courses/Cover';
 import { Button } from '@/components/ui/Button';
@@ -13,23 +15,32 @@ import type { DraftForm } from '@/hooks/editor/useDraftForm';
 import type { Upload } from '@/hooks/media/useUpload';
 import { t, useT } from '@/lib/i18n';
 import type { CourseValues } from './courseValues';
+import { CoverGallery } from './CoverGallery';
 import { UploadStatus } from './UploadStatus';
 
 const topicOptions = () => TOPICS.map((value) => ({ value, label: t(`courses.topics.${value}`) }));
 
 interface CourseDetailsProps {
   draft: DraftForm<CourseValues>;
+  /** Once it has been saved. */
+  courseId?: string;
   upload: Upload;
   /** While a save is under way, which would miss whatever was typed meanwhile. */
   locked: boolean;
 }
 
-export function CourseDetails({ draft: { form, values }, upload, locked }: CourseDetailsProps) {
+export function CourseDetails({ draft: { form, values }, courseId, upload, locked }: CourseDetailsProps) {
   const t = useT();
+  const [browsing, setBrowsing] = useState(false);
+
+  function takeDrawn(key: string) {
+    upload.cancel();
+    form.setValue('coverKey', key);
+  }
   return (
     <View className="gap-4" style={{ pointerEvents: locked ? 'none' : 'auto' }}>
-      <Card className="min-h-40 flex-row items-end justify-between gap-2 p-3">
-        <Cover course={values} size="card" />
+      <Card className="min-h-40 flex-row flex-wrap content-end items-end gap-2 p-3">
+        <Cover course={{ ...values, id: courseId }} size="card" />
         <Button
           label={t(values.coverKey ? 'editor.cover.replace' : 'editor.cover.add')}
           icon={ImagePlus}
@@ -38,16 +49,25 @@ export function CourseDetails({ draft: { form, values }, upload, locked }: Cours
           className="shrink"
           onPress={() => upload.pick('image')}
         />
+        <Button
+          label={t('covers.gallery')}
+          icon={Images}
+          look="secondary"
+          compact
+          onPress={() => setBrowsing(true)}
+        />
         {values.coverKey && (
           <IconButton
             icon={Trash}
             label={t('editor.cover.remove')}
             look="scrim"
+            className="absolute right-3 top-3"
             onPress={() => form.setValue('coverKey', null)}
           />
         )}
       </Card>
       <UploadStatus upload={upload} />
+      {browsing && <CoverGallery onChosen={takeDrawn} onClose={() => setBrowsing(false)} />}
       <Card className="gap-4 p-4">
         <FormField control={form.control} name="title" label={t('editor.title')} readOnly={locked} />
         <FormField

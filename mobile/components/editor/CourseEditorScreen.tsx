@@ -26,6 +26,7 @@ import { COURSE_FORM, type CourseValues, describeCourse, savedCourse } from './c
 import { type Editing, EditorLoader } from './EditorLoader';
 import { LessonList } from './LessonList';
 import { RemoveCourse } from './RemoveCourse';
+import { ReuseCourse } from './ReuseCourse';
 import { SaveBar } from './SaveBar';
 import { UploadStatus } from './UploadStatus';
 import { VisibilityFields } from './VisibilityFields';
@@ -144,7 +145,7 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
                 <View className="gap-6 px-5 pb-6 pt-2">
                   {shows('details') && (
                     <View onLayout={({ nativeEvent }) => (detailsHeight.current = nativeEvent.layout.height)}>
-                      <CourseDetails draft={draft} upload={upload} locked={locked} />
+                      <CourseDetails courseId={course.id} draft={draft} upload={upload} locked={locked} />
                     </View>
                   )}
                   {shows('visibility') && <VisibilityFields course={course} draft={draft} locked={locked} />}
@@ -152,6 +153,7 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
                   {shows('visibility') && (
                     <PaceSection courseId={course.id} churchId={course.churchId} canEdit />
                   )}
+                  {shows('details') && <ReuseCourse course={course} />}
                   {shows('details') && <RemoveCourse course={course} />}
                 </View>
               </ScrollView>

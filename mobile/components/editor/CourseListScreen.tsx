@@ -2,6 +2,7 @@ import { leads } from '@pathlamp/domain/churches';
 import type { Course } from '@pathlamp/domain/courses';
 import { router, useLocalSearchParams } from 'expo-router';
 import Church from 'lucide-react-native/icons/church';
+import FileUp from 'lucide-react-native/icons/file-up';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -114,11 +115,22 @@ export function CourseListScreen() {
       parent={churchId ? '/lead' : '/profile'}
       scrolls={false}
       footer={
-        <Button
-          label={t('editor.course.new')}
-          icon={Plus}
-          onPress={() => router.navigate({ pathname: '/editor/new', params: { churchId } })}
-        />
+        <View className="flex-row flex-wrap gap-3">
+          <Button
+            label={t('imports.start')}
+            aria-label={t('imports.title')}
+            icon={FileUp}
+            look="secondary"
+            className="grow"
+            onPress={() => router.navigate({ pathname: '/editor/import', params: { churchId } })}
+          />
+          <Button
+            label={t('editor.course.new')}
+            icon={Plus}
+            className="grow"
+            onPress={() => router.navigate({ pathname: '/editor/new', params: { churchId } })}
+          />
+        </View>
       }
     >
       <LongList

@@ -1,18 +1,40 @@
+import { pictureAddress } from '@pathlamp/domain/lessons/pictures';
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
+import { useLearnerScreens } from '@/components/shell/screensOnDemand';
 import { DomView } from '@/components/ui/DomView';
 import { ErrorState } from '@/components/ui/Loaded';
 import { Spinner } from '@/components/ui/Spinner';
+import { usePictureReader } from '@/hooks/media/usePictureReader';
+import type { Attachment, Upload } from '@/hooks/media/useUpload';
 import { usePaletteName } from '@/hooks/ui/useTheme';
-import { useLanguage } from '@/lib/i18n';
+import { t, useLanguage } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
 import { loadCode } from '@/services/code/loadCode';
+import { pastedPicture } from '@/services/media/pastedPicture';
 import type { RichTextEditorProps } from './richText/RichTextEditor';
+import { UploadStatus } from './UploadStatus';
 
-type LessonBodyEditorProps = Omit<RichTextEditorProps, 'language' | 'palette' | 'fontScale' | 'onWarning'>;
+interface LessonBodyEditorProps extends Pick<
+  RichTextEditorProps,
+  'html' | 'revision' | 'locked' | 'onChange' | 'onFocusChange'
+> {
+  pictureUpload: Upload;
+  newPicture: Attachment | undefined;
+}
+
+function textPictureOf(file: Attachment | undefined) {
+  return file
+    ? { src: pictureAddress(file.key), width: file.width?.toString(), height: file.height?.toString() }
+    : null;
+}
 
 /** Fetches the rich-text editor, which is large, only when someone writes. */
-export function LessonBodyEditor(props: LessonBodyEditorProps) {
+export function LessonBodyEditor({ pictureUpload, newPicture, ...props }: LessonBodyEditorProps) {
+  const player = useLearnerScreens().data;
+  const readPicture = usePictureReader();
+  const [enlarged, enlarge] = useState<{ key: string; description: string }>();
   const language = useLanguage();
   const palette = usePaletteName();
   const { fontScale } = useWindowDimensions();
@@ -33,22 +55,44 @@ export function LessonBodyEditor(props: LessonBodyEditorProps) {
       </View>
     );
   }
+  async function storePicture(data: string) {
+    let stored: Attachment | undefined;
+    await pictureUpload.send(
+      pastedPicture(data.slice(data.indexOf(',') + 1), t('editor.picture.pasted')),
+      (file) => (stored = file),
+    );
+    return textPictureOf(stored);
+  }
+
   return (
-    <DomView<RichTextEditorProps>
-      as={code.default}
-      props={{
-        ...props,
-        language,
-        palette,
-        // Browsers and Android's web view follow the system's text size by themselves.
-        fontScale: Platform.OS === 'ios' ? fontScale : 1,
-        onWarning: (message) => toast(message, 'error'),
-      }}
-      dom={{
-        contentInsetAdjustmentBehavior: 'never',
-        bounces: false,
-        nestedScrollEnabled: true,
-      }}
-    />
+    <>
+      <DomView<RichTextEditorProps>
+        as={code.default}
+        props={{
+          ...props,
+          language,
+          palette,
+          // Browsers and Android's web view follow the system's text size by themselves.
+          fontScale: Platform.OS === 'ios' ? fontScale : 1,
+          onWarning: (message) => toast(message, 'error'),
+          newPicture: textPictureOf(newPicture),
+          onAddPicture: () => void pictureUpload.pick('image'),
+          onEnlarge: (key, description) => enlarge({ key, description }),
+          readPicture,
+          storePicture,
+        }}
+        dom={{
+          contentInsetAdjustmentBehavior: 'never',
+          bounces: false,
+          nestedScrollEnabled: true,
+        }}
+      />
+      {pictureUpload.state.phase !== 'idle' && (
+        <View className="absolute inset-x-3 bottom-3">
+          <UploadStatus upload={pictureUpload} />
+        </View>
+      )}
+      {enlarged && player && <player.EnlargedPicture picture={enlarged} onClose={() => enlarge(undefined)} />}
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
@@ -10,17 +11,20 @@ import { FormField } from '@/components/ui/TextField';
 import { useDraftForm } from '@/hooks/editor/useDraftForm';
 import type { Saved } from '@/hooks/editor/useDrafts';
 import { useSaveLesson } from '@/hooks/editor/useEditor';
-import { useUpload } from '@/hooks/media/useUpload';
 import { useT } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
+import { addLesson } from './addresses';
 import { ConflictSheet } from './ConflictSheet';
+import { CourseOutline } from './CourseOutline';
 import type { Editing } from './EditorLoader';
+import { HandoutsField } from './HandoutsField';
 import { LessonBodyEditor } from './LessonBodyEditor';
 import { BLANK_LESSON, describeLesson, LESSON_FORM, lessonInput, type LessonValues } from './lessonValues';
 import { MediaField } from './MediaField';
 import { PreviewDialog } from './PreviewDialog';
 import { SaveBar } from './SaveBar';
+import { useLessonUploads } from './useLessonUploads';
 import { WritingLayout } from './WritingLayout';
 
 interface LessonFormProps extends Editing<LessonValues> {
@@ -33,19 +37,19 @@ export function LessonForm({ course, reloadCourse, stored, saved, existing }: Le
   const t = useT();
   const draft = useDraftForm({ ...LESSON_FORM, saved, stored });
   const { form, values, base } = draft;
-  const upload = useUpload((media) => form.setValue('media', media), draft);
+  const uploads = useLessonUploads(draft);
+  const { lessonId } = useLocalSearchParams<{ lessonId: string }>();
   const { create, update } = useSaveLesson(course.id, draft);
   const saving = existing ? update : create;
   const [writing, setWriting] = useState(false);
   const [previewing, setPreviewing] = useState(false);
   const parent = `/editor/${course.id}` as const;
 
-  function onSuccess() {
-    toast(t('editor.lesson.saved'));
-    goBack(parent);
-  }
-
-  function save(version: number) {
+  function save(version: number, leave = () => goBack(parent)) {
+    function onSuccess() {
+      toast(t('editor.lesson.saved'));
+      leave();
+    }
     return form.handleSubmit((valid) => {
       const changes = draft.beginSave(valid);
       if (!existing) return create.mutate({ ...lessonInput(valid), courseId: course.id }, { onSuccess });
@@ -56,8 +60,8 @@ export function LessonForm({ course, reloadCourse, stored, saved, existing }: Le
     })();
   }
 
-  const fields = (
-    <View className="gap-3 px-5 pb-4 pt-1" style={{ pointerEvents: saving.isPending ? 'none' : 'auto' }}>
+  const title = (
+    <View className="gap-3 px-5 pb-3 pt-1">
       <OfflineNotice message={t('editor.draft.offline')} />
       {!existing && saved !== BLANK_LESSON && (
         <Notice tone="idle" message={t('editor.lesson.deletedMeanwhile')} />
@@ -69,11 +73,20 @@ export function LessonForm({ course, reloadCourse, stored, saved, existing }: Le
         />
       )}
       <FormField control={form.control} name="title" label={t('editor.title')} readOnly={saving.isPending} />
+    </View>
+  );
+  const fields = (
+    <View className="gap-3 px-5 pb-4 pt-1" style={{ pointerEvents: saving.isPending ? 'none' : 'auto' }}>
       <MediaField
         media={values.media}
-        upload={upload}
+        upload={uploads.media}
         onPreview={() => setPreviewing(true)}
         onRemove={() => form.setValue('media', null)}
+      />
+      <HandoutsField
+        handouts={values.handouts}
+        upload={uploads.handout}
+        onChange={(handouts) => form.setValue('handouts', handouts)}
       />
       <TaskFields course={course} draft={draft} />
     </View>
@@ -88,20 +101,31 @@ export function LessonForm({ course, reloadCourse, stored, saved, existing }: Le
       footer={
         <SaveBar
           draft={draft}
-          upload={upload}
+          upload={uploads.all}
+          other={{
+            label: t('editor.lesson.saveAndAdd'),
+            onSave: () => save(base.version, () => addLesson(course.id, 'replace')),
+          }}
           saving={saving}
           isNew={!existing}
           onSave={() => save(base.version)}
         />
       }
     >
-      <WritingLayout fields={fields} writing={writing}>
+      <WritingLayout
+        outline={<CourseOutline course={course} lessonId={lessonId} />}
+        title={title}
+        fields={fields}
+        writing={writing}
+      >
         <LessonBodyEditor
           html={values.bodyHtml}
           revision={draft.revision}
           locked={saving.isPending}
           onChange={(html) => form.setValue('bodyHtml', html)}
           onFocusChange={setWriting}
+          pictureUpload={uploads.picture}
+          newPicture={uploads.newPicture}
         />
       </WritingLayout>
       <ConflictSheet draft={draft} saving={saving} describe={describeLesson} onOverwrite={save} />

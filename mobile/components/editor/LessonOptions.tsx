@@ -25,6 +25,7 @@ import { Text } from '@/components/ui/Text';
 import { useLessonImpact, useRemoveLesson } from '@/hooks/editor/useEditor';
 import { t, useT } from '@/lib/i18n';
 import { previewLesson } from './addresses';
+import { DuplicateLesson } from './DuplicateLesson';
 
 interface LessonOptionsProps {
   course: CourseDetail;
@@ -127,6 +128,7 @@ export function LessonOptions(props: LessonOptionsProps) {
       <Moves {...props} />
       <View className="-mx-4">
         <Row icon={Eye} title={t('editor.preview')} onPress={preview} />
+        <DuplicateLesson course={course} lessonId={lesson.id} onDone={onClose} />
         <Row icon={Trash} tone="danger" title={t('editor.lesson.delete')} onPress={() => setDeleting(true)} />
       </View>
       {deleting && <Notice tone="danger" message={translate(t, ONLY_LESSON_MESSAGE)} />}

@@ -24,10 +24,18 @@ import { useT } from '@/lib/i18n';
 import { UploadStatus } from './UploadStatus';
 
 /** Stays open under the system's picker, which iOS would close along with it. */
-function KindSheet({ upload, onClose }: { upload: Upload; onClose: () => void }) {
+export function KindSheet({
+  title,
+  upload,
+  onClose,
+}: {
+  title: string;
+  upload: Upload;
+  onClose: () => void;
+}) {
   const t = useT();
   return (
-    <Sheet open title={t('editor.media.add')} onClose={onClose}>
+    <Sheet open title={title} onClose={onClose}>
       {upload.busy ? (
         <View className="items-center gap-3 py-16">
           <Spinner large />
@@ -140,7 +148,9 @@ export function MediaField({ media, upload, ...actions }: MediaFieldProps) {
           />
         </Card>
       )}
-      {choosing && <KindSheet upload={upload} onClose={() => setChoosing(false)} />}
+      {choosing && (
+        <KindSheet title={t('editor.media.add')} upload={upload} onClose={() => setChoosing(false)} />
+      )}
     </>
   );
 }

@@ -10,18 +10,32 @@ import { t, useT } from '@/lib/i18n';
 
 interface SaveBarProps {
   draft: { dirty: boolean; onDevice: boolean; discard: () => void };
-  upload?: Upload;
+  upload?: Pick<Upload, 'busy' | 'failed' | 'cancel'>;
   saving: { isPending: boolean; isSuccess: boolean; error: unknown; reset: () => void };
   /** Something that the server doesn't have yet, and so can be saved unchanged. */
   isNew?: boolean;
   label?: string;
   onSave: () => unknown;
+  /** A second way to save. */
+  other?: { label: string; onSave: () => unknown };
 }
 
-export function SaveBar({ draft, upload, saving, isNew, label = t('common.save'), onSave }: SaveBarProps) {
+export function SaveBar({
+  draft,
+  upload,
+  saving,
+  isNew,
+  label = t('common.save'),
+  onSave,
+  other,
+}: SaveBarProps) {
   const t = useT();
   const [discarding, setDiscarding] = useState(false);
   const notKept = draft.onDevice ? undefined : t('editor.draft.notKept');
+
+  // Until the screen has slid away, another press would make a second one.
+  const busy = saving.isPending || (isNew === true && saving.isSuccess);
+  const disabled = upload?.busy === true || !(draft.dirty || isNew);
 
   function status() {
     if (upload?.busy) return t('editor.draft.waitingForUpload');
@@ -41,7 +55,7 @@ export function SaveBar({ draft, upload, saving, isNew, label = t('common.save')
     <>
       {notKept ? <Notice tone="danger" message={notKept} /> : null}
       {draft.dirty && <ErrorNotice error={saving.error} />}
-      <View className="flex-row flex-wrap items-center justify-end gap-x-4 gap-y-1">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
         <Text
           variant="meta"
           role="status"
@@ -58,12 +72,21 @@ export function SaveBar({ draft, upload, saving, isNew, label = t('common.save')
             onPress={() => setDiscarding(true)}
           />
         )}
+        {other && (
+          <Button
+            label={other.label}
+            look="plain"
+            compact
+            className="max-w-[6rem] sm:max-w-full sm:px-2"
+            disabled={disabled || busy}
+            onPress={other.onSave}
+          />
+        )}
         <Button
           label={label}
-          className="min-w-24"
-          // Until the screen has slid away, another press would make a second one.
-          busy={saving.isPending || (isNew && saving.isSuccess)}
-          disabled={upload?.busy === true || !(draft.dirty || isNew)}
+          className={other ? 'sm:min-w-24' : 'min-w-24'}
+          busy={busy}
+          disabled={disabled}
           onPress={onSave}
         />
       </View>

@@ -11,15 +11,17 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Spinner } from '@/components/ui/Spinner';
 import type { Upload } from '@/hooks/media/useUpload';
-import { formatSize } from '@/lib/format';
+import { formatPercent, formatSize } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { isRetryable, messageOf } from '@/services/api/errors';
+import { ShrinkOffer } from './ShrinkOffer';
 
 /** An upload that is under way, or why it didn't happen. */
 export function UploadStatus({ upload }: { upload: Upload }) {
   const t = useT();
   const { state, cancel } = upload;
   if (state.phase === 'idle') return null;
+  if (state.phase === 'oversized') return <ShrinkOffer file={state.file} upload={upload} />;
 
   if (state.phase === 'denied') {
     return (
@@ -77,8 +79,15 @@ export function UploadStatus({ upload }: { upload: Upload }) {
     );
   }
 
+  const shrinking = state.phase === 'shrinking';
   const stop = (
-    <IconButton icon={X} label={t('editor.media.cancel')} tone="soft" className="-mr-2" onPress={cancel} />
+    <IconButton
+      icon={X}
+      label={t(shrinking ? 'editor.shrink.cancel' : 'editor.media.cancel')}
+      tone="soft"
+      className="-mr-2"
+      onPress={cancel}
+    />
   );
   if (state.phase === 'picking') {
     return (
@@ -89,18 +98,25 @@ export function UploadStatus({ upload }: { upload: Upload }) {
   }
 
   const { name, bytes, kind } = state.file;
-  const sent = Math.min(state.sentBytes, bytes);
-  const percent = Math.floor((100 * sent) / Math.max(1, bytes));
+  const sent = shrinking ? 0 : Math.min(state.sentBytes, bytes);
+  const percent = shrinking ? state.percent : Math.floor((100 * sent) / Math.max(1, bytes));
   return (
     <Card>
       <Row
         icon={MEDIA_ICONS[kind]}
         title={name}
-        detail={t('editor.media.sent', { sent: formatSize(sent), total: formatSize(bytes), percent })}
+        detail={
+          shrinking
+            ? t('editor.shrink.working', { percent: formatPercent(percent) })
+            : t('editor.media.sent', { sent: formatSize(sent), total: formatSize(bytes), percent })
+        }
         trailing={stop}
       >
         <View className="pt-1.5">
-          <ProgressBar percent={percent} label={t('editor.media.progress')} />
+          <ProgressBar
+            percent={percent}
+            label={t(shrinking ? 'editor.shrink.progress' : 'editor.media.progress')}
+          />
         </View>
       </Row>
     </Card>

@@ -1,5 +1,8 @@
 import type { Course, Visibility } from '@pathlamp/domain/courses';
+import { AudienceOnPublishing } from '@/components/assignments/CourseAudience';
 import { Confirm } from '@/components/ui/Confirm';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { useT } from '@/lib/i18n';
 
 interface VisibilityQuestionProps {
@@ -10,19 +13,23 @@ interface VisibilityQuestionProps {
 }
 
 /** The choice may have been made by a slip, days ago, on a part of the form that isn't showing. */
-export function VisibilityQuestion({
-  course: { title, churchName },
-  visibility,
-  ...answers
-}: VisibilityQuestionProps) {
+export function VisibilityQuestion({ course, visibility, ...answers }: VisibilityQuestionProps) {
   const t = useT();
+  const { id, churchId, churchName } = course;
+  const title = t(`editor.visibilityChange.${visibility}.question`, { title: course.title });
+  const message = t(`editor.visibilityChange.${visibility}.help`, { churchName: churchName ?? '' });
+  const confirmLabel = t(`editor.visibilityChange.${visibility}.confirm`);
+  if (!churchId || course.visibility !== 'draft')
+    return <Confirm open {...{ title, message, confirmLabel }} {...answers} />;
   return (
-    <Confirm
-      open
-      title={t(`editor.visibilityChange.${visibility}.question`, { title })}
-      message={t(`editor.visibilityChange.${visibility}.help`, { churchName: churchName ?? '' })}
-      confirmLabel={t(`editor.visibilityChange.${visibility}.confirm`)}
-      {...answers}
-    />
+    <Sheet open title={title} onClose={answers.onClose}>
+      <Text tone="soft">{message}</Text>
+      <AudienceOnPublishing
+        churchId={churchId}
+        courseId={id}
+        submitLabel={confirmLabel}
+        onChosen={answers.onConfirm}
+      />
+    </Sheet>
   );
 }

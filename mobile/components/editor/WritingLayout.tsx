@@ -1,18 +1,40 @@
 import { clsx } from 'clsx';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useIsWide } from '@/hooks/ui/useTheme';
+import { useIsWide, useRoom } from '@/hooks/ui/useTheme';
 
 const COMFORTABLE_HEIGHT = 320;
 
+/** Room for the outline, the text and the fields side by side. */
+const DESK_FROM = 1100;
+
 interface WritingLayoutProps {
+  outline: ReactNode;
+  title: ReactNode;
   fields: ReactNode;
   writing: boolean;
   children: ReactNode;
 }
 
+function AtDesk({ outline, title, fields, children }: WritingLayoutProps) {
+  return (
+    <View className="flex-1 flex-row justify-center pl-5">
+      <View className="w-[16.25rem] pb-5 pt-1">{outline}</View>
+      <View className="max-w-reading flex-1">
+        <View className="-mr-5">{title}</View>
+        <View className="mb-5 ml-5 flex-1 overflow-hidden rounded-card border border-line bg-card">
+          {children}
+        </View>
+      </View>
+      <View className="w-[21.5rem]">
+        <ScrollView keyboardShouldPersistTaps="handled">{fields}</ScrollView>
+      </View>
+    </View>
+  );
+}
+
 /** Gives the text all the height that its fields leave. Under a keyboard, they scroll out of its way. */
-export function WritingLayout({ fields, writing, children }: WritingLayoutProps) {
+function Stacked({ title, fields, writing, children }: WritingLayoutProps) {
   const wide = useIsWide();
   const scroller = useRef<ScrollView>(null);
   const [height, setHeight] = useState(COMFORTABLE_HEIGHT);
@@ -28,6 +50,7 @@ export function WritingLayout({ fields, writing, children }: WritingLayoutProps)
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <View className="w-full max-w-reading grow self-center">
+        {title}
         {fields}
         <View
           className={clsx(
@@ -41,4 +64,8 @@ export function WritingLayout({ fields, writing, children }: WritingLayoutProps)
       </View>
     </ScrollView>
   );
+}
+
+export function WritingLayout(props: WritingLayoutProps) {
+  return useRoom() >= DESK_FROM ? <AtDesk {...props} /> : <Stacked {...props} />;
 }

@@ -6,8 +6,11 @@ export function courseListAddress(churchId: string | null | undefined) {
   return churchId ? (`/editor?churchId=${churchId}` as const) : '/editor';
 }
 
-export function editLesson(courseId: string, lessonId: string) {
-  router.navigate(`/editor/${courseId}/lesson/${lessonId}`);
+/** From one lesson's editor to another's, 'replace' keeps Back leading to the course. */
+type Way = 'navigate' | 'replace';
+
+export function editLesson(courseId: string, lessonId: string, way: Way = 'navigate') {
+  router[way](`/editor/${courseId}/lesson/${lessonId}`);
 }
 
 export function previewLesson({ id, courseId }: { id: string; courseId: string }) {
@@ -15,6 +18,6 @@ export function previewLesson({ id, courseId }: { id: string; courseId: string }
 }
 
 /** Each new lesson has a draft of its own. */
-export function addLesson(courseId: string) {
-  editLesson(courseId, `${NEW_LESSON}-${randomUUID()}`);
+export function addLesson(courseId: string, way?: Way) {
+  editLesson(courseId, `${NEW_LESSON}-${randomUUID()}`, way);
 }

@@ -18,14 +18,25 @@ export interface ExportAction {
 
 interface ExportControlProps extends ExportAction {
   title: string;
+  onShared?: () => void;
   children: (control: { onPress: () => unknown; busy: boolean }) => ReactNode;
 }
 
 /** Wraps the control that starts an export. Its one sheet holds the options, slow progress or a failure. */
-export function ExportControl({ title, file, options, needsOptions, children }: ExportControlProps) {
+export function ExportControl({
+  title,
+  file,
+  options,
+  needsOptions,
+  onShared,
+  children,
+}: ExportControlProps) {
   const control = useRef<View>(null);
   const [choosing, setChoosing] = useState(false);
-  const { state, share, cancel } = useExport(control, () => setChoosing(false));
+  const { state, share, cancel } = useExport(control, () => {
+    setChoosing(false);
+    onShared?.();
+  });
   const busy = state.step === 'working';
   const hasNews = busy ? state.slow : state.step !== 'resting';
 

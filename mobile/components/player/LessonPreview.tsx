@@ -1,9 +1,7 @@
-import { NO_PROGRESS } from '@pathlamp/domain/progress';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { QuestionsPreview } from '@/components/questions/QuestionsPreview';
+import { useUnrecordedTracker } from '@/hooks/progress/useUnrecordedTracker';
 import type { Asked } from '@/hooks/questions/useWorksheet';
-import { createLessonTracker } from '@/services/progress/lessonTracker';
 import { LessonView, type LessonViewProps } from './LessonView';
 
 interface LessonPreviewProps {
@@ -14,13 +12,7 @@ interface LessonPreviewProps {
 
 /** Fills its parent with an unsaved lesson as a learner will see it, and records nothing. */
 export function LessonPreview({ course, lesson, firstStep }: LessonPreviewProps) {
-  const [tracker] = useState(() =>
-    createLessonTracker({
-      progress: NO_PROGRESS,
-      durationSec: lesson.durationSec,
-      save: () => Promise.resolve(true),
-    }),
-  );
+  const tracker = useUnrecordedTracker(lesson.durationSec);
   return (
     <View className="flex-1 bg-card">
       <QuestionsPreview lesson={lesson} firstStep={firstStep}>

@@ -4,14 +4,15 @@ import { isPlayable } from '@pathlamp/domain/media';
 import { readingUnlocks } from '@pathlamp/domain/progress/playback';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { Handouts } from '@/components/handouts/Handouts';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useHint } from '@/hooks/progress/useLessonTracker';
 import { useT } from '@/lib/i18n';
 import type { StoredFile } from '@/services/device/deviceFiles';
 import type { LessonTracker } from '@/services/progress/lessonTracker';
-import { LessonText } from './LessonBody';
 import type { LessonTextProps } from './lessonDocument';
+import { LessonText } from './LessonText';
 import { MediaLayout } from './MediaLayout';
 import { PdfReader } from './PdfReader';
 import { Picture } from './Picture';
@@ -72,22 +73,34 @@ function PdfLesson({ text, file, hasText }: WithFile) {
 }
 
 export interface LessonViewProps {
-  course: Pick<Course, 'title' | 'topic' | 'coverKey'>;
+  course: Pick<Course, 'id' | 'title' | 'topic' | 'coverKey'>;
   lesson: Pick<
     Lesson,
-    'title' | 'bodyHtml' | 'textLength' | 'mediaKey' | 'mediaType' | 'mediaBytes' | 'durationSec'
+    | 'title'
+    | 'bodyHtml'
+    | 'textLength'
+    | 'mediaKey'
+    | 'mediaType'
+    | 'mediaBytes'
+    | 'durationSec'
+    | 'handouts'
+    | 'extraFiles'
+    | 'mustPlay'
   >;
   tracker: LessonTracker;
 }
 
-/** Fills its parent with a lesson of any kind. */
-export function LessonView({ course, lesson, tracker }: LessonViewProps) {
+function LessonContent({ course, lesson, tracker }: LessonViewProps) {
   const { title, bodyHtml, mediaKey, mediaType } = lesson;
-  const text = { courseTitle: course.title, title, bodyHtml, tracker };
+  const text = { courseTitle: course.title, title, bodyHtml, extraFiles: lesson.extraFiles, tracker };
   useHint(tracker, isPlayable(mediaType) && readingUnlocks(lesson) ? 'orRead' : undefined);
   if (!mediaKey) return <LessonText {...text} onEnd={tracker.unlock} />;
 
-  const parts = { text, file: { name: mediaKey, bytes: lesson.mediaBytes }, hasText: lesson.textLength > 0 };
+  const parts = {
+    text,
+    file: { name: mediaKey, bytes: lesson.mediaBytes },
+    hasText: lesson.textLength > 0 || /<(img|table)/.test(bodyHtml),
+  };
   if (mediaType === 'image') return <PictureLesson key={mediaKey} {...parts} />;
   if (mediaType === 'pdf') return <PdfLesson key={mediaKey} {...parts} />;
   return (
@@ -101,11 +114,22 @@ export function LessonView({ course, lesson, tracker }: LessonViewProps) {
           title={title}
           file={parts.file}
           isAudio={mediaType === 'audio'}
+          onSavedInstead={lesson.mustPlay ? undefined : tracker.unlock}
           tracker={tracker}
         />
       }
     >
       <LessonText {...text} onEnd={readingUnlocks(lesson) ? tracker.unlock : undefined} />
     </MediaLayout>
+  );
+}
+
+/** Fills its parent with a lesson of any kind. */
+export function LessonView(props: LessonViewProps) {
+  return (
+    <>
+      <LessonContent {...props} />
+      <Handouts course={props.course} handouts={props.lesson.handouts} />
+    </>
   );
 }

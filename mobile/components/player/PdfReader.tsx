@@ -11,6 +11,7 @@ import { useClient } from '@/hooks/client/useServices';
 import { FOR_THE_VISIT, useKeptFile } from '@/hooks/player/useLessonContent';
 import { useHint, useRelocations } from '@/hooks/progress/useLessonTracker';
 import { useT } from '@/lib/i18n';
+import { openOutside } from '@/lib/openOutside';
 import { loadCode } from '@/services/code/loadCode';
 import type { StoredFile } from '@/services/device/deviceFiles';
 import type { LessonTracker } from '@/services/progress/lessonTracker';
@@ -61,6 +62,7 @@ export function PdfReader({
             label: title,
             readRange: async (begin, end) => fromByteArray(await files.readRange(file.name, begin, end)),
             onOpened: setTotal,
+            onGoTo: (target) => (typeof target === 'number' ? turnTo(target) : openOutside(target)),
             onFootSeen: (seen) => seen === total && tracker.unlock(),
             onFailure: () => setFailed(true),
           }}

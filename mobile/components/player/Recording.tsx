@@ -4,16 +4,19 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Cover } from '@/components/courses/Cover';
+import { ExportButton } from '@/components/exports/ExportButton';
 import { KeepVideoOffer } from '@/components/offline/KeepVideoOffer';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMediaSource } from '@/hooks/media/useMediaSource';
 import { playerCaches, useKeepPlayed } from '@/hooks/offline/usePlayedMedia';
+import { useLacksPicture } from '@/hooks/player/useLacksPicture';
 import { useHeldFile } from '@/hooks/player/useLessonContent';
 import { usePlayback } from '@/hooks/player/usePlayback';
 import { useT } from '@/lib/i18n';
 import type { StoredFile } from '@/services/device/deviceFiles';
+import { mediaExport } from '@/services/exports/mediaExport';
 import type { LessonTracker } from '@/services/progress/lessonTracker';
 import { useConnection } from '@/stores/connection';
 import { PlayButtons } from './PlayButtons';
@@ -21,11 +24,13 @@ import { SeekBar } from './SeekBar';
 import { StageFailure } from './StageMessage';
 
 interface RecordingProps {
-  course: Pick<Course, 'title' | 'topic' | 'coverKey'>;
+  course: Pick<Course, 'id' | 'title' | 'topic' | 'coverKey'>;
   title: string;
   file: StoredFile;
   isAudio: boolean;
   tracker: LessonTracker;
+  /** Called once a learner whose device can't play it has taken the file to play elsewhere. */
+  onSavedInstead?: () => void;
 }
 
 function Player({
@@ -34,6 +39,7 @@ function Player({
   file,
   isAudio,
   tracker,
+  onSavedInstead,
   copy,
   retried,
   onRetry,
@@ -47,9 +53,19 @@ function Player({
     ...(copy ? { uri: copy } : { ...remote, useCaching }),
     metadata: { title, artist: course.title },
   });
-  const playback = usePlayback(source, tracker, { inBackground: isAudio });
+  const playback = usePlayback(source, tracker, { isAudio });
   const view = useRef<VideoView>(null);
   const [fullScreen, setFullScreen] = useState(false);
+  const lacksPicture = useLacksPicture(playback.player, view) && !isAudio;
+  const saveFile = (
+    <ExportButton
+      label={t('player.saveFile')}
+      look="glass"
+      compact
+      file={() => mediaExport(file, title)}
+      onShared={onSavedInstead}
+    />
+  );
   const offersToKeep = useKeepPlayed(file, tracker, playback.started && !useCaching && !copy);
 
   return (
@@ -67,14 +83,28 @@ function Player({
           onFullscreenExit={() => setFullScreen(false)}
           style={{ position: 'absolute', width: '100%', height: '100%' }}
         />
-        {(isAudio || !playback.started) && <Cover course={course} size="stage" />}
-        {!playback.failed && <PlayButtons playback={playback} fades={!isAudio} />}
+        {(isAudio || lacksPicture || !playback.started) && <Cover course={course} size="stage" />}
+        {lacksPicture && !playback.failed && (
+          <View role="status" className="flex-row items-center gap-3 bg-dusk py-2 pl-4 pr-2">
+            <Text variant="meta" tone="white" className="flex-1">
+              {t('player.noPicture')}
+            </Text>
+            {saveFile}
+          </View>
+        )}
+        {!playback.failed && (
+          <View className="flex-1">
+            <PlayButtons playback={playback} fades={!isAudio && !lacksPicture} />
+          </View>
+        )}
       </View>
       {playback.failed ? (
         <StageFailure
           message={t(online || copy ? 'player.recordingFailed' : 'player.recordingOffline')}
           onRetry={onRetry}
-        />
+        >
+          {online || copy ? saveFile : null}
+        </StageFailure>
       ) : (
         <View className="flex-row items-center bg-dusk pl-4 pr-1">
           <SeekBar playback={playback} />

@@ -1,4 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import type { Loadable } from '@/components/ui/Loaded';
@@ -9,7 +10,11 @@ import { useT } from '@/lib/i18n';
 import { messageOf, Unreachable } from '@/services/api/errors';
 
 /** Takes the place of media that can't be shown. */
-export function StageFailure({ message, onRetry }: { message: string; onRetry: () => unknown }) {
+export function StageFailure({
+  message,
+  onRetry,
+  children,
+}: PropsWithChildren<{ message: string; onRetry: () => unknown }>) {
   const t = useT();
   return (
     <ScrollView
@@ -20,7 +25,10 @@ export function StageFailure({ message, onRetry }: { message: string; onRetry: (
       <Text tone="white" className="text-center">
         {message}
       </Text>
-      <Button label={t('common.retry')} icon={RotateCw} look="glass" compact onPress={onRetry} />
+      <View className="flex-row flex-wrap justify-center gap-2">
+        <Button label={t('common.retry')} icon={RotateCw} look="glass" compact onPress={onRetry} />
+        {children}
+      </View>
     </ScrollView>
   );
 }

@@ -1,7 +1,10 @@
 import { html } from '@pathlamp/domain/html';
+import type { Lesson } from '@pathlamp/domain/lessons';
 import { type PaletteName, PALETTES, WIDTHS } from '@/constants/theme';
 import type { LessonTracker } from '@/services/progress/lessonTracker';
-import { proseCss } from './prose';
+import { proseCss, withDirections } from './prose';
+import { pictureFrameCss, withPictureFrames } from './textPictures';
+import { TAP_CSS, type TextTap } from './textTaps';
 
 export interface LessonWords {
   courseTitle: string;
@@ -10,9 +13,20 @@ export interface LessonWords {
 }
 
 export interface LessonTextProps extends LessonWords {
+  extraFiles: Lesson['extraFiles'];
   tracker: LessonTracker;
   /** Called whenever the end of the text is on screen. */
   onEnd?: () => void;
+}
+
+export type LessonBodyProps = LessonTextProps & { onTap: (tap: TextTap) => void };
+
+/** A wide table scrolls by itself, also by keyboard. */
+function withScrollingTables(bodyHtml: string) {
+  return bodyHtml
+    .replace(/<table/g, '<div class="tableWrapper" tabindex="0" dir="auto">$&')
+    .replace(/<table dir="auto"/g, '<table')
+    .replace(/<\/table>/g, '$&</div>');
 }
 
 interface PageLook {
@@ -21,7 +35,7 @@ interface PageLook {
   fontFaces?: string;
 }
 
-/** A lesson as a page that can run no script and load nothing but the app's own font. */
+/** A lesson as a page that can run no script and load nothing but the app's own font. Its pictures are handed in. */
 export function lessonDocument(
   { courseTitle, title, bodyHtml }: LessonWords,
   { palette, scale, fontFaces = '' }: PageLook,
@@ -33,7 +47,7 @@ export function lessonDocument(
   </header>`;
   return `<!doctype html><html lang="en"><head>
 <meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; font-src 'self'; form-action 'none'">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; font-src 'self'; img-src data:; form-action 'none'">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="referrer" content="no-referrer">
 <base target="_blank">
@@ -43,7 +57,7 @@ export function lessonDocument(
   header p { margin: 0 !important; color: ${colors['gold-ink']}; font-size: 0.72em; font-weight: 600; line-height: 1.4; letter-spacing: 1px; text-transform: uppercase; }
   h1 { margin: 0.2em 0 0.55em; font-size: 1.34em; line-height: 1.25; letter-spacing: -0.3px; }
   @container (max-width: 12em) { header p { display: none; } h1 { margin-top: 0; font-size: 1.1em; } }
-  ${proseCss(palette)}
+  ${proseCss(palette)}${TAP_CSS}${pictureFrameCss(palette)}
 </style></head>
-<body class="prose">${header.markup}${bodyHtml}</body></html>`;
+<body class="prose">${header.markup}${withPictureFrames(withScrollingTables(withDirections(bodyHtml)))}</body></html>`;
 }

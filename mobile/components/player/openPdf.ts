@@ -5,24 +5,24 @@ import 'core-js/actual/promise/with-resolvers';
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import { toByteArray } from 'base64-js';
 import { fetchData, getDocument, PDFDataRangeTransport } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import jbig2 from 'pdfjs-dist/wasm/jbig2.wasm';
-import openjpeg from 'pdfjs-dist/wasm/openjpeg.wasm';
+import { PDF_RESOURCES } from './pdfResources';
 
 /** Gives part of the file as Base64, since only text crosses from a phone's app to its web view. */
 export type ReadRange = (begin: number, end: number) => Promise<string>;
 
-const SCAN_DECODERS: Record<string, string> = { 'jbig2.wasm': jbig2, 'openjpeg.wasm': openjpeg };
-
-class BundledDecoders {
-  async fetch({ filename }: { filename: string }) {
-    const url = SCAN_DECODERS[filename];
-    if (!url) throw new Error(`${filename} is not bundled.`);
-    return (await fetchData(url, 'bytes')) as Uint8Array;
-  }
-}
-
 /** Opens a PDF that is read piece by piece, as its pages are asked for. */
 export function openPdf(bytes: number, readRange: ReadRange, onFailure: () => void) {
+  class BundledResources {
+    async fetch({ filename }: { filename: string }) {
+      const url = PDF_RESOURCES.get(filename);
+      if (!url) throw new Error(`${filename} is not bundled.`);
+      const arriving = fetchData(url, 'bytes') as Promise<Uint8Array>;
+      // pdf.js would draw the page without whatever needs it.
+      arriving.catch(onFailure);
+      return arriving;
+    }
+  }
+
   const range = new PDFDataRangeTransport(bytes, null);
   range.requestDataRange = (begin, end) => {
     readRange(begin, end).then((text) => range.onDataRange(begin, toByteArray(text)), onFailure);
@@ -33,7 +33,7 @@ export function openPdf(bytes: number, readRange: ReadRange, onFailure: () => vo
     disableAutoFetch: true,
     disableStream: true,
     useWorkerFetch: false,
-    BinaryDataFactory: BundledDecoders,
+    BinaryDataFactory: BundledResources,
     verbosity: 0,
   });
 }

@@ -1,20 +1,18 @@
 import type { Course } from '@pathlamp/domain/courses';
 import { filesOf, type Lesson, type LessonOutline } from '@pathlamp/domain/lessons';
 import { pictureKeysIn } from '@pathlamp/domain/lessons/pictures';
-import { fromByteArray } from 'base64-js';
 import { bookletFile, type PrintedLesson } from '@/documents/booklet';
 import { useClient } from '@/hooks/client/useServices';
 import type { DescribeFile } from '@/hooks/exports/useExport';
 import type { UserClient } from '@/services/client';
+import { readKeptPicture } from '@/services/media/pictureReader';
 
-export async function withPictures({ library }: UserClient, lesson: Lesson): Promise<PrintedLesson> {
+export async function withPictures(client: UserClient, lesson: Lesson): Promise<PrintedLesson> {
   const { mediaType, mediaKey, bodyHtml } = lesson;
   const pictures: Record<string, string> = {};
   const shown = [mediaType === 'image' && mediaKey, ...pictureKeysIn(bodyHtml)];
   for (const { key, bytes } of filesOf(lesson).filter((file) => shown.includes(file.key))) {
-    await library.media.open({ name: key, bytes });
-    const content = fromByteArray(await library.files.readRange(key, 0, bytes));
-    pictures[key] = `data:image/${key.endsWith('.png') ? 'png' : 'jpeg'};base64,${content}`;
+    pictures[key] = await readKeptPicture(client, key, bytes);
   }
   return { ...lesson, pictures };
 }

@@ -18,7 +18,7 @@ interface DraftFormOptions<Values extends FieldValues> {
   saved: Saved<Values>;
   stored: StoredDraft<Values>;
   resolver: Resolver<Values>;
-  mediaKeyOf?: (values: Values) => string | null | undefined;
+  mediaKeysOf?: (values: Values) => (string | null | undefined)[];
 }
 
 /**
@@ -29,7 +29,7 @@ export function useDraftForm<Values extends FieldValues>({
   saved,
   stored,
   resolver,
-  mediaKeyOf = () => null,
+  mediaKeysOf = () => [],
 }: DraftFormOptions<Values>) {
   const client = useClient();
   const storage = useDraftStorage<Values>();
@@ -74,10 +74,11 @@ export function useDraftForm<Values extends FieldValues>({
   }
 
   function giveBackUpload(next: Values) {
-    const key = mediaKeyOf(values);
-    if (!key || key === mediaKeyOf(next) || key === mediaKeyOf(base.values)) return;
-    // Should this fail, the server's sweep takes the file later.
-    client.call(mediaApi.discard, { key }).catch(() => undefined);
+    const kept = [...mediaKeysOf(next), ...mediaKeysOf(base.values)];
+    for (const key of mediaKeysOf(values)) {
+      // Should this fail, the server's sweep takes the file later.
+      if (key && !kept.includes(key)) client.call(mediaApi.discard, { key }).catch(() => undefined);
+    }
   }
 
   const onChange = useEffectEvent((next: Values) => {

@@ -1,9 +1,11 @@
+import { MEDIA_FORMATS } from '@pathlamp/domain/media';
 import { getLocales } from 'expo-localization';
 import { type RefObject, useEffect, useRef, useState } from 'react';
 import type { View } from 'react-native';
 import { DOUBLE_TAP_MS } from '@/constants/theme';
 import { paperFor, type Stationery } from '@/documents/paper';
 import { useClient, useServices } from '@/hooks/client/useServices';
+import type { StoredFile } from '@/services/device/deviceFiles';
 import { exportCache } from '@/services/exports/cache';
 import { fileNameOf } from '@/services/exports/fileName';
 import {
@@ -33,13 +35,19 @@ let underWay: AbortSignal | undefined;
 /** The one way out of the app for a file: it is written to the cache, then handed to `ShareFile`. */
 export function useExport(control: RefObject<View | null>, onShared: () => void) {
   const { origin, shareFile } = useServices();
-  const { withToken } = useClient();
+  const { withToken, library } = useClient();
   const [state, setState] = useState<ExportState>({ step: 'resting' });
   const attempt = useRef<AbortController>(undefined);
   const pressedAt = useRef(0);
   useEffect(() => () => attempt.current?.abort(), []);
 
+  async function copyMedia(media: StoredFile, job: ExportJob) {
+    await library.media.open(media, { signal: job.signal, onProgress: (bytes) => job.onProgress({ bytes }) });
+    return exportCache.copy(await library.files.addressOf(media.name), job);
+  }
+
   function write(file: ExportFile, job: ExportJob) {
+    if ('media' in file) return copyMedia(file.media, job);
     if (file.format === 'pdf') return exportCache.print(file.document, job);
     if (file.format === 'csv') return withToken((token) => exportCache.downloadCsv(file.url, token, job));
     return exportCache.write(file.text, job);
@@ -90,7 +98,7 @@ export function useExport(control: RefObject<View | null>, onShared: () => void)
       clearTimeout(patience);
       await sheetOpened;
       if (signal.aborted) return;
-      await handOver(path, MIME_TYPES[file.format]);
+      await handOver(path, 'media' in file ? MEDIA_FORMATS[file.format].mime : MIME_TYPES[file.format]);
     } catch (error) {
       if (!signal.aborted) fail(error);
     } finally {

@@ -4,6 +4,7 @@ import {
   type MediaKind,
   problemWithFile,
   storageFullMessage,
+  TOO_LARGE_MESSAGE,
   type UploadedMedia,
 } from '@pathlamp/domain/media';
 import { translate } from '@pathlamp/locales/message';
@@ -13,6 +14,7 @@ import { t } from '@/lib/i18n';
 import { Refused } from '@/services/api/errors';
 import { pickDocument, type PickedFile } from '@/services/media/pickDocument';
 import { pickFromLibrary } from '@/services/media/pickFromLibrary';
+import { shrinkRecording } from '@/services/media/shrinkRecording';
 
 /** A file on the server. Only the device that sent it knows its name. */
 export type Attachment = UploadedMedia & { name?: string };
@@ -21,13 +23,15 @@ type UploadState =
   | { phase: 'idle' }
   | { phase: 'picking' }
   | { phase: 'denied'; kind: MediaKind }
+  | { phase: 'oversized'; file: PickedFile }
+  | { phase: 'shrinking'; file: PickedFile; percent: number }
   | { phase: 'sending'; file: PickedFile; sentBytes: number }
   | { phase: 'failed'; file?: PickedFile; error: unknown }
   | { phase: 'interrupted'; name: string };
 
 /** Where an upload is noted while it runs, so that a restart can't end it unnoticed. A draft form is one. */
 interface UploadRecord {
-  unfinishedUpload: string | undefined;
+  unfinishedUpload?: string;
   noteUpload: (name: string | undefined) => void;
 }
 
@@ -56,11 +60,12 @@ export function useUpload(onUploaded: (attachment: Attachment) => void, record?:
     return { signal, report: (next: UploadState) => void (signal.aborted || setState(next)) };
   }
 
-  async function send(file: PickedFile) {
+  async function send(file: PickedFile, deliver = onUploaded) {
     const { signal, report } = begin({ phase: 'sending', file, sentBytes: 0 });
     const onProgress = (sentBytes: number) => report({ phase: 'sending', file, sentBytes });
     try {
       const problem = problemWithFile(file);
+      if (problem === TOO_LARGE_MESSAGE && file.kind === 'audio') return report({ phase: 'oversized', file });
       if (problem) throw new Refused(400, 'invalid', translate(t, problem));
       record?.noteUpload(file.name);
       const storage = await client.call(mediaApi.storage, {});
@@ -68,9 +73,26 @@ export function useUpload(onUploaded: (attachment: Attachment) => void, record?:
         throw new Refused(413, 'storage_full', translate(t, storageFullMessage(storage)));
       const uploaded = await client.withToken((token) => media.upload(file, token, { signal, onProgress }));
       if (signal.aborted) return;
-      onUploaded({ ...uploaded, name: file.name });
+      deliver({ ...uploaded, name: file.name });
       record?.noteUpload(undefined);
       report(IDLE);
+    } catch (error) {
+      report({ phase: 'failed', file, error });
+    }
+  }
+
+  async function shrink(file: PickedFile) {
+    const { signal, report } = begin({ phase: 'shrinking', file, percent: 0 });
+    let percent = 0;
+    function onProgress(share: number) {
+      if (share * 100 < percent + 1) return;
+      percent = Math.floor(share * 100);
+      report({ phase: 'shrinking', file, percent });
+    }
+    try {
+      record?.noteUpload(file.name);
+      const smaller = await shrinkRecording?.(file, { signal, onProgress });
+      if (smaller && !signal.aborted) await send(smaller);
     } catch (error) {
       report({ phase: 'failed', file, error });
     }
@@ -90,8 +112,9 @@ export function useUpload(onUploaded: (attachment: Attachment) => void, record?:
 
   return {
     state,
-    busy: state.phase === 'picking' || state.phase === 'sending',
-    failed: state.phase === 'failed' || state.phase === 'interrupted',
+    busy: ['picking', 'shrinking', 'sending'].includes(state.phase),
+    failed: ['failed', 'interrupted', 'oversized'].includes(state.phase),
+    shrink: shrinkRecording && shrink,
     /** Resolves when the picker has closed. */
     pick: (kind: MediaKind) => choose(kind, pickByKind),
     pickFromFiles: (kind: MediaKind) => choose(kind, pickDocument),

@@ -24,19 +24,15 @@ function setRate(player: VideoPlayer, playbackRate: number, { paused }: { paused
 }
 
 /** Plays a recording from the tracker's place, and tells the tracker what plays. */
-export function usePlayback(
-  source: VideoSource,
-  tracker: LessonTracker,
-  { inBackground }: { inBackground: boolean },
-) {
+export function usePlayback(source: VideoSource, tracker: LessonTracker, { isAudio }: { isAudio: boolean }) {
   const rate = usePreferences((preferences) => preferences.playbackRate);
   const duration = useStore(tracker.state, (state) => state.durationSec);
   const player = useVideoPlayer(source, (created) => {
     steer(created, {
       timeUpdateEventInterval: 0.5,
       preservesPitch: true,
-      staysActiveInBackground: inBackground,
-      showNowPlayingNotification: inBackground,
+      staysActiveInBackground: isAudio,
+      showNowPlayingNotification: isAudio,
     });
     setRate(created, rate, { paused: true });
   });
@@ -65,7 +61,10 @@ export function usePlayback(
     // It is ready again after each seek, but resumes only once.
     if (next !== 'readyToPlay' || loaded.current === player) return;
     loaded.current = player;
-    if (player.duration > 0 && Number.isFinite(player.duration)) tracker.setDuration(player.duration);
+    // A player only guesses the length of an MP3 that doesn't state it. The server has counted.
+    const counted = isAudio && duration !== null;
+    if (!counted && player.duration > 0 && Number.isFinite(player.duration))
+      tracker.setDuration(player.duration);
     movePlayhead(savedSecond());
   }
 

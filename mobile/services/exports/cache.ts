@@ -44,6 +44,7 @@ function opensAsCsv(file: File) {
 
 export const exportCache: ExportCache = {
   write: (text, job) => store(job, (file) => file.write(text)),
+  copy: (address, job) => store(job, (file) => new File(address).copy(file)),
   downloadCsv(uri, token, job) {
     const options = {
       signal: job.signal,

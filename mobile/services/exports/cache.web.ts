@@ -23,6 +23,7 @@ const loadPdfWriter = () => import('./pdfWriter');
 
 export const exportCache: ExportCache = {
   write: (text, job) => Promise.resolve(store(job, text)),
+  copy: async (address, job) => store(job, await (await fetch(address)).blob()),
   async downloadCsv(uri, token, job) {
     const options = { signal: job.signal, onProgress: (bytes: number) => job.onProgress({ bytes }) };
     return store(job, await fetchBlob({ uri, headers: bearer(token) }, options));

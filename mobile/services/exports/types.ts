@@ -1,3 +1,6 @@
+import type { MediaExtension } from '@pathlamp/domain/media';
+import type { StoredFile } from '@/services/device/deviceFiles';
+
 /** Where on the screen an iPad's share popover points. */
 export interface Anchor {
   x: number;
@@ -34,6 +37,7 @@ export type ExportFile = { name: (string | null | undefined)[] } & (
   | { format: 'pdf'; document: PrintDocument }
   | { format: 'csv'; url: string }
   | { format: 'json'; text: string }
+  | { format: MediaExtension; media: StoredFile }
 );
 
 export type ExportProgress = { page: number; pages: number } | { bytes: number };
@@ -47,6 +51,8 @@ export interface ExportJob {
 /** Where exports wait to be shared. Each way of writing one resolves to its path once it is whole. */
 export interface ExportCache {
   write: (text: string, job: ExportJob) => Promise<string>;
+  /** Takes the address of a file on the device. */
+  copy: (address: string, job: ExportJob) => Promise<string>;
   downloadCsv: (url: string, token: string, job: ExportJob) => Promise<string>;
   print: (document: PrintDocument, job: ExportJob) => Promise<string>;
   /** Fetches what printing needs, so that it will work offline. */

@@ -10,13 +10,16 @@ export interface PickedFile {
   blob?: Blob;
 }
 
+export type ChosenFile = Omit<PickedFile, 'kind'>;
+
+export async function pickFile(type: string[]): Promise<ChosenFile | undefined> {
+  const asset = (await getDocumentAsync({ type, base64: false })).assets?.[0];
+  return asset && { uri: asset.uri, name: asset.name, bytes: asset.size ?? 0, blob: asset.file };
+}
+
 /** Needs no permission. Asked for these types alone, Safari turns a HEIC photo into a jpg. */
 export async function pickDocument(kind: MediaKind): Promise<PickedFile | undefined> {
   const types = Object.values(MEDIA_FORMATS).flatMap((format) => (format.kind === kind ? [format.mime] : []));
-  const { assets } = await getDocumentAsync({
-    type: kind === 'audio' ? [...types, 'audio/x-m4a'] : types,
-    base64: false,
-  });
-  const asset = assets?.[0];
-  return asset && { uri: asset.uri, name: asset.name, bytes: asset.size ?? 0, kind, blob: asset.file };
+  const file = await pickFile(kind === 'audio' ? [...types, 'audio/x-m4a'] : types);
+  return file && { ...file, kind };
 }

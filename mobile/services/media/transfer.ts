@@ -16,18 +16,19 @@ export interface TransferOptions {
 export async function withStallTimeout<Result>(
   { signal, onProgress }: TransferOptions,
   transfer: (options: Required<TransferOptions>) => Promise<Result>,
+  patienceAfter: (bytes: number) => number = () => TIMEOUT_MS,
 ) {
   if (signal?.aborted) throw new Cancelled();
   const controller = new AbortController();
   const abort = () => controller.abort();
-  function watch(): ReturnType<typeof setTimeout> {
-    const due = Date.now() + TIMEOUT_MS;
+  function watch(bytes: number): ReturnType<typeof setTimeout> {
+    const due = Date.now() + patienceAfter(bytes);
     return setTimeout(() => {
-      if (Date.now() - due > OVERSLEPT_MS) stall = watch();
+      if (Date.now() - due > OVERSLEPT_MS) stall = watch(bytes);
       else abort();
-    }, TIMEOUT_MS);
+    }, patienceAfter(bytes));
   }
-  let stall = watch();
+  let stall = watch(0);
   let running = true;
   signal?.addEventListener('abort', abort);
   try {
@@ -37,7 +38,7 @@ export async function withStallTimeout<Result>(
         // A throttled report can arrive after the end.
         if (!running) return;
         clearTimeout(stall);
-        stall = watch();
+        stall = watch(bytes);
         onProgress?.(bytes);
       },
     });

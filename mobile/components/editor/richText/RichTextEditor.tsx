@@ -1,20 +1,19 @@
 'use dom';
 
-import { MAX_BODY_BYTES } from '@pathlamp/domain/lessons';
-import { tidyRichText } from '@pathlamp/domain/lessons/richText';
 import { type Editor, EditorContent, useEditor } from '@tiptap/react';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { DomProps } from '@/components/ui/DomView';
 import type { PaletteName } from '@/constants/theme';
 import { i18n, useT } from '@/lib/i18n';
 import { EXTENSIONS } from './extensions';
+import { type PasteActions, pasteHandlers } from './paste';
+import { Picture, type TextPicture } from './picture';
+import { PictureBar } from './PictureBar';
 import { editorCss } from './styles';
+import { TableBar } from './TableBar';
 import { Toolbar } from './Toolbar';
 
-/** Leaves room to paste a long text and cut it down, within what a device can keep as a draft. */
-const MAX_CHARACTERS = 3 * MAX_BODY_BYTES;
-
-export interface RichTextEditorProps {
+export interface RichTextEditorProps extends PasteActions {
   html: string;
   /** A new one says that `html` is a different text, and not the echo of what was typed. */
   revision: string;
@@ -24,7 +23,11 @@ export interface RichTextEditorProps {
   fontScale: number;
   onChange: (html: string) => void;
   onFocusChange: (focused: boolean) => void;
-  onWarning: (message: string) => void;
+  /** The picture that was last uploaded. A new one goes in at the caret. */
+  newPicture: TextPicture | null;
+  onAddPicture: () => void;
+  onEnlarge: (key: string, description: string) => void;
+  readPicture: (key: string) => Promise<string>;
 }
 
 /** Without the empty paragraph that the editor keeps after a list or quotation. */
@@ -32,10 +35,29 @@ function htmlOf(editor: Editor) {
   return editor.getHTML().replace(/<p><\/p>$/, '');
 }
 
-function Page({ html, onChange, onFocusChange, onWarning }: RichTextEditorProps) {
+/** Selects it too, which asks for its description. */
+function insertPicture(editor: Editor, picture: TextPicture) {
+  editor.commands.insertContentAt(editor.state.selection.to, { type: Picture.name, attrs: picture });
+  editor.state.doc.descendants(({ attrs }, position) => {
+    if (attrs.src === picture.src) editor.chain().setNodeSelection(position).scrollIntoView().run();
+  });
+}
+
+function Page({
+  html,
+  onChange,
+  onFocusChange,
+  onWarning,
+  newPicture,
+  onAddPicture,
+  onEnlarge,
+  readPicture,
+  storePicture,
+}: RichTextEditorProps) {
   const t = useT();
+  const [extensions] = useState(() => [...EXTENSIONS, Picture.configure({ read: readPicture })]);
   const editor = useEditor({
-    extensions: EXTENSIONS,
+    extensions,
     content: html,
     onFocus: () => onFocusChange(true),
     onBlur: () => onFocusChange(false),
@@ -47,16 +69,7 @@ function Page({ html, onChange, onFocusChange, onWarning }: RichTextEditorProps)
         'aria-label': t('editor.text.label'),
       },
       scrollMargin: 24,
-      transformPastedHTML(pasted) {
-        if (/<img\s/i.test(pasted)) onWarning(t('editor.text.picturesLeftOut'));
-        // What was copied within the editor carries notes on where it fits.
-        return pasted.includes('data-pm-slice') ? pasted : (tidyRichText(pasted) ?? pasted);
-      },
-      handlePaste({ state: { doc, selection } }, _event, pasted) {
-        const tooLong = doc.content.size - (selection.to - selection.from) + pasted.size > MAX_CHARACTERS;
-        if (tooLong) onWarning(t('editor.text.pasteTooLong'));
-        return tooLong;
-      },
+      ...pasteHandlers({ storePicture, onWarning }),
     },
   });
   // The editor spells some markup its own way, which must not count as a change.
@@ -71,10 +84,18 @@ function Page({ html, onChange, onFocusChange, onWarning }: RichTextEditorProps)
     return () => void editor.off('update', onUpdate);
   }, [editor]);
 
+  const inserted = useRef(newPicture?.src);
+  useEffect(() => {
+    if (newPicture && newPicture.src !== inserted.current) insertPicture(editor, newPicture);
+    inserted.current = newPicture?.src;
+  }, [editor, newPicture]);
+
   return (
     <>
-      <Toolbar editor={editor} />
+      <Toolbar editor={editor} onAddPicture={onAddPicture} />
       <EditorContent editor={editor} className="writer-page" />
+      <TableBar editor={editor} />
+      <PictureBar editor={editor} onEnlarge={onEnlarge} />
     </>
   );
 }

@@ -4,12 +4,16 @@ import type { LucideIcon } from 'lucide-react-native';
 import Bold from 'lucide-react-native/icons/bold';
 import Heading1 from 'lucide-react-native/icons/heading-1';
 import Heading2 from 'lucide-react-native/icons/heading-2';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Italic from 'lucide-react-native/icons/italic';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Quote from 'lucide-react-native/icons/quote';
 import Redo from 'lucide-react-native/icons/redo-2';
+import Strikethrough from 'lucide-react-native/icons/strikethrough';
+import Table from 'lucide-react-native/icons/table';
+import Underline from 'lucide-react-native/icons/underline';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useT } from '@/lib/i18n';
@@ -22,6 +26,8 @@ interface Format {
   icon: LucideIcon;
   toggle: (chain: ChainedCommands) => ChainedCommands;
   headingLevel?: number;
+  /** Comes last, where a phone has to scroll to it. */
+  rare?: true;
 }
 
 const FORMATS: Format[] = [
@@ -37,9 +43,11 @@ const FORMATS: Format[] = [
   { name: 'blockquote', icon: Quote, toggle: (chain) => chain.command(toggleScripture) },
   { name: 'bulletList', icon: List, toggle: (chain) => chain.toggleBulletList() },
   { name: 'orderedList', icon: ListOrdered, toggle: (chain) => chain.toggleOrderedList() },
+  { name: 'underline', icon: Underline, rare: true, toggle: (chain) => chain.toggleUnderline() },
+  { name: 'strike', icon: Strikethrough, rare: true, toggle: (chain) => chain.toggleStrike() },
 ];
 
-export function Toolbar({ editor }: { editor: Editor }) {
+export function Toolbar({ editor, onAddPicture }: { editor: Editor; onAddPicture: () => void }) {
   const t = useT();
   const [linking, setLinking] = useState(false);
   const { active, linked, canUndo, canRedo } = useEditorState({
@@ -54,6 +62,19 @@ export function Toolbar({ editor }: { editor: Editor }) {
     }),
   });
   const run = (command: Format['toggle']) => () => command(editor.chain().focus()).run();
+  const formatTools = (wanted?: Format['rare']) =>
+    FORMATS.map(
+      ({ name, icon, toggle, rare }, index) =>
+        rare === wanted && (
+          <Tool
+            key={name}
+            icon={icon}
+            label={t(`editor.formats.${name}`)}
+            aria-pressed={active[index]}
+            onClick={run(toggle)}
+          />
+        ),
+    );
 
   return (
     <>
@@ -64,21 +85,20 @@ export function Toolbar({ editor }: { editor: Editor }) {
           disabled={!canUndo}
           onClick={run((chain) => chain.undo())}
         />
-        {FORMATS.map(({ name, icon, toggle }, index) => (
-          <Tool
-            key={name}
-            icon={icon}
-            label={t(`editor.formats.${name}`)}
-            aria-pressed={active[index]}
-            onClick={run(toggle)}
-          />
-        ))}
+        {formatTools()}
         <Tool
           icon={Link}
           label={t('editor.link.tool')}
           aria-pressed={linked || linking}
           onClick={() => setLinking(!linking)}
         />
+        <Tool icon={ImagePlus} label={t('editor.picture.add')} onClick={() => onAddPicture()} />
+        <Tool
+          icon={Table}
+          label={t('editor.table.add')}
+          onClick={run((chain) => chain.insertTable({ rows: 3, cols: 2 }))}
+        />
+        {formatTools(true)}
         <span />
         <Tool
           icon={Redo}

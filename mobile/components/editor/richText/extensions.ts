@@ -1,5 +1,8 @@
 import { isPlainlyAnAddress, linkFrom } from '@pathlamp/domain/lessons/links';
-import { Mark } from '@tiptap/core';
+import { LIST_TYPES } from '@pathlamp/domain/lessons/numbering';
+import { Extension, Mark } from '@tiptap/core';
+import { ListItem, OrderedList } from '@tiptap/extension-list';
+import { TableKit } from '@tiptap/extension-table';
 import { Placeholder } from '@tiptap/extensions';
 import { StarterKit } from '@tiptap/starter-kit';
 import { t } from '@/lib/i18n';
@@ -13,14 +16,35 @@ const VerseNumber = Mark.create({
   renderHTML: () => ['sup', 0],
 });
 
+/** Attributes that only make the text look as it will in the player. The server drops them. */
+const Appearance = Extension.create({
+  name: 'appearance',
+  addGlobalAttributes: () => [
+    {
+      types: ['listItem', 'blockquote', 'table'],
+      attributes: { dir: { renderHTML: () => ({ dir: 'auto' }) } },
+    },
+    {
+      types: [OrderedList.name],
+      attributes: {
+        // The app's own styles reset every list, which undoes its `type`.
+        marker: {
+          renderHTML: ({ type }) => ({
+            style: `list-style-type: ${Object.entries(LIST_TYPES).find(([, each]) => each === type)?.[0] ?? 'decimal'}`,
+          }),
+        },
+      },
+    },
+  ],
+});
+
 /** Just what the server's allow-list keeps, so that nothing an author sees is lost on saving. */
 export const EXTENSIONS = [
   StarterKit.configure({
     code: false,
     codeBlock: false,
-    strike: false,
-    underline: false,
-    heading: { levels: [2, 3] },
+    listItem: false,
+    heading: { levels: [2, 3, 4, 5, 6] },
     link: {
       openOnClick: false,
       defaultProtocol: 'https',
@@ -29,6 +53,10 @@ export const EXTENSIONS = [
       HTMLAttributes: { target: null, rel: null },
     },
   }),
+  // An imported item may begin with a picture or an inner list.
+  ListItem.extend({ content: '(paragraph | picture | list) block*' }),
+  TableKit,
+  Appearance,
   Reference,
   VerseNumber,
   Placeholder.configure({

@@ -38,5 +38,10 @@ export function editorCss(palette: PaletteName) {
       border-radius: ${RADII.input}px; background: none; color: inherit; font: inherit;
     }
     .writer-link input::placeholder { color: ${colors.quiet}; }
+    .writer .writer-foot { border-top: 1px solid ${colors.line}; border-bottom: 0; }
+    .writer-tools.writer-foot button { padding: 0 8px; color: ${colors.accent}; font-size: 0.875em; font-weight: 600; }
+    .writer img.ProseMirror-selectednode { outline: 3px solid ${colors.accent}; outline-offset: 2px; }
+    .writer .selectedCell { background: ${colors['accent-wash']}; }
+    .writer td, .writer th { box-sizing: content-box; }
     .writer-link p { flex-basis: 100%; margin: 0; color: ${colors.danger}; font-size: 0.8125em; font-weight: 500; }`;
 }

@@ -1,0 +1,23 @@
+import { useState } from 'react';
+import { EnlargedPicture } from './EnlargedPicture';
+import { LessonBody } from './LessonBody';
+import type { LessonTextProps } from './lessonDocument';
+import type { TextTap } from './textTaps';
+
+/** A lesson's text, with whatever a tap in it has opened. */
+export function LessonText(props: LessonTextProps) {
+  const [tap, setTap] = useState<TextTap>();
+  const close = () => setTap(undefined);
+  return (
+    <>
+      <LessonBody {...props} onTap={setTap} />
+      {tap?.kind === 'picture' && (
+        <EnlargedPicture
+          picture={{ key: tap.value, description: tap.title }}
+          extraFiles={props.extraFiles}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

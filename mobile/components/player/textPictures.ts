@@ -1,0 +1,34 @@
+import { html } from '@pathlamp/domain/html';
+import { PICTURE_OPENING } from '@pathlamp/domain/lessons/pictures';
+import { type PaletteName, PALETTES } from '@/constants/theme';
+import { t } from '@/lib/i18n';
+import { paragraphsOf } from '@/lib/paragraphs';
+import { NO_PICTURE_YET } from './prose';
+import { tappable } from './textTaps';
+
+const PICTURE = new RegExp(`${PICTURE_OPENING.source}((?: \\w+="[^"]*")*) ?/?>`, 'g');
+const LENS =
+  '<svg viewBox="0 0 24 24" aria-hidden="true"><circle cx="11" cy="11" r="8"/><path d="M21 21l-4.4-4.4M11 8v6M8 11h6"/></svg>';
+
+/** Holds each picture's room, so that nothing moves when the app hands the picture in. A tap enlarges it. */
+export function withPictureFrames(bodyHtml: string) {
+  const missing = html`<span>${t('player.pictureMissing')}</span>`.markup;
+  return bodyHtml.replace(PICTURE, (_tag, key: string, attributes: string) => {
+    const title = paragraphsOf(/ alt="([^"]*)"/.exec(attributes)?.[1] ?? '').join('');
+    const image = `<img src="${NO_PICTURE_YET}" data-key="${key}" data-state="waiting"${attributes}>`;
+    return tappable({ kind: 'picture', value: key, title }, t('player.enlarge'), image + LENS + missing);
+  });
+}
+
+export const pictureFrameCss = (palette: PaletteName) => `
+  .picture { display: block; width: fit-content; max-width: 100%; margin: 0 auto 0.9em; cursor: zoom-in; }
+  .picture input { width: 100%; height: 100%; z-index: 1; }
+  .prose .picture img { margin: 0; }
+  .picture svg, .picture span { display: none; position: absolute; }
+  .picture [data-state='shown'] ~ svg {
+    display: block; right: 8px; bottom: 8px; width: min(18px, 10%); padding: min(8px, 4%); border-radius: 50%;
+    background: rgba(0, 0, 0, 0.55); fill: none; stroke: #fff; stroke-width: 2; stroke-linecap: round;
+  }
+  .picture [data-state='missing'] ~ span {
+    display: grid; inset: 0; place-content: center; padding: 1em; overflow: hidden; color: ${PALETTES[palette].soft}; font-size: 0.8em; text-align: center;
+  }`;

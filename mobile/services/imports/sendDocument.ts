@@ -1,0 +1,42 @@
+import { type Endpoint, type InputOf, locate, type ReplyOf } from '@pathlamp/domain/endpoint';
+import axios from 'axios';
+import { i18n } from '@/lib/i18n';
+import { checkReply, Unreachable } from '@/services/api/errors';
+import { bearer, TIMEOUT_MS } from '@/services/api/httpApi';
+import type { ChosenFile } from '@/services/media/pickDocument';
+import { postForm } from '@/services/media/postForm';
+import { type TransferOptions, withStallTimeout } from '@/services/media/transfer';
+
+/** The server is silent while it reads a document and stores its pictures. */
+const REPLY_WITHIN_MS = 5 * 60_000;
+
+interface Sending extends TransferOptions {
+  origin: string;
+  token: string;
+  idempotencyKey: string | undefined;
+}
+
+export async function sendDocument<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  file: ChosenFile,
+  sending: Sending,
+) {
+  const { origin, token, idempotencyKey } = sending;
+  const { url, fields: params } = locate(endpoint, input);
+  const target = {
+    url: axios.getUri({ url: `${origin}/api${url}`, params }),
+    headers: {
+      ...bearer(token),
+      'Accept-Language': i18n.language,
+      ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
+    },
+  };
+  const reply = await withStallTimeout(
+    sending,
+    (transfer) => postForm(file, { ...target, ...transfer }).catch(() => Promise.reject(new Unreachable())),
+    (sent) => (sent >= file.bytes ? REPLY_WITHIN_MS : TIMEOUT_MS),
+  );
+  checkReply(reply);
+  return reply.data as ReplyOf<E>;
+}
