@@ -1,6 +1,8 @@
 import { strToU8, zipSync } from 'fflate';
 
-type Rows = (string | number)[][];
+/** A bigint is a number whose cell pads it with zeros to eleven digits. */
+type Value = string | number | bigint;
+type Rows = Value[][];
 
 const MAIN = 'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"';
 const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
@@ -12,9 +14,9 @@ const relations = (targets: string[], type: string) =>
     .join('')}</Relationships>`;
 
 function sheetXml(rows: Rows) {
-  const cell = (value: string | number, at: string) =>
-    typeof value === 'number'
-      ? `<c r="${at}"><v>${value}</v></c>`
+  const cell = (value: Value, at: string) =>
+    typeof value !== 'string'
+      ? `<c r="${at}" s="${typeof value === 'bigint' ? 1 : 0}"><v>${value}</v></c>`
       : `<c r="${at}" t="inlineStr"><is><t>${value.replaceAll('&', '&amp;').replaceAll('<', '&lt;')}</t></is></c>`;
   const row = (cells: Rows[number], number: number) =>
     `<row r="${number}">${cells.map((value, column) => cell(value, String.fromCharCode(65 + column) + number)).join('')}</row>`;
@@ -31,6 +33,7 @@ export function workbookOf(...sheets: Rows[]) {
     '[Content_Types].xml': `<Types xmlns="${PACKAGE}/content-types"><Override PartName="/xl/workbook.xml" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.sheet.main+xml"/></Types>`,
     '_rels/.rels': relations(['xl/workbook.xml'], 'officeDocument'),
     'xl/workbook.xml': `<workbook ${MAIN} xmlns:r="${RELATIONS}"><sheets>${listed.join('')}</sheets></workbook>`,
+    'xl/styles.xml': `<styleSheet ${MAIN}><numFmts><numFmt numFmtId="164" formatCode="00000\\ 000000"/></numFmts><cellXfs><xf numFmtId="0"/><xf numFmtId="164"/></cellXfs></styleSheet>`,
     'xl/_rels/workbook.xml.rels': relations(paths, 'worksheet'),
     ...Object.fromEntries(sheets.map((rows, index) => [`xl/${paths[index]}`, sheetXml(rows)])),
   };

@@ -22,7 +22,8 @@ function decode(bytes: Uint8Array) {
 /** `headingScore` says how much a row looks like the headings, whose separator counts for more than a title's. */
 export function readCsv(bytes: Uint8Array, headingScore: (cells: string[]) => number): Sheet {
   const { text, encodingGuessed } = decode(bytes);
-  if (text.includes('\0')) throw invalid(message('roster.errors.notAList'));
+  // A fixed-width export may pad a cell with NUL, but no text starts with it.
+  if (text.slice(0, 8).includes('\0')) throw invalid(message('roster.errors.notAList'));
   const lines = text.replace(/\r\n?/g, '\n');
 
   const [headings] = lines

@@ -2,6 +2,7 @@ import { MEGABYTE } from '@pathlamp/domain/media';
 import { message } from '@pathlamp/locales/message';
 import readWorkbook from 'read-excel-file/node';
 import { invalid, Refusal } from '../refusal';
+import { withNumbersAsShown } from './numberFormats';
 import { addRow, type Sheet, type SheetRow } from './spreadsheet';
 import { unpacksBeyond } from './zip';
 
@@ -14,7 +15,7 @@ export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     if (unpacksBeyond(bytes, MAX_UNPACKED_MB * MEGABYTE))
       throw new Refusal(413, 'too_large', message('roster.errors.unpacksTooLarge', { max: MAX_UNPACKED_MB }));
-    return (await readWorkbook(Buffer.from(bytes))).map(({ data }) => {
+    return (await readWorkbook(Buffer.from(withNumbersAsShown(bytes)))).map(({ data }) => {
       const rows: SheetRow[] = [];
       data.forEach((cells, index) => addRow(rows, index + 1, cells.map(plain)));
       return { rows, encodingGuessed: false };

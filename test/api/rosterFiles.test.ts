@@ -39,6 +39,12 @@ test.each(
       María;Núñez;MARIA@example.org;07700 900123 / 07700 900124;Jóvenes;AB\nSeán;O’Brien;no tiene;-;;O`,
     'a church database’s columns': `ID,Name Prefix,First Name,Nickname,Last Name,Home Email,Work Email,Home Phone,Mobile Phone,Emergency Phone,Groups,Group Leader
       1,Mrs.,María,Mari,Núñez,,maria@example.org,0113 496 0000,07700 900123,,Jóvenes,Joel\n2,,Seán,,O’Brien,,,,,0113 496 0001,,`,
+    'a workbook whose format supplies the leading zero': workbookOf([
+      HEADINGS,
+      ['María Núñez', 'maria@example.org', 7700900123n, 'Jóvenes'],
+      PEOPLE[1],
+    ]),
+    'cells padded with NUL': CLEAN.replace('Núñez', 'Núñez\0\0'),
     'a workbook with a sheet of notes first': workbookOf(
       [['Read me']],
       [['Members'], [], HEADINGS, ...PEOPLE],

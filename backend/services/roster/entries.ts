@@ -118,12 +118,14 @@ export function readEntries(sheet: Sheet, choices: RosterChoices, isGroup: (name
   }));
   const cellsOf = cellReader(columns);
   const mends = new Map(choices.mends?.map((mend) => [mend.row, mend]));
+  const hasNames = columns.some(({ role }) => role === 'name' || role === 'firstName');
   const nameHeading = headings && cellsOf(headings).name.trim();
 
   const entries = rows.flatMap((row) => {
     const mend = mends.get(row.number);
     if (mend) return entryOf(row.number, cellsOfMend(mend), isGroup);
     const cells = cellsOf(row);
+    if (hasNames && Object.values(cells).flat().join('').trim() === '') return [];
     // A printed list repeats its headings on each page.
     if (nameHeading && cells.name.trim() === nameHeading) return [];
     // One such name shows that the guess was wrong, and others may be wrong in ways that don't show.
