@@ -15,6 +15,8 @@ export const legal = {
         'Your churches, groups and roles, and a phone number if you choose to give one.',
         'The courses you take, your place in each lesson, the days you learned, your points and your certificates.',
         'What leaders record about you: follow-up notes, attendance, and steps such as baptism.',
+        'If your church lists you before you join: your name, groups, and any email and phone number that it has for you. Its leaders can correct or erase this. When you take that record over, its email and phone number are erased.',
+        'A scrambled form of each address that was mailed an invitation, so that none gets more than two, or any after refusing.',
         'Courses you write, files you upload, reports you make and authors you block. Photos lose their location.',
         'A scrambled form of your network address, for a short time, to slow down anyone guessing passwords or codes.',
       ],

@@ -44,7 +44,7 @@ const REFERENCES = {
   'mail_stamps.user_id': ['erased', 'mailStamps'],
   'media.owner_id': ['unnamed', 'uploads'],
   'memberships.user_id': ['erased', 'churches'],
-  'merged_people.church_id,user_id': ['erased'],
+  'merged_people.church_id,user_id': ['erased', 'recordsTakenOver'],
   'milestones_reached.marked_by': ['unnamed'],
   'milestones_reached.user_id': ['erased', 'stepsReached'],
   'people.church_id,user_id': ['erased'],

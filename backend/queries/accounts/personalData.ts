@@ -58,6 +58,12 @@ const SECTIONS = {
     SELECT l.title AS lesson, ch.name AS church, a.marked_at AS "markedAt"
     FROM attendance a JOIN lessons l ON l.id = a.lesson_id JOIN churches ch ON ch.id = a.church_id
     WHERE a.user_id = $1 ORDER BY a.marked_at`,
+  recordsTakenOver: `
+    SELECT ch.name AS church, m.former_id AS "formerId", m.merged_at AS "mergedAt"
+    FROM merged_people m JOIN churches ch ON ch.id = m.church_id WHERE m.user_id = $1 ORDER BY m.merged_at`,
+  certificatesOfThoseRecords: `
+    SELECT m.serial, m.course_title AS course, m.holder_name AS "holderName", m.issued_on AS "issuedOn"
+    FROM merged_certificates m JOIN certificates c ON c.id = m.certificate_id WHERE c.user_id = $1 ORDER BY m.issued_on`,
   stepsReached: `
     SELECT s.title, ch.name AS church, r.marked_at AS "markedAt"
     FROM milestones_reached r JOIN milestones s ON s.id = r.milestone_id JOIN churches ch ON ch.id = s.church_id
