@@ -70,13 +70,11 @@ test('by id, an outsider or another group looks to a group leader like one that 
   ];
   const refusalsAbout = (person) =>
     Promise.all(requestsAbout(person).map(async (request) => (await joel.send(...request)).body.error));
+  const unnamed = async (person) => JSON.stringify(await refusalsAbout(person)).replaceAll(person.id, '');
 
-  const nobody = { id: randomUUID() };
-  const aboutNobody = await refusalsAbout(nobody);
-  expect(aboutNobody).toMatchObject(Array(5).fill({ code: 'not_found' }));
-  expect(JSON.stringify(await refusalsAbout(daniel))).toBe(
-    JSON.stringify(aboutNobody).replaceAll(nobody.id, daniel.id),
-  );
+  const aboutNobody = await unnamed({ id: randomUUID() });
+  expect(JSON.parse(aboutNobody)).toMatchObject(Array(5).fill({ code: 'not_found' }));
+  expect(await unnamed(daniel)).toBe(aboutNobody);
   expect(await refusalsAbout(ruth)).toEqual(Array(5).fill(undefined));
 
   for (const endpoint of READS.filter(({ input }) => input.shape.groupId))
@@ -85,7 +83,7 @@ test('by id, an outsider or another group looks to a group leader like one that 
     );
 
   await admin.delete(`/groups/${tuesday.id}/members/${ruth.id}`);
-  expect(await refusalsAbout(ruth)).toEqual(aboutNobody);
+  expect(await unnamed(ruth)).toBe(aboutNobody);
   expect((await joel.get(`/churches/${church.id}/attendance`)).items).toEqual([]);
 });
 

@@ -17,8 +17,9 @@ async function mergeMilestones(db: Database, kept: string, merged: string) {
     [kept, merged],
   );
   await db.run(
-    `DELETE FROM pathway_steps
-     WHERE milestone_id = $2 AND pathway_id IN (SELECT pathway_id FROM pathway_steps WHERE milestone_id = $1)`,
+    `DELETE FROM pathway_steps later USING pathway_steps earlier
+     WHERE later.pathway_id = earlier.pathway_id AND later.position > earlier.position
+       AND later.milestone_id IN ($1, $2) AND earlier.milestone_id IN ($1, $2)`,
     [kept, merged],
   );
   await db.run('UPDATE pathway_steps SET milestone_id = $1 WHERE milestone_id = $2', [kept, merged]);
