@@ -50,14 +50,14 @@ function gapsIn({ book, from, to }: Span, verses: Verse[], complete: boolean) {
   return gaps;
 }
 
-function passageOf(span: Span, verses: Verse[], complete: boolean, naming: Naming): Passage {
-  const last = verses.at(-1);
+/** `restFrom` is where it goes on, if it was cut short. */
+function passageOf(span: Span, verses: Verse[], restFrom: number | undefined, naming: Naming): Passage {
   return {
     osis: osisOf(span),
     label: labelOf(span, naming),
     verses,
-    missing: gapsIn(span, verses, complete).map((gap) => labelOf(gap, naming)),
-    rest: complete ? null : osisOf({ ...span, from: last ? placeAfter(last) : span.from }),
+    missing: gapsIn(span, verses, !restFrom).map((gap) => labelOf(gap, naming)),
+    rest: restFrom ? osisOf({ ...span, from: restFrom }) : null,
     chapters: isWholeChapters(span) ? null : osisOf(wholeChapters(span)),
   };
 }
@@ -78,13 +78,14 @@ export async function loadPassages(
   if (!result) return undefined;
 
   const { verses: byRange, bookNames, ...bible } = result;
-  let [room, unseen] = [maxVerses, limit];
+  let room = maxVerses;
   const passages = wanted.map(({ span, inFull }, index) => {
     const all = byRange[index] ?? [];
     const verses = all.slice(0, inFull ? room : Math.min(room, MAX_PASSAGE_VERSES));
+    const next = all[verses.length];
+    const restFrom = room === 0 ? span.from : next && placeOf(next.chapter, next.verse);
     room -= verses.length;
-    unseen -= all.length;
-    return passageOf(span, verses, unseen > 0 && verses.length === all.length, result);
+    return passageOf(span, verses, restFrom, result);
   });
   return { bible, passages };
 }
