@@ -1,4 +1,4 @@
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8 } from 'fflate';
 import { DomUtils, parseDocument } from 'htmlparser2';
 import { format } from 'numfmt';
 
@@ -6,8 +6,7 @@ import { format } from 'numfmt';
 const LONG_NUMBER = /<c ([^<>]{1,200})>\s{0,50}<v>(\d{7,15})<\/v>/g;
 
 /** The pattern of each cell style, if the workbook defines one of its own for it. */
-function patternsOf(workbook: Uint8Array) {
-  const [styles] = Object.values(unzipSync(workbook, { filter: ({ name }) => name === 'xl/styles.xml' }));
+function patternsOf(styles: Uint8Array | undefined) {
   const document = parseDocument(styles ? strFromU8(styles) : '', { xmlMode: true });
   const defined = DomUtils.getElementsByTagName('numFmt', document);
   const patterns = new Map(defined.map(({ attribs }) => [attribs.numFmtId, attribs.formatCode]));
@@ -17,12 +16,12 @@ function patternsOf(workbook: Uint8Array) {
 }
 
 /**
- * The same workbook, with each long number that has a format turned into the text that its cell shows. A phone
+ * In a workbook's files, turns each long number that has a format into the text that its cell shows. A phone
  * number's leading zero is often only in the format, which the library that reads the cells doesn't give.
  */
-export function withNumbersAsShown(workbook: Uint8Array) {
-  const patterns = patternsOf(workbook);
-  if (!patterns.some(Boolean)) return workbook;
+export function spellOutNumbers(files: Map<string, Uint8Array>) {
+  const patterns = patternsOf(files.get('xl/styles.xml'));
+  if (!patterns.some(Boolean)) return;
 
   function asShown(cell: string, attributes: string, digits: string) {
     const pattern = patterns[Number(/\bs="(\d+)"/.exec(attributes)?.[1])];
@@ -32,9 +31,7 @@ export function withNumbersAsShown(workbook: Uint8Array) {
     return /^[\d ()+-]+$/.test(shown) ? `<c ${untyped} t="str"><v>${shown}</v>` : cell;
   }
 
-  const parts = unzipSync(workbook, { filter: ({ name }) => /\.(xml|rels)$/.test(name) });
-  for (const [name, part] of Object.entries(parts))
+  for (const [name, file] of files)
     if (name.startsWith('xl/worksheets/'))
-      parts[name] = strToU8(strFromU8(part).replace(LONG_NUMBER, asShown));
-  return zipSync(parts, { level: 0 });
+      files.set(name, strToU8(strFromU8(file).replace(LONG_NUMBER, asShown)));
 }

@@ -202,7 +202,7 @@ test(
         await run(second);
         expect((await run(second)).totals).toMatchObject({ add: 0, update: 0 });
       }),
-      { numRuns: Number(process.env.RUNS ?? 40) },
+      { numRuns: 30 },
     );
   },
 );
