@@ -24,6 +24,7 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'test/browser' },
     { name: 'sweeps', testDir: 'test/sweeps', testMatch: '*.spec.ts' },
+    { name: 'webkit-gtk', testDir: 'test/webkit', timeout: 180_000 },
     { name: 'native', testDir: 'test/native' },
     { name: 'accessibility', ...scenes },
     { name: 'pictures', ...scenes, timeout: 300_000 },

@@ -7,6 +7,7 @@ import { Linking, Platform, Share } from 'react-native';
 import { aMembership } from '../fakes/records';
 import { createFakeServices } from '../fakes/services';
 import { calendarDialog } from './doubles/androidCalendar';
+import { installApps } from './doubles/otherApps';
 import { launch, press } from './launch';
 
 const daniel = {
@@ -98,6 +99,38 @@ test('a leader reaches a member through the phone’s own apps, and a refused sa
     note: 'Working nights.',
     checkAgainOn: '2031-03-09',
   });
+});
+
+test('a tablet with no dialler says so, and still hands the member to its messages and its mail', async () => {
+  const opened = installApps('sms', 'mailto');
+  await launch(servicesFor({ role: 'leader' }), { at: `/lead/members/${daniel.userId}` });
+  for (const way of ['Text', 'Email']) await press(way);
+  expect(screen.queryByText('No app on this device can do that.')).toBeNull();
+  await press('Call');
+  expect(await screen.findByText('No app on this device can do that.')).toBeOnTheScreen();
+  expect(opened).toEqual([
+    ['sms', '+447700900123'],
+    ['mailto', 'daniel+church@example.org'],
+  ]);
+});
+
+test('the system’s calendar offers tomorrow to a year ahead, and dismissing it changes nothing', async () => {
+  await launch(servicesFor({ role: 'leader' }), { at: `/lead/members/${daniel.userId}` });
+  jest.setSystemTime(new Date(2031, 2, 9, 23, 30));
+  await press('Mark followed up');
+  await press('Pick a day', 'radio');
+  if (Platform.OS === 'ios') fireEvent(screen.getByLabelText('Pick a day'), 'pickerDismiss');
+  else await press('23 March 2031');
+
+  expect(
+    Platform.OS === 'ios' ? screen.getByLabelText('Pick a day').props : calendarDialog.mock.lastCall[0],
+  ).toMatchObject({
+    minimumDate: new Date(2031, 2, 10).getTime(),
+    maximumDate: new Date(2032, 2, 9).getTime() - 1,
+  });
+  expect(screen.getByText(/.23 March 2031/)).toBeOnTheScreen();
+  await pickDay(new Date(2031, 2, 10, 0, 5));
+  expect(await screen.findByText(/.10 March 2031/)).toBeOnTheScreen();
 });
 
 test('a leader shares the invite link through the share sheet, but cannot regenerate it', async () => {

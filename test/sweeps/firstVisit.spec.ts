@@ -1,0 +1,104 @@
+import { button, expect, openAs, tab, test, text } from '../support/browser';
+import { earlyForm, openBeforeApp, watchRequests } from '../support/firstVisit';
+import { field } from '../support/socialBrowser';
+
+/** Runs in the page: each visible word and field, with its place and colour. */
+function describeLook() {
+  return [...document.body.querySelectorAll('input, svg, [dir=auto]')].map((part) => {
+    const { x, y, width, height } = part.getBoundingClientRect();
+    return [part.textContent, getComputedStyle(part).color, ...[x, y, width, height].map(Math.round)].join();
+  });
+}
+
+for (const [path, colorScheme, width, height] of [
+  ['/', 'light', 390, 664],
+  ['/join/ACDE3467', 'dark', 320, 640],
+  ['/course/any', 'dark', 1280, 1000],
+  ['/sign-in', 'light', 820, 1180],
+]) {
+  test(`nothing moves when the app takes over ${path}, ${colorScheme}, at ${width}`, async ({ page }) => {
+    await page.setViewportSize({ width, height });
+    await page.emulateMedia({ colorScheme });
+    const letAppArrive = await openBeforeApp(page, path);
+    await expect(earlyForm(page)).toBeVisible();
+    await page.evaluate(() => document.fonts.load('16px Inter').then(() => undefined));
+    const early = await page.evaluate(describeLook);
+    expect(early.length).toBeGreaterThan(10);
+    await letAppArrive();
+    await expect.poll(() => page.evaluate(describeLook)).toEqual(early);
+  });
+}
+
+test('typing goes on where it was when the app arrives, and an Enter that was typed over sends nothing', async ({
+  page,
+}) => {
+  const addresses = watchRequests(page);
+  const letAppArrive = await openBeforeApp(page, '/');
+  await field(page, 'Email').fill('ruth@example.org');
+  await field(page, 'Password').pressSequentially('a long\n home');
+  for (let back = 0; back < 4; back++) await page.keyboard.press('ArrowLeft');
+  await letAppArrive();
+  await page.keyboard.type('walk ');
+  await expect(field(page, 'Password')).toHaveValue('a long walk home');
+  await expect(field(page, 'Email')).toHaveValue('ruth@example.org');
+  expect(addresses.join()).not.toContain('/auth/login');
+});
+
+test('a press that is under way as the app arrives is not lost', async ({ page }) => {
+  const letAppArrive = await openBeforeApp(page, '/');
+  await field(page, 'Email').fill('ruth@example.org');
+  await button(page, 'Forgot password?').hover();
+  await page.mouse.down();
+  const arrived = letAppArrive();
+  await expect(page.locator('#root input')).toHaveCount(2);
+  await page.mouse.up();
+  await arrived;
+  await expect(button(page, 'Send code')).toBeVisible();
+  await expect(field(page, 'Email')).toHaveValue('ruth@example.org');
+});
+
+test('a page that needs no sign-in shows no form first', async ({ page }) => {
+  const letAppArrive = await openBeforeApp(page, '/privacy');
+  await expect(earlyForm(page)).toHaveCount(0);
+  await letAppArrive();
+  await expect(page.getByRole('heading', { name: 'Privacy', level: 1 })).toBeVisible();
+});
+
+test('if the app fails to arrive, a press asks for it again', async ({ page }) => {
+  await page.route('**/_expo/static/js/web/index-*', (route) => route.abort(), { times: 1 });
+  await page.goto('/');
+  await button(page, 'Sign in').click();
+  await expect(page.locator('#root input')).toHaveCount(2);
+});
+
+test('a screen whose code didn’t arrive can be tried again', async ({ page, world }) => {
+  await page.route('**/leaderScreens-*', (route) => route.abort());
+  await openAs(page, (await world.church()).admin, '/lead/settings');
+  await expect(button(page, 'Retry')).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(button(page, 'Share link')).toBeVisible();
+});
+
+test.describe('after one visit to Home', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('a leader’s other tabs open offline', async ({ page, world, context }) => {
+    await openAs(page, (await world.church()).admin);
+    const keptScripts = async () => {
+      const stores = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
+      return (await Promise.all(stores.map((store) => store.keys())))
+        .flat()
+        .map(({ url }) => url)
+        .join();
+    };
+    await expect.poll(() => page.evaluate(keptScripts)).toContain('/leaderScreens-');
+    await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+    await context.setOffline(true);
+    await page.reload();
+    await tab(page, 'Profile').click();
+    await expect(text(page, 'Grace Mensah')).toBeVisible();
+    await tab(page, 'Lead').click();
+    await expect(page).toHaveTitle(/^Lead/);
+  });
+});
