@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import { SetupError } from '../backend/settings';
+import { addSampleBible } from './bible';
 import { startBundler } from './bundler';
 import { startMailReceiver } from './mailReceiver';
 import { freePort, lanAddress, LOOPBACK } from './network';
@@ -44,7 +45,8 @@ async function develop() {
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
     };
     const storage = await openWorkspace(reset, (fresh) => seedSample({ ...environment, ...fresh }));
-    await startSourceServer({ ...environment, ...storage }, { webApp: bundler.proxy });
+    const server = await startSourceServer({ ...environment, ...storage }, { webApp: bundler.proxy });
+    await addSampleBible(server.services.db);
     console.log('Bundling the app, which takes a minute or two the first time …');
     await bundler.warmUp();
     await printWelcome(publicUrl, lan ? `exp://${host}:${bundlerPort}` : undefined);

@@ -1,10 +1,12 @@
 import type { AddressInfo } from 'node:net';
+import { addSampleBible } from '../bible';
 import { startMailReceiver } from '../mailReceiver';
 import { LOOPBACK } from '../network';
 import { startSourceServer } from '../sourceServer';
 import { register } from './actions';
 import { startHillside } from './hillside';
 import { INVITE_CODE } from './people';
+import { offerReadingPlan } from './readingPlan';
 import { startRiverside } from './riverside';
 import { createTimeline } from './timeline';
 
@@ -28,11 +30,13 @@ export async function seedSample(environment: Record<string, string>) {
   timeline.at(FOUNDED_DAYS_AGO, async () => {
     const grace = await register(origin, 'Grace Mensah');
     await startRiverside(origin, timeline, grace);
+    await offerReadingPlan(grace);
     await startHillside(origin, timeline, grace);
   });
   try {
-    await timeline.play();
     const { db } = server.services;
+    await addSampleBible(db);
+    await timeline.play();
     await db.run(
       `UPDATE users SET email_verified_at = created_at,
          shows_name_globally = CASE WHEN display_name <> ALL($1) THEN display_name <> ALL($2) END`,

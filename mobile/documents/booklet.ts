@@ -1,6 +1,6 @@
 import type { Course } from '@pathlamp/domain/courses';
 import { css, html } from '@pathlamp/domain/html';
-import type { Lesson } from '@pathlamp/domain/lessons';
+import type { Lesson, LessonWithPassages } from '@pathlamp/domain/lessons';
 import { PICTURE_OPENING } from '@pathlamp/domain/lessons/pictures';
 import { neededToPass } from '@pathlamp/domain/questions/marking';
 import { isChoice, type Question } from '@pathlamp/domain/questions/question';
@@ -9,13 +9,14 @@ import { dotted, formatList } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { flowHeader, flowingFile, flowStyles } from './flowing';
 import type { Stationery } from './paper';
+import { withScripture } from './readings';
 
 const WRITING_LINES = 5;
 
 const { field, line, 'gold-wash': goldWash, 'gold-ink': goldInk } = PALETTES.light;
 
 /** A lesson with its pictures as data addresses, by key. */
-export type PrintedLesson = Lesson & { pictures: Record<string, string> };
+export type PrintedLesson = LessonWithPassages & { pictures: Record<string, string> };
 
 const styles = css`
   .flow.prose img {
@@ -126,7 +127,7 @@ function questionsOnPaper({ questions, passMark }: Lesson) {
 
 export function lessonOnPaper(courseTitle: string, lesson: PrintedLesson) {
   const { position, title, mediaKey, mediaType, handouts, pictures } = lesson;
-  const body = lesson.bodyHtml.replace(
+  const body = withScripture(lesson).replace(
     PICTURE_OPENING,
     (_opening, key: string) => `<img src="${pictures[key] ?? ''}"`,
   );

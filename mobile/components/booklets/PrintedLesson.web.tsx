@@ -1,5 +1,5 @@
 import { html } from '@pathlamp/domain/html';
-import type { Lesson } from '@pathlamp/domain/lessons';
+import type { LessonWithPassages } from '@pathlamp/domain/lessons';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { proseCss } from '@/components/player/prose';
@@ -18,7 +18,7 @@ const IN_PLACE_OF_THE_APP = `
   }`;
 
 /** Has the browser's own Print give the lesson as the booklet does, since the screen's layout doesn't page. */
-export function PrintedLesson({ courseTitle, lesson }: { courseTitle: string; lesson: Lesson }) {
+export function PrintedLesson({ courseTitle, lesson }: { courseTitle: string; lesson: LessonWithPassages }) {
   const client = useClient();
   const shown = useIsFocused();
   useEffect(() => {

@@ -16,6 +16,7 @@ import type { Upload } from '@/hooks/media/useUpload';
 import { t, useT } from '@/lib/i18n';
 import type { CourseValues } from './courseValues';
 import { CoverGallery } from './CoverGallery';
+import { LanguageField } from './LanguageField';
 import { UploadStatus } from './UploadStatus';
 
 const topicOptions = () => TOPICS.map((value) => ({ value, label: t(`courses.topics.${value}`) }));
@@ -89,6 +90,10 @@ export function CourseDetails({ draft: { form, values }, courseId, upload, locke
             onChange={(topic) => form.setValue('topic', topic)}
           />
         </View>
+        <LanguageField
+          value={values.language ?? 'en'}
+          onChange={(language) => form.setValue('language', language)}
+        />
       </Card>
     </View>
   );

@@ -6,6 +6,7 @@ import { useLearnerScreens } from '@/components/shell/screensOnDemand';
 import { DomView } from '@/components/ui/DomView';
 import { ErrorState } from '@/components/ui/Loaded';
 import { Spinner } from '@/components/ui/Spinner';
+import { useQuotation } from '@/hooks/bibles/useQuotation';
 import { usePictureReader } from '@/hooks/media/usePictureReader';
 import type { Attachment, Upload } from '@/hooks/media/useUpload';
 import { usePaletteName } from '@/hooks/ui/useTheme';
@@ -20,6 +21,7 @@ interface LessonBodyEditorProps extends Pick<
   RichTextEditorProps,
   'html' | 'revision' | 'locked' | 'onChange' | 'onFocusChange'
 > {
+  courseLanguage: string;
   pictureUpload: Upload;
   newPicture: Attachment | undefined;
 }
@@ -31,8 +33,14 @@ function textPictureOf(file: Attachment | undefined) {
 }
 
 /** Fetches the rich-text editor, which is large, only when someone writes. */
-export function LessonBodyEditor({ pictureUpload, newPicture, ...props }: LessonBodyEditorProps) {
+export function LessonBodyEditor({
+  courseLanguage,
+  pictureUpload,
+  newPicture,
+  ...props
+}: LessonBodyEditorProps) {
   const player = useLearnerScreens().data;
+  const quote = useQuotation(courseLanguage);
   const readPicture = usePictureReader();
   const [enlarged, enlarge] = useState<{ key: string; description: string }>();
   const language = useLanguage();
@@ -80,6 +88,7 @@ export function LessonBodyEditor({ pictureUpload, newPicture, ...props }: Lesson
           onEnlarge: (key, description) => enlarge({ key, description }),
           readPicture,
           storePicture,
+          quote,
         }}
         dom={{
           contentInsetAdjustmentBehavior: 'never',

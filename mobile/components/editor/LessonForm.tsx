@@ -72,6 +72,7 @@ export function LessonForm({ course, reloadCourse, stored, saved, existing }: Le
           message={t(existing ? 'editor.impact.edit' : 'editor.impact.add', { count: course.learnerCount })}
         />
       )}
+      {course.isReadingPlan && <Notice message={t('readingPlans.editingHelp')} />}
       <FormField control={form.control} name="title" label={t('editor.title')} readOnly={saving.isPending} />
     </View>
   );
@@ -124,6 +125,7 @@ export function LessonForm({ course, reloadCourse, stored, saved, existing }: Le
           locked={saving.isPending}
           onChange={(html) => form.setValue('bodyHtml', html)}
           onFocusChange={setWriting}
+          courseLanguage={course.language}
           pictureUpload={uploads.picture}
           newPicture={uploads.newPicture}
         />

@@ -1,5 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { RowGroup } from '@/components/ui/Card';
 import { OfflineNotice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useDraftForm } from '@/hooks/editor/useDraftForm';
@@ -39,6 +42,15 @@ function NewCourseForm({ churchId, stored }: { churchId?: string; stored: Stored
       }
     >
       <OfflineNotice message={t('editor.draft.offline')} />
+      <RowGroup>
+        <Row
+          icon={BookOpen}
+          tone="gold-ink"
+          title={t('readingPlans.make')}
+          detail={t('readingPlans.makeHelp')}
+          onPress={() => router.replace({ pathname: '/editor/plan', params: { churchId } })}
+        />
+      </RowGroup>
       <CourseDetails draft={draft} upload={upload} locked={create.isPending} />
       <Text variant="small" tone="soft" className="text-center">
         {t(churchId ? 'editor.course.nextForChurch' : 'editor.course.nextForAuthor')}

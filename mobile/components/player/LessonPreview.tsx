@@ -1,5 +1,8 @@
+import { questionTexts } from '@pathlamp/domain/bibles/questionTexts';
 import { View } from 'react-native';
+import { ScriptureScope } from '@/components/bibles/ScriptureScope';
 import { QuestionsPreview } from '@/components/questions/QuestionsPreview';
+import { usePreviewScripture } from '@/hooks/bibles/usePassages';
 import { useUnrecordedTracker } from '@/hooks/progress/useUnrecordedTracker';
 import type { Asked } from '@/hooks/questions/useWorksheet';
 import { LessonView, type LessonViewProps } from './LessonView';
@@ -13,15 +16,22 @@ interface LessonPreviewProps {
 /** Fills its parent with an unsaved lesson as a learner will see it, and records nothing. */
 export function LessonPreview({ course, lesson, firstStep }: LessonPreviewProps) {
   const tracker = useUnrecordedTracker(lesson.durationSec);
+  const scripture = usePreviewScripture({
+    courseId: course.id,
+    bodyHtml: lesson.bodyHtml,
+    texts: questionTexts(lesson.questions),
+  });
   return (
     <View className="flex-1 bg-card">
-      <QuestionsPreview lesson={lesson} firstStep={firstStep}>
-        <LessonView
-          course={course}
-          lesson={{ ...lesson, textLength: lesson.bodyHtml.length }}
-          tracker={tracker}
-        />
-      </QuestionsPreview>
+      <ScriptureScope of={scripture}>
+        <QuestionsPreview lesson={lesson} firstStep={firstStep}>
+          <LessonView
+            course={course}
+            lesson={{ ...lesson, textLength: lesson.bodyHtml.length }}
+            tracker={tracker}
+          />
+        </QuestionsPreview>
+      </ScriptureScope>
     </View>
   );
 }

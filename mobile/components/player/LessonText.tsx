@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useLinkedBody } from '@/components/bibles/ScriptureScope';
 import { EnlargedPicture } from './EnlargedPicture';
 import { LessonBody } from './LessonBody';
 import type { LessonTextProps } from './lessonDocument';
@@ -8,9 +9,11 @@ import type { TextTap } from './textTaps';
 export function LessonText(props: LessonTextProps) {
   const [tap, setTap] = useState<TextTap>();
   const close = () => setTap(undefined);
+  const { bodyHtml, openPassage } = useLinkedBody(props);
+  const onTap = (tapped: TextTap) => (tapped.kind === 'passage' ? openPassage(tapped.value) : setTap(tapped));
   return (
     <>
-      <LessonBody {...props} onTap={setTap} />
+      <LessonBody {...props} bodyHtml={bodyHtml} onTap={onTap} />
       {tap?.kind === 'picture' && (
         <EnlargedPicture
           picture={{ key: tap.value, description: tap.title }}

@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AnswerBox, AnswerMark } from '@/components/answers/AnswerBox';
+import { ScriptureScope } from '@/components/bibles/ScriptureScope';
 import { PrintedLesson } from '@/components/booklets/PrintedLesson';
 import { RefusedWrites } from '@/components/offline/SyncStatus';
 import { QuestionsView } from '@/components/questions/QuestionsView';
@@ -48,9 +49,9 @@ function useTracker(visit: Visit, attended: boolean) {
 export function LessonVisit({ linkedStep, ...visit }: Visit & { linkedStep: string | undefined }) {
   const t = useT();
   const { course, lesson, preview } = visit;
-  const text = useLessonText(lesson);
   const [own, trial] = [useWorksheet(lesson, !preview && lesson.questionCount > 0), useTrialWorksheet()];
   const sheet = preview ? trial : own;
+  const text = useLessonText(lesson, own.test.passed);
   const tracker = useTracker(visit, sheet.attended);
   const unlocked = useStore(tracker.state, (state) => state.unlocked);
 
@@ -86,31 +87,33 @@ export function LessonVisit({ linkedStep, ...visit }: Visit & { linkedStep: stri
   return (
     <View className="flex-1">
       {text.data && <PrintedLesson courseTitle={course.title} lesson={text.data} />}
-      {text.data && first && step ? (
-        <>
-          <RefusedWrites lessonId={lesson.id} />
-          <QuestionsView
-            {...(preview ? TRIAL_ANSWERS : answers)}
-            lesson={text.data}
-            sheet={sheet}
-            step={step}
-            onOpen={open}
-            footer={<PlayerFooter {...visit} tracker={tracker} first={test} />}
-          />
-        </>
-      ) : (
-        <>
-          <View className="flex-1">
-            {text.data ? (
-              <LessonView course={course} lesson={text.data} tracker={tracker} />
-            ) : (
-              <MissingText text={text} />
-            )}
-          </View>
-          <RefusedWrites lessonId={lesson.id} />
-          <PlayerFooter {...visit} tracker={tracker} {...wayToQuestions()} />
-        </>
-      )}
+      <ScriptureScope of={text.data}>
+        {text.data && first && step ? (
+          <>
+            <RefusedWrites lessonId={lesson.id} />
+            <QuestionsView
+              {...(preview ? TRIAL_ANSWERS : answers)}
+              lesson={text.data}
+              sheet={sheet}
+              step={step}
+              onOpen={open}
+              footer={<PlayerFooter {...visit} tracker={tracker} first={test} />}
+            />
+          </>
+        ) : (
+          <>
+            <View className="flex-1">
+              {text.data ? (
+                <LessonView course={course} lesson={text.data} tracker={tracker} />
+              ) : (
+                <MissingText text={text} />
+              )}
+            </View>
+            <RefusedWrites lessonId={lesson.id} />
+            <PlayerFooter {...visit} tracker={tracker} {...wayToQuestions()} />
+          </>
+        )}
+      </ScriptureScope>{' '}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import AArrowDown from 'lucide-react-native/icons/a-arrow-down';
 import AArrowUp from 'lucide-react-native/icons/a-arrow-up';
 import { View } from 'react-native';
+import { BibleChoice } from '@/components/bibles/BibleChoice';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -73,6 +74,7 @@ export function ReadingSheet({ open, onClose }: { open: boolean; onClose: () => 
         {t('player.page')}
       </Text>
       <PageColor />
+      <BibleChoice />
     </Sheet>
   );
 }

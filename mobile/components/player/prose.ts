@@ -40,7 +40,14 @@ export function proseCss(palette: PaletteName) {
     .prose :is(td, th) > :last-child { margin-bottom: 0; }
     .prose li::marker { color: ${colors['gold-ink']}; }
     .prose strong { font-weight: 700; }
-    .prose a { color: ${colors.accent}; text-decoration: underline; }
+    .prose a, .prose .passage { color: ${colors.accent}; text-decoration: underline; }
+    .prose .passage { text-decoration-color: ${FIXED_COLORS.gold}; text-decoration-thickness: 2px; text-underline-offset: 0.2em; }
+    .prose .bible sup { color: ${colors['gold-ink']}; font-size: 0.7em; font-weight: 700; vertical-align: baseline; line-height: 1; }
+    .prose .bible.runs-on { margin-bottom: 0; }
+    .prose .bible.indent { padding-inline-start: 1em; }
+    .prose .bible.heading { margin: 1.3em 0 0.4em; font-weight: 600; }
+    .prose .bible.title { color: ${colors.soft}; font-size: 0.85em; }
+    .prose .bible.note { color: ${colors.soft}; font-size: 0.75em; font-weight: 500; }
     .prose hr { margin: 1.4em 0; border: 0; border-top: 1px solid ${colors.line}; }
     .prose blockquote {
       padding: 0.6em 0.9em;

@@ -2,7 +2,7 @@ import { html } from '@pathlamp/domain/html';
 
 /** Something in a lesson's text that the app answers. */
 export interface TextTap {
-  kind: 'picture';
+  kind: 'picture' | 'passage';
   value: string;
   title: string;
 }
@@ -26,6 +26,7 @@ export function tappable({ kind, value, title }: TextTap, label: string, content
 
 export const TAP_CSS = `
   .tap { position: relative; cursor: pointer; -webkit-tap-highlight-color: transparent; }
+  .tap.passage { padding-block: 0.2em; }
   .tap:active { opacity: 0.7; }
   .tap input { position: absolute; width: 1px; height: 1px; margin: 0; opacity: 0; cursor: inherit; }
   .tap:has(:focus-visible) { outline: 2px solid; outline-offset: 2px; }`;

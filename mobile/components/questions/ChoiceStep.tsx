@@ -6,6 +6,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useRef, useState } from 'react';
 import { type ScrollView, View } from 'react-native';
+import { OptionPassages } from '@/components/bibles/LinkedText';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -66,6 +67,7 @@ function Options({ question: { prompt, options, several }, chosenIds, showsKey, 
           />
         ))}
       </View>
+      <OptionPassages options={options} />
     </>
   );
 }

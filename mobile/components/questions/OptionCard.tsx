@@ -50,7 +50,7 @@ export function OptionCard({ text, several, chosen, right, ...touchable }: Optio
     >
       <Icon as={icons[several ? 1 : 0]} tone={tone} size={24} />
       <View className="flex-1">
-        <QuestionText text={text} />
+        <QuestionText plain text={text} />
         {state !== 'plain' && state !== 'chosen' && (
           <Text variant="tag" tone={tone}>
             {t(`questions.options.${state}`)}

@@ -17,6 +17,7 @@ export { EditPathwayScreen } from '@/components/pathways/PathwayEditorScreen';
 export { StepPeopleScreen } from '@/components/pathways/StepPeopleScreen';
 export { MergeScreen } from '@/components/people/MergeScreen';
 export { RosterScreen } from '@/components/roster/RosterScreen';
+export { NewPlanScreen } from '@/components/readingPlans/NewPlanScreen';
 export { CourseInsightScreen } from '@/components/tracking/CourseInsightScreen';
 export { LeadScreen } from '@/components/tracking/LeadScreen';
 export { MemberScreen } from '@/components/tracking/MemberScreen';

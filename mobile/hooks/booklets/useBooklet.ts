@@ -1,5 +1,5 @@
 import type { Course } from '@pathlamp/domain/courses';
-import { filesOf, type Lesson, type LessonOutline } from '@pathlamp/domain/lessons';
+import { filesOf, type LessonWithPassages, type LessonOutline } from '@pathlamp/domain/lessons';
 import { pictureKeysIn } from '@pathlamp/domain/lessons/pictures';
 import { bookletFile, type PrintedLesson } from '@/documents/booklet';
 import { useClient } from '@/hooks/client/useServices';
@@ -7,7 +7,7 @@ import type { DescribeFile } from '@/hooks/exports/useExport';
 import type { UserClient } from '@/services/client';
 import { readKeptPicture } from '@/services/media/pictureReader';
 
-export async function withPictures(client: UserClient, lesson: Lesson): Promise<PrintedLesson> {
+export async function withPictures(client: UserClient, lesson: LessonWithPassages): Promise<PrintedLesson> {
   const { mediaType, mediaKey, bodyHtml } = lesson;
   const pictures: Record<string, string> = {};
   const shown = [mediaType === 'image' && mediaKey, ...pictureKeysIn(bodyHtml)];

@@ -1,3 +1,5 @@
+import type { Lesson } from '@pathlamp/domain/lessons';
+import { isChoice } from '@pathlamp/domain/questions/question';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useClient } from '@/hooks/client/useServices';
@@ -7,11 +9,15 @@ import type { LessonVersion } from '@/services/offline/lessonTexts';
 /** Loaded once for each visit: what is open must not change under the learner. */
 export const FOR_THE_VISIT = { staleTime: 'static', gcTime: 0 } as const;
 
-export function useLessonText({ id, version, stamp, bibleId }: LessonVersion) {
+const hasItsKey = ({ questions }: Lesson) =>
+  questions.filter(isChoice).every(({ options }) => options.some(({ right }) => right));
+
+/** A copy from before its test was `passed` lacks the passages that the explanations cite, and is fetched again. */
+export function useLessonText({ id, version, stamp, bibleId }: LessonVersion, passed = false) {
   const { texts } = useClient().library;
   return useQuery({
-    queryKey: ['lesson-text', id, version, stamp, bibleId],
-    queryFn: () => texts.read({ id, version, stamp, bibleId }),
+    queryKey: ['lesson-text', id, version, stamp, bibleId, passed],
+    queryFn: () => texts.read({ id, version, stamp, bibleId }, (copy) => !passed || hasItsKey(copy)),
     placeholderData: (olderVersion) => olderVersion,
     ...FOR_THE_VISIT,
   });

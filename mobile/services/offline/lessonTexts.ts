@@ -49,9 +49,9 @@ export function createLessonTexts(
     if (older && older !== fileOf(lesson)) await files.remove(older);
   }
 
-  async function read(wanted: LessonVersion) {
+  async function read(wanted: LessonVersion, willDo = (_copy: LessonWithPassages) => true) {
     const copy = await readStored(wanted.id);
-    if (copy && has(wanted)) return copy;
+    if (copy && has(wanted) && willDo(copy)) return copy;
     try {
       const lesson = await fetchLesson(wanted.id);
       // A full disk doesn't stop the reading.

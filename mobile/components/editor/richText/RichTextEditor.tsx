@@ -4,6 +4,7 @@ import { type Editor, EditorContent, useEditor } from '@tiptap/react';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { DomProps } from '@/components/ui/DomView';
 import type { PaletteName } from '@/constants/theme';
+import type { QuotePassage } from '@/hooks/bibles/useQuotation';
 import { i18n, useT } from '@/lib/i18n';
 import { EXTENSIONS } from './extensions';
 import { type PasteActions, pasteHandlers } from './paste';
@@ -18,6 +19,7 @@ export interface RichTextEditorProps extends PasteActions {
   /** A new one says that `html` is a different text, and not the echo of what was typed. */
   revision: string;
   locked: boolean;
+  quote?: QuotePassage;
   language: string;
   palette: PaletteName;
   fontScale: number;
@@ -45,6 +47,7 @@ function insertPicture(editor: Editor, picture: TextPicture) {
 
 function Page({
   html,
+  quote,
   onChange,
   onFocusChange,
   onWarning,
@@ -92,7 +95,7 @@ function Page({
 
   return (
     <>
-      <Toolbar editor={editor} onAddPicture={onAddPicture} />
+      <Toolbar editor={editor} quote={quote} onAddPicture={onAddPicture} />
       <EditorContent editor={editor} className="writer-page" />
       <TableBar editor={editor} />
       <PictureBar editor={editor} onEnlarge={onEnlarge} />

@@ -2,6 +2,7 @@ import type { Catalogue } from '@pathlamp/locales/message';
 import { type ChainedCommands, type Editor, useEditorState } from '@tiptap/react';
 import type { LucideIcon } from 'lucide-react-native';
 import Bold from 'lucide-react-native/icons/bold';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Heading1 from 'lucide-react-native/icons/heading-1';
 import Heading2 from 'lucide-react-native/icons/heading-2';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
@@ -16,8 +17,10 @@ import Table from 'lucide-react-native/icons/table';
 import Underline from 'lucide-react-native/icons/underline';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
+import type { QuotePassage } from '@/hooks/bibles/useQuotation';
 import { useT } from '@/lib/i18n';
 import { LinkBar } from './LinkBar';
+import { PassageBar } from './PassageBar';
 import { toggleScripture } from './scripture';
 import { Tool } from './Tool';
 
@@ -47,9 +50,16 @@ const FORMATS: Format[] = [
   { name: 'strike', icon: Strikethrough, rare: true, toggle: (chain) => chain.toggleStrike() },
 ];
 
-export function Toolbar({ editor, onAddPicture }: { editor: Editor; onAddPicture: () => void }) {
+interface ToolbarProps {
+  editor: Editor;
+  quote: QuotePassage | undefined;
+  onAddPicture: () => void;
+}
+
+export function Toolbar({ editor, quote, onAddPicture }: ToolbarProps) {
   const t = useT();
-  const [linking, setLinking] = useState(false);
+  const [bar, setBar] = useState<'link' | 'passage'>();
+  const toggle = (name: typeof bar) => () => setBar(bar === name ? undefined : name);
   const { active, linked, canUndo, canRedo } = useEditorState({
     editor,
     selector: () => ({
@@ -85,12 +95,20 @@ export function Toolbar({ editor, onAddPicture }: { editor: Editor; onAddPicture
           disabled={!canUndo}
           onClick={run((chain) => chain.undo())}
         />
+        {quote && (
+          <Tool
+            icon={BookOpen}
+            label={t('bibles.insert.tool')}
+            aria-pressed={bar === 'passage'}
+            onClick={toggle('passage')}
+          />
+        )}
         {formatTools()}
         <Tool
           icon={Link}
           label={t('editor.link.tool')}
-          aria-pressed={linked || linking}
-          onClick={() => setLinking(!linking)}
+          aria-pressed={linked || bar === 'link'}
+          onClick={toggle('link')}
         />
         <Tool icon={ImagePlus} label={t('editor.picture.add')} onClick={() => onAddPicture()} />
         <Tool
@@ -107,7 +125,8 @@ export function Toolbar({ editor, onAddPicture }: { editor: Editor; onAddPicture
           onClick={run((chain) => chain.redo())}
         />
       </div>
-      {linking && <LinkBar editor={editor} onClose={() => setLinking(false)} />}
+      {bar === 'link' && <LinkBar editor={editor} onClose={toggle('link')} />}
+      {bar === 'passage' && quote && <PassageBar editor={editor} quote={quote} onClose={toggle('passage')} />}
     </>
   );
 }

@@ -23,6 +23,17 @@ export const toggleScripture: Command = ({ tr, state, commands }) => {
   return Boolean(wrapped);
 };
 
+/** Adds quotations at the caret, or after the one that it is in. Selected words stay, and writing goes on below. */
+export const insertScripture =
+  (quotations: string): Command =>
+  ({ tr: { selection }, commands }) => {
+    const quote = quoteAround(selection);
+    return commands.insertContentAt(
+      quote ? quote.pos + quote.node.nodeSize : selection.to,
+      `${quotations}<p></p>`,
+    );
+  };
+
 /** Enter leads from a verse to its empty reference, and from the reference out of the quotation. */
 const stepOn: Command = ({ tr, state }) => {
   const { $from, empty } = tr.selection;
