@@ -24,6 +24,8 @@ export interface MailOutcome {
   /** How many will be mailed, as the server's hourly limit allows. */
   queued: number;
   skipped: { userId: string; reason: MailObstacle }[];
+  /** Whether asking for everyone again would reach more. */
+  more: boolean;
 }
 
 export interface PersonalInvitation {
@@ -70,7 +72,8 @@ export const invitationsApi = {
     access: 'churchLeader',
     input: z.object({
       churchId: id,
-      userIds: selectedPeople,
+      /** "uninvited" is the next 500 who have an address, and no mailed link that still works. */
+      userIds: z.union([z.literal('uninvited'), selectedPeople]),
     }),
     reply: replies<MailOutcome>(),
   }),

@@ -24,6 +24,10 @@ export const invitations = {
       '1 of those you selected hasn’t joined. If they have an email address, they get a link of their own.',
     help_other:
       '{{count, number}} of those you selected haven’t joined. Each one who has an email address gets a link of their own.',
+    everyone: 'Invite everyone by email',
+    everyoneHelp:
+      'Everyone in the church who hasn’t joined and has an email address gets a link of their own, unless they were emailed one that still works.',
+    more: 'There are more to invite. Choose “Invite everyone by email” again for the next 500.',
     limits: 'Emails go out a few at a time, and no address gets more than two.',
     send: 'Send invitations',
     queued_zero: 'No invitation will go out',

@@ -147,6 +147,18 @@ test('a leader with a verified address mails links, whose names carry no link of
   expect(await church.admin.get(`${people[0].path}/invitation`)).toMatchObject({ mail: 'sent' });
 });
 
+test('everyone with an address can be invited at once, and nobody twice by asking again', async () => {
+  const church = await mailingChurch();
+  const first = await addPerson(church, 'Edna', { email: newEmail() });
+  await Promise.all([addPerson(church, 'Tom', { email: newEmail() }), addPerson(church, 'Sam')]);
+  await mail(church, first);
+  const mailEveryone = () =>
+    church.admin.post(`/churches/${church.id}/invitation-mails`, { userIds: 'uninvited' });
+  expect(await mailEveryone()).toEqual({ queued: 1, skipped: [], more: false });
+  await sendDueInvitations(world.services);
+  expect(await mailEveryone()).toEqual({ queued: 0, skipped: [], more: false });
+});
+
 test('an address gets two invitations, however often it is erased and listed again', async () => {
   const email = newEmail();
   const queued = [];

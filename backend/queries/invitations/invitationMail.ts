@@ -18,6 +18,18 @@ export async function saveInvitedCount(db: Database, userId: string, day: string
   await db.run('UPDATE users SET invited_on = $2, invited_count = $3 WHERE id = $1', [userId, day, count]);
 }
 
+/** In no fixed order, so that addresses which take no more can't fill every batch. */
+export async function selectUninvited(db: Database, churchId: string, now: Date, limit: number) {
+  const people = await db.rows<{ id: string }>(
+    `SELECT id FROM (
+       SELECT user_id AS id FROM people WHERE church_id = $2 AND email IS NOT NULL
+       EXCEPT SELECT i.user_id FROM ${liveInvitations} WHERE ch.id = $2 AND i.address_digest IS NOT NULL) uninvited
+     ORDER BY random() LIMIT $3`,
+    [now, churchId, limit],
+  );
+  return people.map(({ id }) => id);
+}
+
 /** Mails that are waiting count with those that were sent. */
 export async function takesMoreMail(db: Database, addressDigest: Buffer, now: Date) {
   const { takes } = await db.one<{ takes: boolean }>(

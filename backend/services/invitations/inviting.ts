@@ -7,6 +7,7 @@ import {
   lockInvitedCount,
   markMailDue,
   saveInvitedCount,
+  selectUninvited,
   takesMoreMail,
 } from '../../queries/invitations/invitationMail';
 import { deleteInvitation, selectInvitationOf } from '../../queries/invitations/invitations';
@@ -15,6 +16,8 @@ import { forbidden, found } from '../../refusal';
 import { digestOf } from '../auth/sessions';
 import { withChurchLock } from '../groups/groups';
 import { openLink } from './links';
+
+const UNINVITED_AT_ONCE = 500;
 
 export async function getInvitation({ db, now }: UserCall, person: MemberKey): Promise<InvitationState> {
   found(await selectPerson(db, person), 'person');
@@ -61,7 +64,7 @@ async function askForMail(
 /** Marks each invitation as due to be mailed, or says why not. A job sends them. */
 export async function mailInvitations(
   outer: UserCall,
-  { churchId, userIds }: { churchId: string; userIds: string[] },
+  { churchId, userIds }: { churchId: string; userIds: string[] | 'uninvited' },
 ) {
   const { settings, now, userId: leaderId } = outer;
   if (!(await selectUser(outer.db, leaderId)).emailVerified)
@@ -71,8 +74,12 @@ export async function mailInvitations(
 
   return withChurchLock(outer, churchId, async (call) => {
     const earlier = await lockInvitedCount(call.db, leaderId, day);
-    const outcome: MailOutcome = { queued: 0, skipped: [] };
-    for (const userId of new Set(userIds)) {
+    const chosen =
+      userIds === 'uninvited'
+        ? await selectUninvited(call.db, churchId, now, UNINVITED_AT_ONCE + 1)
+        : userIds;
+    const outcome: MailOutcome = { queued: 0, skipped: [], more: chosen.length > UNINVITED_AT_ONCE };
+    for (const userId of new Set(chosen.slice(0, UNINVITED_AT_ONCE))) {
       const reason = await askForMail(call, { churchId, userId }, earlier + outcome.queued < most);
       if (reason) outcome.skipped.push({ userId, reason });
       else outcome.queued++;

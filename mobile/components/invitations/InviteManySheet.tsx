@@ -12,9 +12,14 @@ import { useMailInvitations } from '@/hooks/invitations/useInviting';
 import { formatList } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 
-function Outcome({ outcome: { queued, skipped }, people }: { outcome: MailOutcome; people: Member[] }) {
+function Outcome({
+  outcome: { queued, skipped, more },
+  people,
+}: {
+  outcome: MailOutcome;
+  people: Member[] | undefined;
+}) {
   const t = useT();
-  const reasons = new Map(skipped.map(({ userId, reason }) => [userId, reason]));
   return (
     <>
       <Notice
@@ -23,34 +28,28 @@ function Outcome({ outcome: { queued, skipped }, people }: { outcome: MailOutcom
         message={t('invitations.many.queued', { count: queued })}
       />
       {MAIL_OBSTACLES.map((reason) => {
-        const names = people.flatMap(({ userId, displayName }) =>
-          reasons.get(userId) === reason ? displayName : [],
-        );
-        return (
-          names.length > 0 && (
-            <Notice
-              key={reason}
-              tone="idle"
-              title={t(`invitations.obstacles.${reason}`)}
-              message={formatList(names)}
-            />
-          )
-        );
+        const ids = skipped.flatMap((each) => (each.reason === reason ? each.userId : []));
+        if (ids.length === 0) return null;
+        const names = people?.flatMap(({ userId, displayName }) => (ids.includes(userId) ? displayName : []));
+        const who = names ? formatList(names) : t('groups.peopleCount', { count: ids.length });
+        return <Notice key={reason} tone="idle" title={who} message={t(`invitations.obstacles.${reason}`)} />;
       })}
+      {more && <Notice message={t('invitations.many.more')} />}
     </>
   );
 }
 
 interface InviteManySheetProps {
   churchId: string;
-  members: Member[];
+  /** Without a selection, everyone who has yet to be invited. */
+  members?: Member[];
   onClose: () => void;
   onDone: () => void;
 }
 
 export function InviteManySheet({ churchId, members, onClose, onDone }: InviteManySheetProps) {
   const t = useT();
-  const [people] = useState(members.filter(({ joined }) => !joined));
+  const [people] = useState(members?.filter(({ joined }) => !joined));
   const mail = useMailInvitations();
   return (
     <Sheet open title={t('invitations.many.title')} onClose={mail.data ? onDone : onClose}>
@@ -58,7 +57,11 @@ export function InviteManySheet({ churchId, members, onClose, onDone }: InviteMa
         <Outcome outcome={mail.data} people={people} />
       ) : (
         <>
-          <Text tone="soft">{t('invitations.many.help', { count: people.length })}</Text>
+          <Text tone="soft">
+            {people
+              ? t('invitations.many.help', { count: people.length })
+              : t('invitations.many.everyoneHelp')}
+          </Text>
           <Text variant="meta">{t('invitations.many.limits')}</Text>
           <VerifyEmailNotice reason="toInvite" />
           <SheetActions error={mail.error}>
@@ -66,11 +69,30 @@ export function InviteManySheet({ churchId, members, onClose, onDone }: InviteMa
               label={t('invitations.many.send')}
               icon={Send}
               busy={mail.isPending}
-              onPress={() => mail.mutate({ churchId, userIds: people.map(({ userId }) => userId) })}
+              onPress={() =>
+                mail.mutate({ churchId, userIds: people?.map(({ userId }) => userId) ?? 'uninvited' })
+              }
             />
           </SheetActions>
         </>
       )}
     </Sheet>
+  );
+}
+
+export function InviteEveryoneButton({ churchId }: { churchId: string }) {
+  const t = useT();
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  return (
+    <>
+      <Button
+        label={t('invitations.many.everyone')}
+        icon={Send}
+        look="secondary"
+        onPress={() => setOpen(true)}
+      />
+      {open && <InviteManySheet churchId={churchId} onClose={close} onDone={close} />}
+    </>
   );
 }

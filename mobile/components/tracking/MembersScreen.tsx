@@ -1,4 +1,4 @@
-import type { Membership } from '@pathlamp/domain/churches';
+import { leads, type Membership } from '@pathlamp/domain/churches';
 import {
   type Member,
   type MemberFilter,
@@ -14,6 +14,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { InviteEveryoneButton } from '@/components/invitations/InviteManySheet';
 import { AddPeopleButton } from '@/components/people/AddPeopleButton';
 import { ListExport } from '@/components/reports/ListExport';
 import { Button } from '@/components/ui/Button';
@@ -22,6 +23,7 @@ import { OutdatedNotice } from '@/components/ui/OutdatedNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
+import { isFiltering } from '@/hooks/reports/useReports';
 import { useMemberCounts } from '@/hooks/tracking/useTracking';
 import { useDebounced } from '@/hooks/ui/useDebounced';
 import { useIsWide, useRoom } from '@/hooks/ui/useTheme';
@@ -53,15 +55,16 @@ function Nobody({ filter, onClear }: { filter: MemberFilter; onClear: () => void
   );
 }
 
-function Members({ church: { churchId } }: { church: Membership }) {
+function Members({ church: { churchId, role } }: { church: Membership }) {
   const t = useT();
   // Filters live in the address, so that a reload keeps them. A typed name stays out of the browser's history.
   const [typed, setTyped] = useState('');
   const params = useLocalSearchParams();
-  const filter = {
-    ...memberFilter.safeParse(params).data,
-    query: useDebounced(typed.trim()) || undefined,
-  };
+  const query = useDebounced(typed.trim()) || undefined;
+  // A search also finds those who haven't joined.
+  const filter: MemberFilter = { ...memberFilter.safeParse(params).data, query };
+  filter.joined ??= query ? 'any' : undefined;
+  const listsAllNotJoined = filter.joined === 'false' && !isFiltering({ ...filter, joined: undefined });
   const asTable = useRoom() >= TABLE_FROM;
   const sorting = memberSorting.safeParse(params).data ?? {};
   const { members, openId, open } = useMemberList(
@@ -133,8 +136,12 @@ function Members({ church: { churchId } }: { church: Membership }) {
         </View>
       }
       footer={
-        selection.members && (
+        selection.members ? (
           <SelectionBar churchId={churchId} members={selection.members} onDone={selection.stop} />
+        ) : (
+          listsAllNotJoined &&
+          leads(role) &&
+          Boolean(counts?.listed) && <InviteEveryoneButton churchId={churchId} />
         )
       }
     >
