@@ -3,6 +3,7 @@ import { authApi } from '@pathlamp/domain/auth';
 import { coursesApi } from '@pathlamp/domain/courses';
 import { enrollmentsApi } from '@pathlamp/domain/enrollments';
 import { type Lesson, lessonsApi } from '@pathlamp/domain/lessons';
+import { pictureAddress } from '@pathlamp/domain/lessons/pictures';
 import { progressApi } from '@pathlamp/domain/progress';
 import { type ApiClient, apiClient } from '../apiClient';
 import type { SampleCourse } from './courses/course';
@@ -21,6 +22,16 @@ async function upload(author: Person, file: string | undefined) {
   return file && (await author.upload(fileURLToPath(new URL(`media/${file}`, import.meta.url)))).key;
 }
 
+async function uploadExtras(author: Person, lesson: SampleCourse['lessons'][number]) {
+  let { bodyHtml } = lesson;
+  for (const [, file = ''] of bodyHtml.matchAll(/<img src="([^"]+)"/g))
+    bodyHtml = bodyHtml.replace(file, pictureAddress((await upload(author, file)) ?? ''));
+  const handouts = [];
+  for (const [name, file] of Object.entries(lesson.handouts ?? {}))
+    handouts.push({ name, key: (await upload(author, file)) ?? '' });
+  return { bodyHtml, handouts };
+}
+
 export async function writeCourse(author: Person, churchId: string, sample: SampleCourse) {
   const { title, description, topic, visibility } = sample;
   const coverKey = await upload(author, sample.cover);
@@ -34,7 +45,12 @@ export async function writeCourse(author: Person, churchId: string, sample: Samp
   const lessons: Lesson[] = [];
   for (const { file, ...lesson } of sample.lessons) {
     lessons.push(
-      await author.call(lessonsApi.create, { ...lesson, courseId, mediaKey: await upload(author, file) }),
+      await author.call(lessonsApi.create, {
+        ...lesson,
+        courseId,
+        ...(await uploadExtras(author, lesson)),
+        mediaKey: await upload(author, file),
+      }),
     );
   }
   await author.call(coursesApi.update, { courseId, visibility, allowsCopies: visibility === 'public' });

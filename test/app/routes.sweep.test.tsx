@@ -38,6 +38,7 @@ const ROUTES = {
   '/course/[courseId]/finished': 'Foundations of Faith',
   '/editor': 'Riverside Chapel',
   '/editor/drafts': 'Nothing is waiting to be saved',
+  '/editor/import': 'Choose a document',
   '/editor/new': 'Baptism',
   '/editor/[courseId]': 'Add lesson',
   '/editor/[courseId]/lesson/[lessonId]': 'Save',

@@ -86,7 +86,7 @@ test('an upload can be refused, cancelled, cut and slow, and the draft outlasts 
 
   for (const [kind, sample, name, megabytes, message] of [
     ['Video', 'video-4s.mp4', 'long.mp4', 501, '500 MB'],
-    ['Audio', 'audio-4s.mp3', 'long.mp3', 26, '25 MB'],
+    ['PDF', 'one-page.pdf', 'long.pdf', 26, '25 MB'],
     ['Image', 'image.heic', 'photo.heic', 0, 'jpg, png, mp4'],
     ['Video', 'notes.txt', 'notes.mp4', 0, 'jpg, png, mp4'],
   ]) {

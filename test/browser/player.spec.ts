@@ -106,7 +106,7 @@ test('text and PDF resume at their place on another device, and links open outsi
   await expect(markComplete(page)).toBeDisabled();
   await button(page, 'Next').click();
   for (let turns = 0; turns < 2; turns++) await button(page, 'Next page').click();
-  await expect(page.locator('canvas')).toHaveText(/Reading plan, day 3/);
+  await expect(page.locator('.pdf-text')).toHaveText(/Reading plan, day 3/);
   await button(page, 'Close lesson').click();
   await expect.poll(async () => (await onServer(1)).page).toBe(3);
 

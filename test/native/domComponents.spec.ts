@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { pathToFileURL } from 'node:url';
 import { expect, test } from '@playwright/test';
+import { koreanPdf } from '../support/madeMedia';
 
 const FOLDER = 'mobile/.expo/export/www.bundle';
 const read = (name) => readFileSync(`${FOLDER}/${name}`, 'utf8');
@@ -91,10 +92,26 @@ for (const system of Object.keys(WRAPPERS)) {
         onFailure: () => heard.push('failure'),
       },
     );
-    await expect(page.locator('canvas')).toHaveText(/Reading plan, day 3/);
+    await expect(page.locator('.pdf-text')).toHaveText(/Reading plan, day 3/);
     await expect(page.getByRole('document', { name: AWKWARD })).toBeVisible();
     await setProps({ page: 40 });
     await expect.poll(() => [...new Set(heard)]).toEqual(['40 pages', 'foot of 3', 'foot of 40']);
     expect(faults).toEqual([]);
+  });
+
+  test(`the ${system} PDF bundle has the character maps for Korean`, async ({ page }) => {
+    const file = koreanPdf();
+    await openAsPhone(
+      page,
+      system,
+      pageWhoseScriptHolds('startxref'),
+      { bytes: file.length, page: 1, zoom: 1, label: 'Notes' },
+      {
+        readRange: (begin, end) => file.subarray(begin, end).toString('base64'),
+        onOpened() {},
+        onFootSeen() {},
+      },
+    );
+    await expect(page.locator('.pdf-text')).toContainText('은혜');
   });
 }

@@ -12,13 +12,16 @@ export async function rewrite(page, words) {
   await page.keyboard.insertText(words);
 }
 
-export async function paste(page, html) {
-  await lessonText(page).evaluate((editor, markup) => {
-    const clipboardData = new DataTransfer();
-    clipboardData.setData('text/html', markup);
-    editor.focus();
-    editor.dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true, cancelable: true }));
-  }, html);
+export async function paste(page, html, others = {}) {
+  await lessonText(page).evaluate(
+    (editor, forms) => {
+      const clipboardData = new DataTransfer();
+      for (const [type, content] of Object.entries(forms)) clipboardData.setData(type, content);
+      editor.focus();
+      editor.dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true, cancelable: true }));
+    },
+    { 'text/html': html, ...others },
+  );
 }
 
 /** Puts a sample on the disk for the file dialog, under any name and padded to any size. */

@@ -3,7 +3,9 @@ import type { Topic, Visibility } from '@pathlamp/domain/courses';
 interface SampleLesson {
   title: string;
   bodyHtml: string;
-  /** In dev/sample/media. */
+  /** Each handout's name and file. */
+  handouts?: Record<string, string>;
+  /** In dev/sample/media, as are the pictures that the text names. */
   file?: string;
   durationSec?: number;
 }

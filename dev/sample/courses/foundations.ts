@@ -12,11 +12,13 @@ export const foundations: SampleCourse = {
       title: 'Saved by grace',
       bodyHtml: `<p>Jesus once told a story about a young man who took his inheritance early, spent all of it, and ended up envying the pigs he was paid to feed. On the long walk home he rehearsed a speech. He would not ask to be a son again. He would ask for a job, and work off what he could.</p>
 <p>He never got to the end of it.</p>
+<img src="cover-home.jpg" alt="A house at dusk, with its door open and its lights on" width="1600" height="900">
 ${verse('Luke 15:20', 'But while he was still far off, his father saw him and was moved with compassion, and ran, fell on his neck, and kissed him.')}
 <h2>The speech we all rehearse</h2>
 <p>Most of us come to God with an offer. I will sort myself out first. I will be better this time. It sounds humble, but it keeps us on the payroll, and an employee can always be let go.</p>
 <p>Grace is God’s refusal to take the deal. The wrong we have done is real, and it was costly: Jesus carried it to the cross. That is exactly why there is nothing left for you to pay.</p>
 ${verse('Ephesians 2:8–9', 'For by grace you have been saved through faith, and that not of yourselves; it is the gift of God, not of works, that no one would boast.')}
+<table><tr><th>The son asked for</th><th>The father gave</th></tr><tr><td>A servant’s job</td><td>The best robe and a ring</td></tr><tr><td>Enough bread</td><td>A feast</td></tr></table>
 <h2>Then what is faith?</h2>
 <p>Faith is letting yourself be embraced. It can be shaky and full of questions, because what holds you is the strength of his arms. Change does follow, often slowly. But the son washes because he is home. He is not home because he washed.</p>
 <h2>This week</h2>
@@ -25,6 +27,7 @@ ${verse('Ephesians 2:8–9', 'For by grace you have been saved through faith, an
     {
       title: 'Learning to pray',
       file: 'learning-to-pray.mp4',
+      handouts: { 'An evening plan': 'evening-plan.pdf' },
       durationSec: 104,
       bodyHtml: `<p>You do not need the right words, only a few honest minutes. Pray along with the five movements of the prayer that Jesus taught: <strong>arrive, yield, ask, release, trust.</strong></p>
 ${verse('Matthew 6:9', 'Our Father in heaven, may your name be kept holy.')}

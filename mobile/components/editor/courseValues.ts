@@ -14,7 +14,7 @@ const languageName = (code = 'en') => USUAL_LANGUAGES[code] ?? code;
 
 export const COURSE_FORM = {
   resolver: zodResolver(courseFields),
-  mediaKeyOf: ({ coverKey }: CourseValues) => coverKey,
+  mediaKeysOf: ({ coverKey }: CourseValues) => [coverKey],
 };
 
 export const BLANK_COURSE: Saved<CourseValues> = {

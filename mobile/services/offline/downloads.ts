@@ -1,4 +1,5 @@
 import type { Course, CourseDetail } from '@pathlamp/domain/courses';
+import { filesOf } from '@pathlamp/domain/lessons';
 import { createStore } from 'zustand/vanilla';
 import { Unreachable } from '@/services/api/errors';
 import type { StoredFile } from '@/services/device/deviceFiles';
@@ -25,9 +26,7 @@ export interface DownloadsState {
 }
 
 export function downloadOf({ id, title, topic, coverKey, lessons }: CourseDetail): Download {
-  const files = new Map(
-    lessons.flatMap(({ mediaKey, mediaBytes }) => (mediaKey ? [[mediaKey, mediaBytes] as const] : [])),
-  );
+  const files = new Map(lessons.flatMap(filesOf).map(({ key, bytes }) => [key, bytes]));
   return {
     id,
     title,

@@ -18,6 +18,7 @@ function createPlayer(source) {
     playing: false,
     currentTime: 0,
     duration: 0,
+    availableVideoTracks: [],
     playbackRate: 1,
     timeUpdateEventInterval: 0,
     play: () => setPlaying(true),

@@ -16,6 +16,13 @@ const VerseNumber = Mark.create({
   renderHTML: () => ['sup', 0],
 });
 
+const Lowered = Mark.create({
+  name: 'lowered',
+  inclusive: false,
+  parseHTML: () => [{ tag: 'sub' }],
+  renderHTML: () => ['sub', 0],
+});
+
 /** Attributes that only make the text look as it will in the player. The server drops them. */
 const Appearance = Extension.create({
   name: 'appearance',
@@ -59,6 +66,7 @@ export const EXTENSIONS = [
   Appearance,
   Reference,
   VerseNumber,
+  Lowered,
   Placeholder.configure({
     includeChildren: true,
     showOnlyCurrent: false,
