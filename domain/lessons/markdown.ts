@@ -1,7 +1,7 @@
 import markdownIt, { type StateCore, type Token } from 'markdown-it';
-// @ts-expect-error: the plugin comes without types.
 import footnotes from 'markdown-it-footnote';
 import { escapeText } from './richTextRuns';
+// @ts-expect-error: the plugin comes without types.
 
 const HTML_TAGS =
   'a abbr b big blockquote br caption center cite code col colgroup dd del details div dl dt em figcaption figure font h[1-6] hr i iframe img ins kbd li mark ol p pre q s script section small span strike strong style sub summary sup table tbody td tfoot th thead tr u ul';
@@ -54,12 +54,14 @@ export function markedNote(html: string, number: number) {
 
 /** HTML that is yet to be tidied, and the footnotes in the order of their marks. */
 export function readMarkdown(text: string, { keepsLines = false } = {}) {
-  const [html = '', ...notes] = markdown.set({ breaks: keepsLines }).render(text).split(BEFORE_NOTE);
+  // Text from a web page often has no-break spaces, after which a line's opening sign wouldn't count.
+  const spaced = text.replace(/^[\u00A0 #>*+\-\d.)]+/gm, (opening) => opening.replaceAll('\u00A0', ' '));
+  const [html = '', ...notes] = markdown.set({ breaks: keepsLines }).render(spaced).split(BEFORE_NOTE);
   return { html, notes: notes.map((note, index) => markedNote(note, index + 1)) };
 }
 
 const MARKDOWN_SIGNS = [
-  /^#{1,6} +\S/m,
+  /^#{1,6}[ \u00A0]+\S/m,
   /^> ?\S/m,
   /^ {0,3}([-*+]|\d{1,3}\.) .+\r?\n\s{0,8}([-*+]|\d{1,3}\.) /m,
   /\| ?:?-{3}|-{3}:? ?\|/,

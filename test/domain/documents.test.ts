@@ -94,7 +94,7 @@ test.each([
   ],
   [
     'Markdown',
-    readMarkdown('### Hello <your name>\n\n1. A\n1. B\n6. ~~C~~').html,
+    readMarkdown('###\u00A0Hello <your name>\n\n1. A\n1. B\n6. ~~C~~').html,
     '<h3>Hello &lt;your name&gt;</h3><ol><li>A</li><li>B</li></ol><ol start="6"><li><s>C</s></li></ol>',
   ],
 ])('a paste keeps %s', (_what, pasted, tidied) => {

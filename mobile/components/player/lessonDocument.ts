@@ -1,8 +1,9 @@
 import { html } from '@pathlamp/domain/html';
 import type { Lesson } from '@pathlamp/domain/lessons';
 import { type PaletteName, PALETTES, WIDTHS } from '@/constants/theme';
+import { withMarkers } from '@/lib/proseMarkup';
 import type { LessonTracker } from '@/services/progress/lessonTracker';
-import { proseCss, withDirections } from './prose';
+import { proseCss } from './prose';
 import { pictureFrameCss, withPictureFrames } from './textPictures';
 import { TAP_CSS, type TextTap } from './textTaps';
 
@@ -59,5 +60,5 @@ export function lessonDocument(
   @container (max-width: 12em) { header p { display: none; } h1 { margin-top: 0; font-size: 1.1em; } }
   ${proseCss(palette)}${TAP_CSS}${pictureFrameCss(palette)}
 </style></head>
-<body class="prose">${header.markup}${withPictureFrames(withScrollingTables(withDirections(bodyHtml)))}</body></html>`;
+<body class="prose">${header.markup}${withPictureFrames(withScrollingTables(withMarkers(bodyHtml)))}</body></html>`;
 }

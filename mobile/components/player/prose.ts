@@ -3,10 +3,6 @@ import { FIXED_COLORS, type PaletteName, PALETTES } from '@/constants/theme';
 /** Stands in for a picture on its way. It has no shape of its own, so the `img`'s width and height decide. */
 export const NO_PICTURE_YET = 'data:image/svg+xml,%3Csvg xmlns=%22http://www.w3.org/2000/svg%22/%3E';
 
-/** Lets each item, quotation and table run the way that its words do, so that its marks stand beside them. */
-export const withDirections = (bodyHtml: string) =>
-  bodyHtml.replace(/<(li|blockquote|table)>/g, '<$1 dir="auto">');
-
 /** How a lesson's text looks inside an element of class `prose`, in the player and the editor alike. */
 export function proseCss(palette: PaletteName) {
   const colors = PALETTES[palette];
@@ -23,6 +19,7 @@ export function proseCss(palette: PaletteName) {
     .prose > :first-child { margin-top: 0; }
     .prose ul, .prose ol { padding: 0; }
     .prose ul { list-style: disc; }
+    .prose ol { list-style: decimal; }
     .prose li, .prose li p, .prose li ul, .prose li ol { margin: 0 0 0.3em; }
     .prose li { margin-inline-start: 1.4em; }
     .prose ol > li { margin-inline-start: 1.8em; }

@@ -1,11 +1,11 @@
 import { isPlainlyAnAddress, linkFrom } from '@pathlamp/domain/lessons/links';
-import { LIST_TYPES } from '@pathlamp/domain/lessons/numbering';
 import { Extension, Mark } from '@tiptap/core';
 import { ListItem, OrderedList } from '@tiptap/extension-list';
 import { TableKit } from '@tiptap/extension-table';
 import { Placeholder } from '@tiptap/extensions';
 import { StarterKit } from '@tiptap/starter-kit';
 import { t } from '@/lib/i18n';
+import { listStyleOf } from '@/lib/proseMarkup';
 import { Reference } from './scripture';
 
 /** Keeps the raised verse numbers of a passage pasted from a Bible. */
@@ -34,12 +34,7 @@ const Appearance = Extension.create({
     {
       types: [OrderedList.name],
       attributes: {
-        // The app's own styles reset every list, which undoes its `type`.
-        marker: {
-          renderHTML: ({ type }) => ({
-            style: `list-style-type: ${Object.entries(LIST_TYPES).find(([, each]) => each === type)?.[0] ?? 'decimal'}`,
-          }),
-        },
+        marker: { renderHTML: ({ type }) => ({ style: listStyleOf(String(type)) }) },
       },
     },
   ],
