@@ -14,19 +14,22 @@ export const noticeFields = z.object({ text: paragraphs('notice', { min: 1, max:
 /** The `postedAt` of the notice that the leader saw, or null if they saw none. */
 const replaces = z.iso.datetime().nullish();
 
+/** The church's or, with `groupId`, that group's. */
+const oneNotice = z.object({ churchId: id, groupId: id.optional(), replaces });
+
 export const noticesApi = {
   post: endpoint({
     method: 'PUT',
     path: '/churches/:churchId/notice',
-    access: 'churchLeader',
-    input: noticeFields.extend({ churchId: id, replaces }),
+    access: 'noticeWriter',
+    input: oneNotice.extend(noticeFields.shape),
     reply: replies<ChurchNotice>(),
   }),
   remove: endpoint({
     method: 'DELETE',
     path: '/churches/:churchId/notice',
-    access: 'churchLeader',
-    input: z.object({ churchId: id, replaces }),
+    access: 'noticeWriter',
+    input: oneNotice,
     reply: replies(),
     repeatable: true,
   }),

@@ -2,6 +2,7 @@ import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
 import { id } from './fields';
+import type { GroupHealth } from './groupWeek';
 import { type ActivityWeek, type CourseCounts, memberFilter, type MemberTotals } from './tracking';
 
 /** Without the byte-order mark, Excel reads a file in the computer's own code page. */
@@ -30,6 +31,15 @@ export interface PeriodCounts {
   finished: number;
 }
 
+export const CAME_BACK_DAYS = 30;
+
+export interface CareCounts {
+  /** Those who were at any meeting. */
+  attended: number;
+  /** Those who were followed up, and were active within `CAME_BACK_DAYS` of it. */
+  cameBack: number;
+}
+
 export interface ChurchReport {
   churchName: string;
   /** The groups that it is limited to, or none for the whole church. */
@@ -41,6 +51,14 @@ export interface ChurchReport {
   members: MemberTotals;
   courses: (CourseCounts & PeriodCounts)[];
   weeks: ActivityWeek[];
+  care: CareCounts;
+  /** The same figures for as many days, or whole months, before the period. Null for one that has no start. */
+  before: ({ from: string; to: string } & Pick<ChurchReport, 'people' | 'care'>) | null;
+  /** How many people had each real-life step ticked, most first. */
+  steps: { title: string; people: number; before: number | null }[];
+  /** Where people stand today. */
+  pathways: { title: string; steps: { title: string; standing: number }[]; finished: number }[];
+  groups: GroupHealth[];
 }
 
 export interface PeopleWithoutRows {

@@ -35,7 +35,8 @@ export const memberFilter = z.object({
   /** With `courseId`: those whose first incomplete lesson this is. */
   lessonId: id.optional(),
   groupId: id.optional(),
-  followUp: z.literal('due').optional(),
+  /** Those who need a call, or those whose call was handed to the caller. */
+  followUp: z.enum(['due', 'mine']).optional(),
   role: z.enum(ROLES, message('churches.errors.role')).optional(),
   /** Whether they have an account. Without it, those who have one of the three statuses or are due a call. */
   joined: z.enum(['true', 'false', 'any'], message('tracking.errors.joined')).optional(),
@@ -108,6 +109,14 @@ export interface MemberPlace {
   step: { title: string | null } | null;
 }
 
+interface HandedCall {
+  /** Both are null once that leader has lost access, and the call is anyone's. */
+  leaderId: string | null;
+  leaderName: string | null;
+  handedBy: string | null;
+  handedAt: string;
+}
+
 export interface Member {
   /** In a list that was asked for `withPlaces`. */
   place?: MemberPlace;
@@ -124,8 +133,12 @@ export interface Member {
   checkAgainOn: string | null;
   /** Their longest-waiting question that the caller may read. */
   ask: Pick<Ask, 'courseTitle' | 'lessonTitle' | 'text' | 'askedAt'> | null;
-  /** Why they need a call: they asked, the day to check again has come, or nobody has been in touch since they stalled. */
-  due: 'asked' | 'check-again' | 'not-contacted' | null;
+  /**
+   * The first reason why they need a call: they asked, the day to check again has come, nobody has been in touch
+   * since they missed two meetings or since they stalled, or a leader has asked for one.
+   */
+  due: 'asked' | 'check-again' | 'missed-meetings' | 'not-contacted' | 'handed' | null;
+  call: HandedCall | null;
 }
 
 export interface MemberCourse {
@@ -145,7 +158,7 @@ export interface MemberDetail extends Member {
   /** Null until the member agrees to share it. For a person with no account, what their leaders entered. */
   contact: { email: string | null; phone: string | null } | null;
   courses: MemberCourse[];
-  /** Newest first. Always empty when the caller asks about themselves. */
+  /** The latest 50, newest first. Always empty when the caller asks about themselves. */
   followUps: FollowUp[];
 }
 

@@ -5,6 +5,7 @@ import { assignmentRoutes } from './assignments';
 import { attendanceRoutes } from './attendance';
 import { authRoutes } from './auth';
 import { bibleRoutes } from './bibles';
+import { callRoutes } from './calls';
 import { certificateRoutes } from './certificates';
 import { churchRoutes } from './churches';
 import { courseRoutes } from './courses';
@@ -13,6 +14,7 @@ import { editorRoutes } from './editor';
 import { enrollmentRoutes } from './enrollments';
 import { followUpRoutes } from './followUps';
 import { groupRoutes } from './groups';
+import { groupWeekRoutes } from './groupWeek';
 import { healthRoutes } from './health';
 import { homeRoutes } from './home';
 import { importRoutes } from './imports';
@@ -32,6 +34,7 @@ import { readingPlanRoutes } from './readingPlans';
 import { reminderRoutes } from './reminders';
 import { reportRoutes } from './reports';
 import { rosterRoutes } from './roster';
+import { storyRoutes } from './story';
 import { timeZoneRoutes } from './timeZones';
 import { trackingRoutes } from './tracking';
 
@@ -63,6 +66,9 @@ export const routes = [
   ...noticeRoutes,
   ...assignmentRoutes,
   ...groupRoutes,
+  ...groupWeekRoutes,
+  ...callRoutes,
+  ...storyRoutes,
   ...pathwayRoutes,
   ...paceRoutes,
   ...readingPlanRoutes,

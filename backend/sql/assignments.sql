@@ -42,9 +42,12 @@ CREATE FUNCTION assigned_courses(
   SELECT CASE WHEN member_since > as_of THEN '{}' ELSE published.for_everyone END,
          CASE WHEN member_since > as_of OR published.for_some = '{}' THEN '{}' ELSE ARRAY(
            SELECT r.course_id
-           -- OFFSET 0 has it start from a member's few groups, and not from a course's many.
-           FROM group_members gm, LATERAL (SELECT * FROM course_reach WHERE group_id = gm.group_id OFFSET 0) r
-           WHERE gm.user_id = member AND greatest(r.since, gm.joined_at) <= as_of AND r.course_id = ANY(published.for_some)
+           FROM (SELECT course_id, greatest(since, gm.joined_at) AS since
+                 -- OFFSET 0 has it start from a member's few groups, and not from a course's many.
+                 FROM group_members gm, LATERAL (SELECT * FROM course_reach WHERE group_id = gm.group_id OFFSET 0) reach
+                 WHERE gm.user_id = member
+                 UNION ALL SELECT course_id, since FROM personal_assignments WHERE user_id = member) r
+           WHERE r.since <= as_of AND r.course_id = ANY(published.for_some)
            GROUP BY r.course_id
            HAVING r.course_id <> ALL(published.late) OR NOT starts_after(r.course_id, member, published.that_day)) END
          -- A late course for everyone has still begun for the groups that started it early.
@@ -67,3 +70,12 @@ RETURNS TABLE (courses uuid[], long_ago uuid[]) LANGUAGE sql STABLE AS $$
        assigned_courses(church, member, m.joined_at, as_of => cutoff) earlier
   WHERE m.church_id = church AND m.user_id = member AND m.left_at IS NULL OFFSET 0
 $$;
+
+CREATE FUNCTION drop_personal_assignments() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM personal_assignments WHERE church_id = NEW.church_id AND user_id = NEW.user_id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER assignments_dropped AFTER UPDATE OF left_at ON memberships FOR EACH ROW
+WHEN (NEW.left_at IS NOT NULL) EXECUTE FUNCTION drop_personal_assignments();

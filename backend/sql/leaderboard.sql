@@ -1,12 +1,17 @@
 -- Owns users.total_points and memberships.points.
-CREATE FUNCTION add_points() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION count_points() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  earner CONSTANT uuid := coalesce(NEW.user_id, OLD.user_id);
+  gain CONSTANT integer := coalesce(NEW.points, -OLD.points);
 BEGIN
-  UPDATE users SET total_points = total_points + NEW.points WHERE id = NEW.user_id;
-  UPDATE memberships SET points = points + NEW.points WHERE church_id = NEW.church_id AND user_id = NEW.user_id;
+  UPDATE users SET total_points = total_points + gain WHERE id = earner;
+  -- The awards of a deleted account go with its memberships.
+  IF NOT FOUND THEN RETURN NULL; END IF;
+  UPDATE memberships SET points = points + gain WHERE church_id = coalesce(NEW.church_id, OLD.church_id) AND user_id = earner;
   RETURN NULL;
 END $$;
 
-CREATE TRIGGER add_points AFTER INSERT ON awards FOR EACH ROW EXECUTE FUNCTION add_points();
+CREATE TRIGGER count_points AFTER INSERT OR DELETE ON awards FOR EACH ROW EXECUTE FUNCTION count_points();
 
 -- A church's board goes by the church's id.
 CREATE FUNCTION global_board() RETURNS uuid LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$

@@ -10,7 +10,7 @@ CREATE TRIGGER stamp_lesson BEFORE UPDATE OF version ON lessons FOR EACH ROW EXE
 -- A place in one file, and what has played of it, say nothing of another. Completions stay.
 CREATE FUNCTION forget_places_in_file() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  UPDATE lesson_progress SET position_sec = 0, page = 1, played = '{}', unlocked = completed_at IS NOT NULL
+  UPDATE lesson_progress SET position_sec = 0, page = 1, played = '{}', unlocked = unlocked AND completed_at IS NOT NULL
   WHERE lesson_id = NEW.id;
   RETURN NULL;
 END $$;

@@ -1,4 +1,4 @@
--- Every transaction locks in this order: account, church, merging, course, learner, enrollments, users by id,
+-- Every transaction locks in this order: account, church, merging, meetings, course, learner, enrollments, users by id,
 -- memberships by user, the course's counters.
 
 -- A lock on one thing of a named kind, held until the transaction ends.

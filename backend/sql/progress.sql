@@ -1,4 +1,5 @@
 -- This file owns a learner's last activity, and an enrollment's completed_lessons, percent and completed_at.
+-- attendance.sql adds what meetings give them, and takes that back.
 
 CREATE FUNCTION percent_of(completed integer, total integer) RETURNS integer LANGUAGE sql IMMUTABLE AS $$
   SELECT CASE WHEN total = 0 THEN 0
@@ -25,21 +26,30 @@ CREATE FUNCTION current_lesson(enrollment uuid, course uuid) RETURNS SETOF lesso
        first_unfinished_lesson(course, completed.ids) lesson
 $$;
 
-CREATE FUNCTION record_activity(INOUT enrollment enrollments, moment timestamptz) LANGUAGE plpgsql AS $$
-DECLARE
-  active_at CONSTANT timestamptz := greatest(moment, enrollment.started_at);
+CREATE FUNCTION record_member_activity(church uuid, member uuid, active_at timestamptz, on_day date, at_meeting boolean)
+RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
-  UPDATE enrollments SET last_activity_at = greatest(last_activity_at, active_at)
-  WHERE id = enrollment.id RETURNING * INTO enrollment;
-  IF enrollment.church_id IS NULL THEN RETURN; END IF;
-
   UPDATE memberships
   SET last_activity_at = greatest(last_activity_at, active_at),
       returned_at = CASE WHEN active_at - coalesce(last_activity_at, joined_at) >= interval '14 days'
                          THEN active_at ELSE returned_at END
-  WHERE church_id = enrollment.church_id AND user_id = enrollment.user_id;
-  INSERT INTO activity_days (church_id, user_id, day)
-  VALUES (enrollment.church_id, enrollment.user_id, church_day(enrollment.church_id, active_at)) ON CONFLICT DO NOTHING;
+  WHERE church_id = church AND user_id = member;
+  INSERT INTO activity_days (church_id, user_id, day, by_meeting) SELECT church, member, on_day, at_meeting
+  WHERE NOT EXISTS (SELECT FROM activity_days
+                    WHERE church_id = church AND user_id = member AND day = on_day AND (at_meeting OR NOT by_meeting))
+  ON CONFLICT (church_id, user_id, day) DO UPDATE SET by_meeting = false;
+END $$;
+
+CREATE FUNCTION record_activity(INOUT enrollment enrollments, moment timestamptz) LANGUAGE plpgsql AS $$
+DECLARE
+  active_at CONSTANT timestamptz := greatest(moment, enrollment.started_at);
+BEGIN
+  UPDATE enrollments
+  SET last_activity_at = greatest(last_activity_at, active_at), own_span = range_merge(own_span, tstzrange(active_at, active_at, '[]'))
+  WHERE id = enrollment.id RETURNING * INTO enrollment;
+  IF enrollment.church_id IS NULL THEN RETURN; END IF;
+  PERFORM record_member_activity(
+    enrollment.church_id, enrollment.user_id, active_at, church_day(enrollment.church_id, active_at), at_meeting => false);
 END $$;
 
 -- The latest place in the file wins, and apart from it the latest in the text. What was played or unlocked adds up.
@@ -71,7 +81,7 @@ DECLARE
   bonus CONSTANT integer := 50;
 BEGIN
   WITH finished AS (
-    UPDATE enrollments e SET completed_at = latest.completed_at
+    UPDATE enrollments e SET completed_at = latest.completed_at, finished_with = CASE WHEN own_span IS NULL THEN '{}' ELSE lessons_given(e.id) END
     FROM unnest(finishers) finisher,
          LATERAL (SELECT completed_at, utc_offset_min FROM lesson_progress
                   WHERE enrollment_id = finisher ORDER BY completed_at DESC LIMIT 1) latest
@@ -80,26 +90,31 @@ BEGIN
     INSERT INTO awards (user_id, source_id, church_id, points, awarded_at)
     SELECT user_id, course_id, church_id, bonus, completed_at FROM finished
   )
-  INSERT INTO certificates (enrollment_id, user_id, course_title, holder_name, church_name, issued_at, issued_on)
+  INSERT INTO certificates (enrollment_id, user_id, course_title, holder_name, church_name, issued_at, issued_on, serial)
   SELECT f.id, f.user_id, c.title, (SELECT shown_name(display_name) FROM users WHERE id = f.user_id),
          (SELECT name FROM churches WHERE id = c.church_id), f.completed_at,
-         (f.completed_at AT TIME ZONE 'UTC' + make_interval(mins => f.utc_offset_min))::date
+         (f.completed_at AT TIME ZONE 'UTC' + make_interval(mins => f.utc_offset_min))::date,
+         coalesce((SELECT serial FROM void_certificates WHERE user_id = f.user_id AND course_id = c.id ORDER BY sequence LIMIT 1),
+                  new_serial())
   FROM finished f JOIN courses c ON c.id = f.course_id;
+  PERFORM revive_serials(finishers);
   RETURN bonus;
 END $$;
 
 -- Returns the points that it newly pays. The caller holds the course's shared lock, and the enrollment's.
-CREATE FUNCTION complete_lesson(enrollment enrollments, lesson uuid, finished_at timestamptz, offset_min integer)
-RETURNS integer LANGUAGE plpgsql AS $$
+CREATE FUNCTION complete_lesson(
+  enrollment enrollments, lesson uuid, finished_at timestamptz, offset_min integer, at_meeting boolean DEFAULT false
+) RETURNS integer LANGUAGE plpgsql AS $$
 DECLARE
   reward CONSTANT integer := 10;
 BEGIN
   IF lacks_pass(enrollment, lesson) THEN RETURN 0; END IF;
   INSERT INTO lesson_progress AS p (enrollment_id, lesson_id, occurred_at, unlocked, completed_at, utc_offset_min)
-  VALUES (enrollment.id, lesson, '-infinity', true, finished_at, offset_min)
+  VALUES (enrollment.id, lesson, '-infinity', NOT at_meeting, finished_at, offset_min)
   ON CONFLICT (enrollment_id, lesson_id) DO UPDATE
-  SET unlocked = true, completed_at = finished_at, utc_offset_min = offset_min
-  WHERE p.completed_at IS NULL OR p.completed_at < finished_at;
+  SET unlocked = p.unlocked OR NOT at_meeting, completed_at = greatest(p.completed_at, finished_at),
+      utc_offset_min = CASE WHEN p.completed_at >= finished_at THEN p.utc_offset_min ELSE offset_min END
+  WHERE p.completed_at IS NULL OR NOT at_meeting;
 
   INSERT INTO awards (user_id, source_id, church_id, points, awarded_at)
   VALUES (enrollment.user_id, lesson, enrollment.church_id, reward, finished_at) ON CONFLICT DO NOTHING;
@@ -138,6 +153,8 @@ END $$;
 
 -- Their points stay. The caller holds the course's exclusive lock, and recounts it next.
 CREATE FUNCTION delete_lessons(doomed uuid[]) RETURNS void LANGUAGE sql AS $$
+  SELECT keep_meetings_of(doomed);
+
   UPDATE enrollments e SET completed_lessons = completed_lessons - lost.lessons
   FROM (SELECT enrollment_id, count(*) AS lessons FROM lesson_progress
         WHERE lesson_id = ANY(doomed) AND completed_at IS NOT NULL GROUP BY enrollment_id) lost

@@ -51,7 +51,7 @@ END $$;
 
 CREATE FUNCTION was_present(learner uuid, lesson uuid) RETURNS boolean LANGUAGE plpgsql STABLE AS $$
 BEGIN
-  RETURN EXISTS (SELECT FROM attendance WHERE user_id = learner AND lesson_id = lesson);
+  RETURN EXISTS (SELECT FROM attended WHERE user_id = learner AND lesson_id = lesson);
 END $$;
 
 CREATE FUNCTION note_first_choices(learner uuid, lesson uuid, chosen jsonb) RETURNS void LANGUAGE plpgsql AS $$

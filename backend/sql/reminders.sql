@@ -23,6 +23,8 @@ CREATE TRIGGER mail_may_change AFTER INSERT OR UPDATE OF role, left_at ON member
 FOR EACH ROW EXECUTE FUNCTION note_person_changed();
 CREATE TRIGGER mail_may_change AFTER INSERT OR UPDATE OR DELETE ON group_members
 FOR EACH ROW EXECUTE FUNCTION note_person_changed();
+CREATE TRIGGER mail_may_change AFTER INSERT ON personal_assignments
+FOR EACH ROW EXECUTE FUNCTION note_person_changed();
 CREATE TRIGGER mail_may_begin AFTER INSERT ON enrollments
 FOR EACH ROW EXECUTE FUNCTION note_person_changed();
 CREATE TRIGGER mail_may_change AFTER UPDATE ON enrollments FOR EACH ROW

@@ -26,8 +26,9 @@ CREATE FUNCTION member_statuses(
          CASE WHEN user_id = viewer THEN NULL
               WHEN user_id = ANY(askers) THEN 'asked'
               WHEN check_again_at <= moment THEN 'check-again'
-              WHEN followed_up_at >= quiet_since OR quiet_since > cutoff THEN NULL
-              WHEN status = 'idle' THEN 'not-contacted' END,
+              WHEN user_id IN (SELECT absentees(church, viewer)) THEN 'missed-meetings'
+              WHEN (followed_up_at >= quiet_since OR quiet_since > cutoff) IS NOT TRUE AND status = 'idle' THEN 'not-contacted'
+              WHEN user_id IN (SELECT user_id FROM open_calls WHERE church_id = church) THEN 'handed' END,
          has_account,
          CASE WHEN user_id = ANY(askers) THEN waiting_ask(church, viewer, user_id) END
   FROM memberships m,

@@ -19,6 +19,9 @@ export const attendance = {
   errors: {
     otherChurch: 'Only lessons of your own church can be marked for its members.',
     nobody: 'Choose who was there.',
+    day: 'Give the day as YYYY-MM-DD, from the year 2000 on.',
+    future: 'Choose today or an earlier day.',
+    lessonOrGroup: 'Choose a lesson, or a group that met without one.',
     tooMany: 'Mark at most {{max}} people at a time.',
   },
 } as const;

@@ -17,6 +17,7 @@ export const notFound = {
   followUp: 'Follow-up not found',
   file: 'File not found',
   openReport: 'Open report not found',
+  meeting: 'Meeting not found',
   step: 'Step not found',
   pathway: 'Pathway not found',
   address: 'Address not found',

@@ -34,6 +34,8 @@ export const reminderLetters = {
   digest: {
     subject: 'Your people this week at {{church}}',
     body: 'Choose a name to open that person’s page.',
+    handed: 'Calls handed to you',
+    missed: 'Missed the last two meetings',
     waiting: 'Waiting for a call',
     checkAgain: 'Time to check again',
     asked: 'Asked something',

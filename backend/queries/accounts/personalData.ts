@@ -55,9 +55,16 @@ const SECTIONS = {
              AS "for"
     FROM awards WHERE user_id = $1 ORDER BY awarded_at, points`,
   attendance: `
-    SELECT l.title AS lesson, ch.name AS church, a.marked_at AS "markedAt"
-    FROM attendance a JOIN lessons l ON l.id = a.lesson_id JOIN churches ch ON ch.id = a.church_id
+    SELECT coalesce(l.title, a.lesson_title) AS lesson, ch.name AS church, a.held_on AS "heldOn", a.marked_at AS "markedAt",
+           (SELECT name FROM groups WHERE id = a.group_id) AS "group"
+    FROM attended a LEFT JOIN lessons l ON l.id = a.lesson_id JOIN churches ch ON ch.id = a.church_id
     WHERE a.user_id = $1 ORDER BY a.marked_at`,
+  coursesAssigned: `
+    SELECT c.title AS course, a.since AS "assignedAt"
+    FROM personal_assignments a JOIN courses c ON c.id = a.course_id WHERE a.user_id = $1 ORDER BY a.since`,
+  voidCertificates: `
+    SELECT v.serial, c.title AS course, v.holder_name AS "holderName", v.issued_on AS "issuedOn"
+    FROM void_certificates v JOIN courses c ON c.id = v.course_id WHERE v.user_id = $1 ORDER BY v.sequence`,
   recordsTakenOver: `
     SELECT ch.name AS church, m.former_id AS "formerId", m.merged_at AS "mergedAt"
     FROM merged_people m JOIN churches ch ON ch.id = m.church_id WHERE m.user_id = $1 ORDER BY m.merged_at`,

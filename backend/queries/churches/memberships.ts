@@ -66,12 +66,12 @@ export async function admitMember(db: Database, member: MemberKey, role: Role, n
   const enrollmentIds = await lockChurchEnrollments(db, member);
   const admitted = await db.run(
     `INSERT INTO memberships AS m (church_id, user_id, role, joined_at, last_activity_at)
-     SELECT $1, $2, $3, $4, max(last_activity_at) FROM enrollments WHERE id = ANY($5)
+     VALUES ($1, $2, $3, $4, last_activity_in($1, $2))
      ON CONFLICT (church_id, user_id) DO UPDATE
      SET role = excluded.role, joined_at = excluded.joined_at, left_at = NULL, removed = false,
          last_activity_at = excluded.last_activity_at
      WHERE m.left_at IS NOT NULL`,
-    [member.churchId, member.userId, role, now, enrollmentIds],
+    [member.churchId, member.userId, role, now],
   );
   await tieEnrollments(db, enrollmentIds, member.churchId);
   return admitted > 0;

@@ -32,3 +32,11 @@ export async function insertEnrollments(db: Database, userIds: string[], courseI
   ]);
   return enrollments;
 }
+
+/** An enrollment that only a meeting gave becomes the learner's own, and so outlasts the marking. */
+export async function adoptEnrollment(db: Database, enrollmentId: string, now: Date) {
+  await db.run('SELECT record_activity(e, $2) FROM enrollments e WHERE id = $1 AND isempty(own_span)', [
+    enrollmentId,
+    now,
+  ]);
+}

@@ -3,7 +3,9 @@ import type { Database } from '../../platform/database';
 import { type MemberKey, memberName } from '../churches/memberships';
 import { type MemberScope, scoped } from '../tracking/trackedMembers';
 
-const followUpColumns = `
+const MOST_SHOWN = 50;
+
+export const followUpColumns = `
   f.id, f.church_id AS "churchId", f.member_id AS "memberId", f.leader_id AS "leaderId",
   (SELECT ${memberName} FROM users u WHERE u.id = f.leader_id) AS "leaderName",
   f.note, f.check_again_on AS "checkAgainOn", f.created_at AS "createdAt",
@@ -13,8 +15,19 @@ const followUpColumns = `
 const newestFirst = `
   follow_ups f WHERE f.church_id = $1 AND f.member_id = $2 ORDER BY f.created_at DESC, f.sequence DESC`;
 
+/** The latest few. A member's timeline pages through all. */
 export function selectFollowUps(db: Database, { churchId, userId }: MemberKey) {
-  return db.rows<FollowUp>(`SELECT ${followUpColumns} FROM ${newestFirst}`, [churchId, userId]);
+  return db.rows<FollowUp>(`SELECT ${followUpColumns} FROM ${newestFirst} LIMIT ${MOST_SHOWN}`, [
+    churchId,
+    userId,
+  ]);
+}
+
+export function selectFollowUp(db: Database, { churchId, userId }: MemberKey, id: string) {
+  return db.maybe<FollowUp>(
+    `SELECT ${followUpColumns} FROM follow_ups f WHERE f.church_id = $1 AND f.member_id = $2 AND f.id = $3`,
+    [churchId, userId, id],
+  );
 }
 
 /** Locks those of the people who are current members within the scope. */

@@ -3,9 +3,9 @@ import type { Database } from '../../platform/database';
 import { nameOf, peopleOf, type PeoplePage, selectPeople } from '../churches/people';
 import type { MemberScope } from '../tracking/trackedMembers';
 
-const groupColumns = `g.id, g.church_id AS "churchId", g.name, people.*`;
+export const groupColumns = `g.id, g.church_id AS "churchId", g.name, people.*`;
 
-const groupsWithPeople = `
+export const groupsWithPeople = `
   groups g, LATERAL (
     SELECT count(*) AS "memberCount",
            coalesce(json_agg(json_build_object('userId', gm.user_id, 'displayName', ${nameOf('gm.user_id')})

@@ -47,6 +47,9 @@ const pathways = `
 
 const listOf = (rows: string) => `to_json(ARRAY(SELECT item FROM (${rows}) item))`;
 
+/** The pathways of the person `$1` in `me.churches`. */
+export const ownPathways = listOf(pathways);
+
 const home = `
   WITH me AS MATERIALIZED (
     SELECT total_points,
@@ -56,7 +59,7 @@ const home = `
     FROM users WHERE id = $1)
   SELECT ${listOf(continueLearning)} AS "continueLearning",
          offered.assigned, offered.optional,
-         ${listOf(pathways)} AS pathways,
+         ${ownPathways} AS pathways,
          (SELECT ${objectOf(noticeColumns)} FROM notices n WHERE n.church_id = ANY(me.churches)
           ORDER BY n.posted_at DESC LIMIT 1) AS notice,
          (SELECT count(*) FROM certificates WHERE user_id = $1) AS "certificateCount",

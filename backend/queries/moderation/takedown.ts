@@ -40,6 +40,7 @@ export async function emptyCourses(db: Database, courseIds: string[], now: Date)
   );
   await db.run('DELETE FROM enrollments WHERE course_id = ANY ($1) AND completed_at IS NULL', [courseIds]);
   await withdrawWork(db, courseIds);
+  await db.run('UPDATE meetings SET lesson_title = NULL WHERE course_id = ANY ($1)', [courseIds]);
   for (const courseId of courseIds) await recountCourse(db, courseId, now);
   return db.rows<{ id: string; learnerCount: number }>(
     `UPDATE courses c

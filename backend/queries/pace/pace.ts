@@ -45,10 +45,10 @@ interface GroupCourse {
 
 export async function saveGroupStart(db: Database, start: GroupCourse & PaceChoice, now: Date) {
   await db.run(
-    `INSERT INTO group_starts AS s (course_id, group_id, pace, starts_on)
-     SELECT c.id, g.id, nullif($2::pace, c.pace), $3 FROM courses c, groups g WHERE c.id = $1 AND g.id = $5 FOR KEY SHARE OF g
+    `INSERT INTO group_starts AS s (course_id, group_id, pace, starts_on, chosen_at)
+     SELECT c.id, g.id, nullif($2::pace, c.pace), $3, $4 FROM courses c, groups g WHERE c.id = $1 AND g.id = $5 FOR KEY SHARE OF g
      ON CONFLICT (course_id, group_id) DO UPDATE
-     SET pace = excluded.pace, starts_on = excluded.starts_on, plan_gaps = ${gapsKept('s.plan_gaps')}`,
+     SET pace = excluded.pace, starts_on = excluded.starts_on, chosen_at = $4, plan_gaps = ${gapsKept('s.plan_gaps')}`,
     [start.courseId, start.every, start.startsOn, now, start.groupId],
   );
 }

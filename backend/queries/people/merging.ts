@@ -18,21 +18,39 @@ function handOver(table: string, ...key: string[]) {
 /** What a merge does to each table that can hold rows about a person with no account, in order. */
 export const CARRIED_OVER = {
   group_members: [handOver('group_members', 'group_id')],
-  attendance: [handOver('attendance', 'lesson_id', 'marked_at')],
+  attendance: [
+    handOver('attendance', 'meeting_id'),
+    `SELECT recount_absences(g.id, ARRAY[gm.user_id])
+     FROM people p JOIN groups g USING (church_id) JOIN group_members gm ON gm.group_id = g.id
+     WHERE p.user_id = $1 AND gm.user_id = $2`,
+  ],
+  personal_assignments: [handOver('personal_assignments', 'course_id')],
+  handed_calls: [
+    'DELETE FROM handed_calls WHERE user_id IN ($1, $2) AND ended_by IS NOT NULL',
+    'UPDATE handed_calls SET leader_id = NULL WHERE user_id = $1 AND leader_id = $2',
+    handOver('handed_calls', 'church_id'),
+  ],
   milestones_reached: [handOver('milestones_reached', 'milestone_id')],
-  activity_days: [handOver('activity_days', 'church_id', 'day')],
+  activity_days: [
+    `UPDATE activity_days SET by_meeting = false
+     WHERE user_id = $2 AND (church_id, day) IN (SELECT church_id, day FROM activity_days WHERE user_id = $1 AND NOT by_meeting)`,
+    handOver('activity_days', 'church_id', 'day'),
+  ],
   merged_people: [handOver('merged_people')],
   attempts: [handOver('attempts')],
   follow_ups: ['UPDATE follow_ups SET member_id = $2 WHERE member_id = $1'],
   // Inserted and not handed over, so that the member is paid for them.
   awards: [
-    `INSERT INTO awards (user_id, source_id, church_id, points, awarded_at)
-     SELECT $2, source_id, church_id, points, awarded_at FROM awards WHERE user_id = $1 ON CONFLICT DO NOTHING`,
+    `INSERT INTO awards AS own (user_id, source_id, church_id, points, awarded_at, by_meeting)
+     SELECT $2, source_id, church_id, points, awarded_at, by_meeting FROM awards WHERE user_id = $1
+     ON CONFLICT (user_id, source_id) DO UPDATE SET by_meeting = own.by_meeting AND excluded.by_meeting`,
   ],
   lesson_progress: [
-    `UPDATE lesson_progress p SET unlocked = true, completed_at = done.completed_at, utc_offset_min = done.utc_offset_min
+    `UPDATE lesson_progress p
+     SET unlocked = p.unlocked OR done.unlocked, completed_at = coalesce(p.completed_at, done.completed_at),
+         utc_offset_min = CASE WHEN p.completed_at IS NULL THEN done.utc_offset_min ELSE p.utc_offset_min END
      FROM ${bothStarted} JOIN lesson_progress done ON done.enrollment_id = theirs.id AND done.completed_at IS NOT NULL
-     WHERE p.enrollment_id = own.id AND p.lesson_id = done.lesson_id AND p.completed_at IS NULL`,
+     WHERE p.enrollment_id = own.id AND p.lesson_id = done.lesson_id`,
     `UPDATE lesson_progress p SET enrollment_id = own.id FROM ${bothStarted}
      WHERE p.enrollment_id = theirs.id
        AND NOT EXISTS (SELECT FROM lesson_progress WHERE enrollment_id = own.id AND lesson_id = p.lesson_id)`,
@@ -55,7 +73,9 @@ export const CARRIED_OVER = {
     `UPDATE enrollments e
      SET started_at = least(own.started_at, theirs.started_at),
          last_activity_at = greatest(own.last_activity_at, theirs.last_activity_at),
+         own_span = range_merge(own_span_of(own), own_span_of(theirs)),
          completed_at = coalesce(own.completed_at, theirs.completed_at),
+         finished_with = CASE WHEN own.completed_at IS NULL THEN theirs.finished_with ELSE own.finished_with END,
          completed_lessons = cardinality(done), percent = percent_of(cardinality(done), c.lesson_count)
      FROM ${bothStarted} JOIN courses c ON c.id = own.course_id, completed_lesson_ids(own.id) done WHERE e.id = own.id`,
     `SELECT finish_enrollments(ARRAY(SELECT own.id FROM ${bothStarted} WHERE own.percent = 100 AND own.completed_at IS NULL))`,
@@ -64,6 +84,10 @@ export const CARRIED_OVER = {
      WHERE user_id = $1 AND course_id NOT IN (SELECT course_id FROM enrollments WHERE user_id = $2)`,
     `UPDATE enrollments SET user_id = $2, church_id = (SELECT church_id FROM people WHERE user_id = $1)
      WHERE user_id = $1 AND church_id IS NULL`,
+  ],
+  void_certificates: [
+    handOver('void_certificates'),
+    'SELECT revive_serials(ARRAY(SELECT id FROM enrollments WHERE user_id IN ($1, $2)))',
   ],
   memberships: [
     `UPDATE memberships m

@@ -35,6 +35,27 @@ export function selectOwnChurchOf(db: Database, userId: string, table: 'groups' 
   );
 }
 
+/** Gives nothing unless the person leads the group or its church. */
+export function selectLedGroup(db: Database, userId: string, groupId: string) {
+  return db.maybe<{ churchId: string; groupId: string; role: Role; timeZone: string | null }>(
+    `SELECT g.church_id AS "churchId", g.id AS "groupId", m.role,
+            (SELECT time_zone FROM churches WHERE id = g.church_id) AS "timeZone"
+     FROM groups g JOIN memberships m USING (church_id)
+     WHERE g.id = $2 AND m.user_id = $1 AND m.left_at IS NULL
+       AND (m.role <> 'disciple' OR (SELECT leads FROM group_members WHERE group_id = $2 AND user_id = $1))`,
+    [userId, groupId],
+  );
+}
+
+/** Whose a meeting is, if the person is a member of its church. */
+export function selectMeetingOwner(db: Database, userId: string, meetingId: string) {
+  return db.maybe<{ churchId: string; groupId: string | null }>(
+    `SELECT church_id AS "churchId", group_id AS "groupId" FROM meetings JOIN memberships m USING (church_id)
+     WHERE meetings.id = $2 AND m.user_id = $1 AND m.left_at IS NULL`,
+    [userId, meetingId],
+  );
+}
+
 /** The facts that decide what one person may do with one course. */
 export interface CourseAccess {
   courseId: string;

@@ -7,7 +7,7 @@ export interface Period {
   to?: Date;
 }
 
-const inPeriod = (moment: string) =>
+export const inPeriod = (moment: string) =>
   `${moment} BETWEEN coalesce($2::timestamptz, '-infinity') AND coalesce($3::timestamptz, 'infinity')`;
 
 export function selectScopeNames(db: Database, { churchId, groupIds }: MemberScope) {

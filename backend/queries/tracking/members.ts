@@ -6,13 +6,14 @@ import {
   type MemberFilter,
 } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
+import { callAbout } from '../calls/calls';
 import { type MemberKey, memberName } from '../churches/memberships';
 import { type MemberScope, trackedMembers } from './trackedMembers';
 
 const memberColumns = `
   m.user_id AS "userId", ${memberName} AS "displayName", m.role, m.status, m.last_activity_at AS "lastActivityAt",
   m.joined_at AS "joinedAt", m.followed_up_at AS "followedUpAt", m.check_again_on AS "checkAgainOn", m.due,
-  m.has_account AS joined, m.ask`;
+  m.has_account AS joined, m.ask, CASE WHEN m.due IS NOT NULL THEN ${callAbout('m.user_id')} END AS call`;
 
 interface Listing {
   scope: MemberScope;
@@ -80,8 +81,9 @@ export function selectMembersByNeed(db: Database, { scope, filter, now, limit }:
   // OFFSET 0 has each status worked out once, however often the ranking reads it.
   const ranked = `
     SELECT *,
-      CASE WHEN due = 'asked' THEN -1
-           WHEN due = 'check-again' THEN 0
+      CASE WHEN due = 'asked' THEN -2
+           WHEN due = 'check-again' THEN -1
+           WHEN due IN ('missed-meetings', 'handed') THEN 0
            WHEN due = 'not-contacted' THEN 1
            WHEN status = 'idle' THEN 2 WHEN status = 'on-track' THEN 3 ELSE 4 END AS tier,
       coalesce((ask ->> 'askedAt')::timestamptz, greatest(quiet_since, followed_up_at)) AS waiting_since

@@ -75,6 +75,8 @@ export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Da
     inScope('m.user_id'),
     filter.status && `m.status = ${bind(filter.status)}`,
     filter.followUp && 'm.due IS NOT NULL',
+    filter.followUp === 'mine' &&
+      `m.user_id IN (SELECT user_id FROM open_calls WHERE church_id = ${church} AND leader_id = ${bind(scope.viewerId)})`,
     filter.joined ? JOINED[filter.joined] : LISTED_UNASKED,
     filter.role && `m.has_account AND m.role = ${bind(filter.role)}`,
     filter.userIds && `m.user_id = ANY(${bind(filter.userIds.split(','))})`,

@@ -1,39 +1,70 @@
 import type { attendanceApi } from '@pathlamp/domain/attendance';
 import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
 import type { UserCall } from '../../context';
-import { lockEarners, recordAttendance, selectMeetings } from '../../queries/attendance/attendance';
-import { lockCourse } from '../../queries/courses/courses';
-import { lockEnrollments } from '../../queries/enrollments/enrollments';
+import {
+  deleteMeeting,
+  lockAttendees,
+  lockMeetings,
+  recountAbsences,
+  selectStoredMeetings,
+  unmark,
+} from '../../queries/attendance/attendance';
 import { selectLesson } from '../../queries/lessons/lessons';
 import { followMerges } from '../../queries/people/people';
-import { found } from '../../refusal';
+import { found, notFound } from '../../refusal';
 import { assertMembers } from '../churches/people';
-import { enrollMissing } from '../enrollments/enrollments';
-import type { GrantOf, Oversight } from '../permissions/permissions';
-
-const RECENT_MEETINGS = 5;
+import type { GrantOf } from '../permissions/permissions';
+import { addToMeeting, dateMeeting, reachOf } from './register';
 
 /** Marks all of them or, if any is refused, none. */
 export function markAttendance(
-  call: UserCall,
-  { lessonId, memberIds, utcOffsetMin = 0 }: ParsedInputOf<typeof attendanceApi.mark>,
-  grant: GrantOf<'lessonOverseer'>,
+  outer: UserCall,
+  { memberIds, groupId = null, lessonId = null, ...when }: ParsedInputOf<typeof attendanceApi.mark>,
+  grant: GrantOf<'attendanceMarker'>,
 ) {
   const { churchId, courseId } = grant;
-  return call.db.transaction(async (db) => {
+  const reach = reachOf(grant);
+  return outer.db.transaction(async (db) => {
+    const call = { ...outer, db };
     const userIds = await followMerges(db, churchId, memberIds);
-    const course = found(await lockCourse(db, courseId, 'shared'), 'lesson');
-    found(await selectLesson(db, lessonId), 'lesson');
-    const enrollments = await lockEnrollments(db, userIds, courseId);
-    await lockEarners(db, churchId, userIds);
-    await assertMembers(db, grant, userIds);
-    await enrollMissing({ ...call, db }, course, userIds, enrollments);
-    const marking = { userIds, churchId, courseId, lessonId, markedBy: call.userId, utcOffsetMin };
-    await recordAttendance(db, marking, call.now);
-    return { marked: userIds.length };
+    await lockMeetings(db, groupId ?? churchId);
+    const dated = await dateMeeting(call, { churchId, groupId, ...when });
+    await lockAttendees(db, churchId, [courseId], userIds);
+    if (lessonId) found(await selectLesson(db, lessonId), 'lesson');
+    await assertMembers(db, reach, userIds);
+    const { id, wasEmpty } = await addToMeeting(
+      call,
+      reach,
+      { groupId, lessonId, courseId, ...dated },
+      userIds,
+    );
+    await recountAbsences(db, groupId, wasEmpty ? null : userIds);
+    return { id, marked: userIds.length };
   });
 }
 
-export async function listMeetings({ db }: UserCall, _input: unknown, oversight: Oversight) {
-  return { items: await selectMeetings(db, oversight, RECENT_MEETINGS), nextCursor: null };
+/** Unticks one person or, without a `userId`, deletes the meeting. */
+export function undoAttendance(
+  call: UserCall,
+  { meetingId: id, userId }: { meetingId: string; userId?: string },
+  { groupId, ...oversight }: GrantOf<'meetingOverseer'>,
+) {
+  const { churchId } = oversight;
+  const reach = reachOf(oversight);
+  return call.db.transaction(async (db) => {
+    const [person] = await followMerges(db, churchId, userId ? [userId] : []);
+    await lockMeetings(db, groupId ?? churchId);
+    const { courseId, userIds, inReach } = found(
+      (await selectStoredMeetings(db, reach, { id }))[0],
+      'meeting',
+    );
+    if (!person && !inReach) throw notFound('meeting');
+    if (person && !(inReach && userIds.includes(person))) await assertMembers(db, reach, [person]);
+
+    const going = person ? [person] : userIds;
+    await lockAttendees(db, churchId, [courseId], going);
+    await unmark(db, id, going);
+    if (!person) await deleteMeeting(db, id);
+    await recountAbsences(db, groupId);
+  });
 }

@@ -13,9 +13,10 @@ const PAGE_SIZE = 50;
 export async function pageOfPeople<Row extends Person>(
   { query, cursor }: { query?: string; cursor?: string },
   select: (page: PeoplePage) => Promise<{ person: Row; foldedName: string }[]>,
+  size = PAGE_SIZE,
 ): Promise<Page<Row>> {
-  const rows = await select({ query, after: readCursor(cursor, nameKey), limit: PAGE_SIZE + 1 });
-  const { items, nextCursor } = pageOf(rows, PAGE_SIZE, (row) => [row.foldedName, row.person.userId]);
+  const rows = await select({ query, after: readCursor(cursor, nameKey), limit: size + 1 });
+  const { items, nextCursor } = pageOf(rows, size, (row) => [row.foldedName, row.person.userId]);
   return { items: items.map(({ person }) => person), nextCursor };
 }
 

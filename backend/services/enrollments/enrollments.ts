@@ -3,7 +3,7 @@ import type { Enrollment } from '@pathlamp/domain/enrollments';
 import { message } from '@pathlamp/locales/message';
 import type { UserCall } from '../../context';
 import { lockCourse } from '../../queries/courses/courses';
-import { insertEnrollments, lockEnrollments } from '../../queries/enrollments/enrollments';
+import { adoptEnrollment, insertEnrollments, lockEnrollments } from '../../queries/enrollments/enrollments';
 import { conflict, found } from '../../refusal';
 
 /** Enrolls those who aren't yet. The caller holds the course's and the learners' locks. */
@@ -24,6 +24,7 @@ export function enroll(call: UserCall, { courseId }: { courseId: string }) {
   return call.db.transaction(async (db) => {
     const course = found(await lockCourse(db, courseId, 'shared'), 'course');
     const existing = await lockEnrollments(db, [call.userId], courseId);
+    if (existing[0]) await adoptEnrollment(db, existing[0].id, call.now);
     const added = await enrollMissing({ ...call, db }, course, [call.userId], existing);
     return found(existing[0] ?? added[0], 'enrollment');
   });

@@ -8,6 +8,7 @@ import {
   eraseFollowUp,
   insertFollowUps,
   lockMembers,
+  selectFollowUp,
   selectFollowUps,
 } from '../../queries/followUps/followUps';
 import { followMerges } from '../../queries/people/people';
@@ -32,7 +33,7 @@ async function startOfCheckDay(
   return new Date(start);
 }
 
-async function lockOverseen(db: Database, oversight: Oversight, memberIds: string[]) {
+export async function lockOverseen(db: Database, oversight: Oversight, memberIds: string[]) {
   await lockMembers(db, oversight, memberIds);
   await assertMembers(db, oversight, memberIds);
 }
@@ -83,9 +84,9 @@ export function deleteFollowUp(
 ) {
   return call.db.transaction(async (db) => {
     await lockOverseen(db, oversight, [member.userId]);
-    const history = await readFollowUps({ ...call, db }, member);
+    const aboutOneself = member.userId === call.userId;
     const mistaken = found(
-      history.find(({ id }) => id === followUpId),
+      aboutOneself ? undefined : await selectFollowUp(db, member, followUpId),
       'followUp',
     );
     if (!mayDelete(mistaken, { userId: call.userId, role: oversight.role }))

@@ -2,6 +2,7 @@ import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
 import { type groupsApi, MAX_GROUPS } from '@pathlamp/domain/groups';
 import { message } from '@pathlamp/locales/message';
 import type { UserCall } from '../../context';
+import { lockMeetings } from '../../queries/attendance/attendance';
 import { lockChurch, selectGroupIds } from '../../queries/churches/churches';
 import {
   deleteGroup,
@@ -72,7 +73,10 @@ export function renameGroup(outer: UserCall, { groupId, name }: Input<'rename'>,
 }
 
 export function removeGroup(call: UserCall, { groupId }: Input<'remove'>, { churchId }: ChurchAccess) {
-  return withChurchLock(call, churchId, ({ db }) => deleteGroup(db, churchId, groupId));
+  return withChurchLock(call, churchId, async ({ db }) => {
+    await lockMeetings(db, groupId);
+    await deleteGroup(db, churchId, groupId);
+  });
 }
 
 export function listCandidates({ db }: UserCall, input: Input<'candidates'>, { churchId }: ChurchAccess) {
@@ -97,6 +101,6 @@ export function putGroupMember(call: UserCall, input: Input<'putMember'>, { chur
   });
 }
 
-export function removeGroupMember({ db }: UserCall, input: Input<'removeMember'>) {
-  return deleteGroupMember(db, input);
+export function removeGroupMember(call: UserCall, input: Input<'removeMember'>, { churchId }: ChurchAccess) {
+  return withChurchLock(call, churchId, ({ db }) => deleteGroupMember(db, input));
 }

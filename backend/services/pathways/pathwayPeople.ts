@@ -21,16 +21,19 @@ function stepOf({ steps }: Pathway, stepId: string) {
   );
 }
 
+export async function withStandings(call: UserCall, oversight: Oversight, pathway: Pathway) {
+  const counts = await selectStandingCounts(call.db, oversight, pathway);
+  const standingAt = (id: string | null) => counts.find(({ stepId }) => stepId === id)?.people ?? 0;
+  const steps = pathway.steps.map((step) => ({ ...step, standing: standingAt(step.id) }));
+  return { ...pathway, steps, finished: standingAt(null) };
+}
+
 export async function getOverview(
   call: UserCall,
   { pathwayId }: { pathwayId: string },
   oversight: Oversight,
 ) {
-  const pathway = await getPathway(call, pathwayId);
-  const counts = await selectStandingCounts(call.db, oversight, pathway);
-  const standingAt = (id: string | null) => counts.find(({ stepId }) => stepId === id)?.people ?? 0;
-  const steps = pathway.steps.map((step) => ({ ...step, standing: standingAt(step.id) }));
-  return { ...pathway, steps, finished: standingAt(null) };
+  return withStandings(call, oversight, await getPathway(call, pathwayId));
 }
 
 export async function listPeople(

@@ -9,8 +9,10 @@ import {
   ownsMedia,
   selectChurchAccess,
   selectCourseAccess,
+  selectLedGroup,
   selectLessonAccess,
   selectMediaAccess,
+  selectMeetingOwner,
   selectOwnChurchOf,
 } from '../../queries/permissions/access';
 import { forbidden, found, invalid, notFound, Refusal } from '../../refusal';
@@ -110,6 +112,34 @@ async function lessonOverseer(call: UserCall, input: { lessonId: string }) {
   return { ...(await overseer(call, { churchId })), courseId };
 }
 
+async function groupOverseer({ db, userId }: UserCall, { groupId }: { groupId: string }) {
+  return {
+    ...found(await selectLedGroup(db, userId, groupId), 'group'),
+    groupIds: [groupId],
+    viewerId: userId,
+  };
+}
+
+async function attendanceMarker(
+  call: UserCall,
+  { lessonId, groupId }: { lessonId?: string | null; groupId?: string | null },
+): Promise<Oversight & { courseId: string | null }> {
+  const group = groupId ? await groupOverseer(call, { groupId }) : undefined;
+  const lesson = lessonId ? await lessonOverseer(call, { lessonId }) : undefined;
+  const oversight = group ?? lesson;
+  if (!oversight) throw invalid(message('attendance.errors.lessonOrGroup'));
+  if (lesson && lesson.churchId !== oversight.churchId)
+    throw forbidden(message('attendance.errors.otherChurch'));
+  return { ...oversight, courseId: lesson?.courseId ?? null };
+}
+
+async function meetingOverseer(call: UserCall, { meetingId }: { meetingId: string }) {
+  const { churchId, groupId } = found(await selectMeetingOwner(call.db, call.userId, meetingId), 'meeting');
+  const oversight = await overseer(call, { churchId });
+  if (groupId && oversight.groupIds?.includes(groupId) === false) throw notFound('meeting');
+  return { ...oversight, groupId };
+}
+
 /** A course's editors, with null for `groupIds`, and those who lead a group of its church. */
 async function courseOverseer(call: UserCall, input: { courseId: string; groupId?: string | null }) {
   const course = await onCourse(mayView)(call, input);
@@ -159,6 +189,12 @@ const RULES = {
   boardViewer: async (call: UserCall, input: { scope: string; churchId?: string }) =>
     input.scope === 'church' ? churchMember(call, input) : undefined,
   groupManager,
+  groupOverseer,
+  noticeWriter: async (call: UserCall, input: { churchId: string; groupId?: string }) => {
+    await (input.groupId ? overseer : churchLeader)(call, input);
+  },
+  attendanceMarker,
+  meetingOverseer,
   pathwayOverseer: async (call: UserCall, input: { pathwayId: string; groupId?: string }) =>
     overseer(call, { ...input, ...(await churchOfPathway(call, input)) }),
   pathwayEditor: async (call: UserCall, input: { pathwayId: string }) =>

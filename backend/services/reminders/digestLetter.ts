@@ -18,7 +18,9 @@ export async function digestLetter(
     const count = people[0].total - people.length;
     const items = people.map((person) => ({
       label: person.name,
-      detail: person.courses?.join(t('formats.listSeparator')),
+      detail:
+        person.courses?.join(t('formats.listSeparator')) ??
+        (person.caller ? t('calls.with', { name: person.caller }) : undefined),
       url: leadUrl(`/members/${person.userId}`),
     }));
     const rest = count > 0 ? [{ label: t('reminderLetters.more', { count }), url: leadUrl('') }] : [];

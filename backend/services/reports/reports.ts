@@ -6,6 +6,7 @@ import type { UserCall } from '../../context';
 import { selectCoursesInPeriod, selectPeopleInPeriod, selectScopeNames } from '../../queries/reports/reports';
 import { selectCourseCounts, selectMemberCounts, selectWeeklyActivity } from '../../queries/tracking/counts';
 import type { Oversight } from '../permissions/permissions';
+import { answerElders } from './elders';
 import { readPeriod } from './period';
 
 type ReportRequest = ParsedInputOf<typeof reportsApi.church>;
@@ -39,7 +40,8 @@ export async function getChurchReport(
   oversight: Oversight,
 ): Promise<ChurchReport> {
   const { db, now } = call;
-  const { from, to, today } = await readPeriod(call, oversight.churchId, request);
+  const period = await readPeriod(call, oversight.churchId, request);
+  const { from, to, today } = period;
   const [people, inPeriod, weeks] = await Promise.all([
     selectPeopleInPeriod(db, oversight, { from, to }),
     selectCoursesInPeriod(db, oversight, { from, to }),
@@ -52,6 +54,7 @@ export async function getChurchReport(
   ]);
   return {
     ...names,
+    ...(await answerElders(call, oversight, period)),
     preparedAt: now.toISOString(),
     people,
     members,

@@ -21,7 +21,7 @@ export function RecentMeetings({ meetings }: { meetings: Meeting[] }) {
           {meetings.map(({ lessonTitle, courseTitle, markedAt, markedBy, names }, index) => (
             <Row
               key={index}
-              title={lessonTitle}
+              title={lessonTitle ?? shortDay(markedAt)}
               detail={dotted(
                 courseTitle,
                 shortDay(markedAt),

@@ -1,0 +1,62 @@
+import { type GroupWeek, HEALTH_DAYS, type MeetingTime, type MyGroup } from '@pathlamp/domain/groupWeek';
+import { groupPlace } from '@pathlamp/domain/groupWeek/course';
+import { dayIn, shiftDay } from '@pathlamp/domain/timeZones/days';
+import type { UserCall } from '../../context';
+import { selectGroupWithGrid, selectOwnGroups, updateMeetingTime } from '../../queries/groupWeek/groupWeek';
+import { selectGroupHealth } from '../../queries/groupWeek/health';
+import { selectGroupCourses, selectGroupLesson, selectLessonAt } from '../../queries/groupWeek/lessons';
+import { found } from '../../refusal';
+import type { GrantOf, Oversight } from '../permissions/permissions';
+import { churchToday } from '../timeZones/timeZones';
+
+type LedGroup = GrantOf<'groupOverseer'>;
+
+async function lessonsOfWeek({ db, now }: UserCall, group: LedGroup) {
+  const today = dayIn(group.timeZone, now);
+  const courses = await selectGroupCourses(db, group, today);
+  const { thisWeek, next } = groupPlace(courses, today);
+  const differs = next?.courseId !== thisWeek?.courseId || next?.position !== thisWeek?.position;
+  const [lesson = null, following] = await Promise.all([
+    thisWeek && selectGroupLesson(db, group, thisWeek),
+    selectLessonAt(db, differs ? next : undefined),
+  ]);
+  const starts = courses.flatMap(({ courseId, title, plan }) =>
+    plan?.chosen ? { courseId, title, startsOn: plan.startsOn } : [],
+  );
+  return { lesson, next: following, starts };
+}
+
+export async function getGroupWeek(call: UserCall, _input: unknown, group: LedGroup): Promise<GroupWeek> {
+  const [news, lessons] = await Promise.all([
+    selectGroupWithGrid(call.db, group.groupId),
+    lessonsOfWeek(call, group),
+  ]);
+  return { ...found(news, 'group'), ...lessons };
+}
+
+export async function getGroupLesson({ db }: UserCall, { lessonId }: { lessonId: string }, group: LedGroup) {
+  return found(await selectGroupLesson(db, group, { lessonId }), 'lesson');
+}
+
+export function saveMeetingTime({ db }: UserCall, { groupId, ...time }: MeetingTime & { groupId: string }) {
+  return updateMeetingTime(db, groupId, time);
+}
+
+export async function listOwnGroups(call: UserCall, { churchId }: { churchId: string }) {
+  const { db, userId } = call;
+  const [groups, today] = await Promise.all([
+    selectOwnGroups(db, { churchId, userId }),
+    churchToday(call, churchId),
+  ]);
+  const items: MyGroup[] = [];
+  for (const group of groups) {
+    const courses = await selectGroupCourses(db, { churchId, groupId: group.id }, today);
+    items.push({ ...group, lesson: await selectLessonAt(db, groupPlace(courses, today).thisWeek) });
+  }
+  return { items, nextCursor: null };
+}
+
+export async function listGroupHealth(call: UserCall, _input: unknown, oversight: Oversight) {
+  const first = shiftDay(await churchToday(call, oversight.churchId), 1 - HEALTH_DAYS);
+  return { items: await selectGroupHealth(call.db, oversight, { first }, call.now), nextCursor: null };
+}
