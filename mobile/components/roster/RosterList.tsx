@@ -1,5 +1,4 @@
 import type { Roster, RosterChoices, RosterPerson } from '@pathlamp/domain/roster';
-import { FlashList } from '@shopify/flash-list';
 import Copy from 'lucide-react-native/icons/copy';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState } from 'react';
@@ -7,6 +6,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { RowGroup, RowSlice } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
+import { LongList } from '@/components/ui/LongList';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -115,7 +115,7 @@ export function RosterList({ roster, choices, onChoose }: RosterListProps) {
 
   return (
     <View className="w-full max-w-reading flex-1 self-center">
-      <FlashList
+      <LongList
         data={shown}
         keyExtractor={({ rows }) => String(rows[0])}
         maintainVisibleContentPosition={{ disabled: true }}
