@@ -50,8 +50,10 @@ export function createLessonTexts(
   }
 
   async function read(wanted: LessonVersion, willDo = (_copy: LessonWithPassages) => true) {
+    // Asked first, since a newer text may be stored while the older one is being read.
+    const isCurrent = has(wanted);
     const copy = await readStored(wanted.id);
-    if (copy && has(wanted) && willDo(copy)) return copy;
+    if (copy && isCurrent && willDo(copy)) return copy;
     try {
       const lesson = await fetchLesson(wanted.id);
       // A full disk doesn't stop the reading.
