@@ -90,7 +90,7 @@ export const questions = {
     on: 'On',
     off: 'Off',
     leaderNotes: 'Notes for leaders',
-    addLeaderNotes: 'Add leaders’ notes',
+    leaderNotesBriefly: 'Leaders’ notes',
     notes: 'Notes',
     notesHelp: 'For whoever leads a group through this lesson. Learners never receive them.',
     unlocked: {

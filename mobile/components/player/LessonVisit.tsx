@@ -113,7 +113,7 @@ export function LessonVisit({ linkedStep, ...visit }: Visit & { linkedStep: stri
             <PlayerFooter {...visit} tracker={tracker} {...wayToQuestions()} />
           </>
         )}
-      </ScriptureScope>{' '}
+      </ScriptureScope>
     </View>
   );
 }

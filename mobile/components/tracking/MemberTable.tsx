@@ -7,6 +7,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ComponentProps, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { WaitingAsk } from '@/components/asks/WaitingAsk';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -103,6 +104,7 @@ function TableRow({ member, isOpen, onOpen, tick }: TableRowProps) {
           {displayName}
         </Text>
         {!member.joined && status !== 'not-joined' && <Text variant="meta">{t('people.noAccount')}</Text>}
+        <WaitingAsk ask={member.ask} />
       </Touchable>
     ),
     status: <StatusBadge status={status} />,

@@ -1,4 +1,4 @@
-import { toPng } from 'html-to-image';
+import { toJpeg, toPng } from 'html-to-image';
 import { PDFDocument } from 'pdf-lib/cjs';
 import { t } from '@/lib/i18n';
 import { paginate } from './paginate';
@@ -8,6 +8,8 @@ import type { ExportJob, PrintDocument } from './types';
 
 // 288 dots an inch, which is sharp on paper.
 const PIXEL_RATIO = 3;
+// Running text can fill a hundred pages, and a JPEG goes into the PDF as it is.
+const FOR_MANY_PAGES = { pixelRatio: 2, quality: 0.8 };
 
 /** Lays the document out off screen, with the app's fonts but none of its styles. */
 function layOut(html: string) {
@@ -35,9 +37,10 @@ export async function writePdf(
     const sheets = Array.from(root.querySelectorAll<HTMLElement>('.page'));
     for (const [index, sheet] of sheets.entries()) {
       onProgress({ page: index + 1, pages: sheets.length });
-      const picture = await pdf.embedPng(
-        await toPng(sheet, { pixelRatio: PIXEL_RATIO, waitForFonts: true, signal }),
-      );
+      const options = { waitForFonts: true, signal };
+      const picture = margin
+        ? await pdf.embedJpg(await toJpeg(sheet, { ...options, ...FOR_MANY_PAGES }))
+        : await pdf.embedPng(await toPng(sheet, { ...options, pixelRatio: PIXEL_RATIO }));
       // Compressed now, or every page would wait in memory as raw pixels.
       await picture.embed();
       const page = pdf.addPage([size.width, size.height]);

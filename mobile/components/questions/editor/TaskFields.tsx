@@ -5,6 +5,7 @@ import { translate } from '@pathlamp/locales/message';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { LessonValues } from '@/components/editor/lessonValues';
@@ -72,8 +73,8 @@ export function TaskFields({ course, draft }: { course: Course; draft: DraftForm
           onPress={() => setOpen('questions')}
         />
         <Button
-          label={t(leaderNotes ? 'questions.editor.leaderNotes' : 'questions.editor.addLeaderNotes')}
-          icon={NotebookPen}
+          label={t('questions.editor.leaderNotesBriefly')}
+          icon={leaderNotes ? NotebookPen : Plus}
           look="secondary"
           compact
           className="grow"
