@@ -7,6 +7,7 @@ import type { Lesson } from '@pathlamp/domain/lessons';
 import { noticesApi } from '@pathlamp/domain/notices';
 import { pathwaysApi } from '@pathlamp/domain/pathways';
 import { type Person, register, study, writeCourse } from './actions';
+import { planAnswers } from './answers';
 import { listCongregation } from './congregation';
 import { baptism } from './courses/baptism';
 import { foundations } from './courses/foundations';
@@ -58,6 +59,7 @@ export async function startRiverside(origin: string, timeline: Timeline, grace: 
   const { churchId, inviteCode, courses, pathway } = await foundChurch(grace);
   const usualPath = Object.values(courses).flatMap(({ lessons }) => lessons);
   const idByName = new Map<string, string>();
+  const people = new Map([['Grace Mensah', grace]]);
 
   /** Each real-life step is ticked a week after the course before it. */
   function walk(person: Person, path: Lesson[], life: Story) {
@@ -82,6 +84,7 @@ export async function startRiverside(origin: string, timeline: Timeline, grace: 
     timeline.at(joined, async () => {
       const person = await register(origin, name);
       idByName.set(name, person.id);
+      people.set(name, person);
       const sharesContact = idByName.size % 7 !== 0;
       // These numbers are set aside for fiction, so they ring nobody.
       const phone = sharesContact ? `+44 7700 900${100 + idByName.size}` : null;
@@ -121,6 +124,7 @@ export async function startRiverside(origin: string, timeline: Timeline, grace: 
     });
   }
   listCongregation(timeline, grace, churchId, courses.foundations.lessons);
+  planAnswers(timeline, churchId, courses.foundations.lessons, people);
   timeline.at(3, () => writeCourse(grace, churchId, generosity));
   timeline.at(2, () => grace.call(noticesApi.post, { churchId, text: NOTICE }));
 }

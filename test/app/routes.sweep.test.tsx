@@ -32,6 +32,7 @@ const ROUTES = {
   '/account/password': /other devices/,
   '/account/delete': /Riverside Chapel/,
   '/blocked': /blocked an|No.*blocked/i,
+  '/notes': 'Nothing written yet',
   '/downloads': /Wi-Fi/,
   '/course/[courseId]': 'Review',
   '/course/[courseId]/lesson/[lessonId]': 'Next lesson',

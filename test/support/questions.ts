@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { startGroups } from './groups';
 
 export const open = (prompt) => ({ kind: 'open', prompt });
 
@@ -42,3 +43,12 @@ export function attemptAt({ id, version, questions }, wrong = 0) {
 
 export const ask = (learner, lesson, fields = {}) =>
   learner.put(`/asks/${randomUUID()}`, { lessonId: lesson.id, text: 'Can I be baptised twice?', ...fields });
+
+/** The groups of `startGroups`, with everyone enrolled in a course of this lesson and a plain one. */
+export async function startAnswering(world, fields = REFLECTION) {
+  const people = await startGroups(world);
+  const course = await people.church.course({ title: 'Serving', lessons: [fields, {}] });
+  for (const name of ['joel', 'ruth', 'daniel', 'mei']) await people[name].enroll(course);
+  const about = (person, rest) => `/churches/${people.church.id}/members/${person.id}/${rest}`;
+  return { ...people, course, lesson: course.lessons[0], about };
+}

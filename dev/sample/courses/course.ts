@@ -1,6 +1,9 @@
 import type { Topic, Visibility } from '@pathlamp/domain/courses';
+import type { QuestionInput } from '@pathlamp/domain/questions/question';
 
 interface SampleLesson {
+  questions?: QuestionInput[];
+  passMark?: number;
   title: string;
   bodyHtml: string;
   /** Each handout's name and file. */
