@@ -186,7 +186,7 @@ test('a picture can be enlarged, and a PDF is read in pieces from the phone and 
   await press('Zoom in');
   expect(screen.getByRole('button', { name: 'Zoom out' })).toBeEnabled();
   await press('Close');
-  fireEvent(screen.getByLabelText('Lesson 1'), 'load', { nativeEvent: {} });
+  fireEvent(screen.getByLabelText('Lesson 1'), 'load', { nativeEvent: { source: { width: 4, height: 3 } } });
   await press('Mark complete');
   await press('Next lesson');
 

@@ -81,7 +81,7 @@ const SECTIONS = {
   coursesWritten: `
     SELECT c.title, c.description, c.topic, c.visibility, c.created_at AS "createdAt",
            ARRAY(SELECT json_build_object('title', title, 'bodyHtml', body_html, 'mediaKey', media_key,
-                                          'questions', questions, 'leaderNotes', leader_notes)
+                                          'questions', questions, 'leaderNotes', leader_notes, 'handouts', handouts)
                  FROM lessons WHERE course_id = c.id ORDER BY position) AS lessons
     FROM courses c WHERE c.author_id = $1 AND c.church_id IS NULL ORDER BY c.created_at`,
   coursesWrittenForChurches: `
