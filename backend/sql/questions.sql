@@ -41,11 +41,12 @@ CREATE FUNCTION seconds_to_unlock(played int4multirange, duration_sec integer) R
 $$;
 
 -- Whether a recording that must be played has been neither played nor watched together.
+-- Its stored length may have been rounded up, and a device counts only the whole seconds.
 CREATE FUNCTION lacks_playing(enrollment enrollments, lesson uuid) RETURNS boolean LANGUAGE plpgsql STABLE AS $$
 BEGIN
   RETURN EXISTS (
     SELECT FROM lessons l LEFT JOIN lesson_progress p ON p.enrollment_id = enrollment.id AND p.lesson_id = l.id
-    WHERE l.id = lesson AND l.must_play AND p.completed_at IS NULL AND seconds_to_unlock(p.played, l.duration_sec) > 0
+    WHERE l.id = lesson AND l.must_play AND p.completed_at IS NULL AND seconds_to_unlock(p.played, l.duration_sec - 1) > 0
       AND NOT was_present(enrollment.user_id, lesson));
 END $$;
 
