@@ -33,6 +33,7 @@ export const answers = {
     share: 'Share as a PDF',
     shareFound: 'Share these as a PDF',
     pdf: 'PDF',
+    unshare: 'Stop sharing',
     open: 'Open in its lesson: {{title}}',
     delete: 'Delete: {{title}}',
     deleteNote: 'Delete this note?',

@@ -28,6 +28,9 @@ const styles = css`
     margin: 0 auto 10pt;
     break-inside: avoid;
   }
+  .flow.prose ol > li {
+    margin-inline-start: 2.6em;
+  }
   .flow.prose table {
     display: table;
     width: 100%;

@@ -17,6 +17,7 @@ scene('practice, a note and a question for a leader', async ({ page, world, capt
   await answerBox(page).fill(WHY);
   await expect(text(page, 'Saved')).toBeVisible();
   await capture('questions-written');
+  await page.getByRole('switch').click();
   await button(page, 'Next question').click();
   await option(page, 'One').click();
   await capture('questions-practice');
@@ -98,7 +99,9 @@ scene('what leaders see of answers', async ({ page, world, capture }) => {
   await ruth.post('/attempts', attemptAt(lesson, 1));
   await daniel.post('/attempts', attemptAt(lesson));
   await ask(ruth, lesson, { text: 'Does a teenage helper count as the second adult?' });
+  await page.setViewportSize({ width: 1280, height: 800 });
   await openAs(page, admin, '/lead');
+  await expect(button(page, 'Dealt with')).toBeVisible();
   await expect(button(page, /teenage helper/)).toBeVisible();
   await capture('lead-asked');
   await page.goto(`/lead/members/${ruth.id}`);

@@ -52,7 +52,7 @@ test('a note from the lesson’s menu is found in My notes, and shared as a PDF'
   world,
 }) => {
   const { ruth, lesson } = await startPrinting(world);
-  await answer(ruth, lesson, 'At a <summer> camp');
+  await answer(ruth, lesson, 'At a <summer> camp', { shared: true });
   await openLesson(page, ruth, lesson);
   await fromMenu(page, /My note/);
   await page.getByLabel('Your note on this lesson').fill('Ring Gran');
@@ -62,6 +62,8 @@ test('a note from the lesson’s menu is found in My notes, and shared as a PDF'
   const { bytes } = await receiveFile(page, () => button(page, 'Share as a PDF').click());
   expect((await textOf(context, bytes)).join()).toMatch(/Ring Gran.*know Jesus\? At a <summer> camp/);
 
+  await button(page, 'Stop sharing').click();
+  await expect(text(page, 'Only you can read this')).toHaveCount(2);
   await page.getByRole('searchbox').fill('gran');
   await expect(text(page, 'At a <summer> camp')).toBeHidden();
   await button(page, 'Open in its lesson: My note').click();

@@ -7,18 +7,21 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Remark } from '@/components/tracking/Remark';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Confirm } from '@/components/ui/Confirm';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useDeleteNote } from '@/hooks/answers/useNotes';
+import { useChangeSharing, useDeleteNote } from '@/hooks/answers/useNotes';
 import { dotted, shortDay } from '@/lib/format';
 import { useT } from '@/lib/i18n';
+import { toast } from '@/lib/toast';
+import { messageOf } from '@/services/api/errors';
 
 export function NoteCard({ note }: { note: Answer & { lessonOpens: boolean } }) {
   const t = useT();
   const [asking, setAsking] = useState(false);
-  const erase = useDeleteNote(note);
+  const [erase, sharing] = [useDeleteNote(note), useChangeSharing()];
   const { courseId, lessonId, questionId, shared } = note;
   const title = note.prompt || t('answers.myNote');
   const close = () => setAsking(false);
@@ -56,6 +59,21 @@ export function NoteCard({ note }: { note: Answer & { lessonOpens: boolean } }) 
           onPress={() => setAsking(true)}
         />
       </View>
+      {shared && (
+        <Button
+          label={t('answers.notes.unshare')}
+          look="plain"
+          compact
+          className="-mt-3 self-start"
+          busy={sharing.isPending}
+          onPress={() =>
+            sharing.mutate(
+              { lessonId, questionId, shared: false },
+              { onError: (error) => toast(messageOf(error), 'error') },
+            )
+          }
+        />
+      )}
       <Confirm
         open={asking}
         destructive

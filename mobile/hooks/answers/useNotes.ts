@@ -1,4 +1,5 @@
 import { type Answer, answersApi } from '@pathlamp/domain/answers';
+import { questionsApi } from '@pathlamp/domain/questions';
 import { notesFile } from '@/documents/notes';
 import { useMe } from '@/hooks/accounts/useMe';
 import { usePages, useWrite } from '@/hooks/client/useRequests';
@@ -19,6 +20,9 @@ export function useDeleteNote({ id, lessonId }: Answer) {
       })),
   });
 }
+
+export const useChangeSharing = () =>
+  useWrite(answersApi.save, { refreshes: [answersApi.mine, questionsApi.work] });
 
 /** A PDF of the notes that match a search: those of one course, or of all. */
 export function useNotesFile(query: string) {
