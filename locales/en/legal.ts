@@ -14,6 +14,7 @@ export const legal = {
         'Your time zone, your choice of Bible, the emails and reminders that you choose, and when each was last sent. The emails themselves are not kept, and nothing tracks whether you open them.',
         'Your churches, groups and roles, and a phone number if you choose to give one.',
         'The courses you take, your place in each lesson, the days you learned, your points and your certificates.',
+        'Your notes, answers and choices in lessons, your tries at tests, and what you ask your leaders, with their replies.',
         'What leaders record about you: follow-up notes, attendance, and steps such as baptism.',
         'If your church lists you before you join: your name, groups, and any email and phone number that it has for you. Its leaders can correct or erase this. When you take that record over, its email and phone number are erased.',
         'A scrambled form of each address that was mailed an invitation, so that none gets more than two, or any after refusing.',
@@ -26,6 +27,8 @@ export const legal = {
       points: [
         'Its leaders, and the leaders of your group, see your name and your progress, activity and certificates in that church’s courses. They can export this. They never see what you study elsewhere.',
         'They see your email and phone number only if you say yes. You can change that in your Profile.',
+        'They see your test results, how everyone’s choices fell, and the written answers that you choose to share, for as long as you do. They never see your notes or your private answers.',
+        'The church’s leaders read what you ask with “Ask my leader”. So do your group’s, unless you leave them out.',
         'They can write follow-up notes about you, which only leaders read.',
         'On Mondays they may be emailed your name, if you are waiting for a call, asked something, came back or finished a course.',
         'Other members see your name and points on the church’s leaderboard.',
@@ -45,7 +48,7 @@ export const legal = {
     device: {
       title: 'On your device',
       points: [
-        'The app keeps your sign-in, your settings, saved lessons, unsent progress and drafts. In a browser, one cookie lets lessons load their media.',
+        'The app keeps your sign-in, your settings, saved lessons with your own notes and answers, unsent progress and drafts. In a browser, one cookie lets lessons load their media.',
         'Signing out removes your sign-in and saved lessons. Unsent progress and drafts wait for your next sign-in.',
       ],
     },
@@ -53,7 +56,7 @@ export const legal = {
       title: 'Your choices',
       points: [
         'Under Account in your Profile, you can correct your details, download your data and delete your account. Your data is kept until you do.',
-        'Deleting erases your details, progress, certificates and the notes about you at once. What you made for a church, reports that you made, and any course that others are taking stay without your name.',
+        'Deleting erases your details, progress, answers, certificates and the notes about you at once. What you made for a church, reports that you made, and any course that others are taking stay without your name.',
         'Backups, and files that a leader has already exported, are not changed by deleting.',
         'For anything else about your data, write to the address below.',
       ],
