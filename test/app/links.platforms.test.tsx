@@ -9,10 +9,6 @@ import { aMembership } from '../fakes/records';
 import { createFakeServices } from '../fakes/services';
 import { launch, press } from './launch';
 
-jest.mock('expo-linking/build/ExpoLinking', () => ({
-  __esModule: true,
-  default: { getLinkingURL: jest.fn(), addListener: () => ({ remove() {} }) },
-}));
 jest.mock('expo-web-browser', () => ({
   ...jest.requireActual('expo-web-browser'),
   openAuthSessionAsync: jest.fn(),
@@ -20,7 +16,7 @@ jest.mock('expo-web-browser', () => ({
 
 /** Expo knows the link at once. On Android the router asks React Native instead, which answers a moment later. */
 function startedBy(url) {
-  jest.requireMock('expo-linking/build/ExpoLinking').default.getLinkingURL.mockReturnValue(url);
+  jest.requireMock('expo-linking').getLinkingURL = () => url;
   Linking.getInitialURL.mockResolvedValue(url);
 }
 
