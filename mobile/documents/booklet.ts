@@ -7,6 +7,7 @@ import { isChoice, type Question } from '@pathlamp/domain/questions/question';
 import { PALETTES } from '@/constants/theme';
 import { dotted, formatList } from '@/lib/format';
 import { t } from '@/lib/i18n';
+import { withMarkers } from '@/lib/proseMarkup';
 import { flowHeader, flowingFile, flowStyles } from './flowing';
 import type { Stationery } from './paper';
 import { withScripture } from './readings';
@@ -130,7 +131,7 @@ function questionsOnPaper({ questions, passMark }: Lesson) {
 
 export function lessonOnPaper(courseTitle: string, lesson: PrintedLesson) {
   const { position, title, mediaKey, mediaType, handouts, pictures } = lesson;
-  const body = withScripture(lesson).replace(
+  const body = withMarkers(withScripture(lesson)).replace(
     PICTURE_OPENING,
     (_opening, key: string) => `<img src="${pictures[key] ?? ''}"`,
   );

@@ -1,12 +1,15 @@
 import { clsx } from 'clsx';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useIsWide, useRoom } from '@/hooks/ui/useTheme';
+import { ScrollView, View, type ViewStyle } from 'react-native';
+import { WIDTHS } from '@/constants/theme';
+import { useFontScale, useIsWide, useRoom } from '@/hooks/ui/useTheme';
 
 const COMFORTABLE_HEIGHT = 320;
-
 /** Room for the outline, the text and the fields side by side. */
 const DESK_FROM = 1100;
+const OUTLINE_WIDTH = 280;
+const FIELDS_WIDTH = 344;
+const GUTTER = 20;
 
 interface WritingLayoutProps {
   outline: ReactNode;
@@ -16,26 +19,25 @@ interface WritingLayoutProps {
   children: ReactNode;
 }
 
-function AtDesk({ outline, title, fields, children }: WritingLayoutProps) {
-  return (
-    <View className="flex-1 flex-row justify-center pl-5">
-      <View className="w-[16.25rem] pb-5 pt-1">{outline}</View>
-      <View className="max-w-reading flex-1">
-        <View className="-mr-5">{title}</View>
-        <View className="mb-5 ml-5 flex-1 overflow-hidden rounded-card border border-line bg-card">
-          {children}
-        </View>
-      </View>
-      <View className="w-[21.5rem]">
-        <ScrollView keyboardShouldPersistTaps="handled">{fields}</ScrollView>
-      </View>
-    </View>
-  );
+/** Only styles differ, so that turning a tablet keeps the caret and any open sheet. */
+function usePlaces(): Record<'page' | 'fields', ViewStyle> & { outline?: ViewStyle } {
+  const [room, scale] = [useRoom(), useFontScale()];
+  if (room < DESK_FROM) return { page: { maxWidth: WIDTHS.reading }, fields: { flexGrow: 0, flexShrink: 0 } };
+  const [left, right] = [OUTLINE_WIDTH * scale, (FIELDS_WIDTH - GUTTER) * scale];
+  return {
+    page: { maxWidth: left + WIDTHS.reading + 2 * GUTTER + right, paddingLeft: left, paddingRight: right },
+    outline: { position: 'absolute', top: 0, bottom: 0, left: 0, width: left },
+    fields: { position: 'absolute', top: 0, bottom: 0, right: 0, width: FIELDS_WIDTH * scale },
+  };
 }
 
-/** Gives the text all the height that its fields leave. Under a keyboard, they scroll out of its way. */
-function Stacked({ title, fields, writing, children }: WritingLayoutProps) {
+/**
+ * At a desk the text has the full height, between the outline and its fields. Elsewhere it has all that
+ * its fields leave, and under a keyboard they scroll out of its way.
+ */
+export function WritingLayout({ outline, title, fields, writing, children }: WritingLayoutProps) {
   const wide = useIsWide();
+  const places = usePlaces();
   const scroller = useRef<ScrollView>(null);
   const [height, setHeight] = useState(COMFORTABLE_HEIGHT);
   useEffect(() => {
@@ -49,9 +51,21 @@ function Stacked({ title, fields, writing, children }: WritingLayoutProps) {
       contentContainerStyle={{ flexGrow: 1 }}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      <View className="w-full max-w-reading grow self-center">
+      <View className="w-full grow self-center" style={places.page}>
+        {places.outline && (
+          <View className="pb-5 pl-5 pt-1" style={places.outline}>
+            {outline}
+          </View>
+        )}
         {title}
-        {fields}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          nestedScrollEnabled
+          style={places.fields}
+        >
+          {fields}
+        </ScrollView>
         <View
           className={clsx(
             'grow overflow-hidden border-t border-line bg-card',
@@ -64,8 +78,4 @@ function Stacked({ title, fields, writing, children }: WritingLayoutProps) {
       </View>
     </ScrollView>
   );
-}
-
-export function WritingLayout(props: WritingLayoutProps) {
-  return useRoom() >= DESK_FROM ? <AtDesk {...props} /> : <Stacked {...props} />;
 }
