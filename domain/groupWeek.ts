@@ -78,6 +78,10 @@ export interface GroupHealth {
   lastMetOn: string | null;
 }
 
+/** To one decimal place. */
+export const averageAttendance = ({ attendances, meetings }: GroupHealth) =>
+  meetings && Math.round((10 * attendances) / meetings) / 10;
+
 const oneGroup = z.object({ groupId: id });
 
 export const groupWeekApi = {

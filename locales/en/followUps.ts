@@ -1,7 +1,5 @@
 export const followUps = {
-  title: 'Follow-ups',
   mark: 'Mark followed up',
-  none: 'Nobody has followed up yet.',
   own: 'Follow-ups about you are shown only to other leaders.',
   notOneself: 'This is you. Following you up is for the other leaders.',
   formerLeader: 'A former leader',

@@ -8,6 +8,7 @@ export const story = {
   attendedGroup: 'Came to {{group}}',
   attended: 'Came to a meeting',
   asked: 'Asked about {{title}}',
+  quoted: '“{{text}}”',
   tickedBy: 'ticked by {{name}}',
   followedUp: 'Followed up',
   places: 'Groups and pathways',
@@ -17,6 +18,6 @@ export const story = {
   courseOpen: 'Course, not finished yet',
   tickHelp: 'Tap to tick or untick',
   assign: 'Assign a course',
-  assignHelp: 'A ticked course is on the Home of {{name}}, and is expected of them alone.',
+  assignHelp: '{{name}} is asked to take each course that you tick, and finds it on Home.',
   nothingToAssign: 'Every published course is already theirs.',
 } as const;

@@ -112,7 +112,7 @@ export const tracking = {
     title: 'Life together',
     groupsHelp: 'Give small groups leaders of their own',
     pathwayHelp: 'Put courses and real-life steps in order',
-    attendanceHelp: 'Complete a lesson for those who were there',
+    attendanceHelp: 'Tick who came, and complete a lesson for them',
     noticeHelp: 'A few words on everyone’s Home',
   },
   errors: {

@@ -1,13 +1,14 @@
 import { css, html } from '@pathlamp/domain/html';
-import type { ChurchReport } from '@pathlamp/domain/reports';
+import { CAME_BACK_DAYS, type ChurchReport } from '@pathlamp/domain/reports';
 import { type ActivityWeek, headcount } from '@pathlamp/domain/tracking';
 import { dotted, formatCount, formatDay, formatList, isoDay } from '@/lib/format';
 import { t } from '@/lib/i18n';
+import { groupTable, pathwaySections, stepSections, tileStyles } from './eldersQuestions';
 import type { Stationery } from './paper';
-import { INKS } from './parts';
+import { contentSize, INKS } from './parts';
 import { describePeriod, type Period } from './periods';
-import { figuresBlock, heading, type PageSection, reportFile } from './report';
-import type { Table } from './table';
+import { figuresBlock, reportFile } from './report';
+import { heading, type PageSection, type Table } from './table';
 
 const TALLEST_BAR = 76;
 // With more bars than this, only the tallest has room for its figure.
@@ -54,15 +55,16 @@ const styles = css`
   }
 `;
 
-function peopleSection({ people, members }: ChurchReport) {
+function peopleSection({ people, care, before, members, preparedAt }: ChurchReport) {
   const count = headcount(members);
   return figuresBlock(
     t('reports.church.people'),
     [
-      [t('reports.church.started'), people.started],
-      [t('reports.church.finished'), people.finished],
-      [t('reports.church.idle'), members.idle],
-      [t('reports.church.followedUp'), people.followedUp],
+      [t('reports.church.started'), people.started, before?.people.started],
+      [t('reports.church.finished'), people.finished, before?.people.finished],
+      [t('reports.church.attended'), care.attended, before?.care.attended],
+      [t('reports.church.followedUp'), people.followedUp, before?.people.followedUp],
+      [t('reports.church.cameBack'), care.cameBack, before?.care.cameBack],
     ],
     t('reports.church.today', {
       count,
@@ -71,6 +73,10 @@ function peopleSection({ people, members }: ChurchReport) {
       idle: formatCount(members.idle),
       done: formatCount(members.done),
     }),
+    [
+      ...(before ? [t('reports.church.beforeIs', { span: describePeriod(before, preparedAt) })] : []),
+      t('reports.church.cameBackIs', { days: CAME_BACK_DAYS }),
+    ].join(' '),
   );
 }
 
@@ -99,6 +105,8 @@ function courseTable({ courses }: ChurchReport, allTime: boolean): Table {
     ? (['enrolled', 'active', 'completed'] as const)
     : (['started', 'finished', 'enrolled', 'completed'] as const);
   return {
+    title: t('reports.courses'),
+    subject: t('reports.course'),
     columns: counts.map((count) => ({
       label: t(`reports.church.columns.${count}`),
       when: t(`reports.church.counted.${COUNTED_OVER[count]}`),
@@ -122,6 +130,8 @@ export function churchReportFile(report: ChurchReport, period: Period, { paper }
   const to = isoDay(period.to ?? preparedAt);
   const days = period.from ? t('reports.church.span', { from: isoDay(period.from), to }) : to;
   const groups = formatList(groupNames);
+  const { width } = contentSize(paper);
+  const [steps, pathways] = [stepSections(report, width), pathwaySections(report, width)];
   return reportFile(
     [kind, groups || churchName, days],
     {
@@ -129,10 +139,19 @@ export function churchReportFile(report: ChurchReport, period: Period, { paper }
       subject: churchName,
       subtitle: dotted(describePeriod(period, preparedAt), groups),
       preparedAt,
-      sections: [peopleSection(report), chartSection(report.weeks)],
-      table: courseTable(report, !period.from),
+      // The first page alone answers the elders, so whatever would crowd the groups off it comes after them.
+      parts: [
+        peopleSection(report),
+        ...steps.first,
+        ...pathways.first,
+        ...(report.groups.length > 0 ? [groupTable(report)] : []),
+        ...steps.later,
+        ...pathways.later,
+        chartSection(report.weeks),
+        courseTable(report, !period.from),
+      ],
       key: t('reports.church.key'),
-      styles,
+      styles: [styles, tileStyles],
     },
     paper,
   );

@@ -101,10 +101,18 @@ export function memberReportFile({ member, churchName, preparedAt }: MemberRepor
       subject: member.displayName,
       subtitle: churchName,
       preparedAt,
-      sections: [summarySection(member)],
-      table: { columns, rows: member.courses.map(rowOf), whenEmpty: t('tracking.member.noCourses') },
+      parts: [
+        summarySection(member),
+        {
+          title: t('reports.courses'),
+          subject: t('reports.course'),
+          columns,
+          rows: member.courses.map(rowOf),
+          whenEmpty: t('tracking.member.noCourses'),
+        },
+      ],
       key: t('reports.member.key'),
-      styles,
+      styles: [styles],
     },
     paper,
   );

@@ -3,24 +3,17 @@ import { formatCount, formatDay } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import type { ExportFile, PageSize } from '@/services/exports/types';
 import { contentSize, fitted, INKS, lampMark, pdfFile } from './parts';
-import { splitTable, type Table, tableStyles } from './table';
-
-/** A part of the first page. Its height is fixed, so that the table after it can be split without a browser. */
-export interface PageSection {
-  height: number;
-  content: Markup;
-}
+import { heading, type PageSection, splitTable, type Table, tableStyles } from './table';
 
 interface Report {
   kind: string;
   subject: string;
   subtitle: string;
   preparedAt: string;
-  sections: PageSection[];
-  table: Table;
-  /** How to read the table, at the foot of each page. */
+  parts: (PageSection | Table)[];
+  /** How to read it, at the foot of each page. */
   key: string;
-  styles: Markup;
+  styles: Markup[];
 }
 
 const FOOTER_HEIGHT = 40;
@@ -54,6 +47,11 @@ const reportStyles = css`
   .small {
     font-size: 9pt;
   }
+  .before {
+    color: ${INKS['gold-ink']};
+    font-size: 8pt;
+    font-weight: 600;
+  }
   footer {
     margin-top: auto;
     font-size: 8pt;
@@ -69,27 +67,33 @@ const reportStyles = css`
   }
 `;
 
-export function heading(text: string) {
-  return html`<h2 class="eyebrow">${text}</h2>`;
+/** The same count for the period before, if there is one. */
+export function beforeLine(count: number | null | undefined) {
+  return (
+    typeof count === 'number' &&
+    html`<p class="before">${t('reports.church.before', { total: formatCount(count) })}</p>`
+  );
 }
 
 export function figuresBlock(
   title: string,
-  figures: [label: string, value: number][],
-  note: string,
+  figures: [label: string, value: number, before?: number][],
+  ...notes: string[]
 ): PageSection {
   const cards = figures.map(
-    ([label, value]) =>
+    ([label, value, before]) =>
       html`<div class="figure">
         <p class="strong">${formatCount(value)}</p>
         <p class="small soft">${label}</p>
+        ${beforeLine(before)}
       </div>`,
   );
+  const lines = notes.length + Number(figures.some(([, , before]) => before !== undefined));
   return {
-    height: 118,
+    height: 106 + 12 * lines,
     content: html`${heading(title)}
       <div class="figures">${cards}</div>
-      <p class="small soft">${note}</p>`,
+      ${notes.map((note) => html`<p class="small soft">${note}</p>`)}`,
   };
 }
 
@@ -103,29 +107,29 @@ function masthead({ kind, subject, subtitle }: Report, width: number): PageSecti
   return { height: 156, content };
 }
 
-/** An upright report: a masthead and sections, then a table that runs on over as many pages as it needs. */
+/** An upright report: a masthead, then sections and tables that run on over as many pages as they need. */
 export function reportFile(name: ExportFile['name'], report: Report, paper: PageSize) {
   const { width, height } = contentSize(paper);
-  const opening = [
-    masthead(report, width),
-    ...report.sections,
-    { height: 20, content: heading(t('reports.courses')) },
-  ];
-  const runningHead = [
-    {
-      height: 48,
-      content: html`${heading(report.kind)}
-      ${fitted(report.subject, 'display', { width, height: 22, largest: 13 })}`,
-    },
-  ];
-  const sectionsOn = (page: number) => (page === 0 ? opening : runningHead);
-  const roomOn = (page: number) =>
-    sectionsOn(page).reduce((room, section) => room - section.height, height - FOOTER_HEIGHT);
+  const runningHead = {
+    height: 48,
+    content: html`${heading(report.kind)}
+    ${fitted(report.subject, 'display', { width, height: 22, largest: 13 })}`,
+  };
+  const roomAfter = (sections: PageSection[] = []) =>
+    sections.reduce((room, section) => room - section.height, height - FOOTER_HEIGHT);
 
-  const pages = splitTable(report.table, width, roomOn).map(
-    (table, page, all) => html`
-      ${sectionsOn(page).map((section) => html`<div style="height: ${section.height}pt">${section.content}</div>`)}
-      ${table}
+  const filled = [[masthead(report, width)]];
+  for (const part of report.parts) {
+    const room = { left: roomAfter(filled.at(-1)), whole: roomAfter([runningHead]) };
+    for (const section of 'rows' in part ? splitTable(part, width, room) : [part]) {
+      if (section.height > roomAfter(filled.at(-1))) filled.push([runningHead]);
+      filled.at(-1)?.push(section);
+    }
+  }
+
+  const pages = filled.map(
+    (sections, page, all) => html`
+      ${sections.map((section) => html`<div style="height: ${section.height}pt">${section.content}</div>`)}
       <footer class="soft">
         <p>${report.key}</p>
         <div class="ends">
@@ -135,5 +139,5 @@ export function reportFile(name: ExportFile['name'], report: Report, paper: Page
       </footer>
     `,
   );
-  return pdfFile(name, { size: paper, styles: [reportStyles, tableStyles, report.styles], pages });
+  return pdfFile(name, { size: paper, styles: [reportStyles, tableStyles, ...report.styles], pages });
 }

@@ -1,5 +1,4 @@
 import { css, html, type Markup } from '@pathlamp/domain/html';
-import { t } from '@/lib/i18n';
 import { LEADING, lineCount } from './measure';
 import { INKS } from './parts';
 
@@ -10,8 +9,26 @@ export interface CourseRow {
   cells: (Markup | string)[];
 }
 
-/** A table of courses. Their titles take the width that the other columns leave. */
+/** A part of a page. Its height is fixed, so that pages can be filled without a browser. */
+export interface PageSection {
+  height: number;
+  content: Markup;
+}
+
+export const heading = (text: string) => html`<h2 class="eyebrow">${text}</h2>`;
+
+const HEADING_HEIGHT = 20;
+
+export const headed = (title: string, { height, content }: PageSection): PageSection => ({
+  height: HEADING_HEIGHT + height,
+  content: html`${heading(title)}${content}`,
+});
+
+/** A table of courses or groups. Their titles take the width that the other columns leave. */
 export interface Table {
+  title: string;
+  /** Heads the column of titles. */
+  subject: string;
   columns: { label: string; when?: string; width: number }[];
   rows: CourseRow[];
   whenEmpty: string;
@@ -22,6 +39,7 @@ const PADDING = { across: 8, down: 6 };
 const TITLE_SIZE = 10;
 const DETAIL_SIZE = 8.5;
 const RULE = 0.75;
+const SPACE_AFTER = 14;
 
 export const tableStyles = css`
   table {
@@ -74,14 +92,14 @@ function drawRow({ title, detail, cells }: CourseRow) {
   </tr>`;
 }
 
-function drawTable({ columns, rows, whenEmpty }: Table) {
+function drawTable({ subject, columns, rows, whenEmpty }: Table) {
   const nothing = html`<tr>
     <td class="soft" colspan="${columns.length + 1}">${whenEmpty}</td>
   </tr>`;
   return html`<table>
     <thead>
       <tr>
-        <th>${t('reports.course')}</th>
+        <th>${subject}</th>
         ${columns.map(({ label, when, width }) => html`<th style="width: ${width}pt">${label}${when && html`<p class="when">${when}</p>`}</th>`)}
       </tr>
     </thead>
@@ -91,19 +109,29 @@ function drawTable({ columns, rows, whenEmpty }: Table) {
   </table>`;
 }
 
-/** One table for each page, with the header and as many whole rows as there is room for. */
-export function splitTable(table: Table, width: number, roomOn: (page: number) => number) {
+/** One part for each page, with the header and as many whole rows as there is room for: what is `left`, then `whole` pages. */
+export function splitTable(
+  table: Table,
+  width: number,
+  room: { left: number; whole: number },
+): PageSection[] {
   const titleWidth = table.columns.reduce((left, column) => left - column.width, width - 2 * PADDING.across);
-  const pages: CourseRow[][] = [[]];
-  let used = HEAD_HEIGHT;
+  const heightWith = (rows: CourseRow[]) =>
+    (rows.length > 0 ? rows : [{ title: table.whenEmpty, cells: [] }]).reduce(
+      (sum, row) => sum + heightOf(row, titleWidth),
+      HEAD_HEIGHT + SPACE_AFTER,
+    );
+  const startsHere = HEADING_HEIGHT + heightWith(table.rows.slice(0, 1)) <= room.left;
+  const firstRoom = (startsHere ? room.left : room.whole) - HEADING_HEIGHT;
+
+  const parts: CourseRow[][] = [[]];
   for (const row of table.rows) {
-    const height = heightOf(row, titleWidth);
-    if (used + height > roomOn(pages.length - 1)) {
-      pages.push([]);
-      used = HEAD_HEIGHT;
-    }
-    pages.at(-1)?.push(row);
-    used += height;
+    const last = parts.at(-1) ?? [];
+    if (heightWith([...last, row]) > (parts.length === 1 ? firstRoom : room.whole)) parts.push([row]);
+    else last.push(row);
   }
-  return pages.map((rows) => drawTable({ ...table, rows }));
+  return parts.map((rows, index) => {
+    const part = { height: heightWith(rows), content: drawTable({ ...table, rows }) };
+    return index === 0 ? headed(table.title, part) : part;
+  });
 }

@@ -1,120 +1,127 @@
-import type { Membership } from '@pathlamp/domain/churches';
-import type { Person } from '@pathlamp/domain/groups';
+import { attendanceApi } from '@pathlamp/domain/attendance';
+import { leads, type Membership } from '@pathlamp/domain/churches';
 import { router, useLocalSearchParams } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import FileText from 'lucide-react-native/icons/file-text';
-import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { GroupFilter } from '@/components/groups/GroupFilter';
+import { RefusedWrites } from '@/components/offline/SyncStatus';
 import { LeadersOnly } from '@/components/tracking/LeadersOnly';
-import { MemberChoiceRow } from '@/components/tracking/MemberRow';
-import { PeopleSearch } from '@/components/tracking/PeopleSearch';
-import { PickRow } from '@/components/tracking/PickRow';
-import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
+import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Pending } from '@/components/ui/Loaded';
+import { Loaded, Pending } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { useLessonChoice } from '@/hooks/attendance/useAttendance';
-import { useGroupMembers } from '@/hooks/groups/useGroups';
+import { type OpenMeeting, useMeeting, useMeetingToday } from '@/hooks/attendance/useAttendance';
+import { useLedGroups } from '@/hooks/groupWeek/useGroupWeek';
+import { type Scope, usePublishedCourses } from '@/hooks/tracking/useTracking';
 import { useT } from '@/lib/i18n';
-import { MarkPresentButton } from './MarkPresentButton';
-import { RecentMeetings } from './RecentMeetings';
+import { MeetingFooter } from './MeetingActions';
+import { DayRow, LessonRow, titleOf } from './OccasionRows';
+import { PastMeetings } from './PastMeetings';
+import { Roll } from './Roll';
 
-function LessonChoice({
-  courses,
-  course,
-  lessons,
-  lesson,
-  choose,
-  awaited,
-}: ReturnType<typeof useLessonChoice>) {
+function LessonNeeded({ churchId }: Scope) {
   const t = useT();
-  if (courses?.length === 0)
-    return (
-      <EmptyState icon={BookOpen} title={t('attendance.noCourses')} message={t('attendance.noCoursesHelp')} />
-    );
-  if (!courses || !course || !lesson) return <Pending query={awaited} skeletonCards={1} />;
+  const what = usePublishedCourses(churchId).data?.length === 0 ? 'noCourses' : 'chooseLesson';
+  return <EmptyState icon={BookOpen} title={t(`attendance.${what}`)} message={t(`attendance.${what}Help`)} />;
+}
+
+/** It draws nothing unless the day has ticks under another lesson than the open one. */
+function LessonsOfTheDay({ meeting: { data, lesson, openLesson } }: { meeting: OpenMeeting }) {
+  const t = useT();
+  const lessons = new Map(
+    [...(data?.meetings ?? []), { lesson }].map((each) => [each.lesson?.id, each.lesson]),
+  );
+  if (lessons.size < 2) return null;
   return (
-    <RowGroup>
-      <PickRow
-        icon={BookOpen}
-        label={t('attendance.course')}
-        options={courses}
-        chosen={course}
-        onChange={(courseId) => choose({ courseId })}
-      />
-      <PickRow
-        icon={FileText}
-        label={t('attendance.lesson')}
-        detail={t('home.lessonOf', { position: lesson.position, total: lessons.length })}
-        options={lessons}
-        chosen={lesson}
-        onChange={(lessonId) => choose({ courseId: course.id, lessonId })}
-      />
-    </RowGroup>
+    <Chips
+      label={t('attendance.lesson.ofTheDay')}
+      options={[...lessons].map(([value, each]) => ({ value, label: titleOf(each) }))}
+      value={lesson?.id}
+      onChange={(id) => openLesson(lessons.get(id) ?? null)}
+    />
   );
 }
 
-function Attendance({ church: { churchId } }: { church: Membership }) {
+function Register({ scope, heldOn, today }: { scope: Scope; heldOn: string; today: string }) {
   const t = useT();
-  const { groupId } = useLocalSearchParams<{ groupId?: string }>();
-  const [search, setSearch] = useState('');
-  const [present, setPresent] = useState<Person[]>([]);
-  const choice = useLessonChoice({ churchId, groupId }, present.length > 0);
-  const roll = useGroupMembers(churchId, groupId, search);
+  const meeting = useMeeting(scope, heldOn);
+  const { lesson } = meeting;
+  const hasTicks = meeting.present.length > 0;
+  const ready = Boolean(meeting.data && (lesson ?? scope.groupId));
 
-  const isPresent = ({ userId }: Person) => present.some((person) => person.userId === userId);
-  const toggle = (person: Person) =>
-    setPresent(
-      isPresent(person) ? present.filter(({ userId }) => userId !== person.userId) : [...present, person],
-    );
-  function showGroup(id: string | undefined) {
-    router.setParams({ groupId: id });
-    setPresent([]);
+  async function showDay(day: string, moving: boolean) {
+    if (!moving || (await meeting.moveTo({ heldOn: day }))) router.setParams({ groupId: scope.groupId, day });
   }
-  // "All" is offered only once the whole list has been read.
-  const absent = roll.hasNextPage ? [] : (roll.data ?? []).filter((person) => !isPresent(person));
-  const shortcut =
-    absent.length > 0
-      ? { label: t('attendance.selectAll'), onPress: () => setPresent([...present, ...absent]) }
-      : present.length > 0 && { label: t('attendance.selectNone'), onPress: () => setPresent([]) };
+
+  const occasion = (
+    <>
+      <RefusedWrites />
+      <GroupFilter
+        churchId={scope.churchId}
+        groupId={scope.groupId}
+        onChange={(groupId) => router.setParams({ groupId, day: heldOn })}
+      />
+      <RowGroup>
+        <DayRow value={heldOn} today={today} hasTicks={hasTicks} onChange={showDay} />
+        {meeting.data && (
+          <LessonRow
+            scope={scope}
+            value={lesson}
+            hasTicks={hasTicks}
+            onChange={(other, moving) =>
+              moving ? meeting.moveTo({ lesson: other }) : meeting.openLesson(other)
+            }
+          />
+        )}
+      </RowGroup>
+      <LessonsOfTheDay meeting={meeting} />
+      {lesson && 'isTest' in lesson && lesson.isTest && <Notice message={t('attendance.lesson.isTest')} />}
+    </>
+  );
 
   return (
     <Screen
       title={t('attendance.title')}
       parent="/lead"
-      scrolls={!choice.course}
-      action={<RecentMeetings meetings={choice.meetings} />}
-      footer={choice.lesson && <MarkPresentButton lesson={choice.lesson} present={present} />}
+      scrolls={!ready}
+      action={<PastMeetings scope={scope} />}
+      footer={ready && <MeetingFooter meeting={meeting} />}
     >
-      {choice.course ? (
-        <PeopleSearch
-          query={roll}
-          search={search}
-          onSearch={setSearch}
-          empty={{ title: t('groups.noMembers'), message: t('groups.noMembersHelp') }}
-          row={(member) => (
-            <MemberChoiceRow member={member} chosen={isPresent(member)} onPress={() => toggle(member)} />
-          )}
-        >
-          <GroupFilter churchId={churchId} groupId={groupId} onChange={showGroup} />
-          <LessonChoice {...choice} />
-          <View className="mt-2">
-            <Section
-              title={t('attendance.whoWasThere')}
-              icon={Users}
-              action={shortcut && <Button {...shortcut} look="plain" compact />}
-            />
-          </View>
-        </PeopleSearch>
+      {ready ? (
+        <Roll scope={scope} meeting={meeting}>
+          {occasion}
+        </Roll>
       ) : (
-        <LessonChoice {...choice} />
+        <>
+          {occasion}
+          <Loaded query={meeting}>{() => <LessonNeeded {...scope} />}</Loaded>
+        </>
       )}
     </Screen>
   );
+}
+
+function Attendance({ church }: { church: Membership }) {
+  const t = useT();
+  const { churchId, role } = church;
+  const params = useLocalSearchParams<{ groupId?: string; day?: string }>();
+  const today = useMeetingToday(church);
+  // A meeting that runs past midnight stays on the day that it began.
+  const [openedOn] = useState(today);
+  const day = attendanceApi.sheet.input.shape.heldOn.safeParse(params.day).data;
+  const led = useLedGroups(churchId);
+
+  const ownGroupMeant = !params.groupId && !day && !leads(role);
+  if (ownGroupMeant && !led.data)
+    return (
+      <Screen title={t('attendance.title')} parent="/lead">
+        <Pending query={led} />
+      </Screen>
+    );
+  const groupId = ownGroupMeant ? led.data?.[0]?.id : params.groupId;
+  return <Register key={groupId} scope={{ churchId, groupId }} heldOn={day ?? openedOn} today={today} />;
 }
 
 export function AttendanceScreen() {

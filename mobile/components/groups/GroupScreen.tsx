@@ -1,17 +1,21 @@
 import type { Group } from '@pathlamp/domain/groups';
 import type { Member } from '@pathlamp/domain/tracking';
 import { router, useLocalSearchParams } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { openGroupPage } from '@/components/groupWeek/navigation';
 import { ListExport } from '@/components/reports/ListExport';
 import { NotALeader } from '@/components/tracking/LeadersOnly';
 import { MemberRow } from '@/components/tracking/MemberRow';
 import { PeopleSearch } from '@/components/tracking/PeopleSearch';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
 import { Loaded } from '@/components/ui/Loaded';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useSelectedChurch } from '@/hooks/accounts/useMe';
@@ -36,6 +40,14 @@ function Summary({ group }: { group: Group }) {
         </Text>
         <GroupActions group={group} />
       </View>
+      <RowGroup className="mb-4">
+        <Row
+          icon={CalendarDays}
+          title={t('groupWeek.page')}
+          detail={t('groupWeek.pageHelp')}
+          onPress={() => openGroupPage(group)}
+        />
+      </RowGroup>
       <View className="flex-row flex-wrap gap-2">
         <Button
           label={t('groups.addPeople')}

@@ -1,9 +1,11 @@
 import type { Membership } from '@pathlamp/domain/churches';
 import { groupFields } from '@pathlamp/domain/groups';
+import { HEALTH_DAYS } from '@pathlamp/domain/groupWeek';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
+import { GroupHealthLine } from '@/components/groupWeek/GroupHealthLine';
 import { LeadersOnly } from '@/components/tracking/LeadersOnly';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
@@ -12,7 +14,9 @@ import { Loaded } from '@/components/ui/Loaded';
 import { NameSheet } from '@/components/ui/NameSheet';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useCreateGroup, useGroups } from '@/hooks/groups/useGroups';
+import { useGroupHealth } from '@/hooks/groupWeek/useGroupWeek';
 import { useT } from '@/lib/i18n';
 import { describeGroup, GroupSearch } from './GroupSearch';
 
@@ -47,6 +51,7 @@ function NewGroupButton({ churchId }: { churchId: string }) {
 
 function Groups({ church: { churchId } }: { church: Membership }) {
   const t = useT();
+  const health = useGroupHealth(churchId).data?.items ?? [];
   return (
     <Screen title={t('groups.groups')} parent="/lead" footer={<NewGroupButton churchId={churchId} />}>
       <Loaded query={useGroups(churchId)}>
@@ -64,7 +69,9 @@ function Groups({ church: { churchId } }: { church: Membership }) {
                       title={group.name}
                       detail={describeGroup(group)}
                       onPress={() => openGroup(group)}
-                    />
+                    >
+                      <GroupHealthLine health={health.find(({ groupId }) => groupId === group.id)} />
+                    </Row>
                   ))}
                 </RowGroup>
               )}
@@ -72,6 +79,9 @@ function Groups({ church: { churchId } }: { church: Membership }) {
           )
         }
       </Loaded>
+      {health.some(({ meetings }) => meetings > 0) && (
+        <Text variant="meta">{t('groupWeek.health.help', { days: HEALTH_DAYS })}</Text>
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import type { MyGroup } from '@pathlamp/domain/groupWeek';
 import type { Home } from '@pathlamp/domain/home';
 import { nextStep } from '@pathlamp/domain/pathways';
 import { router } from 'expo-router';
@@ -11,6 +12,7 @@ import Store from 'lucide-react-native/icons/store';
 import { View } from 'react-native';
 import { DueBadge } from '@/components/assignments/DueBadge';
 import { CourseCard } from '@/components/courses/CourseCard';
+import { MyGroups } from '@/components/groupWeek/MyGroups';
 import { InstallOffer } from '@/components/install/InstallOffer';
 import { OwnRecordCard } from '@/components/invitations/OwnRecordCard';
 import { NoticeCard } from '@/components/notices/NoticeCard';
@@ -26,6 +28,8 @@ import { Grid } from '@/components/ui/Grid';
 import { Loaded } from '@/components/ui/Loaded';
 import { OutdatedNotice } from '@/components/ui/OutdatedNotice';
 import { Section } from '@/components/ui/Section';
+import { useSelectedChurch } from '@/hooks/accounts/useMe';
+import { useMyGroups } from '@/hooks/groupWeek/useMyGroups';
 import { useHome } from '@/hooks/home/useHome';
 import { useT } from '@/lib/i18n';
 import { ContinueLearning } from './ContinueLearning';
@@ -46,7 +50,7 @@ function NothingOpen({ caughtUp }: { caughtUp: boolean }) {
   );
 }
 
-function HomeSections({ home }: { home: Home }) {
+function HomeSections({ home, groups }: { home: Home; groups: MyGroup[] | undefined }) {
   const t = useT();
   const { continueLearning, pathways } = home;
   // A course on a pathway is shown there, in its turn.
@@ -59,7 +63,8 @@ function HomeSections({ home }: { home: Home }) {
       <WaitingMarker />
       <InstallOffer points={home.points} />
       <VerifyOnce />
-      <NoticeCard home={home} />
+      <NoticeCard notice={home.notice} />
+      <MyGroups groups={groups} home={home} />
       <MyPathways home={home} />
       {assigned.length > 0 && (
         <Section title={t('home.fromYourChurch')} icon={Church}>
@@ -103,14 +108,15 @@ function HomeSections({ home }: { home: Home }) {
 export function HomeScreen() {
   const t = useT();
   const home = useHome();
+  const groups = useMyGroups(useSelectedChurch()?.churchId);
   return (
     <View className="flex-1">
       <HomeHeader />
-      <FoldingPage onRefresh={home.refetch}>
+      <FoldingPage onRefresh={() => Promise.all([home.refetch(), groups.isEnabled && groups.refetch()])}>
         <OutdatedNotice offlineMessage={t('offline.keepLearning')} />
         <RefusedWrites />
         <OwnRecordCard />
-        <Loaded query={home}>{(data) => <HomeSections home={data} />}</Loaded>
+        <Loaded query={home}>{(data) => <HomeSections home={data} groups={groups.data?.items} />}</Loaded>
       </FoldingPage>
     </View>
   );

@@ -1,4 +1,4 @@
-import type { Home } from '@pathlamp/domain/home';
+import type { ChurchNotice } from '@pathlamp/domain/notices';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -6,8 +6,8 @@ import { Text } from '@/components/ui/Text';
 import { dotted, shortDay } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 
-/** The leaders’ notice on Home. */
-export function NoticeCard({ home: { notice } }: { home: Home }) {
+/** A church’s or a group’s notice on Home. */
+export function NoticeCard({ notice }: { notice: ChurchNotice | null }) {
   const t = useT();
   if (!notice) return null;
   return (

@@ -1,13 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Membership } from '@pathlamp/domain/churches';
 import { characterCount } from '@pathlamp/domain/fields';
+import type { GroupNews } from '@pathlamp/domain/groupWeek';
 import { type ChurchNotice, MAX_NOTICE_LENGTH, noticeFields } from '@pathlamp/domain/notices';
+import { useLocalSearchParams } from 'expo-router';
 import { ConflictSheet, type Describe } from '@/components/editor/ConflictSheet';
 import { DraftLoader } from '@/components/editor/DraftLoader';
 import { SaveBar } from '@/components/editor/SaveBar';
 import { LeadersOnly } from '@/components/tracking/LeadersOnly';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Pending } from '@/components/ui/Loaded';
 import { ErrorNotice, Notice, OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -15,6 +18,7 @@ import { FormField } from '@/components/ui/TextField';
 import { offerUndo } from '@/hooks/client/offerUndo';
 import { useDraftForm } from '@/hooks/editor/useDraftForm';
 import { draftNames, type StoredDraft } from '@/hooks/editor/useDrafts';
+import { useGroupWeek } from '@/hooks/groupWeek/useGroupWeek';
 import { useHome } from '@/hooks/home/useHome';
 import { usePostNotice, useRemoveNotice } from '@/hooks/notices/useNotices';
 import { t, useT } from '@/lib/i18n';
@@ -27,13 +31,17 @@ const describe: Describe<NoticeValues> = ({ text }) => ({ text: [t('notices.titl
 
 function NoticeForm({
   church: { churchId, churchName },
+  group,
   stored,
 }: {
   church: Membership;
+  group: GroupNews | undefined;
   stored: StoredDraft<NoticeValues>;
 }) {
   const t = useT();
-  const notice = useHome(churchId).data?.notice;
+  const home = useHome(churchId).data;
+  const notice = (group ?? home)?.notice;
+  const board = { churchId, groupId: group?.id };
   const draft = useDraftForm({
     resolver: zodResolver(noticeFields),
     saved: { values: { text: notice?.text ?? '' }, version: notice ? Date.parse(notice.postedAt) : 0 },
@@ -47,15 +55,15 @@ function NoticeForm({
       toast(t('notices.posted'));
       goBack('/lead');
     }
-    return draft.form.handleSubmit(({ text }) => post.mutate({ churchId, text, replaces }, { onSuccess }))();
+    return draft.form.handleSubmit(({ text }) => post.mutate({ ...board, text, replaces }, { onSuccess }))();
   }
 
   function takeDown({ text, postedAt }: ChurchNotice) {
     function onSuccess() {
-      offerUndo(t('notices.removed'), () => putBack.mutateAsync({ churchId, text, replaces: null }));
+      offerUndo(t('notices.removed'), () => putBack.mutateAsync({ ...board, text, replaces: null }));
       goBack('/lead');
     }
-    remove.mutate({ churchId, replaces: postedAt }, { onSuccess });
+    remove.mutate({ ...board, replaces: postedAt }, { onSuccess });
   }
 
   return (
@@ -73,7 +81,11 @@ function NoticeForm({
       }
     >
       <OfflineNotice message={t('editor.draft.offline')} />
-      <Text tone="soft">{t('notices.help', { church: churchName })}</Text>
+      <Text tone="soft">
+        {group
+          ? t('groupWeek.noticeReach', { group: group.name })
+          : t('notices.help', { church: churchName })}
+      </Text>
       {notice && draft.base.version !== draft.saved.version && (
         <Notice tone="idle" title={t('notices.overtaken')} message={notice.text} />
       )}
@@ -106,9 +118,17 @@ function NoticeForm({
 
 function NoticeEditor({ church }: { church: Membership }) {
   const t = useT();
+  const { groupId } = useLocalSearchParams<{ groupId?: string }>();
+  const group = useGroupWeek(groupId);
+  if (groupId && !group.data)
+    return (
+      <Screen title={t('notices.title')} parent="/lead">
+        <Pending query={group} />
+      </Screen>
+    );
   return (
-    <DraftLoader<NoticeValues> name={draftNames.notice(church.churchId)} title={t('notices.title')}>
-      {(stored) => <NoticeForm church={church} stored={stored} />}
+    <DraftLoader<NoticeValues> name={draftNames.notice(church.churchId, groupId)} title={t('notices.title')}>
+      {(stored) => <NoticeForm church={church} group={group.data} stored={stored} />}
     </DraftLoader>
   );
 }

@@ -1,16 +1,16 @@
+import type { Group } from '@pathlamp/domain/groups';
 import type { CoursePace } from '@pathlamp/domain/pace';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { describeGroup, GroupSearch } from '@/components/groups/GroupSearch';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
+import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetActions } from '@/components/ui/SheetActions';
 import { useSavePace } from '@/hooks/pace/usePace';
 import { useToday } from '@/hooks/ui/useToday';
 import { useT } from '@/lib/i18n';
-import type { Group } from '@pathlamp/domain/groups';
-import { describeGroup, GroupSearch } from '@/components/groups/GroupSearch';
-import { Row } from '@/components/ui/Row';
 import { paceOptions, thenClose } from './PaceSheet';
 import { StartField } from './StartField';
 
@@ -20,7 +20,7 @@ interface Pacing {
   onClose: () => void;
 }
 
-function StartForm({ courseId, pace, groupId, onClose }: Pacing & { groupId: string }) {
+export function GroupStartForm({ courseId, pace, groupId, onClose }: Pacing & { groupId: string }) {
   const t = useT();
   const today = useToday();
   const [stored] = useState(pace.groups.find((start) => start.groupId === groupId));
@@ -57,7 +57,7 @@ export function GroupStartSheet({ groups, ...pacing }: Pacing & { groups: Group[
   return (
     <Sheet open title={group?.name ?? t('pace.groups.which')} onClose={pacing.onClose}>
       {group ? (
-        <StartForm {...pacing} groupId={group.id} />
+        <GroupStartForm {...pacing} groupId={group.id} />
       ) : (
         <GroupSearch groups={groups}>
           {(shown) => (

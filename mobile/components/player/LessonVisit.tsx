@@ -40,7 +40,11 @@ function MissingText({ text }: { text: ReturnType<typeof useLessonText> }) {
 function useTracker(visit: Visit, attended: boolean) {
   const lesson = useMemo(() => {
     const { mustPlay, completed, unlocked } = visit.lesson;
-    return { ...visit.lesson, unlocked: attended || (mustPlay ? completed : unlocked) };
+    return {
+      ...visit.lesson,
+      unlocked: unlocked && (completed || !mustPlay),
+      granted: attended || completed,
+    };
   }, [visit.lesson, attended]);
   return useLessonTracker({ ...visit, lesson });
 }

@@ -10,6 +10,7 @@ export { AddPeopleScreen } from '@/components/groups/AddPeopleScreen';
 export { GroupInviteScreen } from '@/components/groups/GroupInviteScreen';
 export { GroupScreen } from '@/components/groups/GroupScreen';
 export { GroupsScreen } from '@/components/groups/GroupsScreen';
+export { GroupPageScreen } from '@/components/groupWeek/GroupPageScreen';
 export { ImportDocumentScreen } from '@/components/imports/ImportDocumentScreen';
 export { NoticeScreen } from '@/components/notices/NoticeScreen';
 export { NewPathwayScreen } from '@/components/pathways/PathwayEditorScreen';

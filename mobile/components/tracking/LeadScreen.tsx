@@ -18,6 +18,8 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { ChurchSwitcher } from '@/components/churches/ChurchSwitcher';
 import { GroupFilter } from '@/components/groups/GroupFilter';
+import { GroupPage, GroupPageRest } from '@/components/groupWeek/GroupPage';
+import { LedGroups } from '@/components/groupWeek/LedGroups';
 import { ChurchReportRow } from '@/components/reports/ChurchReportRow';
 import { DashboardExports } from '@/components/reports/DashboardExports';
 import { RecordsRow } from '@/components/reports/RecordsRow';
@@ -32,6 +34,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useMembership, useSelectChurch, useSelectedChurch } from '@/hooks/accounts/useMe';
 import { useClient } from '@/hooks/client/useServices';
+import { useLedGroups } from '@/hooks/groupWeek/useGroupWeek';
 import { useDashboard } from '@/hooks/tracking/useTracking';
 import { useIsWide, useRoom } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
@@ -76,6 +79,9 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
   const narrow = (change: MemberFilter) => router.setParams({ ...listing, ...change });
   const scope = { churchId, groupId: filter.groupId };
   const dashboard = useDashboard(scope);
+  const led = useLedGroups(churchId).data ?? [];
+  const onlyGroupId = !leads(role) && led.length === 1 ? led[0]?.id : undefined;
+  const shownGroupId = filter.groupId ?? onlyGroupId;
   const { members, openId, open } = useMemberList(listing);
   const { queryClient } = useClient();
   const wide = useIsWide();
@@ -132,6 +138,7 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
             openId={openId}
             onOpen={open}
           />
+          {shownGroupId && <GroupPageRest groupId={shownGroupId} />}
           <CourseCountsList scope={scope} courses={data.courses} canEdit={leads(role)} />
           {!wide && <WeeklyChart scope={scope} />}
         </View>
@@ -159,7 +166,10 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
       </Hero>
       <FoldingPage figures={figures} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
         <TimeZoneQuestion churchId={churchId} />
-        <GroupFilter {...scope} onChange={(groupId) => narrow({ groupId })} />
+        {(!onlyGroupId || filter.groupId) && (
+          <GroupFilter {...scope} onChange={(groupId) => narrow({ groupId })} />
+        )}
+        {!filter.status && (shownGroupId ? <GroupPage groupId={shownGroupId} /> : <LedGroups groups={led} />)}
         <Loaded query={dashboard}>{sections}</Loaded>
       </FoldingPage>
     </View>

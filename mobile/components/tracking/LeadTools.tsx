@@ -31,7 +31,7 @@ export function LeadTools({ churchId, groupId }: { churchId: string; groupId: st
   const notice = useHome().data?.notice;
   const [revealed, setRevealed] = useState(false);
 
-  if (!revealed && !notice && groups.length + pathways.length === 0)
+  if (leadsChurch && !revealed && !notice && groups.length + pathways.length === 0)
     return (
       <RowGroup>
         <Row
@@ -74,17 +74,17 @@ export function LeadTools({ churchId, groupId }: { churchId: string; groupId: st
           </RowGroup>
         </Section>
       )}
-      <Section title={t('tracking.tools.title')} icon={Users}>
-        <RowGroup>
-          {leadsChurch && pathways.length === 0 && (
-            <Row
-              icon={Route}
-              title={t('pathways.new')}
-              detail={t('tracking.tools.pathwayHelp')}
-              onPress={newPathway}
-            />
-          )}
-          {leadsChurch && (
+      {leadsChurch && (
+        <Section title={t('tracking.tools.title')} icon={Users}>
+          <RowGroup>
+            {pathways.length === 0 && (
+              <Row
+                icon={Route}
+                title={t('pathways.new')}
+                detail={t('tracking.tools.pathwayHelp')}
+                onPress={newPathway}
+              />
+            )}
             <Row
               icon={Users}
               title={t('groups.groups')}
@@ -95,22 +95,20 @@ export function LeadTools({ churchId, groupId }: { churchId: string; groupId: st
               }
               onPress={() => router.navigate('/groups')}
             />
-          )}
-          <Row
-            icon={ClipboardCheck}
-            title={t('attendance.title')}
-            detail={t('tracking.tools.attendanceHelp')}
-            onPress={inGroup('/attendance')}
-          />
-          {leadsChurch && (
+            <Row
+              icon={ClipboardCheck}
+              title={t('attendance.title')}
+              detail={t('tracking.tools.attendanceHelp')}
+              onPress={inGroup('/attendance')}
+            />
             <Row icon={Megaphone} title={t('notices.title')} onPress={() => router.navigate('/notice')}>
               <Text variant="meta" numberOfLines={2}>
                 {notice?.text ?? t('tracking.tools.noticeHelp')}
               </Text>
             </Row>
-          )}
-        </RowGroup>
-      </Section>
+          </RowGroup>
+        </Section>
+      )}
     </>
   );
 }

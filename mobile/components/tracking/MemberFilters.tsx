@@ -23,13 +23,14 @@ export function MemberFilters({ folded, ...props }: FilterProps & { folded: bool
         onChange={(groupId) => onChange({ groupId })}
       />
     ),
-    followUp: (
+    followUp: (['due', 'mine'] as const).map((followUp) => (
       <Chip
-        label={t('tracking.filters.due')}
-        chosen={Boolean(filter.followUp)}
-        onPress={() => onChange({ followUp: filter.followUp ? undefined : 'due' })}
+        key={followUp}
+        label={t(followUp === 'due' ? 'tracking.filters.due' : 'calls.mine')}
+        chosen={filter.followUp === followUp}
+        onPress={() => onChange({ followUp: filter.followUp === followUp ? undefined : followUp })}
       />
-    ),
+    )),
   };
   const chips = (folded ? order : FILTERS).map((name) => <Fragment key={name}>{controls[name]}</Fragment>);
   if (!folded) return <View className="shrink flex-row flex-wrap gap-2">{chips}</View>;

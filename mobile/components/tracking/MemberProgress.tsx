@@ -4,6 +4,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { View } from 'react-native';
 import { CorrectCertificateButton } from '@/components/certificates/CorrectCertificate';
 import { PrintCertificateButton } from '@/components/people/PrintCertificateButton';
+import { AssignCourseButton } from '@/components/story/AssignCourseButton';
 import { RowGroup } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';
@@ -21,18 +22,17 @@ function placeIn({ status, lesson, lastActivityAt, completedAt, certificate }: M
   );
 }
 
-export function MemberProgress({
-  churchId,
-  member: { courses, displayName, joined },
-}: {
-  churchId: string;
-  member: MemberDetail;
-}) {
+export function MemberProgress({ churchId, member }: { churchId: string; member: MemberDetail }) {
   const t = useT();
+  const { courses, displayName, joined } = member;
   const started = courses.filter(({ lastActivityAt }) => lastActivityAt);
   const waiting = courses.filter(({ lastActivityAt }) => !lastActivityAt);
   return (
-    <Section title={t('tracking.member.progress')} icon={BookOpen}>
+    <Section
+      title={t('tracking.member.progress')}
+      icon={BookOpen}
+      action={<AssignCourseButton churchId={churchId} member={member} />}
+    >
       <RowGroup>
         {started.map((course) => (
           <View key={course.courseId} className="gap-2 p-4">

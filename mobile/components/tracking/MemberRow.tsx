@@ -1,12 +1,15 @@
 import type { Member, PersonStatus } from '@pathlamp/domain/tracking';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import UserX from 'lucide-react-native/icons/user-x';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { WaitingAsk } from '@/components/asks/WaitingAsk';
+import { CallRemark, useCallHolder } from '@/components/calls/CallRemark';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { ChoiceRow } from '@/components/ui/ChoiceCard';
 import { Row } from '@/components/ui/Row';
+import { dotted } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { Remark } from './Remark';
 import { activitySummary } from './wording';
@@ -37,6 +40,10 @@ export function MemberRow({ member, ...row }: { member: Member } & Partial<Compo
       {member.due === 'check-again' && row.detail === undefined && (
         <Remark icon={BellRing} tone="gold-ink" text={t('tracking.timeToCheck')} />
       )}
+      {member.due === 'missed-meetings' && (
+        <Remark icon={UserX} tone="idle" text={t('groupWeek.missedTwo')} />
+      )}
+      <CallRemark member={member} />
     </Row>
   );
 }
@@ -55,7 +62,7 @@ export function MemberChoiceRow({
       multiple
       leading={<Avatar name={member.displayName} />}
       title={member.displayName}
-      detail={activitySummary(member)}
+      detail={dotted(activitySummary(member), useCallHolder(member))}
       {...choice}
     />
   );

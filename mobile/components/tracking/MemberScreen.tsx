@@ -4,11 +4,13 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MemberAsks } from '@/components/asks/MemberAsks';
+import { CallRow } from '@/components/calls/CallRow';
 import { FollowUpButton } from '@/components/followUps/FollowUpButton';
-import { FollowUpHistory } from '@/components/followUps/FollowUpHistory';
 import { RecordActions } from '@/components/people/RecordActions';
 import { MemberWork } from '@/components/questions/leaders/MemberWork';
 import { MemberReportButton } from '@/components/reports/MemberReportButton';
+import { MemberPlaces } from '@/components/story/MemberPlaces';
+import { MemberTimeline } from '@/components/story/MemberTimeline';
 import { Loaded } from '@/components/ui/Loaded';
 import { OutdatedNotice } from '@/components/ui/OutdatedNotice';
 import { Screen } from '@/components/ui/Screen';
@@ -35,12 +37,14 @@ function Sections({
       <View className="gap-3">
         <MemberCard member={member} />
         {action}
+        <CallRow churchId={churchId} member={member} />
       </View>
       <MemberAsks churchId={churchId} userId={member.userId} />
       <RecordActions churchId={churchId} member={member} onErased={onErased} />
       <MemberProgress churchId={churchId} member={member} />
+      <MemberPlaces churchId={churchId} userId={member.userId} />
       <MemberWork churchId={churchId} member={member} />
-      <FollowUpHistory member={member} />
+      <MemberTimeline churchId={churchId} member={member} />
       <MemberReportButton churchId={churchId} userId={member.userId} />
     </>
   );
@@ -73,7 +77,14 @@ function Member({ church: { churchId } }: { church: Membership }) {
     >
       {query.data && <OutdatedNotice offlineMessage={t('tracking.offline')} />}
       <Loaded query={query}>
-        {(member) => <Sections churchId={churchId} member={member} onErased={() => goBack('/lead')} />}
+        {(member) => (
+          <Sections
+            key={member.userId}
+            churchId={churchId}
+            member={member}
+            onErased={() => goBack('/lead')}
+          />
+        )}
       </Loaded>
     </Screen>
   );

@@ -8,6 +8,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ComponentProps, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { WaitingAsk } from '@/components/asks/WaitingAsk';
+import { useCallHolder } from '@/components/calls/CallRemark';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -87,6 +88,7 @@ interface TableRowProps {
 function TableRow({ member, isOpen, onOpen, tick }: TableRowProps) {
   const t = useT();
   const { displayName, status, lastActivityAt, followedUpAt, due, place } = member;
+  const holder = useCallHolder(member);
   const plain = (text: string | null | undefined) => (
     <Text variant="small" tone={text ? 'ink' : 'quiet'} numberOfLines={2}>
       {text || '–'}
@@ -116,8 +118,8 @@ function TableRow({ member, isOpen, onOpen, tick }: TableRowProps) {
       <>
         {(Boolean(followedUpAt) || !due) && plain(followedUpAt && shortDay(followedUpAt))}
         {due && (
-          <Text variant="tag" tone="idle">
-            {t('people.table.due')}
+          <Text variant="tag" tone={holder ? 'steady' : 'idle'}>
+            {holder ?? t(due === 'missed-meetings' ? 'groupWeek.grid.missedTwo' : 'people.table.due')}
           </Text>
         )}
       </>

@@ -46,7 +46,10 @@ function Nobody({ filter, onClear }: { filter: MemberFilter; onClear: () => void
   const t = useT();
   const wording =
     filter.followUp && !filter.query
-      ? { icon: CircleCheck, title: t('tracking.filters.allReached') }
+      ? {
+          icon: CircleCheck,
+          title: t(filter.followUp === 'mine' ? 'calls.noneOfMine' : 'tracking.filters.allReached'),
+        }
       : { icon: SearchX, title: t('tracking.filters.noMatch'), message: t('tracking.filters.noMatchHelp') };
   return (
     <EmptyState {...wording}>

@@ -1,5 +1,6 @@
 import { type Dashboard, headcount, type Member } from '@pathlamp/domain/tracking';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
+import PhoneForwarded from 'lucide-react-native/icons/phone-forwarded';
 import PhoneOutgoing from 'lucide-react-native/icons/phone-outgoing';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { Button } from '@/components/ui/Button';
@@ -7,6 +8,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { type Loadable, Loaded } from '@/components/ui/Loaded';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useMemberCounts } from '@/hooks/tracking/useTracking';
 import { formatCount } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { toldApart } from '@/lib/names';
@@ -29,6 +31,8 @@ export function NeediestMembers({ dashboard, listing, members, openId, onOpen }:
   const t = useT();
   const { churchId, status, groupId } = listing;
   const total = formatCount(headcount(dashboard.members, status));
+  const mine = { churchId, groupId, followUp: 'mine' } as const;
+  const handed = useMemberCounts(mine).data?.followUpsDue ?? 0;
   const showsDue = dashboard.followUpsDue > 0 && (!status || status === 'idle');
   return (
     <Section
@@ -60,6 +64,16 @@ export function NeediestMembers({ dashboard, listing, members, openId, onOpen }:
               <Text tone="soft" className="p-6 text-center">
                 {t(`tracking.nobody.${status ?? 'all'}`)}
               </Text>
+            )}
+            {handed > 0 && (
+              <Button
+                label={t('calls.handedToYou', { count: handed })}
+                icon={PhoneForwarded}
+                look="plain"
+                compact
+                className="mx-4 my-1"
+                onPress={() => openMembers(mine)}
+              />
             )}
             {showsDue && (
               <Button

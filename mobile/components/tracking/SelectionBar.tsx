@@ -1,8 +1,10 @@
 import type { Member } from '@pathlamp/domain/tracking';
+import PhoneForwarded from 'lucide-react-native/icons/phone-forwarded';
 import Send from 'lucide-react-native/icons/send';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { HandCallSheet } from '@/components/calls/HandCallSheet';
 import { ExportButton } from '@/components/exports/ExportButton';
 import { FollowUpButton } from '@/components/followUps/FollowUpButton';
 import { PutInGroupSheet } from '@/components/groups/PutInGroupSheet';
@@ -10,6 +12,7 @@ import { InviteManySheet } from '@/components/invitations/InviteManySheet';
 import { ShareCsv } from '@/components/reports/ListExport';
 import { Button } from '@/components/ui/Button';
 import { useLeadsChurch } from '@/hooks/accounts/useMe';
+import { useClient } from '@/hooks/client/useServices';
 import { useGroups } from '@/hooks/groups/useGroups';
 import { useT } from '@/lib/i18n';
 
@@ -24,7 +27,8 @@ export function SelectionBar({ churchId, members, onDone }: SelectionBarProps) {
   const t = useT();
   const leadsChurch = useLeadsChurch(churchId);
   const groups = useGroups(churchId).data?.items ?? [];
-  const [open, setOpen] = useState<'group' | 'invite'>();
+  const ownId = useClient().userId;
+  const [open, setOpen] = useState<'group' | 'invite' | 'call'>();
   const sheet = { members, onDone, onClose: () => setOpen(undefined) };
   const lesser = { look: 'secondary', compact: true } as const;
   const filter = { joined: 'any', userIds: members.map(({ userId }) => userId).join() } as const;
@@ -50,6 +54,15 @@ export function SelectionBar({ churchId, members, onDone }: SelectionBarProps) {
               onPress={() => setOpen('invite')}
             />
           )}
+          {members.some(({ userId }) => userId !== ownId) && (
+            <Button
+              {...lesser}
+              className="grow"
+              label={t('calls.handBriefly')}
+              icon={PhoneForwarded}
+              onPress={() => setOpen('call')}
+            />
+          )}
           <View className="grow">
             <ExportButton
               {...lesser}
@@ -60,6 +73,7 @@ export function SelectionBar({ churchId, members, onDone }: SelectionBarProps) {
         </View>
       )}
       <FollowUpButton churchId={churchId} members={members} isSelection onSaved={onDone} />
+      {open === 'call' && <HandCallSheet {...sheet} churchId={churchId} />}
       {open === 'group' && <PutInGroupSheet {...sheet} groups={groups} />}
       {open === 'invite' && <InviteManySheet {...sheet} churchId={churchId} />}
     </>

@@ -46,7 +46,7 @@ export const draftNames = {
   lesson: (courseId: string, lessonId: string) => `${courseId}/${lessonId}`,
   newPathway: (churchId: string) => `new-pathway/${churchId}`,
   pathway: (pathwayId: string) => `pathway/${pathwayId}`,
-  notice: (churchId: string) => `notice/${churchId}`,
+  notice: (churchId: string, groupId?: string) => `notice/${churchId}${groupId ? `/${groupId}` : ''}`,
 };
 
 export function useDraftStorage<Values>() {

@@ -1,8 +1,8 @@
 import { followUpsApi } from '@pathlamp/domain/followUps';
-import { trackingApi } from '@pathlamp/domain/tracking';
+import { readsShowing } from '@/services/client/readsShowing';
 import { useWrite } from '../client/useRequests';
 
-const refreshes = [trackingApi.dashboard, trackingApi.members, trackingApi.memberCounts, trackingApi.member];
+const refreshes = readsShowing.followUps;
 
 export const useFollowUp = () => useWrite(followUpsApi.createMany, { refreshes });
 

@@ -48,8 +48,14 @@ function catchUp(client: UserClient, { continueLearning, certificateCount }: Hom
       void queryClient.prefetchQuery({ ...courseOptions(client, id), staleTime: RECHECK_DOWNLOADS_MS });
   }
   const certificates = readOptions(client, certificatesApi.list, {}, { keep: KEEP_ALWAYS, staleTime: 0 });
-  const held = queryClient.getQueryData(certificates.queryKey)?.items.length ?? 0;
-  if (certificateCount > held) void queryClient.prefetchQuery(certificates);
+  const held = queryClient.getQueryData(certificates.queryKey)?.items ?? [];
+  if (certificateCount !== held.length) void queryClient.prefetchQuery(certificates);
+  // One has become void, and its course may not even be theirs any more.
+  for (const { courseId } of certificateCount < held.length ? held : []) {
+    const options = courseOptions(client, courseId);
+    if (queryClient.getQueryData(options.queryKey))
+      void queryClient.prefetchQuery({ ...options, staleTime: 0 });
+  }
 }
 
 function keepHomes(client: UserClient) {

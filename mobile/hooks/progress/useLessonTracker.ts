@@ -8,6 +8,7 @@ import type { UserClient } from '@/services/client';
 import {
   createLessonTracker,
   type Hint,
+  type KnownProgress,
   type LessonTracker,
   SAVE_EVERY_MS,
   type TrackedProgress,
@@ -49,7 +50,7 @@ async function queueProgress(
 }
 
 /** Tracks a visit, and saves it every 10 s, on leaving and on going to the background. A preview saves nothing. */
-export function useLessonTracker(visit: Visit) {
+export function useLessonTracker(visit: Visit & { lesson: KnownProgress }) {
   const { lesson, preview } = visit;
   const client = useClient();
   const [tracker] = useState(() =>

@@ -12,6 +12,11 @@ export function useDashboard(scope: Scope) {
   return useRead(trackingApi.dashboard, scope);
 }
 
+export function usePublishedCourses(churchId: string) {
+  const query = useDashboard({ churchId });
+  return { ...query, data: query.data?.courses.filter(({ visibility }) => visibility !== 'draft') };
+}
+
 export function useWeeklyActivity(scope: Scope) {
   return useRead(trackingApi.activity, scope);
 }

@@ -10,6 +10,7 @@ import { openLibrary } from '@/services/offline/library';
 import { createSync } from '@/services/sync/sync';
 import { createAnswerWrites } from '../answers/answerWrites';
 import { createAskWrites } from '../asks/askWrites';
+import { createAttendanceWrites } from '../attendance/attendanceWrites';
 import { withOldQueue } from '../device/upgrades';
 import { createProgressWrites } from '../progress/progressWrites';
 import { createAttemptWrites } from '../questions/attemptWrites';
@@ -61,6 +62,7 @@ export async function openUserClient({
     worksheet: createWorksheetWrites(caller, queryClient, clock),
     attempt: createAttemptWrites(caller, queryClient, queue),
     ask: createAskWrites(caller, queryClient),
+    attendance: createAttendanceWrites(caller, queryClient),
   };
   const sync = createSync({
     queue,

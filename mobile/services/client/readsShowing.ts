@@ -7,11 +7,13 @@ import { coursesApi } from '@pathlamp/domain/courses';
 import { editorApi } from '@pathlamp/domain/editor';
 import type { Endpoint } from '@pathlamp/domain/endpoint';
 import { groupsApi } from '@pathlamp/domain/groups';
+import { groupWeekApi } from '@pathlamp/domain/groupWeek';
 import { homeApi } from '@pathlamp/domain/home';
 import { leaderboardApi } from '@pathlamp/domain/leaderboard';
 import { marketplaceApi } from '@pathlamp/domain/marketplace';
 import { mediaApi } from '@pathlamp/domain/media';
 import { pathwaysApi } from '@pathlamp/domain/pathways';
+import { storyApi } from '@pathlamp/domain/story';
 import { trackingApi } from '@pathlamp/domain/tracking';
 import type { Reads } from './queries';
 
@@ -22,12 +24,36 @@ const statuses: Reads[] = [
   ...Object.values(trackingApi).filter((read) => read !== trackingApi.activity),
   pathwaysApi.get,
   pathwaysApi.people,
+  storyApi.timeline,
+  storyApi.places,
+  groupWeekApi.get,
+  groupWeekApi.lesson,
+  groupWeekApi.health,
+  groupWeekApi.mine,
+  attendanceApi.sheet,
 ];
 
 /** The reads that show each kind of thing. A write names those that it changed. */
 export const readsShowing = {
   /** How members stand, as their leaders see it. */
   statuses,
+  followUps: [
+    trackingApi.dashboard,
+    trackingApi.members,
+    trackingApi.memberCounts,
+    trackingApi.member,
+    storyApi.timeline,
+  ],
+  // The leader is often among those present.
+  attendance: [
+    ...statuses,
+    attendanceApi.recent,
+    trackingApi.activity,
+    homeApi.get,
+    coursesApi.get,
+    certificatesApi.list,
+    usersApi.me,
+  ],
   assignments: [...statuses, assignmentsApi.get, homeApi.get],
   churchName: [
     churchesApi.get,
@@ -48,8 +74,9 @@ export const readsShowing = {
     pathwaysApi.people,
     attendanceApi.recent,
   ],
-  groupNames: [groupsApi.list, groupsApi.get],
+  groupNames: [groupsApi.list, groupsApi.get, groupWeekApi.get, groupWeekApi.mine, storyApi.places],
   groupMembers: [
+    attendanceApi.roll,
     ...statuses,
     trackingApi.activity,
     groupsApi.list,

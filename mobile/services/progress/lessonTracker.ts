@@ -15,8 +15,11 @@ export type TrackedProgress = Omit<LessonProgress, 'completedAt' | keyof Place> 
 /** What a view knows about what is left to do: one last thing, or that reading would do as well as playing. */
 export type Hint = 'text' | 'picture' | 'pageEnd' | 'orRead';
 
+/** A lesson that is `granted`, as by a meeting, counts as unlocked, but is never reported as the learner's own doing. */
+export type KnownProgress = LessonProgress & { granted?: boolean };
+
 interface TrackerParts {
-  progress: LessonProgress;
+  progress: KnownProgress;
   durationSec: number | null;
   /** Resolves to whether the progress was stored. */
   save: (progress: TrackedProgress) => Promise<boolean>;
@@ -37,13 +40,14 @@ const isEmpty = (parts: Partial<Place>) => Object.keys(parts).length === 0;
 /** Owns one visit to a lesson: where the learner is, what has played, and whether they may mark it complete. */
 export function createLessonTracker({ progress, durationSec, save }: TrackerParts) {
   const state = createStore(() => ({
-    unlocked: progress.unlocked,
+    unlocked: progress.unlocked || progress.granted === true,
     played: progress.played,
     durationSec,
     /** Counts the times that a newer place came from another device. */
     relocations: 0,
     hint: undefined as Hint | undefined,
   }));
+  let earned = progress.unlocked;
   let place = placeOf(progress);
   let playhead: { second: number; at: number; rate: number; seeking: boolean } | undefined;
   let moved: Partial<Place> = {};
@@ -54,10 +58,10 @@ export function createLessonTracker({ progress, durationSec, save }: TrackerPart
   async function store(completed: boolean) {
     unsaved = false;
     savedAt = performance.now();
-    const { played, unlocked } = state.getState();
+    const { played } = state.getState();
     const parts = unsavedParts;
     unsavedParts = {};
-    const stored = await save({ ...parts, played, unlocked, completed });
+    const stored = await save({ ...parts, played, unlocked: earned, completed });
     if (!stored) unsavedParts = { ...parts, ...unsavedParts };
     unsaved ||= !stored;
     return stored;
@@ -77,7 +81,8 @@ export function createLessonTracker({ progress, durationSec, save }: TrackerPart
   }
 
   function unlock() {
-    if (state.getState().unlocked) return;
+    if (earned) return;
+    earned = true;
     state.setState({ unlocked: true });
     unsaved = true;
     // A lesson that unlocks as it opens is saved with whatever the learner does next.
@@ -126,8 +131,9 @@ export function createLessonTracker({ progress, durationSec, save }: TrackerPart
     },
 
     /** Takes in what the server now knows. Each part of its place is followed until the learner moves that part. */
-    adopt(latest: LessonProgress) {
-      if (latest.unlocked) state.setState({ unlocked: true });
+    adopt(latest: KnownProgress) {
+      earned ||= latest.unlocked;
+      if (earned || latest.granted) state.setState({ unlocked: true });
       count(latest.played);
       const parts = partsThatDiffer(
         place,

@@ -1,10 +1,12 @@
 import type { CourseDetail } from '@pathlamp/domain/courses';
+import { enrollmentsApi } from '@pathlamp/domain/enrollments';
 import { progressApi, type ProgressWrite } from '@pathlamp/domain/progress';
 import { withWrites } from '@pathlamp/domain/progress/completion';
 import { joinSpans, MAX_SPANS, type Span } from '@pathlamp/domain/progress/playback';
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import { t } from '@/lib/i18n';
+import { isRefusal } from '../api/errors';
 import type { Caller } from '../client/caller';
 import type { WriteKind } from '../sync/writes';
 import { PLACE_PARTS } from './lessonTracker';
@@ -43,7 +45,12 @@ export function createProgressWrites({ call }: Caller, queryClient: QueryClient,
     merge,
     async send({ courseId, lessonCount, write }, key) {
       const played = write.played && longestSpans(write.played);
-      const saved = await call(progressApi.save, { ...write, played, sentAt: clock().toISOString() }, key);
+      const save = () => call(progressApi.save, { ...write, played, sentAt: clock().toISOString() }, key);
+      const saved = await save().catch((error: unknown) => {
+        // A leader has taken back the marking that enrolled them, but what they did meanwhile is their own.
+        if (!isRefusal(error, 'forbidden')) throw error;
+        return call(enrollmentsApi.enroll, { courseId }).then(save);
+      });
       const { status, completedLessons } = saved.enrollment;
       if (status === 'active' && completedLessons >= lessonCount)
         lengthened.setState((ids) => [...ids, courseId], true);

@@ -1,0 +1,3 @@
+import { leaderScreen } from '@/components/shell/screensOnDemand';
+
+export default leaderScreen('GroupPageScreen');

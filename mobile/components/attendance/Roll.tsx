@@ -1,0 +1,106 @@
+import { MAX_PRESENT } from '@pathlamp/domain/attendance';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { PeopleList } from '@/components/tracking/PeopleList';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { ChoiceRow } from '@/components/ui/ChoiceCard';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { SearchField } from '@/components/ui/SearchField';
+import { Section } from '@/components/ui/Section';
+import { type OpenMeeting, useRoll } from '@/hooks/attendance/useAttendance';
+import { offerUndo } from '@/hooks/client/offerUndo';
+import type { Scope } from '@/hooks/tracking/useTracking';
+import { formatList } from '@/lib/format';
+import { useT } from '@/lib/i18n';
+import { AddGuestButton } from './MeetingActions';
+
+const SEARCH_FROM = 16;
+
+/** Everyone who might have come, each saved as they are ticked. Its children stand above them. */
+export function Roll({
+  scope,
+  meeting,
+  children,
+}: {
+  scope: Scope;
+  meeting: OpenMeeting;
+  children: ReactNode;
+}) {
+  const t = useT();
+  const [search, setSearch] = useState('');
+  const { present, change, unsentGuests } = meeting;
+  const roll = useRoll(scope, search, meeting.data?.people);
+  const absent = (roll.data ?? []).flatMap(({ userId }) => (present.includes(userId) ? [] : userId));
+  const offersAll = !search && !roll.hasNextPage && absent.length <= MAX_PRESENT;
+
+  async function tickAll() {
+    if (await change({ add: absent }))
+      offerUndo(t('attendance.ticked', { count: absent.length }), () => change({ remove: absent }));
+  }
+
+  const header = (
+    <View className="gap-4 pb-3">
+      {children}
+      {roll.leftOut.length > 0 && (
+        <Notice
+          tone="idle"
+          message={t('common.notMembers', { count: roll.leftOut.length, names: formatList(roll.leftOut) })}
+        />
+      )}
+      <View className="mt-2">
+        <Section title={t('attendance.whoWasThere')} icon={Users}>
+          <View className="flex-row flex-wrap gap-2">
+            <AddGuestButton meeting={meeting} inGroup={Boolean(scope.groupId)} />
+            {offersAll && (
+              <Button
+                label={t('attendance.everyone')}
+                icon={ListChecks}
+                look="secondary"
+                compact
+                className="grow"
+                disabled={absent.length === 0}
+                onPress={tickAll}
+              />
+            )}
+          </View>
+          {meeting.sending === 'kept' && unsentGuests.length > 0 && (
+            <Notice message={t('attendance.guest.waiting', { names: formatList(unsentGuests) })} />
+          )}
+          {(roll.size >= SEARCH_FROM || search !== '') && (
+            <SearchField label={t('groups.searchPeople')} value={search} onChange={setSearch} />
+          )}
+        </Section>
+      </View>
+    </View>
+  );
+
+  return (
+    <View className="w-full max-w-reading flex-1 self-center">
+      <PeopleList
+        query={roll}
+        header={header}
+        empty={
+          search ? (
+            <EmptyState icon={SearchX} title={t('groups.noMatch')} message={t('groups.noMatchHelp')} />
+          ) : (
+            <EmptyState icon={Users} title={t('groups.noMembers')} message={t('groups.noMembersHelp')} />
+          )
+        }
+        row={({ userId, displayName }) => (
+          <ChoiceRow
+            multiple
+            leading={<Avatar name={displayName} />}
+            title={displayName}
+            chosen={present.includes(userId)}
+            onPress={() => void change(present.includes(userId) ? { remove: [userId] } : { add: [userId] })}
+          />
+        )}
+      />
+    </View>
+  );
+}
