@@ -21,7 +21,7 @@ export const JOBS: Job[] = [
   { name: 'measure old recordings', everyMinutes: 10, run: measureOldRecordings },
   { name: 'prune known words', everyMinutes: 24 * 60, run: ({ db }) => pruneKnownWords(db) },
   { name: 'mail abuse reports', everyMinutes: 5, run: mailAbuseReports },
+  { name: 'send due mail', everyMinutes: 1, run: sendDueMail },
   // Last, so that a large church's invitations get only what other mail leaves of the hour.
   { name: 'mail invitations', everyMinutes: 1, run: sendDueInvitations },
-  { name: 'send due mail', everyMinutes: 1, run: sendDueMail },
 ];

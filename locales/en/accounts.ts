@@ -24,7 +24,7 @@ export const accounts = {
   verify: {
     title: 'Confirm your email',
     why: 'If you ever forget your password, {{email}} is your way back in.',
-    forMail: 'Confirm {{email}} to hear when a course or this week’s lesson is ready.',
+    forMail: 'Then we can write to {{email}} when a course or this week’s lesson is ready.',
     decline: 'No thanks',
     toCreate: 'If you run this server, confirm {{email}} and you can create your church.',
     toInvite: 'You can send invitations by email once you have confirmed {{email}}.',

@@ -1,5 +1,5 @@
 import { leadingCourse } from '@pathlamp/domain/home/lead';
-import { currentPosition } from '@pathlamp/domain/pace/plan';
+import { currentPosition, planAmong } from '@pathlamp/domain/pace/plan';
 import { DEFAULT_MAIL_SETTINGS } from '@pathlamp/domain/reminders';
 import { nextLearnerMail } from '@pathlamp/domain/reminders/timing';
 import { dayIn, shiftDay, weekdayOf } from '@pathlamp/domain/timeZones/days';
@@ -15,6 +15,15 @@ test('a lesson is this week’s for seven days, unless it is done', () => {
   ];
   const on = (date) => currentPosition({ every: 'week', left }, `2027-03-${date}`) ?? 'none';
   expect(['01', '02', '08', '09', '16', '29', '30'].map(on)).toEqual(['none', 1, 1, 2, 'none', 4, 'none']);
+});
+
+test('a completion that is yet to be sent ends today’s lesson, and moves no other', () => {
+  const lessons = [
+    { position: 1, plannedOn: '2027-03-01', completed: true },
+    { position: 2, plannedOn: '2027-03-02', completed: false },
+  ];
+  const plan = planAmong(planFrom('day', '2027-03-01', 2), lessons);
+  expect(lessons.map(({ plannedOn }) => currentPosition(plan, plannedOn))).toEqual([undefined, 2]);
 });
 
 test('Home leads with today’s lesson, then this week’s, then what is due soonest, then the last opened', () => {
