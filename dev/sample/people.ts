@@ -77,14 +77,6 @@ export const HILLSIDE: Story[] = [
   ['Amani Mwangi', 20, 4, 1],
 ];
 
-export const TUESDAY_REGULARS = [
-  'Samuel Park',
-  'Mei Lin Chen',
-  'Joseph Banda',
-  'Leah Goldsmith',
-  'Priya Nair',
-];
-
 /** By whom they are about. Times are in days ago, so a negative one is still to come. */
 export const FOLLOW_UPS: Record<string, { daysAgo: number; note: string; checkAgain?: number }[]> = {
   'Daniel Okoro': [

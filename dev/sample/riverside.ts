@@ -1,5 +1,4 @@
 import { assignmentsApi } from '@pathlamp/domain/assignments';
-import { attendanceApi } from '@pathlamp/domain/attendance';
 import { churchesApi } from '@pathlamp/domain/churches';
 import { followUpsApi } from '@pathlamp/domain/followUps';
 import { groupsApi } from '@pathlamp/domain/groups';
@@ -16,8 +15,9 @@ import { home } from './courses/home';
 import { leading } from './courses/leading';
 import { rest } from './courses/rest';
 import { story } from './courses/story';
+import { planGroupLife } from './groupLife';
 import { setPaces } from './pace';
-import { FOLLOW_UPS, GROUPS, IN_NO_GROUP, type Story, TUESDAY_REGULARS } from './people';
+import { FOLLOW_UPS, GROUPS, IN_NO_GROUP, type Story } from './people';
 import type { Timeline } from './timeline';
 
 const NOTICE =
@@ -58,7 +58,6 @@ async function foundChurch(grace: Person) {
 export async function startRiverside(origin: string, timeline: Timeline, grace: Person) {
   const { churchId, inviteCode, courses, pathway } = await foundChurch(grace);
   const usualPath = Object.values(courses).flatMap(({ lessons }) => lessons);
-  const idByName = new Map<string, string>();
   const people = new Map([['Grace Mensah', grace]]);
 
   /** Each real-life step is ticked a week after the course before it. */
@@ -83,11 +82,10 @@ export async function startRiverside(origin: string, timeline: Timeline, grace: 
     const [name, joined] = life;
     timeline.at(joined, async () => {
       const person = await register(origin, name);
-      idByName.set(name, person.id);
       people.set(name, person);
-      const sharesContact = idByName.size % 7 !== 0;
+      const sharesContact = people.size % 7 !== 0;
       // These numbers are set aside for fiction, so they ring nobody.
-      const phone = sharesContact ? `+44 7700 900${100 + idByName.size}` : null;
+      const phone = sharesContact ? `+44 7700 900${100 + people.size}` : null;
       await person.call(churchesApi.join, { code, sharesContact, phone });
       await appoint?.(person.id);
       walk(person, path, life);
@@ -117,12 +115,7 @@ export async function startRiverside(origin: string, timeline: Timeline, grace: 
   arrive(['Ruth Adeyemi', 37, 6, 0.6], groupCodes[0] ?? inviteCode, undefined, ruthsPath);
   walk(grace, usualPath, ['Grace Mensah', 88, 16, 1]);
 
-  for (const [week, { id: lessonId }] of courses.foundations.lessons.slice(2, 4).entries()) {
-    timeline.at(11 - 7 * week, () => {
-      const memberIds = TUESDAY_REGULARS.flatMap((name) => idByName.get(name) ?? []);
-      return grace.call(attendanceApi.mark, { lessonId, memberIds });
-    });
-  }
+  planGroupLife(timeline, grace, { churchId, people, courses });
   listCongregation(timeline, grace, churchId, courses.foundations.lessons);
   planAnswers(timeline, churchId, courses.foundations.lessons, people);
   timeline.at(3, () => writeCourse(grace, churchId, generosity));

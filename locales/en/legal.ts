@@ -15,7 +15,7 @@ export const legal = {
         'Your churches, groups and roles, and a phone number if you choose to give one.',
         'The courses you take, your place in each lesson, the days you learned, your points and your certificates.',
         'Your notes, answers and choices in lessons, your tries at tests, and what you ask your leaders, with their replies.',
-        'What leaders record about you: follow-up notes, attendance, and steps such as baptism.',
+        'What leaders record about you: follow-up notes, which of them is to call you, attendance, courses assigned to you, and steps such as baptism.',
         'If your church lists you before you join: your name, groups, and any email and phone number that it has for you. Its leaders can correct or erase this. When you take that record over, its email and phone number are erased.',
         'A scrambled form of each address that was mailed an invitation, so that none gets more than two, or any after refusing.',
         'Courses you write, files you upload, reports you make and authors you block. Photos lose their location.',

@@ -9,15 +9,25 @@ const world = await startWorld();
 
 const READS = routes
   .map(({ endpoint }) => endpoint)
-  .filter(({ method, access }) => method === 'GET' && /overseer/i.test(access));
+  .filter(({ method, access }) => method === 'GET' && /overseer/i.test(access))
+  // It names the church's leaders on purpose, and calls.test.ts covers it.
+  .filter(({ path }) => !path.endsWith('/call-takers'));
 
 async function start() {
   const cast = await startGroups(world);
-  const { church, foundations, ruth } = cast;
+  const { church, foundations, ruth, tuesday } = cast;
   const pathway = await makePathway(church, [foundations, 'Baptised']);
-  const known = { churchId: church.id, courseId: foundations.id, pathwayId: pathway.id, userId: ruth.id };
+  const known = {
+    churchId: church.id,
+    courseId: foundations.id,
+    pathwayId: pathway.id,
+    userId: ruth.id,
+    groupId: tuesday.id,
+    lessonId: foundations.lessons[0].id,
+    heldOn: '2025-03-04',
+  };
   const address = ({ path }, query) =>
-    `${path.replace(/:(\w+)/g, (_match, name) => known[name])}?churchId=${church.id}&${query}`;
+    `${path.replace(/:(\w+)/g, (_match, name) => new URLSearchParams(query).get(name) ?? known[name])}?churchId=${church.id}&${query}`;
   return { ...cast, pathway, address };
 }
 
@@ -30,6 +40,7 @@ test('nothing that people outside their groups are or do shows in any list, coun
     'status=idle',
     'status=done',
     'followUp=due',
+    'followUp=mine',
     `courseId=${foundations.id}&stage=not-started`,
     `stepId=${pathway.steps[1].id}&who=everyone`,
   ];
@@ -47,7 +58,18 @@ test('nothing that people outside their groups are or do shows in any list, coun
   await finish(daniel, foundations, baptism);
   await admin.put(tickPath(pathway, 'Baptised', daniel), { done: true });
   await admin.post('/followups', { churchId: church.id, memberId: mei.id, note: 'Private' });
-  await admin.post('/attendance', { lessonId: foundations.lessons[0].id, memberIds: [mei.id] });
+  await admin.post('/attendance', {
+    lessonId: foundations.lessons[0].id,
+    memberIds: [mei.id],
+    heldOn: '2025-03-04',
+  });
+  await admin.post('/attendance', {
+    groupId: friday.id,
+    lessonId: baptism.lessons[0].id,
+    memberIds: [daniel.id],
+    heldOn: '2025-03-03',
+  });
+  await admin.put(`/churches/${church.id}/calls`, { memberIds: [daniel.id], leaderId: admin.id });
 
   expect(await everythingSeenBy(joel)).toEqual(before);
   const [seen, seenByAdmin] = [before, await everythingSeenBy(admin)].map((all) => JSON.stringify(all));

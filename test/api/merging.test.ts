@@ -18,7 +18,7 @@ const merge = (church, record, member) => church.admin.post(mergePath(church, me
 // The tables that a merge may leave alone. Any other that refers to a person belongs in CARRIED_OVER.
 const ONLY_ABOUT_ACCOUNTS = `
   answer_readers answers ask_readers asks blocks churches content_reports courses email_confirmations idempotency_keys
-  identities mail_changes mail_looks mail_settings mail_stamps media sessions upload_reservations worksheets`;
+  identities mail_changes mail_looks mail_settings mail_stamps media meetings sessions upload_reservations worksheets`;
 const ENDS_WITH_THE_RECORD = 'invitations';
 const FOLLOWS_ITS_PARENT = 'merged_certificates';
 
@@ -133,7 +133,7 @@ test('merging while attendance is being marked loses and doubles nothing', { tim
       );
       const [held] = await world.sql(
         `SELECT total_points AS points, (SELECT count(*)::int FROM certificates WHERE user_id = $1) AS certificates,
-                ARRAY(SELECT DISTINCT lesson_id FROM attendance WHERE user_id = $1 ORDER BY 1) AS attended
+                ARRAY(SELECT DISTINCT lesson_id FROM attended WHERE user_id = $1 ORDER BY 1) AS attended
          FROM users WHERE id = $1`,
         [id],
       );

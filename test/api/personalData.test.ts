@@ -19,7 +19,6 @@ const REFERENCES = {
   'asks.user_id': ['erased', 'questionsAsked'],
   'attempts.entered_by': ['unnamed'],
   'attempts.user_id': ['erased', 'testAttempts'],
-  'attendance.marked_by': ['unnamed'],
   'attendance.user_id': ['erased', 'attendance'],
   'awards.user_id': ['erased', 'points'],
   'blocks.author_id': ['erased'],
@@ -35,6 +34,9 @@ const REFERENCES = {
   'follow_ups.leader_id': ['unnamed', 'followUpsMade'],
   'follow_ups.member_id': ['erased'],
   'group_members.user_id': ['erased', 'groups'],
+  'handed_calls.church_id,user_id': ['erased'],
+  'handed_calls.handed_by': ['unnamed'],
+  'handed_calls.leader_id': ['unnamed'],
   'idempotency_keys.user_id': ['erased'],
   'identities.user_id': ['erased', 'linkedSignIns'],
   'lesson_progress.enrollment_id': ['erased', 'lessonProgress'],
@@ -43,13 +45,16 @@ const REFERENCES = {
   'mail_settings.user_id': ['erased', 'mailChoices'],
   'mail_stamps.user_id': ['erased', 'mailStamps'],
   'media.owner_id': ['unnamed', 'uploads'],
+  'meetings.marked_by': ['unnamed'],
   'memberships.user_id': ['erased', 'churches'],
   'merged_people.church_id,user_id': ['erased', 'recordsTakenOver'],
   'milestones_reached.marked_by': ['unnamed'],
   'milestones_reached.user_id': ['erased', 'stepsReached'],
   'people.church_id,user_id': ['erased'],
+  'personal_assignments.church_id,user_id': ['erased', 'coursesAssigned'],
   'sessions.user_id': ['erased', 'devices'],
   'upload_reservations.owner_id': ['erased'],
+  'void_certificates.user_id': ['erased', 'voidCertificates'],
   'worksheets.user_id': ['erased', 'choices'],
 };
 
@@ -96,7 +101,15 @@ async function startBusyLeader() {
     await leader.post('/followups', { churchId, memberId: member.id, note }, keyed());
     await leader.post('/attendance', { lessonId: course.lessons[0].id, memberIds: [member.id] }, keyed());
     await leader.put(tickPath(pathway, 'Baptised', member), { done: true }, keyed());
+    await leader.put(`/churches/${churchId}/calls`, { memberIds: [member.id], leaderId: leader.id }, keyed());
   }
+  const prayer = await church.course({ title: 'Prayer', lessons: 1 });
+  await admin.put(`/churches/${churchId}/members/${tabitha.id}/assignments/${prayer.id}`, { assigned: true });
+  const mistake = await admin.post('/attendance', {
+    lessonId: prayer.lessons[0].id,
+    memberIds: [tabitha.id],
+  });
+  await admin.delete(`/attendance/${mistake.id}`);
 
   const unwanted = await world.course(await world.person(), { title: 'Get rich', lessons: 1 });
   await tabitha.post(`/courses/${unwanted.id}/reports`, { reason: 'spam' });

@@ -55,6 +55,7 @@ const ROUTES = {
   '/groups/[groupId]': 'Group leader',
   '/groups/[groupId]/add': 'David Thornton',
   '/groups/[groupId]/invite': 'Share link',
+  '/groups/[groupId]/week': 'Last meetings',
   '/pathways/new': 'Add a real-life step',
   '/pathways/[pathwayId]': 'Baptised',
   '/pathways/[pathwayId]/edit': 'Baptised',

@@ -79,21 +79,22 @@ test('a leader builds a pathway for one group, and a newcomer on its link sees t
   await expect(button(page, /^First steps/)).toHaveCount(0);
 });
 
-test('a group leader marks who was there, lesson after lesson, and ticks a real-life step', async ({
+test('a group leader marks who was there for two lessons, and ticks a real-life step', async ({
   page,
   world,
 }) => {
   const { church, foundations, joel, ruth, tuesday } = await startGroups(world);
   await makePathway(church, [foundations, 'Baptised'], forGroups(tuesday));
   await openAs(page, joel, '/lead');
-  for (const lesson of ['Lesson 1 of 2', 'Lesson 2 of 2']) {
-    await button(page, /We did this together/).click();
-    await expect(text(page, lesson)).toBeVisible();
-    await checkbox(page, 'Ruth Adeyemi').click();
-    await expect(page.getByRole('checkbox')).toHaveCount(2);
-    await button(page, 'Mark complete for 1 person').click();
-    await markComplete(sheet(page)).click();
-  }
+  await button(page, 'Attendance').click();
+  await checkbox(page, 'Ruth Adeyemi').click();
+  await expect(text(page, 'Saved')).toBeVisible();
+  await button(page, /^Lesson 1/).click();
+  await radio(page, '2. Lesson 2').click();
+  await button(page, 'Add as a second lesson').click();
+  await checkbox(page, 'Ruth Adeyemi').click();
+  await expect(text(page, 'Saved')).toBeVisible();
+  await button(page, 'Done').click();
   await expect(button(page, /First steps/)).toBeVisible();
   await expect(button(page, /^(New pathway|Groups|Notice)/)).toHaveCount(0);
   await button(page, /First steps/).click();
@@ -113,7 +114,7 @@ test('a group leader marks who was there, lesson after lesson, and ticks a real-
   await expect(text(page, 'Finished')).toBeVisible();
 });
 
-test('attendance opens on a group’s first step, and a change of group clears the ticks', async ({
+test('attendance opens on a group’s first step, and each group has its own ticks', async ({
   page,
   world,
 }) => {
@@ -121,12 +122,12 @@ test('attendance opens on a group’s first step, and a change of group clears t
   await makePathway(church, [foundations, baptism], forGroups(tuesday));
   await makePathway(church, [baptism, foundations], forGroups(friday));
   await openAs(page, admin, `/attendance?groupId=${tuesday.id}`);
-  await expect(button(page, /^Foundations of Faith/)).toBeVisible();
+  await expect(button(page, /1 of 2 · Foundations of Faith/)).toBeVisible();
   await checkbox(page, 'Ruth Adeyemi').click();
   await button(page, 'Showing Tuesday evening').click();
   await radio(page, /Friday youth/).click();
-  await expect(button(page, /^Preparing for Baptism/)).toBeVisible();
-  await expect(button(page, 'Choose who was there')).toBeDisabled();
+  await expect(button(page, /1 of 2 · Preparing for Baptism/)).toBeVisible();
+  await expect(text(page, 'Nobody yet')).toBeVisible();
 });
 
 test('a course’s editor shows the due date of its pathway', async ({ page, world }) => {

@@ -88,7 +88,9 @@ test('a leader shares a member’s progress, an invite sheet and a report of 60 
   await button(page, /Church report/).click();
   await page.getByRole('radio', { name: 'All time' }).click();
   const report = await receivePdf('Share PDF');
-  expect(report.words).toContain('2 Started a course 1 Finished a course 1 Idle today 1 Followed up');
+  expect(report.words).toContain(
+    '2 Started a course 1 Finished a course 0 Came to a meeting 1 Followed up 0 Came back',
+  );
   expect(report.words).toContain('Foundations of Faith 2 2 1');
   expect(report.words.match(/Psalm \d+/g)).toEqual(titles);
   expect(report.pages.length).toBeGreaterThan(2);

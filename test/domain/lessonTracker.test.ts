@@ -116,3 +116,12 @@ test('only the part of the place that has moved is saved, and the other parts st
   ]);
   expect(tracker.place()).toMatchObject({ positionSec: 123, scrollRatio: 0.4 });
 });
+
+test('a lesson that a meeting granted is open, and is reported as unlocked only once the learner has done it', async () => {
+  const { tracker, saves, unlocked } = visit({ ...NO_PROGRESS, granted: true });
+  expect(unlocked()).toBe(true);
+  tracker.moveTo({ scrollRatio: 0.4 });
+  tracker.flush();
+  tracker.unlock();
+  expect(saves.map((save) => save.unlocked)).toEqual([false, true]);
+});

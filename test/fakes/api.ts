@@ -3,6 +3,7 @@ import { usersApi, withChurchPoints } from '@pathlamp/domain/accounts/user';
 import { certificatesApi } from '@pathlamp/domain/certificates';
 import { coursesApi } from '@pathlamp/domain/courses';
 import { enrollmentsApi } from '@pathlamp/domain/enrollments';
+import { groupWeekApi } from '@pathlamp/domain/groupWeek';
 import { homeApi, resumePointOf } from '@pathlamp/domain/home';
 import { lessonsApi } from '@pathlamp/domain/lessons';
 import { marketplaceApi } from '@pathlamp/domain/marketplace';
@@ -77,6 +78,7 @@ export function createFakeApi() {
   });
   on(lessonsApi.get, ({ lessonId }) => openCourseWith(lessonId) && contentOf(lessonOf(lessonId)));
   on(questionsApi.work, () => NO_WORK);
+  on(groupWeekApi.mine, () => ({ items: [], nextCursor: null }));
   on(certificatesApi.list, () => ({ items: state.certificates, nextCursor: null }));
   on(reportsApi.withoutRows, () => ({ items: [], nextCursor: null }));
   on(marketplaceApi.search, () => ({

@@ -27,7 +27,7 @@ test('32 writers on two servers, with repeats, deletions, joining and leaving: n
     Object.values(acknowledged[0]),
   );
   expect(await findMiscounts(site.db, acknowledged), 'the recount notices a loss').toEqual(
-    expect.arrayContaining(['lost completions: 1', 'total points: 1']),
+    expect.arrayContaining(['lost completions: 1', 'lesson awards: 1']),
   );
 });
 

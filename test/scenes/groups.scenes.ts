@@ -54,11 +54,8 @@ scene('a leader arranges pathways and groups', async ({ page, world, capture }) 
   await press(/^Tuesday evening/);
   await show('audience', 'Chosen groups');
 
-  await press('Close', 'Back', 'Back', /We did this together/);
-  await page.getByRole('checkbox', { name: 'Amara Eze' }).click();
-  await show('attendance', 'Mark complete for 1 person');
-  await press('Recently marked');
-  await show('attendance-recent', 'Recently marked');
+  await press('Close', 'Back', 'Back', /^Attendance/, 'Past meetings');
+  await show('attendance-recent', 'Past meetings');
 
   await press('Close', 'Back', /^Groups/);
   await show('groups', 'Friday youth');

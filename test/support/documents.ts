@@ -65,7 +65,16 @@ export const USUAL_WORDS = {
 export function longestWords(piece, courses = 12) {
   const filled = (length) => [...piece.repeat(length)].slice(0, length).join('').trim();
   const titles = Array(courses).fill(filled(100));
-  return { name: filled(40), churchName: filled(80), groupName: filled(80), titles, scale: 150, weeks: 53 };
+  return {
+    name: filled(40),
+    churchName: filled(80),
+    groupName: filled(80),
+    titles,
+    steps: titles.slice(0, 7),
+    groups: Array(9).fill(filled(80)),
+    scale: 150,
+    weeks: 53,
+  };
 }
 
 export async function printAsPhone(page, { html, size }) {

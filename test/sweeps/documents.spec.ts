@@ -86,3 +86,24 @@ test('a phone’s report of 60 courses breaks between rows and repeats its table
   }
   expect(pages.flatMap(({ text }) => text.match(/Course \d+ of.*? ends/g))).toEqual(titles);
 });
+
+test('the first page of a church’s report answers the elders, however many groups follow', async ({
+  page,
+}) => {
+  const groups = Array.from({ length: 40 }, (_, index) => `House group ${index + 1}`);
+  const words = { ...USUAL_WORDS, steps: ['Baptised', 'Serving on a team', 'Leading a group'], groups };
+  for (const region of ['GB', 'US']) {
+    await page.setContent(documentsWith(words, region).church.html);
+    expect(await page.evaluate(findCollisions)).toEqual([]);
+    const first = (await page.locator('.page').first().innerText()).replace(/\s+/g, ' ');
+    for (const answer of [
+      '64 Started a course 52 before',
+      '11 Came back 8 before',
+      '14 Baptised 9 before',
+      '31 Finished',
+      'All groups',
+    ])
+      expect(first).toContain(answer);
+    await expect(page.getByText(/^House group/)).toHaveText(groups);
+  }
+});
