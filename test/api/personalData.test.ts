@@ -110,6 +110,7 @@ async function startBusyLeader() {
     memberIds: [tabitha.id],
   });
   await admin.delete(`/attendance/${mistake.id}`);
+  await tabitha.post('/attendance', { lessonId: prayer.lessons[0].id, memberIds: [daniel.id] });
 
   const unwanted = await world.course(await world.person(), { title: 'Get rich', lessons: 1 });
   await tabitha.post(`/courses/${unwanted.id}/reports`, { reason: 'spam' });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
+import { selectPersonalData } from '../../backend/queries/accounts/personalData';
 import { findMiscounts } from '../../bench/recount';
 import { finish, startGroups } from '../support/groups';
 import { meetingsAs } from '../support/meetings';
@@ -198,7 +199,7 @@ test(
       };
       async function compare() {
         for (const [who, learner] of people.entries())
-          expect(held(await learner.get('/me/data'))).toEqual(recount(facts, who));
+          expect(held(await selectPersonalData(world.services.db, learner.id))).toEqual(recount(facts, who));
         expect(await findMiscounts(world.services.db, [])).toEqual([]);
       }
 
