@@ -5,7 +5,7 @@ import { READER_CACHE, READER_FILE, READER_SCRIPT, writeReaderScript } from './p
 
 /** Anything larger that the page doesn't name, such as the editor or the PDF reader, is cached on first use. */
 const SMALL_FILE_BYTES = 60 * 1024;
-const EVERY_LEARNER_NEEDS = /\/(learnerScreens|flashList)-/;
+const EVERY_LEARNER_NEEDS = /^index\.html$|\/(learnerScreens|flashList)-/;
 
 /** What the page fetched before the worker took over, such as its language, is handed to the worker to keep. */
 const REGISTER = `addEventListener('load', () => navigator.serviceWorker?.register('/worker.js').catch(() => {}));
