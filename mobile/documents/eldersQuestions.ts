@@ -9,7 +9,7 @@ import { beforeLine } from './report';
 import { headed, type PageSection, type Table } from './table';
 
 const TILES_ACROSS = 6;
-const TILE = { gap: 5, padding: 4, label: 22, letters: 34 };
+const TILE = { gap: 5, padding: 4, label: 21, letters: 34 };
 
 export const tileStyles = css`
   .tiles {
@@ -52,7 +52,7 @@ function tileRows(tiles: Tile[], pageWidth: number): PageSection[] {
         </div>`,
     );
     return {
-      height: typeof row[0]?.before === 'number' ? 68 : 58,
+      height: typeof row[0]?.before === 'number' ? 65 : 55,
       content: html`<div class="tiles">${drawn}</div>`,
     };
   });

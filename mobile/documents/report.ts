@@ -25,7 +25,7 @@ const reportStyles = css`
   }
   header.centred {
     height: 100%;
-    gap: 6pt;
+    gap: 4pt;
     padding-bottom: 14pt;
   }
   .figures {
@@ -99,12 +99,12 @@ export function figuresBlock(
 
 function masthead({ kind, subject, subtitle }: Report, width: number): PageSection {
   const content = html`<header class="centred">
-    ${lampMark(32)}
+    ${lampMark(26)}
     <p class="eyebrow">${kind}</p>
-    ${fitted(subject, 'display', { width, height: 48, largest: 28 })}
-    ${fitted(subtitle, 'soft', { width, height: 30, largest: 11 })}
+    ${fitted(subject, 'display', { width, height: 34, largest: 25 })}
+    ${fitted(subtitle, 'soft', { width, height: 22, largest: 11 })}
   </header>`;
-  return { height: 156, content };
+  return { height: 122, content };
 }
 
 /** An upright report: a masthead, then sections and tables that run on over as many pages as they need. */
