@@ -46,7 +46,7 @@ test('two John Smiths are told apart, and a double tap lets one back in', async 
 
   for (const { id } of johns) await church.admin.delete(`/churches/${church.id}/members/${id}`);
   await page.goto('/lead/removed');
-  const rows = button(page, /^Let .* back in/);
+  const rows = button(page, /^Let back in/);
   const { x, y } = await rows.first().boundingBox();
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 5000);

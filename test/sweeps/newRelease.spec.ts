@@ -68,10 +68,12 @@ test('“Downloaded” waits for the PDF reader, which a new release brings with
 });
 
 test('a tab that was open during an upgrade moves to the new release, with its draft', async ({
-  page,
+  context,
   world,
   site,
 }) => {
+  // Not the usual page, whose console must stay clean: the browser logs the file that is gone.
+  const page = await context.newPage();
   const church = await world.church();
   const course = await church.course();
   await page.setViewportSize({ width: 1280, height: 800 });
