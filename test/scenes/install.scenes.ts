@@ -31,7 +31,7 @@ scene('the way in, and adding the app to the Home Screen', async ({ page, world,
 scene('keeping a large video', async ({ page, world, capture }) => {
   const { ruth, path } = await largeVideoLesson(world);
   await openAs(page, ruth, path);
-  await playUntil(page, 3.9);
+  await playUntil(page, 96);
   await expect(button(page, /^Keep this video/)).toBeVisible();
   await capture('install-keep-video');
 });

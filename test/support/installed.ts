@@ -19,7 +19,7 @@ export async function travelWith(page, provider, { email = '', name = '' } = {})
   await button(page, email ? 'Continue' : 'Cancel').click();
 }
 
-/** A lesson with a short video that empty space has made too large to keep unasked. */
+/** A lesson with a nearly watched video that empty space has made too large to keep unasked. */
 export async function largeVideoLesson(world) {
   const padding = Buffer.alloc(26 * 1024 * 1024);
   padding.writeUInt32BE(padding.length);
@@ -27,11 +27,12 @@ export async function largeVideoLesson(world) {
   const ruth = await world.person();
   const { key } = await ruth.post(
     '/media',
-    formWith(Buffer.concat([await sampleFile('video-4s.mp4'), padding]), 'talk.mp4'),
+    formWith(Buffer.concat([await sampleFile('video-100s.mp4'), padding]), 'talk.mp4'),
   );
   const course = await world.course(ruth, {
-    lessons: [{ title: 'Learning to pray', mediaKey: key, durationSec: 4 }],
+    lessons: [{ title: 'Learning to pray', mediaKey: key, durationSec: 100 }],
   });
   await ruth.enroll(course);
+  await ruth.stopAt(course.lessons[0], 85, { played: [[0, 85]] });
   return { ruth, course, path: `/course/${course.id}/lesson/${course.lessons[0].id}` };
 }

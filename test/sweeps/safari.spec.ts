@@ -60,7 +60,7 @@ test('a browser that can’t tell its connection has no Wi-Fi switch, and asks b
 }) => {
   const [{ ruth, path }, copies] = [await largeVideoLesson(world), watchCopies(page)];
   await openAs(page, ruth, path);
-  await playUntil(page, 3.9);
+  await playUntil(page, 96);
   const offer = button(page, 'Keep this video offline · 26 MB');
   await expect(offer).toBeVisible();
   expect(copies).toEqual([]);
@@ -83,7 +83,7 @@ test('one that can tell has the switch, keeps a watched video on Wi-Fi, and asks
     navigator.storage.persist = async () => (window.askedToLast = true);
   });
   await openAs(page, ruth, path);
-  await playUntil(page, 3.9);
+  await playUntil(page, 96);
   await expectFilesOnDevice(page, ruth, 2);
 
   await page.goto(`/course/${course.id}`);

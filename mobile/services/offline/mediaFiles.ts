@@ -47,13 +47,18 @@ export function createMediaFiles({ files, stored, fetchFile, pinned }: MediaPart
     await trimPlayed(PLAYED_BUDGET_BYTES);
   }
 
-  async function keep(file: StoredFile, options: DownloadOptions = {}) {
-    // Another's attempt may be cancelled, in which case this one takes over.
-    while (arriving.has(file.name)) await arriving.get(file.name)?.catch(() => undefined);
-    if (has(file.name)) return;
-    const arrival = bring(file, options).finally(() => arriving.delete(file.name));
-    arriving.set(file.name, arrival);
+  /** One fetch of a file at a time. Another's attempt may be cancelled, in which case this one takes over. */
+  async function inTurn({ name }: StoredFile, attempt: () => Promise<void>) {
+    while (arriving.has(name)) await arriving.get(name)?.catch(() => undefined);
+    const arrival = attempt().finally(() => arriving.delete(name));
+    arriving.set(name, arrival);
     await arrival;
+  }
+
+  function keep(file: StoredFile, options: DownloadOptions = {}) {
+    return inTurn(file, async () => {
+      if (!has(file.name)) await bring(file, options);
+    });
   }
 
   /** Makes a file readable, and gives its address. It is kept if it can be, and shown even if it can't. */
@@ -63,7 +68,7 @@ export function createMediaFiles({ files, stored, fetchFile, pinned }: MediaPart
       return await files.addressOf(file.name);
     } catch (error) {
       if ([Unreachable, Refused, Cancelled].some((kind) => error instanceof kind)) throw error;
-      await fetchFile('borrow', file, options);
+      await inTurn(file, () => fetchFile('borrow', file, options));
       return files.addressOf(file.name);
     }
   }
