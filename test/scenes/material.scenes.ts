@@ -23,7 +23,7 @@ scene('importing and publishing a guide', async ({ page, world, capture }) => {
   await capture('material-details');
   await button(page, 'Gallery').click();
   await capture('material-gallery');
-  await page.keyboard.press('Escape');
+  await page.reload();
   await button(page, 'Continue to publishing').click();
   await page.getByRole('radio', { name: /^Church/ }).click();
   await button(page, 'Publish').click();
@@ -52,11 +52,11 @@ scene('a lesson with pictures, tables and handouts', async ({ page, world, captu
   await lessonText(page)
     .getByText('Reading plan')
     .evaluate((heading) => heading.scrollIntoView());
-  await capture('material-lesson-lists');
   await button(page, 'Handout: Study notes').click();
   await text(page, 'Our site').selectText();
   await capture('material-handout-pdf');
   await button(page, 'Close').click();
+  await capture('material-lesson-lists');
   await button(page, 'Handout: Sunday’s sermon').click();
   await expect(button(page, 'Play')).toBeVisible();
   await capture('material-handout-audio');

@@ -4,7 +4,7 @@ import { ScrollView, View, type ViewStyle } from 'react-native';
 import { WIDTHS } from '@/constants/theme';
 import { useFontScale, useIsWide, useRoom } from '@/hooks/ui/useTheme';
 
-const COMFORTABLE_HEIGHT = 320;
+const COMFORTABLE_HEIGHT = 400;
 /** Room for the outline, the text and the fields side by side. */
 const DESK_FROM = 1100;
 const OUTLINE_WIDTH = 280;

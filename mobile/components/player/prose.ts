@@ -32,7 +32,7 @@ export function proseCss(palette: PaletteName) {
         linear-gradient(to right, ${colors.field}66, ${colors.field}00 14px, ${colors.field}00 calc(100% - 14px), ${colors.field}66);
     }
     .prose table { width: 100%; border-collapse: collapse; font-size: 0.89em; line-height: 1.45; overflow-wrap: break-word; }
-    .prose td, .prose th { min-width: 4.5em; height: 1.45em; padding: 0.45em 0.7em; border: 1px solid ${colors.field}80; text-align: start; vertical-align: top; }
+    .prose td, .prose th { min-width: 5.2em; height: 1.45em; padding: 0.45em 0.7em; border: 1px solid ${colors.field}80; text-align: start; vertical-align: top; }
     .prose th { background: ${FIXED_COLORS.gold}26; font-weight: 700; }
     .prose :is(td, th) > :last-child { margin-bottom: 0; }
     .prose li::marker { color: ${colors['gold-ink']}; }

@@ -6,7 +6,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useClient, useServices } from '@/hooks/client/useServices';
 import { t } from '@/lib/i18n';
-import { UserFacingError } from '@/services/api/errors';
+import { Refused } from '@/services/api/errors';
 import { refresh } from '@/services/client/queries';
 import { readsShowing } from '@/services/client/readsShowing';
 import { sendDocument } from '@/services/imports/sendDocument';
@@ -32,7 +32,7 @@ export function useImport() {
   const preview = useMutation({
     async mutationFn(file: ChosenFile) {
       const problem = problemWithDocument(file);
-      if (problem) throw new UserFacingError(translate(t, problem));
+      if (problem) throw new Refused(415, 'wrong_type', translate(t, problem));
       return send(importsApi.preview, {}, file);
     },
   });

@@ -1,5 +1,6 @@
 'use dom';
 
+import { NodeSelection, Selection } from '@tiptap/pm/state';
 import { type Editor, EditorContent, useEditor } from '@tiptap/react';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { DomProps } from '@/components/ui/DomView';
@@ -62,6 +63,11 @@ function Page({
   const editor = useEditor({
     extensions,
     content: html,
+    // An opening picture would be selected, and the first key would replace it.
+    onCreate({ editor: { state, commands } }) {
+      const firstWords = Selection.findFrom(state.selection.$to, 1, true);
+      if (firstWords && state.selection instanceof NodeSelection) commands.setTextSelection(firstWords.from);
+    },
     onFocus: () => onFocusChange(true),
     onBlur: () => onFocusChange(false),
     editorProps: {
