@@ -9,7 +9,7 @@ import type { CourseRow } from './table';
 
 /** Follow-ups and contact details are left out: a file travels further than a leader's screen. */
 interface MemberReport {
-  member: Pick<MemberDetail, 'displayName' | 'status' | 'joinedAt' | 'lastActivityAt' | 'courses'>;
+  member: Pick<MemberDetail, 'displayName' | 'status' | 'joined' | 'joinedAt' | 'lastActivityAt' | 'courses'>;
   churchName: string;
   preparedAt: string;
 }
@@ -70,7 +70,7 @@ function rowOf(course: MemberCourse): CourseRow {
   return { title, detail: whereTheyAre(course), cells: [progress, standing] };
 }
 
-function summarySection({ courses, status, joinedAt, lastActivityAt }: MemberReport['member']) {
+function summarySection({ courses, status, joined, joinedAt, lastActivityAt }: MemberReport['member']) {
   const started = courses.filter((course) => course.lastActivityAt).length;
   const completed = courses.filter((course) => course.completedAt).length;
   return figuresBlock(
@@ -83,7 +83,7 @@ function summarySection({ courses, status, joinedAt, lastActivityAt }: MemberRep
     dotted(
       t(`tracking.statuses.${status}`),
       lastActivity(lastActivityAt),
-      t('reports.member.joined', { day: formatDay(joinedAt) }),
+      t(joined ? 'reports.member.joined' : 'tracking.addedOn', { day: formatDay(joinedAt) }),
     ),
   );
 }

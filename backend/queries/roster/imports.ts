@@ -75,6 +75,7 @@ const UNDOING = [
   `DELETE FROM groups g
    WHERE id IN (SELECT unnest(new_group_ids) FROM roster_imports WHERE id = $2)
      AND NOT EXISTS (SELECT FROM group_members WHERE group_id = g.id)
+     AND NOT EXISTS (SELECT FROM meetings WHERE group_id = g.id)
      AND NOT EXISTS (SELECT FROM courses WHERE church_id = $1 AND g.id = ANY(group_ids))
      AND NOT EXISTS (SELECT FROM pathways WHERE church_id = $1 AND g.id = ANY(group_ids))`,
 ];

@@ -51,10 +51,12 @@ export function countMembers({ db, now }: UserCall, filter: MemberFilter, oversi
 
 export async function listMembers(
   { db, now }: UserCall,
-  { order = 'need', descending, withPlaces, cursor, ...filter }: ParsedInputOf<typeof trackingApi.members>,
+  { order: asked, descending, withPlaces, cursor, ...filter }: ParsedInputOf<typeof trackingApi.members>,
   scope: Oversight,
 ) {
   const listing = { scope, filter, now, descending, limit: PAGE_SIZE + 1 };
+  // Nobody in a freshly imported list needs a call more than the next.
+  const order = asked ?? (filter.joined === 'false' ? 'name' : 'need');
   function selectRows() {
     if (order === 'name') return selectMembersByName(db, listing, readCursor(cursor, nameKey));
     if (order === 'need') return selectMembersByNeed(db, listing, readCursor(cursor, needKey));

@@ -6,7 +6,7 @@ import { useT } from '@/lib/i18n';
 import { CourseFilter, type FilterProps } from './CourseFilter';
 import { StatusFilter } from './StatusFilter';
 
-const FILTERS = ['status', 'courseId', 'groupId', 'followUp'] as const;
+const FILTERS = ['status', 'followUp', 'courseId', 'groupId'] as const;
 
 /** `folded` is one line that scrolls. It starts with the filters that the screen opened with, so that they show. */
 export function MemberFilters({ folded, ...props }: FilterProps & { folded: boolean }) {

@@ -54,7 +54,7 @@ function Heading({ column, sorting, onSort }: SortProps & { column: Column }) {
       style={{ flex: WIDTHS[column] }}
     >
       {order ? (
-        <Touchable className="min-h-11 flex-row items-center gap-1" onPress={() => onSort(next)}>
+        <Touchable className="min-h-11 flex-row items-center gap-1 pr-2.5" onPress={() => onSort(next)}>
           {label}
           <Icon as={icon} size={14} tone={way === 'none' ? 'quiet' : 'accent'} />
         </Touchable>
