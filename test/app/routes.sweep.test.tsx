@@ -34,6 +34,7 @@ const ROUTES = {
   '/blocked': /blocked an|No.*blocked/i,
   '/notes': 'Nothing written yet',
   '/downloads': /Wi-Fi/,
+  '/reminders': 'Monday’s summary',
   '/course/[courseId]': 'Review',
   '/course/[courseId]/lesson/[lessonId]': 'Next lesson',
   '/course/[courseId]/finished': 'Foundations of Faith',
