@@ -1,7 +1,7 @@
 import markdownIt, { type StateCore, type Token } from 'markdown-it';
+// @ts-expect-error: the plugin comes without types.
 import footnotes from 'markdown-it-footnote';
 import { escapeText } from './richTextRuns';
-// @ts-expect-error: the plugin comes without types.
 
 const HTML_TAGS =
   'a abbr b big blockquote br caption center cite code col colgroup dd del details div dl dt em figcaption figure font h[1-6] hr i iframe img ins kbd li mark ol p pre q s script section small span strike strong style sub summary sup table tbody td tfoot th thead tr u ul';
