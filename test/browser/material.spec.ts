@@ -38,55 +38,59 @@ test('a Word guide becomes a published course in ten actions, even when a reply 
   });
 });
 
-test('pictures, tables and handouts come with a download, and the text resumes at its paragraph', async ({
-  page,
-  context,
-  world,
-}) => {
-  const church = await world.church();
-  const [course, ruth] = [
-    await church.course({ lessons: [await richLesson(church.admin)] }),
-    await church.member(),
-  ];
-  await ruth.enroll(course);
-  await openAs(page, ruth, `/course/${course.id}`);
-  await button(page, /^Download/).click();
-  await button(page, 'Download').click();
-  await expect(text(page, /^Downloaded ·/)).toBeVisible();
-  await context.setOffline(true);
-  await page.goto(`/course/${course.id}/lesson/${course.lessons[0].id}`);
+test.describe('with the app kept by the browser', () => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await expect(shepherd(lessonText(page))).toHaveAttribute('src', /^data:image\/jpeg/);
-  await button(lessonText(page), 'Enlarge the picture').click();
-  await expect(shepherd(page.getByRole('dialog'))).toBeVisible();
-  await button(page, 'Close').click();
-  const overflows = (selector) =>
-    lessonText(page)
-      .locator(selector)
-      .evaluate((box) => box.scrollWidth > box.clientWidth);
-  expect([await overflows('.tableWrapper'), await overflows('html')]).toEqual([true, false]);
-  await expect(lessonText(page).locator('blockquote')).toHaveCSS('border-right-width', '4px');
-  await expect(lessonText(page).locator('ul > li')).toHaveCSS('direction', 'rtl');
+  test('pictures, tables and handouts come with a download, and the text resumes at its paragraph', async ({
+    page,
+    context,
+    world,
+  }) => {
+    const church = await world.church();
+    const [course, ruth] = [
+      await church.course({ lessons: [await richLesson(church.admin)] }),
+      await church.member(),
+    ];
+    await ruth.enroll(course);
+    await openAs(page, ruth, `/course/${course.id}`);
+    await button(page, /^Download/).click();
+    await button(page, 'Download').click();
+    await expect(text(page, /^Downloaded ·/)).toBeVisible();
+    await context.setOffline(true);
+    await page.goto(`/course/${course.id}/lesson/${course.lessons[0].id}`);
 
-  await button(page, 'Handout: Study notes').click();
-  const notes = page.getByRole('document', { name: 'Study notes' });
-  await expect(notes).toContainText('은혜');
-  await page.keyboard.press('ArrowRight');
-  await expect(notes).toContainText('The end');
-  expect(await receiveFile(page, () => button(page, 'Save or share').click())).toEqual({
-    name: 'Study notes.pdf',
-    bytes: koreanPdf(),
+    await expect(shepherd(lessonText(page))).toHaveAttribute('src', /^data:image\/jpeg/);
+    await button(lessonText(page), 'Enlarge the picture').click();
+    await expect(shepherd(page.getByRole('dialog'))).toBeVisible();
+    await button(page, 'Close').click();
+    const overflows = (selector) =>
+      lessonText(page)
+        .locator(selector)
+        .evaluate((box) => box.scrollWidth > box.clientWidth);
+    expect([await overflows('.tableWrapper'), await overflows('html')]).toEqual([true, false]);
+    await expect(lessonText(page).locator('blockquote')).toHaveCSS('border-right-width', '4px');
+    await expect(lessonText(page).locator('ul > li')).toHaveCSS('direction', 'rtl');
+
+    await button(page, 'Handout: Study notes').click();
+    const notes = page.getByRole('document', { name: 'Study notes' });
+    await expect(notes).toContainText('은혜');
+    await page.keyboard.press('ArrowRight');
+    await expect(notes).toContainText('The end');
+    expect(await receiveFile(page, () => button(page, 'Save or share').click())).toEqual({
+      name: 'Study notes.pdf',
+      bytes: koreanPdf(),
+    });
+    await button(page, 'Close').click();
+    await expect(markComplete(page)).toBeDisabled();
+
+    const thought = lessonText(page).getByText('Thought 12.');
+    await thought.evaluate((block) => block.scrollIntoView());
+    await button(page, 'Close lesson').click();
+    await page.setViewportSize({ width: 600, height: 800 });
+    await button(page, /^Resume/).click();
+    await expect(shepherd(lessonText(page))).toHaveAttribute('src', /^data:image\/jpeg/);
+    await expect
+      .poll(() => thought.evaluate((block) => Math.abs(block.getBoundingClientRect().top)))
+      .toBeLessThan(3);
   });
-  await button(page, 'Close').click();
-  await expect(markComplete(page)).toBeDisabled();
-
-  const thought = lessonText(page).getByText('Thought 12.');
-  await thought.evaluate((block) => block.scrollIntoView());
-  await button(page, 'Close lesson').click();
-  await page.setViewportSize({ width: 600, height: 800 });
-  await button(page, /^Resume/).click();
-  await expect(shepherd(lessonText(page))).toHaveAttribute('src', /^data:image\/jpeg/);
-  await expect
-    .poll(() => thought.evaluate((block) => Math.abs(block.getBoundingClientRect().top)))
-    .toBeLessThan(3);
 });
