@@ -183,7 +183,7 @@ test('neither a Wi-Fi login page nor a stalled download is shared as the CSV', a
   expect([services.shareFile.shared, cached()]).toEqual([[], []]);
 });
 
-test('a church report is asked for by the device’s calendar, and printed upright', async () => {
+test('a church report is asked for by the church’s calendar, and printed upright', async () => {
   const services = aLeader();
   const answer = jest.fn(() => aChurchReport({ churchName: 'Riverside Chapel', titles: ['Prayer'] }));
   services.api.on(reportsApi.church, answer);
