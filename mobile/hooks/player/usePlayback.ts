@@ -53,7 +53,12 @@ export function usePlayback(source: VideoSource, tracker: LessonTracker, { isAud
     if (loaded.current === player) movePlayhead(target);
   }
 
-  function report(currentTime: number, isPlaying: boolean) {
+  /** A player guesses the length of an MP3 that doesn't state it, and may guess far more than the server counted. */
+  const overrated = () => isAudio && duration !== null && player.duration > duration + 1;
+
+  function report(playerTime: number, isPlaying: boolean) {
+    // When the sound runs out, the player jumps to the end that it guessed.
+    const currentTime = duration && overrated() && playerTime >= player.duration ? duration : playerTime;
     if (tracker.reportPlayhead(currentTime, isPlaying ? player.playbackRate : 0)) setSecond(currentTime);
   }
 
@@ -61,9 +66,7 @@ export function usePlayback(source: VideoSource, tracker: LessonTracker, { isAud
     // It is ready again after each seek, but resumes only once.
     if (next !== 'readyToPlay' || loaded.current === player) return;
     loaded.current = player;
-    // A player only guesses the length of an MP3 that doesn't state it. The server has counted.
-    const counted = isAudio && duration !== null;
-    if (!counted && player.duration > 0 && Number.isFinite(player.duration))
+    if (!overrated() && player.duration > 0 && Number.isFinite(player.duration))
       tracker.setDuration(player.duration);
     movePlayhead(savedSecond());
   }
