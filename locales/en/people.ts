@@ -23,6 +23,8 @@ export const people = {
   eraseConfirm: 'Erase',
   erased: '{{name}} was erased',
   printCertificate: 'Print certificate',
+  selected_one: '1 selected: {{names}}',
+  selected_other: '{{count, number}} selected: {{names}}',
   export: 'Export',
   merge: {
     title: 'Merge',

@@ -31,6 +31,7 @@ function aMemberDetail({ name, titles }) {
   return {
     displayName: name,
     status: 'idle',
+    joined: true,
     joinedAt: '2026-09-20T12:00:00Z',
     lastActivityAt: SOME_DAY,
     courses: titles.map((title, index) => ({ title, ...standings(title)[index % 3] })),

@@ -28,7 +28,7 @@ function Offer({ church: { churchId, churchName } }: { church: Membership }) {
       ),
   });
   return (
-    <Card className="w-full max-w-reading gap-4 p-4">
+    <Card className="gap-4 p-4">
       <ClaimQuestion name={record.displayName} church={churchName} />
       <ErrorNotice error={answer.error} />
       <View className="flex-row flex-wrap gap-2">

@@ -11,9 +11,11 @@ import { PutInGroupSheet } from '@/components/groups/PutInGroupSheet';
 import { InviteManySheet } from '@/components/invitations/InviteManySheet';
 import { ShareCsv } from '@/components/reports/ListExport';
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { useLeadsChurch } from '@/hooks/accounts/useMe';
 import { useClient } from '@/hooks/client/useServices';
 import { useGroups } from '@/hooks/groups/useGroups';
+import { formatList } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 
 interface SelectionBarProps {
@@ -34,6 +36,14 @@ export function SelectionBar({ churchId, members, onDone }: SelectionBarProps) {
   const filter = { joined: 'any', userIds: members.map(({ userId }) => userId).join() } as const;
   return (
     <>
+      {members.length > 0 && (
+        <Text variant="meta" numberOfLines={1}>
+          {t('people.selected', {
+            count: members.length,
+            names: formatList(members.map(({ displayName }) => displayName)),
+          })}
+        </Text>
+      )}
       {members.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
           {leadsChurch && groups.length > 0 && (
