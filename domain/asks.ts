@@ -3,8 +3,8 @@ import { endpoint, type Page, replies } from './endpoint';
 import { cursor, id, listOf, paragraphs } from './fields';
 import { churchScope, type Person } from './groups';
 
-export const MAX_ASK_LENGTH = 1000;
-export const MAX_REPLY_LENGTH = 2000;
+const MAX_ASK_LENGTH = 1000;
+const MAX_REPLY_LENGTH = 2000;
 export const MAX_WAITING_ASKS = 5;
 export const MAX_ASKS_A_LESSON = 10;
 

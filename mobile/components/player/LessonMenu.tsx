@@ -17,7 +17,7 @@ import type { Visit } from '@/hooks/progress/useLessonTracker';
 import { useT } from '@/lib/i18n';
 
 const TITLES = { menu: 'player.menu', note: 'answers.myNote', asks: 'asks.title' } as const;
-export type MenuPage = keyof typeof TITLES;
+type MenuPage = keyof typeof TITLES;
 
 /** What the link to a lesson asked to see: its note, its replies or one question. It applies once. */
 export function useLinkedPart(lessonId: string) {
