@@ -93,6 +93,8 @@ export const roster = {
     notAList: 'This isn’t a spreadsheet that can be read. Save it as CSV or .xlsx, and bring that.',
     oldWorkbook:
       'This is an older .xls workbook, or one with a password. Save it as CSV or as .xlsx with no password.',
+    strayCell:
+      'This workbook has a filled cell far beyond its list. Copy the people to a new workbook, and bring that.',
     badWorkbook: 'This workbook can’t be read. Open it, save the sheet of people as CSV, and bring that.',
     encoding:
       'This file’s encoding can’t be read without garbling names. Save it as “CSV UTF-8” or as .xlsx.',

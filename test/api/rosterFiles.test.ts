@@ -99,6 +99,10 @@ test.each(
       () => zipSync({ 'xl/a.xml': new Uint8Array(53e6) }, { level: 1 }),
       '413',
     ],
+    'a workbook with a cell in its far corner': [
+      () => workbookOf(Object.assign([HEADINGS], { 999_999: Array(26).fill('x') })),
+      'far beyond',
+    ],
     'over 10 MB': [() => 'x'.repeat(11e6), '413'],
     'too many people': [
       () => `Name\n${Array.from({ length: 20_001 }, (_, n) => `Guest ${n}`).join('\n')}`,

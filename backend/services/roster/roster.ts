@@ -30,7 +30,7 @@ async function plan({ db, workers, language }: UserCall, { churchId, file, choic
   return workers
     .run('planRoster', { file, choices, congregationJson, language })
     .catch((error: NodeJS.ErrnoException) => {
-      // A small workbook can place one cell a million rows and columns away.
+      // A thread's memory is the last limit on a workbook that passes the others.
       throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? invalid(message('roster.errors.badWorkbook')) : error;
     });
 }
