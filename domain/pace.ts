@@ -7,7 +7,7 @@ export const PACES = ['day', 'week'] as const;
 export type Pace = (typeof PACES)[number];
 
 /** Lessons in a row, each a day or a week after the one before. */
-export interface Stretch {
+interface Stretch {
   position: number;
   plannedOn: string;
   count: number;
