@@ -11,8 +11,7 @@ export const MAX_COLUMNS = 200;
 export const COLUMN_ROLES = ['name', 'firstName', 'lastName', 'email', 'phone', 'groups', 'ignored'] as const;
 export type ColumnRole = (typeof COLUMN_ROLES)[number];
 
-export const OUTCOMES = ['add', 'update', 'same', 'problem'] as const;
-export type Outcome = (typeof OUTCOMES)[number];
+type Outcome = 'add' | 'update' | 'same' | 'problem';
 
 const cell = rawText(250, message('roster.errors.longCell'));
 const rowNumber = z.int32().min(1);

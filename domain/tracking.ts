@@ -89,8 +89,7 @@ export interface ActivityWeek {
   learners: number;
 }
 
-export const MEMBER_ORDERS = ['need', 'name', 'status', 'activity', 'followUp'] as const;
-export type MemberOrder = (typeof MEMBER_ORDERS)[number];
+const MEMBER_ORDERS = ['need', 'name', 'status', 'activity', 'followUp'] as const;
 
 export const memberSorting = z.object({
   /** By status, idle comes first. By a date, those who have none and then the oldest. */
