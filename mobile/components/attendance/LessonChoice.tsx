@@ -32,19 +32,21 @@ export function LessonChoice({ scope, first, chosenId, onPick }: LessonChoicePro
           />
         </RowGroup>
       )}
-      <RowGroup role="radiogroup" aria-label={t('attendance.lesson.title')} className="border border-line">
-        {scope.groupId && (
-          <ChoiceRow title={t('attendance.lesson.none')} chosen={!chosenId} onPress={() => onPick(null)} />
-        )}
-        {lessons.data?.map((lesson) => (
-          <ChoiceRow
-            key={lesson.id}
-            title={t('tracking.insight.lesson', { position: lesson.position, title: lesson.title })}
-            chosen={lesson.id === chosenId}
-            onPress={() => onPick(lesson)}
-          />
-        ))}
-      </RowGroup>
+      {(scope.groupId ?? lessons.data) && (
+        <RowGroup role="radiogroup" aria-label={t('attendance.lesson.title')} className="border border-line">
+          {scope.groupId && (
+            <ChoiceRow title={t('attendance.lesson.none')} chosen={!chosenId} onPress={() => onPick(null)} />
+          )}
+          {lessons.data?.map((lesson) => (
+            <ChoiceRow
+              key={lesson.id}
+              title={t('tracking.insight.lesson', { position: lesson.position, title: lesson.title })}
+              chosen={lesson.id === chosenId}
+              onPress={() => onPick(lesson)}
+            />
+          ))}
+        </RowGroup>
+      )}
       {course ? (
         !lessons.data && <Pending query={lessons} skeletonCards={1} />
       ) : (

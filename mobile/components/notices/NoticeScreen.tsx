@@ -134,5 +134,6 @@ function NoticeEditor({ church }: { church: Membership }) {
 }
 
 export function NoticeScreen() {
-  return <LeadersOnly screen={NoticeEditor} />;
+  const { groupId } = useLocalSearchParams<{ groupId?: string }>();
+  return <LeadersOnly orGroupLeaders={Boolean(groupId)} screen={NoticeEditor} />;
 }

@@ -15,7 +15,7 @@ import { readsShowing } from '../client/readsShowing';
 import type { WriteKind } from '../sync/writes';
 
 /** It names no member, since it is stored on the device. */
-export interface UnsentAttendance {
+interface UnsentAttendance {
   change: AttendanceChange;
   lesson: MeetingLesson | null;
   /** Those who come over from `change.movedFrom`. */
