@@ -64,11 +64,16 @@ BEGIN
   SELECT array_agg(DISTINCT user_id), array_agg(DISTINCT scope_id) INTO people, scopes FROM taken;
   IF people IS NULL THEN RETURN; END IF;
 
-  INSERT INTO mail_looks AS l (user_id, look_at)
-  SELECT id, moment FROM users WHERE email_verified_at IS NOT NULL AND id = ANY(people || ARRAY(
+  INSERT INTO mail_looks AS l (user_id, look_at, timely)
+  SELECT id, moment,
+         EXISTS (SELECT FROM mail_settings WHERE user_id = u.id AND choices ->> 'reminder' IS NOT NULL
+                 UNION ALL SELECT FROM memberships WHERE user_id = u.id AND left_at IS NULL AND role <> 'disciple'
+                 UNION ALL SELECT FROM group_members WHERE user_id = u.id AND leads)
+  FROM users u WHERE email_verified_at IS NOT NULL AND id = ANY(people || ARRAY(
     SELECT user_id FROM memberships
     WHERE church_id = ANY(scopes || ARRAY(SELECT church_id FROM courses WHERE id = ANY(scopes))) AND left_at IS NULL
     UNION SELECT user_id FROM group_members WHERE group_id = ANY(scopes)
     UNION SELECT user_id FROM enrollments WHERE course_id = ANY(scopes) AND church_id IS NULL AND completed_at IS NULL))
-  ON CONFLICT (user_id) DO UPDATE SET look_at = moment WHERE l.look_at IS NULL OR l.look_at > moment;
+  ON CONFLICT (user_id) DO UPDATE SET look_at = least(l.look_at, moment), timely = excluded.timely
+  WHERE l.look_at IS NULL OR l.look_at > moment OR l.timely <> excluded.timely;
 END $$;

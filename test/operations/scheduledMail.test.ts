@@ -5,7 +5,7 @@ import { createMailer } from '../../backend/platform/mailer';
 import { sendDueMail } from '../../backend/services/reminders/sending';
 import { startMailReceiver } from '../../dev/mailReceiver';
 import { recoveryMail } from '../support/accounts';
-import { assign } from '../support/groups';
+import { assign, finish } from '../support/groups';
 import { mailsTo, runMailAt, startMailingChurch, verified } from '../support/reminders';
 import { startWorld } from '../support/server';
 
@@ -117,4 +117,26 @@ test('MAIL_PER_HOUR paces scheduled mail over any 60 minutes, and holds back no 
     if (time === '10:29') expect((await recoveryMail(world, ruth.email)).code).toHaveLength(6);
   }
   expect(sent).toEqual([2, 2, 4, 4, 5]);
+});
+
+test('a backlog delays neither a reminder that is set meanwhile nor Monday’s summary, and the hour’s limit holds', async () => {
+  const { church, admin, ruth } = await startMailingChurch(world);
+  const crowd = await Promise.all(Array.from({ length: 9 }, () => church.member()));
+  await verified(world, ...crowd);
+  await ruth.patch('/me/mail', { assigned: false });
+  const course = await church.course();
+  const services = { ...world.services, settings: { ...world.services.settings, MAIL_PER_HOUR: 5 } };
+  const reached = () => crowd.flatMap((person) => mailsTo(world, person)).length;
+  await runAt('03-08T09:00', ruth, services);
+  expect(reached()).toBe(4);
+
+  await ruth.patch('/me/mail', { reminder: { days: [1], time: '09:30' } });
+  expect(await runAt('03-08T09:29', ruth, services)).toEqual([]);
+  expect(await runAt('03-08T09:30', ruth, services)).toEqual(['Time for “Foundations of Faith”']);
+
+  await finish(ruth, course);
+  await verified(world, admin);
+  expect(await runAt('03-08T09:59', admin, services)).toEqual([]);
+  expect(await runAt('03-08T10:00', admin, services)).toHaveLength(1);
+  expect(reached()).toBe(6);
 });

@@ -4,13 +4,20 @@ export async function takeMailChanges(db: Database, now: Date) {
   await db.run('SELECT take_mail_changes($1)', [now]);
 }
 
-/** Those who have waited longest come first. */
-export async function selectLooksDue(db: Database, now: Date, limit: number) {
-  const rows = await db.rows<{ id: string }>(
-    'SELECT user_id AS id FROM mail_looks WHERE look_at <= $1 ORDER BY look_at LIMIT $2',
+export interface Look {
+  userId: string;
+  /** They have a reminder of their own or a leader's summary, and neither can wait for a backlog. */
+  timely: boolean;
+}
+
+/** The timely come first, and then those who have waited longest. */
+export function selectLooksDue(db: Database, now: Date, limit: number) {
+  return db.rows<Look>(
+    `SELECT user_id AS "userId", turn.timely FROM unnest(ARRAY[true, false]) turn (timely),
+       LATERAL (SELECT * FROM mail_looks WHERE timely = turn.timely AND look_at <= $1 ORDER BY look_at LIMIT $2) due
+     ORDER BY turn.timely DESC, look_at LIMIT $2`,
     [now, limit],
   );
-  return rows.map(({ id }) => id);
 }
 
 /** Takes each person's next time in milliseconds, or Infinity for never. */

@@ -5,7 +5,7 @@ import { dayIn } from '@pathlamp/domain/timeZones/days';
 import type { Services } from '../../context';
 import { DatabaseUnavailable } from '../../platform/database';
 import type { Letter } from '../../platform/mailLayout';
-import { saveLooks, selectLooksDue, takeMailChanges } from '../../queries/reminders/looks';
+import { type Look, saveLooks, selectLooksDue, takeMailChanges } from '../../queries/reminders/looks';
 import { selectReader } from '../../queries/reminders/readers';
 import { clearStamps, pruneStamps, setStamps } from '../../queries/reminders/stamps';
 import { sendPaced } from '../mail/pacing';
@@ -60,7 +60,7 @@ function nextMail(services: Services, reader: Reader, now: Date) {
 async function send(
   services: Services,
   reader: Reader,
-  { list, write }: Planned,
+  { list, write, timely }: Planned & Pick<Look, 'timely'>,
   stamps: [Stamp, ...Stamp[]],
   now: Date,
 ) {
@@ -74,14 +74,16 @@ async function send(
   if (!letter) return stamp.set().then(() => 'sent' as const);
   const url = unsubscribeUrl(services, list, reader.id);
   const unsubscribe = { label: pen.t('reminderLetters.unsubscribe.link'), url, oneClickUrl: url };
-  return sendPaced(services, { ...letter, to: reader.email, language: pen.language, unsubscribe }, stamp);
+  return sendPaced(services, { ...letter, to: reader.email, language: pen.language, unsubscribe }, stamp, {
+    timely,
+  });
 }
 
 /**
  * Sends a person's next mail if it is due, by their facts as they stand this moment.
  * Gives the time at which to look again, or nothing if no mail can go to anyone just now.
  */
-async function attendTo(services: Services, userId: string) {
+async function attendTo(services: Services, { userId, timely }: Look) {
   const reader = await selectReader(services.db, userId);
   if (!reader) return Infinity;
   const now = services.clock();
@@ -89,7 +91,7 @@ async function attendTo(services: Services, userId: string) {
   if (mail.at > +now) return mail.at;
 
   const stamps = mail.stamps();
-  const outcome = await send(services, reader, mail, stamps, now);
+  const outcome = await send(services, reader, { ...mail, timely }, stamps, now);
   if (outcome === 'hourIsFull' || outcome === 'serverIsDown') return undefined;
   if (outcome !== 'sent') return +now + RETRY_MS[outcome];
   const added = stamps.map((stamp) => ({ ...stamp, stampedAt: now.toISOString() }));
@@ -107,16 +109,21 @@ export async function sendDueMail(services: Services, stopping: AbortSignal) {
     return +clock() + RETRY_MS.fault;
   }
 
-  await takeMailChanges(db, clock());
-  for (let userIds; (userIds = await selectLooksDue(db, clock(), BATCH)).length > 0;) {
+  /** Changes are taken for each batch, so that a reminder that is set during a long run needn't wait for its end. */
+  async function nextBatch() {
+    await takeMailChanges(db, clock());
+    return selectLooksDue(db, clock(), BATCH);
+  }
+
+  for (let batch; (batch = await nextBatch()).length > 0;) {
     const looks = new Map<string, number>();
-    for (const userId of userIds) {
-      const lookAt = stopping.aborted ? undefined : await attendTo(services, userId).catch(putOff);
+    for (const look of batch) {
+      const lookAt = stopping.aborted ? undefined : await attendTo(services, look).catch(putOff);
       if (lookAt === undefined) break;
-      looks.set(userId, lookAt);
+      looks.set(look.userId, lookAt);
     }
     await saveLooks(db, looks);
     await pruneStamps(db, [...looks.keys()]);
-    if (looks.size < userIds.length) return;
+    if (looks.size < batch.length) return;
   }
 }
