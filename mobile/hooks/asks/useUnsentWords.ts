@@ -3,20 +3,19 @@ import { useState } from 'react';
 import type * as z from 'zod';
 import { useClient } from '@/hooks/client/useServices';
 import { useT } from '@/lib/i18n';
+import { unsentWords } from '@/services/code/unsentWords';
 
-const unsent = new WeakMap<object, Record<string, string>>();
-
-/** A text box whose words outlast its screen until they are sent. They are held in memory, and never on the device. */
+/** A text box whose words outlast its screen until they are sent. */
 export function useUnsentWords(subject: string, rule: z.ZodType<string, string>) {
   const t = useT();
-  const client = useClient();
-  const [value, setValue] = useState(() => unsent.get(client)?.[subject] ?? '');
+  const key = `${useClient().userId}/${subject}` as const;
+  const [value, setValue] = useState(() => unsentWords.get(key) ?? '');
   const [checked, setChecked] = useState(false);
   const { data, error } = rule.safeParse(value);
   const problem = checked ? error?.issues[0]?.message : undefined;
 
   function onChangeText(text: string) {
-    unsent.set(client, { ...unsent.get(client), [subject]: text });
+    unsentWords.set(key, text);
     setValue(text);
   }
 

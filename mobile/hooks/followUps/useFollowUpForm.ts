@@ -3,23 +3,20 @@ import { followUpFields } from '@pathlamp/domain/followUps';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useClient } from '@/hooks/client/useServices';
-import type { UserClient } from '@/services/client';
+import { unsentWords } from '@/services/code/unsentWords';
 
-// In memory only, since notes are never stored on a device.
-const unsentNotes = new WeakMap<UserClient, Map<string, string>>();
 const BLANK = { note: '' };
 
 /** A note about one member outlasts its form, which goes when a tablet is turned or someone else is opened. */
 export function useFollowUpForm(subject: string | undefined) {
-  const client = useClient();
+  const { userId } = useClient();
   const form = useForm({
     resolver: zodResolver(followUpFields),
-    defaultValues: { ...BLANK, note: (subject && unsentNotes.get(client)?.get(subject)) ?? '' },
+    defaultValues: { ...BLANK, note: (subject && unsentWords.get(`${userId}/${subject}`)) ?? '' },
   });
   const note = useWatch({ control: form.control, name: 'note' }) ?? '';
   useEffect(() => {
-    if (subject)
-      unsentNotes.set(client, (unsentNotes.get(client) ?? new Map<string, string>()).set(subject, note));
-  }, [client, subject, note]);
+    if (subject) unsentWords.set(`${userId}/${subject}`, note);
+  }, [userId, subject, note]);
   return { ...form, note, clear: () => form.reset(BLANK) };
 }

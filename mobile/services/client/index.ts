@@ -11,6 +11,7 @@ import { createSync } from '@/services/sync/sync';
 import { createAnswerWrites } from '../answers/answerWrites';
 import { createAskWrites } from '../asks/askWrites';
 import { createAttendanceWrites } from '../attendance/attendanceWrites';
+import { forgetUnsentWords } from '../code/unsentWords';
 import { withOldQueue } from '../device/upgrades';
 import { createProgressWrites } from '../progress/progressWrites';
 import { createAttemptWrites } from '../questions/attemptWrites';
@@ -79,6 +80,7 @@ export async function openUserClient({
     library.downloads.allow(false);
     cache.close();
     queryClient.clear();
+    forgetUnsentWords(userId);
   }
 
   async function forgetContent() {

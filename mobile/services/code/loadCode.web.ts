@@ -1,11 +1,24 @@
 import { Unreachable } from '@/services/api/errors';
+import { unsentWords } from './unsentWords';
 
 const RELOADED_FOR = 'pathlamp/reloaded-for';
+const CARRIED_WORDS = 'pathlamp/carried-words';
 // A browser ends a worker's task after five minutes, without a word.
 const WORKER_PATIENCE_MS = 5 * 60_000;
 
 const workers = navigator.serviceWorker as ServiceWorkerContainer | undefined;
 const workerAtStart = workers?.controller;
+
+// The tab's storage holds them only for as long as the reload takes.
+try {
+  const carried = JSON.parse(sessionStorage.getItem(CARRIED_WORDS) ?? '[]') as Parameters<
+    typeof unsentWords.set
+  >[];
+  sessionStorage.removeItem(CARRIED_WORDS);
+  for (const entry of carried) unsentWords.set(...entry);
+} catch {
+  // A browser that blocks storage has carried nothing.
+}
 
 /** The service worker, once any that is being installed has settled. Only the built app has one. */
 async function settledWorker({ update = false } = {}) {
@@ -30,7 +43,7 @@ async function isOutdated(address: string) {
 
 /**
  * Runs an `import()` that someone is waiting for. If the server has been upgraded under this page, it
- * reloads at the same address. Drafts and unsent progress are on the device, so nothing is lost.
+ * reloads at the same address. Drafts and unsent progress are on the device, and unsent words are carried over.
  */
 export async function loadCode<Code>(load: () => Promise<Code>) {
   try {
@@ -44,6 +57,7 @@ export async function loadCode<Code>(load: () => Promise<Code>) {
     )
       throw new Unreachable();
     sessionStorage.setItem(RELOADED_FOR, address);
+    sessionStorage.setItem(CARRIED_WORDS, JSON.stringify([...unsentWords]));
     location.reload();
     return new Promise<never>(() => undefined);
   }
