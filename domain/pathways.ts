@@ -82,6 +82,13 @@ export const pathwayFields = assignmentFields.partial().extend({
 
 const onePathway = z.object({ pathwayId: id });
 
+const peopleAtStep = peopleSearch.extend({
+  pathwayId: id,
+  groupId: id.optional(),
+  stepId: id.optional(),
+  who: z.enum(['standing', 'everyone']).default('standing'),
+});
+
 export const pathwaysApi = {
   list: endpoint({
     method: 'GET',
@@ -124,13 +131,15 @@ export const pathwaysApi = {
     method: 'GET',
     path: '/pathways/:pathwayId/people',
     access: 'pathwayOverseer',
-    input: peopleSearch.extend({
-      pathwayId: id,
-      groupId: id.optional(),
-      stepId: id.optional(),
-      who: z.enum(['standing', 'everyone']).default('standing'),
-    }),
+    input: peopleAtStep,
     reply: replies<Page<PersonOnPathway>>(),
+  }),
+  peopleCsv: endpoint({
+    method: 'GET',
+    path: '/pathways/:pathwayId/people.csv',
+    access: 'pathwayOverseer',
+    input: peopleAtStep.omit({ cursor: true }),
+    reply: replies(),
   }),
   tick: endpoint({
     method: 'PUT',

@@ -25,6 +25,8 @@ export const RECORD_COLUMNS = [
 ] as const;
 export const RECORDS_HEADER = `\uFEFF${RECORD_COLUMNS.join()}\r\n`;
 
+export const STEP_PEOPLE_HEADER = '\uFEFFid,name,step,percent,tickedAt,tickedBy\r\n';
+
 /** What happened within a report's period. */
 export interface PeriodCounts {
   started: number;

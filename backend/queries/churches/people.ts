@@ -7,7 +7,8 @@ import { memberName } from './memberships';
 export interface PeoplePage {
   query: string | undefined;
   after: [foldedName: string, userId: string] | undefined;
-  limit: number;
+  /** Null for all of them. */
+  limit: number | null;
 }
 
 /** A condition on the membership `m`, with the values that it has bound. */

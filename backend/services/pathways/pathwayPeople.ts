@@ -14,7 +14,7 @@ import { assertMembers, pageOfPeople } from '../churches/people';
 import type { Oversight } from '../permissions/permissions';
 import { getPathway } from './pathways';
 
-function stepOf({ steps }: Pathway, stepId: string) {
+export function stepOf({ steps }: Pathway, stepId: string) {
   return found(
     steps.find(({ id }) => id === stepId),
     'step',

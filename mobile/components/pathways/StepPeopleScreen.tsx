@@ -1,6 +1,7 @@
-import type { Pathway, PersonOnPathway, Step } from '@pathlamp/domain/pathways';
+import { type Pathway, pathwaysApi, type PersonOnPathway, type Step } from '@pathlamp/domain/pathways';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { ListExportButton } from '@/components/reports/ListExport';
 import { openMember } from '@/components/tracking/navigation';
 import { PeopleSearch } from '@/components/tracking/PeopleSearch';
 import { Avatar } from '@/components/ui/Avatar';
@@ -12,6 +13,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { usePathway, usePathwayPeople, useStepToggles } from '@/hooks/pathways/usePathways';
+import { servedCsv } from '@/hooks/reports/useReports';
 import { dotted, formatPercent, shortDay } from '@/lib/format';
 import { t, useT } from '@/lib/i18n';
 
@@ -24,9 +26,15 @@ const whoOptions = () =>
     label: t(`pathways.${value}`),
   }));
 
-function useList(place: Place, who: Who) {
+interface Listing {
+  place: Place;
+  who: Who;
+  search: string;
+  onSearch: (text: string) => void;
+}
+
+function useList({ place, who, search, onSearch }: Listing) {
   const t = useT();
-  const [search, onSearch] = useState('');
   const empty = { title: t('pathways.nobodyHere'), message: t('pathways.nobodyHereHelp') };
   return { query: usePathwayPeople({ ...place, who }, search), search, onSearch, empty };
 }
@@ -36,16 +44,19 @@ function describeTick({ markedAt, markedBy }: PersonOnPathway) {
   return dotted(by, markedAt && shortDay(markedAt));
 }
 
-function TickList({ place, pathway, step }: { place: Place; pathway: Pathway; step: Step }) {
-  const t = useT();
-  // Nobody stands at the start of an optional pathway.
+/** Nobody stands at the start of an optional pathway, so a tick there is offered for everyone. */
+function shownFirst(pathway: Pathway | undefined, step: Step | undefined): Who {
   const opensIt =
-    pathway.audience === 'optional' && pathway.steps.find(({ published }) => published) === step;
-  const [who, setWho] = useState<Who>(opensIt ? 'everyone' : 'standing');
-  const tickOf = useStepToggles(place.pathwayId, step.id);
+    pathway?.audience === 'optional' && pathway.steps.find(({ published }) => published) === step;
+  return opensIt && step?.courseId === null ? 'everyone' : 'standing';
+}
+
+function TickList({ listing, step, onWho }: { listing: Listing; step: Step; onWho: (who: Who) => void }) {
+  const t = useT();
+  const tickOf = useStepToggles(listing.place.pathwayId, step.id);
   return (
     <PeopleSearch
-      {...useList(place, who)}
+      {...useList(listing)}
       row={(person) => {
         const tick = tickOf(person.userId, person.markedAt !== null);
         return (
@@ -62,21 +73,21 @@ function TickList({ place, pathway, step }: { place: Place; pathway: Pathway; st
       <Text variant="small" tone="soft">
         {t('pathways.tickHelp')}
       </Text>
-      <Chips label={t('pathways.who')} options={whoOptions()} value={who} onChange={setWho} />
+      <Chips label={t('pathways.who')} options={whoOptions()} value={listing.who} onChange={onWho} />
     </PeopleSearch>
   );
 }
 
-function LearnerList({ churchId, place }: { churchId: string; place: Place }) {
+function LearnerList({ churchId, listing }: { churchId: string; listing: Listing }) {
   const t = useT();
   return (
     <PeopleSearch
-      {...useList(place, 'standing')}
+      {...useList(listing)}
       row={({ userId, displayName, percent }) => (
         <Row
           leading={<Avatar name={displayName} />}
           title={displayName}
-          detail={place.stepId && percent === null ? t('tracking.notStarted') : null}
+          detail={listing.place.stepId && percent === null ? t('tracking.notStarted') : null}
           onPress={() => openMember(churchId, userId)}
         >
           {percent !== null && (
@@ -95,14 +106,29 @@ export function StepPeopleScreen() {
   const pathway = usePathway(place.pathwayId, place.groupId);
   const step = pathway.data?.steps.find(({ id }) => id === place.stepId);
   const title = step?.title ?? t(place.stepId ? 'pathways.title' : 'pathways.finished');
+  const [search, onSearch] = useState('');
+  const [chosen, onWho] = useState<Who>();
+  const who = chosen ?? shownFirst(pathway.data, step);
+  const listing = { place, who, search, onSearch };
+  const file = servedCsv(pathwaysApi.peopleCsv, { ...place, who, query: search }, [
+    title,
+    who === 'everyone' ? t('pathways.everyone') : undefined,
+    search || place.groupId ? t('reports.csv.filteredName') : undefined,
+    pathway.data?.title,
+  ]);
   return (
-    <Screen title={title} parent={`/pathways/${place.pathwayId}`} scrolls={!pathway.data}>
+    <Screen
+      title={title}
+      parent={`/pathways/${place.pathwayId}`}
+      scrolls={!pathway.data}
+      action={pathway.data && <ListExportButton file={file} />}
+    >
       <Loaded query={pathway}>
         {(loaded) =>
           step?.courseId === null ? (
-            <TickList place={place} pathway={loaded} step={step} />
+            <TickList listing={listing} step={step} onWho={onWho} />
           ) : (
-            <LearnerList churchId={loaded.churchId} place={place} />
+            <LearnerList churchId={loaded.churchId} listing={listing} />
           )
         }
       </Loaded>

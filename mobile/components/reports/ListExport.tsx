@@ -72,9 +72,13 @@ export function useCsvAction(props: CsvProps): ExportAction {
 
 /** For the top bar of a list of members. It exports the list as it is filtered. */
 export function ListExport(props: CsvProps) {
+  return <ListExportButton {...useCsvAction(props)} />;
+}
+
+export function ListExportButton(action: ExportAction) {
   const t = useT();
   return (
-    <ExportControl title={t('reports.csv.action')} {...useCsvAction(props)}>
+    <ExportControl title={t('reports.csv.action')} {...action}>
       {({ onPress, busy }) => (
         <IconButton icon={Share} label={t('reports.csv.thisList')} aria-busy={busy} onPress={onPress} />
       )}

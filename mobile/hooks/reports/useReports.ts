@@ -1,4 +1,4 @@
-import { locate } from '@pathlamp/domain/endpoint';
+import { type Endpoint, type InputOf, locate } from '@pathlamp/domain/endpoint';
 import { reportsApi } from '@pathlamp/domain/reports';
 import { dayIn } from '@pathlamp/domain/timeZones/days';
 import { type MemberFilter, trackingApi } from '@pathlamp/domain/tracking';
@@ -24,23 +24,27 @@ function filterName(filter: MemberFilter) {
   return status && t(`tracking.statuses.${status}`);
 }
 
+/** A CSV that the server makes. Its name ends with today's date. */
+export function servedCsv<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  name: (string | undefined)[],
+): DescribeFile {
+  const { url, fields } = locate(endpoint, input);
+  return ({ origin }) => ({
+    name: [...name, isoDay(new Date())],
+    format: 'csv',
+    url: axios.getUri({ baseURL: `${origin}/api`, url, params: fields }),
+  });
+}
+
 /** The files that a church's leaders can export. Each is read afresh, and none stays in the app's own cache. */
 export function useReports(churchId: string) {
   const { call } = useClient();
   const { churchName = '', timeZone } = useMembership(churchId) ?? {};
 
-  function csvFile(
-    endpoint: typeof reportsApi.membersCsv,
-    title: string,
-    filter: MemberFilter,
-  ): DescribeFile {
-    const { url, fields } = locate(endpoint, { ...filter, churchId });
-    return ({ origin }) => ({
-      name: [title, filterName(filter), churchName, isoDay(new Date())],
-      format: 'csv',
-      url: axios.getUri({ baseURL: `${origin}/api`, url, params: fields }),
-    });
-  }
+  const csvFile = (endpoint: typeof reportsApi.membersCsv, title: string, filter: MemberFilter) =>
+    servedCsv(endpoint, { ...filter, churchId }, [title, filterName(filter), churchName]);
 
   const membersCsv = (filter: MemberFilter) => csvFile(reportsApi.membersCsv, t('reports.csv.name'), filter);
   const recordsCsv = (filter: MemberFilter) =>

@@ -1,4 +1,4 @@
-import { CSV_HEADER, RECORDS_HEADER } from '@pathlamp/domain/reports';
+import { CSV_HEADER, RECORDS_HEADER, STEP_PEOPLE_HEADER } from '@pathlamp/domain/reports';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { bearer } from '@/services/api/httpApi';
@@ -33,7 +33,7 @@ async function store({ fileName, signal }: ExportJob, fill: (file: File) => unkn
 }
 
 function opensAsCsv(file: File) {
-  return [CSV_HEADER, RECORDS_HEADER].some((text) => {
+  return [CSV_HEADER, RECORDS_HEADER, STEP_PEOPLE_HEADER].some((text) => {
     const header = new TextEncoder().encode(text);
     const handle = file.open();
     const opening = handle.readBytes(header.length);

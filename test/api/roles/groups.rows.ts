@@ -55,6 +55,10 @@ export default {
     OVERSEERS,
     onPathway(({ id, steps }) => [`/pathways/${id}/people?stepId=${steps[0].id}`]),
   ],
+  'GET /pathways/:pathwayId/people.csv': [
+    OVERSEERS,
+    onPathway(({ id, steps }) => [`/pathways/${id}/people.csv?stepId=${steps[0].id}`]),
+  ],
   'PUT /pathways/:pathwayId/steps/:stepId/members/:userId': [
     OVERSEERS,
     onPathway((pathway, { member }) => [tickPath(pathway, 'Baptised', member), { done: true }]),
