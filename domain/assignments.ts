@@ -35,6 +35,8 @@ export const assignmentFields = z.object({
   dueOn: z.iso.date(DUE_HINT).startsWith('20', DUE_HINT).nullish(),
 });
 
+const courseFields = assignmentFields.extend({ audience: z.enum(COURSE_AUDIENCES, AUDIENCE_HINT) });
+
 export const assignmentsApi = {
   /** The church's courses that have an audience of their own, which no pathway changes. */
   chosen: endpoint({
@@ -55,7 +57,7 @@ export const assignmentsApi = {
     method: 'PUT',
     path: '/courses/:courseId/assignment',
     access: 'courseEditor',
-    input: assignmentFields.extend({ courseId: id, audience: z.enum(COURSE_AUDIENCES, AUDIENCE_HINT) }),
+    input: courseFields.extend({ courseId: id, replaces: courseFields.optional() }),
     reply: replies<CourseAssignment>(),
     repeatable: true,
   }),

@@ -111,6 +111,8 @@ export interface RemovedMember {
   removedAt: string;
 }
 
+const asStored = rawText(80, message('request.errors.unreadable'));
+
 const church = z.object({ churchId: id });
 const member = church.extend({ userId: id });
 
@@ -138,6 +140,7 @@ export const churchesApi = {
       ...churchFields.partial().shape,
       timeZone: timeZone.optional(),
       sendsMail: z.boolean().optional(),
+      replaces: z.object({ name: asStored, city: asStored.nullable() }).optional(),
     }),
     reply: replies<Church>(),
     repeatable: true,

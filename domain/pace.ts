@@ -36,8 +36,19 @@ export interface CoursePace extends PaceChoice {
   groups: { groupId: string; name: string; every: Pace; startsOn: string }[];
 }
 
+/** The course's own choice or, with `groupId`, that group's. */
+export function paceChoiceOf(pace: CoursePace, groupId?: string | null): PaceChoice {
+  const chosen = groupId ? pace.groups.find((start) => start.groupId === groupId) : pace;
+  return { every: chosen?.every ?? null, startsOn: chosen?.startsOn ?? null };
+}
+
 const START_HINT = message('pace.errors.startsOn');
 const oneCourse = z.object({ courseId: id });
+
+const choice = z.object({
+  every: z.enum(PACES, message('pace.errors.every')).nullable(),
+  startsOn: z.iso.date(START_HINT).startsWith('20', START_HINT).nullish(),
+});
 
 export const paceApi = {
   get: endpoint({
@@ -52,11 +63,7 @@ export const paceApi = {
     method: 'PUT',
     path: '/courses/:courseId/pace',
     access: 'courseOverseer',
-    input: oneCourse.extend({
-      every: z.enum(PACES, message('pace.errors.every')).nullable(),
-      startsOn: z.iso.date(START_HINT).startsWith('20', START_HINT).nullish(),
-      groupId: id.nullish(),
-    }),
+    input: oneCourse.extend({ ...choice.shape, groupId: id.nullish(), replaces: choice.optional() }),
     reply: replies<CoursePace>(),
     repeatable: true,
   }),

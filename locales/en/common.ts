@@ -29,6 +29,8 @@ export const common = {
   notRefreshed: 'This couldn’t be refreshed',
   mayBeOutdated: 'What you see may be out of date.',
   refresh: 'Refresh',
+  changedMeanwhile: 'This has changed since you opened it',
+  changedMeanwhileHelp: 'It is now “{{present}}”. Save to replace that, or close to keep it.',
   loadFailed: 'This couldn’t be opened',
   unreachable: 'Pathlamp can’t be reached. Check your connection and try again.',
   timedOut: 'This is taking too long. Check your connection and try again.',

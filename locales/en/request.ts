@@ -5,6 +5,7 @@ export const request = {
     badCursor: 'That page of the list was not found. Start again from the top.',
     unreadable: 'The request could not be read.',
     justRemoved: 'Something that this needs has just been removed. Reload and try again.',
+    justChanged: 'Someone has just changed this, so nothing was saved.',
     busy: 'The server is busy just now. Please try again in a moment.',
     fault: 'Something went wrong on our side. Please try again.',
     tooLarge: 'That is too much to send at once. The limit is 1 MB.',

@@ -150,3 +150,41 @@ test('the pathway editor warns of just the courses that someone then loses', asy
   });
   await fc.assert(property, { numRuns: 20 });
 });
+
+test.each(
+  Object.entries({
+    'a course’s audience': ({ foundations, tuesday }) => [
+      ['PUT', `/courses/${foundations.id}/assignment`],
+      { audience: 'pathways', groupIds: [], dueOn: null },
+      { ...forGroups(tuesday), dueOn: '2031-05-01' },
+      { audience: 'optional' },
+    ],
+    'the church’s details': ({ church }) => [
+      ['PATCH', `/churches/${church.id}`],
+      { name: church.name, city: church.city },
+      { name: church.name, city: 'Whitby' },
+      { name: 'Harbour Chapel', city: '' },
+    ],
+    'a course’s pace': ({ foundations }) => [
+      ['PUT', `/courses/${foundations.id}/pace`],
+      { every: null, startsOn: null },
+      { every: 'week', startsOn: null },
+      { every: 'day' },
+    ],
+    'a group’s start': ({ foundations, tuesday }) => [
+      ['PUT', `/courses/${foundations.id}/pace`],
+      { every: null, startsOn: null },
+      { groupId: tuesday.id, every: 'week', startsOn: '2031-05-01' },
+      { groupId: tuesday.id, every: null },
+    ],
+  }),
+)('a change to %s is replaced only by someone who has seen it', async (_name, changesOf) => {
+  const stage = await startGroups(world);
+  const [request, seen, first, second] = changesOf(stage);
+  const save = (fields, replaces) => codeOf(stage.admin, ...request, { ...fields, replaces });
+  expect(await save(first, seen)).toBeUndefined();
+  expect(await save(second, seen)).toBe('stale_version');
+  expect(await save(first, seen), 'the same change again').toBeUndefined();
+  expect(await save(second, first)).toBeUndefined();
+  expect(await save(first, undefined), 'from an app that doesn’t say what it saw').toBeUndefined();
+});

@@ -13,6 +13,7 @@ import { selectGroupIds } from '../../queries/churches/churches';
 import type { CourseAccess } from '../../queries/permissions/access';
 import { found, invalid, notFound } from '../../refusal';
 import { withChurchLock } from '../groups/groups';
+import { refuseUnseenChange } from '../shared/unseenChange';
 
 /** Runs a change that may alter whom the church's courses are for. */
 export function withAssignmentsRefreshed<Result>(
@@ -51,7 +52,9 @@ export function saveAssignment(
 ) {
   if (!churchId) throw invalid(message('assignments.errors.noChurch'));
   return withAssignmentsRefreshed(outer, churchId, async (call) => {
-    await updateCourseAssignment(call.db, input.courseId, await settleAssignment(call, churchId, input));
+    const wanted = await settleAssignment(call, churchId, input);
+    refuseUnseenChange({ replaces: input.replaces, present: await getAssignment(call, input), wanted });
+    await updateCourseAssignment(call.db, input.courseId, wanted);
     return getAssignment(call, input);
   });
 }

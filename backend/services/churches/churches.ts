@@ -7,6 +7,7 @@ import type { Database } from '../../platform/database';
 import {
   insertChurch,
   isAnyCodeTaken,
+  lockChurch,
   saveChurch,
   selectChurch,
   selectGroupIds,
@@ -17,6 +18,7 @@ import { admitMember } from '../../queries/churches/memberships';
 import { knowsTimeZone } from '../../queries/timeZones/timeZones';
 import { forbidden } from '../../refusal';
 import { getMe } from '../accounts/profile';
+import { refuseUnseenChange } from '../shared/unseenChange';
 import { assertKnownZone } from '../timeZones/timeZones';
 
 const CHURCHES_PER_ACCOUNT = { name: 'new-church', tries: 50, minutes: 60 };
@@ -62,10 +64,15 @@ export function getChurch({ db }: UserCall, { churchId }: { churchId: string }) 
 
 export async function updateChurch(
   call: UserCall,
-  { churchId, city, ...change }: ParsedInputOf<typeof churchesApi.update>,
+  { churchId, city, replaces, ...change }: ParsedInputOf<typeof churchesApi.update>,
 ) {
   await assertKnownZone(call, change.timeZone);
-  return saveChurch(call.db, churchId, { ...change, city: city === null ? '' : city }, call.now);
+  return call.db.transaction(async (db) => {
+    await lockChurch(db, churchId);
+    const wanted = { name: change.name, city: city === '' ? null : city };
+    refuseUnseenChange({ replaces, present: await selectChurch(db, churchId), wanted });
+    return saveChurch(db, churchId, { ...change, city: city === null ? '' : city }, call.now);
+  });
 }
 
 /** A group's code opens the church too, so those are renewed with it. */

@@ -1,5 +1,5 @@
 import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
-import type { paceApi } from '@pathlamp/domain/pace';
+import { type paceApi, paceChoiceOf } from '@pathlamp/domain/pace';
 import { message } from '@pathlamp/locales/message';
 import type { UserCall } from '../../context';
 import {
@@ -13,6 +13,7 @@ import { stampTodaysLesson } from '../../queries/reminders/stamps';
 import { conflict, forbidden, found } from '../../refusal';
 import { withCourseLock } from '../courses/courses';
 import type { GrantOf } from '../permissions/permissions';
+import { refuseUnseenChange } from '../shared/unseenChange';
 
 type Overseen = GrantOf<'courseOverseer'>;
 
@@ -22,12 +23,14 @@ export async function getPace({ db }: UserCall, { courseId }: { courseId: string
 
 export function savePace(
   outer: UserCall,
-  { courseId, groupId, every, startsOn = null }: ParsedInputOf<typeof paceApi.save>,
+  { courseId, groupId, every, startsOn = null, replaces }: ParsedInputOf<typeof paceApi.save>,
   overseen: Overseen,
 ) {
   if (!groupId && overseen.groupIds) throw forbidden(message('permissions.errors.editorsOnly'));
   return withCourseLock(outer, courseId, async (call) => {
     const { db, now } = call;
+    const present = paceChoiceOf(await getPace(call, { courseId }, overseen), groupId);
+    refuseUnseenChange({ replaces, present, wanted: { every, startsOn: every && startsOn } });
     if (!groupId) await updateCoursePace(db, courseId, { every, startsOn }, now);
     else if (every && startsOn) await saveGroupStart(db, { courseId, groupId, every, startsOn }, now);
     else await deleteGroupStart(db, { courseId, groupId });

@@ -10,9 +10,9 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chips';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { DayPicker } from '@/components/ui/DayPicker';
-import { SheetActions } from '@/components/ui/SheetActions';
+import { SharedSheetActions } from '@/components/ui/SharedSheetActions';
 import { ToggleRow } from '@/components/ui/ToggleRow';
-import { formatDay, isoDay } from '@/lib/format';
+import { dotted, formatDay, formatList, isoDay } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 
 const YEARS_AHEAD = 5;
@@ -65,6 +65,15 @@ export function AudienceForm<Audience extends CourseAudience>(props: AudienceFor
       groupIds: groupIds.includes(id) ? groupIds.filter((other) => other !== id) : [...groupIds, id],
     });
   const wasChosen = ({ id }: Group) => Number(value.groupIds.includes(id));
+  const chosen = draft.audience === 'optional' ? { ...draft, dueOn: null } : draft;
+
+  function inFull({ audience, groupIds, dueOn }: Assignment<CourseAudience>) {
+    const names = groups.filter(({ id }) => groupIds.includes(id)).map(({ name }) => name);
+    return dotted(
+      audience === 'groups' ? formatList(names) || t('assignments.nobody') : t(`assignments.${audience}`),
+      dueOn && t('groups.due', { day: formatDay(dueOn) }),
+    );
+  }
 
   return (
     <>
@@ -94,14 +103,14 @@ export function AudienceForm<Audience extends CourseAudience>(props: AudienceFor
       {draft.audience !== 'optional' && (
         <DueDate value={draft.dueOn} onChange={(dueOn) => change({ dueOn })} />
       )}
-      <SheetActions error={error}>
+      <SharedSheetActions present={inFull(value)} chosen={inFull(chosen)} error={error}>
         <Button
           label={submitLabel}
           busy={busy}
           disabled={draft.audience === 'groups' && groupIds.length === 0}
-          onPress={() => onSubmit(draft.audience === 'optional' ? { ...draft, dueOn: null } : draft)}
+          onPress={() => onSubmit(chosen)}
         />
-      </SheetActions>
+      </SharedSheetActions>
     </>
   );
 }

@@ -38,7 +38,7 @@ function useChoice(courseId: string, stored: CourseAssignment) {
     },
     undated: dotted(...deadlines),
     save: (chosen: typeof value, onSuccess: () => void) =>
-      save.mutate({ ...chosen, courseId }, { onSuccess }),
+      save.mutate({ ...chosen, courseId, replaces: value }, { onSuccess }),
   };
 }
 

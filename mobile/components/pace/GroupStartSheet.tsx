@@ -1,17 +1,17 @@
 import type { Group } from '@pathlamp/domain/groups';
-import type { CoursePace } from '@pathlamp/domain/pace';
+import { type CoursePace, paceChoiceOf } from '@pathlamp/domain/pace';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { describeGroup, GroupSearch } from '@/components/groups/GroupSearch';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Row } from '@/components/ui/Row';
+import { SharedSheetActions } from '@/components/ui/SharedSheetActions';
 import { Sheet } from '@/components/ui/Sheet';
-import { SheetActions } from '@/components/ui/SheetActions';
 import { useSavePace } from '@/hooks/pace/usePace';
 import { useToday } from '@/hooks/ui/useToday';
 import { useT } from '@/lib/i18n';
-import { paceOptions, thenClose } from './PaceSheet';
+import { describePace, paceOptions, thenClose } from './PaceSheet';
 import { StartField } from './StartField';
 
 interface Pacing {
@@ -23,29 +23,33 @@ interface Pacing {
 export function GroupStartForm({ courseId, pace, groupId, onClose }: Pacing & { groupId: string }) {
   const t = useT();
   const today = useToday();
-  const [stored] = useState(pace.groups.find((start) => start.groupId === groupId));
-  const [every, setEvery] = useState(stored?.every ?? pace.every ?? 'week');
-  const [startsOn, setStartsOn] = useState(stored?.startsOn ?? today);
+  const replaces = paceChoiceOf(pace, groupId);
+  const [every, setEvery] = useState(replaces.every ?? pace.every ?? 'week');
+  const [startsOn, setStartsOn] = useState(replaces.startsOn ?? today);
   const [save, remove] = [useSavePace(courseId), useSavePace(courseId)];
   return (
     <>
       <Chips label={t('pace.title')} options={paceOptions()} value={every} onChange={setEvery} />
       <StartField value={startsOn} onChange={setStartsOn} />
-      <SheetActions error={save.error ?? remove.error}>
+      <SharedSheetActions
+        present={describePace(replaces)}
+        chosen={describePace({ every, startsOn })}
+        error={save.error ?? remove.error}
+      >
         <Button
           label={t('pace.save')}
           busy={save.isPending}
-          onPress={() => save.mutate({ courseId, groupId, every, startsOn }, thenClose(onClose))}
+          onPress={() => save.mutate({ courseId, groupId, every, startsOn, replaces }, thenClose(onClose))}
         />
-        {stored && (
+        {replaces.every && (
           <Button
             label={t('pace.groups.remove')}
             look="plain"
             busy={remove.isPending}
-            onPress={() => remove.mutate({ courseId, groupId, every: null }, thenClose(onClose))}
+            onPress={() => remove.mutate({ courseId, groupId, every: null, replaces }, thenClose(onClose))}
           />
         )}
-      </SheetActions>
+      </SharedSheetActions>
     </>
   );
 }
