@@ -119,7 +119,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['mobile/*.config.js', 'test/app/**'],
+    files: ['mobile/*.config.{js,ts}', 'test/app/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 );

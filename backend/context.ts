@@ -1,4 +1,4 @@
-import type { Language } from '@pathlamp/locales/i18n';
+import type { Language } from '@pathlamp/locales/languages';
 import type { Translate } from '@pathlamp/locales/message';
 import type { Logger } from 'pino';
 import type { Database } from './platform/database';
@@ -34,6 +34,8 @@ export interface Call extends Services {
   now: Date;
   address: string;
   language: Language;
+  /** The same, unless the request asked for none that is on offer. */
+  namedLanguage?: Language;
   t: Translate;
 }
 

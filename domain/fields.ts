@@ -19,6 +19,9 @@ export function shortened(text: string, max: number) {
 // Joiners (U+200C, U+200D) are kept: Persian, Indic scripts and emoji need them.
 const INVISIBLE = /(?!\s)\p{Cc}|\p{Cs}|[\u00AD\u200B\u2060\uFEFF\u202A-\u202E\u2066-\u2069]/gu;
 
+// Anything but spaces, joiners, marks with no letter under them, and the characters that are drawn as a blank.
+const VISIBLE = /[^\s\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800\u{1D159}]/u;
+
 /** Normalising takes the square of a pile of accents, so a pile that no language has is done in parts. */
 function composed(text: string) {
   return text.replace(/\P{M}*\p{M}{0,30}/gu, (part) => part.normalize('NFC'));
@@ -30,7 +33,7 @@ function cleanParagraphs(text: string) {
     .replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n')
     .replace(/[^\S\n]+/g, ' ')
     .replace(/ ?\n ?/g, '\n');
-  return composed(spaced).trim();
+  return VISIBLE.test(spaced) ? composed(spaced).trim() : '';
 }
 
 export function cleanLine(text: string) {

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@pathlamp/locales/languages';
 import * as z from 'zod';
 import { contactFields, inviteCode, type Membership } from './churches';
 import { endpoint, replies } from './endpoint';
@@ -74,6 +75,8 @@ export const invitationsApi = {
       churchId: id,
       /** "uninvited" is the next 500 who have an address, and no mailed link that still works. */
       userIds: z.union([z.literal('uninvited'), selectedPeople]),
+      /** The request's own, unless the leader chose another. */
+      language: z.enum(LANGUAGES).optional(),
     }),
     reply: replies<MailOutcome>(),
   }),

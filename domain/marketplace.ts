@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { type Course, topic } from './courses';
+import { type Course, languageCode, topic } from './courses';
 import { endpoint, type Page, replies } from './endpoint';
 import { cursor, id, line } from './fields';
 
@@ -14,6 +14,7 @@ export const marketplaceApi = {
     input: z.object({
       query: line('search', { max: MAX_QUERY_LENGTH }).optional(),
       topic: topic.optional(),
+      language: languageCode.optional(),
       cursor,
     }),
     reply: replies<Page<Course>>(),

@@ -3,5 +3,7 @@ export function chooseLanguage<Offered extends string>(
   wanted: readonly string[],
   offered: readonly Offered[],
 ) {
-  return wanted.map((tag) => offered.find((language) => language === tag.split('-')[0])).find(Boolean);
+  return wanted
+    .map((tag) => offered.find((language) => language === tag.toLowerCase().split('-')[0]))
+    .find(Boolean);
 }

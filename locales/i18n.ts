@@ -1,9 +1,8 @@
 import { createInstance } from 'i18next';
 import * as en from './en';
+import { DEFAULT_LANGUAGE } from './languages';
 
-export const LANGUAGES = ['en'] as const satisfies string[];
-export type Language = (typeof LANGUAGES)[number];
-export const DEFAULT_LANGUAGE: Language = 'en';
+const numberFormats: Record<string, Intl.NumberFormat> = {};
 
 /** It starts with the default language alone. `loadLanguage` adds another. */
 export function createI18n() {
@@ -15,6 +14,11 @@ export function createI18n() {
     initAsync: false,
     // The result is always shown as text, never as markup.
     interpolation: { escapeValue: false },
+  });
+  // The library's own goes by the bare language, which would give Mexico the numbers of Spain.
+  i18n.services.formatter?.add('number', (value: number, lng) => {
+    const locale = i18n.t('formats.locale', { lng });
+    return (numberFormats[locale] ??= new Intl.NumberFormat(locale)).format(value);
   });
   return i18n;
 }

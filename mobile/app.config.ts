@@ -1,6 +1,8 @@
 // Lets this file import a plugin written in TypeScript.
 import 'tsx/cjs';
+import type { Catalogue } from '@pathlamp/locales/message';
 import type { ExpoConfig } from 'expo/config';
+import { DEFAULT_LANGUAGE, type Language, LANGUAGES } from '../locales/languages';
 import { withoutMediaBackup } from './plugins/withoutMediaBackup';
 
 const DUSK = '#16213E';
@@ -9,10 +11,19 @@ const DUSK = '#16213E';
 const { PUBLIC_URL, APP_ID = 'org.pathlamp.app' } = process.env;
 const linkHost = PUBLIC_URL?.startsWith('https:') ? new URL(PUBLIC_URL).hostname : undefined;
 
+const wordingIn = (language: Language) =>
+  (require(`../locales/${language}/device`) as Pick<Catalogue, 'device'>).device;
+
 const config: ExpoConfig = {
   name: 'Pathlamp',
   slug: 'pathlamp',
-  description: 'Grow in faith, one step at a time.',
+  description: wordingIn(DEFAULT_LANGUAGE).description,
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [
+      language,
+      { ios: { NSPhotoLibraryUsageDescription: wordingIn(language).photosPermission } },
+    ]),
+  ),
   scheme: 'pathlamp',
   version: '1.0.0',
   orientation: 'default',
@@ -54,11 +65,12 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: DUSK }],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     ['expo-video', { supportsBackgroundPlayback: true }],
     [
       'expo-image-picker',
       {
-        photosPermission: 'Pathlamp opens your photos only when you choose one for a course or lesson.',
+        photosPermission: wordingIn(DEFAULT_LANGUAGE).photosPermission,
         cameraPermission: false,
         microphonePermission: false,
       },

@@ -27,7 +27,7 @@ async function compileEarly() {
 
 runExpo('export', '--platform', 'web', '--output-dir', OUTPUT);
 await compileEarly();
-await addEarlyForm(OUTPUT);
-await addServiceWorker(OUTPUT);
+const wordingScripts = await addEarlyForm(OUTPUT);
+await addServiceWorker(OUTPUT, wordingScripts);
 const files = await readdir(OUTPUT, { recursive: true });
 await Promise.all(files.filter((name) => /\.(js|css|html|ico|wasm)$/.test(name)).map(compress));

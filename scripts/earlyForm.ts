@@ -1,8 +1,9 @@
 import { hash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { LANGUAGES } from '@pathlamp/locales/i18n';
+import { LANGUAGES } from '@pathlamp/locales/languages';
 import { build } from 'esbuild';
+import { translatorFor } from '../backend/wording';
 import { TALL_FROM } from '../mobile/constants/theme';
 import { APP_FOLDER } from './expo';
 import { openRenderer } from './renderScreen';
@@ -40,17 +41,27 @@ async function writeScript(folder: string) {
   return name;
 }
 
-/** Puts the sign-in form into the exported page, as the app renders it, so that it shows before the app arrives. */
+const NO_SCRIPT = LANGUAGES.map(
+  (language) => `<p lang="${language}">${translatorFor(language)('device.needsScripts')}</p>`,
+);
+
+/**
+ * Puts the sign-in form into the exported page, as the app renders it, so that it shows before the app arrives.
+ * Gives the script that the app fetched for each language but the default.
+ */
 export async function addEarlyForm(folder: string) {
   const render = await openRenderer(folder);
   const templates: string[] = [];
+  const wordingScripts: Record<string, string> = {};
   let styles = '';
   for (const language of LANGUAGES)
     for (const [pattern, address] of Object.entries(WAYS_IN))
       for (const { media, ...look } of LOOKS) {
-        const { markup, css } = await render({ address, language, ...look }, 'input[type=password]');
+        const { markup, css, fetched } = await render({ address, language, ...look }, 'input[type=password]');
+        const [wording = ''] = fetched;
+        if (wording) wordingScripts[language] = wording;
         templates.push(
-          `<template lang="${language}" data-path="${pattern}" data-media="${media}">${markup}</template>`,
+          `<template lang="${language}" data-path="${pattern}" data-media="${media}" data-wording="${wording}">${markup}</template>`,
         );
         styles = css;
       }
@@ -61,6 +72,7 @@ export async function addEarlyForm(folder: string) {
   const page = await readFile(pageFile, 'utf8');
   await writeFile(
     pageFile,
-    page.replace('</body>', (end) => added + end),
+    page.replace('</noscript>', (end) => NO_SCRIPT.join('') + end).replace('</body>', (end) => added + end),
   );
+  return wordingScripts;
 }

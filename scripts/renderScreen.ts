@@ -43,11 +43,9 @@ export const scriptsOf = (page: string) =>
 /** Gives a function that runs the exported web app without a browser, until it shows a given element. */
 export async function openRenderer(folder: string) {
   const page = await readFile(path.join(folder, 'index.html'), 'utf8');
-  const scripts = await Promise.all(
-    scriptsOf(page).map(
-      async (filename) => new Script(await readFile(path.join(folder, filename), 'utf8'), { filename }),
-    ),
-  );
+  const compile = async (filename: string) =>
+    new Script(await readFile(path.join(folder, filename), 'utf8'), { filename });
+  const scripts = await Promise.all(scriptsOf(page).map(compile));
 
   return async function render(visit: Visit, until: string) {
     const faults: unknown[] = [];
@@ -61,16 +59,32 @@ export async function openRenderer(folder: string) {
     const { document } = browser.window;
     const stylesOf = () => [...document.querySelectorAll('style')];
     const pagesOwn = stylesOf();
+    const run = (script: Script) =>
+      void script.runInContext(browser.getInternalVMContext(), { displayErrors: false });
+    const fetched: string[] = [];
+
+    /** The app takes each script out of the page once it has loaded. */
+    async function answerImports() {
+      for (const element of [...document.scripts].filter(({ onload }) => onload)) {
+        const { pathname } = new URL(element.src);
+        fetched.push(pathname);
+        run(await compile(pathname));
+        element.dispatchEvent(new browser.window.Event('load'));
+      }
+    }
+
     try {
-      for (const script of scripts)
-        script.runInContext(browser.getInternalVMContext(), { displayErrors: false });
-      for (const began = Date.now(); !document.querySelector(until); await sleep(5))
+      scripts.forEach(run);
+      for (const began = Date.now(); !document.querySelector(until); await sleep(5)) {
         if (faults.length > 0 || Date.now() - began > PATIENCE_MS)
           throw new Error(`${visit.address} never showed ${until}.`, { cause: faults[0] });
+        await answerImports();
+      }
       const rules = stylesOf().flatMap((style) =>
         pagesOwn.includes(style) ? [] : [...(style.sheet?.cssRules ?? [])],
       );
       return {
+        fetched,
         markup: document.getElementById('root')?.innerHTML ?? '',
         css: rules.map(({ cssText }) => cssText).join(''),
       };

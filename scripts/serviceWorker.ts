@@ -2,6 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
 import { READER_CACHE, READER_FILE, READER_SCRIPT, writeReaderScript } from './pdfReaderCache';
+import { WORDING_SCRIPT, wordingRoutes, writeWordingScript } from './wordingCache';
 
 /** Anything larger that the page doesn't name, such as the editor or the PDF reader, is cached on first use. */
 const SMALL_FILE_BYTES = 60 * 1024;
@@ -18,7 +19,7 @@ navigator.serviceWorker?.controller ?? navigator.serviceWorker?.ready.then(({ ac
 `;
 
 /** Lets the exported web app start with no network after one visit. */
-export async function addServiceWorker(folder: string) {
+export async function addServiceWorker(folder: string, wordingScripts: Record<string, string>) {
   const pageFile = path.join(folder, 'index.html');
   const page = await readFile(pageFile, 'utf8');
   await writeFile(pageFile, page.replace('</body>', '<script src="/offline.js" defer></script></body>'));
@@ -40,8 +41,9 @@ export async function addServiceWorker(folder: string) {
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(api|\.well-known)\//],
-    importScripts: [READER_SCRIPT],
+    importScripts: [READER_SCRIPT, WORDING_SCRIPT],
     runtimeCaching: [
+      ...wordingRoutes(wordingScripts),
       { urlPattern: READER_FILE, handler: 'CacheFirst', options: { cacheName: READER_CACHE } },
       {
         urlPattern: /\/(_expo|assets)\//,
@@ -55,4 +57,5 @@ export async function addServiceWorker(folder: string) {
     sourcemap: false,
   });
   await writeReaderScript(folder);
+  await writeWordingScript(folder, wordingScripts);
 }

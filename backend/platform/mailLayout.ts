@@ -1,5 +1,5 @@
 import { css, html } from '@pathlamp/domain/html';
-import { DEFAULT_LANGUAGE, type Language } from '@pathlamp/locales/i18n';
+import { DEFAULT_LANGUAGE, type Language } from '@pathlamp/locales/languages';
 
 interface Link {
   label: string;

@@ -1,3 +1,4 @@
+import { type Language, LANGUAGES } from '@pathlamp/locales/languages';
 import * as z from 'zod';
 import type { Membership } from '../churches';
 import { endpoint, replies } from '../endpoint';
@@ -19,6 +20,8 @@ export interface User {
   answeredAboutName: boolean;
   /** Null until one of their devices has named it. */
   timeZone: string | null;
+  /** The language of their screens and mail. Null until one of their devices has named it. */
+  locale: Language | null;
   totalPoints: number;
   createdAt: string;
 }
@@ -54,6 +57,7 @@ export const usersApi = {
       displayName: displayName.optional(),
       showsNameGlobally: z.boolean().optional(),
       timeZone: timeZone.optional(),
+      locale: z.enum(LANGUAGES).optional(),
     }),
     reply: replies<User>(),
     repeatable: true,

@@ -1,3 +1,4 @@
+import type { Language } from '@pathlamp/locales/languages';
 import type { Plan } from '../pace';
 import type { MailSettings } from '../reminders';
 
@@ -36,6 +37,7 @@ export interface LedChurch {
 export interface Reader {
   id: string;
   email: string;
+  locale: Language | null;
   zone: string;
   settings: MailSettings;
   reminderSetAt: string | null;

@@ -1,6 +1,6 @@
 export const accounts = {
   title: 'Account',
-  offline: 'Only the appearance can be changed.',
+  offline: 'Only the language and the appearance can be changed.',
   needsConnection: 'Connect to the internet to do this.',
   proofIntro: 'You signed in a while ago, so we need to check before changing your account.',
   details: 'Your details',

@@ -11,7 +11,7 @@ export const legal = {
       points: [
         'Your name, your email, a scrambled form of your password, and when each device signed in.',
         'If you use Google or Apple: the email and the identifier that they give us.',
-        'Your time zone, your choice of Bible, the emails and reminders that you choose, and when each was last sent. The emails themselves are not kept, and nothing tracks whether you open them.',
+        'Your language, your time zone, your choice of Bible, the emails and reminders that you choose, and when each was last sent. The emails themselves are not kept, and nothing tracks whether you open them.',
         'Your churches, groups and roles, and a phone number if you choose to give one.',
         'The courses you take, your place in each lesson, the days you learned, your points and your certificates.',
         'Your notes, answers and choices in lessons, your tries at tests, and what you ask your leaders, with their replies.',

@@ -5,7 +5,7 @@ export const profile = {
   myCourses: 'My courses',
   myCoursesHelp: 'Write and publish courses of your own',
   account: 'Account',
-  accountHelp: 'Name, email, password, appearance and your data',
+  accountHelp: 'Name, email, password, language, appearance and your data',
   blocked: 'Blocked authors',
   terms: 'Terms of use',
   privacy: 'Privacy',

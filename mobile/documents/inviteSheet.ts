@@ -1,5 +1,7 @@
 import { css, html } from '@pathlamp/domain/html';
-import { t } from '@/lib/i18n';
+import type { Language } from '@pathlamp/locales/languages';
+import type { Catalogue } from '@pathlamp/locales/message';
+import { t, translatorFor } from '@/lib/i18n';
 import { links } from '@/lib/links';
 import type { Stationery } from './paper';
 import { contentSize, fitted, INKS, lampMark, pdfFile, qrCode } from './parts';
@@ -8,6 +10,8 @@ export interface Invite {
   churchName: string;
   inviteCode: string;
   groupName?: string;
+  /** One or two. */
+  languages: Language[];
 }
 
 const styles = css`
@@ -55,33 +59,60 @@ const styles = css`
   }
 `;
 
+const twoLanguages = css`
+  .page,
+  .welcome {
+    font-size: 11pt;
+  }
+  .welcome {
+    margin-bottom: 10pt;
+  }
+  ol {
+    margin-top: 14pt;
+  }
+  ol .centred {
+    font-size: 10pt;
+  }
+  .eyebrow + .eyebrow {
+    margin-top: -8pt;
+  }
+  .welcome + .welcome {
+    margin-top: -18pt;
+  }
+`;
+
 const STEPS = ['scan', 'signIn', 'start'] as const;
 
 export function inviteSheetFile(
-  { churchName, inviteCode, groupName }: Invite,
+  { churchName, inviteCode, groupName, languages }: Invite,
   { paper, origin }: Stationery,
 ) {
   const { width } = contentSize(paper);
   const link = links.invite(origin, inviteCode);
+  const crowded = languages.length > 1;
+  const scale = crowded ? 0.75 : 1;
+  const lines = (key: keyof Catalogue['reports']['invite'], look = '') =>
+    languages.map((language) => {
+      const words = translatorFor(language)(`reports.invite.${key}`);
+      return html`<p class="${look}" lang="${language}">${words}</p>`;
+    });
   const steps = STEPS.map(
     (step, index) =>
       html`<li class="centred">
         <span class="step strong">${index + 1}</span>
-        <p>${t(`reports.invite.${step}`)}</p>
+        ${lines(step)}
       </li>`,
   );
   const page = html`
     <main class="centred grows">
-      ${lampMark(48)}
-      <p class="eyebrow">${t('reports.invite.heading')}</p>
-      ${fitted(churchName, 'display', { width, height: 88, largest: 44 })}
-      ${groupName && fitted(groupName, 'strong', { width, height: 48, largest: 20 })}
+      ${lampMark(48 * scale)} ${lines('heading', 'eyebrow')}
+      ${fitted(churchName, 'display', { width, height: 88 * scale, largest: 44 })}
+      ${groupName && fitted(groupName, 'strong', { width, height: 48 * scale, largest: 20 })}
       <div class="rule"></div>
-      <p class="welcome soft">${t('reports.invite.welcome')}</p>
+      ${lines('welcome', 'welcome soft')}
     </main>
     <div class="way-in centred">
-      ${qrCode(link, 190)}
-      <p class="soft">${t('reports.invite.orCode')}</p>
+      ${qrCode(link, 190 * scale)} ${lines('orCode', 'soft')}
       <p class="code strong">${inviteCode.slice(0, 4)} ${inviteCode.slice(4)}</p>
       <p class="address soft">${link}</p>
     </div>
@@ -91,7 +122,7 @@ export function inviteSheetFile(
   `;
   return pdfFile([t('reports.invite.name'), churchName, groupName], {
     size: paper,
-    styles: [styles],
+    styles: crowded ? [styles, twoLanguages] : [styles],
     pages: [page],
   });
 }

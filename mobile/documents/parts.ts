@@ -2,6 +2,7 @@ import { css, html, type Markup } from '@pathlamp/domain/html';
 import { create as createQr } from 'qrcode';
 import { LAMP_PATHS } from '@/constants/lamp';
 import { FIXED_COLORS, PALETTES } from '@/constants/theme';
+import { t } from '@/lib/i18n';
 import type { ExportFile, PageSize } from '@/services/exports/types';
 import { fontSizeFor, LEADING, type TextBox } from './measure';
 
@@ -129,7 +130,7 @@ export function pdfFile(
       ${page}
     </section>`;
   const { markup } = html`<!doctype html>
-    <html lang="en">
+    <html lang="${t('formats.locale')}">
       <head>
         <meta charset="utf-8" />
         <title>${title}</title>

@@ -89,7 +89,19 @@ export function formatCount(count: number) {
 
 export const formatPercent = (percent: number) => t('formats.percent', { percent });
 
-export const formatList = (items: string[]) => items.join(t('formats.listSeparator'));
+/** As A, B, C: for a cell, or a list that may go on. */
+export const formatItems = (items: string[]) => items.join(t('formats.listSeparator'));
+
+/** As A, B and C. Hermes has no Intl.ListFormat. */
+export function formatList(items: string[]) {
+  const last = items.at(-1) ?? '';
+  if (items.length < 2) return last;
+  const usual = !new RegExp(t('formats.otherListEndBefore'), 'i').test(last);
+  return t(usual ? 'formats.listEnd' : 'formats.otherListEnd', {
+    others: formatItems(items.slice(0, -1)),
+    last,
+  });
+}
 
 /** Joins the facts that are present into one line. */
 export function dotted(...facts: (string | false | null | undefined)[]) {

@@ -1,20 +1,15 @@
 const TITLE =
   /^(mrs?|ms|miss|dr|prof|revd?|reverend|pastor|ps|fr|father|sr|sister|sis|br|bro|brother|elder|deacon|bishop)\.?$/i;
-const INITIALS = /^(\p{Lu}|(\p{L}\.)+)$/u;
 
 /** Without emoji and other marks that stand alone, or a namesake's tag. */
 const wordsOf = (name: string) =>
   name.split(' ').filter((word) => /[\p{L}\p{N}]/u.test(word) && !/^#[0-9A-F]{4}$/.test(word));
 
-/** What to greet someone by: their first name or, if they lead with a title or initials, all that they gave. */
-export function familiarName(name: string) {
-  const [first] = wordsOf(name);
-  return !first || TITLE.test(first) || INITIALS.test(first) ? name : first.replace(/,$/, '');
-}
-
+/** A script without capitals has no initials, and two of its letters could join into a word, so it gets one. */
 export function initialsOf(name: string) {
   const words = wordsOf(name).filter((word, index, all) => index === all.length - 1 || !TITLE.test(word));
   const [first = '', ...others] = words.map((word) => /[\p{L}\p{N}]/u.exec(word)?.[0]);
+  if (first.toUpperCase() === first.toLowerCase()) return first;
   return (first + (others.at(-1) ?? '')).toUpperCase();
 }
 

@@ -4,17 +4,22 @@ import { chooseLanguage } from '@pathlamp/locales/chooseLanguage';
 import { DEVICE_FORMAT } from '@/constants/deviceFormat';
 import { holdPresses, passOn } from './handOver';
 
+function stored(name: string) {
+  const json = localStorage.getItem(`${DEVICE_FORMAT}/${name}`) ?? '{}';
+  return (JSON.parse(json) as { state?: Record<string, unknown> }).state ?? {};
+}
+
 /** Anyone else has the app on the device already, and it may have something different to show them. */
 function isNewcomer() {
-  const stored = localStorage.getItem(`${DEVICE_FORMAT}/session`) ?? '{}';
-  const { state = {} } = JSON.parse(stored) as { state?: Record<string, unknown> };
+  const state = stored('session');
   return !state.session && !state.endedBy && !state.destination;
 }
 
 function formForThisVisit() {
   const forms = [...document.querySelectorAll<HTMLTemplateElement>('template[data-path]')];
   const offered = forms.map(({ lang }) => lang);
-  const language = chooseLanguage(navigator.languages, offered) ?? offered[0];
+  const { language: chosen } = stored('preferences');
+  const language = chosen ?? chooseLanguage(navigator.languages, offered) ?? offered[0];
   return forms.find(
     ({ lang, dataset: { path = '', media = '' } }) =>
       lang === language && new RegExp(path).test(location.pathname) && matchMedia(media).matches,
@@ -25,6 +30,12 @@ function show(form: HTMLTemplateElement, style: Element, app: Element) {
   const early = Object.assign(document.createElement('div'), { id: 'early-form', lang: form.lang });
   early.append(form.content);
   document.head.prepend(style);
+  // The app would ask for its wording only once it has arrived itself.
+  const href = form.dataset.wording;
+  if (href)
+    document.head.append(
+      Object.assign(document.createElement('link'), { rel: 'preload', as: 'script', href }),
+    );
   document.body.append(early);
   const presses = holdPresses(early, giveWay);
   const arrival = new MutationObserver(giveWay);

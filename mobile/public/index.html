@@ -28,7 +28,7 @@
     </style>
   </head>
   <body>
-    <noscript>Pathlamp needs JavaScript. Please turn it on in your browser.</noscript>
+    <noscript></noscript>
     <div id="root"></div>
   </body>
 </html>

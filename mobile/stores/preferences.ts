@@ -1,9 +1,14 @@
 import type { Reminder } from '@pathlamp/domain/reminders';
+import type { Language } from '@pathlamp/locales/languages';
 import type { PaletteName } from '@/constants/theme';
 import { createPersistedStore } from './persisted';
 
 interface Preferences {
   appearance: 'system' | 'light' | 'dark';
+  /** Null follows the device. */
+  language: Language | null;
+  /** A choice that the server has yet to hear of. One made at Sign-in is for whoever signs in next. */
+  unsentLanguage: { language: Language; userId?: string } | null;
   /** The church that each account on this device last chose. */
   churchByUser: Record<string, string>;
   reminderByUser: Record<string, Reminder | null>;
@@ -19,6 +24,8 @@ interface Preferences {
 
 export const usePreferences = createPersistedStore<Preferences>('preferences', {
   appearance: 'system',
+  language: null,
+  unsentLanguage: null,
   churchByUser: {},
   reminderByUser: {},
   declinedToVerify: [],

@@ -18,10 +18,6 @@ import { launch, press } from './launch';
 
 jest.mock('expo-print', () => require('./doubles/printing'));
 jest.mock('expo-sharing', () => require('./doubles/sharing'));
-jest.mock('expo-localization', () => ({
-  ...jest.requireActual('expo-localization'),
-  getLocales: () => [{ regionCode: 'US' }],
-}));
 
 beforeEach(() => printToFileAsync.mockReset().mockImplementation(print));
 afterEach(() => act(async () => shareSheet.close()));

@@ -84,7 +84,7 @@ test('a member enrolls, and every text is then on the phone and can be finished 
   await press('Next lesson');
   await reportScroll(0, 0);
   await press('Mark complete');
-  expect(await screen.findByText('Well done, Ruth')).toBeOnTheScreen();
+  expect(await screen.findByText('Well done, Ruth Adeyemi')).toBeOnTheScreen();
 
   services.api.fail(false);
   act(() => setNetwork('cellular'));

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { disk } from './doubles/fileSystem';
+import { phone } from './doubles/localization';
 import { setNetwork } from './doubles/netinfo';
 import { notifications } from './doubles/notifications';
 import 'react-native-gesture-handler/jestSetup';
@@ -10,6 +11,10 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 jest.mock('@react-native-async-storage/async-storage', () => require('./doubles/asyncStorage'));
 jest.mock('@react-native-community/netinfo', () => require('./doubles/netinfo'));
 jest.mock('expo-file-system', () => require('./doubles/fileSystem'));
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getLocales: require('./doubles/localization').getLocales,
+}));
 jest.mock('expo-notifications', () => require('./doubles/notifications'));
 jest.mock('expo-video', () => require('./doubles/video'));
 jest.mock('react-native-webview', () => require('./doubles/webView'));
@@ -26,6 +31,7 @@ configure({ asyncUtilTimeout: 10_000 });
 beforeEach(async () => {
   setNetwork('wifi');
   disk.reset();
+  phone.reset();
   notifications.reset();
   await AsyncStorage.clear();
 });

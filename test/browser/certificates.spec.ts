@@ -77,6 +77,6 @@ test.describe('in Los Angeles, in a browser with a share sheet', () => {
     const file = await receiveFile(page, () => button(page, 'Certificate').click());
     const { pages } = await readPdf(context, file.bytes);
     expect(downloads).toHaveLength(1);
-    expect(pages).toEqual([{ size: [792, 612], text: expect.stringContaining('Chapel 3 July 2026') }]);
+    expect(pages).toEqual([{ size: [792, 612], text: expect.stringContaining('Chapel July 3, 2026') }]);
   });
 });

@@ -45,7 +45,7 @@ test('a leader builds a pathway for one group, and a newcomer on its link sees t
   await checkbox(page, 'Newcomers').click();
   await button(page, 'Done').click();
   await expect(
-    text(page, /^Some people will no longer be asked.*Foundations of Faith, Preparing for Baptism/),
+    text(page, /^Some people will no longer be asked.*Foundations of Faith and Preparing for Baptism/),
   ).toBeVisible();
   await page.goBack();
   await button(page, /New pathway/).click();

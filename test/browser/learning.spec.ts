@@ -69,7 +69,7 @@ test('Acceptance check 5: Completion and certificate', async ({ page, world }) =
   await expect(page.locator('video')).toHaveJSProperty('playbackRate', 2);
   await markComplete(page).click();
 
-  await expect(text(page, 'Well done, Ruth')).toBeVisible();
+  await expect(text(page, 'Well done, Ruth Adeyemi')).toBeVisible();
   await expect(text(page, '100%')).toBeVisible();
   await button(page, 'Go to Home').click();
   await tab(page, 'Profile').click();

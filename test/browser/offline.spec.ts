@@ -57,7 +57,7 @@ test('a course finished offline says why it is open again when it has grown mean
   await church.admin.post(`/courses/${course.id}/lessons`, { title: 'One more', bodyHtml: '<p>Amen.</p>' });
   await button(page, 'Resume').click();
   await markComplete(page).click();
-  await expect(text(page, 'Well done, Ruth')).toBeVisible();
+  await expect(text(page, 'Well done, Ruth Adeyemi')).toBeVisible();
 
   await context.setOffline(false);
   await expect(text(page, /^This course has grown/)).toBeVisible();

@@ -15,6 +15,7 @@ export function aUser(fields = {}) {
     showsNameGlobally: true,
     answeredAboutName: true,
     timeZone: null,
+    locale: null,
     totalPoints: 0,
     createdAt: LONG_AGO,
     ...fields,

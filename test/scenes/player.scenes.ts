@@ -46,7 +46,7 @@ scene('finishing a course offline', async ({ page, context, world, capture }) =>
   await expect(button(page, 'Retry')).toBeVisible();
   await capture('lesson-last-offline');
   await markComplete(page).click();
-  await expect(text(page, 'Well done, Ruth')).toBeVisible();
+  await expect(text(page, 'Well done, Ruth Adeyemi')).toBeVisible();
   await capture('celebration-offline');
   await button(page, 'Go to Home').click();
   await expect(text(page, /waiting to sync/)).toBeVisible();

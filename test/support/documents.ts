@@ -46,7 +46,10 @@ export function documentsWith(words, region = 'GB') {
     certificate: certificateFile(aCertificate(words), stationery).document,
     church: churchReportFile(aChurchReport(words), { from: '2027-04-07T12:00:00Z' }, stationery).document,
     member: memberReportFile({ member: aMemberDetail(words), churchName, preparedAt }, stationery).document,
-    invite: inviteSheetFile({ churchName, groupName, inviteCode: 'K7MW4QXR' }, stationery).document,
+    invite: inviteSheetFile(
+      { churchName, groupName, inviteCode: 'K7MW4QXR', languages: words.languages ?? ['en'] },
+      stationery,
+    ).document,
   };
 }
 

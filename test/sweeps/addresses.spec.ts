@@ -46,7 +46,7 @@ test('the dashboard’s filter and the marketplace’s search outlast another ta
   await page.reload();
   await expect(page.getByRole('searchbox')).toHaveValue('Shepherds & sheep?');
   await page.getByRole('searchbox').fill('leadership');
-  await button(page, 'Browse Leadership courses').click();
+  await expect(page).toHaveURL(/query=leadership/);
   await expect(button(page, /Shepherds and Sheep/)).toBeVisible();
 });
 

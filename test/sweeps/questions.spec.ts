@@ -85,7 +85,7 @@ test('a question asked offline gets its reply, and the leader’s device keeps n
   await expect(button(page, 'Take the test')).toBeEnabled();
   await context.setOffline(true);
   await fromMenu(page, /Ask my leader/);
-  await expect(text(page, /^Joel Haddad, Grace Mensah/)).toBeVisible();
+  await expect(text(page, /^Joel Haddad and Grace Mensah/)).toBeVisible();
   await page.getByLabel('Your question').fill('Does a teenager count?');
   await button(page, 'Send').dblclick();
   await expect(text(page, /Not sent yet/)).toBeVisible();

@@ -57,7 +57,7 @@ test('a learner takes each kind of lesson, resumes, finishes, and shares the cer
   await completeAndGoOn();
   await webKit.until(() => document.querySelector('canvas')?.width);
   await webKit.press('Mark complete');
-  await webKit.see('Well done, Ruth');
+  await webKit.see('Well done, Ruth Adeyemi');
   await expect.poll(ruth.points).toBe(100);
 
   await webKit.open('/profile');

@@ -1,21 +1,22 @@
 import type { User } from '@pathlamp/domain/accounts/user';
+import type { Language } from '@pathlamp/locales/languages';
 import type { Database } from '../../platform/database';
 import { objectOf } from '../shared/json';
 
 const userColumns = `
   u.id, u.email, u.email_verified_at IS NOT NULL AS "emailVerified", u.display_name AS "displayName",
   u.shows_name_globally IS TRUE AS "showsNameGlobally", u.shows_name_globally IS NOT NULL AS "answeredAboutName",
-  u.time_zone AS "timeZone", u.total_points AS "totalPoints", iso(u.created_at) AS "createdAt"`;
+  u.time_zone AS "timeZone", u.locale, u.total_points AS "totalPoints", iso(u.created_at) AS "createdAt"`;
 
 export function insertUser(
   db: Database,
-  user: { email?: string; passwordHash?: string; displayName?: string },
+  user: { email?: string; passwordHash?: string; displayName?: string; locale?: Language },
   now: Date,
 ) {
   return db.maybe<User>(
-    `INSERT INTO users AS u (email, password_hash, display_name, created_at) VALUES ($1, $2, $3, $4)
+    `INSERT INTO users AS u (email, password_hash, display_name, locale, created_at) VALUES ($1, $2, $3, $4, $5)
      ON CONFLICT (email) DO NOTHING RETURNING ${userColumns}`,
-    [user.email, user.passwordHash, user.displayName, now],
+    [user.email, user.passwordHash, user.displayName, user.locale, now],
   );
 }
 
@@ -57,13 +58,13 @@ export function selectUser(db: Database, userId: string) {
 export function updateUser(
   db: Database,
   userId: string,
-  change: { displayName?: string; showsNameGlobally?: boolean; timeZone?: string },
+  change: { displayName?: string; showsNameGlobally?: boolean; timeZone?: string; locale?: Language },
 ) {
   return db.one<User>(
     `UPDATE users u
      SET display_name = coalesce($2, display_name), shows_name_globally = coalesce($3, shows_name_globally),
-         time_zone = coalesce($4, time_zone)
+         time_zone = coalesce($4, time_zone), locale = coalesce($5, locale)
      WHERE u.id = $1 RETURNING ${userColumns}`,
-    [userId, change.displayName, change.showsNameGlobally, change.timeZone],
+    [userId, change.displayName, change.showsNameGlobally, change.timeZone, change.locale],
   );
 }

@@ -1,4 +1,4 @@
-import type { Language } from '@pathlamp/locales/i18n';
+import type { Language } from '@pathlamp/locales/languages';
 import type { Database } from '../../platform/database';
 import { liveInvitations } from './invitations';
 

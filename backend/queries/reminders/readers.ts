@@ -58,7 +58,7 @@ const lists = Object.entries({ courses, leads, stamps }).map(
 
 const reader = `
   WITH mine AS MATERIALIZED (${mailingChurches})
-  SELECT u.id, u.email, person_zone(u.id) AS zone, s.choices, s.reminder_set_at AS "reminderSetAt", ${lists.join()}
+  SELECT u.id, u.email, u.locale, person_zone(u.id) AS zone, s.choices, s.reminder_set_at AS "reminderSetAt", ${lists.join()}
   FROM users u LEFT JOIN mail_settings s ON s.user_id = u.id
   WHERE u.id = $1 AND u.email IS NOT NULL AND u.email_verified_at IS NOT NULL`;
 

@@ -31,7 +31,8 @@ export async function ownEmail({ db, userId }: UserCall) {
 export async function sendProofCode(call: UserCall) {
   const email = await ownEmail(call);
   const { code, envelope } = await requestCode(call, { purpose: 'proof', email, userId: call.userId });
-  await deliver(call, { ...envelope, ...accountLetter(call, 'proof'), code });
+  const user = await selectUser(call.db, call.userId);
+  await deliver(call, { ...envelope, ...accountLetter(call, user, 'proof'), code });
   return { email };
 }
 

@@ -55,7 +55,7 @@ export async function sendEmailCode(call: UserCall, { email }: { email: string }
   await limiter.spend([EMAILS_PER_ACCOUNT, userId]);
   const { code, envelope } = await requestCode(call, { purpose: 'address', email, userId });
   await deleteConfirmation(db, userId);
-  await deliver(call, { ...envelope, ...accountLetter(call, 'confirmAddress'), code });
+  await deliver(call, { ...envelope, ...accountLetter(call, user, 'confirmAddress'), code });
 }
 
 export async function confirmEmail(call: UserCall, { email, code }: { email: string; code: string }) {

@@ -1,13 +1,17 @@
 import type { Ask } from '@pathlamp/domain/asks';
+import { DEFAULT_LANGUAGE } from '@pathlamp/locales/languages';
 import type { UserCall } from '../../context';
 import { selectUser } from '../../queries/accounts/users';
+import { translatorFor } from '../../wording';
 import { deliverLater } from '../mail/delivery';
 
 // Mailboxes are shared and forwarded, so no letter holds a word of the question or of its reply.
 async function tell(call: UserCall, readerId: string, letter: 'asked' | 'replied', path: string) {
-  const { db, language, settings, t } = call;
-  const { email, emailVerified } = await selectUser(db, readerId);
+  const { db, settings } = call;
+  const { email, emailVerified, locale } = await selectUser(db, readerId);
   if (!email || !emailVerified) return;
+  const language = locale ?? DEFAULT_LANGUAGE;
+  const t = translatorFor(language);
   const name = (await selectUser(db, call.userId)).displayName ?? t('common.unnamedLearner');
   deliverLater(call, {
     to: email,

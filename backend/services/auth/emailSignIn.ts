@@ -29,7 +29,7 @@ export async function register(call: Call, input: ParsedInputOf<typeof authApi.r
   await assertMaySignUp(call, input.email, input.inviteCode);
   const user = await insertUser(
     call.db,
-    { ...input, passwordHash: await hashPassword(input.password) },
+    { ...input, locale: call.namedLanguage, passwordHash: await hashPassword(input.password) },
     call.now,
   );
   if (!user) throw conflict('email_taken', message('auth.errors.emailTaken'));
@@ -38,7 +38,7 @@ export async function register(call: Call, input: ParsedInputOf<typeof authApi.r
     email: input.email,
     userId: user.id,
   });
-  deliverLater(call, { ...envelope, ...accountLetter(call, 'confirmAddress'), code });
+  deliverLater(call, { ...envelope, ...accountLetter(call, user, 'confirmAddress'), code });
   return startSession(call, user);
 }
 

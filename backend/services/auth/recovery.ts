@@ -10,6 +10,7 @@ import {
 import { deleteIdentitiesOf } from '../../queries/auth/identities';
 import { deleteSessionsOf } from '../../queries/auth/sessions';
 import { found } from '../../refusal';
+import { translatorFor } from '../../wording';
 import { accountLetter, notify } from '../accounts/letters';
 import { assertMailIsUp, deliverLater } from '../mail/delivery';
 import { requestCode, withCode } from './emailedCodes';
@@ -22,13 +23,11 @@ export async function sendRecoveryCode(call: Call, { email }: { email: string })
   const { code, linkKey, envelope } = await requestCode(call, { purpose: 'recovery', email });
   // In the fragment, which a browser sends to no server and so to no log.
   const link = `${call.settings.PUBLIC_URL}/reset-password?email=${encodeURIComponent(email)}#${linkKey}`;
-  if (await selectCredentials(call.db, email))
-    deliverLater(call, {
-      ...envelope,
-      ...accountLetter(call, 'recovery'),
-      code,
-      link: { label: call.t('accounts.letters.recovery.link'), url: link },
-    });
+  const account = await selectCredentials(call.db, email);
+  if (!account) return;
+  const letter = accountLetter(call, account.user, 'recovery');
+  const label = translatorFor(letter.language)('accounts.letters.recovery.link');
+  deliverLater(call, { ...envelope, ...letter, code, link: { label, url: link } });
 }
 
 /**

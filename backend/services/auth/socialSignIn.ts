@@ -9,7 +9,13 @@ import {
 import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
 import { message } from '@pathlamp/locales/message';
 import type { Call } from '../../context';
-import { insertUser, lockCredentials, selectUser, setVerifiedEmail } from '../../queries/accounts/users';
+import {
+  insertUser,
+  lockCredentials,
+  selectCredentials,
+  selectUser,
+  setVerifiedEmail,
+} from '../../queries/accounts/users';
 import { insertIdentity, lockIdentityOwner } from '../../queries/auth/identities';
 import { conflict, found, invalid } from '../../refusal';
 import { accountLetter } from '../accounts/letters';
@@ -39,7 +45,7 @@ function enter(outer: Call, token: IdToken, choose: (call: Call) => Promise<User
 
 /** Gives nothing if the address has an account. A refusal rolls the new one back. */
 async function createUser(call: Call, email: string | undefined, inviteCode: string | undefined) {
-  const created = await insertUser(call.db, { email }, call.now);
+  const created = await insertUser(call.db, { email, locale: call.namedLanguage }, call.now);
   if (created) await assertMaySignUp(call, email, inviteCode);
   return created;
 }
@@ -93,6 +99,7 @@ export async function sendLinkingCode(call: Call, answer: ProviderAnswer) {
   const provider = PROVIDER_NAMES[answer.provider];
   if (!email) throw invalid(message('auth.errors.noProviderEmail', { provider }));
   const { code, envelope } = await requestCode(call, { purpose: 'linking', email });
-  await deliver(call, { ...envelope, ...accountLetter(call, 'linking', { provider }), code });
+  const account = await selectCredentials(call.db, email);
+  await deliver(call, { ...envelope, ...accountLetter(call, account?.user, 'linking', { provider }), code });
   return { email };
 }

@@ -48,7 +48,14 @@ function assertPublishable({ visibility, lessonCount, churchId, copiedFrom }: Co
 }
 
 export async function createCourse(call: UserCall, input: ParsedInputOf<typeof coursesApi.create>) {
-  const { title, topic, language, description = '', coverKey = null, churchId = null } = input;
+  const {
+    title,
+    topic,
+    language = call.language,
+    description = '',
+    coverKey = null,
+    churchId = null,
+  } = input;
   if (coverKey) await assertCover(call, coverKey, churchId);
   return insertCourse(
     call.db,

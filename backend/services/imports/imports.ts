@@ -63,7 +63,8 @@ export async function importCourse(call: UserCall, input: ImportInput, sent: Sen
   const task = { file, language: call.language, splitAt: input.splitAt };
   const document = await inTurn(() => call.workers.run('splitDocument', task));
   const title = input.title ?? document.title ?? titleFromFileName(sent.name) ?? call.t('imports.untitled');
-  const insert = (inner: UserCall) => insertDraft(inner, { ...input, title }, document);
+  const language = input.language ?? call.language;
+  const insert = (inner: UserCall) => insertDraft(inner, { ...input, title, language }, document);
   try {
     await assertDiskRoom(
       call,

@@ -3,7 +3,7 @@ import { cleanLine, shortened } from '@pathlamp/domain/fields';
 import { type ImportPreview, type Split, SPLITS } from '@pathlamp/domain/imports';
 import { lessonFields, MAX_LESSONS, MAX_TITLE_LENGTH, TITLE_STEM_LENGTH } from '@pathlamp/domain/lessons';
 import { rankHeadings } from '@pathlamp/domain/lessons/richText';
-import type { Language } from '@pathlamp/locales/i18n';
+import type { Language } from '@pathlamp/locales/languages';
 import { message, type Translate } from '@pathlamp/locales/message';
 import { decodeHTML } from 'entities';
 import { invalid } from '../../refusal';

@@ -13,7 +13,7 @@ import {
   stampMailed,
 } from '../../queries/invitations/invitationMail';
 import { notFound } from '../../refusal';
-import { translatorFor } from '../../wording';
+import { inLanguage, translatorFor } from '../../wording';
 import { sendPaced } from '../mail/pacing';
 import { expiryFrom, linkOf } from './links';
 
@@ -31,7 +31,7 @@ function mailOf(
   const t = translatorFor(language);
   const facts = { name: harmless(name), church: harmless(churchName), days: INVITATION_DAYS };
   const { url: path } = locate(invitationsApi.refuse, { token: addressDigest.toString('hex') });
-  const url = `${services.settings.PUBLIC_URL}/api${path}`;
+  const url = inLanguage(`${services.settings.PUBLIC_URL}/api${path}`, language);
   return {
     to: email,
     language,

@@ -1,4 +1,11 @@
-import type { InvitationState, MailObstacle, MailOutcome } from '@pathlamp/domain/invitations';
+import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
+import type {
+  invitationsApi,
+  InvitationState,
+  MailObstacle,
+  MailOutcome,
+} from '@pathlamp/domain/invitations';
+import type { Language } from '@pathlamp/locales/languages';
 import { message } from '@pathlamp/locales/message';
 import type { UserCall } from '../../context';
 import { selectUser } from '../../queries/accounts/users';
@@ -46,6 +53,7 @@ export function cancelInvitation(call: UserCall, person: MemberKey) {
 async function askForMail(
   call: UserCall,
   person: MemberKey,
+  language: Language,
   mayMail: boolean,
 ): Promise<MailObstacle | undefined> {
   const { db, now } = call;
@@ -57,14 +65,14 @@ async function askForMail(
   const addressDigest = digestOf(call, `invited ${record.email}`);
   if (!(await takesMoreMail(db, addressDigest, now))) return 'noMore';
   await openLink(call, person);
-  await markMailDue(db, person.userId, addressDigest, call.language, now);
+  await markMailDue(db, person.userId, addressDigest, language, now);
   return undefined;
 }
 
 /** Marks each invitation as due to be mailed, or says why not. A job sends them. */
 export async function mailInvitations(
   outer: UserCall,
-  { churchId, userIds }: { churchId: string; userIds: string[] | 'uninvited' },
+  { churchId, userIds, language = outer.language }: ParsedInputOf<typeof invitationsApi.mail>,
 ) {
   const { settings, now, userId: leaderId } = outer;
   if (!(await selectUser(outer.db, leaderId)).emailVerified)
@@ -80,7 +88,7 @@ export async function mailInvitations(
         : userIds;
     const outcome: MailOutcome = { queued: 0, skipped: [], more: chosen.length > UNINVITED_AT_ONCE };
     for (const userId of new Set(chosen.slice(0, UNINVITED_AT_ONCE))) {
-      const reason = await askForMail(call, { churchId, userId }, earlier + outcome.queued < most);
+      const reason = await askForMail(call, { churchId, userId }, language, earlier + outcome.queued < most);
       if (reason) outcome.skipped.push({ userId, reason });
       else outcome.queued++;
     }

@@ -8,6 +8,7 @@ import type { Letter } from '../../platform/mailLayout';
 import { type Look, saveLooks, selectLooksDue, takeMailChanges } from '../../queries/reminders/looks';
 import { selectReader } from '../../queries/reminders/readers';
 import { clearStamps, pruneStamps, setStamps } from '../../queries/reminders/stamps';
+import { inLanguage } from '../../wording';
 import { sendPaced } from '../mail/pacing';
 import { digestLetter } from './digestLetter';
 import { learnerLetter } from './learnerLetter';
@@ -65,14 +66,14 @@ async function send(
   now: Date,
 ) {
   const { db } = services;
-  const pen = penFor();
+  const pen = penFor(reader);
   const stamp = {
     set: () => setStamps(db, reader.id, stamps, now),
     clear: () => clearStamps(db, reader.id, stamps, now),
   };
   const letter = await write(pen);
   if (!letter) return stamp.set().then(() => 'sent' as const);
-  const url = unsubscribeUrl(services, list, reader.id);
+  const url = inLanguage(unsubscribeUrl(services, list, reader.id), pen.language);
   const unsubscribe = { label: pen.t('reminderLetters.unsubscribe.link'), url, oneClickUrl: url };
   return sendPaced(services, { ...letter, to: reader.email, language: pen.language, unsubscribe }, stamp, {
     timely,

@@ -7,7 +7,7 @@ import {
   type RosterChoices,
   type RosterPerson,
 } from '@pathlamp/domain/roster';
-import type { Language } from '@pathlamp/locales/i18n';
+import type { Language } from '@pathlamp/locales/languages';
 import { message, translate, type Translate } from '@pathlamp/locales/message';
 import type { Congregation, RosterWrites } from '../../queries/roster/roster';
 import { invalid } from '../../refusal';

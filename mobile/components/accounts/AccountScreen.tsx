@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import Database from 'lucide-react-native/icons/database';
+import Languages from 'lucide-react-native/icons/languages';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Mail from 'lucide-react-native/icons/mail';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
+import { LanguagePicker } from '@/components/languages/LanguagePicker';
 import { RowGroup } from '@/components/ui/Card';
 import { Loaded } from '@/components/ui/Loaded';
 import { OfflineNotice } from '@/components/ui/Notice';
@@ -44,6 +46,9 @@ export function AccountScreen() {
           />
         </RowGroup>
         <VerifyEmailNotice />
+      </Section>
+      <Section title={t('languages.title')} icon={Languages}>
+        <LanguagePicker />
       </Section>
       <Section title={t('accounts.security')} icon={LockKeyhole}>
         <Loaded query={useAccountDetails()} skeletonCards={1}>

@@ -10,7 +10,7 @@ import { ShowMore } from '@/components/ui/ShowMore';
 import { Text } from '@/components/ui/Text';
 import { usePastMeetings } from '@/hooks/attendance/useAttendance';
 import type { Scope } from '@/hooks/tracking/useTracking';
-import { dotted, formatList, namedDay } from '@/lib/format';
+import { dotted, formatItems, namedDay } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 
 export function PastMeetings({ scope }: { scope: Scope }) {
@@ -40,7 +40,7 @@ export function PastMeetings({ scope }: { scope: Scope }) {
               onPress={() => reopen(meeting)}
             >
               <Text variant="small" tone="soft" numberOfLines={3} className="mt-1">
-                {formatList(meeting.names)}
+                {formatItems(meeting.names)}
               </Text>
             </Row>
           ))}

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { OtherLanguages } from '@/components/languages/OtherLanguages';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { NightScreen } from '@/components/ui/NightScreen';
@@ -39,7 +40,7 @@ export function AuthFrame({
         <Text variant="meta" tone="mist" className="text-center">
           {t('auth.agreement')}
         </Text>
-        <View className="flex-row flex-wrap justify-center gap-x-6">
+        <View className="flex-row flex-wrap justify-center gap-x-5">
           {DOCUMENTS.map((name) => (
             <Button
               key={name}
@@ -50,6 +51,7 @@ export function AuthFrame({
               onPress={() => router.push(`/${name}`)}
             />
           ))}
+          <OtherLanguages />
         </View>
       </ThemeScope>
     </NightScreen>

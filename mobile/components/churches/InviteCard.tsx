@@ -1,3 +1,4 @@
+import type { Translate } from '@pathlamp/locales/message';
 import Copy from 'lucide-react-native/icons/copy';
 import Maximize from 'lucide-react-native/icons/maximize';
 import Share from 'lucide-react-native/icons/share';
@@ -5,6 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InvitationLanguage, type InvitationLanguages } from '@/components/languages/InvitationLanguage';
 import { InviteSheetButton } from '@/components/reports/InviteSheetButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,7 +15,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { QrCode } from '@/components/ui/QrCode';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/client/useServices';
-import { useT } from '@/lib/i18n';
+import { translatorFor, useLanguage, useT } from '@/lib/i18n';
 import { links } from '@/lib/links';
 import { copyText, shareText } from '@/lib/shareText';
 import { toast } from '@/lib/toast';
@@ -22,15 +24,16 @@ interface Invite {
   name: string;
   link: string;
   code: string;
+  heading: string;
+  help: string;
 }
 
 /** Fills the screen, for a projector or a picture to put on a slide. */
-function Slide({ name, link, code, onClose }: Invite & { onClose: () => void }) {
+function Slide({ name, link, code, heading, help, onClose }: Invite & { onClose: () => void }) {
   const t = useT();
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const size = Math.min(width * 0.72, height * 0.5);
-  const address = useServices().origin.replace(/^https?:\/\//, '');
   return (
     <View className="flex-1 bg-night" style={{ paddingTop: top, paddingBottom: bottom }}>
       <IconButton
@@ -42,7 +45,7 @@ function Slide({ name, link, code, onClose }: Invite & { onClose: () => void }) 
       />
       <ScrollView tabIndex={0} contentContainerClassName="grow items-center justify-center gap-5 px-5 pb-12">
         <Text variant="title" tone="white" heading={2} className="text-center">
-          {t('churches.invitation.join', { name })}
+          {heading}
         </Text>
         <QrCode link={link} label={t('churches.invite.qr', { name })} size={size} />
         <Text
@@ -54,7 +57,7 @@ function Slide({ name, link, code, onClose }: Invite & { onClose: () => void }) 
           {code}
         </Text>
         <Text tone="mist" className="text-center">
-          {t('churches.invite.scan', { address })}
+          {help}
         </Text>
       </ScrollView>
     </View>
@@ -75,16 +78,29 @@ export function InviteCard({ children, source, ...invitation }: InviteCardProps)
   const t = useT();
   const { churchName, inviteCode, groupName } = invitation;
   const [enlarged, setEnlarged] = useState(false);
+  const [languages, setLanguages] = useState<InvitationLanguages>([useLanguage()]);
+  const { origin } = useServices();
+  const address = origin.replace(/^https?:\/\//, '');
+  const link = links.invite(origin, inviteCode);
+  const code = `${inviteCode.slice(0, 4)} ${inviteCode.slice(4)}`;
+  const nameIn = (say: Translate) =>
+    groupName ? say('churches.invite.groupAt', { group: groupName, church: churchName }) : churchName;
+  const inEach = (write: (say: Translate) => string) => languages.map(translatorFor).map(write);
+  const message = inEach((say) => say('churches.invite.message', { name: nameIn(say), link, code })).join(
+    '\n\n',
+  );
   const invite = {
-    name: groupName ? t('churches.invite.groupAt', { group: groupName, church: churchName }) : churchName,
-    link: links.invite(useServices().origin, inviteCode),
-    code: `${inviteCode.slice(0, 4)} ${inviteCode.slice(4)}`,
+    name: nameIn(t),
+    link,
+    code,
+    heading: inEach((say) => say('churches.invitation.join', { name: nameIn(say) })).join('\n'),
+    help: inEach((say) => say('churches.invite.scan', { address })).join('\n'),
   };
   const action = { look: 'secondary', compact: true, className: 'grow' } as const;
 
   async function readInvite() {
     const { data } = await source.refetch({ throwOnError: true });
-    return { ...invitation, inviteCode: data?.inviteCode ?? inviteCode };
+    return { ...invitation, languages, inviteCode: data?.inviteCode ?? inviteCode };
   }
 
   /** A browser copies or shares only straight after a tap, so the code is checked afterwards. */
@@ -107,6 +123,9 @@ export function InviteCard({ children, source, ...invitation }: InviteCardProps)
             {invite.code}
           </Text>
         </View>
+        <View className="mb-2">
+          <InvitationLanguage pairs value={languages} onChange={setLanguages} />
+        </View>
         <View className="flex-row flex-wrap gap-2">
           <Button
             {...action}
@@ -118,7 +137,7 @@ export function InviteCard({ children, source, ...invitation }: InviteCardProps)
             {...action}
             label={t('churches.invite.share')}
             icon={Share}
-            onPress={() => handOut(shareText(t('churches.invite.message', invite)))}
+            onPress={() => handOut(shareText(message))}
           />
         </View>
         <View className="flex-row flex-wrap gap-2">

@@ -14,7 +14,6 @@ import { useMe } from '@/hooks/accounts/useMe';
 import { useCourse } from '@/hooks/courses/useCourses';
 import { dotted, formatPercent } from '@/lib/format';
 import { useT } from '@/lib/i18n';
-import { familiarName } from '@/lib/names';
 import { CoverThumb } from './Cover';
 
 const GLOW_RINGS = [208, 168, 128];
@@ -40,7 +39,7 @@ export function CelebrationScreen() {
   const t = useT();
   const { courseId } = useLocalSearchParams<{ courseId: string }>();
   const course = useCourse(courseId).data;
-  const name = familiarName(useMe().user.displayName ?? '');
+  const name = useMe().user.displayName ?? '';
   if (course?.enrollment?.status !== 'completed') return <Redirect href={`/course/${courseId}`} />;
 
   const { percent } = course.enrollment;

@@ -1,4 +1,5 @@
 import type { Course, CourseDetail } from '@pathlamp/domain/courses';
+import { languageName } from '@pathlamp/locales/languages';
 import { router } from 'expo-router';
 import Church from 'lucide-react-native/icons/church';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -11,7 +12,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { dotted, formatLength } from '@/lib/format';
-import { t, useT } from '@/lib/i18n';
+import { t, useLanguage, useT } from '@/lib/i18n';
 import { Cover } from './Cover';
 
 export function authorOf({ churchName }: Pick<Course, 'churchName'>) {
@@ -31,6 +32,7 @@ export function extentOf({
 
 function Listing({ course }: { course: Course }) {
   const t = useT();
+  const otherLanguage = course.language !== useLanguage() && languageName(course.language);
   const learners = course.learnerCount > 0 && t('courses.learnerCount', { count: course.learnerCount });
   return (
     <>
@@ -49,7 +51,7 @@ function Listing({ course }: { course: Course }) {
         </Text>
         <ChurchMark church={course} />
       </View>
-      <Text variant="meta">{dotted(extentOf(course), learners)}</Text>
+      <Text variant="meta">{dotted(otherLanguage, extentOf(course), learners)}</Text>
     </>
   );
 }

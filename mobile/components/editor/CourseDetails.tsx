@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
 import type { DraftForm } from '@/hooks/editor/useDraftForm';
 import type { Upload } from '@/hooks/media/useUpload';
-import { t, useT } from '@/lib/i18n';
+import { i18n, t, useT } from '@/lib/i18n';
 import type { CourseValues } from './courseValues';
 import { CoverGallery } from './CoverGallery';
 import { LanguageField } from './LanguageField';
@@ -91,7 +91,7 @@ export function CourseDetails({ draft: { form, values }, courseId, upload, locke
           />
         </View>
         <LanguageField
-          value={values.language ?? 'en'}
+          value={values.language ?? i18n.language}
           onChange={(language) => form.setValue('language', language)}
         />
       </Card>

@@ -1,15 +1,15 @@
+import { LANGUAGE_NAMES } from '@pathlamp/locales/languages';
 import { View } from 'react-native';
 import { Chips } from '@/components/ui/Chips';
 import { Text } from '@/components/ui/Text';
 import { useBibles } from '@/hooks/bibles/useBibles';
 import { useT } from '@/lib/i18n';
-import { USUAL_LANGUAGES } from './courseValues';
 
-/** A course's language: one of the usual, or that of any Bible on the server. */
+/** A course's language: one of the app's, or that of any Bible on the server. */
 export function LanguageField({ value, onChange }: { value: string; onChange: (language: string) => void }) {
   const t = useT();
   const bibles = useBibles().data?.items ?? [];
-  const names = new Map(Object.entries(USUAL_LANGUAGES));
+  const names = new Map(Object.entries(LANGUAGE_NAMES));
   for (const { language, languageName } of bibles) names.set(language, languageName);
   if (!names.has(value)) names.set(value, value);
   return (

@@ -1,4 +1,5 @@
 import { pictureAddress } from '@pathlamp/domain/lessons/pictures';
+import type { Catalogue } from '@pathlamp/locales/message';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
@@ -10,7 +11,7 @@ import { useQuotation } from '@/hooks/bibles/useQuotation';
 import { usePictureReader } from '@/hooks/media/usePictureReader';
 import type { Attachment, Upload } from '@/hooks/media/useUpload';
 import { usePaletteName } from '@/hooks/ui/useTheme';
-import { t, useLanguage } from '@/lib/i18n';
+import { i18n, t, useLanguage } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
 import { loadCode } from '@/services/code/loadCode';
 import { pastedPicture } from '@/services/media/pastedPicture';
@@ -30,6 +31,18 @@ function textPictureOf(file: Attachment | undefined) {
   return file
     ? { src: pictureAddress(file.key), width: file.width?.toString(), height: file.height?.toString() }
     : null;
+}
+
+/** No more than the editor says, since on a phone it crosses the bridge with every change. */
+function editorWording(language: string) {
+  const { bibles, common, editor, player } = i18n.getResourceBundle(language, 'translation') as Catalogue;
+  const { text, formats, link, picture, table } = editor;
+  return {
+    bibles: { insert: bibles.insert },
+    common: { cancel: common.cancel },
+    editor: { text, formats, link, picture, table },
+    player: { enlarge: player.enlarge },
+  };
 }
 
 /** Fetches the rich-text editor, which is large, only when someone writes. */
@@ -79,6 +92,7 @@ export function LessonBodyEditor({
         props={{
           ...props,
           language,
+          wording: editorWording(language),
           palette,
           // Browsers and Android's web view follow the system's text size by themselves.
           fontScale: Platform.OS === 'ios' ? fontScale : 1,

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Course, courseFields } from '@pathlamp/domain/courses';
+import { DEFAULT_LANGUAGE, languageName } from '@pathlamp/locales/languages';
 import type * as z from 'zod';
 import type { Saved } from '@/hooks/editor/useDrafts';
 import { t } from '@/lib/i18n';
@@ -7,10 +8,6 @@ import { lackedBy } from '@/lib/paragraphs';
 import type { Describe } from './ConflictSheet';
 
 export type CourseValues = z.output<typeof courseFields>;
-
-/** Each is named in itself, whatever the app's language. */
-export const USUAL_LANGUAGES: Record<string, string> = { en: 'English', es: 'Español' };
-const languageName = (code = 'en') => USUAL_LANGUAGES[code] ?? code;
 
 export const COURSE_FORM = {
   resolver: zodResolver(courseFields),
@@ -42,7 +39,7 @@ export const describeCourse: Describe<CourseValues> = (values, before) => ({
     lackedBy(values.description.split('\n'), before.description.split('\n')),
   ],
   topic: [t('editor.course.topic'), t(`courses.topics.${values.topic}`)],
-  language: [t('bibles.courseLanguage'), languageName(values.language)],
+  language: [t('bibles.courseLanguage'), languageName(values.language ?? DEFAULT_LANGUAGE)],
   coverKey: [
     t('editor.cover.label'),
     t(values.coverKey ? 'editor.conflict.newPicture' : 'editor.conflict.removed'),

@@ -9,7 +9,6 @@ import { useMe } from '@/hooks/accounts/useMe';
 import { useIsCramped } from '@/hooks/ui/useTheme';
 import { useClock } from '@/hooks/ui/useToday';
 import { useT } from '@/lib/i18n';
-import { familiarName } from '@/lib/names';
 
 function partOfDay(now: Date) {
   const hour = now.getHours();
@@ -19,15 +18,15 @@ function partOfDay(now: Date) {
 
 export function HomeHeader() {
   const t = useT();
-  const fullName = useMe().user.displayName ?? '';
-  const name = familiarName(fullName);
+  // Whole, since no rule can tell which part of a name someone goes by.
+  const name = useMe().user.displayName ?? '';
   const greeting = t(`home.${useClock(partOfDay)}`, { name });
   const cramped = useIsCramped();
   return (
     <Hero title={t('common.tabs.index')}>
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-1">
-          <Text variant="heading" tone="white" heading={1} numberOfLines={cramped ? 1 : 2}>
+          <Text variant="heading" tone="white" heading={1} numberOfLines={cramped ? 1 : 3}>
             {cramped ? name : greeting}
           </Text>
           <ChurchSwitcher />
@@ -38,7 +37,7 @@ export function HomeHeader() {
             className="rounded-full"
             onPress={() => router.navigate('/profile')}
           >
-            <Avatar name={fullName} size={44} gold />
+            <Avatar name={name} size={44} gold />
           </Touchable>
         )}
       </View>

@@ -3,6 +3,7 @@ import type { Member } from '@pathlamp/domain/tracking';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { VerifyEmailNotice } from '@/components/accounts/VerifyEmailNotice';
+import { InvitationLanguage } from '@/components/languages/InvitationLanguage';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -10,7 +11,7 @@ import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { useMailInvitations } from '@/hooks/invitations/useInviting';
 import { formatList } from '@/lib/format';
-import { useT } from '@/lib/i18n';
+import { useLanguage, useT } from '@/lib/i18n';
 
 function Outcome({
   outcome: { queued, skipped, more },
@@ -50,6 +51,7 @@ interface InviteManySheetProps {
 export function InviteManySheet({ churchId, members, onClose, onDone }: InviteManySheetProps) {
   const t = useT();
   const [people] = useState(members?.filter(({ joined }) => !joined));
+  const [language, setLanguage] = useState(useLanguage());
   const mail = useMailInvitations();
   return (
     <Sheet open title={t('invitations.many.title')} onClose={mail.data ? onDone : onClose}>
@@ -62,6 +64,7 @@ export function InviteManySheet({ churchId, members, onClose, onDone }: InviteMa
               ? t('invitations.many.help', { count: people.length })
               : t('invitations.many.everyoneHelp')}
           </Text>
+          <InvitationLanguage value={[language]} onChange={([chosen]) => setLanguage(chosen)} />
           <Text variant="meta">{t('invitations.many.limits')}</Text>
           <VerifyEmailNotice reason="toInvite" />
           <SheetActions error={mail.error}>
@@ -70,7 +73,11 @@ export function InviteManySheet({ churchId, members, onClose, onDone }: InviteMa
               icon={Send}
               busy={mail.isPending}
               onPress={() =>
-                mail.mutate({ churchId, userIds: people?.map(({ userId }) => userId) ?? 'uninvited' })
+                mail.mutate({
+                  churchId,
+                  language,
+                  userIds: people?.map(({ userId }) => userId) ?? 'uninvited',
+                })
               }
             />
           </SheetActions>

@@ -6,6 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { VerifyEmailNotice } from '@/components/accounts/VerifyEmailNotice';
+import { InvitationLanguage } from '@/components/languages/InvitationLanguage';
 import { RowGroup } from '@/components/ui/Card';
 import { Answers } from '@/components/ui/Confirm';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
@@ -21,7 +22,7 @@ import {
   useOpenInvitation,
 } from '@/hooks/invitations/useInviting';
 import { dotted, shortDay } from '@/lib/format';
-import { t, useT } from '@/lib/i18n';
+import { t, translatorFor, useLanguage, useT } from '@/lib/i18n';
 import { shareText } from '@/lib/shareText';
 import { toast } from '@/lib/toast';
 
@@ -45,6 +46,7 @@ function Ways({ churchId, member, hasLink, onDone }: InviteProps & { hasLink: bo
   const { emailVerified } = useMe().user;
   const [open, mail, cancel] = [useOpenInvitation(), useMailInvitations(), useCancelInvitation()];
   const [cancelling, setCancelling] = useState(false);
+  const [language, setLanguage] = useState(useLanguage());
   const obstacle = mail.data?.skipped[0]?.reason;
 
   function finish(news: string) {
@@ -52,13 +54,14 @@ function Ways({ churchId, member, hasLink, onDone }: InviteProps & { hasLink: bo
     toast(news);
   }
 
-  const share = ({ url }: { url: string }) => void shareText(t('invitations.message', { name, church, url }));
+  const share = ({ url }: { url: string }) =>
+    void shareText(translatorFor(language)('invitations.message', { name, church, url }));
   // Safari shares only within a tap, which a slow reply outlasts. The second tap needs no reply.
   const shareLink = () =>
     open.data ? share(open.data) : open.mutate({ churchId, userId }, { onSuccess: share });
   const mailLink = () =>
     mail.mutate(
-      { churchId, userIds: [userId] },
+      { churchId, userIds: [userId], language },
       { onSuccess: ({ queued }) => queued > 0 && finish(t('invitations.states.waiting')) },
     );
 
@@ -82,6 +85,7 @@ function Ways({ churchId, member, hasLink, onDone }: InviteProps & { hasLink: bo
   return (
     <>
       <Text tone="soft">{t('invitations.help', { days: INVITATION_DAYS })}</Text>
+      <InvitationLanguage value={[language]} onChange={([chosen]) => setLanguage(chosen)} />
       <RowGroup className="border border-line">
         <Row
           icon={Share}

@@ -1,4 +1,4 @@
-import { type Topic, TOPICS } from '@pathlamp/domain/courses';
+import { languageCode, type Topic, TOPICS } from '@pathlamp/domain/courses';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useMarketplace } from '@/hooks/marketplace/useMarketplace';
 import { t, useT } from '@/lib/i18n';
 import { CourseResults } from './CourseResults';
+import { LanguageFilter } from './LanguageFilter';
 import { NoCourses } from './NoCourses';
 
 const topicOptions = () => [
@@ -19,24 +20,28 @@ const topicOptions = () => [
 /** The search is kept in the address, for a reload, a link or the browser's Back. */
 function useAddressedSearch() {
   const params = useLocalSearchParams();
-  const navigation = useNavigation<{ setParams: (params: { query?: string; topic?: Topic }) => void }>();
+  const navigation = useNavigation<{
+    setParams: (params: { query?: string; topic?: Topic; language?: string }) => void;
+  }>();
   const linked = String(params.query ?? '');
   const [typed, setTyped] = useState(linked);
   const [followed, setFollowed] = useState(linked);
   const topic = TOPICS.find((known) => known === params.topic);
   const setTopic = (chosen: Topic | undefined) => navigation.setParams({ topic: chosen });
-  const search = useMarketplace(typed, topic);
+  const language = languageCode.safeParse(params.language).data;
+  const setLanguage = (chosen: string | undefined) => navigation.setParams({ language: chosen });
+  const search = useMarketplace(typed, topic, language);
   if (linked !== followed) {
     setFollowed(linked);
     if (linked !== search.query) setTyped(linked);
   }
   useEffect(() => navigation.setParams({ query: search.query || undefined }), [navigation, search.query]);
-  return { typed, setTyped, topic, setTopic, search };
+  return { typed, setTyped, topic, setTopic, setLanguage, search };
 }
 
 export function MarketplaceScreen() {
   const t = useT();
-  const { typed, setTyped, topic, setTopic, search } = useAddressedSearch();
+  const { typed, setTyped, topic, setTopic, setLanguage, search } = useAddressedSearch();
   return (
     <View className="flex-1">
       <Hero title={t('common.tabs.marketplace')}>
@@ -50,13 +55,19 @@ export function MarketplaceScreen() {
       <View className="w-full max-w-page flex-1 gap-2 self-center pt-4">
         <Chips
           scrolls
+          before={<LanguageFilter search={search} onChange={setLanguage} />}
           label={t('marketplace.topic')}
           options={topicOptions()}
           value={topic}
           onChange={setTopic}
         />
         <CourseResults search={search}>
-          <NoCourses search={search} onTopic={setTopic} onClear={() => setTyped('')} />
+          <NoCourses
+            search={search}
+            onAllTopics={() => setTopic(undefined)}
+            onAllLanguages={() => setLanguage(undefined)}
+            onClear={() => setTyped('')}
+          />
         </CourseResults>
       </View>
     </View>

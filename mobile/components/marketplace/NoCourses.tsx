@@ -1,4 +1,3 @@
-import { type Topic, TOPICS } from '@pathlamp/domain/courses';
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -11,14 +10,27 @@ import { useT } from '@/lib/i18n';
 
 interface NoCoursesProps {
   search: MarketplaceSearch;
-  onTopic: (topic: Topic | undefined) => void;
+  onAllTopics: () => void;
+  onAllLanguages: () => void;
   onClear: () => void;
 }
 
-export function NoCourses({ search: { query, topic, offline }, onTopic, onClear }: NoCoursesProps) {
+export function NoCourses({ search, onAllTopics, onAllLanguages, onClear }: NoCoursesProps) {
   const t = useT();
+  const { query, topic, language, offline } = search;
   const blocksAny = Boolean(useBlockedAuthors().data?.items.length);
-  const widen = topic && <Button label={t('marketplace.allTopics')} onPress={() => onTopic(undefined)} />;
+  const widen = (
+    <>
+      {topic && <Button label={t('marketplace.allTopics')} onPress={onAllTopics} />}
+      {language !== undefined && (
+        <Button
+          label={t('marketplace.allLanguages')}
+          look={topic ? 'secondary' : 'primary'}
+          onPress={onAllLanguages}
+        />
+      )}
+    </>
+  );
   if (offline) {
     return (
       <EmptyState icon={SearchX} title={t('marketplace.noneSaved')} message={t('marketplace.noneSavedHelp')}>
@@ -43,13 +55,6 @@ export function NoCourses({ search: { query, topic, offline }, onTopic, onClear 
       </EmptyState>
     );
   }
-  const named = TOPICS.find((each) =>
-    t(`courses.topics.${each}`).toLowerCase().startsWith(query.toLowerCase()),
-  );
-  function browseNamed() {
-    onClear();
-    onTopic(named);
-  }
   return (
     <EmptyState
       icon={SearchX}
@@ -61,12 +66,6 @@ export function NoCourses({ search: { query, topic, offline }, onTopic, onClear 
       }
     >
       {widen}
-      {named && (
-        <Button
-          label={t('marketplace.browseTopic', { topic: t(`courses.topics.${named}`) })}
-          onPress={browseNamed}
-        />
-      )}
       <Button label={t('marketplace.clearSearch')} look="secondary" onPress={onClear} />
     </EmptyState>
   );

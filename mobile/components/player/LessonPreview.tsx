@@ -5,6 +5,7 @@ import { QuestionsPreview } from '@/components/questions/QuestionsPreview';
 import { usePreviewScripture } from '@/hooks/bibles/usePassages';
 import { useUnrecordedTracker } from '@/hooks/progress/useUnrecordedTracker';
 import type { Asked } from '@/hooks/questions/useWorksheet';
+import { LessonLanguage } from './lessonLanguage';
 import { LessonView, type LessonViewProps } from './LessonView';
 
 interface LessonPreviewProps {
@@ -24,13 +25,15 @@ export function LessonPreview({ course, lesson, firstStep }: LessonPreviewProps)
   return (
     <View className="flex-1 bg-card">
       <ScriptureScope of={scripture}>
-        <QuestionsPreview lesson={lesson} firstStep={firstStep}>
-          <LessonView
-            course={course}
-            lesson={{ ...lesson, textLength: lesson.bodyHtml.length }}
-            tracker={tracker}
-          />
-        </QuestionsPreview>
+        <LessonLanguage value={course.language}>
+          <QuestionsPreview lesson={lesson} firstStep={firstStep}>
+            <LessonView
+              course={course}
+              lesson={{ ...lesson, textLength: lesson.bodyHtml.length }}
+              tracker={tracker}
+            />
+          </QuestionsPreview>
+        </LessonLanguage>
       </ScriptureScope>
     </View>
   );

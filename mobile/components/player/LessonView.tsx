@@ -73,7 +73,7 @@ function PdfLesson({ text, file, hasText }: WithFile) {
 }
 
 export interface LessonViewProps {
-  course: Pick<Course, 'id' | 'title' | 'topic' | 'coverKey'>;
+  course: Pick<Course, 'id' | 'title' | 'topic' | 'coverKey' | 'language'>;
   lesson: Pick<
     Lesson,
     | 'title'
@@ -92,7 +92,14 @@ export interface LessonViewProps {
 
 function LessonContent({ course, lesson, tracker }: LessonViewProps) {
   const { title, bodyHtml, mediaKey, mediaType } = lesson;
-  const text = { courseTitle: course.title, title, bodyHtml, extraFiles: lesson.extraFiles, tracker };
+  const text = {
+    courseTitle: course.title,
+    language: course.language,
+    title,
+    bodyHtml,
+    extraFiles: lesson.extraFiles,
+    tracker,
+  };
   useHint(tracker, isPlayable(mediaType) && readingUnlocks(lesson) ? 'orRead' : undefined);
   if (!mediaKey) return <LessonText {...text} onEnd={tracker.unlock} />;
 

@@ -16,6 +16,7 @@ import { useLessonText } from '@/hooks/player/useLessonContent';
 import { useLessonTracker, type Visit } from '@/hooks/progress/useLessonTracker';
 import { useTrialWorksheet, useWorksheet } from '@/hooks/questions/useWorksheet';
 import { useT } from '@/lib/i18n';
+import { LessonLanguage } from './lessonLanguage';
 import { LessonView } from './LessonView';
 import { PlayerFooter } from './PlayerFooter';
 
@@ -93,7 +94,7 @@ export function LessonVisit({ linkedStep, ...visit }: Visit & { linkedStep: stri
       {text.data && <PrintedLesson courseTitle={course.title} lesson={text.data} />}
       <ScriptureScope of={text.data}>
         {text.data && first && step ? (
-          <>
+          <LessonLanguage value={course.language}>
             <RefusedWrites lessonId={lesson.id} />
             <QuestionsView
               {...(preview ? TRIAL_ANSWERS : answers)}
@@ -103,7 +104,7 @@ export function LessonVisit({ linkedStep, ...visit }: Visit & { linkedStep: stri
               onOpen={open}
               footer={<PlayerFooter {...visit} tracker={tracker} first={test} />}
             />
-          </>
+          </LessonLanguage>
         ) : (
           <>
             <View className="flex-1">

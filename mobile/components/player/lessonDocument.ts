@@ -11,6 +11,7 @@ export interface LessonWords {
   courseTitle: string;
   title: string;
   bodyHtml: string;
+  language: string;
 }
 
 export interface LessonTextProps extends LessonWords {
@@ -38,7 +39,7 @@ interface PageLook {
 
 /** A lesson as a page that can run no script and load nothing but the app's own font. Its pictures are handed in. */
 export function lessonDocument(
-  { courseTitle, title, bodyHtml }: LessonWords,
+  { courseTitle, title, bodyHtml, language }: LessonWords,
   { palette, scale, fontFaces = '' }: PageLook,
 ) {
   const colors = PALETTES[palette];
@@ -46,7 +47,7 @@ export function lessonDocument(
     <p dir="auto">${courseTitle}</p>
     <h1 dir="auto">${title}</h1>
   </header>`;
-  return `<!doctype html><html lang="en"><head>
+  return `<!doctype html><html lang="${html`${language}`.markup}"><head>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; font-src 'self'; img-src data:; form-action 'none'">
 <meta name="viewport" content="width=device-width, initial-scale=1">

@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { useReports, useWithoutRows } from '@/hooks/reports/useReports';
-import { formatList } from '@/lib/format';
+import { formatItems, formatList } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 
 export interface CsvProps {
@@ -33,7 +33,7 @@ export function ShareCsv({ churchId, filter, share, busy }: CsvProps & Sharing) 
               title={t(`reports.csv.withoutRows.${reason}`, { count })}
               message={
                 count > names.length
-                  ? t('reports.csv.andOthers', { names: formatList(names), count: count - names.length })
+                  ? t('reports.csv.andOthers', { names: formatItems(names), count: count - names.length })
                   : formatList(names)
               }
             />

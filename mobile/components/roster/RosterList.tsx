@@ -11,7 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/ToggleRow';
-import { dotted, formatList } from '@/lib/format';
+import { dotted, formatItems } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { ColumnsRow } from './ColumnsRow';
 import { MendSheet } from './MendSheet';
@@ -31,7 +31,7 @@ function PersonRow({ person, onPress }: { person: RosterPerson; onPress: () => v
   return (
     <Row
       title={name || t('roster.row', { number: rows[0] ?? 0 })}
-      detail={dotted(email, phone, formatList(groups))}
+      detail={dotted(email, phone, formatItems(groups))}
       trailing={
         <Badge label={t(`roster.outcomes.${person.leftOut ? 'leftOut' : outcome}`)} look={LOOKS[outcome]} />
       }
@@ -78,7 +78,7 @@ export function RosterList({ roster, choices, onChoose }: RosterListProps) {
         {newGroups.length > 0 && (
           <Row icon={Users} title={t('roster.newGroups', { count: newGroups.length })}>
             <Text variant="meta" numberOfLines={3}>
-              {formatList(newGroups)}
+              {formatItems(newGroups)}
             </Text>
           </Row>
         )}

@@ -46,7 +46,8 @@ export function Shell({ children }: { children: ReactNode }) {
   const { origin } = useServices();
   const palette = usePalette();
   const [signedOutQueries] = useState(createQueryClient);
-  const ready = [useFontsSettled(), useStoresRestored(), useLanguageSettled()].every(Boolean);
+  const restored = useStoresRestored();
+  const ready = [useFontsSettled(), useLanguageSettled(restored)].every(Boolean);
 
   useSystemPartsAppearance();
   useBrowserKeyboard();

@@ -2,6 +2,7 @@ import { Redirect, usePathname, useSegments, useUnstableGlobalHref } from 'expo-
 import { type ReactNode, useEffect, useState } from 'react';
 import { PasswordErased } from '@/components/accounts/PasswordErased';
 import { loadPdfPage } from '@/components/player/loadPdfPage';
+import { useAccountLanguage } from '@/hooks/accounts/useAccountLanguage';
 import { useMeQuery } from '@/hooks/accounts/useMe';
 import { useOpenClient } from '@/hooks/client/useOpenClient';
 import { useOfflineCopies } from '@/hooks/offline/useOfflineCopies';
@@ -55,6 +56,7 @@ function BackgroundWork() {
   const onTab = useIsOnTab();
   useSystemBackToHome(named && !onTab);
   useKeepLink(Boolean(me) && !named);
+  useAccountLanguage(me?.user);
   if (named)
     return (
       <>

@@ -13,7 +13,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { dotted, formatList, formatPercent, shortDay } from '@/lib/format';
+import { dotted, formatItems, formatPercent, shortDay } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { StatusBadge } from './MemberRow';
 import { PeopleList } from './PeopleList';
@@ -110,7 +110,7 @@ function TableRow({ member, isOpen, onOpen, tick }: TableRowProps) {
       </Touchable>
     ),
     status: <StatusBadge status={status} />,
-    group: plain(place && formatList(place.groups)),
+    group: plain(place && formatItems(place.groups)),
     course: plain(place?.course && dotted(formatPercent(place.course.percent), place.course.title)),
     step: plain(place?.step && (place.step.title ?? t('people.table.finished'))),
     activity: plain(lastActivityAt && shortDay(lastActivityAt)),

@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { useLeadsChurch } from '@/hooks/accounts/useMe';
 import { useClient } from '@/hooks/client/useServices';
 import { useGroups } from '@/hooks/groups/useGroups';
-import { formatList } from '@/lib/format';
+import { formatItems } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 
 interface SelectionBarProps {
@@ -40,7 +40,7 @@ export function SelectionBar({ churchId, members, onDone }: SelectionBarProps) {
         <Text variant="meta" numberOfLines={1}>
           {t('people.selected', {
             count: members.length,
-            names: formatList(members.map(({ displayName }) => displayName)),
+            names: formatItems(members.map(({ displayName }) => displayName)),
           })}
         </Text>
       )}

@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import type { Day } from 'date-fns';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
@@ -8,6 +9,7 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import { max } from 'date-fns/max';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
+import { getCalendars } from 'expo-localization';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
@@ -24,6 +26,8 @@ const daysFrom = (first: Date) => Array.from({ length: 7 }, (_, index) => addDay
 export function Calendar({ label, value, minimumDate, maximumDate, onChange }: CalendarProps) {
   const [month, setMonth] = useState(() => startOfMonth(value));
   const [previous, next] = [addMonths(month, -1), addMonths(month, 1)];
+  // Unlike a phone, a browser counts from 1 for Monday to 7 for Sunday.
+  const weeks = { weekStartsOn: ((getCalendars()[0].firstWeekday ?? 7) % 7) as Day };
   const tabStop = max([isSameMonth(value, month) ? value : month, minimumDate]);
 
   function cell(date: Date) {
@@ -70,14 +74,14 @@ export function Calendar({ label, value, minimumDate, maximumDate, onChange }: C
         />
       </View>
       <View aria-hidden className="flex-row py-1">
-        {daysFrom(startOfWeek(month)).map((date) => (
+        {daysFrom(startOfWeek(month, weeks)).map((date) => (
           <Text key={date.getDay()} variant="meta" className="flex-1 text-center">
             {weekdayInitial(date)}
           </Text>
         ))}
       </View>
       <View role="radiogroup" aria-label={label} {...{ dataSet: { columns: 7 } }}>
-        {eachWeekOfInterval({ start: month, end: endOfMonth(month) }).map((week) => (
+        {eachWeekOfInterval({ start: month, end: endOfMonth(month) }, weeks).map((week) => (
           <View key={week.getTime()} className="flex-row">
             {daysFrom(week).map(cell)}
           </View>

@@ -1,5 +1,7 @@
 import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { spokenIn } from '@/lib/spokenIn';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -23,24 +25,23 @@ export function Chip({ label, chosen, ...touchable }: TouchableProps & { label: 
 
 interface ChipsProps<Value> {
   label: string;
-  options: { value: Value; label: string }[];
+  options: { value: Value; label: string; language?: string }[];
   value: Value;
   onChange: (value: Value) => void;
   /** One line that scrolls from edge to edge, instead of wrapping. */
   scrolls?: boolean;
+  /** Another control, at the head of a line that scrolls. */
+  before?: ReactNode;
 }
 
 /** A choice of one. */
-export function Chips<Value>({ label, options, value, onChange, scrolls }: ChipsProps<Value>) {
+export function Chips<Value>({ label, options, value, onChange, scrolls, before }: ChipsProps<Value>) {
   const group = (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className={clsx('flex-row gap-2', scrolls ? 'px-5' : 'flex-wrap')}
-    >
+    <View role="radiogroup" aria-label={label} className={clsx('flex-row gap-2', !scrolls && 'flex-wrap')}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
+          {...spokenIn(option.language)}
           role="radio"
           label={option.label}
           chosen={option.value === value}
@@ -57,7 +58,10 @@ export function Chips<Value>({ label, options, value, onChange, scrolls }: Chips
       keyboardShouldPersistTaps="handled"
       className="shrink-0 grow-0"
     >
-      {group}
+      <View className="flex-row gap-2 px-5">
+        {before}
+        {group}
+      </View>
     </ScrollView>
   );
 }

@@ -10,17 +10,17 @@ import { useConnection } from '@/stores/connection';
 import { useKeepMostTaken, useSavedCourses, withoutRepeats } from './useSavedCourses';
 
 /** The courses for what is being typed: the server's or, offline, those on this device. */
-export function useMarketplace(typed: string, topic: Topic | undefined) {
+export function useMarketplace(typed: string, topic: Topic | undefined, language: string | undefined) {
   const query = useDebounced(Array.from(cleanLine(typed)).slice(0, MAX_QUERY_LENGTH).join(''));
-  const pages = usePages(marketplaceApi.search, { query, topic });
+  const pages = usePages(marketplaceApi.search, { query, topic, language });
   const online = useConnection((connection) => connection.online);
   const offline = !online || (!pages.data && pages.error instanceof Unreachable && !pages.error.timedOut);
 
   // A course moves down the list, and so onto a second page, when it loses learners meanwhile.
   const listed = useMemo(() => pages.data && withoutRepeats(pages.data), [pages.data]);
-  useKeepMostTaken(query || topic || pages.isPlaceholderData ? undefined : listed);
-  const saved = useSavedCourses(offline, query, topic);
-  return { query, topic, offline, pages, courses: offline ? saved : { ...pages, data: listed } };
+  useKeepMostTaken(query || topic || language || pages.isPlaceholderData ? undefined : listed);
+  const saved = useSavedCourses(offline, query, topic, language);
+  return { query, topic, language, offline, pages, courses: offline ? saved : { ...pages, data: listed } };
 }
 
 export type MarketplaceSearch = ReturnType<typeof useMarketplace>;

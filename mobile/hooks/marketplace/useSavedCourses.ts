@@ -8,16 +8,16 @@ import { useEffect, useMemo } from 'react';
 import { readOptions } from '@/hooks/client/useRequests';
 import { useClient } from '@/hooks/client/useServices';
 import { useBlockedAuthors } from '@/hooks/moderation/useModeration';
+import { fold } from '@/lib/fold';
+import { useLanguage, useT } from '@/lib/i18n';
 import { Unreachable } from '@/services/api/errors';
 
 const KEPT_COURSES = 48;
 
 const MATCHING = {
-  keys: [{ name: 'title', weight: 3 }, 'description'],
   ignoreDiacritics: true,
   useTokenSearch: true,
   tokenize: /[^\s,.:;!?"“”]+/g,
-  tokenMatch: 'all' as const,
   threshold: 0.3,
 };
 
@@ -62,8 +62,25 @@ export function useKeepMostTaken(courses: Course[] | undefined) {
   }, [client, courses]);
 }
 
+function withoutSmallWords(query: string, smallWords: string) {
+  const small = smallWords.split(' ');
+  return (
+    query
+      .split(' ')
+      .filter((word) => !small.includes(fold(word)))
+      .join(' ') || query
+  );
+}
+
 /** Searches the courses on this device while the server is out of reach. */
-export function useSavedCourses(offline: boolean, query: string, topic: Topic | undefined) {
+export function useSavedCourses(
+  offline: boolean,
+  query: string,
+  topic: Topic | undefined,
+  language: string | undefined,
+) {
+  const t = useT();
+  const own = useLanguage();
   const { queryClient } = useClient();
   const blockedAuthors = useBlockedAuthors().data?.items;
   // Loaded ahead of need, since a browser can't fetch it once it is offline.
@@ -79,10 +96,20 @@ export function useSavedCourses(offline: boolean, query: string, topic: Topic | 
     if (!offline) return undefined;
     const courses = knownCourses(queryClient)
       .filter((course) => !topic || course.topic === topic)
+      .filter((course) => !language || course.language === language)
       .filter((course) => !blockedAuthors?.some(({ publisherId }) => publisherId === publisherOf(course)));
-    if (!query) return courses;
-    return Fuse && new Fuse(courses, MATCHING).search(query).map(({ item }) => item);
-  }, [offline, queryClient, topic, blockedAuthors, query, Fuse]);
+    const ownFirst = (found: Course[]) => found.sort((a, b) => +(b.language === own) - +(a.language === own));
+    if (!query) return ownFirst(courses);
+    if (!Fuse) return undefined;
+
+    const topicName = { name: 'topic', getFn: (course: Course) => t(`courses.topics.${course.topic}`) };
+    const keys = [{ name: 'title', weight: 3 }, 'description', 'churchName', topicName];
+    const words = withoutSmallWords(query, t('marketplace.smallWords'));
+    const find = (tokenMatch: 'all' | 'any') =>
+      new Fuse(courses, { ...MATCHING, keys, tokenMatch }).search(words).map(({ item }) => item);
+    const withEveryWord = find('all');
+    return ownFirst(withEveryWord.length > 0 ? withEveryWord : find('any'));
+  }, [offline, queryClient, topic, language, own, blockedAuthors, query, Fuse, t]);
 
   return { ...library, data };
 }

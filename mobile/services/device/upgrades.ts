@@ -6,6 +6,7 @@ import { coursesApi } from '@pathlamp/domain/courses';
 import type { Page } from '@pathlamp/domain/endpoint';
 import { homeApi } from '@pathlamp/domain/home';
 import type { LessonWithPassages } from '@pathlamp/domain/lessons';
+import { marketplaceApi } from '@pathlamp/domain/marketplace';
 import type { CachedRead } from '../client/readCache';
 import type { UnsentProgress } from '../progress/progressWrites';
 import type { QueuedWrite } from '../sync/writes';
@@ -65,7 +66,7 @@ const READS: Record<string, (cached: never) => unknown> = {
   [usersApi.me.path]: (me: { user: Partial<User>; memberships: object[] }) => ({
     mayCreateChurch: true,
     ...me,
-    user: { timeZone: null, ...upgradeUser(me.user) },
+    user: { timeZone: null, locale: null, ...upgradeUser(me.user) },
     memberships: withDefaults({ timeZone: null }, me.memberships),
   }),
   [coursesApi.get.path]: (course: { lessons: object[] }) => ({
@@ -79,6 +80,10 @@ const READS: Record<string, (cached: never) => unknown> = {
     ...home,
     continueLearning: withDefaults({ plan: null }, home.continueLearning),
     assigned: withDefaults(UNPACED, home.assigned),
+  }),
+  [marketplaceApi.search.path]: (page: Page<object>) => ({
+    ...page,
+    items: withDefaults({ language: 'en' }, page.items),
   }),
   [certificatesApi.list.path]: (page: Page<object>) => ({
     ...page,

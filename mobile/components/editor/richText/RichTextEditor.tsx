@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { DomProps } from '@/components/ui/DomView';
 import type { PaletteName } from '@/constants/theme';
 import type { QuotePassage } from '@/hooks/bibles/useQuotation';
-import { i18n, useT } from '@/lib/i18n';
+import { i18n, useLanguage, useT } from '@/lib/i18n';
 import { EXTENSIONS } from './extensions';
 import { type PasteActions, pasteHandlers } from './paste';
 import { Picture, type TextPicture } from './picture';
@@ -22,6 +22,8 @@ export interface RichTextEditorProps extends PasteActions {
   locked: boolean;
   quote?: QuotePassage;
   language: string;
+  /** A phone's web view has a translator of its own, which can't fetch a language. */
+  wording: object;
   palette: PaletteName;
   fontScale: number;
   onChange: (html: string) => void;
@@ -110,11 +112,7 @@ function Page({
 }
 
 function Writer(props: RichTextEditorProps) {
-  const { html, revision, locked, language, palette, fontScale, onChange } = props;
-  useEffect(() => {
-    // A phone's web view has a translator of its own.
-    if (i18n.language !== language) void i18n.changeLanguage(language);
-  }, [language]);
+  const { html, revision, locked, palette, fontScale, onChange } = props;
   const [opened, setOpened] = useState({ html, revision, typed: false, count: 0 });
   if (revision !== opened.revision || (!opened.typed && html !== opened.html)) {
     setOpened({ html, revision, typed: false, count: opened.count + 1 });
@@ -133,7 +131,18 @@ function Writer(props: RichTextEditorProps) {
   );
 }
 
+function WriterInLanguage(props: RichTextEditorProps) {
+  const { language, wording } = props;
+  const settled = useLanguage() === language;
+  useEffect(() => {
+    if (settled) return;
+    i18n.addResourceBundle(language, 'translation', wording, true);
+    void i18n.changeLanguage(language);
+  }, [settled, language, wording]);
+  return settled && <Writer {...props} />;
+}
+
 /** Fills its parent. On a phone it runs in a web view, and its props cross a bridge. */
 export default function RichTextEditor(props: DomProps<RichTextEditorProps>) {
-  return props.ready && <Writer {...props} />;
+  return props.ready && <WriterInLanguage {...props} />;
 }

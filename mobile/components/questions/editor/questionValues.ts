@@ -4,7 +4,7 @@ import { translate } from '@pathlamp/locales/message';
 import { randomUUID } from 'expo-crypto';
 import type * as z from 'zod';
 import type { Describe } from '@/components/editor/ConflictSheet';
-import { formatList, formatPercent } from '@/lib/format';
+import { formatItems, formatPercent } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { lackedBy } from '@/lib/paragraphs';
 
@@ -47,7 +47,7 @@ export function problemsOf(question: QuestionInput) {
 
 function inOneLine(question: QuestionInput) {
   if (!isChoice(question)) return question.prompt;
-  const options = formatList(question.options.map(({ text, right }) => (right ? `✓ ${text}` : text)));
+  const options = formatItems(question.options.map(({ text, right }) => (right ? `✓ ${text}` : text)));
   return `${question.prompt} (${options}) ${question.explanation ?? ''}`.trim();
 }
 

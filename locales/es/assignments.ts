@@ -1,0 +1,23 @@
+export const assignments = {
+  title: 'Para quién es',
+  everyone: 'Todos',
+  everyoneHelp: 'Aparece en el Inicio de cada miembro.',
+  groups: 'Algunos grupos',
+  groupsHelp: 'Solo se les pide a sus miembros.',
+  optional: 'Opcional',
+  optionalHelp: 'Se ofrece a todos. Nadie figura sin actividad por no tomarlo.',
+  pathways: 'Quienes siguen su ruta',
+  nobody: 'Nadie, porque sus grupos se eliminaron',
+  dueDate: 'Fecha límite',
+  noDueDate: 'Sin fecha límite',
+  pathwayDue: '“{{title}}” es para el {{day}}',
+  save: 'Guardar asignación',
+  saved: 'Asignación guardada',
+  optionalCourses: 'Cursos opcionales',
+  errors: {
+    noGroups: 'Elige al menos un grupo.',
+    noChurch: 'Solo se pueden asignar los cursos de una iglesia.',
+    audience: 'Elige “everyone”, “groups” u “optional”.',
+    dueOn: 'Elige una fecha límite entre los años 2000 y 2099.',
+  },
+} as const;

@@ -1,0 +1,20 @@
+export const booklets = {
+  printLesson: 'Imprimir esta lección',
+  lessonHelp: 'Un PDF para imprimir o enviar',
+  printCourse: 'Imprimir el curso',
+  courseHelp: 'Un cuadernillo, con líneas para escribir',
+  inParts: 'En un cuadernillo caben hasta {{max}} lecciones. Elige qué parte imprimir.',
+  range: 'Lecciones {{first}}–{{last}}',
+  share: 'Compartir el cuadernillo',
+  booklet: 'Cuadernillo',
+  name: 'Nombre',
+  lesson: 'Lección {{position}}',
+  test: 'Examen: se aprueba con {{needed}} de {{total}}',
+  inApp: {
+    image: 'Esta lección tiene una imagen, que está en la app.',
+    video: 'Esta lección tiene un video, que está en la app.',
+    audio: 'Esta lección tiene una grabación, que está en la app.',
+    pdf: 'Esta lección tiene un documento, que está en la app.',
+  },
+  handouts: 'Sus materiales están en la app: {{names}}.',
+} as const;

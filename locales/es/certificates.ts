@@ -1,0 +1,46 @@
+export const certificates = {
+  title: 'Certificados',
+  one: 'Certificado',
+  empty: 'Aún no tienes certificados',
+  emptyHelp: 'Termina todas las lecciones de un curso para recibir uno.',
+  waiting: 'Recibirás tu certificado cuando tengas conexión.',
+  notIssued: 'Tu certificado aún no está listo. Se emite cuando se hayan enviado todas tus lecciones.',
+  heading: 'Certificado de finalización',
+  hasCompleted: 'ha completado el curso',
+  serial: 'N.º de serie {{serial}}',
+  check: 'Verifica este certificado',
+  genuine: 'Este certificado es auténtico',
+  genuineHelp: 'La copia que te mostraron debe coincidir con estos datos.',
+  unknown: 'Ningún certificado tiene este número de serie',
+  unknownHelp:
+    'Compara la dirección con la que está impresa junto al código QR. Un certificado también deja de existir si su titular elimina su cuenta.',
+  openApp: 'Abrir Pathlamp',
+  correctedOn: 'El nombre de su titular se corrigió el {{day}}.',
+  otherName: 'A nombre de {{name}}. Un administrador de {{church}} puede corregir el nombre una sola vez.',
+  correction: {
+    row: 'Corregir un certificado',
+    rowHelp: 'Si un nombre quedó mal escrito',
+    action: 'Corregir el nombre',
+    serial: 'Número de serie',
+    serialHint: 'Está impreso en el certificado.',
+    find: 'Buscar certificado',
+    help: 'El certificado de “{{courseTitle}}” dice {{holderName}}. Dirá {{presentName}}, con el mismo número de serie y la misma fecha. Solo se puede hacer una vez, y su página de verificación indicará cuándo.',
+    confirm: 'Corregirlo',
+    done: 'Certificado corregido',
+  },
+  errors: {
+    notPresentName:
+      'Un certificado solo se puede corregir con el nombre actual de su titular, que ahora es {{name}}.',
+    nameIsRight:
+      'Este certificado ya tiene el nombre actual de su titular, quien puede cambiarlo primero en su Perfil.',
+    alreadyCorrected: 'Este certificado ya se corrigió una vez.',
+    serial: 'Escribe las 16 letras y cifras del número de serie.',
+  },
+  name: {
+    line: 'Certificado para {{name}}',
+    change: 'Cambiar',
+    changeLabel: 'Cambiar el nombre de tu certificado',
+    title: 'Nombre en tu certificado',
+    offline: 'Para cambiar tu nombre, conéctate antes de completar esta lección.',
+  },
+} as const;

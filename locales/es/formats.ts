@@ -1,0 +1,16 @@
+export const formats = {
+  locale: 'es-419',
+  localeInAmericas: 'es-419',
+  listSeparator: ', ',
+  listEnd: '{{others}} y {{last}}',
+  otherListEnd: '{{others}} e {{last}}',
+  otherListEndBefore: '^h?[ií](?![aeouáéóú])',
+  hours: '{{hours}} h',
+  minutes: '{{minutes}} min',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  percent: '{{percent}}%',
+  rate: '{{rate, number}}×',
+  KB: '{{amount}} KB',
+  MB: '{{amount}} MB',
+  GB: '{{amount}} GB',
+} as const;

@@ -1,0 +1,41 @@
+export const moderation = {
+  abuseReport: {
+    course: 'Denunciar este curso',
+    courseHelp: 'Avísanos si no debería estar aquí',
+    name: 'Denunciar este nombre',
+    question: '¿Cuál es el problema?',
+    reasons: {
+      abusive: 'Abuso u odio',
+      explicit: 'Contenido explícito',
+      spam: 'Spam o estafa',
+      stolen: 'Robado o falso',
+      other: 'Otro motivo',
+    },
+    note: '¿Algo que agregar? (opcional)',
+    privacy: 'Esto llega a quienes administran Pathlamp. No se le avisa a la persona que denuncias.',
+    send: 'Enviar denuncia',
+    sent: 'Gracias. Tu denuncia se envió.',
+  },
+  blockAuthor: {
+    action: 'Bloquear a este autor',
+    actionHelp: 'Oculta sus cursos de tu catálogo',
+    help: 'Los cursos de {{author}} ya no aparecerán en tu catálogo. Los que ya empezaste siguen en Inicio. No se le avisa, y puedes deshacerlo en Perfil.',
+    helpIndependent:
+      'Los cursos de este autor ya no aparecerán en tu catálogo. Los que ya empezaste siguen en Inicio. No se le avisa, y puedes deshacerlo en Perfil.',
+    confirm: 'Bloquear',
+    notice: 'Bloqueaste a este autor, así que sus cursos no aparecen en tu catálogo.',
+    undo: 'Desbloquear',
+    undoFor: 'Desbloquear a {{author}}',
+    undoForAuthorOf: 'Desbloquear al autor de “{{title}}”',
+    listHelp: 'Los cursos de estos autores no aparecen en tu catálogo.',
+    authorOf: 'Autor de “{{title}}”',
+    offline: 'Para desbloquear necesitas conexión.',
+    none: 'No has bloqueado a nadie',
+    noneHelp: 'Para ocultar los cursos de un autor, abre uno de ellos y toca la bandera.',
+  },
+  errors: {
+    nameGone: 'Ese nombre ya no está en la tabla de posiciones.',
+    unblockable: 'No puedes bloquearte a ti, a tu propia iglesia ni a un autor que dejó Pathlamp.',
+    reason: 'Elige cuál es el problema.',
+  },
+} as const;

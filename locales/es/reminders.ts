@@ -1,0 +1,43 @@
+export const reminders = {
+  title: 'Recordatorios',
+  rowHelp: 'Un momento para estudiar, y sobre qué te escribimos',
+  offline: 'Conéctate a internet para cambiar los correos que recibes.',
+  own: {
+    title: 'Tu recordatorio',
+    switch: 'Recordarme estudiar',
+    onDevice: 'Una notificación en este dispositivo, cuando tú elijas',
+    byMail: 'Tu siguiente lección, los días que elijas',
+    mailSwitch: 'Recordarme por correo',
+    change: 'Días y hora',
+    days: 'Días',
+    time: 'Hora',
+    everyDay: 'Todos los días, {{time}}',
+    someDays: '{{days}}, {{time}}',
+    save: 'Guardar recordatorio',
+    denied:
+      'Las notificaciones de Pathlamp están desactivadas. Permítelas en Configuración para recibir recordatorios.',
+    openSettings: 'Abrir Configuración',
+  },
+  notification: {
+    channel: 'Recordatorios',
+    title: 'Es hora de tu siguiente lección',
+    body: 'Tu avance está guardado. Sigue cuando quieras.',
+  },
+  mail: {
+    title: 'Avísame por correo si',
+    help: 'Un mensaje al día como máximo, entre las 9:00 y las 20:00 o junto con tu recordatorio.',
+    assigned: 'Me asignan un curso',
+    due: 'Un curso vence en tres días',
+    lesson: 'Llega la lección de la semana',
+    away: 'Llevo una semana sin entrar',
+    leading: 'Como líder',
+    digest: 'Resumen de los lunes',
+    digestHelp: 'Quién necesita una llamada, quién regresó y quién terminó',
+  },
+  noAddress: 'Tu cuenta no tiene correo. Agrega uno en Cuenta para recibir estos mensajes.',
+  errors: {
+    days: 'Elige al menos un día, del 1 (lunes) al 7 (domingo).',
+    time: 'Indica la hora con horas y minutos, como 07:30.',
+    deadLink: 'Este enlace no sirve. Puedes elegir tus correos en tu Perfil.',
+  },
+} as const;
