@@ -83,7 +83,8 @@ test.each(["LOCALE 'C'", "LOCALE 'C' LOCALE_PROVIDER icu ICU_LOCALE 'tr'"])(
 
     for (const [query, title] of CASES) {
       const { rows } = await restored.query(
-        'SELECT title FROM search_courses($1, $2, NULL, NULL, NULL, NULL, 9) JOIN courses ON id = course_id',
+        `SELECT title FROM search_courses($1, $2, NULL, NULL, 'en', '', '{}', NULL, NULL, NULL, 9)
+         JOIN courses ON id = course_id`,
         [ruth.id, query],
       );
       expect(rows, query).toEqual([{ title }]);

@@ -6,15 +6,24 @@ interface Search {
   viewerId: string;
   query?: string;
   topic?: Topic;
+  language?: string;
+  /** Its courses come first, unless the viewer's account has a language. */
+  requestLanguage: string;
+  smallWords: string;
+  topicsByName: Record<string, Topic>;
   after?: [tier: number, learnerCount: number, id: string];
   limit: number;
 }
 
-export function selectPublicCourses(db: Database, { viewerId, query, topic, after, limit }: Search) {
+export function selectPublicCourses(db: Database, search: Search) {
+  const { viewerId, query, topic, language, requestLanguage, smallWords, topicsByName, after, limit } =
+    search;
+  const [tier, count, id] = after ?? [];
   return db.rows<Course & { tier: number }>(
     `SELECT ${courseColumns}, hit.tier
-     FROM search_courses($1, $2, $3, $4, $5, $6, $7) WITH ORDINALITY hit JOIN courses c ON c.id = hit.course_id
-     ORDER BY hit.ordinality`,
-    [viewerId, query, topic, after?.[0], after?.[1], after?.[2], limit],
+     FROM search_courses($1, $2, $3, $4, coalesce((SELECT locale FROM users WHERE id = $1), $5), $6, $7, $8, $9, $10, $11)
+       WITH ORDINALITY hit
+     JOIN courses c ON c.id = hit.course_id ORDER BY hit.ordinality`,
+    [viewerId, query, topic, language, requestLanguage, smallWords, topicsByName, tier, count, id, limit],
   );
 }

@@ -9,17 +9,26 @@ import { insertCourseCopy } from '../../queries/lessons/copies';
 import { selectPublicCourses } from '../../queries/marketplace/marketplace';
 import { forbidden, notFound } from '../../refusal';
 import { pageOf, readCursor } from '../shared/paging';
+import { VOCABULARY } from './vocabulary';
 
 const PAGE_SIZE = 24;
 export const COPIES_PER_ACCOUNT = { name: 'course-copy', tries: 100, minutes: 60 };
-const position = z.tuple([z.int().min(1).max(4), z.int32(), id]);
+const TIERS = 24;
+const position = z.tuple([z.int().min(1).max(TIERS), z.int32(), id]);
 
 export async function searchMarketplace(
-  { db, userId }: UserCall,
+  { db, userId, language: requestLanguage }: UserCall,
   { cursor, ...filters }: ParsedInputOf<typeof marketplaceApi.search>,
 ) {
   const after = readCursor(cursor, position);
-  const hits = await selectPublicCourses(db, { ...filters, viewerId: userId, after, limit: PAGE_SIZE + 1 });
+  const hits = await selectPublicCourses(db, {
+    ...filters,
+    ...VOCABULARY,
+    requestLanguage,
+    viewerId: userId,
+    after,
+    limit: PAGE_SIZE + 1,
+  });
   const { items, nextCursor } = pageOf(hits, PAGE_SIZE, (hit) => [hit.tier, hit.learnerCount, hit.id]);
   return { items: items.map(({ tier, ...course }) => course), nextCursor };
 }
