@@ -34,7 +34,8 @@ export async function addServiceWorker(folder: string, wordingScripts: Record<st
     manifestTransforms: [
       (files) => ({
         manifest: files.filter(
-          ({ url, size }) => size < SMALL_FILE_BYTES || page.includes(url) || EVERY_LEARNER_NEEDS.test(url),
+          ({ url, size }) =>
+            size < SMALL_FILE_BYTES || page.includes(`="/${url}"`) || EVERY_LEARNER_NEEDS.test(url),
         ),
       }),
     ],

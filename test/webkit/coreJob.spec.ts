@@ -12,6 +12,15 @@ async function signIn(webKit, { email }) {
   await webKit.press('Sign in');
 }
 
+/** Runs in the page: scrolls the text or the PDF a little, and says whether the lesson can now be completed. */
+function readOn() {
+  document.querySelector('iframe')?.contentWindow.scrollBy(0, 1500);
+  for (let box = document.querySelector('canvas'); box; box = box.parentElement) box.scrollBy(0, 1500);
+  return [...document.querySelectorAll('button:enabled')].some(
+    ({ textContent }) => textContent === 'Mark complete',
+  );
+}
+
 test('a learner takes each kind of lesson, resumes, finishes, and shares the certificate', async ({
   webKit,
   world,
@@ -37,12 +46,7 @@ test('a learner takes each kind of lesson, resumes, finishes, and shares the cer
 
   await signIn(webKit, ruth);
   await webKit.press('Resume');
-  await webKit.until(() => {
-    document.querySelector('iframe')?.contentWindow.scrollBy(0, 1500);
-    return [...document.querySelectorAll('button:enabled')].some(
-      ({ textContent }) => textContent === 'Mark complete',
-    );
-  });
+  await webKit.until(readOn);
   await completeAndGoOn();
   await webKit.until(() => document.querySelector('img[src^="blob:"]')?.naturalWidth);
   await completeAndGoOn();
@@ -55,7 +59,8 @@ test('a learner takes each kind of lesson, resumes, finishes, and shares the cer
   await webKit.until(() => Math.round(document.querySelector('video')?.currentTime) === 88);
   await webKit.press('Play');
   await completeAndGoOn();
-  await webKit.until(() => document.querySelector('canvas')?.width);
+  await webKit.see('Reading plan, day 1');
+  await webKit.until(readOn);
   await webKit.press('Mark complete');
   await webKit.see('Well done, Ruth Adeyemi');
   await expect.poll(ruth.points).toBe(100);
