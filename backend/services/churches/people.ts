@@ -5,8 +5,7 @@ import type { Database } from '../../platform/database';
 import { type PeoplePage, selectOutsiders } from '../../queries/churches/people';
 import type { MemberScope } from '../../queries/tracking/trackedMembers';
 import { Refusal } from '../../refusal';
-import { pageOf, readCursor } from '../shared/paging';
-import { nameKey } from '../tracking/tracking';
+import { nameKey, pageOf, readCursor } from '../shared/paging';
 
 const PAGE_SIZE = 50;
 

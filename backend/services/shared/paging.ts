@@ -1,7 +1,12 @@
 import type { Page } from '@pathlamp/domain/endpoint';
+import { id } from '@pathlamp/domain/fields';
 import { message } from '@pathlamp/locales/message';
-import type * as z from 'zod';
+import * as z from 'zod';
 import { invalid } from '../../refusal';
+
+export const foldedName = z.string().refine((name) => !name.includes('\0'));
+/** The sort key of a list of people in order of name. */
+export const nameKey = z.tuple([foldedName, id]);
 
 /** A cursor is the sort key of the last row that the caller has seen. */
 export function readCursor<Key>(cursor: string | undefined, shape: z.ZodType<Key>) {

@@ -20,7 +20,7 @@ import {
 import { found } from '../../refusal';
 import { readFollowUps } from '../followUps/followUps';
 import type { Oversight } from '../permissions/permissions';
-import { pageOf, readCursor } from '../shared/paging';
+import { foldedName, nameKey, pageOf, readCursor } from '../shared/paging';
 import { churchToday } from '../timeZones/timeZones';
 import { addPlaces } from './memberPlaces';
 
@@ -28,8 +28,6 @@ const PAGE_SIZE = 30;
 const CHART_WEEKS = 12;
 
 const needKey = z.tuple([z.int32(), z.int(), id]);
-const foldedName = z.string().refine((name) => !name.includes('\0'));
-export const nameKey = z.tuple([foldedName, id]);
 const columnKey = z.tuple([z.int(), foldedName, id]);
 
 export async function getDashboard({ db, now }: UserCall, _input: unknown, oversight: Oversight) {
