@@ -1,22 +1,16 @@
 import path from 'node:path/posix';
 import { MEGABYTE } from '@pathlamp/domain/media';
 import { message } from '@pathlamp/locales/message';
-import { unzipSync, type UnzipFileInfo } from 'fflate';
 import { invalid, Refusal } from '../../refusal';
+import { unpackWithin } from '../zip';
 import { findAll, readXml } from './xml';
 
 const MAX_UNPACKED_MB = 100;
 
-/** Sizes are added up before anything is unpacked, and no part can grow past the size that it states. */
 function unzip(bytes: Uint8Array) {
-  let total = 0;
-  function weigh({ size, originalSize }: UnzipFileInfo) {
-    total += Math.max(size, originalSize);
-    return false;
-  }
   try {
-    unzipSync(bytes, { filter: weigh });
-    if (total <= MAX_UNPACKED_MB * MEGABYTE) return new Map(Object.entries(unzipSync(bytes)));
+    const parts = unpackWithin(bytes, MAX_UNPACKED_MB * MEGABYTE, () => true);
+    if (parts) return parts;
   } catch {
     throw invalid(message('imports.errors.damaged'));
   }

@@ -1,8 +1,7 @@
 import type { Verse } from '@pathlamp/domain/bibles/passage';
 import { MEGABYTE } from '@pathlamp/domain/media';
-import { unzipSync } from 'fflate';
 import { bookCodeOf, readUsfm, UsfmError } from '../../formats/usfm';
-import { unpacksBeyond } from '../../formats/zip';
+import { unpackWithin } from '../../formats/zip';
 import { BOOKS } from './books';
 import { hasOneChapter } from './spans';
 
@@ -25,11 +24,11 @@ interface UsfmFile {
 }
 
 /** A Mac adds a hidden twin of each file to a zip. */
-const isUsfm = ({ name }: { name: string }) => /(^|\/)[^./][^/]*\.(usfm|sfm|ptx)$/i.test(name);
+const isUsfm = (name: string) => /(^|\/)[^./][^/]*\.(usfm|sfm|ptx)$/i.test(name);
 
 function unzipped(zip: Uint8Array) {
   try {
-    return unpacksBeyond(zip, MAX_UNPACKED_MB * MEGABYTE) ? undefined : unzipSync(zip, { filter: isUsfm });
+    return unpackWithin(zip, MAX_UNPACKED_MB * MEGABYTE, isUsfm);
   } catch (cause) {
     throw new Error('This isn’t a zip file, or it was cut short. Download the Bible’s USFM zip again.', {
       cause,
@@ -41,7 +40,7 @@ export function usfmFilesIn(zip: Uint8Array): UsfmFile[] {
   const files = unzipped(zip);
   if (!files)
     throw new Error(`This zip unpacks to over ${MAX_UNPACKED_MB} MB, which is too much for a Bible.`);
-  return Object.entries(files).map(([name, bytes]) => ({ name, text: new TextDecoder().decode(bytes) }));
+  return [...files].map(([name, bytes]) => ({ name, text: new TextDecoder().decode(bytes) }));
 }
 
 function byBookCode(files: UsfmFile[]) {
