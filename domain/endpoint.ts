@@ -46,6 +46,8 @@ export interface Endpoint<Input extends z.ZodType = z.ZodType, Reply = unknown, 
   repeatable?: true;
   /** Its body is a multipart form with a `file`, so its other fields travel in the query. */
   takesFile?: true;
+  /** Its work may outlast the time for which the app usually waits. */
+  slow?: true;
 }
 
 export type InputOf<E extends Endpoint> = z.input<E['input']>;

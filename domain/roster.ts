@@ -105,5 +105,6 @@ export const rosterApi = {
     input: z.object({ churchId: id, importId: id }),
     reply: replies<RosterImport>(),
     repeatable: true,
+    slow: true,
   }),
 };

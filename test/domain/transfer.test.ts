@@ -1,5 +1,11 @@
+import { rosterApi } from '@pathlamp/domain/roster';
+import axios from 'axios';
 import { afterEach, expect, test, vi } from 'vitest';
+import { createHttpApi } from '@/services/api/httpApi';
 import { withStallTimeout } from '@/services/media/transfer';
+import { sendRoster } from '@/services/roster/sendRoster';
+
+vi.mock('expo-document-picker', () => ({}));
 
 afterEach(() => vi.useRealTimers());
 
@@ -13,4 +19,24 @@ test('a transfer is stopped by 15 s of silence, but not by time that the app spe
   expect(signal.aborted).toBe(false);
   vi.advanceTimersByTime(15_000);
   expect(signal.aborted).toBe(true);
+});
+
+test('the app waits minutes for a list that has been sent, and for undoing it', () => {
+  vi.useFakeTimers();
+  const never = () => new Promise(() => undefined);
+  const post = vi.spyOn(axios, 'post').mockImplementation(never);
+  const file = { bytes: 4, blob: new Blob(['Edna']) };
+  sendRoster('', 'token', { churchId: 'church', file, choices: {}, dryRun: false });
+  const [url, form, { signal, onUploadProgress }] = post.mock.lastCall;
+  expect([url, form.get('choices')]).toEqual(['/api/churches/church/roster?dryRun=false', '{}']);
+  onUploadProgress({ loaded: 200 });
+  vi.advanceTimersByTime(100_000);
+  expect(signal.aborted).toBe(false);
+  vi.advanceTimersByTime(200_000);
+  expect(signal.aborted).toBe(true);
+
+  const request = vi.fn(never);
+  vi.spyOn(axios, 'create').mockReturnValue({ request });
+  for (const endpoint of [rosterApi.undo, rosterApi.imports]) createHttpApi('').call(endpoint, {});
+  expect(request.mock.calls.map(([{ timeout }]) => timeout)).toEqual([300_000, 15_000]);
 });

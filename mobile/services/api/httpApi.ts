@@ -4,6 +4,8 @@ import { i18n } from '@/lib/i18n';
 import { checkReply, Unreachable } from './errors';
 
 export const TIMEOUT_MS = 15_000;
+/** The server is silent while it reads a document, or imports a long list. */
+export const SLOW_TIMEOUT_MS = 5 * 60_000;
 
 interface CallOptions {
   token?: string;
@@ -22,7 +24,6 @@ export function bearer(token: string) {
 export function createHttpApi(origin: string): Api {
   const http = axios.create({
     baseURL: `${origin}/api`,
-    timeout: TIMEOUT_MS,
     responseType: 'json',
     validateStatus: null,
     // A reply that was cut short must fail, not arrive as text.
@@ -39,6 +40,7 @@ export function createHttpApi(origin: string): Api {
         .request<ReplyOf<E>>({
           url,
           method: endpoint.method,
+          timeout: endpoint.slow ? SLOW_TIMEOUT_MS : TIMEOUT_MS,
           headers: {
             ...(token && bearer(token)),
             'Idempotency-Key': idempotencyKey,

@@ -2,18 +2,17 @@ import { type Endpoint, type InputOf, locate, type ReplyOf } from '@pathlamp/dom
 import axios from 'axios';
 import { i18n } from '@/lib/i18n';
 import { checkReply, Unreachable } from '@/services/api/errors';
-import { bearer, TIMEOUT_MS } from '@/services/api/httpApi';
+import { bearer, SLOW_TIMEOUT_MS, TIMEOUT_MS } from '@/services/api/httpApi';
 import type { ChosenFile } from '@/services/media/pickDocument';
 import { postForm } from '@/services/media/postForm';
 import { type TransferOptions, withStallTimeout } from '@/services/media/transfer';
 
-/** The server is silent while it reads a document and stores its pictures. */
-const REPLY_WITHIN_MS = 5 * 60_000;
-
 interface Sending extends TransferOptions {
   origin: string;
   token: string;
-  idempotencyKey: string | undefined;
+  idempotencyKey?: string;
+  /** Fields that are too long for the query. */
+  form?: Record<string, string>;
 }
 
 export async function sendDocument<E extends Endpoint>(
@@ -22,7 +21,7 @@ export async function sendDocument<E extends Endpoint>(
   file: ChosenFile,
   sending: Sending,
 ) {
-  const { origin, token, idempotencyKey } = sending;
+  const { origin, token, idempotencyKey, form } = sending;
   const { url, fields: params } = locate(endpoint, input);
   const target = {
     url: axios.getUri({ url: `${origin}/api${url}`, params }),
@@ -34,8 +33,9 @@ export async function sendDocument<E extends Endpoint>(
   };
   const reply = await withStallTimeout(
     sending,
-    (transfer) => postForm(file, { ...target, ...transfer }).catch(() => Promise.reject(new Unreachable())),
-    (sent) => (sent >= file.bytes ? REPLY_WITHIN_MS : TIMEOUT_MS),
+    (transfer) =>
+      postForm(file, { ...target, ...transfer }, form).catch(() => Promise.reject(new Unreachable())),
+    (sent) => (sent >= file.bytes ? SLOW_TIMEOUT_MS : TIMEOUT_MS),
   );
   checkReply(reply);
   return reply.data as ReplyOf<E>;

@@ -5,7 +5,7 @@ import type { RosterFile } from './sendRoster';
 export function holdText(text: string, name: string): RosterFile {
   const file = new File(Paths.cache, 'pasted-rows.csv');
   file.write(text);
-  return { uri: file.uri, name };
+  return { uri: file.uri, name, bytes: file.size };
 }
 
 /** Deletes the app's copy, which may hold far more about people than is imported. */
