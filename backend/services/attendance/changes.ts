@@ -21,6 +21,14 @@ import type { Oversight } from '../permissions/permissions';
 import { addToMeeting, dateMeeting, reachOf } from './register';
 
 const peopleAt = (meetings: StoredMeeting[]) => meetings.flatMap(({ userIds }) => userIds);
+const peopleAtOwn = (meetings: StoredMeeting[]) => peopleAt(meetings.filter(({ inReach }) => inReach));
+
+/** A leader's own meeting moves whole, with any visitor and anyone who has changed groups, but for those who have left. */
+async function peopleMoving({ db }: UserCall, churchId: string, from: StoredMeeting[]) {
+  const people = peopleAtOwn(from);
+  const gone = people.length > 0 ? await selectOutsiders(db, { churchId, groupIds: null }, people) : [];
+  return people.filter((id) => !gone.includes(id));
+}
 
 /** A guest whom a second leader has just written down isn't added again. */
 async function addGuests(call: UserCall, change: AttendanceChange, oversight: Oversight, present: string[]) {
@@ -67,9 +75,13 @@ export function changeAttendance(outer: UserCall, change: AttendanceChange, over
         userIds.filter((userId) => inReach || !outsiders.has(userId)),
       );
     for (const meeting of here) await takeOut(meeting, going);
-    const guests = await addGuests(call, change, oversight, peopleAt(here));
+    const guests = await addGuests(call, change, oversight, peopleAtOwn(here));
     const added = [
-      ...new Set([...coming.filter((id) => !outsiders.has(id)), ...guests.map(({ userId }) => userId)]),
+      ...new Set([
+        ...coming.filter((id) => !outsiders.has(id)),
+        ...(await peopleMoving(call, churchId, there)),
+        ...guests.map(({ userId }) => userId),
+      ]),
     ];
     const meeting =
       added.length > 0 ? await addToMeeting(call, reach, { ...occasion, courseId }, added) : undefined;
