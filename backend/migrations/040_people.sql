@@ -21,8 +21,8 @@ CREATE TABLE merged_people (
   former_id uuid PRIMARY KEY,
   church_id uuid NOT NULL,
   user_id uuid NOT NULL,
-  -- A digest of the record's name and contact, by which an import knows the row that made it.
-  fingerprint text NOT NULL,
+  -- Digests of the record's name and contact, by which an import knows the row that made it.
+  fingerprints text[] NOT NULL,
   merged_at timestamptz NOT NULL,
   FOREIGN KEY (church_id, user_id) REFERENCES memberships ON DELETE CASCADE
 );

@@ -138,14 +138,29 @@ test('a member is matched only by contact that they share, and nothing tells of 
   expect((await outsider.get('/me')).memberships).toEqual([]);
 });
 
-test('the row of someone who has since joined doesn’t add them again', async () => {
-  const { church, named, run } = await start();
-  const file = csv('Edna Pruitt,edna@example.org,,');
-  await run(file);
-  await church.admin.post(mergePath(church, await church.member('Edna')), {
-    fromId: (await named('edna')).id,
+test.each(['Edna Pruitt,edna@example.org,,', 'Edna Pruitt,,07700 900123,', 'Edna Pruitt,,,'])(
+  'the row “%s” doesn’t add her again once she has been given an address and has joined',
+  async (row) => {
+    const { church, named, run } = await start();
+    await run(csv(row));
+    const { id: fromId } = await named('edna');
+    await church.admin.patch(`/churches/${church.id}/people/${fromId}`, { email: 'edna@example.org' });
+    await church.admin.post(mergePath(church, await church.member('Edna')), { fromId });
+    expect(outcomes(await run(csv(row)))).toEqual(['Edna Pruitt: same']);
+    expect(outcomes(await run(csv('Edna Pruitt,other@example.org,,')))).toEqual(['Edna Pruitt: add']);
+  },
+);
+
+test('undoing leaves someone in their new group if an earlier day’s meeting has been marked since', async () => {
+  const { church, groups, run, undo } = await start();
+  const [course, edna] = [await church.course(), await addPerson(church)];
+  const imported = await run(csv('Edna Pruitt,,,Choir'));
+  await church.admin.post('/attendance', {
+    lessonId: course.lessons[0].id,
+    heldOn: '2020-01-07',
+    memberIds: [edna.id],
   });
-  expect(outcomes(await run(file))).toEqual(['Edna Pruitt: same']);
+  expect([(await undo(imported)).kept, await groups()]).toEqual([1, ['Choir 1']]);
 });
 
 test('undoing takes an import back, for those who have done nothing since', async () => {

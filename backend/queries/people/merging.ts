@@ -110,13 +110,13 @@ export async function carryOver(db: Database, recordId: string, memberId: string
 
 export async function insertMerge(
   db: Database,
-  record: { id: string; fingerprint: string },
+  record: { id: string; fingerprints: string[] },
   { churchId, userId }: MemberKey,
   now: Date,
 ) {
   await db.run(
-    'INSERT INTO merged_people (former_id, church_id, user_id, fingerprint, merged_at) VALUES ($1, $2, $3, $4, $5)',
-    [record.id, churchId, userId, record.fingerprint, now],
+    'INSERT INTO merged_people (former_id, church_id, user_id, fingerprints, merged_at) VALUES ($1, $2, $3, $4, $5)',
+    [record.id, churchId, userId, record.fingerprints, now],
   );
 }
 

@@ -56,6 +56,7 @@ const busy = `
   SELECT user_id FROM memberships WHERE church_id = $1 AND greatest(last_activity_at, followed_up_at) >= ${since}
   UNION SELECT user_id FROM memberships JOIN people USING (church_id, user_id)
     WHERE church_id = $1 AND added_by_import = $2 AND last_activity_at IS NOT NULL
+  UNION SELECT user_id FROM attended WHERE church_id = $1 AND marked_at >= ${since}
   UNION SELECT user_id FROM merged_people WHERE church_id = $1 AND merged_at >= ${since}
   UNION SELECT user_id FROM milestones_reached
     WHERE milestone_id IN (SELECT id FROM milestones WHERE church_id = $1) AND marked_at >= ${since}`;

@@ -23,7 +23,7 @@ export async function selectCongregationJson(db: Database, churchId: string) {
          FROM memberships m JOIN users u ON u.id = m.user_id LEFT JOIN people p ON p.user_id = m.user_id
          WHERE m.church_id = $1 AND m.left_at IS NULL ORDER BY m.has_account, m.joined_at, m.user_id),
        'groups', ARRAY(SELECT json_build_object('id', id, 'name', name) FROM groups WHERE church_id = $1 ORDER BY id),
-       'mergedFingerprints', ARRAY(SELECT fingerprint FROM merged_people WHERE church_id = $1))::text AS json`,
+       'mergedFingerprints', ARRAY(SELECT unnest(fingerprints) FROM merged_people WHERE church_id = $1))::text AS json`,
     [churchId],
   );
   return json;

@@ -1,11 +1,17 @@
 import { hash } from 'node:crypto';
-import { foldName, type Identity, phoneEnding } from '@pathlamp/domain/people/identity';
+import { foldName, type Identity } from '@pathlamp/domain/people/identity';
+import { identityKeysOf, type Named, SIGNS } from '../roster/namesakes';
 
-/** Stands for a record after its name and contact have been erased. */
-export function fingerprintOf(churchId: string, { name, email, phone }: Identity) {
-  return hash(
-    'sha256',
-    [churchId, foldName(name), email ?? phoneEnding(phone ?? '')].join('\n'),
-    'base64url',
+const digestsOf = (churchId: string, keys: (string | null)[]) =>
+  [...new Set(keys)].filter(Boolean).map((key) => hash('sha256', `${churchId}\n${key}`, 'base64url'));
+
+/** They stand for a record after its name and contact have been erased. */
+export const fingerprintsOfRecord = (churchId: string, record: Identity) =>
+  digestsOf(churchId, identityKeysOf({ ...record, foldedName: foldName(record.name) }));
+
+/** A row shares one with the record that it made, whatever contact has been added to either since. */
+export const fingerprintsOfRow = (churchId: string, row: Named) =>
+  digestsOf(
+    churchId,
+    (row.email ?? row.phone) ? [SIGNS.sameEmail(row), SIGNS.samePhone(row)] : [SIGNS.nothingDiffers(row)],
   );
-}

@@ -5,7 +5,7 @@ import { carryOver, insertMerge, selectFormerIds } from '../../queries/people/me
 import { lockRecords, selectPerson } from '../../queries/people/people';
 import { found, invalid } from '../../refusal';
 import { withChurchLock } from '../groups/groups';
-import { fingerprintOf } from './fingerprint';
+import { fingerprintsOfRecord } from './fingerprint';
 import { deleteRecord } from './people';
 
 /** Gives a member all that a record holds, and erases the record. The caller holds the church's lock. */
@@ -14,7 +14,7 @@ export async function takeOverRecord({ db, now }: UserCall, recordId: string, me
   const record = found(await selectPerson(db, { churchId, userId: recordId }), 'person');
   await lockRecords(db, churchId, [recordId, userId]);
   await carryOver(db, recordId, userId);
-  await insertMerge(db, { id: recordId, fingerprint: fingerprintOf(churchId, record) }, member, now);
+  await insertMerge(db, { id: recordId, fingerprints: fingerprintsOfRecord(churchId, record) }, member, now);
   await deleteRecord(db, recordId);
 }
 

@@ -1,7 +1,7 @@
 import { foldName, phoneEnding } from '@pathlamp/domain/people/identity';
 import { message } from '@pathlamp/locales/message';
 import type { Congregation } from '../../queries/roster/roster';
-import { fingerprintOf } from '../people/fingerprint';
+import { fingerprintsOfRow } from '../people/fingerprint';
 import type { Entry } from './entries';
 import { createIndex, indexByIdentity, type Named, SIGNS } from './namesakes';
 
@@ -61,7 +61,7 @@ export function matchEntries(entries: Entry[], { churchId, people, mergedFingerp
 
   const merged = new Set(mergedFingerprints);
   for (const entry of merged.size > 0 ? open() : [])
-    if (merged.has(fingerprintOf(churchId, entry))) matches.set(entry, 'merged');
+    if (fingerprintsOfRow(churchId, entry).some((each) => merged.has(each))) matches.set(entry, 'merged');
 
   // A name alone finds a record, when neither has a rival. It never finds an account.
   const records = indexByIdentity(free().filter(({ joined }) => !joined));

@@ -31,15 +31,15 @@ const NONE = '';
 const keyOf = ({ foldedName }: Named, email: string, phone: string) => `${foldedName}\n${email}\n${phone}`;
 const phoneOf = ({ phone }: Named) => phoneEnding(phone ?? NONE);
 
+/** The keys under which `SIGNS` find a person. */
+export const identityKeysOf = (person: Named) =>
+  [person.email ?? NONE, ANY].flatMap((email) => [
+    keyOf(person, email, phoneOf(person)),
+    keyOf(person, email, ANY),
+  ]);
+
 export const indexByIdentity = <Item extends Named>(items?: Item[]) =>
-  createIndex<Item>(
-    (item) =>
-      [item.email ?? NONE, ANY].flatMap((email) => [
-        keyOf(item, email, phoneOf(item)),
-        keyOf(item, email, ANY),
-      ]),
-    items,
-  );
+  createIndex<Item>(identityKeysOf, items);
 
 /**
  * Who could be the same as a person, from the surest sign to the weakest. The name is always the same, and nothing
