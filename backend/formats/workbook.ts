@@ -27,7 +27,7 @@ function spansTooMuch(sheet: Uint8Array) {
   return rows * columns > MAX_CELLS;
 }
 
-export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
+export async function readSheets(bytes: Uint8Array): Promise<(Sheet & { name: string })[]> {
   try {
     const files = unpackWithin(bytes, MAX_UNPACKED_MB * MEGABYTE, (name) => /\.(xml|rels)$/.test(name));
     if (!files)
@@ -38,10 +38,10 @@ export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
     // Packed again, so that the library reads only what has been weighed.
     const { buffer, byteOffset, length } = zipSync(Object.fromEntries(files), { level: 0 });
     files.clear();
-    return (await readWorkbook(Buffer.from(buffer, byteOffset, length))).map(({ data }) => {
+    return (await readWorkbook(Buffer.from(buffer, byteOffset, length))).map(({ sheet: name, data }) => {
       const rows: SheetRow[] = [];
       data.forEach((cells, index) => addRow(rows, index + 1, cells.map(plain)));
-      return { rows, encodingGuessed: false };
+      return { name, rows, encodingGuessed: false };
     });
   } catch (error) {
     throw error instanceof Refusal ? error : invalid(message('roster.errors.badWorkbook'));

@@ -48,6 +48,10 @@ export const roster = {
   },
   numericPhones:
     'The workbook holds phone numbers as numbers, which lose a leading 0 or +. If yours have one, save the sheet as CSV and bring that.',
+  unreadSheet:
+    'Only one sheet of a workbook is read. If the sheet “{{name}}” holds people too, save it as a file of its own and import that next.',
+  doubtfulLetters:
+    'This file doesn’t say how its letters are encoded. If a name such as “{{name}}” looks wrong, save the file as “CSV UTF-8” or as .xlsx, and bring that.',
   newGroups_one: '1 new group',
   newGroups_other: '{{count, number}} new groups',
   problemsHelp_one: '1 row has a problem. Choose it to mend it, or import the others without it.',

@@ -78,6 +78,50 @@ test.each([
   expect(await read(`${CLEAN}\n${row}`)).toEqual([...PEOPLE, expect.stringContaining(reason)]);
 });
 
+test('a status of “Member” is taken neither for the headings nor for a name', async () => {
+  const both = [
+    ['Edna Pruitt', '', '', ''],
+    ['Tom Ashby', '', '', ''],
+  ];
+  expect(await read('Edna Pruitt\tMember\nTom Ashby\tVisitor')).toEqual(both);
+  expect(await read('Member,Name\nYes,Edna Pruitt\nYes,Tom Ashby')).toEqual(both);
+  expect(await read('No,Member\n1,Edna Pruitt\n2,Tom Ashby')).toEqual(both);
+});
+
+const savedAs = (encoding, name) =>
+  iconv.encode(`Name,Email\n${name},\nEdna Pruitt,edna@example.org`, encoding);
+
+test.each([
+  ['Jiří Dvořák', 'windows-1250'],
+  ['Věra Černá', 'windows-1250'],
+  ['Ivan Petrović', 'windows-1250'],
+  ['Szőke Gergő', 'windows-1250'],
+  ['Anna Zielińska', 'windows-1250'],
+  ['Ayşe Yılmaz', 'windows-1254'],
+])('%s in %s is refused, though every byte is a Western letter', async (name, encoding) => {
+  await expect(preview(savedAs(encoding, name))).rejects.toThrow('CSV UTF-8');
+});
+
+test.each(['Hélène Lefèvre', 'Søren Kjær', 'João Simões', 'Niccolò Cantù'])(
+  '%s is read in Windows-1252, with a word on letters that could be others',
+  async (name) => {
+    expect(await preview(savedAs('windows-1252', name))).toMatchObject({
+      people: [{ name, outcome: 'add' }, {}],
+      warnings: [expect.stringContaining(name)],
+    });
+    expect((await preview(savedAs('utf8', name))).warnings).toEqual([]);
+  },
+);
+
+test('a Spanish list in Windows-1252 raises no doubt', async () => {
+  expect((await preview(iconv.encode(CLEAN, 'windows-1252'))).warnings).toEqual([]);
+});
+
+test('a workbook’s other sheet of people isn’t passed over in silence', async () => {
+  const { warnings } = await preview(workbookOf([HEADINGS, PEOPLE[0]], [HEADINGS, PEOPLE[1]], [['Read me']]));
+  expect(warnings).toEqual([expect.stringContaining('“S1”')]);
+});
+
 test('a workbook that holds phone numbers as numbers says what they may have lost', async () => {
   expect(await preview(workbookOf([HEADINGS, ['Edna', '', 2025550103]]))).toMatchObject({
     people: [{ phone: '2025550103' }],

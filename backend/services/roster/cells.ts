@@ -19,6 +19,14 @@ const GARBLE =
 
 export const isGarbled = (text: string) => GARBLE.test(text);
 
+/** Central European and Turkish letters become Western ones, in places where Western names don't have them. */
+const MISPLACED = /ñ(?![aeiouyáéíóú])|i[æè](?!\p{L})|è[aeiou]|ø[áí]|[áí]ø|õ(?!e)|\p{L}þ|þ[aei]|ý\p{L}/iu;
+
+export const isMisread = (text: string) => isGarbled(text) || MISPLACED.test(text);
+
+/** Whether it has a letter that may as well have been another, in a Central European or Turkish file. */
+export const mayBeMisread = (text: string) => /[àãåæèêìïðòõøùûýþ]/iu.test(text);
+
 export function problemWithName(name: string): Message | undefined {
   if (name === '') return message('roster.errors.noName');
   // Excel's plain CSV turns each letter that it lacks into a question mark.

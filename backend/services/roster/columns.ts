@@ -26,14 +26,26 @@ const HEADINGS: [ColumnRole, RegExp][] = [
   ['groups', /^(nombre )?(grupos?( pequenos?| vida| hogar| celular| crecimiento)?|celulas?)$/],
 ];
 
+/** It heads the names only if nothing else does, since it is also a Yes or No column, and a status. */
+const isMember = (cell: string | number) => /^(members?|miembros?)$/i.test(String(cell).trim());
+
 function roleOf(heading: string | number): ColumnRole {
   const spaced = String(heading)
     .slice(0, LABEL_LENGTH)
     .replace(/(\p{Ll})([\p{Lu}\d])/gu, '$1 $2');
   const words = foldName(spaced).replace(/[^\p{L}\d]+/gu, ' ');
-  if (/^(members?|miembros?)$/.test(words)) return 'name';
   const essence = words.replace(QUALIFIERS, '').replace(/ +/g, ' ').trim();
   return HEADINGS.find(([, pattern]) => pattern.test(essence))?.[0] ?? 'ignored';
+}
+
+function rolesOf(cells: SheetRow['cells']) {
+  const roles = cells.map(roleOf);
+  if (roles.includes('name') || roles.includes('firstName')) return roles;
+  const member = cells.findIndex(isMember);
+  const followsAName = cells
+    .slice(0, member)
+    .some((cell, place) => roles[place] === 'ignored' && /\p{L}{3}/u.test(String(cell)));
+  return roles.map((role, place) => (place === member && !followsAName ? 'name' : role));
 }
 
 export const isMobile = (heading: string) => /mobile|cel|movil|whats/.test(foldName(heading));
@@ -46,7 +58,7 @@ const looksLikePhone = (text: string) =>
 export function headingScore(cells: SheetRow['cells']) {
   const texts = cells.map((cell) => String(cell).trim());
   if (texts.some((text) => looksLikeEmail(text) || looksLikePhone(text))) return 0;
-  const roles = new Set(texts.map(roleOf).filter((role) => role !== 'ignored'));
+  const roles = new Set(rolesOf(texts).filter((role) => role !== 'ignored'));
   return roles.size === 1 && roles.has('groups') ? 0 : roles.size;
 }
 
@@ -57,7 +69,10 @@ export function findHeadings(rows: SheetRow[]) {
 }
 
 export function columnsByHeading({ cells }: SheetRow): RosterColumn[] {
-  return cells.map((cell) => ({ label: String(cell).trim().slice(0, LABEL_LENGTH), role: roleOf(cell) }));
+  return rolesOf(cells).map((role, place) => ({
+    label: String(cells[place]).trim().slice(0, LABEL_LENGTH),
+    role,
+  }));
 }
 
 /** It never guesses groups, since an unnamed column of words may as well hold medical notes. */

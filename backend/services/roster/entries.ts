@@ -10,6 +10,7 @@ import {
   CELL_LENGTH,
   emailIn,
   isGarbled,
+  isMisread,
   isRoundedNumber,
   phoneIn,
   problemWithName,
@@ -129,7 +130,7 @@ export function readEntries(sheet: Sheet, choices: RosterChoices, isGroup: (name
     // A printed list repeats its headings on each page.
     if (nameHeading && cells.name.trim() === nameHeading) return [];
     // One such name shows that the guess was wrong, and others may be wrong in ways that don't show.
-    if (sheet.encodingGuessed && [cells.name, ...cells.groups].some(isGarbled))
+    if (sheet.encodingGuessed && [cells.name, ...cells.groups].some(isMisread))
       throw invalid(message('roster.errors.encoding'));
     const entry = entryOf(row.number, cells, isGroup);
     const overflows = headings && row.cells.slice(columns.length).some((cell) => String(cell).trim());
