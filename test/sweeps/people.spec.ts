@@ -1,4 +1,4 @@
-import { verifyEmail } from '../support/accounts';
+import { newEmail, outcome, verifyEmail } from '../support/accounts';
 import { button, expect, loseReplies, openAs, test, text } from '../support/browser';
 import { receiveFile } from '../support/exports';
 import { makeGroup } from '../support/groups';
@@ -82,4 +82,36 @@ test('Home offers the record that holds a verified address', async ({ page, worl
   await button(page, 'Yes, that’s me').click();
   await expect(button(page, /Resume/)).toBeVisible();
   await expect(text(page, 'Are you Edna Pruitt?')).toBeHidden();
+});
+
+test('a leader shares a person’s link, cancels it, mails a new one, and invites everyone else', async ({
+  page,
+  world,
+}) => {
+  const [church, stranger] = [await world.church(), await world.person()];
+  await verifyEmail(world, church.admin);
+  for (const name of ['Edna Pruitt', 'Tom Ashby']) await addPerson(church, name, { email: newEmail() });
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openAs(page, church.admin, '/lead/members?joined=false');
+  await button(page, /Edna Pruitt/).click();
+  await button(page, /^Invite.*a link of their own/).click();
+  await button(page, 'Share their link').click();
+  const copied = () => page.evaluate(() => navigator.clipboard.readText());
+  await expect.poll(copied).toMatch(/^Edna Pruitt, here is your own link/);
+  const link = `/invitations/${(await copied()).split('/').at(-1)}`;
+  expect(await stranger.get(link)).toMatchObject({ displayName: 'Edna Pruitt' });
+
+  await button(page, 'Cancel their link').click();
+  await expect(text(page, 'Cancel their link?')).toBeVisible();
+  await button(page, 'Cancel their link').click();
+  await expect(text(page, 'Their link no longer works')).toBeVisible();
+  expect(await outcome(stranger.send('GET', link))).toBe('404 not_found');
+
+  await button(page, /^Invite.*a link of their own/).click();
+  await button(page, /^Send by email/).click();
+  await expect(button(page, /^Invite.*(waiting to go out|Emailed)/)).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Invite everyone by email').click();
+  await button(page, 'Send invitations').click();
+  await expect(text(page, '1 invitation is waiting to go out')).toBeVisible();
 });
