@@ -33,7 +33,7 @@ const styles = css`
     margin-inline-start: 2.6em;
   }
   .flow.prose table {
-    display: table;
+    margin-bottom: 10pt;
     width: 100%;
     table-layout: fixed;
   }
