@@ -79,6 +79,7 @@ export const invitationsApi = {
       language: z.enum(LANGUAGES).optional(),
     }),
     reply: replies<MailOutcome>(),
+    slow: true,
   }),
   preview: endpoint({
     method: 'GET',

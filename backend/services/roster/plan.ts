@@ -12,10 +12,13 @@ import { message, translate, type Translate } from '@pathlamp/locales/message';
 import type { Congregation, RosterWrites } from '../../queries/roster/roster';
 import { invalid } from '../../refusal';
 import { translatorFor } from '../../wording';
+import { mayBeMisread } from './cells';
 import { type Entry, readEntries } from './entries';
 import { type Known, matchEntries } from './matching';
 import { joinRepeats } from './namesakes';
 import { readSheet } from './sheet';
+
+const SHEETS_NAMED = 5;
 
 type Verdict = Pick<RosterPerson, 'outcome' | 'reason' | 'possibleDuplicate' | 'leftOut'>;
 
@@ -127,7 +130,8 @@ export async function planRoster({ file, choices, congregationJson, language }: 
   const t = translatorFor(language);
   const congregation = JSON.parse(congregationJson) as Congregation;
   const groupNames = new Set(congregation.groups.map(({ name }) => name.toLowerCase()));
-  const { columns, entries, hasNumericPhones } = readEntries(await readSheet(file), choices, (name) =>
+  const sheet = await readSheet(file);
+  const { columns, entries, hasNumericPhones } = readEntries(sheet, choices, (name) =>
     groupNames.has(name.trim().toLowerCase()),
   );
   const distinct = joinRepeats(entries);
@@ -137,7 +141,12 @@ export async function planRoster({ file, choices, congregationJson, language }: 
   const { people, totals, writes } = decide(distinct, congregation, choices, t);
   const newGroups = writes.newGroups.map(({ name }) => name);
   const digest = hash('sha256', JSON.stringify([people, newGroups]), 'base64url');
-  const warnings = hasNumericPhones ? [t('roster.numericPhones')] : [];
+  const doubtful = sheet.encodingGuessed && people.find(({ name }) => mayBeMisread(name));
+  const warnings = [
+    ...sheet.unread.slice(0, SHEETS_NAMED).map((name) => t('roster.unreadSheet', { name })),
+    ...(doubtful ? [t('roster.doubtfulLetters', { name: doubtful.name })] : []),
+    ...(hasNumericPhones ? [t('roster.numericPhones')] : []),
+  ];
   const roster: Omit<Roster, 'importId'> = { digest, columns, totals, newGroups, warnings, people };
   const hasNames = people.some(({ name }) => name !== '');
   return { digest, totals, hasNames, writes, rosterJson: JSON.stringify(roster) };
