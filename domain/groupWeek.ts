@@ -103,7 +103,7 @@ export const groupWeekApi = {
     method: 'PUT',
     path: '/groups/:groupId/meeting-time',
     access: 'groupOverseer',
-    input: meetingTime.extend({ groupId: id }),
+    input: meetingTime.extend({ groupId: id, replaces: meetingTime.optional() }),
     reply: replies(),
     repeatable: true,
   }),

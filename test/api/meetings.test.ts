@@ -255,3 +255,13 @@ alone(
       expect(JSON.stringify(await joel.get(`${at}/${path}`))).not.toMatch(/Friday|heldOn/);
   },
 );
+
+alone('a meeting time isn’t saved over another leader’s change that hasn’t been seen', async () => {
+  const path = `/groups/${tuesday.id}/meeting-time`;
+  const { meets: replaces } = await tuesdays.week();
+  await admin.put(path, { weekday: 3, time: '20:00', note: '', replaces });
+  expect(await outcome(joel.send('PUT', path, { weekday: 2, time: null, note: '', replaces }))).toBe(
+    '409 stale_version',
+  );
+  expect((await tuesdays.week()).meets).toEqual({ weekday: 3, time: '20:00', note: '' });
+});

@@ -51,6 +51,7 @@ export async function updateMeetingTime(db: Database, groupId: string, { weekday
   await db.run(sql, [groupId, weekday, time, note]);
 }
 
-export function selectMeetingHour(db: Database, groupId: string) {
-  return db.maybe<Pick<MeetingTime, 'time'>>('SELECT meets_at AS time FROM groups WHERE id = $1', [groupId]);
+export function selectMeetingTime(db: Database, groupId: string) {
+  const sql = 'SELECT meets_on AS weekday, meets_at AS time, meets_note AS note FROM groups WHERE id = $1';
+  return db.maybe<MeetingTime>(sql, [groupId]);
 }

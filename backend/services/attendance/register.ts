@@ -11,7 +11,7 @@ import {
   type Occasion,
   selectStoredMeetings,
 } from '../../queries/attendance/attendance';
-import { selectMeetingHour } from '../../queries/groupWeek/groupWeek';
+import { selectMeetingTime } from '../../queries/groupWeek/groupWeek';
 import { selectChurchZone } from '../../queries/timeZones/timeZones';
 import type { MemberScope } from '../../queries/tracking/trackedMembers';
 import { conflict, found, invalid } from '../../refusal';
@@ -39,7 +39,7 @@ export async function dateMeeting(
   { churchId, groupId, utcOffsetMin = 0, ...sent }: Dating,
 ) {
   const zone = await selectChurchZone(db, churchId);
-  const hour = groupId ? found(await selectMeetingHour(db, groupId), 'group').time : null;
+  const hour = groupId ? found(await selectMeetingTime(db, groupId), 'group').time : null;
   const shift = zone ? 0 : utcOffsetMin;
   const today = dayIn(zone, addMinutes(now, shift));
   const heldOn = sent.heldOn ?? today;

@@ -2,11 +2,18 @@ import { type GroupWeek, HEALTH_DAYS, type MeetingTime, type MyGroup } from '@pa
 import { groupPlace } from '@pathlamp/domain/groupWeek/course';
 import { dayIn, shiftDay } from '@pathlamp/domain/timeZones/days';
 import type { UserCall } from '../../context';
-import { selectGroupWithGrid, selectOwnGroups, updateMeetingTime } from '../../queries/groupWeek/groupWeek';
+import {
+  selectGroupWithGrid,
+  selectMeetingTime,
+  selectOwnGroups,
+  updateMeetingTime,
+} from '../../queries/groupWeek/groupWeek';
 import { selectGroupHealth } from '../../queries/groupWeek/health';
 import { selectGroupCourses, selectGroupLesson, selectLessonAt } from '../../queries/groupWeek/lessons';
 import { found } from '../../refusal';
+import { withChurchLock } from '../groups/groups';
 import type { GrantOf, Oversight } from '../permissions/permissions';
+import { refuseUnseenChange } from '../shared/unseenChange';
 import { churchToday } from '../timeZones/timeZones';
 
 type LedGroup = GrantOf<'groupOverseer'>;
@@ -38,8 +45,15 @@ export async function getGroupLesson({ db }: UserCall, { lessonId }: { lessonId:
   return found(await selectGroupLesson(db, group, { lessonId }), 'lesson');
 }
 
-export function saveMeetingTime({ db }: UserCall, { groupId, ...time }: MeetingTime & { groupId: string }) {
-  return updateMeetingTime(db, groupId, time);
+export function saveMeetingTime(
+  call: UserCall,
+  { groupId, replaces, ...wanted }: MeetingTime & { groupId: string; replaces?: MeetingTime },
+  { churchId }: LedGroup,
+) {
+  return withChurchLock(call, churchId, async ({ db }) => {
+    refuseUnseenChange({ present: found(await selectMeetingTime(db, groupId), 'group'), replaces, wanted });
+    await updateMeetingTime(db, groupId, wanted);
+  });
 }
 
 export async function listOwnGroups(call: UserCall, { churchId }: { churchId: string }) {

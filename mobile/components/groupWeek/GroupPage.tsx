@@ -78,7 +78,6 @@ export function GroupPage({ groupId }: { groupId: string }) {
         <View className="flex-row gap-5">
           <View className="flex-1 gap-6">
             <ThisWeek week={week} />
-            {wide && <Plan week={week} />}
           </View>
           {wide && (
             <View className="flex-1">
@@ -91,13 +90,14 @@ export function GroupPage({ groupId }: { groupId: string }) {
   );
 }
 
-/** What a narrow screen has further down, so that those who need a call can come between. */
+/** What stands further down, so that those who need a call can come between. */
 export function GroupPageRest({ groupId }: { groupId: string }) {
   const week = useGroupWeek(groupId).data;
-  if (useIsWide() || !week) return null;
+  const wide = useIsWide();
+  if (!week) return null;
   return (
     <>
-      <MeetingGrid week={week} />
+      {!wide && <MeetingGrid week={week} />}
       <Plan week={week} />
     </>
   );

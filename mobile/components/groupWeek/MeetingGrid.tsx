@@ -11,7 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useIsCramped, useIsWide, useRoom } from '@/hooks/ui/useTheme';
+import { useFontScale, useIsCramped, useIsWide, useRoom } from '@/hooks/ui/useTheme';
 import { dotted, formatCount, shortDay } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { toldApart } from '@/lib/names';
@@ -32,7 +32,14 @@ function Line({ className, ...view }: ViewProps) {
 }
 
 function Cell(view: ViewProps) {
-  return <View role="cell" {...view} className="w-11 items-center" />;
+  return (
+    <View
+      role="cell"
+      {...view}
+      className="items-center"
+      style={{ width: Math.max(44, 32 * useFontScale()) }}
+    />
+  );
 }
 
 function Mark({ came, heldOn }: { came: boolean | null | undefined; heldOn: string }) {
@@ -61,7 +68,7 @@ function Table({ week }: { week: GroupWeek }) {
           <Cell key={heldOn} role="columnheader">
             <Touchable
               aria-label={t('groupWeek.grid.open', { day: shortDay(heldOn) })}
-              className="min-h-11 w-11 justify-center"
+              className="min-h-11 w-full justify-center"
               onPress={() => openAttendance(week, heldOn)}
             >
               <Text variant="tag" tone="accent" className="text-center">

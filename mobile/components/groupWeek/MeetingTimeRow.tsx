@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Row } from '@/components/ui/Row';
+import { SharedSheetActions } from '@/components/ui/SharedSheetActions';
 import { Sheet } from '@/components/ui/Sheet';
-import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
 import { TimePicker } from '@/components/ui/TimePicker';
@@ -33,15 +33,16 @@ function MeetingTimeForm({
     resolver: zodResolver(meetingTime),
     defaultValues: meets,
   });
-  const weekday = useWatch({ control, name: 'weekday' });
+  const [weekday, note] = useWatch({ control, name: ['weekday', 'note'] });
   const [time, setTime] = useState(meets.time ?? USUAL_TIME);
+  const chosen = { weekday, note, time: weekday && time ? time : null };
 
   function onSuccess() {
     onClose();
     toast(t('groupWeek.meets.saved'));
   }
   const submit = handleSubmit((fields) =>
-    save.mutate({ ...fields, groupId, time: weekday && time ? time : null }, { onSuccess }),
+    save.mutate({ ...fields, groupId, time: chosen.time, replaces: meets }, { onSuccess }),
   );
 
   return (
@@ -67,9 +68,13 @@ function MeetingTimeForm({
         label={t('groupWeek.meets.note')}
         placeholder={t('groupWeek.meets.notePlaceholder')}
       />
-      <SheetActions error={save.error}>
+      <SharedSheetActions
+        present={describeMeetingTime(meets) || t('groupWeek.meets.noDay')}
+        chosen={describeMeetingTime(chosen)}
+        error={save.error}
+      >
         <Button label={t('common.save')} busy={save.isPending} onPress={submit} />
-      </SheetActions>
+      </SharedSheetActions>
     </>
   );
 }
