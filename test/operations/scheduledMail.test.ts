@@ -104,6 +104,22 @@ test('an address that bounces holds up nobody else', async () => {
   expect(counts()).toEqual([0, 1, 1]);
 });
 
+test('a mailbox that is refused for good isn’t tried again that day', async () => {
+  const { ruth } = await congregation(1);
+  let tries = 0;
+  const closed = await startMailReceiver(() => undefined, {
+    onRcptTo(_to, _session, done) {
+      tries++;
+      done(Object.assign(new Error('Mailbox disabled'), { responseCode: 554 }));
+    },
+  });
+  onTestFinished(closed.stop);
+  const services = sendingBy(closed.url);
+  for (const time of ['09:00', '09:15', '19:00']) await runAt(`03-03T${time}`, ruth, services);
+  expect(tries).toBe(1);
+  expect(await runAt('03-04T09:00', ruth)).toHaveLength(1);
+});
+
 test('MAIL_PER_HOUR paces scheduled mail over any 60 minutes, and holds back no code', async () => {
   const { ruth, counts } = await congregation(5);
   const { settings } = world.services;

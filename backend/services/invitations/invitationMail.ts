@@ -55,7 +55,7 @@ export async function sendDueInvitations(services: Services, stopping?: AbortSig
     });
     if (outcome === 'hourIsFull' || outcome === 'serverIsDown') return;
     if (outcome === 'badAddress') await noteMailFailure(db, due, null);
-    if (outcome === 'refused') await noteMailFailure(db, due, addHours(now, 1));
+    if (outcome === 'deferred' || outcome === 'refused') await noteMailFailure(db, due, addHours(now, 1));
   }
 }
 

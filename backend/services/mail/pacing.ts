@@ -38,7 +38,8 @@ export async function sendPaced(
     if (failure.mayHaveArrived) return 'sent';
     await stamp.clear();
     if (failure.badAddress) return 'badAddress';
-    if (['RCPT TO', 'DATA', 'API'].includes(failure.command ?? '')) return 'refused';
+    if (['RCPT TO', 'DATA', 'API'].includes(failure.command ?? ''))
+      return failure.temporary ? 'deferred' : 'refused';
     await uncountMail(db, now);
     return 'serverIsDown';
   }

@@ -19,8 +19,10 @@ const BATCH = 100;
 const MINUTE = 60_000;
 const RETRY_MS = {
   alreadySent: MINUTE,
-  refused: 10 * MINUTE,
+  deferred: 10 * MINUTE,
   fault: 60 * MINUTE,
+  // Each try counts against the hour, so a few dozen closed mailboxes could otherwise use all of it.
+  refused: 12 * 60 * MINUTE,
   badAddress: 12 * 60 * MINUTE,
 };
 
