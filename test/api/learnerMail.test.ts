@@ -1,3 +1,4 @@
+import { leadingCourse, withPathwayDates } from '@pathlamp/domain/home/lead';
 import { beforeEach, expect, test } from 'vitest';
 import { verifyEmail } from '../support/accounts';
 import { assign, finish, forGroups, makeGroup, makePathway } from '../support/groups';
@@ -236,5 +237,21 @@ test('one click unsubscribes with no sign-in, and a scanner’s GET or a changed
     away: false,
     digest: true,
     reminder: null,
+  });
+});
+
+test('Home and the reminder lead with the same course when only its pathway is due', async () => {
+  const { church, ruth } = await startMailingChurch(world);
+  const [baptism, other] = [await church.course({ title: 'Baptism' }), await church.course()];
+  await makePathway(church, [baptism], { dueOn: '2027-03-28' });
+  for (const course of [baptism, other]) {
+    world.clock.advance(MINUTE);
+    await ruth.enroll(course);
+  }
+  await ruth.patch('/me/mail', { reminder: { days: [1], time: '08:00' } });
+  expect(await runAt('03-01T08:00', ruth)).toEqual(['Time for “Baptism”']);
+  expect(leadingCourse(withPathwayDates(await ruth.get('/home')), '2027-03-01')).toMatchObject({
+    courseId: baptism.id,
+    dueOn: '2027-03-28',
   });
 });

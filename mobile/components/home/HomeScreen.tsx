@@ -1,5 +1,6 @@
 import type { MyGroup } from '@pathlamp/domain/groupWeek';
 import type { Home } from '@pathlamp/domain/home';
+import { withPathwayDates } from '@pathlamp/domain/home/lead';
 import { nextStep } from '@pathlamp/domain/pathways';
 import { router } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
@@ -59,7 +60,7 @@ function HomeSections({ home, groups }: { home: Home; groups: MyGroup[] | undefi
   const [assigned, optional] = [home.assigned.filter(offPathway), home.optional.filter(offPathway)];
   return (
     <>
-      <ContinueLearning courses={continueLearning} />
+      <ContinueLearning courses={withPathwayDates(home)} />
       <WaitingMarker />
       <InstallOffer points={home.points} />
       <VerifyOnce />
