@@ -13,9 +13,8 @@ export function WhoThisIs({ churchId, member }: { churchId: string; member: Memb
   const { joinedAt, lastActivityAt } = member;
   return (
     <View className="-mt-3 gap-0.5">
-      {contact?.email || contact?.phone ? (
-        <Text tone="soft">{dotted(contact.email, contact.phone)}</Text>
-      ) : null}
+      {contact?.email ? <Text tone="soft">{contact.email}</Text> : null}
+      {contact?.phone ? <Text tone="soft">{contact.phone}</Text> : null}
       <Text variant="meta">
         {dotted(
           lastActivityAt ? happened('lastActivity', lastActivityAt) : t('tracking.notStarted'),
