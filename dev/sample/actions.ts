@@ -40,6 +40,7 @@ export async function writeCourse(author: Person, churchId: string, sample: Samp
     title,
     description,
     topic,
+    language: sample.language,
     coverKey,
   });
   const lessons: Lesson[] = [];

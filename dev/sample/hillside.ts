@@ -2,6 +2,7 @@ import { churchesApi } from '@pathlamp/domain/churches';
 import type { Lesson } from '@pathlamp/domain/lessons';
 import { type Person, register, study, writeCourse } from './actions';
 import { grief, psalms, work } from './courses/hillside';
+import { prayer } from './courses/spanish';
 import { HILLSIDE, type Story } from './people';
 import type { Timeline } from './timeline';
 
@@ -16,6 +17,7 @@ export async function startHillside(origin: string, timeline: Timeline, grace: P
   const path: Lesson[] = [];
   for (const course of [psalms, work, grief])
     path.push(...(await writeCourse(peter, church.id, course)).lessons);
+  await writeCourse(peter, church.id, prayer);
 
   function arrive(life: Story, known?: Person) {
     const [name, joined] = life;

@@ -19,6 +19,8 @@ export const common = {
     '{{names}} ya no están entre tus miembros y quedaron fuera. Inténtalo de nuevo para seguir con los demás.',
   notMembers_one: '{{names}} ya no está entre tus miembros.',
   notMembers_other: '{{names}} ya no están entre tus miembros.',
+  changedMeanwhile: 'Esto cambió desde que lo abriste',
+  changedMeanwhileHelp: 'Ahora es “{{present}}”. Guarda para reemplazarlo o cierra para conservarlo.',
   notValid: 'Revisa esto e inténtalo de nuevo.',
   loading: 'Cargando',
   showTyping: 'Mostrar lo que escribo',

@@ -5,6 +5,7 @@ export const request = {
     badCursor: 'No se encontró esa página de la lista. Vuelve a empezar desde el principio.',
     unreadable: 'No se pudo leer la solicitud.',
     justRemoved: 'Se acaba de eliminar algo que hacía falta para esto. Vuelve a cargar e inténtalo de nuevo.',
+    justChanged: 'Alguien acaba de cambiar esto, así que no se guardó nada.',
     busy: 'El servidor está ocupado. Inténtalo de nuevo en un momento.',
     fault: 'Algo salió mal de nuestro lado. Inténtalo de nuevo.',
     tooLarge: 'Es demasiado para enviarlo de una vez. El límite es de 1 MB.',

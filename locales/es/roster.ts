@@ -52,6 +52,10 @@ export const roster = {
     contactAndGroups: 'Tendrá nuevos datos de contacto y entra a otro grupo.',
     like: 'Posible duplicado: la iglesia ya tiene a {{name}}.',
   },
+  unreadSheet:
+    'Solo se lee una hoja de cada libro. Si la hoja “{{name}}” también tiene personas, guárdala como un archivo aparte e impórtala después.',
+  doubtfulLetters:
+    'Este archivo no indica cómo están codificadas sus letras. Si un nombre como “{{name}}” se ve mal, guárdalo como “CSV UTF-8” o como .xlsx y usa ese archivo.',
   numericPhones:
     'El libro guarda los teléfonos como números, que pierden el 0 o el + inicial. Si los tuyos lo llevan, guarda la hoja como CSV y usa ese archivo.',
   newGroups_one: '1 grupo nuevo',

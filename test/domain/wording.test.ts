@@ -1,7 +1,8 @@
+import { loadLanguage } from '@pathlamp/locales/loadLanguage';
 import { message, translate } from '@pathlamp/locales/message';
 import { expect, onTestFinished, test } from 'vitest';
-import { formatCount, formatDay, formatPercent } from '@/lib/format';
-import { i18n, t } from '@/lib/i18n';
+import { formatCount, formatDay, formatList, formatPercent } from '@/lib/format';
+import { followRegion, i18n, t } from '@/lib/i18n';
 
 test('messages, dates and numbers follow a change of language', async () => {
   const shown = () => [
@@ -26,4 +27,40 @@ test('messages, dates and numbers follow a change of language', async () => {
   onTestFinished(() => i18n.changeLanguage('en'));
   await i18n.changeLanguage('de');
   expect(shown()).toEqual(['Vergeben', '3. Juli 2027', '12.345', '45 %', '1,25×']);
+});
+
+async function speak(language, deviceTags = []) {
+  await loadLanguage(i18n, language);
+  const usual = i18n.getResource(language, 'translation', 'formats.locale');
+  onTestFinished(() =>
+    i18n.addResource(language, 'translation', 'formats.locale', usual).changeLanguage('en'),
+  );
+  followRegion(language, deviceTags);
+  await i18n.changeLanguage(language);
+}
+
+test.each([
+  ['en', ['en-US'], 'January 6, 2027', '12,345 learners'],
+  ['en', ['es-US', 'en-GB'], '6 January 2027', '12,345 learners'],
+  ['en', ['es-US'], 'January 6, 2027', '12,345 learners'],
+  ['es', ['es-MX'], '6 de enero de 2027', '12,345 estudiantes'],
+  ['es', ['es-CO'], '6 de enero de 2027', '12.345 estudiantes'],
+  ['es', ['en-GB'], '6 de enero de 2027', '12,345 estudiantes'],
+])('%s on a device set to %j says %s and %s', async (language, deviceTags, day, learners) => {
+  await speak(language, deviceTags);
+  expect([formatDay('2027-01-06'), t('courses.learnerCount', { count: 12345 })]).toEqual([day, learners]);
+});
+
+test.each(['en', 'es'])('lists in %s are joined as Unicode’s locale data has it', async (language) => {
+  await speak(language);
+  const standard = new Intl.ListFormat(t('formats.locale'));
+  for (const names of [
+    [],
+    ['Ana'],
+    ['Ana', 'Luis'],
+    ['Ana', 'Luis', 'Inés'],
+    ['Ana', 'Hilda'],
+    ['Agua', 'Hielo'],
+  ])
+    expect(formatList(names)).toBe(standard.format(names));
 });

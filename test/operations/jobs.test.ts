@@ -45,7 +45,9 @@ test('soon after a start, words and tallies that nothing uses are gone', async (
   const server = await startSourceServer({ ...world.environment, PORT: '0', LOG_LEVEL: 'error' });
   onTestFinished(server.stop);
 
-  await expect.poll(() => world.sql('TABLE known_words'), { timeout: 20_000 }).toEqual([{ word: 'haggai' }]);
+  await expect
+    .poll(() => world.sql('TABLE known_words ORDER BY word'), { timeout: 20_000 })
+    .toEqual([{ word: 'chapel' }, { word: 'haggai' }, { word: 'riverside' }]);
   expect(await world.sql('TABLE enrollment_tallies')).toEqual([]);
   expect(await world.sql('SELECT FROM score_tallies WHERE people = 0')).toEqual([]);
 });

@@ -2,11 +2,12 @@
 export function listCourses(world, courses) {
   return world.sql(
     `INSERT INTO courses (title, description, topic, church_id, learner_count, lesson_count, length_sec,
-                          visibility, created_at, updated_at, published_at)
+                          language, visibility, created_at, updated_at, published_at)
      SELECT title, coalesce(description, ''), coalesce(topic, 'other'), "churchId", coalesce(learners, 0),
-            coalesce(lessons, 1), coalesce(lessons, 1) * 420, 'public', now(), now(), now()
+            coalesce(lessons, 1), coalesce(lessons, 1) * 420, coalesce(language, 'en'), 'public', now(), now(), now()
      FROM json_to_recordset($1)
-       AS course (title text, description text, topic course_topic, "churchId" uuid, learners int, lessons int)
+       AS course (title text, description text, topic course_topic, "churchId" uuid, learners int, lessons int,
+                  language text)
      RETURNING id`,
     [JSON.stringify(courses)],
   );

@@ -85,3 +85,17 @@ export async function printAsPhone(page, { html, size }) {
   await page.setContent(html);
   return page.pdf({ width: `${size.width / 72}in`, height: `${size.height / 72}in` });
 }
+
+/** Makes documents while the app is in another language. */
+export async function inLanguage(language, make) {
+  const { i18n } = fromApp('../lib/i18n');
+  i18n.addResourceBundle(language, 'translation', {
+    ...(await import(`../../locales/${language}/index.ts`)),
+  });
+  await i18n.changeLanguage(language);
+  try {
+    return make();
+  } finally {
+    await i18n.changeLanguage('en');
+  }
+}

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { documentsWith, longestWords, printAsPhone, USUAL_WORDS } from '../support/documents';
+import { documentsWith, inLanguage, longestWords, printAsPhone, USUAL_WORDS } from '../support/documents';
 import { NAMES, TITLES } from '../support/exports';
 import { readPdf } from '../support/pdf';
 
@@ -106,4 +106,22 @@ test('the first page of a church’s report answers the elders, however many gro
       expect(first).toContain(answer);
     await expect(page.getByText(/^House group/)).toHaveText(groups);
   }
+});
+
+test('in Spanish they fit too, with an invite sheet in two languages', async ({ page }, { outputDir }) => {
+  for (const [length, words] of Object.entries({
+    usual: USUAL_WORDS,
+    longest: longestWords('Gracia sobre gracia '),
+  }))
+    for (const region of ['AR', 'MX']) {
+      const documents = await inLanguage('es', () =>
+        documentsWith({ ...words, languages: ['es', 'en'] }, region),
+      );
+      for (const [kind, { html }] of Object.entries(documents)) {
+        const name = `${kind}-${length}-${region}`;
+        await page.setContent(html);
+        expect.soft(await page.evaluate(findCollisions), name).toEqual([]);
+        await page.screenshot({ path: `${outputDir}/${name}.png`, fullPage: true });
+      }
+    }
 });

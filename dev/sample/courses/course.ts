@@ -17,6 +17,7 @@ export interface SampleCourse {
   title: string;
   description: string;
   topic: Topic;
+  language?: string;
   visibility: Visibility;
   cover?: string;
   lessons: SampleLesson[];

@@ -16,13 +16,13 @@ export function whatIsLeft(
   { hint, ...visit }: Standing,
   brief: boolean,
 ): string | undefined {
-  const tasks = brief ? 'player.leftBriefly' : 'player.left';
+  const tasks = brief ? 'leftBriefly' : 'left';
   if (visit.unlocked) return undefined;
   if (hint === 'orRead') return t('player.left.orRead', { task: whatIsLeft(type, visit, true) ?? '' });
-  if (hint || type === 'none') return t(`${tasks}.${hint ?? 'text'}`);
-  if (type === 'image' || type === 'pdf' || !visit.durationSec) return t(`${tasks}.${type}`);
+  if (hint || type === 'none') return t(`player.${tasks}.${hint ?? 'text'}`);
+  if (type === 'image' || type === 'pdf' || !visit.durationSec) return t(`player.${tasks}.${type}`);
   const seconds = secondsToUnlock(visit.played, visit.durationSec);
   return seconds <= 90
-    ? t(`${tasks}.${type}Seconds`, { count: seconds })
-    : t(`${tasks}.${type}Minutes`, { count: Math.round(seconds / 60) });
+    ? t(`player.${tasks}.${type}Seconds`, { count: seconds })
+    : t(`player.${tasks}.${type}Minutes`, { count: Math.round(seconds / 60) });
 }
