@@ -34,3 +34,9 @@ export function addSmallBible(world, { files = usfmFiles(JUAN), ...details } = {
   const bible = { name: 'Reina-Valera 1909', language: 'es', ...details };
   return withDatabase(world, (db) => addBible(db, bible, readBible(files).books, new Date()));
 }
+
+/** For browser tests, whose server is shared with others that expect no Bible. */
+export function withBibles(test) {
+  test.beforeAll(({ world }) => addWholeBible(world).then(() => addSmallBible(world)));
+  test.afterAll(({ world }) => world.sql('DELETE FROM bibles'));
+}
