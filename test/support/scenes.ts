@@ -18,11 +18,12 @@ async function takePictures(page, name) {
   await page.setViewportSize(viewport);
 }
 
-/** Runs in the page. Axe settles for targets of 24 points. */
+/** Runs in the page. Axe settles for targets of 24 points. WCAG exempts a link within a sentence. */
 function findSmallTargets() {
   const controls =
     'button, input, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], [role=link]';
   return [...document.querySelectorAll(controls)]
+    .filter((control) => getComputedStyle(control).display !== 'inline')
     .filter(
       (control) => control.checkVisibility() && Math.min(control.offsetWidth, control.offsetHeight) < 44,
     )

@@ -22,7 +22,7 @@ import {
 } from './spans';
 
 /** Enough for Psalm 119. */
-export const MAX_PASSAGE_VERSES = 200;
+const MAX_PASSAGE_VERSES = 200;
 const MAX_PASSAGES_ASKED = 30;
 
 export interface WantedPassage {
