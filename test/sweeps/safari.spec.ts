@@ -37,7 +37,7 @@ for (const [browser, hinder] of Object.entries({
     await openAs(page, ruth, `/course/${course.id}/lesson/${course.lessons[0].id}`);
     await expect(button(page, 'Enlarge the picture')).toBeVisible();
     await completeAndGoOn(page);
-    await expect(page.locator('canvas')).toBeVisible();
+    await expect(page.getByRole('document').locator('canvas').first()).toBeVisible();
     await markComplete(page).click();
     await expect.poll(ruth.points).toBe(70);
     expect(copies).toHaveLength(2);
