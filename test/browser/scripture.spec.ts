@@ -1,7 +1,7 @@
 import { withBibles } from '../support/bibles';
 import { button, expect, loseReplies, openAs, test, text } from '../support/browser';
 import { lessonText as editorText, saveLesson } from '../support/editor';
-import { expectFilesOnDevice, lessonText, markComplete, scrollTextTo } from '../support/player';
+import { expectFilesOnDevice, lessonText, markComplete, scrollTextTo, tapWords } from '../support/player';
 
 withBibles(test);
 
@@ -22,12 +22,14 @@ test('a passage opens offline, leaves the reader in place, and follows their cho
   await openAs(page, ruth);
   await expectFilesOnDevice(page, ruth, 1);
   await button(page, /^Resume/).click();
-  const [link, sheet] = [lessonText(page).getByText('John 3:16', { exact: true }), page.getByRole('dialog')];
-  await link.scrollIntoViewIfNeeded();
+  const sheet = page.getByRole('dialog');
+  await expect(markComplete(page)).toBeDisabled();
+  await scrollTextTo(page, 1);
+  await expect(markComplete(page)).toBeEnabled();
   const place = await scrollTop(page);
 
   await context.setOffline(true);
-  await link.click();
+  await tapWords(page, 'John 3:16');
   await expect(sheet).toContainText(/For God so loved the world.*World English Bible · Public domain/);
   await button(sheet, 'Whole chapter').click();
   await expect(sheet).toContainText('Connect to read it');
@@ -35,7 +37,7 @@ test('a passage opens offline, leaves the reader in place, and follows their cho
   expect(await scrollTop(page)).toBe(place);
 
   await context.setOffline(false);
-  await link.click();
+  await tapWords(page, 'John 3:16');
   await button(sheet, 'Whole chapter').click();
   await expect(sheet).toContainText('Nicodemus');
   await button(sheet, 'Close').click();
@@ -43,7 +45,7 @@ test('a passage opens offline, leaves the reader in place, and follows their cho
   await button(page, 'Text size and page').click();
   await page.getByRole('radio', { name: 'Reina-Valera 1909' }).click();
   await button(sheet, 'Close').click();
-  await link.click();
+  await tapWords(page, 'John 3:16');
   await expect(sheet).toContainText('de tal manera amó Dios');
 });
 

@@ -1,7 +1,7 @@
 import { withBibles } from '../support/bibles';
 import { button, expect, openAs, tab, text } from '../support/browser';
 import { lessonText as editorText } from '../support/editor';
-import { lessonText } from '../support/player';
+import { lessonText, tapWords } from '../support/player';
 import { scene } from '../support/scenes';
 
 withBibles(scene);
@@ -24,15 +24,14 @@ scene('passages in a lesson and its questions', async ({ page, world, capture })
   const [course, ruth] = [await church.course({ lessons: [CATECHISM, {}] }), await church.member()];
   await ruth.enroll(course);
   await openAs(page, ruth, `/course/${course.id}/lesson/${course.lessons[0].id}`);
-  const link = (name) => lessonText(page).getByText(name, { exact: true });
-  await expect(link('Jude 24')).toBeVisible();
+  await expect(lessonText(page).getByText('Jude 24', { exact: true })).toBeVisible();
   await capture('scripture-links');
-  await link('Psalm 23:1–3').click();
+  await tapWords(page, 'Psalm 23:1–3');
   await button(page, 'Whole chapter').click();
   await expect(button(page, 'Only the passage')).toBeVisible();
   await capture('scripture-chapter');
   await button(page, 'Close').click();
-  await link('Rom. 8:1–4, 28').click();
+  await tapWords(page, 'Rom. 8:1–4, 28');
   await expect(text(page, 'Romans 8:1–4, 28')).toBeVisible();
   await capture('scripture-passage');
   await button(page, 'Close').click();
@@ -42,7 +41,7 @@ scene('passages in a lesson and its questions', async ({ page, world, capture })
   await button(page, /^Larger/).click();
   await capture('scripture-choice');
   await button(page, 'Close').click();
-  await link('Acts 8:36–38').click();
+  await tapWords(page, 'Acts 8:36–38');
   await expect(text(page, 'Acts 8:37 isn’t in this Bible.')).toBeVisible();
   await capture('scripture-missing');
   await button(page, 'Close').click();

@@ -74,3 +74,15 @@ export async function signOut(page) {
 }
 
 export const figure = (page, name) => page.getByRole('group', { name, exact: true });
+
+/** By the mouse alone, since Playwright's click adds listeners that the lesson's frame refuses to run. */
+export async function tapWords(page, words) {
+  const target = lessonText(page).getByText(words, { exact: true });
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(async () => {
+    const frame = await page.locator('iframe[title="Lesson text"]').boundingBox();
+    const line = await target.evaluate((element) => [...element.getClientRects()].at(-1).toJSON());
+    await page.mouse.click(frame.x + line.x + line.width / 2, frame.y + line.y + line.height / 2);
+    await expect(page.getByRole('dialog')).toBeVisible({ timeout: 4000 });
+  }).toPass();
+}

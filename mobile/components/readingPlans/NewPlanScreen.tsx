@@ -98,13 +98,6 @@ export function NewPlanScreen() {
           value={form.way}
           onChange={(way) => change({ way })}
         />
-        {fromBooks && (
-          <Loaded query={form.offered} skeletonCards={2}>
-            {({ items }) => (
-              <BookPicker books={items} chosen={form.books} onChange={(books) => change({ books })} />
-            )}
-          </Loaded>
-        )}
         <Card className="gap-4 p-4">
           {fromBooks ? (
             <TextField
@@ -130,6 +123,15 @@ export function NewPlanScreen() {
               onChangeText={(list) => change({ list })}
             />
           )}
+        </Card>
+        {fromBooks && (
+          <Loaded query={form.offered} skeletonCards={2}>
+            {({ items }) => (
+              <BookPicker books={items} chosen={form.books} onChange={(books) => change({ books })} />
+            )}
+          </Loaded>
+        )}
+        <Card className="gap-4 p-4">
           <TextField
             label={t('editor.title')}
             value={title}
