@@ -34,6 +34,18 @@ BEGIN
   WHERE gm.group_id = of_group AND gm.user_id = counted.user_id AND missing_since IS DISTINCT FROM since;
 END $$;
 
+-- Erasing the only person who was at a meeting leaves it unheld, and then nobody has missed it.
+CREATE FUNCTION recount_after_erasure() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM recount_absences(m.group_id, ARRAY(SELECT id FROM group_members JOIN users ON id = user_id WHERE group_id = m.group_id))
+  FROM meetings m WHERE m.id = OLD.meeting_id AND NOT EXISTS (SELECT FROM attendance WHERE meeting_id = m.id);
+  RETURN NULL;
+END $$;
+
+-- Only for a cascade: whoever unmarks people recounts once, afterwards.
+CREATE TRIGGER attendee_erased AFTER DELETE ON attendance FOR EACH ROW
+WHEN (pg_trigger_depth() > 0) EXECUTE FUNCTION recount_after_erasure();
+
 -- Those who have missed the last two meetings of a group that the viewer oversees, and haven't been followed up since.
 CREATE FUNCTION absentees(church uuid, viewer uuid) RETURNS SETOF uuid LANGUAGE plpgsql STABLE AS $$
 BEGIN

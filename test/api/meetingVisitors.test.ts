@@ -36,3 +36,14 @@ test('a guest isn’t taken for a namesake of another group who was at the same 
   expect(guests[0].userId).not.toBe(namesake.id);
   expect((await joel.get(`/churches/${church.id}/attendance/${TUESDAY}`)).people).toEqual(guests);
 });
+
+test('nobody has missed a meeting whose only guest has been erased', async () => {
+  const { church, admin, joel, ruth, tuesday } = await startGroups(world);
+  const meetings = meetingsAs(joel, tuesday);
+  const reason = async () => (await joel.get(`/churches/${church.id}/members/${ruth.id}`)).due;
+  await meetings.mark(MONDAY, null, joel);
+  const { guests } = await meetings.change(TUESDAY, null, { guestNames: ['Carmen Ortiz'] });
+  expect(await reason()).toBe('missed-meetings');
+  await admin.delete(`/churches/${church.id}/people/${guests[0].userId}`);
+  expect(await reason()).toBeNull();
+});
