@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect } from 'react';
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '@/hooks/ui/useTheme';
@@ -20,9 +20,22 @@ export interface SheetProps {
   children: ReactNode;
 }
 
+const CoverContext = createContext<((covered: boolean) => void) | null>(null);
+
+/** While it is shown, hides the layer beneath from screen readers. */
+function CoverBeneath() {
+  const setCovered = use(CoverContext);
+  useEffect(() => {
+    setCovered?.(true);
+    return () => setCovered?.(false);
+  }, [setCovered]);
+  return null;
+}
+
 /** The dimmed layer. Escape, Android's back button and a tap outside all close it. */
 export function Overlay({ open, title, onClose, children }: SheetProps) {
   const still = useReducedMotion();
+  const [covered, setCovered] = useState(false);
   // The layer makes room only for a keyboard that opens after it.
   useEffect(() => {
     if (open && Keyboard.isVisible()) Keyboard.dismiss();
@@ -41,11 +54,15 @@ export function Overlay({ open, title, onClose, children }: SheetProps) {
       supportedOrientations={['portrait', 'landscape']}
       animationType={still ? 'none' : 'fade'}
       aria-label={title}
+      aria-hidden={covered}
       onRequestClose={onClose}
     >
       <ThemeScope className="flex-1 bg-scrim" onAccessibilityEscape={onClose}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          <SheetActionsProvider>{children}</SheetActionsProvider>
+          <CoverBeneath />
+          <CoverContext value={setCovered}>
+            <SheetActionsProvider>{children}</SheetActionsProvider>
+          </CoverContext>
         </KeyboardAvoidingView>
         <TapGuard />
       </ThemeScope>
