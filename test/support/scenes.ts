@@ -47,6 +47,10 @@ async function checkLessonText(page) {
   return violations;
 }
 
+/** The caret scrolls a wide table in the editor, which axe can't tell. */
+const isEditorTable = (rule, { html }) =>
+  rule === 'scrollable-region-focusable' && html === '<div class="tableWrapper">';
+
 async function checkAccessibility(page, name) {
   const { violations } = await axeOn(page).withTags(WCAG_22_AA).analyze();
   violations.push(...(await checkLessonText(page)));
@@ -55,7 +59,9 @@ async function checkAccessibility(page, name) {
   violations.push(...(await checkLessonText(page)));
   await page.emulateMedia({ colorScheme: 'light' });
   const findings = violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
+    nodes
+      .filter((node) => !isEditorTable(id, node))
+      .map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
   );
   expect.soft([...findings, ...(await page.evaluate(findSmallTargets))], name).toEqual([]);
 }
