@@ -33,10 +33,12 @@ export async function addServiceWorker(folder: string, wordingScripts: Record<st
     maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
     manifestTransforms: [
       (files) => ({
-        manifest: files.filter(
-          ({ url, size }) =>
-            size < SMALL_FILE_BYTES || page.includes(`="/${url}"`) || EVERY_LEARNER_NEEDS.test(url),
-        ),
+        manifest: files
+          .filter(({ url }) => !Object.values(wordingScripts).includes(`/${url}`))
+          .filter(
+            ({ url, size }) =>
+              size < SMALL_FILE_BYTES || page.includes(`="/${url}"`) || EVERY_LEARNER_NEEDS.test(url),
+          ),
       }),
     ],
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,

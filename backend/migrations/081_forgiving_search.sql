@@ -24,7 +24,7 @@ RETURN array_remove(ARRAY[
   'en ' || (ts_lexize('english_stem', word))[1],
   'es ' || (ts_lexize('spanish_stem', word))[1],
   'en ' || (ts_lexize('english_stem', substring(word FROM '^(.{4,}?)(?:ership|ship|er)s?$')))[1],
-  'es ' || substring(word FROM '^(.{2,}?)(?:aciones|acion|ando|iendo|ar)$'),
+  'es ' || substring(word FROM '^(.{2,}?)(?:aciones|acion|ando|iendo|ar|arte|arse)$'),
   'es ' || substring(word FROM '^(.{3,})ismos?$') || 'iz'
 ], NULL);
 

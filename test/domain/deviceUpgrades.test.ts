@@ -9,7 +9,7 @@ test.each([
 ])('in a device’s copy of the account, %s', (_name, user, [showsNameGlobally, answeredAboutName]) => {
   const stored = {
     queryKey: ['/me', {}],
-    data: { user: { id: 'ruth', ...user } },
+    data: { user: { id: 'ruth', ...user }, memberships: [] },
     updatedAt: 0,
     essential: true,
   };
