@@ -7,7 +7,7 @@ export const certificates = {
   notIssued: 'Tu certificado aún no está listo. Se emite cuando se hayan enviado todas tus lecciones.',
   heading: 'Certificado de finalización',
   hasCompleted: 'ha completado el curso',
-  serial: 'N.º de serie {{serial}}',
+  serial: 'Serie {{serial}}',
   check: 'Verifica este certificado',
   genuine: 'Este certificado es auténtico',
   genuineHelp: 'La copia que te mostraron debe coincidir con estos datos.',

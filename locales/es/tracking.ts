@@ -2,7 +2,7 @@ export const tracking = {
   statuses: {
     'on-track': 'Al día',
     idle: 'Sin actividad',
-    done: 'Completado',
+    done: 'Completo',
     'not-joined': 'Aún sin unirse',
   },
   lists: {
