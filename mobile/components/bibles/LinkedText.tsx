@@ -20,7 +20,14 @@ function useLinksIn(texts: string[]) {
 
 /** A browser gives the keyboard only to links that have an address. */
 const byKeyboard = (open: () => void) =>
-  Platform.OS === 'web' && { onKeyUp: ({ key }: { key: string }) => key === 'Enter' && open() };
+  Platform.OS === 'web' && {
+    onKeyDown(event: { key: string; preventDefault: () => void }) {
+      if (event.key !== 'Enter') return;
+      // The same stroke would otherwise go on to press the sheet's Close button.
+      event.preventDefault();
+      open();
+    },
+  };
 
 /** A question's wording, to go inside a `Text`, with its references as links. */
 export function LinkedText({ text }: { text: string }) {
