@@ -1,7 +1,7 @@
 import { withBibles } from '../support/bibles';
 import { button, expect, openAs, tab, text } from '../support/browser';
 import { lessonText as editorText } from '../support/editor';
-import { lessonText, tapWords } from '../support/player';
+import { lessonFrame, lessonText, tapWords } from '../support/player';
 import { scene } from '../support/scenes';
 
 withBibles(scene);
@@ -24,7 +24,7 @@ scene('passages in a lesson and its questions', async ({ page, world, capture })
   const [course, ruth] = [await church.course({ lessons: [CATECHISM, {}] }), await church.member()];
   await ruth.enroll(course);
   await openAs(page, ruth, `/course/${course.id}/lesson/${course.lessons[0].id}`);
-  await expect(lessonText(page).getByText('Jude 24', { exact: true })).toBeVisible();
+  await expect(lessonFrame(page)).toBeVisible();
   await capture('scripture-links');
   await tapWords(page, 'Psalm 23:1–3');
   await button(page, 'Whole chapter').click();

@@ -75,14 +75,19 @@ export async function signOut(page) {
 
 export const figure = (page, name) => page.getByRole('group', { name, exact: true });
 
-/** By the mouse alone, since Playwright's click adds listeners that the lesson's frame refuses to run. */
+export const lessonFrame = (page) => page.locator('iframe[title="Lesson text"]');
+
+/** From outside, since a locator within the lesson's frame adds listeners that it refuses to run on a click. */
 export async function tapWords(page, words) {
-  const target = lessonText(page).getByText(words, { exact: true });
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(async () => {
-    const frame = await page.locator('iframe[title="Lesson text"]').boundingBox();
-    const line = await target.evaluate((element) => [...element.getClientRects()].at(-1).toJSON());
-    await page.mouse.click(frame.x + line.x + line.width / 2, frame.y + line.y + line.height / 2);
+    const { x, y } = await lessonFrame(page).evaluate((frame, wanted) => {
+      const links = [...frame.contentDocument.querySelectorAll('label')];
+      const link = links.find(({ textContent }) => textContent === wanted);
+      const [outer, line] = [frame.getBoundingClientRect(), [...link.getClientRects()].at(-1)];
+      return { x: outer.x + line.x + line.width / 2, y: outer.y + line.y + line.height / 2 };
+    }, words);
+    await page.mouse.click(x, y);
     await expect(page.getByRole('dialog')).toBeVisible({ timeout: 4000 });
   }).toPass();
 }
