@@ -1,4 +1,4 @@
-import { button, expect, openAs, text } from '../support/browser';
+import { button, expect, openAs, tab, text } from '../support/browser';
 import { assign, forGroups, makePathway, startGroups } from '../support/groups';
 import { scene } from '../support/scenes';
 
@@ -47,4 +47,16 @@ scene('a course in Downloads', async ({ page, world, capture }) => {
   await button(page, /Foundations of Faith/).click();
   await expect(button(page, 'Open course')).toBeVisible();
   await capture('downloads-course');
+});
+
+scene('two leaders choose an audience', async ({ page, world, capture }) => {
+  const { church, admin, baptism, tuesday } = await startGroups(world);
+  await openAs(page, admin, `/editor/${baptism.id}`);
+  await tab(page, 'Visibility').click();
+  await button(page, /^Everyone/).click();
+  await page.getByRole('radio', { name: /^Optional/ }).click();
+  await assign(church, baptism, forGroups(tuesday));
+  await button(page, 'Save assignment').click();
+  await expect(text(page, /^It is now “Tuesday evening”/)).toBeInViewport();
+  await capture('audience-changed-meanwhile');
 });
