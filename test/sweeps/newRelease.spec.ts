@@ -87,3 +87,26 @@ test('a tab that was open during an upgrade moves to the new release, with its d
   await page.goto(`/editor/${course.id}`);
   await expect(titleField(page)).toHaveValue('First Steps');
 });
+
+test('an unsaved follow-up note outlasts the move, and isn’t left in storage', async ({
+  context,
+  world,
+  site,
+}) => {
+  const page = await context.newPage();
+  const church = await world.church();
+  const note = page.getByRole('dialog').getByRole('textbox');
+  await openAs(page, church.admin, `/lead/members/${(await church.member()).id}`);
+  await button(page, 'Mark followed up').click();
+  await note.fill('Her mother is ill.');
+  await button(page, 'Close').click();
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+  site.upgraded = true;
+  const reloaded = page.waitForEvent('load', { timeout: 40_000 });
+  await button(page, /progress report/i).click();
+  await reloaded;
+  await button(page, 'Mark followed up').click();
+  await expect(note).toHaveValue('Her mother is ill.');
+  expect(await page.evaluate(() => JSON.stringify([sessionStorage, localStorage]))).not.toContain('mother');
+});

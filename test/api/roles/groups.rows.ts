@@ -57,7 +57,7 @@ export default {
   ],
   'GET /pathways/:pathwayId/people.csv': [
     OVERSEERS,
-    onPathway(({ id, steps }) => [`/pathways/${id}/people.csv?stepId=${steps[0].id}`]),
+    ({ exportedPathway: { id, steps } }) => [`/pathways/${id}/people.csv?stepId=${steps[0].id}`],
   ],
   'PUT /pathways/:pathwayId/steps/:stepId/members/:userId': [
     OVERSEERS,

@@ -1,5 +1,5 @@
 import { addSmallBible } from '../../support/bibles';
-import { makeGroup } from '../../support/groups';
+import { makeGroup, makePathway } from '../../support/groups';
 
 export const ADMINS = ['admin'];
 export const LEADERS = [...ADMINS, 'leader'];
@@ -33,5 +33,17 @@ export async function buildStage(world) {
   await church.admin.delete(`/churches/${church.id}/members/${callers.removedLeader.id}`);
 
   const group = await makeGroup(church, 'Tuesday', { leaders: [callers.groupLeader], members: [member] });
-  return { world, church, otherChurch, course, lesson: course.lessons[0], member, group, callers };
+  // An export reads on its own connections, which can't see what a row adds.
+  const exportedPathway = await makePathway(church, ['Welcomed'], { title: 'Welcome', audience: 'optional' });
+  return {
+    world,
+    church,
+    otherChurch,
+    course,
+    lesson: course.lessons[0],
+    member,
+    group,
+    exportedPathway,
+    callers,
+  };
 }
