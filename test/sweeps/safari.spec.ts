@@ -7,10 +7,12 @@ import { withProviders } from '../support/socialBrowser';
 const test = base.extend(withProviders());
 
 /** Whole copies are fetched by script, where the player streams by itself. */
+const isCopy = (request) => request.resourceType() === 'xhr' && request.url().includes('/api/media/');
+
 function watchCopies(page) {
   const copies = [];
   page.on('request', (request) => {
-    if (request.resourceType() === 'xhr' && request.url().includes('/api/media/')) copies.push(request.url());
+    if (isCopy(request)) copies.push(request.url());
   });
   return copies;
 }
@@ -71,6 +73,24 @@ test('a browser that can’t tell its connection has no Wi-Fi switch, and asks b
   await page.goto('/downloads');
   await expect(text(page, /^26 MB/)).toBeVisible();
   await expect(page.getByRole('switch')).toHaveCount(0);
+});
+
+test('a video that is being kept can still be cancelled after its lesson was left', async ({
+  page,
+  world,
+}) => {
+  const { ruth } = await largeVideoLesson(world);
+  await page.route('**/api/media/*', (route) => isCopy(route.request()) || route.fallback());
+  await openAs(page, ruth);
+  await button(page, /^Resume/).click();
+  await playUntil(page, 96);
+  const offer = button(page, /^Keep this video offline/);
+  await offer.click();
+  await page.goBack();
+  await button(page, /^Resume/).click();
+
+  await Promise.all([page.waitForEvent('requestfailed', isCopy), button(page, 'Cancel').click()]);
+  await expect(offer).toBeVisible();
 });
 
 test('one that can tell has the switch, keeps a watched video on Wi-Fi, and asks for lasting storage on Download', async ({

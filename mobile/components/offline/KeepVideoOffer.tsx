@@ -1,5 +1,4 @@
 import Download from 'lucide-react-native/icons/download';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
@@ -11,25 +10,17 @@ import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
 import { messageOf } from '@/services/api/errors';
 import type { StoredFile } from '@/services/device/deviceFiles';
-import { Cancelled } from '@/services/media/transfer';
 
-/** A strip under a large video that has been watched. The copying goes on after the lesson is left. */
+/** A strip under a large video that has been watched. */
 export function KeepVideoOffer({ file }: { file: StoredFile }) {
   const t = useT();
-  const { media, files } = useClient().library;
+  const { media, files, playedVideos } = useClient().library;
   const kept = useStore(media.state, ({ held }) => held.has(file.name));
-  const [copying, setCopying] = useState<AbortController>();
-  const [arrived, setArrived] = useState(0);
+  const copying = useStore(playedVideos.asked, (asked) => asked[file.name]);
 
-  async function keep() {
-    const attempt = new AbortController();
-    setArrived(0);
-    setCopying(attempt);
+  function keep() {
     void files.askToLast();
-    await media.keep(file, { signal: attempt.signal, onProgress: setArrived }).catch((error: unknown) => {
-      if (!(error instanceof Cancelled)) toast(messageOf(error), 'error');
-    });
-    setCopying(undefined);
+    playedVideos.copyNow(file).catch((error: unknown) => toast(messageOf(error), 'error'));
   }
 
   return (
@@ -37,9 +28,12 @@ export function KeepVideoOffer({ file }: { file: StoredFile }) {
       <View className="min-h-11 flex-row items-center gap-3 border-t border-glass-strong bg-dusk px-4">
         {kept || copying ? (
           <Text role={kept ? 'status' : undefined} variant="meta" tone="mist" className="flex-1">
-            {kept
+            {kept || !copying
               ? t('offline.videoKept')
-              : dotted(t('offline.stages.running'), formatPercent(Math.floor((arrived / file.bytes) * 100)))}
+              : dotted(
+                  t('offline.stages.running'),
+                  formatPercent(Math.floor((copying.arrived / file.bytes) * 100)),
+                )}
           </Text>
         ) : (
           <Button
@@ -52,7 +46,7 @@ export function KeepVideoOffer({ file }: { file: StoredFile }) {
           />
         )}
         {copying && !kept && (
-          <Button label={t('common.cancel')} look="plain" compact onPress={() => copying.abort()} />
+          <Button label={t('common.cancel')} look="plain" compact onPress={copying.cancel} />
         )}
       </View>
     </ThemeScope>

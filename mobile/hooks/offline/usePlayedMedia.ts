@@ -37,7 +37,8 @@ export function useKeepPlayed({ name, bytes }: StoredFile, tracker: LessonTracke
     else if (playedThrough && knowsMobileData()) void playedVideos.add(file);
     else if (Platform.OS !== 'web') return () => void playedVideos.add(file);
   }, [media, playedVideos, name, bytes, playing, playedThrough]);
-  return playing && playedThrough && !isSmall({ name, bytes }) && !knowsMobileData();
+  const askedFor = useStore(playedVideos.asked, (asked) => name in asked);
+  return askedFor || (playing && playedThrough && !isSmall({ name, bytes }) && !knowsMobileData());
 }
 
 /** Copies the large videos that were played, one at a time, whenever downloads may run. */

@@ -2,14 +2,21 @@ import { createStore } from 'zustand/vanilla';
 import { Unreachable } from '@/services/api/errors';
 import type { StoredFile } from '@/services/device/deviceFiles';
 import type { KeyValueStore } from '@/services/device/keyValueStore';
+import { Cancelled } from '@/services/media/transfer';
 import type { MediaFiles } from './mediaFiles';
 
 const RETRY_MS = 20_000;
+
+interface AskedCopy {
+  arrived: number;
+  cancel: () => void;
+}
 
 /** Large videos that were streamed and are yet to be copied. They wait for Wi-Fi if need be, also over a restart. */
 export async function openPlayedVideos(storage: KeyValueStore<StoredFile>, media: MediaFiles) {
   const stored = (await storage.readAll()).map(([, file]) => file);
   const state = createStore(() => ({ waiting: stored }));
+  const asked = createStore<Record<string, AskedCopy | undefined>>(() => ({}));
 
   async function add(file: StoredFile) {
     const { waiting } = state.getState();
@@ -33,5 +40,21 @@ export async function openPlayedVideos(storage: KeyValueStore<StoredFile>, media
     signal.addEventListener('abort', () => clearTimeout(retry));
   }
 
-  return { state, add, copy, clear: () => forget(state.getState().waiting) };
+  /** Copies one at the learner's word. It goes on after the lesson is left, and can be cancelled on coming back. */
+  async function copyNow(file: StoredFile) {
+    if (asked.getState()[file.name]) return;
+    const attempt = new AbortController();
+    const onProgress = (arrived: number) =>
+      asked.setState({ [file.name]: { arrived, cancel: () => attempt.abort() } });
+    onProgress(0);
+    try {
+      await media.keep(file, { signal: attempt.signal, onProgress });
+    } catch (error) {
+      if (!(error instanceof Cancelled)) throw error;
+    } finally {
+      asked.setState({ [file.name]: undefined });
+    }
+  }
+
+  return { state, asked, add, copy, copyNow, clear: () => forget(state.getState().waiting) };
 }
