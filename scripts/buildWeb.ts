@@ -1,11 +1,11 @@
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { copyFile, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { addEarlyForm } from './earlyForm';
 import { APP_FOLDER, runExpo } from './expo';
 import { scriptsOf } from './renderScreen';
-import { addServiceWorker } from './serviceWorker';
+import { addServiceWorker, RETURN_PAGE } from './serviceWorker';
 
 const OUTPUT = path.join(APP_FOLDER, 'dist');
 
@@ -27,6 +27,7 @@ async function compileEarly() {
 
 runExpo('export', '--platform', 'web', '--output-dir', OUTPUT);
 await compileEarly();
+await copyFile(path.join(OUTPUT, 'index.html'), path.join(OUTPUT, RETURN_PAGE));
 const wordingScripts = await addEarlyForm(OUTPUT);
 await addServiceWorker(OUTPUT, wordingScripts);
 const files = await readdir(OUTPUT, { recursive: true });

@@ -4,9 +4,12 @@ import { generateSW } from 'workbox-build';
 import { READER_CACHE, READER_FILE, READER_SCRIPT, writeReaderScript } from './pdfReaderCache';
 import { WORDING_SCRIPT, wordingRoutes, writeWordingScript } from './wordingCache';
 
+/** The page without the sign-in forms, which take time to parse. The worker serves it in place of index.html. */
+export const RETURN_PAGE = 'return.html';
+
 /** Anything larger that the page doesn't name, such as the editor or the PDF reader, is cached on first use. */
 const SMALL_FILE_BYTES = 60 * 1024;
-const EVERY_LEARNER_NEEDS = /^index\.html$|\/(learnerScreens|flashList)-/;
+const EVERY_LEARNER_NEEDS = /\/(learnerScreens|flashList)-/;
 
 /** What the page fetched before the worker took over, such as its language, is handed to the worker to keep. */
 const REGISTER = `addEventListener('load', () => navigator.serviceWorker?.register('/worker.js').catch(() => {}));
@@ -18,18 +21,23 @@ navigator.serviceWorker?.controller ?? navigator.serviceWorker?.ready.then(({ ac
 });
 `;
 
-/** Lets the exported web app start with no network after one visit. */
-export async function addServiceWorker(folder: string, wordingScripts: Record<string, string>) {
-  const pageFile = path.join(folder, 'index.html');
+async function registerFrom(pageFile: string) {
   const page = await readFile(pageFile, 'utf8');
   await writeFile(pageFile, page.replace('</body>', '<script src="/offline.js" defer></script></body>'));
+  return page;
+}
+
+/** Lets the exported web app start with no network after one visit. */
+export async function addServiceWorker(folder: string, wordingScripts: Record<string, string>) {
+  await registerFrom(path.join(folder, 'index.html'));
+  const page = await registerFrom(path.join(folder, RETURN_PAGE));
   await writeFile(path.join(folder, 'offline.js'), REGISTER);
   await generateSW({
     swDest: path.join(folder, 'worker.js'),
     globDirectory: folder,
     globPatterns: ['**/*.{html,js,css,woff2,ico}'],
     // Expo files the fonts under assets/…/node_modules, which the default would skip.
-    globIgnores: [],
+    globIgnores: ['index.html'],
     maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
     manifestTransforms: [
       (files) => ({
@@ -42,7 +50,7 @@ export async function addServiceWorker(folder: string, wordingScripts: Record<st
       }),
     ],
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
-    navigateFallback: '/index.html',
+    navigateFallback: `/${RETURN_PAGE}`,
     navigateFallbackDenylist: [/^\/(api|\.well-known)\//],
     importScripts: [READER_SCRIPT, WORDING_SCRIPT],
     runtimeCaching: [

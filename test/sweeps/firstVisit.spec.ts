@@ -83,7 +83,11 @@ test('a screen whose code didn’t arrive can be tried again', async ({ page, wo
 test.describe('after one visit to Home', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('a leader’s other tabs open offline', async ({ page, world, context }) => {
+  test('a leader’s other tabs open offline, in a page without the forms', async ({
+    page,
+    world,
+    context,
+  }) => {
     await openAs(page, (await world.church()).admin);
     const keptScripts = async () => {
       const stores = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
@@ -100,5 +104,6 @@ test.describe('after one visit to Home', () => {
     await expect(text(page, 'Grace Mensah')).toBeVisible();
     await tab(page, 'Lead').click();
     await expect(page).toHaveTitle(/^Lead/);
+    await expect(page.locator('template')).toHaveCount(0);
   });
 });

@@ -5,10 +5,9 @@ import { useTodayIn } from '@/hooks/ui/useToday';
 import { shortDay } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 
-export function DueBadge({ dueOn }: { dueOn: string | null | undefined }) {
+function Due({ dueOn }: { dueOn: string }) {
   const t = useT();
   const today = useTodayIn(useSelectedChurch()?.timeZone);
-  if (!dueOn) return null;
   const past = dueOn < today;
   return (
     <View className="mt-1 items-start">
@@ -18,4 +17,8 @@ export function DueBadge({ dueOn }: { dueOn: string | null | undefined }) {
       />
     </View>
   );
+}
+
+export function DueBadge({ dueOn }: { dueOn: string | null | undefined }) {
+  return dueOn ? <Due dueOn={dueOn} /> : null;
 }

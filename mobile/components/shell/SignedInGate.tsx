@@ -1,5 +1,5 @@
 import { Redirect, usePathname, useSegments, useUnstableGlobalHref } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { PasswordErased } from '@/components/accounts/PasswordErased';
 import { loadPdfPage } from '@/components/player/loadPdfPage';
 import { useAccountLanguage } from '@/hooks/accounts/useAccountLanguage';
@@ -57,11 +57,13 @@ function BackgroundWork() {
   useSystemBackToHome(named && !onTab);
   useKeepLink(Boolean(me) && !named);
   useAccountLanguage(me?.user);
+  // Reading the device's time zone is slow, so the first screen goes first.
+  const drawn = useDeferredValue(true, false);
   if (named)
     return (
       <>
         <OfflineCopies />
-        <Timekeeping />
+        {drawn && <Timekeeping />}
         {!onboarding && <PasswordErased />}
       </>
     );
