@@ -53,6 +53,6 @@ test.describe('in Safari on an iPhone', () => {
     await button(page, /^Add to Home Screen/).click();
     await expect(text(page, /erased after seven days/)).toBeVisible();
     expect(addresses.join()).toContain('/learnerScreens-');
-    expect(addresses.join()).not.toMatch(/leaderScreens|RichTextEditor/);
+    expect(addresses.join()).not.toMatch(/leaderScreens|RichTextEditor|providerRequest/);
   });
 });

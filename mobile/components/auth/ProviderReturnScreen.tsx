@@ -1,5 +1,4 @@
 import { router, useFocusEffect } from 'expo-router';
-import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { useCallback } from 'react';
 import { NightScreen } from '@/components/ui/NightScreen';
 import { Spinner } from '@/components/ui/Spinner';
@@ -7,10 +6,12 @@ import { useServices } from '@/hooks/client/useServices';
 import { t, useT } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
+import { loadProviderRequest } from '@/services/auth/loadProviderRequest';
 import { endTrip } from '@/services/auth/providerTrip';
 import { useSessionStore } from '@/stores/session';
 
 async function handOver(origin: string) {
+  const { maybeCompleteAuthSession } = await loadProviderRequest();
   const askedAt = await endTrip(origin);
   if (askedAt) {
     if (useSessionStore.getState().session) toast(t('auth.backFromProvider'));
@@ -25,7 +26,7 @@ async function handOver(origin: string) {
 export function ProviderReturnScreen() {
   const t = useT();
   const { origin } = useServices();
-  useFocusEffect(useCallback(() => void handOver(origin), [origin]));
+  useFocusEffect(useCallback(() => void handOver(origin).catch(() => goBack()), [origin]));
   return (
     <NightScreen title={t('auth.returning')}>
       <Spinner tone="gold" large />

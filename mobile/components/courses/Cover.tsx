@@ -1,10 +1,10 @@
 import type { Course } from '@pathlamp/domain/courses';
 import { defaultCoverOf } from '@pathlamp/domain/covers/art';
-import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Ornament } from '@/components/ui/Ornament';
+import { Photo } from '@/components/ui/Photo';
 import { TOPIC_GRADIENTS } from '@/constants/theme';
 import { TOPIC_ICONS } from '@/constants/topics';
 import { useMediaSource } from '@/hooks/media/useMediaSource';
@@ -50,15 +50,7 @@ export function Cover({ course, size }: { course: CoverOf; size: keyof typeof EM
           <Icon as={TOPIC_ICONS[course.topic]} tone="cream" size={emblem.size} weight={1.4} />
         </View>
       </View>
-      {picture && (
-        <Image
-          source={picture}
-          recyclingKey={picture.uri}
-          accessibilityLabel=""
-          contentFit="cover"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {picture && <Photo source={picture} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

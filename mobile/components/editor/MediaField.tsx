@@ -1,5 +1,4 @@
 import { MEDIA_KINDS } from '@pathlamp/domain/media';
-import { Image } from 'expo-image';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
@@ -11,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Ornament } from '@/components/ui/Ornament';
+import { Photo } from '@/components/ui/Photo';
 import { IconTile, Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Spinner } from '@/components/ui/Spinner';
@@ -69,11 +69,7 @@ function Thumbnail({ media }: { media: Attachment }) {
   if (!picture) return <IconTile icon={MEDIA_ICONS[media.mediaType]} />;
   return (
     <Ornament>
-      <Image
-        source={picture}
-        accessibilityLabel=""
-        style={{ width: 44, height: 44, borderRadius: RADII.input }}
-      />
+      <Photo source={picture} style={{ width: 44, height: 44, borderRadius: RADII.input }} />
     </Ornament>
   );
 }

@@ -15,6 +15,7 @@ export { ImportDocumentScreen } from '@/components/imports/ImportDocumentScreen'
 export { NoticeScreen } from '@/components/notices/NoticeScreen';
 export { NewPathwayScreen } from '@/components/pathways/PathwayEditorScreen';
 export { EditPathwayScreen } from '@/components/pathways/PathwayEditorScreen';
+export { PathwayScreen } from '@/components/pathways/PathwayScreen';
 export { StepPeopleScreen } from '@/components/pathways/StepPeopleScreen';
 export { MergeScreen } from '@/components/people/MergeScreen';
 export { RosterScreen } from '@/components/roster/RosterScreen';

@@ -14,7 +14,6 @@ export { PrivacyScreen } from '@/components/legal/LegalScreens';
 export { MarketplaceScreen } from '@/components/marketplace/MarketplaceScreen';
 export { BlockedScreen } from '@/components/moderation/BlockedScreen';
 export { DownloadsScreen } from '@/components/offline/DownloadsScreen';
-export { PathwayScreen } from '@/components/pathways/PathwayScreen';
 export { EnlargedPicture } from '@/components/player/EnlargedPicture';
 export { LessonPreview } from '@/components/player/LessonPreview';
 export { PlayerScreen } from '@/components/player/PlayerScreen';

@@ -1,7 +1,7 @@
 import type { Provider } from '@pathlamp/domain/auth';
 import { randomUUID } from 'expo-crypto';
 import { isInstalledWindow } from '@/lib/installation';
-import { answerIn, providerFailure, requestFor } from './providerRequest';
+import { loadProviderRequest } from './loadProviderRequest';
 import { beginTrip, takeReturned } from './providerTrip';
 
 /**
@@ -10,6 +10,7 @@ import { beginTrip, takeReturned } from './providerTrip';
  */
 export async function askProvider(origin: string, provider: Provider) {
   const returned = takeReturned();
+  const { answerIn, providerFailure, requestFor } = await loadProviderRequest();
   if (returned) return answerIn(returned.result, returned.trip);
 
   const attempt = { provider, state: randomUUID(), nonce: randomUUID() };

@@ -12,6 +12,8 @@ import { Platform } from 'react-native';
 import { t } from '@/lib/i18n';
 import { UserFacingError } from '@/services/api/errors';
 
+export { maybeCompleteAuthSession } from 'expo-web-browser';
+
 const CANCELLATIONS = ['access_denied', 'user_cancelled_authorize'];
 
 /** One try at a provider, with the two secrets that tie its answer to this device. */

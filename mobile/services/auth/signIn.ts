@@ -3,6 +3,7 @@ import type { InputOf, ReplyOf } from '@pathlamp/domain/endpoint';
 import { isRefusal, Unreachable } from '@/services/api/errors';
 import type { Api } from '@/services/api/httpApi';
 import { askProvider } from './askProvider';
+import { loadProviderRequest } from './loadProviderRequest';
 import type { NamedAnswer } from './providerRequest';
 
 type AuthApi = typeof authApi;
@@ -33,7 +34,12 @@ export function createSignIn(api: Api, origin: string): SignIn {
     };
 
   return {
-    about: () => api.call(authApi.about, {}),
+    async about() {
+      const about = await api.call(authApi.about, {});
+      // Before their buttons show, since Safari blocks a window that opens after a wait.
+      if (about.providers.length > 0) await loadProviderRequest();
+      return about;
+    },
     register: (input) => api.call(authApi.register, input).catch(orSignIn(input)),
     logIn: (input) => api.call(authApi.logIn, input),
     revoke: (input) => api.call(authApi.revoke, input),

@@ -1,3 +1,3 @@
-import { learnerScreen } from '@/components/shell/screensOnDemand';
+import { leaderScreen } from '@/components/shell/screensOnDemand';
 
-export default learnerScreen('PathwayScreen');
+export default leaderScreen('PathwayScreen');
