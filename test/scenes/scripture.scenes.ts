@@ -90,6 +90,6 @@ scene('making and reading a plan', async ({ page, world, capture }) => {
   await expect(editorText(page)).toContainText('my shepherd');
   await button(page, 'Insert a passage').click();
   await capture('scripture-inserting');
-  await button(page, 'Preview').click();
+  await button(page, 'Preview as a learner').click();
   await expect(lessonText(page).getByText(/Nazareth of Galilee/)).toBeVisible();
 });
