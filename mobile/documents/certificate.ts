@@ -4,7 +4,8 @@ import { formatDay } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { links } from '@/lib/links';
 import type { Stationery } from './paper';
-import { contentSize, fitted, INKS, lampMark, pdfFile, qrCode } from './parts';
+import { contentSize, fitted, INKS, lampMark, pdfFile } from './parts';
+import { qrCode } from './qrCode';
 
 const styles = css`
   .eyebrow {

@@ -4,7 +4,8 @@ import type { Catalogue } from '@pathlamp/locales/message';
 import { t, translatorFor } from '@/lib/i18n';
 import { links } from '@/lib/links';
 import type { Stationery } from './paper';
-import { contentSize, fitted, INKS, lampMark, pdfFile, qrCode } from './parts';
+import { contentSize, fitted, INKS, lampMark, pdfFile } from './parts';
+import { qrCode } from './qrCode';
 
 export interface Invite {
   churchName: string;

@@ -1,5 +1,4 @@
 import { css, html, type Markup } from '@pathlamp/domain/html';
-import { create as createQr } from 'qrcode';
 import { LAMP_PATHS } from '@/constants/lamp';
 import { FIXED_COLORS, PALETTES } from '@/constants/theme';
 import { t } from '@/lib/i18n';
@@ -161,16 +160,5 @@ export function lampMark(size: number) {
       stroke-linecap="round"
       stroke-linejoin="round"
     />
-  </svg>`;
-}
-
-/** It has no margin of its own, and a camera needs one: leave a tenth of its size clear around it. */
-export function qrCode(link: string, size: number) {
-  const { modules } = createQr(link);
-  const squares = Array.from(modules.data, (dark, index) =>
-    dark ? `M${index % modules.size} ${Math.floor(index / modules.size)}h1v1h-1z` : '',
-  );
-  return html`<svg width="${size}pt" height="${size}pt" viewBox="0 0 ${modules.size} ${modules.size}">
-    <path d="${squares.join('')}" fill="${INKS.navy}" />
   </svg>`;
 }

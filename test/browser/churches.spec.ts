@@ -81,7 +81,7 @@ test('an admin renames the church, renews its code, changes roles, removes someo
   await button(page, 'Change name and city').click();
   await page.getByLabel('Church name').fill('New Life');
   await button(page, 'Save').click();
-  await expect(page.getByRole('img', { name: 'QR code to join New Life' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'QR code to join New Life' }).locator('svg')).toBeVisible();
 
   await button(page, 'Regenerate code').click();
   await button(page, 'Regenerate').click();

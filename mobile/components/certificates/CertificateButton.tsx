@@ -3,7 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { ExportButton } from '@/components/exports/ExportButton';
 import type { ButtonProps } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { certificateFile } from '@/documents/certificate';
+import { drawCertificate } from '@/documents/loadQrCodes';
 import { useFindCertificate, useWaitingCertificates } from '@/hooks/certificates/useCertificates';
 import { useT } from '@/lib/i18n';
 import { useConnection } from '@/stores/connection';
@@ -20,7 +20,7 @@ export function CertificateButton({ courseId, look }: { courseId: string; look?:
       label={t('certificates.one')}
       icon={Award}
       look={look}
-      file={async (stationery) => certificateFile(await findCertificate(), stationery)}
+      file={async (stationery) => drawCertificate(await findCertificate(), stationery)}
     />
   );
 }

@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { Pending } from '@/components/ui/Loaded';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { certificateFile } from '@/documents/certificate';
+import { drawCertificate } from '@/documents/loadQrCodes';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useCertificates, useWaitingCertificates } from '@/hooks/certificates/useCertificates';
 import { dotted, formatDay } from '@/lib/format';
@@ -25,7 +25,7 @@ function CertificateRow({ certificate }: { certificate: Certificate }) {
         formatDay(issuedOn),
         church && misnamed ? t('certificates.otherName', { name, church }) : church,
       )}
-      file={(stationery) => certificateFile(certificate, stationery)}
+      file={(stationery) => drawCertificate(certificate, stationery)}
     />
   );
 }

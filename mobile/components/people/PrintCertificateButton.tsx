@@ -1,7 +1,7 @@
 import { certificatesApi } from '@pathlamp/domain/certificates';
 import Printer from 'lucide-react-native/icons/printer';
 import { ExportButton } from '@/components/exports/ExportButton';
-import { certificateFile } from '@/documents/certificate';
+import { drawCertificate } from '@/documents/loadQrCodes';
 import { useClient } from '@/hooks/client/useServices';
 import { useT } from '@/lib/i18n';
 
@@ -15,7 +15,7 @@ export function PrintCertificateButton({ serial }: { serial: string }) {
       icon={Printer}
       look="secondary"
       compact
-      file={async (stationery) => certificateFile(await call(certificatesApi.check, { serial }), stationery)}
+      file={async (stationery) => drawCertificate(await call(certificatesApi.check, { serial }), stationery)}
     />
   );
 }

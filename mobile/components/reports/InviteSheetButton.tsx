@@ -1,6 +1,7 @@
 import Printer from 'lucide-react-native/icons/printer';
 import { ExportButton } from '@/components/exports/ExportButton';
-import { type Invite, inviteSheetFile } from '@/documents/inviteSheet';
+import type { Invite } from '@/documents/inviteSheet';
+import { drawInviteSheet } from '@/documents/loadQrCodes';
 import { useT } from '@/lib/i18n';
 
 /** Shares a sheet with the invite code, as it is at this moment, and its QR. */
@@ -12,7 +13,7 @@ export function InviteSheetButton({ readInvite }: { readInvite: () => Promise<In
       icon={Printer}
       look="secondary"
       compact
-      file={async (stationery) => inviteSheetFile(await readInvite(), stationery)}
+      file={async (stationery) => drawInviteSheet(await readInvite(), stationery)}
     />
   );
 }

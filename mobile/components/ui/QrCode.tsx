@@ -1,18 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
-import QrSvg from 'react-native-qrcode-svg';
 import { FIXED_COLORS } from '@/constants/theme';
+import { loadQrCodes } from '@/documents/loadQrCodes';
 
 /** Dark on white in every palette, since not all cameras read the reverse. */
 export function QrCode({ link, label, size }: { link: string; label: string; size: number }) {
+  const { data: code } = useQuery({
+    queryKey: ['qr-codes'],
+    queryFn: loadQrCodes,
+    staleTime: 'static',
+    retry: true,
+  });
+  const margin = size / 12;
   return (
     <View
       accessible
       role="img"
       aria-label={label}
       className="self-center rounded-input bg-white"
-      style={{ padding: size / 12 }}
+      style={{ padding: margin, width: size + 2 * margin, aspectRatio: 1 }}
     >
-      <QrSvg value={link} size={size} color={FIXED_COLORS.night} />
+      {code && <code.QrSvg value={link} size={size} color={FIXED_COLORS.night} />}
     </View>
   );
 }
