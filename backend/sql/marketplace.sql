@@ -134,7 +134,7 @@ END $$;
 -- One page, tier by tier. There are four rounds, each more forgiving than the last:
 --   0: every word, or a relative of it
 --   1: allowing for typos, if no title and only a few other courses were found
---   2, 3: all of the words but one, then but two, if nothing was found
+--   2, 3: the four longest words but one, then but two, if nothing was found. More would make the query slow.
 -- A round has three tiers in the viewer's language, then the same three in the others:
 --   0: the title has the words as typed (in round 0 alone)    1: the title matches    2: the course matches
 CREATE FUNCTION search_courses(
@@ -172,7 +172,7 @@ BEGIN
     IF round > 0 AND (step = first_tier OR (own AND part = 0)) THEN
       respelt := coalesce(respelt, ARRAY(
         SELECT array_to_string(term || ARRAY(SELECT respellings(word)), '|') FROM unnest(words, terms) t (word, term)));
-      sought := all_but(round - 1, respelt);
+      sought := all_but(round - 1, CASE round WHEN 1 THEN respelt ELSE respelt[:4] END);
       EXIT WHEN sought IS NULL;
     END IF;
     CONTINUE WHEN (in_language = own_language) <> own

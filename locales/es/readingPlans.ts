@@ -7,8 +7,8 @@ export const readingPlans = {
   fromList: 'Pegar una lista',
   sets: {
     all: 'Toda la Biblia',
-    old: 'El Antiguo Testamento',
-    new: 'El Nuevo Testamento',
+    old: 'Antiguo Testamento',
+    new: 'Nuevo Testamento',
     gospels: 'Los Evangelios',
   },
   parts: { old: 'Antiguo Testamento', new: 'Nuevo Testamento', extra: 'Otros libros' },

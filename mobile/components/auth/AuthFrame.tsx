@@ -69,7 +69,7 @@ export function SideSteps({ steps }: { steps: (ButtonProps | false)[] }) {
       )}
     >
       {shown.map((step, index) => (
-        <Button key={index} {...step} look="plain" compact className="max-w-full" />
+        <Button key={index} {...step} look="plain" compact />
       ))}
     </View>
   );

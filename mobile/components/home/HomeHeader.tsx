@@ -26,7 +26,7 @@ export function HomeHeader() {
     <Hero title={t('common.tabs.index')}>
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-1">
-          <Text variant="heading" tone="white" heading={1} numberOfLines={cramped ? 1 : 3}>
+          <Text variant={cramped ? 'control' : 'heading'} tone="white" heading={1} numberOfLines={3}>
             {cramped ? name : greeting}
           </Text>
           <ChurchSwitcher />

@@ -9,6 +9,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { ChoiceRow } from '@/components/ui/ChoiceCard';
 import { Row } from '@/components/ui/Row';
+import { useIsCramped } from '@/hooks/ui/useTheme';
 import { dotted } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { Remark } from './Remark';
@@ -24,18 +25,17 @@ export function StatusBadge({ status }: { status: PersonStatus }) {
 /** A member and how they stand. Any of a `Row`'s props replaces its part. */
 export function MemberRow({ member, ...row }: { member: Member } & Partial<ComponentProps<typeof Row>>) {
   const t = useT();
+  const cramped = useIsCramped();
+  const badge = <StatusBadge status={member.status} />;
   return (
     <Row
       leading={<Avatar name={member.displayName} />}
       title={member.displayName}
       detail={activitySummary(member)}
-      trailing={
-        <View className="max-w-[31%]">
-          <StatusBadge status={member.status} />
-        </View>
-      }
+      trailing={!cramped && <View className="max-w-[33%]">{badge}</View>}
       {...row}
     >
+      {cramped && !('trailing' in row) && <View className="items-start">{badge}</View>}
       {row.detail === undefined && <WaitingAsk ask={member.ask} />}
       {member.due === 'check-again' && row.detail === undefined && (
         <Remark icon={BellRing} tone="gold-ink" text={t('tracking.timeToCheck')} />

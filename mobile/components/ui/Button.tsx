@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const frame = tv({
-  base: 'flex-row items-center justify-center gap-2 rounded-button py-2',
+  base: 'max-w-full flex-row items-center justify-center gap-2 rounded-button py-2',
   variants: {
     look: {
       primary: 'bg-accent px-4',
