@@ -1,13 +1,16 @@
-import { createRequire } from 'node:module';
+import { runInThisContext } from 'node:vm';
+import { buildSync } from 'esbuild';
 import { aChurchReport } from '../fakes/reports';
 
-// To Node, the app's workspace is CommonJS.
-const fromApp = createRequire(new URL('../../mobile/documents/', import.meta.url));
-const { certificateFile } = fromApp('./certificate');
-const { churchReportFile } = fromApp('./churchReport');
-const { inviteSheetFile } = fromApp('./inviteSheet');
-const { memberReportFile } = fromApp('./memberReport');
-const { paperFor } = fromApp('./paper');
+// To Node the app's workspace is CommonJS, and Playwright can't load a file both that way and as another test's module.
+const { outputFiles } = buildSync({
+  entryPoints: ['test/support/documentMakers.ts'],
+  bundle: true,
+  globalName: 'documentMakers',
+  write: false,
+});
+const { certificateFile, churchReportFile, inviteSheetFile, memberReportFile, paperFor, i18n, loadLanguage } =
+  runInThisContext(`${outputFiles[0].text} documentMakers`);
 
 const preparedAt = '2027-07-05T12:00:00Z';
 const SOME_DAY = '2027-06-12T12:00:00Z';

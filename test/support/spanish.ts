@@ -1,7 +1,7 @@
 import * as en from '../../locales/en';
 import * as es from '../../locales/es';
+import { verifyEmail } from './accounts';
 import { choice, open } from './questions';
-import { verified } from './reminders';
 import { flatten } from './wording';
 
 const wordsIn = (text) => text.toLowerCase().match(/\p{L}{3,}/gu) ?? [];
@@ -37,7 +37,7 @@ export async function englishOn(page) {
 
 export async function startSpanishChurch(world) {
   const church = await world.church('Iglesia Emaús');
-  await verified(world, church.admin);
+  await verifyEmail(world, church.admin);
   await church.admin.patch('/me', { displayName: 'María José Hernández' });
   const course = await church.course({
     title: 'Fundamentos de la fe',
