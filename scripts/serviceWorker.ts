@@ -12,8 +12,7 @@ const SMALL_FILE_BYTES = 60 * 1024;
 const EVERY_LEARNER_NEEDS = /\/(learnerScreens|flashList)-/;
 
 /** What the page fetched before the worker took over, such as its language, is handed to the worker to keep. */
-const REGISTER = `addEventListener('load', () => navigator.serviceWorker?.register('/worker.js').catch(() => {}));
-navigator.serviceWorker?.controller ?? navigator.serviceWorker?.ready.then(({ active }) => {
+const HAND_OVER = `navigator.serviceWorker?.controller ?? navigator.serviceWorker?.ready.then(({ active }) => {
   new PerformanceObserver((fetched) => {
     const urlsToCache = fetched.getEntries().map(({ name }) => name).filter((name) => name.includes('/_expo/'));
     if (urlsToCache.length) active.postMessage({ type: 'CACHE_URLS', payload: { urlsToCache } });
@@ -21,7 +20,7 @@ navigator.serviceWorker?.controller ?? navigator.serviceWorker?.ready.then(({ ac
 });
 `;
 
-async function registerFrom(pageFile: string) {
+async function addHandOver(pageFile: string) {
   const page = await readFile(pageFile, 'utf8');
   await writeFile(pageFile, page.replace('</body>', '<script src="/offline.js" defer></script></body>'));
   return page;
@@ -29,9 +28,9 @@ async function registerFrom(pageFile: string) {
 
 /** Lets the exported web app start with no network after one visit. */
 export async function addServiceWorker(folder: string, wordingScripts: Record<string, string>) {
-  await registerFrom(path.join(folder, 'index.html'));
-  const page = await registerFrom(path.join(folder, RETURN_PAGE));
-  await writeFile(path.join(folder, 'offline.js'), REGISTER);
+  await addHandOver(path.join(folder, 'index.html'));
+  const page = await addHandOver(path.join(folder, RETURN_PAGE));
+  await writeFile(path.join(folder, 'offline.js'), HAND_OVER);
   await generateSW({
     swDest: path.join(folder, 'worker.js'),
     globDirectory: folder,

@@ -83,6 +83,20 @@ test('a screen whose code didn’t arrive can be tried again', async ({ page, wo
 test.describe('after one visit to Home', () => {
   test.use({ serviceWorkers: 'allow' });
 
+  test('the offline copy is fetched, and not before Home shows', async ({ page, world }) => {
+    await page.addInitScript(() => {
+      const { serviceWorker } = navigator;
+      const register = serviceWorker.register.bind(serviceWorker);
+      serviceWorker.register = (address) => {
+        window.shownAtRegistering ??= document.body.innerText;
+        return register(address);
+      };
+    });
+    await openAs(page, await world.person());
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    expect(await page.evaluate(() => window.shownAtRegistering)).toMatch(/In progress/i);
+  });
+
   test('a leader’s other tabs open offline, in a page without the forms', async ({
     page,
     world,

@@ -10,7 +10,7 @@ import { useMe } from '@/hooks/accounts/useMe';
 import { useHome } from '@/hooks/home/useHome';
 import { useIsOnTab } from '@/hooks/ui/useIsOnTab';
 import { useT } from '@/lib/i18n';
-import { loadCode } from '@/services/code/loadCode';
+import { keepApp, loadCode } from '@/services/code/loadCode';
 import { useConnection } from '@/stores/connection';
 
 function Arriving({ code }: { code: Loadable<unknown> }) {
@@ -27,7 +27,12 @@ function Arriving({ code }: { code: Loadable<unknown> }) {
 
 /** Screens whose code a browser fetches as one file. Unlike `React.lazy`, it can try again after a failure. */
 function onDemand<Screens>(loadScreens: () => Promise<Screens>) {
-  const load = () => Promise.all([loadScreens(), loadLongList()]).then(([screens]) => screens);
+  async function load() {
+    const [screens] = await Promise.all([loadScreens(), loadLongList()]);
+    keepApp();
+    return screens;
+  }
+
   const useCode = create<Loadable<Screens>>((set, get) => ({
     data: undefined,
     error: undefined,

@@ -63,6 +63,9 @@ export async function loadCode<Code>(load: () => Promise<Code>) {
   }
 }
 
+/** Stores the app so that it can start with no connection. It fills a thin line, so the first screen comes before it. */
+export const keepApp = () => void settledWorker().catch(() => undefined);
+
 /** Resolves once a PDF can be opened with no connection, also after a restart. */
 export async function keepPdfReader(load: () => Promise<unknown>) {
   const worker = await settledWorker();
