@@ -110,7 +110,8 @@ BEGIN
   END IF;
 END $$;
 
--- Likewise the enrollment's dates, and the enrollment itself if nothing is left of it.
+-- Likewise the enrollment's dates, and the enrollment itself if nothing is left of it. Whoever has shared an answer or
+-- asked a question needs it still, to take the sharing back or to read the reply.
 CREATE FUNCTION take_back_enrollment(learner uuid, course uuid) RETURNS void LANGUAGE plpgsql AS $$
 DECLARE
   enrollment enrollments;
@@ -119,8 +120,11 @@ DECLARE
 BEGIN
   SELECT * INTO enrollment FROM enrollments WHERE user_id = learner AND course_id = course AND own_span IS NOT NULL;
   IF NOT FOUND THEN RETURN; END IF;
-  SELECT least(min(counted_at), lower(enrollment.own_span)), greatest(max(counted_at), upper(enrollment.own_span))
-  INTO first_at, last_at FROM attended WHERE user_id = learner AND course_id = course;
+  SELECT least(min(moment), lower(enrollment.own_span)), greatest(max(moment), upper(enrollment.own_span))
+  INTO first_at, last_at
+  FROM (SELECT counted_at FROM attended WHERE user_id = learner AND course_id = course
+        UNION ALL SELECT shared_at FROM answers WHERE user_id = learner AND course_id = course
+        UNION ALL SELECT asked_at FROM asks WHERE user_id = learner AND course_id = course) done (moment);
 
   IF first_at IS NULL THEN
     PERFORM unfinish(enrollment);

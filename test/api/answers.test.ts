@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { outcome, tablesMentioning } from '../support/accounts';
-import { answer, open, REFLECTION, startAnswering } from '../support/questions';
+import { meetingsAs } from '../support/meetings';
+import { answer, ask, open, REFLECTION, startAnswering } from '../support/questions';
 import { startWorld } from '../support/server';
 
 const world = await startWorld();
@@ -17,7 +18,7 @@ test('a private answer reaches no leader, export, mail or log', async () => {
   await ruth.get('/me/answers?query=prison');
 
   const paths = [
-    ...['', 'answers', 'tests', 'asks'].map((rest) => about(ruth, rest)),
+    ...['', 'answers', 'tests', 'asks', 'timeline'].map((rest) => about(ruth, rest)),
     ...['answers', 'insight'].map((rest) => `/churches/${church.id}/lessons/${lesson.id}/${rest}`),
     ...['members', 'records'].map((name) => `/reports/${name}.csv?churchId=${church.id}`),
     `/churches/${church.id}/courses/${course.id}/insight`,
@@ -184,4 +185,23 @@ test('My notes are paged in the course’s order, searched, and deleted only by 
   await author.delete(`/me/answers/${items[0].id}`);
   await ruth.delete(`/me/answers/${items[1].id}`);
   expect((await textsAt(ruth, '/me/answers')).slice(0, 2)).toEqual(['Oración n0.', 'Oración n2.']);
+});
+
+test('undoing the meeting that enrolled someone loses no answer, no reply and no way to stop sharing', async () => {
+  const { church, admin, ruth, daniel, mei, tuesday } = await startAnswering(world);
+  const [lesson] = (await church.course({ lessons: [REFLECTION, {}] })).lessons;
+  const meetings = meetingsAs(admin, { id: tuesday.id, churchId: church.id });
+  const today = world.clock.now().toISOString().slice(0, 10);
+  await meetings.change(today, lesson, { add: [ruth.id, daniel.id, mei.id] });
+  await answer(ruth, lesson, 'At camp', { shared: true });
+  await ask(daniel, lesson);
+  await meetings.change(today, lesson, { removeAll: true });
+
+  expect(await answer(ruth, lesson, undefined, { shared: false })).toMatchObject({ shared: false });
+  expect((await daniel.get(`/lessons/${lesson.id}/work`)).asks).toHaveLength(1);
+  expect([await ruth.points(), await daniel.points()]).toEqual([0, 0]);
+  expect((await mei.get(`/courses/${lesson.courseId}`)).enrollment).toBeNull();
+  const typedOffline = { seen: { lessonTitle: lesson.title, prompt: lesson.questions[0].prompt } };
+  expect(await answer(mei, lesson, 'At home', typedOffline)).toMatchObject({ text: 'At home' });
+  await expect(answer(await world.person(), lesson, 'At sea', typedOffline)).rejects.toThrow('404');
 });

@@ -152,10 +152,12 @@ async function courseOverseer(call: UserCall, input: { courseId: string; groupId
   return { groupIds };
 }
 
-/** What a device held when its owner left the course's church is still theirs to keep. */
+/** What a device held when its owner left the church, or lost the marking that enrolled them, is still theirs to keep. */
 function answerWriter(call: UserCall, write: { lessonId: string; seen?: unknown }) {
   return selectLessonAccess(call.db, call.userId, write.lessonId).then((course) =>
-    course?.enrolled && write.seen ? course : admit(course, 'lesson', isLearner, ENROLL_FIRST),
+    write.seen && course && (course.enrolled || mayView(course))
+      ? course
+      : admit(course, 'lesson', isLearner, ENROLL_FIRST),
   );
 }
 

@@ -68,7 +68,7 @@ export function NoteCard({ note }: { note: Answer & { lessonOpens: boolean } }) 
           busy={sharing.isPending}
           onPress={() =>
             sharing.mutate(
-              { lessonId, questionId, shared: false },
+              { lessonId, questionId, shared: false, seen: { lessonTitle: note.lessonTitle } },
               { onError: (error) => toast(messageOf(error), 'error') },
             )
           }
