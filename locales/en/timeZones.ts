@@ -15,7 +15,7 @@ export const timeZones = {
   churchMail: {
     title: 'Email from this church',
     on: 'Course news for members, and Monday’s summary for leaders',
-    off: 'Nobody is emailed about this church’s courses or people',
+    off: 'No course news or Monday summary. Questions for leaders are still announced.',
     needsZone: 'Off until the church has a time zone',
   },
   errors: {

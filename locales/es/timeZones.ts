@@ -7,7 +7,7 @@ export const timeZones = {
   saved: 'Zona horaria guardada',
   ask: {
     title: 'Confirma la zona horaria de tu iglesia',
-    help: 'Las gráficas y las fechas límite la seguirán. Los miembros empezarán a recibir un correo amable sobre sus cursos, y los líderes uno cada lunes.',
+    help: 'Las gráficas y las fechas límite la seguirán. Los miembros empezarán a recibir algunos correos sobre sus cursos, y los líderes, uno cada lunes.',
     use: 'Usar la hora de {{place}}',
     another: 'Elegir otra',
     choose: 'Elegir una zona horaria',
@@ -15,7 +15,7 @@ export const timeZones = {
   churchMail: {
     title: 'Correos de esta iglesia',
     on: 'Novedades de los cursos para los miembros y el resumen de los lunes para los líderes',
-    off: 'Nadie recibe correos sobre los cursos o las personas de esta iglesia',
+    off: 'Sin novedades de cursos ni resumen de los lunes. Las preguntas a los líderes sí se avisan.',
     needsZone: 'Desactivados hasta que la iglesia tenga zona horaria',
   },
   errors: { unknown: 'Elige una zona horaria por su nombre, como America/Bogota.' },

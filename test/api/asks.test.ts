@@ -102,3 +102,11 @@ test('five questions can wait at once', async () => {
   await close(admin, asked[0], null);
   expect(await ask(mei, lesson)).toMatchObject({ closedAt: null });
 });
+
+test('the admins are mailed when no leader of the group can be', async () => {
+  const { admin, joel, ruth, lesson } = await startAsking();
+  await world.sql('UPDATE users SET email_verified_at = NULL WHERE id = $1', [joel.id]);
+  await ask(ruth, lesson);
+  await openMail(world, admin.email, /has a question/);
+  expect(mailsTo(joel)).toEqual([]);
+});

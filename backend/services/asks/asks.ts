@@ -50,10 +50,10 @@ export async function askLeaders(
 ) {
   if (!churchId || !role) throw forbidden(message('asks.errors.notYourChurch'));
   const member = { churchId, userId: call.userId };
-  const { ask, toTell } = await call.db.transaction(async (db) => {
+  const { ask, group } = await call.db.transaction(async (db) => {
     const counts = await lockAsksOf(db, member, lessonId);
     const earlier = await selectOwnAsk(db, call.userId, askId);
-    if (earlier) return { ask: earlier, toTell: [] };
+    if (earlier) return { ask: earlier };
     assertRoomToAsk(counts);
 
     const { groupLeaders, churchLeaderCount } = await selectLeadersOf(db, member);
@@ -66,12 +66,10 @@ export async function askLeaders(
     const fields = { ...member, id: askId, courseId, lessonId, text, groupLeftOut, readerIds };
     const added = await insertAsk(db, fields, call.now);
     if (!added) throw conflict('key_reused', message('request.errors.keyReused'));
-    return {
-      ask: added,
-      toTell: readerIds.length > 0 ? readerIds : await adminsToTell(db, member, leaderIds),
-    };
+    return { ask: added, group: { leaderIds, readerIds } };
   });
-  await tellOfAsk(call, churchId, toTell);
+  if (group && !(await tellOfAsk(call, churchId, group.readerIds)))
+    await tellOfAsk(call, churchId, await adminsToTell(call.db, member, group.leaderIds));
   return ask;
 }
 

@@ -9,7 +9,7 @@ import { deliverLater } from '../mail/delivery';
 async function tell(call: UserCall, readerId: string, letter: 'asked' | 'replied', path: string) {
   const { db, settings } = call;
   const { email, emailVerified, locale } = await selectUser(db, readerId);
-  if (!email || !emailVerified) return;
+  if (!email || !emailVerified) return false;
   const language = locale ?? DEFAULT_LANGUAGE;
   const t = translatorFor(language);
   const name = (await selectUser(db, call.userId)).displayName ?? t('common.unnamedLearner');
@@ -20,11 +20,15 @@ async function tell(call: UserCall, readerId: string, letter: 'asked' | 'replied
     paragraphs: [t(`asks.letters.${letter}.body`, { name })],
     link: { label: t(`asks.letters.${letter}.link`), url: settings.PUBLIC_URL + path },
   });
+  return true;
 }
 
+/** Says whether any of them could be mailed. */
 export async function tellOfAsk(call: UserCall, churchId: string, leaderIds: string[]) {
-  for (const id of leaderIds)
-    await tell(call, id, 'asked', `/lead/members/${call.userId}?churchId=${churchId}`);
+  const path = `/lead/members/${call.userId}?churchId=${churchId}`;
+  const mailed = [];
+  for (const id of leaderIds) mailed.push(await tell(call, id, 'asked', path));
+  return mailed.includes(true);
 }
 
 export function tellOfReply(call: UserCall, askerId: string, { courseId, lessonId }: Ask) {
