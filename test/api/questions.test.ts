@@ -3,6 +3,7 @@ import { joinSpans, secondsToUnlock } from '@pathlamp/domain/progress/playback';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { outcome } from '../support/accounts';
+import { meetingsAs } from '../support/meetings';
 import { answer, attemptAt, choice, open, startAnswering, TEST } from '../support/questions';
 import { MINUTE, startWorld } from '../support/server';
 
@@ -234,4 +235,23 @@ test('a paper result is only for someone with no account, completes the lesson o
     { passed: true, onPaper: true, failures: 1 },
   ]);
   expect((await mei.get(`/courses/${course.id}`)).enrollment.percent).toBe(50);
+});
+
+test('no tick, move or merge of attendance completes a test, and a pass doesn’t carry to a duplicate', async () => {
+  const { church, admin, ruth, mei, tuesday, course, lesson, about } = await startAnswering(world, TEST);
+  const meetings = meetingsAs(admin, { id: tuesday.id, churchId: church.id });
+  const [plain, heldOn] = [course.lessons[1], world.clock.now().toISOString().slice(0, 10)];
+  const { guests } = await meetings.change(heldOn, plain, { add: [ruth.id], guestNames: ['Edna Pruitt'] });
+  await meetings.change(heldOn, lesson, { movedFrom: { heldOn, lessonId: plain.id } });
+  await admin.post(about(mei, 'merge'), { fromId: guests[0].userId });
+  for (const learner of [ruth, mei]) {
+    expect(await learner.get(`/lessons/${lesson.id}/work`)).toMatchObject({ attended: true });
+    expect([await isComplete(learner, lesson), await learner.points()]).toEqual([false, 0]);
+    expect(await completing(learner, lesson)).toBe('409 not_passed');
+  }
+
+  await ruth.post('/attempts', attemptAt(lesson));
+  const duplicate = await admin.post(`/lessons/${lesson.id}/duplicate`, {});
+  expect(JSON.stringify(await ruth.get(`/lessons/${duplicate.id}`))).not.toMatch(KEY);
+  expect(await completing(ruth, duplicate)).toBe('409 not_passed');
 });

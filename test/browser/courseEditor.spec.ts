@@ -62,6 +62,7 @@ test('Acceptance check 3: Publishing needs a lesson', async ({ page, world }) =>
   await button(page, /^Foundations of Faith/).click();
   await tab(page, 'Visibility').click();
   await radio(page, /^Public/).click();
+  await expect(page.getByText(/This gives away the keys to its tests/)).toBeVisible();
   await page.getByRole('switch', { name: /Let other churches copy it/ }).click();
   await button(page, 'Publish').click();
   await expect(text(page, 'Add at least one lesson before you publish this course.')).toBeVisible();
