@@ -11,6 +11,7 @@ export function letterRoute<E extends Endpoint>(
 ) {
   return rawRoute(endpoint, async (call, input, _grant, { response }) => {
     const signature = call.t('mail.signature', operatorOf(call.settings));
-    response.type('html').send(asHtml(await write(call, input), signature));
+    const page = { ...(await write(call, input)), language: call.language };
+    response.type('html').send(asHtml(page, signature));
   });
 }

@@ -16,6 +16,7 @@ export const moderation = {
     send: 'Send report',
     sent: 'Thank you. Your report has been sent.',
   },
+  removedCourse: 'Removed course',
   blockAuthor: {
     action: 'Block this author',
     actionHelp: 'Hide their courses from your marketplace',

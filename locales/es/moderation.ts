@@ -16,6 +16,7 @@ export const moderation = {
     send: 'Enviar denuncia',
     sent: 'Gracias. Tu denuncia se envió.',
   },
+  removedCourse: 'Curso retirado',
   blockAuthor: {
     action: 'Bloquear a este autor',
     actionHelp: 'Oculta sus cursos de tu catálogo',

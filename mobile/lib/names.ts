@@ -1,5 +1,5 @@
 const TITLE =
-  /^(mrs?|ms|miss|dr|prof|revd?|reverend|pastor|ps|fr|father|sr|sister|sis|br|bro|brother|elder|deacon|bishop)\.?$/i;
+  /^(mrs?|ms|miss|dr|prof|revd?|reverend|pastor|ps|fr|father|sr|sister|sis|br|bro|brother|elder|deacon|bishop|sra|srta|dra|pastora|pr|padre|hn[oa]|herman[oa]|doña)\.?$/i;
 
 /** Without emoji and other marks that stand alone, or a namesake's tag. */
 const wordsOf = (name: string) =>

@@ -88,4 +88,6 @@ test('one church’s scheduled mail goes out in each reader’s words and dates'
   expect(mailsTo(world, ines)[0].text).toMatch(
     /La fecha límite es el viernes,? 2 de abril.*Cancelar suscripción/s,
   );
+  const page = await fetch(mailsTo(world, ines)[0].headers.get('list').unsubscribe.url, { headers: ENGLISH });
+  expect(await page.text()).toMatch(/<html lang="es">.*¿Dejar de recibir correos/s);
 });

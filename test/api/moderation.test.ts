@@ -5,6 +5,7 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { runDueJobs } from '../../backend/jobs/scheduler';
 import { readCommand, runCommand } from '../../backend/services/moderation/operatorCommands';
 import { emptyMarketplace, titlesFound } from '../support/catalogue';
+import { answer, attemptAt, TEST } from '../support/questions';
 import { MINUTE, startWorld } from '../support/server';
 
 const OPERATOR = 'steward@pathlamp.example';
@@ -133,6 +134,22 @@ describe('a takedown', () => {
     await riverside.admin.patch(`/courses/${id}`, { visibility: 'church' });
     return riverside.admin.get(`/courses/${id}`);
   }
+
+  test('erases attempts, leaves answers as private, and names what is left in the course’s language', async () => {
+    const source = await publish('Sermones robados', { lessons: [TEST] });
+    await hillside.admin.patch(`/courses/${source.id}`, { language: 'es' });
+    const [copy, ines] = [await copied(source), await riverside.member()];
+    const lesson = await riverside.admin.get(`/lessons/${copy.lessons[0].id}`);
+    await ines.enroll(copy);
+    await answer(ines, lesson, 'Por gratitud', { shared: true });
+    await ines.post('/attempts', attemptAt(lesson));
+    await ines.complete(lesson);
+    await moderate('take-down', source.id, '--yes');
+
+    expect(await world.sql('SELECT FROM attempts WHERE user_id = $1', [ines.id])).toEqual([]);
+    expect((await ines.get('/me/answers')).items).toMatchObject([{ text: 'Por gratitud', shared: false }]);
+    expect(await ines.get(`/courses/${copy.id}`)).toMatchObject({ title: 'Curso retirado' });
+  });
 
   test('removes a course with its media and copies, and leaves points and certificates', async () => {
     const coverKey = await hillside.admin.upload('image.png');

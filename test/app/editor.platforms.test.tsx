@@ -139,7 +139,10 @@ test('a video may take minutes while it moves, and offers Retry after standing s
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   await act(async () => transfers[1].finish());
   expect(await screen.findByRole('button', { name: 'Remove media' })).toBeOnTheScreen();
-  expect(transfers[1].headers).toEqual({ Authorization: expect.stringMatching(/^Bearer /) });
+  expect(transfers[1].headers).toEqual({
+    Authorization: expect.stringMatching(/^Bearer /),
+    'Accept-Language': 'en',
+  });
   expect(post).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 2);
 });
 

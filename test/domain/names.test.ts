@@ -6,6 +6,7 @@ test.each([
   ['Ruth Adeyemi', 'RA'],
   ['Mrs Edith Clark', 'EC'],
   ['Rev. Dr Okoro', 'O'],
+  ['Hna. Inés Ortiz', 'IO'],
   ['C.S. Lewis', 'CL'],
   ['🙏 émile (Paris) 🇫🇷', 'ÉP'],
   ['Sam Bishop', 'SB'],

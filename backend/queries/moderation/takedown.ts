@@ -1,3 +1,4 @@
+import { DEFAULT_LANGUAGE } from '@pathlamp/locales/languages';
 import type { Database } from '../../platform/database';
 import { withdrawWork } from '../answers/answers';
 import { recountCourse } from '../courses/courses';
@@ -26,7 +27,12 @@ export function selectCourseFiles(db: Database, courseIds: string[]) {
 }
 
 /** Removes all that the authors wrote, and the enrollments that could now never be finished. */
-export async function emptyCourses(db: Database, courseIds: string[], now: Date) {
+export async function emptyCourses(
+  db: Database,
+  courseIds: string[],
+  titleByLanguage: Record<string, string>,
+  now: Date,
+) {
   await db.run('SELECT delete_lessons(ARRAY(SELECT id FROM lessons WHERE course_id = ANY ($1)))', [
     courseIds,
   ]);
@@ -44,9 +50,9 @@ export async function emptyCourses(db: Database, courseIds: string[], now: Date)
   for (const courseId of courseIds) await recountCourse(db, courseId, now);
   return db.rows<{ id: string; learnerCount: number }>(
     `UPDATE courses c
-     SET title = 'Removed course', description = '', cover_key = NULL, copied_from = NULL
+     SET title = coalesce($2::jsonb ->> language, $3), description = '', cover_key = NULL, copied_from = NULL
      WHERE id = ANY ($1) RETURNING id, learner_count AS "learnerCount"`,
-    [courseIds],
+    [courseIds, titleByLanguage, titleByLanguage[DEFAULT_LANGUAGE]],
   );
 }
 

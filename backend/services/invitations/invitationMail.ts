@@ -59,19 +59,15 @@ export async function sendDueInvitations(services: Services, stopping?: AbortSig
   }
 }
 
-export function askToRefuse({ language, t }: Call): Letter {
+export function askToRefuse({ t }: Call): Letter {
   return {
-    language,
     subject: t('invitations.refusal.question'),
     paragraphs: [t('invitations.refusal.help')],
     confirm: t('invitations.letter.refuse'),
   };
 }
 
-export async function refuseInvitations(
-  { db, language, t }: Call,
-  { token }: { token: string },
-): Promise<Letter> {
+export async function refuseInvitations({ db, t }: Call, { token }: { token: string }): Promise<Letter> {
   if (!(await markRefused(db, Buffer.from(token, 'hex')))) throw notFound('address');
-  return { language, subject: t('invitations.refusal.done'), paragraphs: [t('invitations.refusal.help')] };
+  return { subject: t('invitations.refusal.done'), paragraphs: [t('invitations.refusal.help')] };
 }

@@ -1,4 +1,5 @@
 import type { Course } from '@pathlamp/domain/courses';
+import { LANGUAGES } from '@pathlamp/locales/languages';
 import type { Call } from '../../context';
 import type { Database } from '../../platform/database';
 import { archiveCourse, deleteCourse, lockCourse } from '../../queries/courses/courses';
@@ -10,6 +11,11 @@ import {
   selectCourseFiles,
 } from '../../queries/moderation/takedown';
 import { notFound } from '../../refusal';
+import { translatorFor } from '../../wording';
+
+const REMOVED_TITLES = Object.fromEntries(
+  LANGUAGES.map((language) => [language, translatorFor(language)('moderation.removedCourse')]),
+);
 
 /** What a takedown would remove. The source is locked first, so that no new copy slips past. */
 export async function planTakedown(db: Database, courseId: string) {
@@ -32,7 +38,7 @@ export async function planTakedown(db: Database, courseId: string) {
 export async function takeDown(call: Pick<Call, 'db' | 'mediaStore' | 'now'>, courseId: string) {
   const plan = await call.db.transaction(async (db) => {
     const planned = await planTakedown(db, courseId);
-    for (const { id, learnerCount } of await emptyCourses(db, planned.courseIds, call.now)) {
+    for (const { id, learnerCount } of await emptyCourses(db, planned.courseIds, REMOVED_TITLES, call.now)) {
       await (learnerCount > 0 ? archiveCourse(db, id, call.now) : deleteCourse(db, id));
     }
     await deleteMediaRows(db, planned.doomedKeys);

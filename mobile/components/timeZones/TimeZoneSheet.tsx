@@ -9,10 +9,10 @@ import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { useUpdateChurch } from '@/hooks/churches/useChurches';
 import { useTimeZones } from '@/hooks/timeZones/useTimeZones';
-import { fold } from '@/lib/fold';
 import { useT } from '@/lib/i18n';
 import { deviceTimeZone, placeOf } from '@/lib/timeZone';
 import { toast } from '@/lib/toast';
+import { matchingZones } from './matchingZones';
 
 const MOST_SHOWN = 8;
 
@@ -29,7 +29,6 @@ export function TimeZoneSheet({ churchId, timeZone, onClose }: TimeZoneSheetProp
   const [search, setSearch] = useState('');
   const zones = useTimeZones();
   const update = useUpdateChurch();
-  const wanted = fold(search.trim()).replaceAll(' ', '_');
 
   function onSuccess() {
     onClose();
@@ -56,9 +55,9 @@ export function TimeZoneSheet({ churchId, timeZone, onClose }: TimeZoneSheetProp
   return (
     <Sheet open title={t('timeZones.title')} onClose={onClose}>
       <SearchField label={t('timeZones.search')} value={search} onChange={setSearch} />
-      {wanted ? (
+      {search.trim() ? (
         <Loaded query={zones} skeletonCards={1}>
-          {({ items }) => choices(items.filter((name) => fold(name).includes(wanted)))}
+          {({ items }) => choices(matchingZones(items, search))}
         </Loaded>
       ) : (
         choices([...new Set([timeZone, device ?? 'UTC', chosen].flatMap((name) => name ?? []))])

@@ -21,6 +21,9 @@ export function bearer(token: string) {
   return { Authorization: `Bearer ${token}` };
 }
 
+/** Without it, a refusal would come in the device's language and not the app's. */
+export const inOwnLanguage = () => ({ 'Accept-Language': i18n.language });
+
 export function createHttpApi(origin: string): Api {
   const http = axios.create({
     baseURL: `${origin}/api`,
@@ -44,7 +47,7 @@ export function createHttpApi(origin: string): Api {
           headers: {
             ...(token && bearer(token)),
             'Idempotency-Key': idempotencyKey,
-            'Accept-Language': i18n.language,
+            ...inOwnLanguage(),
           },
           ...(takesBody(endpoint) ? { data: fields } : { params: fields }),
         })

@@ -1,4 +1,4 @@
-import { bearer } from '@/services/api/httpApi';
+import { bearer, inOwnLanguage } from '@/services/api/httpApi';
 import { fetchBlob } from '@/services/media/fetchBlob';
 import { loadCode } from '../code/loadCode';
 import type { ExportCache, ExportJob } from './types';
@@ -26,7 +26,7 @@ export const exportCache: ExportCache = {
   copy: async (address, job) => store(job, await (await fetch(address)).blob()),
   async downloadCsv(uri, token, job) {
     const options = { signal: job.signal, onProgress: (bytes: number) => job.onProgress({ bytes }) };
-    return store(job, await fetchBlob({ uri, headers: bearer(token) }, options));
+    return store(job, await fetchBlob({ uri, headers: { ...bearer(token), ...inOwnLanguage() } }, options));
   },
   async print(document, job) {
     const { writePdf } = await loadCode(loadPdfWriter);

@@ -1,8 +1,7 @@
 import { type Endpoint, type InputOf, locate, type ReplyOf } from '@pathlamp/domain/endpoint';
 import axios from 'axios';
-import { i18n } from '@/lib/i18n';
 import { checkReply, Unreachable } from '@/services/api/errors';
-import { bearer, SLOW_TIMEOUT_MS, TIMEOUT_MS } from '@/services/api/httpApi';
+import { bearer, inOwnLanguage, SLOW_TIMEOUT_MS, TIMEOUT_MS } from '@/services/api/httpApi';
 import type { ChosenFile } from '@/services/media/pickDocument';
 import { postForm } from '@/services/media/postForm';
 import { type TransferOptions, withStallTimeout } from '@/services/media/transfer';
@@ -27,7 +26,7 @@ export async function sendDocument<E extends Endpoint>(
     url: axios.getUri({ url: `${origin}/api${url}`, params }),
     headers: {
       ...bearer(token),
-      'Accept-Language': i18n.language,
+      ...inOwnLanguage(),
       ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
     },
   };

@@ -1,7 +1,7 @@
 import { locate } from '@pathlamp/domain/endpoint';
 import { mediaApi, type UploadedMedia } from '@pathlamp/domain/media';
 import { checkReply, Unreachable } from '@/services/api/errors';
-import { bearer } from '@/services/api/httpApi';
+import { bearer, inOwnLanguage } from '@/services/api/httpApi';
 import { mediaHeaders } from './mediaAccess';
 import type { PickedFile } from './pickDocument';
 import { sendFile } from './sendFile';
@@ -27,7 +27,10 @@ export function createMedia(origin: string): Media {
       headers: mediaHeaders(token),
     }),
     async upload(file, token, options) {
-      const target = { url: `${origin}/api${mediaApi.upload.path}`, headers: bearer(token) };
+      const target = {
+        url: `${origin}/api${mediaApi.upload.path}`,
+        headers: { ...bearer(token), ...inOwnLanguage() },
+      };
       const reply = await withStallTimeout(options, (transfer) =>
         sendFile(file, { ...target, ...transfer }).catch(() => Promise.reject(new Unreachable())),
       );
