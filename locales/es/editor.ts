@@ -167,8 +167,9 @@ export const editor = {
     delete_other: '{{count, number}} estudiantes pierden esta lección y su porcentaje se vuelve a calcular.',
     keepPoints_one: '1 ya la completó y conserva los puntos.',
     keepPoints_other: '{{count, number}} ya la completaron y conservan los puntos.',
-    finish_one: 'A 1 solo le falta esta lección, y recibirá su certificado de inmediato.',
-    finish_other: 'A {{count, number}} solo les falta esta lección, y recibirán su certificado de inmediato.',
+    finish_one: 'A 1 estudiante solo le falta esta lección, y recibirá su certificado de inmediato.',
+    finish_other:
+      'A {{count, number}} estudiantes solo les falta esta lección, y recibirán su certificado de inmediato.',
     withdraw_one: 'La persona que ya se inscribió puede continuar. Nadie más podrá encontrarlo ni empezarlo.',
     withdraw_other:
       'Los {{count, number}} estudiantes inscritos pueden continuar. Nadie más podrá encontrarlo ni empezarlo.',

@@ -66,7 +66,7 @@ export const legal = {
     title: 'Términos de uso',
     headline: 'Cómo usamos Pathlamp juntos',
     intro:
-      'Estos términos son entre tú y quien opera este servicio, cuyo nombre aparece al final de esta página.',
+      'Estos términos son un acuerdo entre tú y quien opera este servicio, cuyo nombre aparece al final de esta página.',
     account: {
       title: 'Tu cuenta',
       points: [

@@ -37,9 +37,9 @@ export const people = {
     none: 'Ninguno',
     start: 'Son la misma persona',
     other: 'Elegir a otra persona',
-    question: '¿Combinar a {{from}} con {{into}}?',
+    question: '¿Combinar el registro de {{from}} con el de {{into}}?',
     help: 'Se trasladan los grupos, la asistencia, los pasos, las notas, el progreso y los certificados, y el primer registro se borra. Quien tiene cuenta decide qué datos de contacto ves. Esto no se puede deshacer.',
-    done: 'Se combinó a {{from}} con {{into}}',
+    done: 'Se combinó el registro de {{from}} con el de {{into}}',
     onlyRecords: 'Solo una persona sin cuenta se puede combinar con otro miembro.',
   },
   group: {

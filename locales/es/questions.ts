@@ -122,7 +122,7 @@ export const questions = {
     failures_one: '1 intento sin aprobar',
     failures_other: '{{count}} intentos sin aprobar',
     onPaper: 'en papel',
-    missed: 'Falló: {{prompt}}',
+    missed: 'Falló en: {{prompt}}',
     shared: 'Respuestas compartidas',
     responses: 'Preguntas y respuestas',
     passes: 'Aprobaron el examen: {{passed}}. Lo intentaron y aún no aprueban: {{notYet}}.',

@@ -17,7 +17,7 @@ export const reminderLetters = {
   },
   away: {
     subject: 'Tu avance en “{{course}}” está guardado',
-    body: 'A veces los días se llenan. Cuando quieras, puedes seguir donde te quedaste.',
+    body: 'A veces el tiempo no alcanza. Cuando quieras, puedes seguir donde te quedaste.',
     brief: 'Te quedaste en “{{lesson}}”',
   },
   reminder: {

@@ -122,7 +122,7 @@ export const tracking = {
     title: 'Vida en comunidad',
     groupsHelp: 'Dale a cada grupo pequeño sus propios líderes',
     pathwayHelp: 'Ordena cursos y pasos presenciales',
-    attendanceHelp: 'Marca quiénes vinieron y complétales una lección',
+    attendanceHelp: 'Marca quiénes vinieron y da por completada su lección',
     noticeHelp: 'Unas palabras en el Inicio de todos',
   },
   errors: {
