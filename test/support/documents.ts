@@ -91,10 +91,7 @@ export async function printAsPhone(page, { html, size }) {
 
 /** Makes documents while the app is in another language. */
 export async function inLanguage(language, make) {
-  const { i18n } = fromApp('../lib/i18n');
-  i18n.addResourceBundle(language, 'translation', {
-    ...(await import(`../../locales/${language}/index.ts`)),
-  });
+  await loadLanguage(i18n, language);
   await i18n.changeLanguage(language);
   try {
     return make();
