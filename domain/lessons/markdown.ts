@@ -1,6 +1,14 @@
 import markdownIt, { type StateCore, type Token } from 'markdown-it';
 // @ts-expect-error: the plugin comes without types.
 import footnotes from 'markdown-it-footnote';
+import {
+  keepBlank,
+  keepSpokenLines,
+  keepSurplusCells,
+  keepUnmarkedNotes,
+  withOwnNoteLabels,
+  withUnclosedTagsAsWords,
+} from './markdownLosses';
 import { escapeText } from './richTextRuns';
 
 const HTML_TAGS =
@@ -30,6 +38,10 @@ markdown.linkify.set({ fuzzyLink: false });
 // Tidying decides which links and pictures stay.
 markdown.validateLink = () => true;
 markdown.core.ruler.push('typed_numbers', keepTypedNumbers);
+markdown.core.ruler.after('block', 'spoken_lines', keepSpokenLines);
+markdown.core.ruler.after('block', 'surplus_cells', keepSurplusCells);
+markdown.core.ruler.after('inline', 'unmarked_notes', keepUnmarkedNotes);
+markdown.inline.ruler.before('emphasis', 'blank', keepBlank);
 
 /** Markdown turns this character into another, so no text can hold it. */
 const BEFORE_NOTE = '\0';
@@ -56,7 +68,8 @@ export function markedNote(html: string, number: number) {
 export function readMarkdown(text: string, { keepsLines = false } = {}) {
   // Text from a web page often has no-break spaces, after which a line's opening sign wouldn't count.
   const spaced = text.replace(/^[\u00A0 #>*+\-\d.)]+/gm, (opening) => opening.replaceAll('\u00A0', ' '));
-  const [html = '', ...notes] = markdown.set({ breaks: keepsLines }).render(spaced).split(BEFORE_NOTE);
+  const rendered = markdown.set({ breaks: keepsLines }).render(withOwnNoteLabels(spaced));
+  const [html = '', ...notes] = rendered.split(BEFORE_NOTE).map(withUnclosedTagsAsWords);
   return { html, notes: notes.map((note, index) => markedNote(note, index + 1)) };
 }
 

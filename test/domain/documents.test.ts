@@ -102,6 +102,22 @@ test.each([
   expect(tidyRichText(tidied)).toBe(tidied);
 });
 
+test.each([
+  ['(____) or (____), ___so___', '<p>(____) or (____), <strong><em>so</em></strong></p>'],
+  [
+    '[All]: Amen.\n\n[All] see [it]\n\n[it]: https://example.org/',
+    '<p>[All]: Amen.</p><p>[All] see <a href="https://example.org/">it</a></p>',
+  ],
+  [
+    '|A|\n|-|\n|B|C|\n|D\\|E|',
+    '<table><tbody><tr><th>A</th></tr><tr><td>B C</td></tr><tr><td>D|E</td></tr></tbody></table>',
+  ],
+  ['Read the <script> aloud.\n\nPray.', '<p>Read the &lt;script&gt; aloud.</p><p>Pray.</p>'],
+  ['<!-- Cut? -->\n\n<!-- Pray', '&lt;!-- Pray'],
+])('Markdown loses no word of %j', (markdown, tidied) =>
+  expect(tidyRichText(readMarkdown(markdown).html)).toBe(tidied),
+);
+
 test('only text with Markdown’s signs is taken for Markdown', () => {
   expect(
     ['### Pray', 'a **bold** word', '- one\n- two', 'a | b\n--- | ---'].filter(looksLikeMarkdown),

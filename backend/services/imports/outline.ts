@@ -45,12 +45,18 @@ function sectionsOf(blocks: string[], lowestLevel: number) {
   return sections;
 }
 
+const noteMarksIn = (html: string): string[] =>
+  (html.match(/<sup>.*?<\/sup>/g) ?? []).join('').match(/(?<=\[)\d+(?=\])/g) ?? [];
+
 function lessonsOf(document: ReadDocument, splitAt: Split, t: Translate) {
   const { title: documentTitle, blocks } = takeTitle(document.blocks);
 
   function notesIn(html: string) {
-    const marks = (html.match(/<sup>.*?<\/sup>/g) ?? []).join('').match(/(?<=\[)\d+(?=\])/g);
-    return [...new Set(marks)].flatMap((number) => document.notes[Number(number) - 1] ?? []);
+    const noteAt = (mark: string) => document.notes[Number(mark) - 1] ?? [];
+    const marks = new Set(noteMarksIn(html));
+    // A note may refer to a further one.
+    for (const mark of marks) for (const inner of noteMarksIn(noteAt(mark).join(''))) marks.add(inner);
+    return [...marks].flatMap(noteAt);
   }
 
   const sections = sectionsOf(blocks, SPLITS.indexOf(splitAt) - 1);

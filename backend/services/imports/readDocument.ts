@@ -37,8 +37,10 @@ function readMarkdownFile(bytes: Buffer) {
   if (text.replace(/;base64,[\w+/=]+/g, '').length > MAX_MARKDOWN_MB * MEGABYTE)
     throw new Refusal(413, 'too_large', message('imports.errors.tooMuchText', { max: MAX_MARKDOWN_MB }));
   const [settings = '', lines = ''] = FRONT_MATTER.exec(text) ?? [];
-  const title = /^title: *(["']?)(.+?)\1\r?$/m.exec(lines)?.[2];
-  const { html, notes } = readMarkdown(title ? text.slice(settings.length) : text);
+  const [titleLine = '', , title] = /^title: *(["']?)(.+?)\1\r?$/m.exec(lines) ?? [];
+  // The other settings, such as a subtitle and an author, open the text.
+  const others = lines.replace(titleLine, '').replace(/\n\s*/g, '\n\n');
+  const { html, notes } = readMarkdown(others + text.slice(settings.length));
   return {
     html: title ? `<${TITLE_TAG}>${escapeText(title)}</${TITLE_TAG}>${html}` : html,
     notes,

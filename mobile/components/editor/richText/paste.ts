@@ -12,7 +12,9 @@ const MAX_CHARACTERS = 3 * MAX_BODY_BYTES;
 
 /** What was copied within the editor carries this note on where it fits. */
 const SLICE_NOTE = 'data-pm-slice';
-const FORMATTED = /<(h\d|li|table|blockquote|img|a|b|i|u|s|strong|em)[\s>]|mso-list|data-pm-slice/i;
+/** Word and Word Online may say all their formatting in classes and styles. */
+const FORMATTED =
+  /<(h\d|li|table|blockquote|img|a|b|i|u|s|del|strike|sup|strong|em)[\s>]|mso-list|class="?Mso|data-ccp-|small-caps|data-pm-slice/i;
 const EMBEDDED_PICTURE = /^data:image\/(png|jpeg);base64,/;
 
 export interface PasteActions {
