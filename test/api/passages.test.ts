@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { addSmallBible, addWholeBible } from '../support/bibles';
 import { startWorld } from '../support/server';
 
@@ -34,6 +34,14 @@ describe('a lesson', () => {
     ]);
     const linked = lesson.passageLinks.body.map(({ from, to }) => CITING.slice(from, to));
     expect(linked).toEqual(['1 John 4:8', 'Rom. 8:1–4, 28', 'Juan 3:16']);
+  });
+
+  test('is searched on another thread if a reference stands in a long paragraph', async () => {
+    const run = vi.spyOn(world.services.workers, 'run');
+    const { saved } = await lessonOf({ bodyHtml: `<p><em>John</em> 1:1. ${'So it is. '.repeat(300)}</p>` });
+    expect(run).toHaveBeenCalledWith('findLessonReferences', expect.anything());
+    run.mockRestore();
+    expect(osisOf(saved)).toEqual(['John.1.1']);
   });
 
   test('follows its edits', async () => {

@@ -17,13 +17,19 @@ import { possibleReferences } from './references';
 export const MAX_LESSON_VERSES = 1500;
 
 /** Up to here, finding references takes less time than handing them to another thread. */
-const LITTLE = { characters: 8000, references: 8 };
+const LITTLE = { characters: 8000, parsed: 800, references: 8 };
+
+/** The parser reads all of a paragraph that may hold a reference, and is slow over words such as “is” and “am”. */
+function isLittle(wording: string) {
+  if (wording.length > LITTLE.characters) return false;
+  const paragraphs = wording.split('</p>').map((markup) => markup.replace(/<[^<>]*>/g, ''));
+  const parsed = paragraphs.filter(possibleReferences).join('\n');
+  return parsed.length <= LITTLE.parsed && possibleReferences(parsed) <= LITTLE.references;
+}
 
 export async function referencesOf({ workers }: UserCall, wording: LessonWording) {
   const all = [wording.bodyHtml, ...wording.texts].join('\n');
-  return all.length <= LITTLE.characters && possibleReferences(all) <= LITTLE.references
-    ? findLessonReferences(wording)
-    : workers.run('findLessonReferences', wording);
+  return isLittle(all) ? findLessonReferences(wording) : workers.run('findLessonReferences', wording);
 }
 
 async function scriptureOf(

@@ -39,7 +39,7 @@ function spansOf(osis: string): Span[] {
 }
 
 const LEANS_ON_THE_LAST =
-  /^(?:(?:v|ch|cap)(?:[sv]*|ers\p{L}*|ap\p{L}*|[ií]tulos?)\.?\s*)?\d+(?:[a-e]|ff?)?(?:$|\s?[^\p{L}\d\s.]|\.\d|\s(?:to|through|ff?|y)\b)/iu;
+  /^(?:(?:v|ch|cap)(?:[sv]*|ers\p{L}*|ap\p{L}*|[ií]tulos?)\.?\s*)?\d+(?:[a-e]|ff?)?(?:$|\s?[^\p{L}\d\s.]|\.\d|\s(?:to|through|al|ff?|y)\b)/iu;
 
 function chainsIn(text: string, language: ReferenceLanguage, wholeBooks: boolean) {
   const parser = PARSERS[language].set_options({
@@ -48,7 +48,9 @@ function chainsIn(text: string, language: ReferenceLanguage, wholeBooks: boolean
     book_range_strategy: wholeBooks ? 'include' : 'ignore',
   });
   // A dot ends an abbreviation, or else a sentence or a list's number: “1. John 3” isn't 1 John.
-  parser.parse(text.replace(/(?<=\p{L})\.(?=\s)/gu, ' ').replace(/(?<=\d)\.(?=\s)/g, '¶'));
+  const undotted = text.replace(/(?<=\p{L})\.(?=\s)/gu, ' ').replace(/(?<=\d)\.(?=\s)/g, '¶');
+  // The library doesn't know the range “22 al 23”.
+  parser.parse(undotted.replace(/(?<=\d\s)al(?=\s\d)/g, '--'));
   const chains: Chain[] = [];
   for (const { osis, indices } of parser.osis_and_indices()) {
     const [from = 0, to = 0] = indices;
@@ -129,11 +131,16 @@ const NAME_THEN_NUMBER = /(?:\p{Lu}|psalm|salmo)\p{L}{0,16}\.?(?:\s\p{L}{2,9}\.?
 /** Counts whatever looks like a name and a number, which is far quicker than parsing. */
 export const possibleReferences = (text: string) => text.match(NAME_THEN_NUMBER)?.length ?? 0;
 
+/** The number in “Day 1 John 3” is the day's, and no part of the book's name. */
+const NUMBER_OF_A_PART =
+  /(?<=\b(?:Day|Week|Lesson|Session|Question|Part|Step|Día|Semana|Lección|Sesión|Pregunta|Parte|Paso)\s)[1-4](?=\s(?:John|Juan|Jn)\b)/g;
+
 /** The references in a line of prose, in either language. Its own settles an abbreviation that both have. */
 export function findReferences(text: string, language: string) {
   if (possibleReferences(text) === 0) return [];
+  const spellings = spellingsOf(text.replace(NUMBER_OF_A_PART, '¶'));
   const chains = languagesFrom(language)
-    .flatMap((each) => spellingsOf(text).flatMap((spelling) => chainsIn(spelling, each, false)))
+    .flatMap((each) => spellings.flatMap((spelling) => chainsIn(spelling, each, false)))
     .filter(([{ from, to }]) => readsAsReference(text.slice(from, to)));
   const references = settle(text, chains)
     .map((reference) => trimmed(text, reference))
