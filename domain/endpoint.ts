@@ -50,6 +50,9 @@ export interface Endpoint<Input extends z.ZodType = z.ZodType, Reply = unknown, 
   slow?: true;
 }
 
+/** How long the app and the server keep the line open while a `slow` endpoint works in silence. */
+export const SLOW_TIMEOUT_MS = 5 * 60_000;
+
 export type InputOf<E extends Endpoint> = z.input<E['input']>;
 export type ParsedInputOf<E extends Endpoint> = z.output<E['input']>;
 export type ReplyOf<E extends Endpoint> = E['reply'] extends ReplyMarker<infer Reply> ? Reply : never;

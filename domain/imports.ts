@@ -45,6 +45,7 @@ export const importsApi = {
     input: z.object({}),
     reply: replies<ImportPreview>(),
     takesFile: true,
+    slow: true,
     repeatable: true,
   }),
   create: endpoint({
@@ -58,6 +59,7 @@ export const importsApi = {
     reply: replies<Course>(),
     status: 201,
     takesFile: true,
+    slow: true,
     // Its service honours an idempotency key by itself, once the file has been read.
     repeatable: true,
   }),

@@ -1,4 +1,10 @@
-import { type Endpoint, type ParsedInputOf, type ReplyOf, takesBody } from '@pathlamp/domain/endpoint';
+import {
+  type Endpoint,
+  type ParsedInputOf,
+  type ReplyOf,
+  SLOW_TIMEOUT_MS,
+  takesBody,
+} from '@pathlamp/domain/endpoint';
 import type { Request, Response, Router } from 'express';
 import type { Call, Services, UserCall } from '../context';
 import { readJsonBody } from '../middleware/jsonBody';
@@ -56,6 +62,7 @@ async function perform({ endpoint, handler }: Route, services: Services, http: H
   if (endpoint.access === 'anyone') return handler(call, readInput(request, endpoint), undefined, http);
 
   const userCall = { ...call, ...(await authenticate(call, readToken(request, endpoint))) };
+  if (endpoint.slow) request.setTimeout(SLOW_TIMEOUT_MS);
   const input = readInput(request, endpoint);
   const run = async (inner: UserCall) =>
     handler(inner, input, await authorize(inner, endpoint.access, input), http);

@@ -41,6 +41,7 @@ export const imports = {
     unpacksTooLarge: 'That document is too large once unpacked. The limit is {{max}} MB. Split it in two.',
     tooMuchText: 'That file has too much text. The limit is {{max}} MB. Split it in two.',
     tooIntricate: 'That document has too much formatting to read in one go. Split it in two.',
+    tooSlow: 'That document took too long to import. Split it in two, or try again later.',
     tooManyPictures: 'That document has too many pictures. The limit is {{max}}. Split it in two.',
     tooManyLessons:
       'That would make more than the {{max}} lessons that a course can have. Split at a higher heading.',

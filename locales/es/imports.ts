@@ -42,6 +42,7 @@ export const imports = {
       'Ese documento es demasiado grande al descomprimirlo. El límite es de {{max}} MB. Divídelo en dos.',
     tooMuchText: 'Ese archivo tiene demasiado texto. El límite es de {{max}} MB. Divídelo en dos.',
     tooIntricate: 'Ese documento tiene demasiado formato para leerlo de una vez. Divídelo en dos.',
+    tooSlow: 'Ese documento tardó demasiado en importarse. Divídelo en dos o inténtalo más tarde.',
     tooManyPictures: 'Ese documento tiene demasiadas imágenes. El límite es de {{max}}. Divídelo en dos.',
     tooManyLessons:
       'Saldrían más de las {{max}} lecciones que puede tener un curso. Divide por un título de nivel superior.',

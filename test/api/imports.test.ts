@@ -1,8 +1,9 @@
 import { readdir } from 'node:fs/promises';
+import { IncomingMessage } from 'node:http';
 import { MEGABYTE } from '@pathlamp/domain/media';
 import { zipSync } from 'fflate';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import {
   cell,
   heading,
@@ -235,4 +236,39 @@ test('an import that is sent again after a lost reply happens once', async () =>
   const first = await again();
   expect(first[0].lessonCount).toBe(3);
   expect(await again()).toEqual(first);
+});
+
+test('an import is refused by its cause before the app stops waiting, and leaves nothing behind', async () => {
+  const { mediaStore, clock } = world.services;
+  const before = await admin.get('/me/storage');
+  const patience = vi.spyOn(IncomingMessage.prototype, 'setTimeout');
+  const kept = vi.spyOn(mediaStore, 'keep');
+  const slowed = vi
+    .spyOn(world.services, 'clock')
+    .mockImplementation(() => new Date(clock().getTime() + kept.mock.calls.length * 130_000));
+  onTestFinished(() => [patience, kept, slowed].forEach((spy) => spy.mockRestore()));
+  const reply = await send(wordDocument([paragraph(picture(0) + picture(1))], { pictures: [photo, photo] }));
+  expect(patience).toHaveBeenCalledWith(5 * 60_000);
+  expect([reply.status, reply.body.error.message]).toEqual([413, expect.stringContaining('took too long')]);
+  expect(await admin.get('/me/storage')).toEqual(before);
+});
+
+test.each([
+  ['its front matter', '---\ntitle: Prayer\nauthor: Ann\n---\nText', ['<p>author: Ann</p><p>Text</p>']],
+  [
+    'a note within a note, and one with no mark',
+    'A[^1]\n\n[^1]: B[^2]\n\n[^2]: C\n\n[^3]: D',
+    ['<p>A<sup>[1]</sup></p><p>D</p><hr /><p><sup>[1]</sup> B<sup>[2]</sup></p><p><sup>[2]</sup> C</p>'],
+  ],
+  [
+    'notes that each chapter numbers afresh',
+    '# One\nA[^1]: so\n\n[^1]: B\n\n# Two\nC[^1]\n\n[^1]: D',
+    [
+      '<p>A<sup>[1]</sup>: so</p><hr /><p><sup>[1]</sup> B</p>',
+      '<p>C<sup>[2]</sup></p><hr /><p><sup>[2]</sup> D</p>',
+    ],
+  ],
+])('Markdown keeps %s', async (_what, markdown, bodies) => {
+  const { lessons } = await imported(markdown, { name: 'guide.md' });
+  expect(lessons.map(({ bodyHtml }) => bodyHtml)).toEqual(bodies);
 });

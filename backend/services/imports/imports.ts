@@ -1,5 +1,5 @@
 import type { Course } from '@pathlamp/domain/courses';
-import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
+import { type ParsedInputOf, SLOW_TIMEOUT_MS } from '@pathlamp/domain/endpoint';
 import { importsApi, titleFromFileName } from '@pathlamp/domain/imports';
 import { message } from '@pathlamp/locales/message';
 import pLimit from 'p-limit';
@@ -28,8 +28,23 @@ type SplitDocument = Awaited<ReturnType<typeof splitDocument>>;
 /** Documents get half the worker threads at most, so that saves and uploads never wait for one. */
 const inTurn = pLimit(2);
 
-export function previewImport({ workers, language }: UserCall, { file }: SentDocument) {
-  return inTurn(() => workers.run('previewDocument', { file, language }));
+/** Leaves a minute to store the lessons before the app stops waiting. */
+const TIME_LIMIT_MS = SLOW_TIMEOUT_MS - 60_000;
+
+/** Gives a function that runs a step, unless the author has left or the time is up. */
+function stepsFor({ clock }: UserCall, sent: SentDocument) {
+  const deadline = clock().getTime() + TIME_LIMIT_MS;
+  return <Result>(step: () => Promise<Result>) => {
+    if (sent.isAbandoned()) throw invalid(message('media.errors.cutShort'));
+    if (clock().getTime() > deadline) throw new Refusal(413, 'too_large', message('imports.errors.tooSlow'));
+    return step();
+  };
+}
+
+export function previewImport(call: UserCall, sent: SentDocument) {
+  const step = stepsFor(call, sent);
+  const task = { file: sent.file, language: call.language };
+  return inTurn(() => step(() => call.workers.run('previewDocument', task)));
 }
 
 function insertDraft(outer: UserCall, input: ImportInput & { title: string }, { lessons }: SplitDocument) {
@@ -61,23 +76,24 @@ function insertDraft(outer: UserCall, input: ImportInput & { title: string }, { 
 export async function importCourse(call: UserCall, input: ImportInput, sent: SentDocument) {
   const { file, idempotencyKey } = sent;
   const task = { file, language: call.language, splitAt: input.splitAt };
-  const document = await inTurn(() => call.workers.run('splitDocument', task));
+  const step = stepsFor(call, sent);
+  const document = await inTurn(() => step(() => call.workers.run('splitDocument', task)));
   const title = input.title ?? document.title ?? titleFromFileName(sent.name) ?? call.t('imports.untitled');
   const language = input.language ?? call.language;
-  const insert = (inner: UserCall) => insertDraft(inner, { ...input, title, language }, document);
+  const insert = (inner: UserCall) => step(() => insertDraft(inner, { ...input, title, language }, document));
   try {
     await assertDiskRoom(
       call,
       document.pictures.reduce((sum, { bytes }) => sum + bytes.length, 0),
     );
     for (const [index, { key, bytes, crop }] of document.pictures.entries()) {
-      if (sent.isAbandoned()) break;
-      await storePicture(call, key, bytes, crop).catch((error: unknown) => {
-        const unreadable = error instanceof Refusal && error.code !== 'storage_full';
-        throw unreadable ? invalid(message('imports.errors.badPicture', { number: index + 1 })) : error;
-      });
+      await step(() =>
+        storePicture(call, key, bytes, crop).catch((error: unknown) => {
+          const unreadable = error instanceof Refusal && error.code !== 'storage_full';
+          throw unreadable ? invalid(message('imports.errors.badPicture', { number: index + 1 })) : error;
+        }),
+      );
     }
-    if (sent.isAbandoned()) throw invalid(message('media.errors.cutShort'));
     if (!idempotencyKey) return await insert(call);
     return (await once(call, idempotencyKey, [importsApi.create.path, input, sent.digest], insert)) as Course;
   } finally {
