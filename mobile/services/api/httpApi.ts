@@ -1,11 +1,16 @@
-import { type Endpoint, type InputOf, locate, type ReplyOf, takesBody } from '@pathlamp/domain/endpoint';
+import {
+  type Endpoint,
+  type InputOf,
+  locate,
+  type ReplyOf,
+  SLOW_TIMEOUT_MS,
+  takesBody,
+} from '@pathlamp/domain/endpoint';
 import axios, { AxiosError } from 'axios';
 import { i18n } from '@/lib/i18n';
 import { checkReply, Unreachable } from './errors';
 
 export const TIMEOUT_MS = 15_000;
-/** The server is silent while it reads a document, or imports a long list. */
-export const SLOW_TIMEOUT_MS = 5 * 60_000;
 
 interface CallOptions {
   token?: string;

@@ -1,7 +1,13 @@
-import { type Endpoint, type InputOf, locate, type ReplyOf } from '@pathlamp/domain/endpoint';
+import {
+  type Endpoint,
+  type InputOf,
+  locate,
+  type ReplyOf,
+  SLOW_TIMEOUT_MS,
+} from '@pathlamp/domain/endpoint';
 import axios from 'axios';
 import { checkReply, Unreachable } from '@/services/api/errors';
-import { bearer, inOwnLanguage, SLOW_TIMEOUT_MS, TIMEOUT_MS } from '@/services/api/httpApi';
+import { bearer, inOwnLanguage, TIMEOUT_MS } from '@/services/api/httpApi';
 import type { ChosenFile } from '@/services/media/pickDocument';
 import { postForm } from '@/services/media/postForm';
 import { type TransferOptions, withStallTimeout } from '@/services/media/transfer';
