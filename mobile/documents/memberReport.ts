@@ -92,7 +92,7 @@ export function memberReportFile({ member, churchName, preparedAt }: MemberRepor
   const kind = t('reports.member.title');
   const columns = [
     { label: t('reports.member.progress'), width: 108 },
-    { label: t('reports.member.status'), width: 62 },
+    { label: t('reports.member.status'), width: 80 },
   ];
   return reportFile(
     [kind, member.displayName, isoDay(preparedAt)],
