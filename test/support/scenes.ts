@@ -47,7 +47,7 @@ async function checkLessonText(page) {
   return violations;
 }
 
-/** The caret scrolls a wide table in the editor, which axe can't tell. */
+/** The caret scrolls a wide table in the editor, which axe can't tell. sweeps/material.spec.ts tests that. */
 const isEditorTable = (rule, { html }) =>
   rule === 'scrollable-region-focusable' && html === '<div class="tableWrapper">';
 

@@ -188,3 +188,26 @@ test('a PDF’s text can be selected, its links open, and keys turn its pages', 
   await page.keyboard.press('Home');
   await expect(text(page, 'Page 1 of 2')).toBeVisible();
 });
+
+test('the keyboard alone scrolls a wide table in the editor, and leaves it', async ({ page, world }) => {
+  await editLesson(page, world, richLesson);
+  const headers = lessonText(page).locator('th');
+  await headers.first().click();
+  await expect(headers.last()).not.toBeInViewport();
+  for (let left = await headers.count(); left > 1; left--) await page.keyboard.press('Tab', { delay: 50 });
+  await expect(headers.last()).toBeInViewport();
+  for (let line = 0; line < 8; line++) await page.keyboard.press('ArrowDown', { delay: 50 });
+  await page.keyboard.type('Selah');
+  await expect(lessonText(page)).toContainText('Selah');
+  await expect(lessonText(page).locator('table')).not.toContainText('Selah');
+});
+
+test('a paste from Word with typed numbers is not taken for Markdown', async ({ page, world }) => {
+  await editLesson(page, world);
+  await paste(
+    page,
+    '<p class=MsoNormal>1. The <span style="font-variant:small-caps">Lord</span></p><p class=MsoNormal>2. Pray</p>',
+    { 'text/plain': '1. The Lord\n2. Pray' },
+  );
+  await expect(lessonText(page).locator('p')).toHaveText(['1. The LORD', '2. Pray']);
+});
