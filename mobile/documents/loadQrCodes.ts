@@ -3,12 +3,12 @@ import { loadCode } from '@/services/code/loadCode';
 import type { Invite } from './inviteSheet';
 import type { Stationery } from './paper';
 
-export const loadQrCodes = () => loadCode(() => import('./withQrCodes'));
+export const loadQrCodes = () => import('./withQrCodes');
 
 export async function drawCertificate(certificate: CertificateFace, stationery: Stationery) {
-  return (await loadQrCodes()).certificateFile(certificate, stationery);
+  return (await loadCode(loadQrCodes)).certificateFile(certificate, stationery);
 }
 
 export async function drawInviteSheet(invite: Invite, stationery: Stationery) {
-  return (await loadQrCodes()).inviteSheetFile(invite, stationery);
+  return (await loadCode(loadQrCodes)).inviteSheetFile(invite, stationery);
 }

@@ -15,10 +15,10 @@ test('Acceptance check 6: Share certificate', async ({ page, context, world }) =
   const name = NAMES.join(' ');
   const title = 'Faith & <Works> Основы 1/2';
   const { holder, certificate } = await graduate(world, name, title);
-  const writerFetched = page.waitForResponse(/pdfWriter/);
+  const fetchedAhead = [/pdfWriter/, /withQrCodes/].map((name) => page.waitForResponse(name));
   await openAs(page, holder);
   await tab(page, 'Profile').click();
-  await (await writerFetched).finished();
+  for (const script of fetchedAhead) await (await script).finished();
 
   await context.setOffline(true);
   const downloads = [];

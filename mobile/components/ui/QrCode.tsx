@@ -2,12 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { FIXED_COLORS } from '@/constants/theme';
 import { loadQrCodes } from '@/documents/loadQrCodes';
+import { loadCode } from '@/services/code/loadCode';
 
 /** Dark on white in every palette, since not all cameras read the reverse. */
 export function QrCode({ link, label, size }: { link: string; label: string; size: number }) {
   const { data: code } = useQuery({
     queryKey: ['qr-codes'],
-    queryFn: loadQrCodes,
+    queryFn: () => loadCode(loadQrCodes),
     staleTime: 'static',
     retry: true,
   });

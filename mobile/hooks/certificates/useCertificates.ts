@@ -1,6 +1,7 @@
 import { certificatesApi } from '@pathlamp/domain/certificates';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { loadQrCodes } from '@/documents/loadQrCodes';
 import { KEEP_ALWAYS, useRead } from '@/hooks/client/useRequests';
 import { useClient, useServices } from '@/hooks/client/useServices';
 import { useUnsentCourses } from '@/hooks/courses/useCourses';
@@ -16,7 +17,9 @@ export function useCertificates() {
   const query = useCertificateList();
   const hasAny = Boolean(query.data?.items.length);
   useEffect(() => {
-    if (hasAny) exportCache.preparePrinting();
+    if (!hasAny) return;
+    loadQrCodes().catch(() => undefined);
+    exportCache.preparePrinting();
   }, [hasAny]);
   return query;
 }
