@@ -73,6 +73,8 @@ test('the marketplace pages to its end, filters by topic, and searches saved cou
   await page.getByRole('searchbox').fill('baptsim');
   await expect(cards(page)).toHaveText([/Preparing for Baptism/]);
   await page.getByRole('searchbox').fill('psalm 60');
+  await expect(cards(page).first()).toHaveText(/Psalm/);
+  await page.getByRole('searchbox').fill('60');
   await expect(text(page, 'No saved course to show')).toBeVisible();
   await page.unrouteAll();
   await expect(cards(page)).toHaveText([/Psalm 60/]);
