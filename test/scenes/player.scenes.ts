@@ -11,7 +11,7 @@ scene('every kind of lesson', async ({ page, world, capture }) => {
     await capture(`lesson-${kind}`);
     await button(page, 'Next').click();
   }
-  await expect(page.getByRole('document').locator('canvas')).toBeVisible();
+  await expect(page.getByRole('document').locator('canvas').first()).toBeVisible();
   await capture('lesson-pdf');
   await button(page, 'Notes').click();
   await button(page, 'Text size and page').click();

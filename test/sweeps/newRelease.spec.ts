@@ -64,7 +64,7 @@ test('“Downloaded” waits for the PDF reader, which a new release brings with
   site.drops = /./;
   await page.goto('/');
   await button(page, 'Resume').click();
-  await expect(page.getByRole('document').locator('canvas')).toBeVisible();
+  await expect(page.getByRole('document').locator('canvas').first()).toBeVisible();
 });
 
 test('a tab that was open during an upgrade moves to the new release, with its draft', async ({
