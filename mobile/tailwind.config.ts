@@ -19,7 +19,7 @@ function scalable(length: number, maxScale: number) {
 
 export default {
   content: ['./app/**/*.tsx', './components/**/*.tsx'],
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's typings are not a module
+  // The preset's typings are not a module.
   presets: [require('nativewind/preset') as Config],
   darkMode: 'class',
   theme: {

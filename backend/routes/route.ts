@@ -12,8 +12,8 @@ import { languageOf } from '../middleware/language';
 import { DatabaseUnavailable } from '../platform/database';
 import { Refusal } from '../refusal';
 import { authenticate, liveSession } from '../services/auth/sessions';
+import { once } from '../services/common/idempotency';
 import { authorize, type GrantOf } from '../services/permissions/permissions';
-import { once } from '../services/shared/idempotency';
 import { readInput, readToken } from './input';
 
 interface Http {

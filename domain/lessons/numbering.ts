@@ -14,7 +14,21 @@ export interface Numbering {
   number: number;
 }
 
-const ROMAN = { m: 1000, cm: 900, d: 500, cd: 400, c: 100, xc: 90, l: 50, xl: 40, x: 10, ix: 9, v: 5, iv: 4, i: 1 };
+const ROMAN = {
+  m: 1000,
+  cm: 900,
+  d: 500,
+  cd: 400,
+  c: 100,
+  xc: 90,
+  l: 50,
+  xl: 40,
+  x: 10,
+  ix: 9,
+  v: 5,
+  iv: 4,
+  i: 1,
+};
 
 export function romanOf(number: number) {
   let [rest, written] = [number, ''];
@@ -43,5 +57,7 @@ export function readMarker(marker: string, before: Numbering | undefined): Numbe
   const asLetter: Numbering[] = place ? [{ type: small ? 'a' : 'A', number: place }] : [];
   const asRoman: Numbering[] = roman ? [{ type: small ? 'i' : 'I', number: roman }] : [];
   const readings = roman === 1 ? [...asRoman, ...asLetter] : [...asLetter, ...asRoman];
-  return readings.find(({ type, number }) => type === before?.type && number === before.number + 1) ?? readings[0];
+  return (
+    readings.find(({ type, number }) => type === before?.type && number === before.number + 1) ?? readings[0]
+  );
 }

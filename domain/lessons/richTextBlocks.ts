@@ -68,7 +68,9 @@ function asLists(tag: string, element: MarkupElement, inner: HtmlBlock[]) {
       tag,
       html: writeBlocks(items),
       attributes:
-        tag === 'ol' ? { start: number === 1 ? undefined : number, type: type === '1' ? undefined : type } : {},
+        tag === 'ol'
+          ? { start: number === 1 ? undefined : number, type: type === '1' ? undefined : type }
+          : {},
     })),
   );
 }
@@ -98,7 +100,12 @@ function asTables(inner: HtmlBlock[]) {
 }
 
 /** Makes the blocks that an element becomes, out of those within it. */
-export function enclose(tag: string, element: MarkupElement, inner: HtmlBlock[], parent: string): HtmlBlock[] {
+export function enclose(
+  tag: string,
+  element: MarkupElement,
+  inner: HtmlBlock[],
+  parent: string,
+): HtmlBlock[] {
   const { colspan, rowspan } = element.attributes;
   if (tag === 'hr') return [{ tag, html: '' }];
   if (tag === 'li') return asItem(element, inner, parent);
@@ -107,7 +114,9 @@ export function enclose(tag: string, element: MarkupElement, inner: HtmlBlock[],
     return [{ tag, html: writeBlocks(inner), attributes }];
   }
   if (tag === 'tr') {
-    const cells = inner.map((block) => (CELL.test(block.tag) ? block : { tag: 'td', html: writeBlocks([block]) }));
+    const cells = inner.map((block) =>
+      CELL.test(block.tag) ? block : { tag: 'td', html: writeBlocks([block]) },
+    );
     return [{ tag, html: writeBlocks(cells) }];
   }
   if (inner.length === 0) return [];

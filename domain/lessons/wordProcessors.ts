@@ -35,7 +35,9 @@ function isLeftOut(node: MarkupNode) {
 function styleNameOf(element: MarkupElement) {
   if (element.tag !== 'p') return '';
   const online = openingOf(element).find(({ attributes }) => attributes['data-ccp-parastyle']);
-  return online?.attributes['data-ccp-parastyle'] ?? /^Mso(\w+)/.exec(element.attributes.class ?? '')?.[1] ?? '';
+  return (
+    online?.attributes['data-ccp-parastyle'] ?? /^Mso(\w+)/.exec(element.attributes.class ?? '')?.[1] ?? ''
+  );
 }
 
 function headingTagOf(element: MarkupElement, inDocs: boolean) {

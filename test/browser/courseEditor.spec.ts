@@ -110,7 +110,10 @@ test.describe('with a touch screen', () => {
       expect.poll(async () => (await stored()).lessons.map(({ title }) => title).join('')).toBe(order);
 
     async function pathFrom(row, distance) {
-      const { x, y, width, height } = await page.getByTestId('drag-handle').nth(row).boundingBox();
+      const handle = page.getByTestId('drag-handle').nth(row);
+      // A row that has just moved ignores touches for a moment.
+      await handle.hover();
+      const { x, y, width, height } = await handle.boundingBox();
       return Array.from({ length: 11 }, (_, step) => ({
         x: x + width / 2,
         y: y + height / 2 + (distance * step) / 10,

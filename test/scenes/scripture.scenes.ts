@@ -50,6 +50,8 @@ scene('passages in a lesson and its questions', async ({ page, world, capture })
   await capture('scripture-question');
   await page.getByRole('link', { name: 'John 3:16' }).press('Enter');
   await expect(text(page, /For God so loved/)).toBeVisible();
+  // A second Enter counts only once the sheet has stopped guarding against a double tap.
+  await button(page, 'Close').hover();
   await button(page, 'Close').press('Enter');
   await button(page, 'Proverbs 6:6').click();
   await expect(text(page, /Go to the ant/)).toBeVisible();

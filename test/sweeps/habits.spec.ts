@@ -64,7 +64,12 @@ test('an unsent note outlasts turning a tablet', async ({ page, world }) => {
     { width: 700, height: 1024 },
   ];
   await page.setViewportSize(wide);
-  await openAs(page, (await world.church()).admin, '/lead/members');
+  const church = await world.church();
+  const daniel = await church.member('Daniel Okoro');
+  await world.sql(`UPDATE memberships SET joined_at = now() - interval '20 days' WHERE user_id = $1`, [
+    daniel.id,
+  ]);
+  await openAs(page, church.admin, '/lead/members');
   await button(page, 'Mark followed up').click();
   await page.getByLabel('Note (optional)').fill('Coffee on Thursday');
   await page.setViewportSize(narrow);

@@ -23,7 +23,7 @@ test('scrolling a video’s notes offline leaves another device’s place alone,
   await ruth.stopAt(course.lessons[0], 63);
 
   await button(page, 'Resume').click();
-  await expect(text(page, 'Watch 90 more seconds, or read the notes to the end')).toBeVisible();
+  await expect(text(page, 'Watch 90 more seconds · Or read the notes to the end')).toBeVisible();
   await expect(lessonText(page).getByText('A gift first')).toBeVisible();
   await scrollTextTo(page, 0.5);
   await expect(lessonText(page).getByText('A gift first')).not.toBeInViewport();

@@ -8,6 +8,8 @@ import { englishOn, startSpanishChurch } from '../support/spanish';
 test.use({ locale: 'es-MX', timezoneId: 'America/Bogota' });
 
 async function everyScreen(world) {
+  // Earlier tests on this server have published courses in English.
+  await world.sql(`UPDATE courses SET visibility = 'draft'`);
   const { church, admin, course } = await startSpanishChurch(world);
   const [member, record] = [await church.member('Inés Ibáñez'), await addPerson(church, 'Tomás Peña')];
   const group = await makeGroup(church, 'Martes', { leaders: [admin], members: [member] });

@@ -1,7 +1,7 @@
 import type { User } from '@pathlamp/domain/accounts/user';
 import type { Language } from '@pathlamp/locales/languages';
 import type { Database } from '../../platform/database';
-import { objectOf } from '../shared/json';
+import { objectOf } from '../common/json';
 
 const userColumns = `
   u.id, u.email, u.email_verified_at IS NOT NULL AS "emailVerified", u.display_name AS "displayName",

@@ -1,8 +1,8 @@
 import type { AttendanceSheet, Meeting } from '@pathlamp/domain/attendance';
 import type { Database } from '../../platform/database';
 import { nameOf } from '../churches/people';
+import { objectOf } from '../common/json';
 import { lessonInCourseColumns } from '../groupWeek/lessons';
-import { objectOf } from '../shared/json';
 import { type Condition, type MemberScope, scoped } from '../tracking/trackedMembers';
 
 export const lessonTitleOf = (meeting: string) =>

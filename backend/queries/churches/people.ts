@@ -1,6 +1,6 @@
 import type { Person } from '@pathlamp/domain/groups';
 import type { Database } from '../../platform/database';
-import { objectOf } from '../shared/json';
+import { objectOf } from '../common/json';
 import { allOf, type Bind, type MemberScope, named, scoped } from '../tracking/trackedMembers';
 import { memberName } from './memberships';
 

@@ -1,11 +1,11 @@
 import type { CourseDetail } from '@pathlamp/domain/courses';
 import type { Database } from '../../platform/database';
 import { readersBible } from '../bibles/bibles';
+import { objectOf } from '../common/json';
 import { enrollmentColumns } from '../enrollments/enrollments';
 import { outlineColumns } from '../lessons/lessons';
 import { ifPaced, planColumn } from '../pace/pace';
 import { progressColumns } from '../progress/progress';
-import { objectOf } from '../shared/json';
 import { courseColumns } from './courses';
 
 const plannedDays = ifPaced('ARRAY(SELECT planned_on FROM planned_lessons(c.id, $1) ORDER BY place)');

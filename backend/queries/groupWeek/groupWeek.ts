@@ -2,9 +2,9 @@ import type { GroupNews, MeetingGrid, MeetingTime } from '@pathlamp/domain/group
 import type { Database } from '../../platform/database';
 import type { MemberKey } from '../churches/memberships';
 import { nameOf } from '../churches/people';
+import { objectOf } from '../common/json';
 import { groupColumns, groupsWithPeople } from '../groups/groups';
 import { noticeColumns } from '../notices/notices';
-import { objectOf } from '../shared/json';
 
 const GRID = { days: 6, people: 200 };
 const MOST_OWN_GROUPS = 20;

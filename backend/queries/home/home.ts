@@ -1,12 +1,12 @@
 import type { Home } from '@pathlamp/domain/home';
 import type { Database } from '../../platform/database';
+import { objectOf } from '../common/json';
 import { courseColumns } from '../courses/courses';
 import { enrollmentColumns } from '../enrollments/enrollments';
 import { noticeColumns } from '../notices/notices';
 import { planColumn } from '../pace/pace';
 import { isPublished, stepsOf } from '../pathways/pathways';
 import { shutOut } from '../permissions/access';
-import { objectOf } from '../shared/json';
 
 const resumePoint = `
   SELECT to_json(next) FROM (

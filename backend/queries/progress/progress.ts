@@ -1,8 +1,8 @@
 import type { ProgressWrite, SavedProgress } from '@pathlamp/domain/progress';
 import { joinSpans } from '@pathlamp/domain/progress/playback';
 import type { Database } from '../../platform/database';
+import { objectOf } from '../common/json';
 import { enrollmentColumns } from '../enrollments/enrollments';
-import { objectOf } from '../shared/json';
 
 /** Reads as no progress where the row `p` is missing. */
 export const progressColumns = `

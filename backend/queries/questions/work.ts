@@ -2,7 +2,7 @@ import { type LessonWork, type Ticks, ticksOf, type WorksheetWrite } from '@path
 import type { Database } from '../../platform/database';
 import { answerColumns } from '../answers/answers';
 import { askColumns } from '../asks/asks';
-import { objectOf } from '../shared/json';
+import { objectOf } from '../common/json';
 import { countingFirst, scoreColumns } from './attempts';
 
 const own = 'a.user_id = $1 AND a.lesson_id = $2';

@@ -2,8 +2,8 @@ import type { StoryEvent } from '@pathlamp/domain/story';
 import type { Database } from '../../platform/database';
 import { lessonTitleOf } from '../attendance/meetings';
 import { nameOf } from '../churches/people';
+import { objectOf } from '../common/json';
 import { followUpColumns } from '../followUps/followUps';
-import { objectOf } from '../shared/json';
 import type { MemberScope } from '../tracking/trackedMembers';
 
 // $1 is the church, $2 the member, $3 the viewer, and $4 the viewer's groups unless they oversee all.

@@ -22,7 +22,8 @@ export const allOf = (conditions: (string | false | undefined)[]) => conditions.
 export function scoped({ churchId, groupIds }: MemberScope, ...first: unknown[]) {
   const values = [churchId, ...first];
   const bind: Bind = (value) => `$${values.push(value)}`;
-  const groups = groupIds && bind(groupIds);
+  // As a subquery, the ids can't tempt PostgreSQL to plan afresh at each call, which takes longer than the call.
+  const groups = groupIds && `(SELECT ${bind(groupIds)}::uuid[])::uuid[]`;
   const inScope: Condition = (userId) =>
     groups ? `${userId} IN (SELECT user_id FROM group_members WHERE group_id = ANY(${groups}))` : 'true';
   return { values, bind, inScope };

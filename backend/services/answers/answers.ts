@@ -14,8 +14,8 @@ import {
 import type { CourseAccess } from '../../queries/permissions/access';
 import { conflict, forbidden, notFound } from '../../refusal';
 import { assertMembers } from '../churches/people';
+import { keyedPage } from '../common/paging';
 import type { Oversight } from '../permissions/permissions';
-import { keyedPage } from '../shared/paging';
 
 const OWN_PAGE_SIZE = 50;
 const SHARED_PAGE_SIZE = 30;

@@ -18,8 +18,8 @@ import type { MemberKey } from '../../queries/churches/memberships';
 import type { CourseAccess } from '../../queries/permissions/access';
 import { conflict, forbidden, found } from '../../refusal';
 import { assertMembers } from '../churches/people';
+import { keyedPage } from '../common/paging';
 import type { Oversight } from '../permissions/permissions';
-import { keyedPage } from '../shared/paging';
 import { tellOfAsk, tellOfReply } from './letters';
 
 const PAGE_SIZE = 20;

@@ -12,8 +12,8 @@ import {
 import { selectGroupIds } from '../../queries/churches/churches';
 import type { CourseAccess } from '../../queries/permissions/access';
 import { found, invalid, notFound } from '../../refusal';
+import { refuseUnseenChange } from '../common/unseenChange';
 import { withChurchLock } from '../groups/groups';
-import { refuseUnseenChange } from '../shared/unseenChange';
 
 /** Runs a change that may alter whom the church's courses are for. */
 export function withAssignmentsRefreshed<Result>(

@@ -8,8 +8,8 @@ import { selectDay, selectMeetings } from '../../queries/attendance/meetings';
 import { peopleOf, selectPeople } from '../../queries/churches/people';
 import { selectGroupCourses, selectLessonAt } from '../../queries/groupWeek/lessons';
 import { pageOfPeople } from '../churches/people';
+import { keyedPage } from '../common/paging';
 import type { Oversight } from '../permissions/permissions';
-import { keyedPage } from '../shared/paging';
 import { reachOf } from './register';
 
 type Input<Name extends keyof typeof attendanceApi> = ParsedInputOf<(typeof attendanceApi)[Name]>;

@@ -18,7 +18,7 @@ import { admitMember } from '../../queries/churches/memberships';
 import { knowsTimeZone } from '../../queries/timeZones/timeZones';
 import { forbidden } from '../../refusal';
 import { getMe } from '../accounts/profile';
-import { refuseUnseenChange } from '../shared/unseenChange';
+import { refuseUnseenChange } from '../common/unseenChange';
 import { assertKnownZone } from '../timeZones/timeZones';
 
 const CHURCHES_PER_ACCOUNT = { name: 'new-church', tries: 50, minutes: 60 };

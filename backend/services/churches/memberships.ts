@@ -20,9 +20,9 @@ import {
 import { archiveChurchCourses } from '../../queries/courses/courses';
 import { deletePeopleOf, selectPerson } from '../../queries/people/people';
 import { conflict, found, notFound } from '../../refusal';
+import { pageOf, readCursor } from '../common/paging';
 import { erasePerson } from '../people/people';
 import { assertHasAccount } from '../people/roles';
-import { pageOf, readCursor } from '../shared/paging';
 import { regenerateInviteCode } from './churches';
 
 const PAGE_SIZE = 30;

@@ -5,7 +5,7 @@ import type { Database } from '../../platform/database';
 import { type PeoplePage, selectOutsiders } from '../../queries/churches/people';
 import type { MemberScope } from '../../queries/tracking/trackedMembers';
 import { Refusal } from '../../refusal';
-import { nameKey, pageOf, readCursor } from '../shared/paging';
+import { nameKey, pageOf, readCursor } from '../common/paging';
 
 const PAGE_SIZE = 50;
 

@@ -5,7 +5,7 @@ import * as z from 'zod';
 import type { UserCall } from '../../context';
 import { selectEditableCourses, selectLessonImpact } from '../../queries/editor/editor';
 import { found } from '../../refusal';
-import { pageOf, readCursor } from '../shared/paging';
+import { pageOf, readCursor } from '../common/paging';
 
 const PAGE_SIZE = 50;
 const sortKey = z.tuple([z.boolean(), z.iso.datetime().regex(/^[1-9]/), id]);

@@ -11,9 +11,9 @@ import {
 import { selectGroupHealth } from '../../queries/groupWeek/health';
 import { selectGroupCourses, selectGroupLesson, selectLessonAt } from '../../queries/groupWeek/lessons';
 import { found } from '../../refusal';
+import { refuseUnseenChange } from '../common/unseenChange';
 import { withChurchLock } from '../groups/groups';
 import type { GrantOf, Oversight } from '../permissions/permissions';
-import { refuseUnseenChange } from '../shared/unseenChange';
 import { churchToday } from '../timeZones/timeZones';
 
 type LedGroup = GrantOf<'groupOverseer'>;

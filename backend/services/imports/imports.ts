@@ -7,11 +7,11 @@ import type { UserCall } from '../../context';
 import { insertCourse, lockCourse, recountCourse } from '../../queries/courses/courses';
 import { insertLesson } from '../../queries/lessons/lessons';
 import { found, invalid, Refusal } from '../../refusal';
+import { once } from '../common/idempotency';
 import { attachExtraFiles } from '../lessons/lessonFiles';
 import { BLANK_LESSON } from '../lessons/lessons';
 import { storePicture } from '../media/media';
 import { assertDiskRoom, discardUnsaved } from '../media/mediaStorage';
-import { once } from '../shared/idempotency';
 import type { splitDocument } from './outline';
 
 export interface SentDocument {

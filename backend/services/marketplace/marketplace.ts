@@ -8,7 +8,7 @@ import { lockCourse } from '../../queries/courses/courses';
 import { insertCourseCopy } from '../../queries/lessons/copies';
 import { selectPublicCourses } from '../../queries/marketplace/marketplace';
 import { forbidden, notFound } from '../../refusal';
-import { pageOf, readCursor } from '../shared/paging';
+import { pageOf, readCursor } from '../common/paging';
 import { VOCABULARY } from './vocabulary';
 
 const PAGE_SIZE = 24;

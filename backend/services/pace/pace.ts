@@ -11,9 +11,9 @@ import {
 } from '../../queries/pace/pace';
 import { stampTodaysLesson } from '../../queries/reminders/stamps';
 import { conflict, forbidden, found } from '../../refusal';
+import { refuseUnseenChange } from '../common/unseenChange';
 import { withCourseLock } from '../courses/courses';
 import type { GrantOf } from '../permissions/permissions';
-import { refuseUnseenChange } from '../shared/unseenChange';
 
 type Overseen = GrantOf<'courseOverseer'>;
 

@@ -7,6 +7,7 @@ import type { Database } from '../../platform/database';
 import { deleteEnrollmentsOf, deleteUser } from '../../queries/accounts/deletion';
 import { selectGroupIds } from '../../queries/churches/churches';
 import { addToGroup, type MemberKey } from '../../queries/churches/memberships';
+import { forgetRepliesMentioning } from '../../queries/common/idempotency';
 import {
   countPeople,
   insertPeople,
@@ -14,7 +15,6 @@ import {
   selectPerson,
   updatePerson,
 } from '../../queries/people/people';
-import { forgetRepliesMentioning } from '../../queries/shared/idempotency';
 import { forbidden, found, invalid, notFound } from '../../refusal';
 import { withChurchLock } from '../groups/groups';
 import type { Oversight } from '../permissions/permissions';

@@ -19,8 +19,8 @@ import {
 import { noteFirstChoices, selectLessonWork } from '../../queries/questions/work';
 import { conflict, found, invalid, notFound } from '../../refusal';
 import { assertMembers } from '../churches/people';
+import { keyedPage } from '../common/paging';
 import type { Oversight } from '../permissions/permissions';
-import { keyedPage } from '../shared/paging';
 
 const PAGE_SIZE = 30;
 

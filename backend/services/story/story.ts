@@ -7,9 +7,9 @@ import { deletePersonalAssignment, insertPersonalAssignment, selectPlaces } from
 import { selectTimeline, TIMELINE_PAGE } from '../../queries/story/timeline';
 import { notFound } from '../../refusal';
 import { assertMembers } from '../churches/people';
+import { pageOf, readCursor } from '../common/paging';
 import { lockOverseen } from '../followUps/followUps';
 import type { Oversight } from '../permissions/permissions';
-import { pageOf, readCursor } from '../shared/paging';
 
 type Input<Name extends keyof typeof storyApi> = ParsedInputOf<(typeof storyApi)[Name]>;
 

@@ -18,9 +18,9 @@ import {
   selectMembersByNeed,
 } from '../../queries/tracking/members';
 import { found } from '../../refusal';
+import { foldedName, nameKey, pageOf, readCursor } from '../common/paging';
 import { readFollowUps } from '../followUps/followUps';
 import type { Oversight } from '../permissions/permissions';
-import { foldedName, nameKey, pageOf, readCursor } from '../shared/paging';
 import { churchToday } from '../timeZones/timeZones';
 import { addPlaces } from './memberPlaces';
 

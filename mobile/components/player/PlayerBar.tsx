@@ -20,8 +20,9 @@ interface PlayerBarProps {
 export function PlayerBar({ course, lesson, onMenu }: PlayerBarProps) {
   const t = useT();
   const [adjusting, setAdjusting] = useState(false);
+  const stepsInFooter = useStepsFitFooter();
   const position = (
-    <Text variant="control" heading={1} className="flex-1 text-center">
+    <Text variant={stepsInFooter ? 'control' : 'tab'} heading={1} className="flex-1 text-center">
       {t('player.position', { position: lesson.position, total: course.lessons.length })}
     </Text>
   );
@@ -29,7 +30,7 @@ export function PlayerBar({ course, lesson, onMenu }: PlayerBarProps) {
     <>
       <View className="min-h-13 flex-row items-center px-2.5">
         <IconButton icon={X} label={t('player.close')} onPress={() => goBack(`/course/${course.id}`)} />
-        {useStepsFitFooter() ? (
+        {stepsInFooter ? (
           <View className="flex-1 flex-row pl-11">{position}</View>
         ) : (
           <LessonSteps course={course} lesson={lesson} look="plain">

@@ -12,5 +12,8 @@ export const PDF_RESOURCES = new Map([
   ['openjpeg.wasm', openjpeg],
   ['FoxitDingbats.pfb', dingbats],
   ['FoxitSymbol.pfb', symbols],
-  ...characterMaps.keys().map((path) => [path.replace('./', ''), characterMaps<string>(path)] as const),
+  ...Array.from(
+    characterMaps.keys(),
+    (path) => [path.replace('./', ''), characterMaps<string>(path)] as const,
+  ),
 ]);

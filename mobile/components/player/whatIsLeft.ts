@@ -1,5 +1,6 @@
 import type { MediaType } from '@pathlamp/domain/media';
 import { secondsToUnlock, type Span } from '@pathlamp/domain/progress/playback';
+import { dotted } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import type { Hint } from '@/services/progress/lessonTracker';
 
@@ -18,7 +19,7 @@ export function whatIsLeft(
 ): string | undefined {
   const tasks = brief ? 'leftBriefly' : 'left';
   if (visit.unlocked) return undefined;
-  if (hint === 'orRead') return t('player.left.orRead', { task: whatIsLeft(type, visit, true) ?? '' });
+  if (hint === 'orRead') return dotted(whatIsLeft(type, visit, true), t(`player.${tasks}.orRead`));
   if (hint || type === 'none') return t(`player.${tasks}.${hint ?? 'text'}`);
   if (type === 'image' || type === 'pdf' || !visit.durationSec) return t(`player.${tasks}.${type}`);
   const seconds = secondsToUnlock(visit.played, visit.durationSec);

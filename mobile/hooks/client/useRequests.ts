@@ -84,6 +84,7 @@ interface WriteOptions<E extends Endpoint> {
   /** 'none' for a write that deletes what its screen shows, so that the screen doesn't read it again. */
   refetchType?: 'none';
   onSuccess?: (reply: ReplyOf<E>, input: InputOf<E>) => unknown;
+  onRefused?: () => void;
   /** The `id` of the draft that is being saved. All its saves are one write, until one is heard to succeed. */
   draftId?: string;
   /** With `draftId`: sends the input as a change to what an earlier save turns out to have stored. */
@@ -98,7 +99,7 @@ const HOUR_MS = 60 * 60 * 1000;
  */
 export function useWrite<E extends Endpoint>(
   endpoint: E,
-  { refreshes = [], refetchType, onSuccess, draftId, amend }: WriteOptions<E> = {},
+  { refreshes = [], refetchType, onSuccess, onRefused, draftId, amend }: WriteOptions<E> = {},
 ) {
   const client = useClient();
   const last = useRef<{ input: string; key: string; running?: Promise<ReplyOf<E>> }>(undefined);
@@ -131,6 +132,7 @@ export function useWrite<E extends Endpoint>(
       void refresh(client.queryClient, refreshes, refetchType);
     },
     onError(error) {
+      if (!isRetryable(error)) onRefused?.();
       // It may have happened all the same, or someone else's change has made the screen untrue.
       if (isRetryable(error)) void refresh(client.queryClient, refreshes, refetchType);
       else if (isRefusal(error, 409)) void refresh(client.queryClient, refreshes);

@@ -69,7 +69,7 @@ export function useDraftForm<Values extends FieldValues>({
 
   function beginSave(valid: Values) {
     const changes = changesIn(valid);
-    change({ sent: Object.keys(changes) });
+    change({ sent: Object.keys(changes), refused: false });
     return changes;
   }
 
@@ -111,6 +111,7 @@ export function useDraftForm<Values extends FieldValues>({
     /** Gives the fields to send, and remembers that they were. */
     beginSave,
     markSaved: () => store(undefined),
+    markRefused: () => change({ refused: true }),
     discard: () => {
       giveBackUpload(saved.values);
       store(undefined);

@@ -19,6 +19,8 @@ export interface Draft<Values> {
   id?: string;
   /** The fields that have been in a save that wasn't heard to succeed. */
   sent?: string[];
+  /** The last save was turned down, so nothing about it is in doubt. */
+  refused?: boolean;
   /** The name of a file whose upload began and hasn't ended well. */
   uploading?: string;
   /** Changes each time that it is stored. */
@@ -29,6 +31,7 @@ export interface Draft<Values> {
 export interface DraftSaving {
   id: string | undefined;
   markSaved: () => void;
+  markRefused: () => void;
 }
 
 /** For `amend`: a change to the version that one's own earlier save made, unless it is already to a later one. */
@@ -92,7 +95,7 @@ export function useLessonDrafts(courseId: string) {
     name,
     lessonId: name.slice(prefix.length),
     title: (draft.values as { title: string }).title,
-    sent: draft.sent !== undefined,
+    sent: draft.sent !== undefined && !draft.refused,
   }));
 }
 

@@ -85,7 +85,12 @@ export function useSaveLesson(courseId: string, draft: DraftSaving) {
     }));
   }
 
-  const saving = { refreshes: readsShowing.lessons(courseId), draftId: draft.id, onSuccess };
+  const saving = {
+    refreshes: readsShowing.lessons(courseId),
+    draftId: draft.id,
+    onSuccess,
+    onRefused: draft.markRefused,
+  };
   return {
     create: useWrite(lessonsApi.create, {
       ...saving,

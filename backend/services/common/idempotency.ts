@@ -2,7 +2,7 @@ import { message } from '@pathlamp/locales/message';
 import PQueue from 'p-queue';
 import type { UserCall } from '../../context';
 import type { Database } from '../../platform/database';
-import { claimKey, selectKeyUse, storeReply } from '../../queries/shared/idempotency';
+import { claimKey, selectKeyUse, storeReply } from '../../queries/common/idempotency';
 import { invalid, Refusal } from '../../refusal';
 import { digestOf } from '../auth/sessions';
 
