@@ -46,14 +46,10 @@ END $$;
 CREATE TRIGGER attendee_erased AFTER DELETE ON attendance FOR EACH ROW
 WHEN (pg_trigger_depth() > 0) EXECUTE FUNCTION recount_after_erasure();
 
--- Those who have missed the last two meetings of a group that the viewer oversees, and haven't been followed up since.
-CREATE FUNCTION absentees(church uuid, viewer uuid) RETURNS SETOF uuid LANGUAGE plpgsql STABLE AS $$
-BEGIN
-  RETURN QUERY
-  SELECT gm.user_id FROM group_members gm JOIN groups g ON g.id = gm.group_id,
-         LATERAL (SELECT * FROM memberships WHERE church_id = church AND user_id = gm.user_id OFFSET 0) m
-  WHERE g.church_id = church AND gm.missing_since IS NOT NULL AND gm.missing_since > coalesce(m.followed_up_at, '-infinity')
-    AND (m.has_account OR m.last_activity_at IS NOT NULL)
+-- Those who have missed the last two meetings of a group that the viewer oversees.
+CREATE FUNCTION absences(church uuid, viewer uuid) RETURNS TABLE (absentee uuid, since timestamptz) LANGUAGE sql STABLE AS $$
+  SELECT gm.user_id, gm.missing_since FROM group_members gm JOIN groups g ON g.id = gm.group_id
+  WHERE g.church_id = church AND gm.missing_since IS NOT NULL
     AND (viewer IS NULL OR (SELECT has_leading_role(church, viewer))
-         OR g.id IN (SELECT group_id FROM group_members WHERE user_id = viewer AND leads));
-END $$;
+         OR g.id IN (SELECT group_id FROM group_members WHERE user_id = viewer AND leads))
+$$;

@@ -26,7 +26,9 @@ CREATE FUNCTION member_statuses(
          CASE WHEN user_id = viewer THEN NULL
               WHEN user_id = ANY(askers) THEN 'asked'
               WHEN check_again_at <= moment THEN 'check-again'
-              WHEN user_id IN (SELECT absentees(church, viewer)) THEN 'missed-meetings'
+              WHEN user_id IN (SELECT absentee FROM absences(church, viewer)) AND (has_account OR last_activity_at IS NOT NULL)
+               AND (followed_up_at IS NULL OR EXISTS (
+                 SELECT FROM absences(church, viewer) WHERE absentee = user_id AND since > followed_up_at)) THEN 'missed-meetings'
               WHEN (followed_up_at >= quiet_since OR quiet_since > cutoff) IS NOT TRUE AND status = 'idle' THEN 'not-contacted'
               WHEN user_id IN (SELECT user_id FROM open_calls WHERE church_id = church) THEN 'handed' END,
          has_account,
@@ -37,6 +39,7 @@ CREATE FUNCTION member_statuses(
        LATERAL (SELECT coalesce(last_activity_at, joined_at) AS quiet_since) quiet,
        LATERAL (SELECT CASE WHEN NOT has_account AND last_activity_at IS NULL THEN 'not-joined'
                             WHEN completed_courses > 0 AND open_courses <= (SELECT cardinality(withdrawn_courses(church)))
+                             AND completed_courses >= cardinality(assigned.to_everyone)
                              AND completed_course_ids @> assigned.to_everyone
                              AND completed_course_ids @> assigned.to_member
                              AND (open_courses = 0 OR open_courses = (

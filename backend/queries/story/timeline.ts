@@ -62,7 +62,8 @@ const pages = Object.entries(SOURCES).map(
   ([kind, { at, id, facts, from }], rank) => `(
     SELECT * FROM (SELECT ${at} AS at, ('${rank}' || ${id}::text) COLLATE "C" AS id,
                           json_build_object('kind', '${kind}'${facts ? `, ${facts}` : ''}) AS facts FROM ${from}) event
-    WHERE at <= ${until} AND (at < ${until} OR id < $6) ${newest})`,
+    WHERE at <= ${until} AND (at < ${until} OR id < $6)
+    ORDER BY at DESC FETCH FIRST ${TIMELINE_PAGE + 1} ROWS WITH TIES)`,
 );
 
 const timeline = `

@@ -4,7 +4,7 @@ import { createServer } from 'node:net';
 import { expect, onTestFinished, test } from 'vitest';
 import { BUILT_SERVER } from '../../dev/sandbox';
 import { formWith, sampleFile } from '../support/world';
-import { bearer, begin, beginUpload, logOf, openSite, worldAt } from './support';
+import { bearer, begin, beginUpload, logOf, openSite, worldAt } from '../operations/support';
 
 const PATIENT = { timeout: 20_000 };
 const videoOf = async (megabytes) =>

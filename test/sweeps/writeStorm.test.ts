@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { findMiscounts } from '../../bench/recount';
 import { runStorm } from '../../bench/storm';
-import { bearer, openSite, worldAt } from './support';
+import { bearer, openSite, worldAt } from '../operations/support';
 
 async function expectWorking(site, server) {
   const course = { title: 'After the fault', topic: 'other' };
