@@ -255,7 +255,7 @@ test('a slow call shows a spinner, a refusal its message, and a 401 returns to S
   api.delay(3000);
   api.refuse(homeApi.get, 403, 'Not today.');
   await launch(services);
-  await screen.findByText(/Ruth$/);
+  await screen.findByText(/, Ruth Adeyemi$/);
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   expect(await screen.findByText('Not today.')).toBeOnTheScreen();
 
