@@ -30,7 +30,8 @@ CREATE FUNCTION member_statuses(
                AND (followed_up_at IS NULL OR EXISTS (
                  SELECT FROM absences(church, viewer) WHERE absentee = user_id AND since > followed_up_at)) THEN 'missed-meetings'
               WHEN (followed_up_at >= quiet_since OR quiet_since > cutoff) IS NOT TRUE AND status = 'idle' THEN 'not-contacted'
-              WHEN user_id IN (SELECT user_id FROM open_calls WHERE church_id = church) THEN 'handed' END,
+              WHEN EXISTS (SELECT FROM handed_calls WHERE church_id = church)
+               AND user_id IN (SELECT user_id FROM open_calls WHERE church_id = church) THEN 'handed' END,
          has_account,
          CASE WHEN user_id = ANY(askers) THEN waiting_ask(church, viewer, user_id) END
   FROM memberships m,
