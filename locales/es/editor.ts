@@ -19,6 +19,7 @@ export const editor = {
     description: 'Descripción',
     descriptionHint: '¿Para quién es y qué van a aprender?',
     topic: 'Tema',
+    otherStarts: 'Otras formas de empezar',
     nextForChurch:
       'Después vienen las lecciones. Solo los líderes de tu iglesia ven el curso hasta que lo publiques.',
     nextForAuthor: 'Después vienen las lecciones. Solo tú ves el curso hasta que lo publiques.',
@@ -136,6 +137,7 @@ export const editor = {
     edit: 'Editar lección',
     add: 'Agregar lección',
     saved: 'Lección guardada',
+    extras: 'Preguntas y materiales',
     saveAndAdd: 'Guardar y crear otra',
     outline: 'Lecciones de este curso',
     untitled: 'Lección sin título',

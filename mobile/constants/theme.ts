@@ -116,6 +116,9 @@ export const WIDTHS = { dialog: 480, reading: 680, page: 1180 };
 /** From this width a side rail replaces the tab bar, and list and detail sit side by side. */
 export const WIDE_FROM = 768;
 
+/** At the ordinary text size. */
+export const RAIL_WIDTH = 96;
+
 export const CRAMPED_BELOW = 270;
 
 /** On a shorter screen Sign-in's lamp moves beside the name, which keeps the form's buttons in view. */

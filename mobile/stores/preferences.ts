@@ -14,6 +14,8 @@ interface Preferences {
   reminderByUser: Record<string, Reminder | null>;
   /** The accounts that Home no longer asks to confirm their email. */
   declinedToVerify: string[];
+  /** The churches whose Lead tab no longer shows its first steps. */
+  firstStepsHidden: string[];
   /** Null follows the app's appearance. */
   readingPage: PaletteName | null;
   readingScale: number;
@@ -29,6 +31,7 @@ export const usePreferences = createPersistedStore<Preferences>('preferences', {
   churchByUser: {},
   reminderByUser: {},
   declinedToVerify: [],
+  firstStepsHidden: [],
   readingPage: null,
   readingScale: 1,
   playbackRate: 1,

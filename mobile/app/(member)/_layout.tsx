@@ -1,11 +1,21 @@
+import type { ReactElement } from 'react';
+import { BesideRail } from '@/components/shell/BesideRail';
 import { ClientLoader } from '@/components/shell/ClientLoader';
 import { Screens } from '@/components/shell/Screens';
 import { SignedInGate } from '@/components/shell/SignedInGate';
 
+function SignedInScreen({ children }: { children: ReactElement }) {
+  return (
+    <ClientLoader>
+      <BesideRail>{children}</BesideRail>
+    </ClientLoader>
+  );
+}
+
 export default function SignedInLayout() {
   return (
     <SignedInGate>
-      <Screens gate={ClientLoader} />
+      <Screens gate={SignedInScreen} />
     </SignedInGate>
   );
 }

@@ -86,6 +86,7 @@ function Register({ scope, heldOn, today }: { scope: Scope; heldOn: string; toda
       title={t('attendance.title')}
       parent="/lead"
       scrolls={!ready}
+      broad={ready}
       action={<PastMeetings scope={scope} />}
       footer={ready && <MeetingFooter meeting={meeting} />}
     >

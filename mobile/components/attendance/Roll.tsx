@@ -8,6 +8,7 @@ import { PeopleList } from '@/components/tracking/PeopleList';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceCard';
+import { ListWithPanel } from '@/components/ui/Columns';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
@@ -21,7 +22,7 @@ import { AddGuestButton } from './MeetingActions';
 
 const SEARCH_FROM = 16;
 
-/** Everyone who might have come, each saved as they are ticked. Its children stand above them. */
+/** Everyone who might have come, each saved as they are ticked. Its children stand above or beside them. */
 export function Roll({
   scope,
   meeting,
@@ -43,16 +44,16 @@ export function Roll({
       offerUndo(t('attendance.ticked', { count: absent.length }), () => change({ remove: absent }));
   }
 
-  const header = (
+  const header = (occasion: ReactNode) => (
     <View className="gap-4 pb-3">
-      {children}
+      {occasion}
       {roll.leftOut.length > 0 && (
         <Notice
           tone="idle"
           message={t('common.notMembers', { count: roll.leftOut.length, names: formatList(roll.leftOut) })}
         />
       )}
-      <View className="mt-2">
+      <View className={occasion ? 'mt-2' : 'mt-0'}>
         <Section title={t('attendance.whoWasThere')} icon={Users}>
           <View className="flex-row flex-wrap gap-2">
             <AddGuestButton meeting={meeting} inGroup={Boolean(scope.groupId)} />
@@ -80,27 +81,29 @@ export function Roll({
   );
 
   return (
-    <View className="w-full max-w-reading flex-1 self-center">
-      <PeopleList
-        query={roll}
-        header={header}
-        empty={
-          search ? (
-            <EmptyState icon={SearchX} title={t('groups.noMatch')} message={t('groups.noMatchHelp')} />
-          ) : (
-            <EmptyState icon={Users} title={t('groups.noMembers')} message={t('groups.noMembersHelp')} />
-          )
-        }
-        row={({ userId, displayName }) => (
-          <ChoiceRow
-            multiple
-            leading={<Avatar name={displayName} />}
-            title={displayName}
-            chosen={present.includes(userId)}
-            onPress={() => void change(present.includes(userId) ? { remove: [userId] } : { add: [userId] })}
-          />
-        )}
-      />
-    </View>
+    <ListWithPanel panel={<View className="gap-4">{children}</View>}>
+      {(occasion) => (
+        <PeopleList
+          query={roll}
+          header={header(occasion)}
+          empty={
+            search ? (
+              <EmptyState icon={SearchX} title={t('groups.noMatch')} message={t('groups.noMatchHelp')} />
+            ) : (
+              <EmptyState icon={Users} title={t('groups.noMembers')} message={t('groups.noMembersHelp')} />
+            )
+          }
+          row={({ userId, displayName }) => (
+            <ChoiceRow
+              multiple
+              leading={<Avatar name={displayName} />}
+              title={displayName}
+              chosen={present.includes(userId)}
+              onPress={() => void change(present.includes(userId) ? { remove: [userId] } : { add: [userId] })}
+            />
+          )}
+        />
+      )}
+    </ListWithPanel>
   );
 }

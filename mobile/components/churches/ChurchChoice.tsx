@@ -24,13 +24,19 @@ export function useChurchChoice(firstWay?: 'join' | 'create') {
   const join = useJoinChurch();
   const create = useCreateChurch();
 
-  function submit(onSuccess: () => void) {
+  /** Whoever has created a church goes on to Lead, which `onDone` is told. */
+  function submit(onDone: (next?: '/lead') => void) {
+    const onSuccess = () => onDone();
     const joinWith = ({ code }: { code: string }) =>
       contactForm.handleSubmit((contact) => join.mutate({ code, ...contact }, { onSuccess }))();
     if (way === 'join') void joinForm.handleSubmit(joinWith)();
     if (way === 'create')
       void createForm.handleSubmit((input) =>
-        create.mutate({ ...input, timeZone: deviceTimeZone() }, { onSuccess }),
+        // Having a church can close the form, and `mutate` would then call nobody. The form shows a failure.
+        create.mutateAsync({ ...input, timeZone: deviceTimeZone() }).then(
+          () => onDone('/lead'),
+          () => undefined,
+        ),
       )();
   }
 

@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { CorrectCertificateRow } from '@/components/certificates/CorrectCertificate';
 import { ChurchTimeAndMail } from '@/components/timeZones/ChurchTimeAndMail';
@@ -16,6 +16,7 @@ import { PeopleList } from '@/components/tracking/PeopleList';
 import { Badge } from '@/components/ui/Badge';
 import { RowGroup } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
+import { ListWithPanel } from '@/components/ui/Columns';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
 import { Row } from '@/components/ui/Row';
@@ -84,9 +85,9 @@ function Settings({ church }: { church: Membership }) {
     query: useDebounced(typed.trim()),
   });
 
-  const header = (
+  const header = (about: ReactNode) => (
     <View className="gap-6 pb-3">
-      <About churchId={churchId} isAdmin={isAdmin} />
+      {about}
       <Section title={t('churches.settings.members')} icon={Users}>
         <SearchField label={t('tracking.filters.search')} value={typed} onChange={setTyped} />
         <Chips label={t('churches.settings.role')} options={roleOptions()} value={role} onChange={setRole} />
@@ -112,21 +113,23 @@ function Settings({ church }: { church: Membership }) {
   );
 
   return (
-    <Screen title={t('churches.settings.title')} parent="/lead" scrolls={false}>
-      <View className="w-full max-w-reading flex-1 self-center">
-        <PeopleList
-          query={members}
-          header={header}
-          row={row}
-          empty={
-            <EmptyState
-              icon={SearchX}
-              title={t('tracking.filters.noMatch')}
-              message={t('tracking.filters.noMatchHelp')}
-            />
-          }
-        />
-      </View>
+    <Screen title={t('churches.settings.title')} parent="/lead" scrolls={false} broad>
+      <ListWithPanel panel={<About churchId={churchId} isAdmin={isAdmin} />}>
+        {(about) => (
+          <PeopleList
+            query={members}
+            header={header(about)}
+            row={row}
+            empty={
+              <EmptyState
+                icon={SearchX}
+                title={t('tracking.filters.noMatch')}
+                message={t('tracking.filters.noMatchHelp')}
+              />
+            }
+          />
+        )}
+      </ListWithPanel>
       {editing && <RoleSheet church={church} member={editing} onClose={() => setEditing(undefined)} />}
     </Screen>
   );

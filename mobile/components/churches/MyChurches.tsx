@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Church from 'lucide-react-native/icons/church';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -17,7 +18,11 @@ import { LeaveChurchRow } from './LeaveChurchRow';
 export function AddChurch({ onDone }: { onDone: () => void }) {
   const t = useT();
   const choice = useChurchChoice('join');
-  const submit = () => choice.submit(onDone);
+  const submit = () =>
+    choice.submit((next) => {
+      onDone();
+      if (next) router.navigate(next);
+    });
   return (
     <>
       <ChurchChoice choice={choice} onSubmit={submit} />

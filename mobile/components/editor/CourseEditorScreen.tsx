@@ -117,6 +117,7 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
       title={course.title}
       parent={courseListAddress(course.churchId)}
       scrolls={false}
+      broad
       action={
         firstLesson && (
           <IconButton icon={Eye} label={t('editor.preview')} onPress={() => previewLesson(firstLesson)} />

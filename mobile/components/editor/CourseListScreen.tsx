@@ -1,5 +1,6 @@
 import { leads } from '@pathlamp/domain/churches';
 import type { Course } from '@pathlamp/domain/courses';
+import { clsx } from 'clsx';
 import { router, useLocalSearchParams } from 'expo-router';
 import Church from 'lucide-react-native/icons/church';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -11,7 +12,7 @@ import { View } from 'react-native';
 import { CoverThumb } from '@/components/courses/Cover';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { RowGroup, RowSlice } from '@/components/ui/Card';
+import { Card, RowGroup, RowSlice } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Pending } from '@/components/ui/Loaded';
 import { LongList } from '@/components/ui/LongList';
@@ -24,12 +25,12 @@ import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/accounts/useMe';
 import { useEditableCourses, useStorageUse } from '@/hooks/editor/useEditor';
 import { useDebounced } from '@/hooks/ui/useDebounced';
+import { useIsWide } from '@/hooks/ui/useTheme';
 import { dotted, formatSize } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { courseListAddress } from './addresses';
 import { DraftsRow } from './drafts/DraftsRow';
 
-const COLUMN = 'w-full max-w-reading self-center px-5';
 const SEARCH_FROM = 8;
 const BADGES = { draft: 'idle', church: 'steady', public: 'done' } as const;
 
@@ -98,6 +99,7 @@ export function CourseListScreen() {
   const query = useDebounced(typed?.trim());
   const courses = useEditableCourses({ churchId, query });
   const count = courses.data?.length ?? 0;
+  const wide = useIsWide();
 
   function whenEmpty() {
     if (!courses.data) return <Pending query={courses} />;
@@ -114,6 +116,7 @@ export function CourseListScreen() {
       title={t(churchId ? 'editor.list.ofChurch' : 'profile.myCourses')}
       parent={churchId ? '/lead' : '/profile'}
       scrolls={false}
+      broad
       footer={
         <View className="flex-row flex-wrap gap-3">
           <Button
@@ -133,37 +136,47 @@ export function CourseListScreen() {
         </View>
       }
     >
-      <LongList
-        data={courses.data}
-        tabIndex={0}
-        keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={courses.loadMore}
-        ListHeaderComponent={
-          <View className={`${COLUMN} gap-3 pb-3 pt-1`}>
-            {courses.data && <OfflineNotice message={t('editor.draft.offline')} />}
-            <DraftsRow />
-            {(count >= SEARCH_FROM || typed !== undefined) && (
-              <SearchField label={t('editor.list.search')} value={typed ?? ''} onChange={setTyped} />
-            )}
-            {count === 0 && whenEmpty()}
-          </View>
-        }
-        ListFooterComponent={
-          <View className={`${COLUMN} gap-6 py-6`}>
-            {!churchId && <LedChurches />}
-            <StorageUse />
-          </View>
-        }
-        renderItem={({ item, index }) => (
-          <View className={COLUMN}>
-            <RowSlice index={index} count={count}>
-              <CourseRow course={item} />
-            </RowSlice>
-          </View>
-        )}
-      />
+      <View className={clsx('w-full flex-1 self-center', wide ? 'max-w-page' : 'max-w-reading')}>
+        <LongList
+          data={courses.data}
+          numColumns={wide ? 2 : 1}
+          contentContainerStyle={{ paddingHorizontal: 12 }}
+          tabIndex={0}
+          keyExtractor={({ id }) => id}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={courses.loadMore}
+          ListHeaderComponent={
+            <View className="gap-3 px-2 pb-3 pt-1">
+              {courses.data && <OfflineNotice message={t('editor.draft.offline')} />}
+              <DraftsRow />
+              {(count >= SEARCH_FROM || typed !== undefined) && (
+                <SearchField label={t('editor.list.search')} value={typed ?? ''} onChange={setTyped} />
+              )}
+              {count === 0 && whenEmpty()}
+            </View>
+          }
+          ListFooterComponent={
+            <View className="gap-6 px-2 py-6">
+              {!churchId && <LedChurches />}
+              <StorageUse />
+            </View>
+          }
+          renderItem={({ item, index }) => (
+            <View className={clsx('px-2', wide ? 'flex-1 pb-4' : 'pb-0')}>
+              {wide ? (
+                <Card className="grow justify-center">
+                  <CourseRow course={item} />
+                </Card>
+              ) : (
+                <RowSlice index={index} count={count}>
+                  <CourseRow course={item} />
+                </RowSlice>
+              )}
+            </View>
+          )}
+        />
+      </View>
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
-import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { TaskFields } from '@/components/questions/editor/TaskFields';
@@ -20,6 +19,7 @@ import { CourseOutline } from './CourseOutline';
 import type { Editing } from './EditorLoader';
 import { HandoutsField } from './HandoutsField';
 import { LessonBodyEditor } from './LessonBodyEditor';
+import { LessonExtras } from './LessonExtras';
 import { BLANK_LESSON, describeLesson, LESSON_FORM, lessonInput, type LessonValues } from './lessonValues';
 import { MediaField } from './MediaField';
 import { PreviewDialog } from './PreviewDialog';
@@ -66,14 +66,19 @@ export function LessonForm({ course, reloadCourse, stored, saved, existing }: Le
       {!existing && saved !== BLANK_LESSON && (
         <Notice tone="idle" message={t('editor.lesson.deletedMeanwhile')} />
       )}
-      {course.learnerCount > 0 && (
-        <Notice
-          icon={Users}
-          message={t(existing ? 'editor.impact.edit' : 'editor.impact.add', { count: course.learnerCount })}
-        />
-      )}
+
       {course.isReadingPlan && <Notice message={t('readingPlans.editingHelp')} />}
-      <FormField control={form.control} name="title" label={t('editor.title')} readOnly={saving.isPending} />
+      <FormField
+        control={form.control}
+        name="title"
+        label={t('editor.title')}
+        hint={
+          course.learnerCount > 0
+            ? t(existing ? 'editor.impact.edit' : 'editor.impact.add', { count: course.learnerCount })
+            : undefined
+        }
+        readOnly={saving.isPending}
+      />
     </View>
   );
   const fields = (
@@ -84,12 +89,14 @@ export function LessonForm({ course, reloadCourse, stored, saved, existing }: Le
         onPreview={() => setPreviewing(true)}
         onRemove={() => form.setValue('media', null)}
       />
-      <HandoutsField
-        handouts={values.handouts}
-        upload={uploads.handout}
-        onChange={(handouts) => form.setValue('handouts', handouts)}
-      />
-      <TaskFields course={course} draft={draft} />
+      <LessonExtras values={{ ...draft.saved.values, ...values }}>
+        <HandoutsField
+          handouts={values.handouts}
+          upload={uploads.handout}
+          onChange={(handouts) => form.setValue('handouts', handouts)}
+        />
+        <TaskFields course={course} draft={draft} />
+      </LessonExtras>
     </View>
   );
 
@@ -98,6 +105,7 @@ export function LessonForm({ course, reloadCourse, stored, saved, existing }: Le
       title={t(existing ? 'editor.lesson.edit' : 'editor.lesson.new')}
       parent={parent}
       scrolls={false}
+      broad
       action={<IconButton icon={Eye} label={t('editor.preview')} onPress={() => setPreviewing(true)} />}
       footer={
         <SaveBar

@@ -1,9 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { RowGroup } from '@/components/ui/Card';
+import { Column, Columns } from '@/components/ui/Columns';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useDraftForm } from '@/hooks/editor/useDraftForm';
 import { draftNames, type StoredDraft } from '@/hooks/editor/useDrafts';
@@ -30,6 +34,7 @@ function NewCourseForm({ churchId, stored }: { churchId?: string; stored: Stored
     <Screen
       title={t('editor.course.new')}
       parent={courseListAddress(churchId)}
+      broad
       footer={
         <SaveBar
           draft={draft}
@@ -42,19 +47,34 @@ function NewCourseForm({ churchId, stored }: { churchId?: string; stored: Stored
       }
     >
       <OfflineNotice message={t('editor.draft.offline')} />
-      <RowGroup>
-        <Row
-          icon={BookOpen}
-          tone="gold-ink"
-          title={t('readingPlans.make')}
-          detail={t('readingPlans.makeHelp')}
-          onPress={() => router.replace({ pathname: '/editor/plan', params: { churchId } })}
-        />
-      </RowGroup>
-      <CourseDetails draft={draft} upload={upload} locked={create.isPending} />
-      <Text variant="small" tone="soft" className="text-center">
-        {t(churchId ? 'editor.course.nextForChurch' : 'editor.course.nextForAuthor')}
-      </Text>
+      <Columns>
+        <Column>
+          <CourseDetails draft={draft} upload={upload} locked={create.isPending} />
+          <Text variant="small" tone="soft" className="text-center">
+            {t(churchId ? 'editor.course.nextForChurch' : 'editor.course.nextForAuthor')}
+          </Text>
+        </Column>
+        <Column>
+          <Section title={t('editor.course.otherStarts')} icon={Sparkles}>
+            <RowGroup>
+              <Row
+                icon={FileUp}
+                tone="gold-ink"
+                title={t('imports.title')}
+                detail={t('imports.invitation')}
+                onPress={() => router.replace({ pathname: '/editor/import', params: { churchId } })}
+              />
+              <Row
+                icon={BookOpen}
+                tone="gold-ink"
+                title={t('readingPlans.make')}
+                detail={t('readingPlans.makeHelp')}
+                onPress={() => router.replace({ pathname: '/editor/plan', params: { churchId } })}
+              />
+            </RowGroup>
+          </Section>
+        </Column>
+      </Columns>
     </Screen>
   );
 }

@@ -5,9 +5,10 @@ import { WIDTHS } from '@/constants/theme';
 import { useFontScale, useIsWide, useRoom } from '@/hooks/ui/useTheme';
 
 const COMFORTABLE_HEIGHT = 400;
-/** Room for the outline, the text and the fields side by side. */
-const DESK_FROM = 1100;
-const OUTLINE_WIDTH = 280;
+/** Room for the text and its fields side by side, and for the outline too. */
+const FIELDS_BESIDE_FROM = 860;
+const OUTLINE_FROM = 1080;
+const OUTLINE_WIDTH = 260;
 const FIELDS_WIDTH = 344;
 const GUTTER = 20;
 
@@ -19,14 +20,21 @@ interface WritingLayoutProps {
   children: ReactNode;
 }
 
+export const useFieldsStandBeside = () => useRoom() >= FIELDS_BESIDE_FROM;
+
 /** Only styles differ, so that turning a tablet keeps the caret and any open sheet. */
 function usePlaces(): Record<'page' | 'fields', ViewStyle> & { outline?: ViewStyle } {
   const [room, scale] = [useRoom(), useFontScale()];
-  if (room < DESK_FROM) return { page: { maxWidth: WIDTHS.reading }, fields: { flexGrow: 0, flexShrink: 0 } };
-  const [left, right] = [OUTLINE_WIDTH * scale, (FIELDS_WIDTH - GUTTER) * scale];
+  if (!useFieldsStandBeside())
+    return {
+      page: { maxWidth: WIDTHS.reading * scale + 2 * GUTTER },
+      fields: { flexGrow: 0, flexShrink: 0 },
+    };
+  const outlined = room >= OUTLINE_FROM;
+  const [left, right] = [outlined ? OUTLINE_WIDTH * scale : 0, (FIELDS_WIDTH - GUTTER) * scale];
   return {
     page: { maxWidth: left + WIDTHS.reading + 2 * GUTTER + right, paddingLeft: left, paddingRight: right },
-    outline: { position: 'absolute', top: 0, bottom: 0, left: 0, width: left },
+    outline: outlined ? { position: 'absolute', top: 0, bottom: 0, left: 0, width: left } : undefined,
     fields: { position: 'absolute', top: 0, bottom: 0, right: 0, width: FIELDS_WIDTH * scale },
   };
 }

@@ -2,9 +2,9 @@ import type { GroupWeek } from '@pathlamp/domain/groupWeek';
 import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Settings2 from 'lucide-react-native/icons/settings-2';
-import { View } from 'react-native';
 import { RefusedWrites } from '@/components/offline/SyncStatus';
 import { RowGroup } from '@/components/ui/Card';
+import { Arranged, Column, Columns } from '@/components/ui/Columns';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
@@ -12,7 +12,6 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useUnsentAttendance } from '@/hooks/attendance/useAttendance';
 import { useGroupWeek } from '@/hooks/groupWeek/useGroupWeek';
-import { useIsWide } from '@/hooks/ui/useTheme';
 import { shortDay } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { useConnection } from '@/stores/connection';
@@ -69,36 +68,41 @@ function ThisWeek({ week }: { week: GroupWeek }) {
   );
 }
 
-/** A group's week, and on a wide screen its record beside that. */
-export function GroupPage({ groupId }: { groupId: string }) {
-  const wide = useIsWide();
-  return (
-    <Loaded query={useGroupWeek(groupId)}>
-      {(week) => (
-        <View className="flex-row gap-5">
-          <View className="flex-1 gap-6">
-            <ThisWeek week={week} />
-          </View>
-          {wide && (
-            <View className="flex-1">
-              <MeetingGrid week={week} />
-            </View>
-          )}
-        </View>
-      )}
-    </Loaded>
-  );
+export function GroupThisWeek({ groupId }: { groupId: string }) {
+  return <Loaded query={useGroupWeek(groupId)}>{(week) => <ThisWeek week={week} />}</Loaded>;
 }
 
-/** What stands further down, so that those who need a call can come between. */
-export function GroupPageRest({ groupId }: { groupId: string }) {
+/** The group's last meetings and its plan. On a phone's Lead tab, those who need a call come before it. */
+export function GroupRecord({ groupId }: { groupId: string }) {
   const week = useGroupWeek(groupId).data;
-  const wide = useIsWide();
   if (!week) return null;
   return (
     <>
-      {!wide && <MeetingGrid week={week} />}
+      <MeetingGrid week={week} />
       <Plan week={week} />
     </>
+  );
+}
+
+export function GroupPage({ groupId }: { groupId: string }) {
+  return (
+    <Loaded query={useGroupWeek(groupId)}>
+      {(week) => (
+        <Arranged>
+          {(wide) => (
+            <Columns>
+              <Column>
+                <ThisWeek week={week} />
+                {wide && <Plan week={week} />}
+              </Column>
+              <Column>
+                <MeetingGrid week={week} />
+                {!wide && <Plan week={week} />}
+              </Column>
+            </Columns>
+          )}
+        </Arranged>
+      )}
+    </Loaded>
   );
 }

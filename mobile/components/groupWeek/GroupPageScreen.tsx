@@ -7,7 +7,7 @@ import { OutdatedNotice } from '@/components/ui/OutdatedNotice';
 import { Screen } from '@/components/ui/Screen';
 import { useGroupWeek } from '@/hooks/groupWeek/useGroupWeek';
 import { useT } from '@/lib/i18n';
-import { GroupPage, GroupPageRest } from './GroupPage';
+import { GroupPage } from './GroupPage';
 
 function OneGroup() {
   const t = useT();
@@ -15,12 +15,11 @@ function OneGroup() {
   const { data, refetch } = useGroupWeek(groupId);
   const { bottom } = useSafeAreaInsets();
   return (
-    <Screen title={t('groupWeek.page')} parent="/lead" scrolls={false}>
+    <Screen title={t('groupWeek.page')} parent="/lead" scrolls={false} broad>
       <FoldingPage onRefresh={refetch}>
         <View className="gap-6" style={{ paddingBottom: bottom }}>
           {data && <OutdatedNotice />}
           <GroupPage groupId={groupId} />
-          <GroupPageRest groupId={groupId} />
         </View>
       </FoldingPage>
     </Screen>

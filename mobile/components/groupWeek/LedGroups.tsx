@@ -5,7 +5,6 @@ import type { ComponentProps } from 'react';
 import { describeGroup } from '@/components/groups/GroupSearch';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Grid } from '@/components/ui/Grid';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useT } from '@/lib/i18n';
@@ -36,11 +35,9 @@ export function LedGroups({ groups }: { groups: Group[] }) {
   if (groups.length === 0) return null;
   return (
     <Section title={t('groupWeek.youLead', { count: groups.length })} icon={Users}>
-      <Grid>
-        {groups.map((group) => (
-          <GroupHeading key={group.id} group={group} onPress={() => openGroupPage(group)} />
-        ))}
-      </Grid>
+      {groups.map((group) => (
+        <GroupHeading key={group.id} group={group} onPress={() => openGroupPage(group)} />
+      ))}
     </Section>
   );
 }

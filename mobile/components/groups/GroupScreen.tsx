@@ -4,8 +4,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { InviteCard } from '@/components/churches/InviteCard';
 import { openGroupPage } from '@/components/groupWeek/navigation';
 import { ListExport } from '@/components/reports/ListExport';
 import { NotALeader } from '@/components/tracking/LeadersOnly';
@@ -14,11 +15,13 @@ import { PeopleSearch } from '@/components/tracking/PeopleSearch';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
+import { Arranged, SidePanel } from '@/components/ui/Columns';
 import { Loaded } from '@/components/ui/Loaded';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useSelectedChurch } from '@/hooks/accounts/useMe';
+import { useMembership, useSelectedChurch } from '@/hooks/accounts/useMe';
 import { useGroup, useGroupMembers } from '@/hooks/groups/useGroups';
 import { useT } from '@/lib/i18n';
 import { isRefusal } from '@/services/api/errors';
@@ -26,11 +29,28 @@ import { GroupActions } from './GroupActions';
 import { GroupMemberSheet, isLeaderOf } from './GroupMemberSheet';
 import { describeGroup } from './GroupSearch';
 
-function Summary({ group }: { group: Group }) {
+function Invitation({
+  group: { id, churchId, name, inviteCode },
+}: {
+  group: Group & { inviteCode: string };
+}) {
+  const t = useT();
+  const source = useGroup(id);
+  const church = useMembership(churchId)?.churchName ?? '';
+  return (
+    <Section title={t('groups.inviteTitle')} icon={QrCode}>
+      <InviteCard churchName={church} groupName={name} inviteCode={inviteCode} source={source} />
+      <Text variant="meta">{t('groups.inviteHelp', { church, group: name })}</Text>
+    </Section>
+  );
+}
+
+function Summary({ group, offersInvite }: { group: Group; offersInvite: boolean }) {
   const t = useT();
   const open = (page: string) => () => router.navigate(`/groups/${group.id}/${page}`);
   return (
-    <View className="mb-2">
+    <View>
+      {' '}
       <Text variant="hero" heading={2}>
         {group.name}
       </Text>
@@ -56,20 +76,22 @@ function Summary({ group }: { group: Group }) {
           className="grow"
           onPress={open('add')}
         />
-        <Button
-          label={t('groups.invite')}
-          icon={QrCode}
-          look="secondary"
-          compact
-          className="grow"
-          onPress={open('invite')}
-        />
+        {offersInvite && (
+          <Button
+            label={t('groups.invite')}
+            icon={QrCode}
+            look="secondary"
+            compact
+            className="grow"
+            onPress={open('invite')}
+          />
+        )}
       </View>
     </View>
   );
 }
 
-function Members({ group }: { group: Group }) {
+function Members({ group, children }: { group: Group; children: ReactNode }) {
   const t = useT();
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<Member>();
@@ -91,7 +113,7 @@ function Members({ group }: { group: Group }) {
           />
         )}
       >
-        <Summary group={group} />
+        {children}{' '}
       </PeopleSearch>
       {chosen && <GroupMemberSheet group={group} person={chosen} onClose={() => setChosen(undefined)} />}
     </>
@@ -109,9 +131,29 @@ export function GroupScreen() {
       title={t('groups.group')}
       parent="/groups"
       scrolls={!group.data}
+      broad
       action={group.data && <ListExport churchId={group.data.churchId} filter={{ groupId }} />}
     >
-      <Loaded query={group}>{(data) => <Members group={data} />}</Loaded>
+      <Loaded query={group}>
+        {(data) => (
+          <Arranged>
+            {(wide) => (
+              <SidePanel
+                panel={
+                  wide && (
+                    <>
+                      <Summary group={data} offersInvite={false} />
+                      <Invitation group={data} />
+                    </>
+                  )
+                }
+              >
+                <Members group={data}>{!wide && <Summary group={data} offersInvite />}</Members>
+              </SidePanel>
+            )}
+          </Arranged>
+        )}
+      </Loaded>
     </Screen>
   );
 }

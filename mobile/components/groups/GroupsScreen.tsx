@@ -4,12 +4,13 @@ import { HEALTH_DAYS } from '@pathlamp/domain/groupWeek';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { GroupHealthLine } from '@/components/groupWeek/GroupHealthLine';
 import { LeadersOnly } from '@/components/tracking/LeadersOnly';
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
+import { Card, RowGroup } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Grid } from '@/components/ui/Grid';
 import { Loaded } from '@/components/ui/Loaded';
 import { NameSheet } from '@/components/ui/NameSheet';
 import { Row } from '@/components/ui/Row';
@@ -17,6 +18,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useCreateGroup, useGroups } from '@/hooks/groups/useGroups';
 import { useGroupHealth } from '@/hooks/groupWeek/useGroupWeek';
+import { useIsWide } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { describeGroup, GroupSearch } from './GroupSearch';
 
@@ -52,8 +54,9 @@ function NewGroupButton({ churchId }: { churchId: string }) {
 function Groups({ church: { churchId } }: { church: Membership }) {
   const t = useT();
   const health = useGroupHealth(churchId).data?.items ?? [];
+  const [List, Item] = useIsWide() ? [Grid, Card] : [RowGroup, Fragment];
   return (
-    <Screen title={t('groups.groups')} parent="/lead" footer={<NewGroupButton churchId={churchId} />}>
+    <Screen title={t('groups.groups')} parent="/lead" broad footer={<NewGroupButton churchId={churchId} />}>
       <Loaded query={useGroups(churchId)}>
         {({ items }) =>
           items.length === 0 ? (
@@ -61,19 +64,21 @@ function Groups({ church: { churchId } }: { church: Membership }) {
           ) : (
             <GroupSearch groups={items}>
               {(shown) => (
-                <RowGroup>
+                <List>
+                  {' '}
                   {shown.map((group) => (
-                    <Row
-                      key={group.id}
-                      icon={Users}
-                      title={group.name}
-                      detail={describeGroup(group)}
-                      onPress={() => openGroup(group)}
-                    >
-                      <GroupHealthLine health={health.find(({ groupId }) => groupId === group.id)} />
-                    </Row>
-                  ))}
-                </RowGroup>
+                    <Item key={group.id}>
+                      <Row
+                        icon={Users}
+                        title={group.name}
+                        detail={describeGroup(group)}
+                        onPress={() => openGroup(group)}
+                      >
+                        <GroupHealthLine health={health.find(({ groupId }) => groupId === group.id)} />
+                      </Row>
+                    </Item>
+                  ))}{' '}
+                </List>
               )}
             </GroupSearch>
           )

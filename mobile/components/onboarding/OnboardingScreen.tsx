@@ -33,10 +33,11 @@ export function OnboardingScreen() {
     defaultValues: { displayName: user.displayName ?? suggestedName ?? '' },
   });
 
-  const finish = () => router.replace(destination ?? '/');
+  const goOn = (next = '/') => router.replace(destination ?? next);
+  const finish = () => goOn();
   const saveNameThen = (onSuccess: () => void) =>
     void form.handleSubmit((change) => updateMe.mutate(change, { onSuccess }))();
-  const proceed = () => saveNameThen(invited ? finish : () => church.submit(finish));
+  const proceed = () => saveNameThen(invited ? finish : () => church.submit(goOn));
 
   return (
     <NightScreen title={t('onboarding.title')}>

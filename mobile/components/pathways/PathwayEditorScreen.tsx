@@ -13,6 +13,7 @@ import { DraftsRow } from '@/components/editor/drafts/DraftsRow';
 import { SaveBar } from '@/components/editor/SaveBar';
 import { LeadersOnly, NotALeader } from '@/components/tracking/LeadersOnly';
 import { Card } from '@/components/ui/Card';
+import { Column, Columns } from '@/components/ui/Columns';
 import { Confirm } from '@/components/ui/Confirm';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pending } from '@/components/ui/Loaded';
@@ -60,50 +61,55 @@ function Fields({ churchId, pathway, draft }: PathwayEditing & { draft: DraftFor
   const t = useT();
   const { control } = draft.form;
   return (
-    <>
-      <Card className="p-4">
-        <FormField
+    <Columns>
+      <Column>
+        {' '}
+        <Card className="p-4">
+          <FormField
+            control={control}
+            name="title"
+            label={t('pathways.name')}
+            placeholder={t('pathways.namePlaceholder')}
+          />
+        </Card>
+        <Controller
           control={control}
-          name="title"
-          label={t('pathways.name')}
-          placeholder={t('pathways.namePlaceholder')}
+          name="steps"
+          render={({ field, fieldState: { error } }) => (
+            <Section title={t('pathways.steps')} icon={Route}>
+              <StepsField churchId={churchId} steps={field.value} onChange={field.onChange} />
+              <Text variant="meta" {...(error && { role: 'alert', tone: 'danger' })}>
+                {error?.message
+                  ? translate(t, error.message)
+                  : t(field.value.length > 0 ? 'pathways.arrangeHelp' : 'pathways.stepsHelp')}
+              </Text>
+            </Section>
+          )}
         />
-      </Card>
-      <Controller
-        control={control}
-        name="steps"
-        render={({ field, fieldState: { error } }) => (
-          <Section title={t('pathways.steps')} icon={Route}>
-            <StepsField churchId={churchId} steps={field.value} onChange={field.onChange} />
-            <Text variant="meta" {...(error && { role: 'alert', tone: 'danger' })}>
-              {error?.message
-                ? translate(t, error.message)
-                : t(field.value.length > 0 ? 'pathways.arrangeHelp' : 'pathways.stepsHelp')}
-            </Text>
-          </Section>
-        )}
-      />
-      <Controller
-        control={control}
-        name="assignment"
-        render={({ field }) => (
-          <AudienceSection>
-            <AudienceRow
-              churchId={churchId}
-              options={audienceOptions()}
-              value={field.value}
-              submitLabel={t('groups.done')}
-              onSubmit={(assignment, close) => {
-                field.onChange(assignment);
-                close();
-              }}
-            />
-            <ReachWarnings churchId={churchId} pathway={pathway} values={draft.values} />
-            <Text variant="meta">{t('pathways.audienceHelp')}</Text>
-          </AudienceSection>
-        )}
-      />
-    </>
+      </Column>
+      <Column>
+        <Controller
+          control={control}
+          name="assignment"
+          render={({ field }) => (
+            <AudienceSection>
+              <AudienceRow
+                churchId={churchId}
+                options={audienceOptions()}
+                value={field.value}
+                submitLabel={t('groups.done')}
+                onSubmit={(assignment, close) => {
+                  field.onChange(assignment);
+                  close();
+                }}
+              />
+              <ReachWarnings churchId={churchId} pathway={pathway} values={draft.values} />
+              <Text variant="meta">{t('pathways.audienceHelp')}</Text>
+            </AudienceSection>
+          )}
+        />{' '}
+      </Column>
+    </Columns>
   );
 }
 
@@ -116,6 +122,7 @@ function PathwayEditor(editing: PathwayEditing) {
       title={t(pathway ? 'pathways.edit' : 'pathways.new')}
       parent={pathway ? `/pathways/${pathway.id}` : '/lead'}
       action={pathway && <RemoveButton pathway={pathway} onRemoved={form.draft.discard} />}
+      broad
       footer={<SaveBar {...form} isNew={!pathway} onSave={() => save(form.draft.base.version)} />}
     >
       <OfflineNotice message={t('editor.draft.offline')} />

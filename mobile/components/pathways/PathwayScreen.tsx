@@ -7,6 +7,7 @@ import { describeAudience } from '@/components/assignments/AudienceSection';
 import { DueBadge } from '@/components/assignments/DueBadge';
 import { GroupFilter } from '@/components/groups/GroupFilter';
 import { Card } from '@/components/ui/Card';
+import { SidePanel } from '@/components/ui/Columns';
 import { IconButton } from '@/components/ui/IconButton';
 import { Loaded } from '@/components/ui/Loaded';
 import { OutdatedNotice } from '@/components/ui/OutdatedNotice';
@@ -17,8 +18,10 @@ import { Text } from '@/components/ui/Text';
 import { useLeadsChurch } from '@/hooks/accounts/useMe';
 import { useGroups } from '@/hooks/groups/useGroups';
 import { usePathway } from '@/hooks/pathways/usePathways';
+import { useIsWide } from '@/hooks/ui/useTheme';
 import { dotted } from '@/lib/format';
 import { useT } from '@/lib/i18n';
+import { StepPeoplePane } from './StepPeopleScreen';
 import { describeStep, StepRow } from './StepRow';
 
 function Share({ count, total, kind }: { count: number; total: number; kind?: string }) {
@@ -39,13 +42,27 @@ function Share({ count, total, kind }: { count: number; total: number; kind?: st
   );
 }
 
-function Overview({ pathway, groupId }: { pathway: PathwayOverview; groupId: string | undefined }) {
+const FINISHED = 'finished';
+
+interface OverviewProps {
+  pathway: PathwayOverview;
+  groupId: string | undefined;
+  /** The step whose people stand beside it, or `FINISHED`. */
+  shown?: string;
+}
+
+function Overview({ pathway, groupId, shown }: OverviewProps) {
   const t = useT();
   const { id, churchId, steps, finished } = pathway;
   const groups = useGroups(churchId).data?.items;
   const total = steps.reduce((sum, { standing }) => sum + standing, finished);
-  const showPeople = (stepId?: string) => () =>
-    router.navigate({ pathname: `/pathways/${id}/people`, params: { stepId, groupId } });
+  const opening = (stepId?: string) => ({
+    highlighted: shown === (stepId ?? FINISHED),
+    onPress: () =>
+      shown
+        ? router.setParams({ step: stepId ?? FINISHED })
+        : router.navigate({ pathname: `/pathways/${id}/people`, params: { stepId, groupId } }),
+  });
   return (
     <>
       <View className="gap-1">
@@ -65,7 +82,7 @@ function Overview({ pathway, groupId }: { pathway: PathwayOverview; groupId: str
         />
         <Card className="py-1">
           {steps.map((step, index) => (
-            <StepRow key={step.id} step={step} first={index === 0} last={false} onPress={showPeople(step.id)}>
+            <StepRow key={step.id} step={step} first={index === 0} last={false} {...opening(step.id)}>
               <Share count={step.standing} total={total} kind={describeStep(step)} />
             </StepRow>
           ))}
@@ -74,7 +91,7 @@ function Overview({ pathway, groupId }: { pathway: PathwayOverview; groupId: str
             state="done"
             first={steps.length === 0}
             last
-            onPress={showPeople()}
+            {...opening()}
           >
             <Share count={finished} total={total} />
           </StepRow>
@@ -84,8 +101,29 @@ function Overview({ pathway, groupId }: { pathway: PathwayOverview; groupId: str
   );
 }
 
+/** The steps beside the people of one of them, which the address names so that a reload keeps it. */
+function Desk({ pathway, groupId }: OverviewProps) {
+  const { step } = useLocalSearchParams<{ step?: string }>();
+  const stepId =
+    step === FINISHED ? undefined : (pathway.steps.find(({ id }) => id === step) ?? pathway.steps[0])?.id;
+  const shown = stepId ?? FINISHED;
+  return (
+    <SidePanel
+      panel={
+        <>
+          <OutdatedNotice />
+          <Overview pathway={pathway} groupId={groupId} shown={shown} />
+        </>
+      }
+    >
+      <StepPeoplePane key={shown} pathwayId={pathway.id} stepId={stepId} groupId={groupId} />
+    </SidePanel>
+  );
+}
+
 export function PathwayScreen() {
   const t = useT();
+  const wide = useIsWide();
   const { pathwayId, groupId } = useLocalSearchParams<{ pathwayId: string; groupId?: string }>();
   const pathway = usePathway(pathwayId, groupId);
   const edit = () => router.navigate(`/pathways/${pathwayId}/edit`);
@@ -93,14 +131,20 @@ export function PathwayScreen() {
     <Screen
       title={t('pathways.title')}
       parent="/lead"
+      broad
+      scrolls={!(wide && pathway.data)}
       action={
         useLeadsChurch(pathway.data?.churchId) && (
           <IconButton icon={Pencil} label={t('pathways.edit')} onPress={edit} />
         )
       }
     >
-      {pathway.data && <OutdatedNotice />}
-      <Loaded query={pathway}>{(data) => <Overview pathway={data} groupId={groupId} />}</Loaded>
+      {pathway.data && !wide && <OutdatedNotice />}
+      <Loaded query={pathway}>
+        {(data) =>
+          wide ? <Desk pathway={data} groupId={groupId} /> : <Overview pathway={data} groupId={groupId} />
+        }
+      </Loaded>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { type Pathway, pathwaysApi, type PersonOnPathway, type Step } from '@pathlamp/domain/pathways';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { ListExportButton } from '@/components/reports/ListExport';
 import { openMember } from '@/components/tracking/navigation';
 import { PeopleSearch } from '@/components/tracking/PeopleSearch';
@@ -99,10 +100,9 @@ function LearnerList({ churchId, listing }: { churchId: string; listing: Listing
   );
 }
 
-/** Those who stand at one step of a pathway, or who have finished it. */
-export function StepPeopleScreen() {
+/** Those who stand at one step of a pathway, or who have finished it: a title, a list and its export. */
+function useStepPeople(place: Place) {
   const t = useT();
-  const place = useLocalSearchParams<Place>();
   const pathway = usePathway(place.pathwayId, place.groupId);
   const step = pathway.data?.steps.find(({ id }) => id === place.stepId);
   const title = step?.title ?? t(place.stepId ? 'pathways.title' : 'pathways.finished');
@@ -116,22 +116,47 @@ export function StepPeopleScreen() {
     search || place.groupId ? t('reports.csv.filteredName') : undefined,
     pathway.data?.title,
   ]);
+  const list = (
+    <Loaded query={pathway}>
+      {(loaded) =>
+        step?.courseId === null ? (
+          <TickList listing={listing} step={step} onWho={onWho} />
+        ) : (
+          <LearnerList churchId={loaded.churchId} listing={listing} />
+        )
+      }
+    </Loaded>
+  );
+  return { title, list, exportButton: pathway.data && <ListExportButton file={file} /> };
+}
+
+/** Beside its pathway, on a wide screen. */
+export function StepPeoplePane(place: Place) {
+  const { title, list, exportButton } = useStepPeople(place);
+  return (
+    <>
+      <View className="min-h-11 flex-row items-center gap-2 pl-5 pr-2.5 pt-1">
+        <Text variant="subhead" heading={2} className="flex-1">
+          {title}
+        </Text>
+        {exportButton}
+      </View>
+      {list}
+    </>
+  );
+}
+
+export function StepPeopleScreen() {
+  const place = useLocalSearchParams<Place>();
+  const { title, list, exportButton } = useStepPeople(place);
   return (
     <Screen
       title={title}
       parent={`/pathways/${place.pathwayId}`}
-      scrolls={!pathway.data}
-      action={pathway.data && <ListExportButton file={file} />}
+      scrolls={!exportButton}
+      action={exportButton}
     >
-      <Loaded query={pathway}>
-        {(loaded) =>
-          step?.courseId === null ? (
-            <TickList listing={listing} step={step} onWho={onWho} />
-          ) : (
-            <LearnerList churchId={loaded.churchId} listing={listing} />
-          )
-        }
-      </Loaded>
+      {list}
     </Screen>
   );
 }

@@ -55,9 +55,9 @@ type StepProps = Stop & Omit<ComponentProps<typeof Row>, 'title'>;
 export function StepRow({ step, state, first, last, ...row }: StepProps) {
   return (
     <Row
+      highlighted={state === 'current'}
       {...row}
       title={step.title}
-      highlighted={state === 'current'}
       leading={
         <View className="-my-3 items-center self-stretch">
           <Marker step={step} state={state} first={first} last={last} line="min-h-3 w-0.5" />

@@ -8,9 +8,11 @@ import { AddPersonSheet } from '@/components/people/AddPersonSheet';
 import { LeadersOnly } from '@/components/tracking/LeadersOnly';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Column, Columns } from '@/components/ui/Columns';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { useT } from '@/lib/i18n';
 import { releaseFile } from '@/services/roster/heldFile';
 import type { RosterFile } from '@/services/roster/sendRoster';
@@ -34,7 +36,7 @@ function AddPeople({ church: { churchId } }: { church: Membership }) {
 
   if (file) return <RosterPreview churchId={churchId} file={file} onClose={close} />;
   return (
-    <Screen title={t('people.title')} parent="/lead">
+    <Screen title={t('people.title')} parent="/lead" broad>
       {imported && (
         <Card role="status">
           <EmptyState
@@ -51,15 +53,24 @@ function AddPeople({ church: { churchId } }: { church: Membership }) {
           </EmptyState>
         </Card>
       )}
-      <Card>
-        <Row
-          icon={UserPlus}
-          title={t('people.addOne')}
-          detail={t('people.addOneHelp')}
-          onPress={() => setAdding(true)}
-        />
-      </Card>
-      <RosterSource pasted={pasted} onPaste={setPasted} onChosen={setFile} />
+      <Columns>
+        <Column>
+          <Section title={t('people.addOne')} icon={UserPlus}>
+            <Card className="gap-4 p-4">
+              <Text tone="soft">{t('people.addOneHelp')}</Text>
+              <Button
+                label={t('people.addOne')}
+                icon={UserPlus}
+                look="secondary"
+                onPress={() => setAdding(true)}
+              />
+            </Card>
+          </Section>
+        </Column>
+        <Column>
+          <RosterSource pasted={pasted} onPaste={setPasted} onChosen={setFile} />
+        </Column>
+      </Columns>
       <ImportHistory churchId={churchId} onUndone={close} />
       {adding && <AddPersonSheet churchId={churchId} onClose={() => setAdding(false)} />}
     </Screen>

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { Stack, useIsFocused } from 'expo-router';
 import { type ComponentType, Fragment, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { useColors } from '@/hooks/ui/useTheme';
+import { useColors, useIsWide } from '@/hooks/ui/useTheme';
 import { useReducedMotion } from '@/stores/motion';
 
 const IN_BROWSER = Platform.OS === 'web';
@@ -28,6 +28,8 @@ export const Scene = IN_BROWSER ? InvisibleWhenLeft : Fragment;
 
 /** `gate` goes around each screen but the tabs, which have a navigator of their own. */
 export function Screens({ gate: Gate = Fragment }: { gate?: ComponentType<{ children: ReactElement }> }) {
+  // A slide would carry the rail along.
+  const motion = useIsWide() ? 'fade' : 'default';
   return (
     <Stack
       screenLayout={({ route, children }) => (
@@ -36,7 +38,7 @@ export function Screens({ gate: Gate = Fragment }: { gate?: ComponentType<{ chil
       screenOptions={{
         headerShown: false,
         presentation: IN_BROWSER ? 'transparentModal' : 'card',
-        animation: useReducedMotion() ? 'none' : 'default',
+        animation: useReducedMotion() ? 'none' : motion,
         contentStyle: { backgroundColor: useColors().page },
       }}
     />

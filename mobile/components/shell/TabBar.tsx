@@ -7,17 +7,18 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { LampMark } from '@/components/ui/LampMark';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { TYPE_SCALE } from '@/constants/theme';
 import { useSelectedChurch } from '@/hooks/accounts/useMe';
-import { useIsWide } from '@/hooks/ui/useTheme';
+import { useIsWide, useRailWidth } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 
 const ICONS = { index: House, marketplace: Store, leaderboard: Trophy, lead: Users, profile: User };
-type TabName = keyof typeof ICONS;
+export type TabName = keyof typeof ICONS;
 
 /** Five labels fill a bar that is this many times as wide as their type is high. */
 const BAR_WIDTH_IN_EMS = 29;
@@ -33,7 +34,7 @@ function Tab({ name, active, onPress }: { name: TabName; active: boolean; onPres
       role="tab"
       aria-selected={active}
       onPress={onPress}
-      className={clsx('min-w-11 items-center gap-1 py-2', rail ? 'px-2' : 'grow')}
+      className={clsx('min-w-11 items-center gap-1 py-2', !rail && 'grow')}
     >
       {active && !rail && <View className="absolute top-0 h-[3px] w-8 rounded-b-full bg-accent" />}
       <View className={clsx(rail && 'rounded-full px-4 py-1.5', rail && active && 'bg-accent-wash')}>
@@ -52,21 +53,21 @@ function Tab({ name, active, onPress }: { name: TabName; active: boolean; onPres
 }
 
 /** A bar along the foot of a phone, and a rail down the side of anything wider. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function Destinations({
+  active,
+  onChoose,
+}: {
+  active: string | undefined;
+  onChoose: (name: TabName) => void;
+}) {
   const t = useT();
   const church = useSelectedChurch();
-  const rail = useIsWide();
+  const insets = useSafeAreaInsets();
+  const rail = useRailWidth();
   const tabs = (Object.keys(ICONS) as TabName[])
-    .filter((name) => state.routeNames.includes(name))
+
     .filter((name) => name !== 'lead' || leads(church?.role) || church?.leadsGroup)
-    .map((name) => (
-      <Tab
-        key={name}
-        name={name}
-        active={state.routes[state.index]?.name === name}
-        onPress={() => navigation.navigate(name, undefined, { merge: true })}
-      />
-    ));
+    .map((name) => <Tab key={name} name={name} active={name === active} onPress={() => onChoose(name)} />);
   const list = { role: 'tablist', 'aria-label': t('common.tabs.label'), children: tabs } as const;
 
   if (!rail)
@@ -79,13 +80,22 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     );
   return (
     <View
-      className="border-r border-line bg-card"
-      style={{ paddingTop: insets.top, paddingLeft: insets.left }}
+      className="z-10 border-r border-line bg-card"
+      style={{ width: rail + insets.left, paddingTop: insets.top, paddingLeft: insets.left }}
     >
-      <ScrollView contentContainerClassName="min-w-24 items-center gap-4 py-6">
+      <ScrollView contentContainerClassName="items-center gap-4 py-6">
         <LampMark size={36} tone="gold-ink" />
-        <View {...list} className="gap-2" />
+        <View {...list} className="gap-2 self-stretch" />
       </ScrollView>
     </View>
+  );
+}
+
+export function TabBar({ state, navigation }: BottomTabBarProps) {
+  return (
+    <Destinations
+      active={state.routes[state.index]?.name}
+      onChoose={(name) => navigation.navigate(name, undefined, { merge: true })}
+    />
   );
 }

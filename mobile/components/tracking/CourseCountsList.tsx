@@ -14,7 +14,7 @@ import type { Scope } from '@/hooks/tracking/useTracking';
 import { useT } from '@/lib/i18n';
 import { countsOf } from './wording';
 
-const SHOWN_AT_FIRST = 8;
+const SHOWN_AT_FIRST = 5;
 
 interface CourseCountsListProps {
   scope: Scope;

@@ -11,6 +11,7 @@ import { GroupFilter } from '@/components/groups/GroupFilter';
 import { PaceSection } from '@/components/pace/PaceSection';
 import { CourseResponses } from '@/components/questions/leaders/CourseResponses';
 import { RowGroup } from '@/components/ui/Card';
+import { Arranged, Column, Columns } from '@/components/ui/Columns';
 import { IconButton } from '@/components/ui/IconButton';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
@@ -26,40 +27,56 @@ import { LessonChart } from './LessonChart';
 import { openMembers } from './navigation';
 import { counted, countsOf } from './wording';
 
-function Insight({ course, scope }: { course: CourseInsight; scope: Scope }) {
+function Insight({ course, scope, canEdit }: { course: CourseInsight; scope: Scope; canEdit: boolean }) {
   const t = useT();
   const open = (filter: MemberFilter) => openMembers({ ...filter, ...scope, courseId: course.id });
   const [worst] = course.lessons.filter(({ stalled }) => stalled > 0).sort((a, b) => b.stalled - a.stalled);
+  const summary = (
+    <RowGroup>
+      <Row leading={<CoverThumb course={course} />} title={course.title} detail={countsOf(course)} />
+      <Row
+        icon={CircleDashed}
+        title={t('tracking.filters.stages.not-started')}
+        detail={t('tracking.people', counted(course.notStarted))}
+        onPress={() => open({ stage: 'not-started' })}
+      />
+      <Row
+        icon={CircleCheck}
+        title={t('tracking.filters.stages.completed')}
+        detail={t('tracking.people', counted(course.completed))}
+        onPress={() => open({ stage: 'completed' })}
+      />
+    </RowGroup>
+  );
+  const stops = (
+    <Section title={t('tracking.insight.stops')} icon={ChartBar}>
+      {worst && (
+        <Notice
+          tone="idle"
+          icon={Lightbulb}
+          message={t('tracking.insight.worst', { ...worst, ...counted(worst.stalled) })}
+        />
+      )}
+      <LessonChart lessons={course.lessons} onOpen={(lessonId) => open({ lessonId })} />
+      <Text variant="meta">{t('tracking.insight.help')}</Text>
+    </Section>
+  );
   return (
-    <>
-      <RowGroup>
-        <Row leading={<CoverThumb course={course} />} title={course.title} detail={countsOf(course)} />
-        <Row
-          icon={CircleDashed}
-          title={t('tracking.filters.stages.not-started')}
-          detail={t('tracking.people', counted(course.notStarted))}
-          onPress={() => open({ stage: 'not-started' })}
-        />
-        <Row
-          icon={CircleCheck}
-          title={t('tracking.filters.stages.completed')}
-          detail={t('tracking.people', counted(course.completed))}
-          onPress={() => open({ stage: 'completed' })}
-        />
-      </RowGroup>
-      <Section title={t('tracking.insight.stops')} icon={ChartBar}>
-        {worst && (
-          <Notice
-            tone="idle"
-            icon={Lightbulb}
-            message={t('tracking.insight.worst', { ...worst, ...counted(worst.stalled) })}
-          />
-        )}
-        <LessonChart lessons={course.lessons} onOpen={(lessonId) => open({ lessonId })} />
-        <Text variant="meta">{t('tracking.insight.help')}</Text>
-      </Section>
-      <CourseResponses scope={scope} lessons={course.lessons} />
-    </>
+    <Arranged>
+      {(wide) => (
+        <Columns>
+          <Column>
+            {summary}
+            {!wide && stops}
+            <CourseResponses scope={scope} lessons={course.lessons} />
+            {(course.visibility !== 'draft' || canEdit) && (
+              <PaceSection courseId={course.id} churchId={scope.churchId} canEdit={canEdit} />
+            )}
+          </Column>
+          {wide && <Column>{stops}</Column>}
+        </Columns>
+      )}
+    </Arranged>
   );
 }
 
@@ -75,17 +92,16 @@ function Course({ church: { churchId, role } }: { church: Membership }) {
     />
   );
   return (
-    <Screen title={t('tracking.insight.title')} parent="/lead" action={leads(role) && edit}>
+    <Screen title={t('tracking.insight.title')} parent="/lead" broad action={leads(role) && edit}>
       <GroupFilter
         churchId={churchId}
         groupId={groupId}
         onChange={(chosen) => router.setParams({ groupId: chosen })}
       />
       {insight.data && <OutdatedNotice />}
-      <Loaded query={insight}>{(course) => <Insight course={course} scope={{ churchId, groupId }} />}</Loaded>
-      {insight.data && (insight.data.visibility !== 'draft' || leads(role)) && (
-        <PaceSection courseId={courseId} churchId={churchId} canEdit={leads(role)} />
-      )}
+      <Loaded query={insight}>
+        {(course) => <Insight course={course} scope={{ churchId, groupId }} canEdit={leads(role)} />}
+      </Loaded>
     </Screen>
   );
 }

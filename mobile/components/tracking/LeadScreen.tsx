@@ -3,50 +3,38 @@ import {
   type Dashboard,
   headcount,
   MEMBER_STATUSES,
-  type MemberFilter,
   memberFilter,
+  type MemberFilter,
 } from '@pathlamp/domain/tracking';
-import { clsx } from 'clsx';
 import { Redirect, router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import Church from 'lucide-react-native/icons/church';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
-import Settings from 'lucide-react-native/icons/settings';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { ChurchSwitcher } from '@/components/churches/ChurchSwitcher';
 import { GroupFilter } from '@/components/groups/GroupFilter';
-import { GroupPage, GroupPageRest } from '@/components/groupWeek/GroupPage';
+import { GroupRecord, GroupThisWeek } from '@/components/groupWeek/GroupPage';
 import { LedGroups } from '@/components/groupWeek/LedGroups';
-import { ChurchReportRow } from '@/components/reports/ChurchReportRow';
 import { DashboardExports } from '@/components/reports/DashboardExports';
-import { RecordsRow } from '@/components/reports/RecordsRow';
 import { TimeZoneQuestion } from '@/components/timeZones/TimeZoneQuestion';
-import { RowGroup } from '@/components/ui/Card';
+import { Arranged, Column, Columns } from '@/components/ui/Columns';
 import { FoldingPage } from '@/components/ui/FoldingPage';
 import { Hero } from '@/components/ui/Hero';
 import { Loaded } from '@/components/ui/Loaded';
 import { OutdatedNotice } from '@/components/ui/OutdatedNotice';
-import { Row } from '@/components/ui/Row';
-import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useMembership, useSelectChurch, useSelectedChurch } from '@/hooks/accounts/useMe';
 import { useClient } from '@/hooks/client/useServices';
 import { useLedGroups } from '@/hooks/groupWeek/useGroupWeek';
-import { useDashboard } from '@/hooks/tracking/useTracking';
-import { useIsWide, useRoom } from '@/hooks/ui/useTheme';
+import { useDashboard, useMembers } from '@/hooks/tracking/useTracking';
 import { useT } from '@/lib/i18n';
 import { CourseCountsList } from './CourseCountsList';
-import { FirstSteps } from './FirstSteps';
+import { FirstSteps, isUntouched } from './FirstSteps';
 import { LeadTools } from './LeadTools';
-import { MemberPane } from './MemberScreen';
 import { NeediestMembers } from './NeediestMembers';
-import { useMemberList } from './useMemberList';
 import { WeeklyChart } from './WeeklyChart';
 
-const THREE_COLUMNS_FROM = 1280;
 const STATUS_ICONS = { 'on-track': TrendingUp, idle: Clock, done: CircleCheck };
 
 /** The filter lives in the address, so that a reload keeps it, and lapses with a change of church. */
@@ -82,11 +70,10 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
   const led = useLedGroups(churchId).data ?? [];
   const onlyGroupId = !leads(role) && led.length === 1 ? led[0]?.id : undefined;
   const shownGroupId = filter.groupId ?? onlyGroupId;
-  const { members, openId, open } = useMemberList(listing);
+  const members = useMembers(listing);
   const { queryClient } = useClient();
-  const wide = useIsWide();
-  const column = clsx('gap-6', wide && 'flex-1');
-  const toolsApart = useRoom() >= THREE_COLUMNS_FROM;
+  const wholeChurch = leads(role) && !filter.groupId;
+  const untouched = wholeChurch && dashboard.data !== undefined && isUntouched(dashboard.data);
 
   const figures = MEMBER_STATUSES.map((status) => ({
     icon: STATUS_ICONS[status],
@@ -96,64 +83,64 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
     onPress: () => narrow({ status: filter.status === status ? undefined : status }),
   }));
 
-  const tools = (
-    <>
-      <LeadTools {...scope} />
-      <Section title={t('churches.yourChurch')} icon={Church}>
-        <RowGroup>
-          {leads(role) && (
-            <Row
-              icon={Settings}
-              title={t('churches.settings.title')}
-              detail={t('churches.settings.rowHelp')}
-              onPress={() => router.navigate('/lead/settings')}
-            />
-          )}
-          {leads(role) && (
-            <Row
-              icon={UserPlus}
-              title={t('people.title')}
-              detail={t('people.rowHelp')}
-              onPress={() => router.navigate('/lead/people')}
-            />
-          )}
-          <ChurchReportRow {...scope} />
-          <RecordsRow {...scope} />
-        </RowGroup>
-      </Section>
-    </>
-  );
+  const week =
+    !filter.status && (shownGroupId ? <GroupThisWeek groupId={shownGroupId} /> : <LedGroups groups={led} />);
 
-  const sections = (data: Dashboard) => (
+  function sections(data: Dashboard, wide: boolean) {
+    const people = <NeediestMembers dashboard={data} listing={listing} members={members} />;
+    const record = shownGroupId && <GroupRecord groupId={shownGroupId} />;
+    const courses = !untouched && (
+      <CourseCountsList scope={scope} courses={data.courses} canEdit={leads(role)} />
+    );
+    const chart = data.courses.length > 0 && <WeeklyChart scope={scope} />;
+    const tools = <LeadTools {...scope} untouched={untouched} />;
+    if (!wide)
+      return (
+        <>
+          {people}
+          {record}
+          {courses}
+          {chart}
+          {tools}
+        </>
+      );
+    // Beside the people to call stands their group's week or, for the whole church, its courses.
+    return (
+      <Columns>
+        <Column>
+          {people}
+          {shownGroupId ? courses : week}
+          {chart}
+          {shownGroupId && tools}
+        </Column>
+        <Column>
+          {shownGroupId ? week : courses}
+          {record || tools}
+        </Column>
+      </Columns>
+    );
+  }
+
+  const page = (wide: boolean) => (
     <>
-      <OutdatedNotice offlineMessage={t('tracking.offline')} />
-      <View className={wide ? 'flex-row gap-5' : 'gap-6'}>
-        <View className={column}>
-          {leads(role) && !filter.groupId && <FirstSteps churchId={churchId} dashboard={data} />}
-          {wide && <WeeklyChart scope={scope} />}
-          <NeediestMembers
-            dashboard={data}
-            listing={listing}
-            members={members}
-            openId={openId}
-            onOpen={open}
-          />
-          {shownGroupId && <GroupPageRest groupId={shownGroupId} />}
-          <CourseCountsList scope={scope} courses={data.courses} canEdit={leads(role)} />
-          {!wide && <WeeklyChart scope={scope} />}
-        </View>
-        <View className={column}>
-          {openId && <MemberPane key={openId} churchId={churchId} userId={openId} />}
-          {!toolsApart && tools}
-        </View>
-        {toolsApart && <View className={column}>{tools}</View>}
-      </View>
+      {!(wide && dashboard.data) && week}
+      <Loaded query={dashboard}>
+        {(data) => (
+          <>
+            <OutdatedNotice offlineMessage={t('tracking.offline')} />
+            {wholeChurch && !filter.status && (
+              <FirstSteps churchId={churchId} dashboard={data} members={members.data} />
+            )}
+            {sections(data, wide)}
+          </>
+        )}
+      </Loaded>
     </>
   );
 
   return (
     <View className="flex-1">
-      <Hero title={t('common.tabs.lead')} continues>
+      <Hero title={t('common.tabs.lead')} continues={!untouched}>
         <View className="flex-row flex-wrap items-center gap-3">
           <View className="min-w-[6rem] flex-1">
             <Text variant="title" tone="white" heading={1}>
@@ -161,16 +148,18 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
             </Text>
             <ChurchSwitcher />
           </View>
-          <DashboardExports churchId={churchId} filter={filter} />
+          {!untouched && <DashboardExports churchId={churchId} filter={filter} />}
         </View>
       </Hero>
-      <FoldingPage figures={figures} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <FoldingPage
+        figures={untouched ? undefined : figures}
+        onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      >
         <TimeZoneQuestion churchId={churchId} />
         {(!onlyGroupId || filter.groupId) && (
           <GroupFilter {...scope} onChange={(groupId) => narrow({ groupId })} />
         )}
-        {!filter.status && (shownGroupId ? <GroupPage groupId={shownGroupId} /> : <LedGroups groups={led} />)}
-        <Loaded query={dashboard}>{sections}</Loaded>
+        <Arranged>{page}</Arranged>
       </FoldingPage>
     </View>
   );

@@ -2,6 +2,7 @@ import { Fragment, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GroupFilter } from '@/components/groups/GroupFilter';
 import { Chip } from '@/components/ui/Chips';
+import { useHandedCallCount } from '@/hooks/tracking/useTracking';
 import { useT } from '@/lib/i18n';
 import { CourseFilter, type FilterProps } from './CourseFilter';
 import { StatusFilter } from './StatusFilter';
@@ -13,6 +14,9 @@ export function MemberFilters({ folded, ...props }: FilterProps & { folded: bool
   const t = useT();
   const { churchId, filter, onChange } = props;
   const [order] = useState(() => [...new Set([...FILTERS.filter((name) => filter[name]), ...FILTERS])]);
+  const handed = useHandedCallCount({ churchId, groupId: filter.groupId });
+  const followUps =
+    handed > 0 || filter.followUp === 'mine' ? (['due', 'mine'] as const) : (['due'] as const);
   const controls = {
     status: <StatusFilter {...props} folded={folded} />,
     courseId: <CourseFilter {...props} />,
@@ -23,7 +27,7 @@ export function MemberFilters({ folded, ...props }: FilterProps & { folded: bool
         onChange={(groupId) => onChange({ groupId })}
       />
     ),
-    followUp: (['due', 'mine'] as const).map((followUp) => (
+    followUp: followUps.map((followUp) => (
       <Chip
         key={followUp}
         label={t(followUp === 'due' ? 'tracking.filters.due' : 'calls.mine')}

@@ -11,6 +11,7 @@ import { MemberWork } from '@/components/questions/leaders/MemberWork';
 import { MemberReportButton } from '@/components/reports/MemberReportButton';
 import { MemberPlaces } from '@/components/story/MemberPlaces';
 import { MemberTimeline } from '@/components/story/MemberTimeline';
+import { Column, Columns } from '@/components/ui/Columns';
 import { Loaded } from '@/components/ui/Loaded';
 import { OutdatedNotice } from '@/components/ui/OutdatedNotice';
 import { Screen } from '@/components/ui/Screen';
@@ -26,13 +27,16 @@ function Sections({
   member,
   action,
   onErased,
+  columns,
 }: {
   churchId: string;
   member: MemberDetail;
   action?: ReactNode;
   onErased?: () => void;
+  /** On a screen of their own, their story can stand beside the rest. */
+  columns?: boolean;
 }) {
-  return (
+  const standing = (
     <>
       <View className="gap-3">
         <MemberCard member={member} />
@@ -42,11 +46,28 @@ function Sections({
       <MemberAsks churchId={churchId} userId={member.userId} />
       <RecordActions churchId={churchId} member={member} onErased={onErased} />
       <MemberProgress churchId={churchId} member={member} />
+    </>
+  );
+  const story = (
+    <>
       <MemberPlaces churchId={churchId} userId={member.userId} />
       <MemberWork churchId={churchId} member={member} />
       <MemberTimeline churchId={churchId} member={member} />
       <MemberReportButton churchId={churchId} userId={member.userId} />
     </>
+  );
+  if (!columns)
+    return (
+      <>
+        {standing}
+        {story}
+      </>
+    );
+  return (
+    <Columns>
+      <Column>{standing}</Column>
+      <Column>{story}</Column>
+    </Columns>
   );
 }
 
@@ -73,6 +94,7 @@ function Member({ church: { churchId } }: { church: Membership }) {
     <Screen
       title={t('tracking.member.title')}
       parent="/lead"
+      broad
       footer={query.data && <FollowUpButton key={userId} churchId={churchId} members={[query.data]} />}
     >
       {query.data && <OutdatedNotice offlineMessage={t('tracking.offline')} />}
@@ -80,6 +102,7 @@ function Member({ church: { churchId } }: { church: Membership }) {
         {(member) => (
           <Sections
             key={member.userId}
+            columns
             churchId={churchId}
             member={member}
             onErased={() => goBack('/lead')}

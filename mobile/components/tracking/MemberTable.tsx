@@ -83,9 +83,10 @@ interface TableRowProps {
   isOpen: boolean;
   onOpen: () => void;
   tick: ReactNode;
+  columns: Column[];
 }
 
-function TableRow({ member, isOpen, onOpen, tick }: TableRowProps) {
+function TableRow({ member, isOpen, onOpen, tick, columns }: TableRowProps) {
   const t = useT();
   const { displayName, status, lastActivityAt, followedUpAt, due, place } = member;
   const holder = useCallHolder(member);
@@ -134,7 +135,7 @@ function TableRow({ member, isOpen, onOpen, tick }: TableRowProps) {
       onPress={onOpen}
     >
       <View role="cell">{tick}</View>
-      {(Object.keys(WIDTHS) as Column[]).map((column) => (
+      {columns.map((column) => (
         <View key={column} role="cell" className="items-start" style={{ flex: WIDTHS[column] }}>
           {cells[column]}
         </View>
@@ -146,15 +147,26 @@ function TableRow({ member, isOpen, onOpen, tick }: TableRowProps) {
 interface MemberTableProps
   extends SortProps, Pick<ComponentProps<typeof PeopleList<Member>>, 'query' | 'empty'> {
   selection: ReturnType<typeof useSelection>;
+  hasGroups: boolean;
   openId: string | undefined;
   onOpen: (userId: string) => void;
 }
 
-/** Members at a desk. Its headings stay while its rows scroll. */
-export function MemberTable({ query, empty, selection, openId, onOpen, ...sort }: MemberTableProps) {
+/** Members at a desk. Its headings stay while its rows scroll, and it has no column for what a church doesn't use. */
+export function MemberTable({
+  query,
+  empty,
+  selection,
+  hasGroups,
+  openId,
+  onOpen,
+  ...sort
+}: MemberTableProps) {
   const t = useT();
   const listed = query.data ?? [];
   const allChosen = listed.every(selection.has);
+  const unused = [!hasGroups && 'group', !listed.some(({ place }) => place?.step) && 'step'];
+  const columns = (Object.keys(WIDTHS) as Column[]).filter((column) => !unused.includes(column));
   return (
     <View
       {...(listed.length > 0 && { role: 'table', 'aria-label': t('tracking.lists.all') })}
@@ -169,7 +181,7 @@ export function MemberTable({ query, empty, selection, openId, onOpen, ...sort }
               onPress={() => (allChosen ? selection.stop() : selection.add(listed))}
             />
           </View>
-          {(Object.keys(WIDTHS) as Column[]).map((column) => (
+          {columns.map((column) => (
             <Heading key={column} column={column} {...sort} />
           ))}
         </View>
@@ -180,6 +192,7 @@ export function MemberTable({ query, empty, selection, openId, onOpen, ...sort }
         row={(member) => (
           <TableRow
             member={member}
+            columns={columns}
             isOpen={member.userId === openId}
             onOpen={() => onOpen(member.userId)}
             tick={

@@ -1,8 +1,8 @@
 import { leads, type Membership } from '@pathlamp/domain/churches';
 import {
   type Member,
-  type MemberFilter,
   memberFilter,
+  type MemberFilter,
   type MemberSorting,
   memberSorting,
 } from '@pathlamp/domain/tracking';
@@ -23,6 +23,7 @@ import { OutdatedNotice } from '@/components/ui/OutdatedNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
+import { useGroups } from '@/hooks/groups/useGroups';
 import { isFiltering } from '@/hooks/reports/useReports';
 import { useMemberCounts } from '@/hooks/tracking/useTracking';
 import { useDebounced } from '@/hooks/ui/useDebounced';
@@ -75,6 +76,7 @@ function Members({ church: { churchId, role } }: { church: Membership }) {
     asTable ? { ...sorting, withPlaces: true } : {},
   );
   const counts = useMemberCounts({ churchId, ...filter }).data;
+  const hasGroups = Boolean(useGroups(churchId).data?.items.length);
   const selection = useSelection();
   const wide = useIsWide();
 
@@ -132,6 +134,7 @@ function Members({ church: { churchId, role } }: { church: Membership }) {
       title={t('tracking.lists.all')}
       parent="/lead"
       scrolls={false}
+      broad
       action={
         <View className="flex-row">
           <AddPeopleButton churchId={churchId} groupId={filter.groupId} />
@@ -154,6 +157,7 @@ function Members({ church: { churchId, role } }: { church: Membership }) {
           <View className="flex-[2.4]">
             <View className="px-5">{count}</View>
             <MemberTable
+              hasGroups={hasGroups}
               query={members}
               empty={empty}
               selection={selection}

@@ -3,17 +3,20 @@ import HandHeart from 'lucide-react-native/icons/hand-heart';
 import PhoneForwarded from 'lucide-react-native/icons/phone-forwarded';
 import PhoneOutgoing from 'lucide-react-native/icons/phone-outgoing';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { type Loadable, Loaded } from '@/components/ui/Loaded';
+import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useMemberCounts } from '@/hooks/tracking/useTracking';
+import { useClient } from '@/hooks/client/useServices';
+import { useHandedCallCount } from '@/hooks/tracking/useTracking';
 import { formatCount } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { toldApart } from '@/lib/names';
 import { MemberRow } from './MemberRow';
-import { type Listing, openMembers } from './navigation';
+import { type Listing, openMember, openMembers } from './navigation';
 import { counted } from './wording';
 
 const SHOWN = 5;
@@ -22,49 +25,55 @@ interface NeediestMembersProps {
   dashboard: Dashboard;
   listing: Listing;
   members: Loadable<Member[]>;
-  openId: string | undefined;
-  onOpen: (userId: string) => void;
 }
 
-/** The head of the member list, with the ways into the rest of it. */
-export function NeediestMembers({ dashboard, listing, members, openId, onOpen }: NeediestMembersProps) {
+/** The head of the member list, with the ways into the rest of it. Nobody is offered themselves to call. */
+export function NeediestMembers({ dashboard, listing, members }: NeediestMembersProps) {
   const t = useT();
+  const { userId } = useClient();
   const { churchId, status, groupId } = listing;
-  const total = formatCount(headcount(dashboard.members, status));
+  const count = headcount(dashboard.members, status);
+  // Under a figure, the list must hold everyone whom the figure counts.
+  const isOffered = (member: Member) => status !== undefined || member.userId !== userId;
   const mine = { churchId, groupId, followUp: 'mine' } as const;
-  const handed = useMemberCounts(mine).data?.followUpsDue ?? 0;
+  const handed = useHandedCallCount({ churchId, groupId }, dashboard.followUpsDue > 0);
   const showsDue = dashboard.followUpsDue > 0 && (!status || status === 'idle');
   return (
     <Section
       title={t(`tracking.lists.${status ?? 'all'}`)}
       icon={HandHeart}
       action={
-        <Button
-          label={t('tracking.seeAll', { total })}
-          look="plain"
-          compact
-          onPress={() => openMembers(listing)}
-        />
+        (count > 1 || status) && (
+          <Button
+            label={t('tracking.seeAll', { total: formatCount(count) })}
+            look="plain"
+            compact
+            onPress={() => openMembers(listing)}
+          />
+        )
       }
     >
       <Loaded query={members} skeletonCards={2}>
         {(items) => (
           <RowGroup>
             {toldApart(items)
+              .filter(isOffered)
               .slice(0, SHOWN)
               .map((member) => (
                 <MemberRow
                   key={member.userId}
                   member={member}
-                  highlighted={member.userId === openId}
-                  onPress={() => onOpen(member.userId)}
+                  onPress={() => openMember(churchId, member.userId)}
                 />
               ))}
-            {items.length === 0 && (
-              <Text tone="soft" className="p-6 text-center">
-                {t(`tracking.nobody.${status ?? 'all'}`)}
-              </Text>
-            )}
+            {!items.some(isOffered) &&
+              (status ? (
+                <Text tone="soft" className="p-6 text-center">
+                  {t(`tracking.nobody.${status}`)}
+                </Text>
+              ) : (
+                <Row icon={Users} title={t('tracking.nobody.all')} detail={t('tracking.nobodyHelp')} />
+              ))}
             {handed > 0 && (
               <Button
                 label={t('calls.handedToYou', { count: handed })}

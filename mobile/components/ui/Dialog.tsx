@@ -20,7 +20,8 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-const CoverContext = createContext<((covered: boolean) => void) | null>(null);
+/** Hears when a sheet opens or closes anywhere inside its provider. */
+export const CoverContext = createContext<((covered: boolean) => void) | null>(null);
 
 /** While it is shown, hides the layer beneath from screen readers. */
 function CoverBeneath() {

@@ -1,13 +1,13 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { WIDE_FROM, WIDTHS } from '@/constants/theme';
+import { RAIL_WIDTH, WIDE_FROM, WIDTHS } from '@/constants/theme';
 import { useRoom } from '@/hooks/ui/useTheme';
 import { Entrance } from './Entrance';
 
 export function useGridColumns() {
   const room = useRoom();
   if (room >= WIDTHS.page) return 3;
-  return room >= WIDE_FROM ? 2 : 1;
+  return room >= WIDE_FROM - RAIL_WIDTH ? 2 : 1;
 }
 
 /** Cards in one column on a phone, and in more as the screen widens. Too few to fill a row are drawn wider. */

@@ -43,3 +43,8 @@ export function useChurchPoints() {
   );
   return memberships.find(({ churchId }) => churchId === selected)?.points;
 }
+
+/** The church's notice as Home last read it, at the cost of no call. */
+export function useKnownNotice(churchId: string) {
+  return useQuery({ ...homeOptions(useClient(), churchId), enabled: false }).data?.notice;
+}

@@ -25,8 +25,14 @@ export function useMembers(input: InputOf<typeof trackingApi.members>) {
   return usePages(trackingApi.members, input);
 }
 
-export function useMemberCounts(input: InputOf<typeof trackingApi.memberCounts>) {
-  return useRead(trackingApi.memberCounts, input);
+export function useMemberCounts(input: InputOf<typeof trackingApi.memberCounts>, enabled = true) {
+  return useRead(trackingApi.memberCounts, input, { enabled });
+}
+
+/** How many calls were handed to the signed-in person. Each is among those due, so with none due nothing is read. */
+export function useHandedCallCount(scope: Scope, anyDue = true) {
+  const { data } = useMemberCounts({ ...scope, followUp: 'mine' }, anyDue);
+  return (anyDue && data?.followUpsDue) || 0;
 }
 
 export function useMember(churchId: string, userId: string) {

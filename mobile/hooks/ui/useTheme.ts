@@ -1,6 +1,13 @@
 import { createContext, use } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
-import { CRAMPED_BELOW, FIXED_COLORS, type PaletteName, PALETTES, WIDE_FROM } from '@/constants/theme';
+import {
+  CRAMPED_BELOW,
+  FIXED_COLORS,
+  type PaletteName,
+  PALETTES,
+  RAIL_WIDTH,
+  WIDE_FROM,
+} from '@/constants/theme';
 
 export const PaletteContext = createContext<PaletteName>('light');
 
@@ -21,9 +28,17 @@ export function useFontScale() {
   return BROWSER_FONT_SCALE || fontScale;
 }
 
-/** How wide a screen would be that held as much text at the ordinary size. */
+/** The rail's width, or 0 where two columns don't fit beside it. Its labels grow with a phone's text size. */
+export function useRailWidth() {
+  const { width, fontScale } = useWindowDimensions();
+  const rail = RAIL_WIDTH * Math.max(1, fontScale);
+  const room = (width - rail) / useFontScale();
+  return width >= WIDE_FROM && room >= 2 * CRAMPED_BELOW ? rail : 0;
+}
+
+/** How wide a screen would be that held as much text at the ordinary size, not counting the rail. */
 export function useRoom() {
-  return useWindowDimensions().width / useFontScale();
+  return (useWindowDimensions().width - useRailWidth()) / useFontScale();
 }
 
 /** Large text on a small screen, where the words need all the room. */
@@ -31,10 +46,9 @@ export function useIsCramped() {
   return useRoom() < CRAMPED_BELOW;
 }
 
-/** Whether two columns fit, with neither cramped. */
+/** Whether the rail and two columns fit, with neither cramped. */
 export function useIsWide() {
-  const room = useRoom();
-  return useWindowDimensions().width >= WIDE_FROM && room >= 2 * CRAMPED_BELOW;
+  return useRailWidth() > 0;
 }
 
 /** A phone on its side: wide enough for two columns, and too low for much else. */
