@@ -41,6 +41,7 @@ test('two answers typed offline survive a restart, and arrive once', async ({ pa
 test('a pasted test is failed, then passed, and only then completes its lesson', async ({ page, world }) => {
   const { church, ruth, lesson } = await enrolled(world, {});
   await openAs(page, church.admin, `/editor/${lesson.courseId}/lesson/${lesson.id}`);
+  await button(page, 'Questions and handouts').click();
   await button(page, 'Add questions').click();
   await button(page, 'Paste a list').click();
   await page.getByLabel('Your list').fill('1. Who wrote Acts?\na) Luke *\nb) Paul');

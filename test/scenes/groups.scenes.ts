@@ -42,7 +42,7 @@ scene('a leader arranges pathways and groups', async ({ page, world, capture }) 
   await press(/^Notice/);
   await show('notice-editor', 'Post notice');
 
-  await press('Back', /First steps/);
+  await press('Back', /^Pathways/, /First steps/);
   await show('pathway', 'Where people stand');
   await press(/^Foundations of Faith/);
   await show('pathway-course-step', 'Amara Eze');

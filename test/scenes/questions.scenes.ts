@@ -74,6 +74,7 @@ scene('writing questions', async ({ page, world, capture }) => {
   });
   await openAs(page, church.admin, `/editor/${id}/lesson/${lessons[0].id}`);
   await expect(page.getByRole('textbox', { name: 'Lesson text' })).toBeVisible();
+  await button(page, /^Questions and handouts.*Test, 3 questions · Must be played/).click();
   await capture('editor-lesson-tasks');
   await button(page, 'Test, 3 questions').click();
   await capture('editor-questions');
@@ -84,6 +85,7 @@ scene('writing questions', async ({ page, world, capture }) => {
   await expect(page.getByRole('radio', { name: 'Two' })).toBeVisible();
   await capture('editor-questions-preview');
   await page.goto(`/editor/${id}/lesson/${lessons[1].id}`);
+  await button(page, 'Questions and handouts').click();
   await button(page, 'Leaders’ notes').click();
   await capture('editor-leader-notes');
   await button(page, 'Done').click();
@@ -101,10 +103,11 @@ scene('what leaders see of answers', async ({ page, world, capture }) => {
   await ask(ruth, lesson, { text: 'Does a teenage helper count as the second adult?' });
   await page.setViewportSize({ width: 1280, height: 800 });
   await openAs(page, admin, '/lead');
-  await expect(button(page, 'Dealt with')).toBeVisible();
+
   await expect(button(page, /teenage helper/)).toBeVisible();
   await capture('lead-asked');
   await page.goto(`/lead/members/${ruth.id}`);
+  await expect(button(page, 'Dealt with')).toBeVisible();
   await text(page, WHY).scrollIntoViewIfNeeded();
   await capture('member-answers');
   await button(page, 'Reply').click();
