@@ -49,7 +49,7 @@ WHEN (pg_trigger_depth() > 0) EXECUTE FUNCTION recount_after_erasure();
 -- Those who have missed the last two meetings of a group that the viewer oversees.
 CREATE FUNCTION absences(church uuid, viewer uuid) RETURNS TABLE (absentee uuid, since timestamptz) LANGUAGE sql STABLE AS $$
   SELECT gm.user_id, gm.missing_since FROM group_members gm JOIN groups g ON g.id = gm.group_id
-  WHERE g.church_id = church AND gm.missing_since IS NOT NULL
-    AND (viewer IS NULL OR (SELECT has_leading_role(church, viewer))
-         OR g.id IN (SELECT group_id FROM group_members WHERE user_id = viewer AND leads))
+  WHERE g.church_id = (SELECT church) AND gm.missing_since IS NOT NULL
+    AND ((SELECT viewer IS NULL OR has_leading_role(church, viewer))
+         OR g.id IN (SELECT group_id FROM group_members WHERE user_id = (SELECT viewer) AND leads))
 $$;

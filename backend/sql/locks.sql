@@ -1,5 +1,5 @@
--- Every transaction locks in this order: account, church, merging, meetings, course, learner, enrollments, users by id,
--- memberships by user, the course's counters.
+-- Every transaction locks in this order: account, church, assignments, merging, meetings, course, learner, enrollments,
+-- users by id, memberships by user, the course's counters.
 
 -- A lock on one thing of a named kind, held until the transaction ends.
 CREATE FUNCTION take_lock(kind text, subject text, exclusive boolean DEFAULT true) RETURNS void LANGUAGE sql AS $$
@@ -15,6 +15,11 @@ $$;
 -- Shared by a person's keyed writes, and exclusive while their account is deleted.
 CREATE FUNCTION lock_account(account uuid, exclusive boolean) RETURNS void LANGUAGE sql AS $$
   SELECT take_lock('account', account::text, exclusive)
+$$;
+
+-- For changing whom a church's courses are for, and for deleting a group that they may name.
+CREATE FUNCTION lock_assignments(church uuid) RETURNS void LANGUAGE sql AS $$
+  SELECT take_lock('assignments', church::text)
 $$;
 
 -- Shared for learners' writes, exclusive for changes to the course or its lessons.

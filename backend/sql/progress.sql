@@ -1,4 +1,4 @@
--- This file owns a learner's last activity, and an enrollment's completed_lessons, percent and completed_at.
+-- This file owns a learner's last activity, and an enrollment's completed_lessons, completed_digest, percent and completed_at.
 -- attendance.sql adds what meetings give them, and takes that back.
 
 CREATE FUNCTION percent_of(completed integer, total integer) RETURNS integer LANGUAGE sql IMMUTABLE AS $$
@@ -14,6 +14,17 @@ $$;
 CREATE FUNCTION completed_lesson_ids(enrollment uuid) RETURNS SETOF uuid[] LANGUAGE sql STABLE AS $$
   SELECT ARRAY(SELECT lesson_id FROM lesson_progress WHERE enrollment_id = enrollment AND completed_at IS NOT NULL)
 $$;
+
+-- Whoever completes a lesson or takes one back sets completed_lessons afterwards.
+CREATE FUNCTION digest_completed_lessons() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  SELECT coalesce(bit_xor(uuid_hash_extended(lesson_id, 0)), 0) INTO NEW.completed_digest
+  FROM lesson_progress WHERE enrollment_id = NEW.id AND completed_at IS NOT NULL;
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER digested BEFORE UPDATE OF completed_lessons ON enrollments
+FOR EACH ROW EXECUTE FUNCTION digest_completed_lessons();
 
 -- Where Resume leads, and where a leader sees a learner stand.
 CREATE FUNCTION first_unfinished_lesson(course uuid, completed uuid[]) RETURNS SETOF lessons LANGUAGE sql STABLE AS $$
@@ -152,17 +163,23 @@ BEGIN
 END $$;
 
 -- Their points stay. The caller holds the course's exclusive lock, and recounts it next.
-CREATE FUNCTION delete_lessons(doomed uuid[]) RETURNS void LANGUAGE sql AS $$
-  SELECT keep_meetings_of(doomed);
+CREATE FUNCTION delete_lessons(doomed uuid[]) RETURNS void LANGUAGE plpgsql AS $$
+DECLARE
+  completers uuid[];
+  losses bigint[];
+BEGIN
+  PERFORM keep_meetings_of(doomed);
 
-  UPDATE enrollments e SET completed_lessons = completed_lessons - lost.lessons
+  SELECT array_agg(enrollment_id), array_agg(lessons) INTO completers, losses
   FROM (SELECT enrollment_id, count(*) AS lessons FROM lesson_progress
-        WHERE lesson_id = ANY(doomed) AND completed_at IS NOT NULL GROUP BY enrollment_id) lost
-  WHERE e.id = lost.enrollment_id;
+        WHERE lesson_id = ANY(doomed) AND completed_at IS NOT NULL GROUP BY enrollment_id) lost;
 
   WITH gone AS (DELETE FROM lessons WHERE id = ANY(doomed) RETURNING id, course_id)
   INSERT INTO deleted_lessons (id, course_id) SELECT id, course_id FROM gone;
-$$;
+
+  UPDATE enrollments e SET completed_lessons = completed_lessons - lost.lessons
+  FROM unnest(completers, losses) lost (id, lessons) WHERE e.id = lost.id;
+END $$;
 
 -- Brings a course's totals and all its enrollments in line with its lessons.
 -- The caller holds the course's exclusive lock.

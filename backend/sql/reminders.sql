@@ -47,7 +47,7 @@ WHEN (NEW.visibility <> 'draft'
       AND (OLD.visibility, OLD.audience, OLD.for_everyone_since, OLD.due_on, OLD.pace, OLD.starts_on, OLD.lesson_count)
       IS DISTINCT FROM (NEW.visibility, NEW.audience, NEW.for_everyone_since, NEW.due_on, NEW.pace, NEW.starts_on, NEW.lesson_count))
 EXECUTE FUNCTION note_scope_changed('id');
-CREATE TRIGGER mail_may_change AFTER INSERT ON course_reach
+CREATE TRIGGER mail_may_change AFTER INSERT ON group_reach
 FOR EACH ROW EXECUTE FUNCTION note_scope_changed('group_id');
 CREATE TRIGGER mail_may_change AFTER INSERT OR UPDATE OR DELETE ON group_starts
 FOR EACH ROW EXECUTE FUNCTION note_scope_changed('group_id');

@@ -5,55 +5,61 @@
 -- Someone who was never active is on track while they wait for their first course to start, and for 14 days after.
 -- Someone with no account and no activity is `not-joined` instead.
 -- `due` says why they are waiting for a follow-up at `moment`, if they are.
--- The `viewer` is told nothing of their own follow-ups. With `about_course`, status and last activity are that course's.
-CREATE FUNCTION member_statuses(
-  church uuid, cutoff timestamptz, moment timestamptz, viewer uuid DEFAULT NULL, about_course uuid DEFAULT NULL
-) RETURNS TABLE (
+-- The `viewer` is told nothing of their own follow-ups.
+-- This runs for every member of a list, so each test comes after the cheaper ones that can rule it out.
+-- Here and in what it calls, `(SELECT argument)` hides a value from the planner, which would else take milliseconds
+-- to plan afresh at each call.
+CREATE FUNCTION member_statuses(church uuid, cutoff timestamptz, moment timestamptz, viewer uuid) RETURNS TABLE (
   user_id uuid, role church_role, folded_name text, joined_at timestamptz, last_activity_at timestamptz,
-  followed_up_at timestamptz, check_again_on date, quiet_since timestamptz, status text, due text, has_account boolean,
-  ask jsonb
+  followed_up_at timestamptz, check_again_on date, quiet_since timestamptz, status text, due text, has_account boolean
 ) LANGUAGE sql STABLE AS $$
-  SELECT user_id, role, folded_name, joined_at,
-         CASE WHEN about_course IS NULL THEN last_activity_at ELSE (
-           SELECT e.last_activity_at FROM enrollments e WHERE e.user_id = m.user_id AND e.course_id = about_course) END,
-         CASE WHEN user_id IS DISTINCT FROM viewer THEN followed_up_at END,
-         CASE WHEN user_id IS DISTINCT FROM viewer THEN check_again_on END,
-         quiet_since,
-         CASE WHEN about_course IS NULL OR NOT has_account AND last_activity_at IS NULL THEN status ELSE coalesce(
-           (SELECT course_status(e.completed_at, e.last_activity_at <= cutoff) FROM enrollments e
-            WHERE e.user_id = m.user_id AND e.course_id = about_course),
-           course_status(NULL, about_course = ANY(assigned.to_everyone || assigned.to_member))) END,
+  SELECT user_id, role, folded_name, joined_at, last_activity_at,
+         CASE WHEN user_id = viewer THEN NULL ELSE followed_up_at END,
+         CASE WHEN user_id = viewer THEN NULL ELSE check_again_on END,
+         quiet_since, status,
          CASE WHEN user_id = viewer THEN NULL
-              WHEN user_id = ANY(askers) THEN 'asked'
+              WHEN user_id IN (SELECT waiting_askers(church, viewer)) THEN 'asked'
               WHEN check_again_at <= moment THEN 'check-again'
-              WHEN user_id IN (SELECT absentee FROM absences(church, viewer)) AND (has_account OR last_activity_at IS NOT NULL)
+              WHEN user_id IN (SELECT absentee FROM absences(church, viewer)) AND NOT not_joined
                AND (followed_up_at IS NULL OR EXISTS (
                  SELECT FROM absences(church, viewer) WHERE absentee = user_id AND since > followed_up_at)) THEN 'missed-meetings'
-              WHEN (followed_up_at >= quiet_since OR quiet_since > cutoff) IS NOT TRUE AND status = 'idle' THEN 'not-contacted'
-              WHEN EXISTS (SELECT FROM handed_calls WHERE church_id = church)
-               AND user_id IN (SELECT user_id FROM open_calls WHERE church_id = church) THEN 'handed' END,
-         has_account,
-         CASE WHEN user_id = ANY(askers) THEN waiting_ask(church, viewer, user_id) END
+              WHEN quiet_since <= cutoff AND (followed_up_at >= quiet_since) IS NOT TRUE AND status = 'idle' THEN 'not-contacted'
+              WHEN user_id IN (SELECT user_id FROM open_calls WHERE church_id = (SELECT church)) THEN 'handed' END,
+         has_account
   FROM memberships m,
-       (SELECT (SELECT waiting_askers(church, viewer)) AS askers) asking,
        assigned_courses(church, m.user_id, m.joined_at, as_of => cutoff) assigned,
-       LATERAL (SELECT coalesce(last_activity_at, joined_at) AS quiet_since) quiet,
-       LATERAL (SELECT CASE WHEN NOT has_account AND last_activity_at IS NULL THEN 'not-joined'
-                            WHEN completed_courses > 0 AND open_courses <= (SELECT cardinality(withdrawn_courses(church)))
-                             AND completed_courses >= cardinality(assigned.to_everyone)
+       LATERAL (SELECT coalesce(last_activity_at, joined_at) AS quiet_since,
+                       last_activity_at IS NULL AND NOT has_account AS not_joined) facts,
+       LATERAL (SELECT CASE WHEN not_joined THEN 'not-joined'
+                            WHEN open_courses <= (SELECT cardinality(withdrawn_courses(church))) AND completed_courses > 0
                              AND completed_course_ids @> assigned.to_everyone
-                             AND completed_course_ids @> assigned.to_member
+                             AND NOT (assigned.may_have_more AND EXISTS (
+                               SELECT FROM courses_for_member(church, m.user_id, cutoff, once_begun => true) course
+                               WHERE course <> ALL(completed_course_ids)))
                              AND (open_courses = 0 OR open_courses = (
                                SELECT count(*) FROM enrollments e WHERE e.user_id = m.user_id AND e.completed_at IS NULL
                                  AND e.course_id = ANY((SELECT withdrawn_courses(church))::uuid[]))) THEN 'done'
+                            WHEN quiet_since > cutoff THEN 'on-track'
                             WHEN last_activity_at IS NULL AND (SELECT courses_starting_after(church, cutoff)) <> '{}'
-                             AND assigned.to_everyone = '{}' AND assigned.to_member = '{}' AND EXISTS (
-                               SELECT FROM assigned_courses(church, m.user_id, m.joined_at) today,
-                                           unnest(today.to_everyone || today.to_member) course
-                               WHERE starts_after(course, m.user_id, (SELECT church_day(church, cutoff)))) THEN 'on-track'
-                            WHEN quiet_since <= cutoff THEN 'idle'
-                            ELSE 'on-track' END AS status) standing
-  WHERE church_id = church AND left_at IS NULL
+                             AND assigned.to_everyone = '{}' AND awaits_first_course(church, m.user_id, joined_at, cutoff) THEN 'on-track'
+                            ELSE 'idle' END AS status) standing
+  WHERE church_id = (SELECT church) AND left_at IS NULL
+$$;
+
+-- The same, with the status and last activity of one course.
+CREATE FUNCTION course_statuses(church uuid, cutoff timestamptz, moment timestamptz, viewer uuid, course uuid) RETURNS TABLE (
+  user_id uuid, role church_role, folded_name text, joined_at timestamptz, last_activity_at timestamptz,
+  followed_up_at timestamptz, check_again_on date, quiet_since timestamptz, status text, due text, has_account boolean
+) LANGUAGE sql STABLE AS $$
+  SELECT m.user_id, role, folded_name, joined_at, e.last_activity_at, followed_up_at, check_again_on, quiet_since,
+         CASE WHEN m.last_activity_at IS NULL AND NOT has_account THEN 'not-joined'
+              WHEN e.user_id IS NOT NULL THEN course_status(e.completed_at, e.last_activity_at <= cutoff)
+              ELSE course_status(NULL, course = ANY(assigned.to_everyone) OR assigned.may_have_more AND EXISTS (
+                SELECT FROM courses_for_member(church, m.user_id, cutoff, once_begun => true) id WHERE id = course)) END,
+         due, has_account
+  FROM member_statuses(church, cutoff, moment, viewer) m
+       LEFT JOIN enrollments e ON e.user_id = m.user_id AND e.course_id = course,
+       assigned_courses(church, m.user_id, m.joined_at, as_of => cutoff) assigned
 $$;
 
 -- A church's courses that still have learners, and have been archived or made drafts again.

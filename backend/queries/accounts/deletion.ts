@@ -8,6 +8,7 @@ export async function lockBelongings(db: Database, userId: string) {
     'SELECT lock_account($1, true)',
     `SELECT FROM churches WHERE id IN (SELECT church_id FROM memberships WHERE user_id = $1 AND left_at IS NULL)
      ORDER BY id FOR NO KEY UPDATE`,
+    'SELECT lock_assignments(church_id) FROM (SELECT DISTINCT church_id FROM courses WHERE author_id = $1 ORDER BY 1) written',
     `SELECT lock_course(id, id IN (${ownCourses}))
      FROM (${ownCourses} UNION SELECT course_id FROM enrollments WHERE user_id = $1 ORDER BY id) affected`,
     'SELECT lock_learner($1)',

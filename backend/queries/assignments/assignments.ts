@@ -9,8 +9,17 @@ export async function holdCourses(db: Database, churchId: string) {
   return new Set(rows.map(({ id }) => id));
 }
 
-export async function spreadAssignments(db: Database, churchId: string, now: Date) {
-  await db.run('SELECT spread_assignments($1, $2)', [churchId, now]);
+export async function lockAssignments(db: Database, churchId: string) {
+  await db.run('SELECT lock_assignments($1)', [churchId]);
+}
+
+export async function spreadAssignments(db: Database, churchId: string, courseIds: string[], now: Date) {
+  await db.run('SELECT spread_assignments($1, $2, $3)', [churchId, courseIds, now]);
+}
+
+export async function selectPathwayCourseIds(db: Database, pathwayId: string) {
+  const sql = 'SELECT course_id AS id FROM pathway_steps WHERE pathway_id = $1 AND course_id IS NOT NULL';
+  return (await db.rows<{ id: string }>(sql, [pathwayId])).map(({ id }) => id);
 }
 
 export function selectCourseAssignment(db: Database, courseId: string) {

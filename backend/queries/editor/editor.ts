@@ -31,12 +31,16 @@ export function selectEditableCourses(
 
 export function selectLessonImpact(db: Database, lessonId: string) {
   return db.maybe<LessonImpact>(
-    `SELECT count(e.id) AS learners, count(p.completed_at) AS "completedIt",
-            count(*) FILTER (WHERE e.completed_at IS NULL AND p.completed_at IS NULL
-                               AND e.completed_lessons = c.lesson_count - 1) AS "wouldFinish"
+    `SELECT coalesce(sum(people), 0)::int AS learners,
+            coalesce(sum(people) FILTER (WHERE p.completed_at IS NOT NULL), 0)::int AS "completedIt",
+            coalesce(sum(one_short) FILTER (WHERE p.completed_at IS NULL), 0)::int AS "wouldFinish"
      FROM lessons l JOIN courses c ON c.id = l.course_id
-     LEFT JOIN enrollments e ON e.course_id = c.id
-     LEFT JOIN lesson_progress p ON p.enrollment_id = e.id AND p.lesson_id = l.id
+     LEFT JOIN LATERAL (
+       SELECT (array_agg(id))[1] AS one_of_them, count(*) AS people,
+              count(*) FILTER (WHERE completed_at IS NULL AND completed_lessons = c.lesson_count - 1) AS one_short
+       FROM enrollments WHERE course_id = c.id GROUP BY completed_digest) alike ON true
+     LEFT JOIN LATERAL (
+       SELECT completed_at FROM lesson_progress WHERE enrollment_id = one_of_them AND lesson_id = l.id OFFSET 0) p ON true
      WHERE l.id = $1 GROUP BY l.id`,
     [lessonId],
   );

@@ -17,18 +17,20 @@ export function selectGroupHealth(
   const { sql, values, bind } = trackedMembers(scope, { status: 'idle' }, now);
   return db.rows<GroupHealth>(
     `WITH shown AS MATERIALIZED (
-       SELECT id, name FROM groups WHERE church_id = $1 AND ${scope.groupIds ? `id = ANY(${bind(scope.groupIds)})` : 'true'}
-     ), people AS MATERIALIZED (
-       SELECT g.id, g.name, count(gm.user_id) AS members, count(gm.missing_since) AS missing,
-              count(*) FILTER (WHERE gm.user_id IN (SELECT user_id FROM (${sql}) m)) AS idle
-       FROM shown g LEFT JOIN group_members gm ON gm.group_id = g.id GROUP BY g.id, g.name)
-     SELECT g.id AS "groupId", g.name, g.members, g.idle, g.missing, met.*,
+       SELECT id, name, folded_name FROM groups
+       WHERE church_id = $1 AND ${scope.groupIds ? `id = ANY(${bind(scope.groupIds)})` : 'true'})
+     SELECT g.id AS "groupId", g.name, people.*, met.*,
             (SELECT held_on FROM held_meetings WHERE group_id = g.id ORDER BY held_on DESC LIMIT 1) AS "lastMetOn"
-     FROM people g, LATERAL (
-       SELECT count(DISTINCT held_on) AS meetings, count(*) AS attendances
-       FROM (SELECT DISTINCT held_on, user_id FROM attended
-             WHERE group_id = g.id AND held_on BETWEEN ${bind(first)} AND ${bind(last)}) came) met
-     ORDER BY fold_name(g.name), g.id`,
+     FROM shown g, LATERAL (
+       SELECT count(*) AS members, count(missing_since) AS missing,
+              count(*) FILTER (WHERE gm.user_id IN (SELECT user_id FROM (${sql}) m)) AS idle
+       FROM group_members gm WHERE gm.group_id = g.id) people, LATERAL (
+       SELECT count(nullif(present, 0)) AS meetings, coalesce(sum(present), 0)::int AS attendances
+       FROM (SELECT CASE count(*) WHEN 1 THEN (SELECT count(*) FROM attendance WHERE meeting_id = (array_agg(m.id))[1])
+                    ELSE (SELECT count(DISTINCT user_id) FROM attendance WHERE meeting_id = ANY(array_agg(m.id))) END AS present
+             FROM meetings m WHERE group_id = g.id AND held_on BETWEEN ${bind(first)} AND ${bind(last)}
+             GROUP BY held_on OFFSET 0) days) met
+     ORDER BY g.folded_name, g.id`,
     values,
   );
 }

@@ -7,15 +7,15 @@ export const groupColumns = `g.id, g.church_id AS "churchId", g.name, people.*`;
 
 export const groupsWithPeople = `
   groups g, LATERAL (
-    SELECT count(*) AS "memberCount",
-           coalesce(json_agg(json_build_object('userId', gm.user_id, 'displayName', ${nameOf('gm.user_id')})
-                             ORDER BY gm.joined_at, gm.user_id) FILTER (WHERE gm.leads), '[]') AS leaders
-    FROM group_members gm WHERE gm.group_id = g.id) people`;
+    SELECT (SELECT count(*) FROM group_members WHERE group_id = g.id) AS "memberCount",
+           to_json(ARRAY(SELECT json_build_object('userId', gm.user_id, 'displayName', ${nameOf('gm.user_id')})
+                         FROM group_members gm WHERE gm.group_id = g.id AND gm.leads
+                         ORDER BY gm.joined_at, gm.user_id)) AS leaders) people`;
 
 export function selectGroups(db: Database, { churchId, groupIds }: MemberScope) {
   return db.rows<Group>(
     `SELECT ${groupColumns} FROM ${groupsWithPeople}
-     WHERE g.church_id = $1 AND ($2::uuid[] IS NULL OR g.id = ANY($2)) ORDER BY fold_name(g.name), g.id`,
+     WHERE g.church_id = $1 AND ($2::uuid[] IS NULL OR g.id = ANY($2)) ORDER BY g.folded_name, g.id`,
     [churchId, groupIds],
   );
 }
@@ -29,7 +29,7 @@ export function selectGroup(db: Database, groupId: string) {
 
 export function selectNamesake(db: Database, churchId: string, name: string, exceptId?: string) {
   return db.maybe<{ name: string }>(
-    `SELECT name FROM groups WHERE church_id = $1 AND fold_text(name) = (SELECT fold_text($2))
+    `SELECT name FROM groups WHERE church_id = $1 AND folded_name = (SELECT fold_text($2))
      AND id IS DISTINCT FROM $3 LIMIT 1`,
     [churchId, name, exceptId],
   );

@@ -18,18 +18,23 @@ function isOn({ audience, groupIds, steps }: Pathway, bind: Bind) {
 
 /** The first step that the member `m` has not done, or null once they have finished. `nextStep` is its twin. */
 function standsAt({ steps }: Pathway, bind: Bind) {
-  return `(
-    SELECT step FROM (SELECT unnest(${bind(idsOf(steps))}::uuid[]) AS step) steps
-    WHERE CASE WHEN step = ANY(${bind(idsOf(steps.filter(({ courseId }) => !courseId)))})
-               THEN NOT EXISTS (SELECT FROM milestones_reached WHERE milestone_id = step AND user_id = m.user_id OFFSET 0)
-               ELSE step <> ALL(m.completed_course_ids) END
-    LIMIT 1)`;
+  if (idsOf(steps).length === 0) return 'NULL::uuid';
+  const milestoneIds = `(SELECT ${bind(idsOf(steps.filter(({ courseId }) => !courseId)))}::uuid[])::uuid[]`;
+  // Every step is tested in both ways, so that the statement differs only with the number of steps.
+  const tests = idsOf(steps).map((id) => {
+    const step = `(SELECT ${bind(id)}::uuid)`;
+    const ticked = `SELECT user_id FROM milestones_reached WHERE milestone_id = ${step} AND ${step} = ANY(${milestoneIds})`;
+    return `WHEN ${step} <> ALL(m.completed_course_ids) AND m.user_id NOT IN (${ticked}) THEN ${step}`;
+  });
+  return `CASE ${tests.join(' ')} END`;
 }
 
 export function selectStandingCounts(db: Database, scope: MemberScope, pathway: Pathway) {
   const { where, values, bind } = peopleOf(scope, (bind) => isOn(pathway, bind));
   return db.rows<{ stepId: string | null; people: number }>(
-    `SELECT ${standsAt(pathway, bind)} AS "stepId", count(*) AS people FROM memberships m WHERE ${where} GROUP BY 1`,
+    // Without OFFSET 0, PostgreSQL expects as many steps as people, and sorts them.
+    `SELECT "stepId", count(*) AS people
+     FROM (SELECT ${standsAt(pathway, bind)} AS "stepId" FROM memberships m WHERE ${where} OFFSET 0) standing GROUP BY 1`,
     values,
   );
 }

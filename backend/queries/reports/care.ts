@@ -21,8 +21,9 @@ export function selectCareInPeriod(
   const { values, inScope } = scoped(scope, from, to, first, last);
   const current = `m.church_id = $1 AND m.left_at IS NULL AND ${inScope('m.user_id')}`;
   return db.one<CareCounts>(
-    `SELECT (SELECT count(DISTINCT m.user_id) FROM follow_ups f JOIN memberships m ON m.user_id = f.member_id
-             WHERE f.church_id = $1 AND ${inPeriod('f.created_at')} AND ${current} AND (${cameBack})) AS "cameBack",
+    `SELECT (SELECT count(*) FROM memberships m WHERE ${current} AND EXISTS (
+               SELECT FROM follow_ups f WHERE f.church_id = $1 AND f.member_id = m.user_id AND ${inPeriod('f.created_at')}
+                 AND f.created_at < m.last_activity_at AND (${cameBack}))) AS "cameBack",
             (SELECT count(*) FROM memberships m WHERE ${current} AND m.user_id IN (
                SELECT user_id FROM attended WHERE church_id = $1 AND held_on BETWEEN $4 AND $5)) AS attended`,
     values,

@@ -1,5 +1,6 @@
 import type { RosterImport } from '@pathlamp/domain/roster';
 import type { Database } from '../../platform/database';
+import { lockAssignments } from '../assignments/assignments';
 
 const importColumns = 'id, added, updated, imported_at AS "importedAt", undone_at AS "undoneAt", kept';
 
@@ -83,6 +84,7 @@ const UNDOING = [
 
 /** The caller holds the church's lock. */
 export async function takeBackImport(db: Database, churchId: string, importId: string, now: Date) {
+  await lockAssignments(db, churchId);
   for (const sql of UNDOING) await db.run(sql, [churchId, importId]);
   return db.one<RosterImport>(
     `UPDATE roster_imports SET undone_at = $2 WHERE id = $1 RETURNING ${importColumns}`,

@@ -10,9 +10,12 @@ import {
 import type { Database } from '../../platform/database';
 import {
   type Condition,
+  HAS_STATUS,
+  isForEveryone,
   LISTED_UNASKED,
   type MemberScope,
   scoped,
+  stopsIn,
   trackedMembers,
   yetToStart,
 } from './trackedMembers';
@@ -75,7 +78,7 @@ export function selectCourseCounts(db: Database, scope: MemberScope, now: Date, 
 /**
  * How many current members learned in each run of seven days, oldest first. The last run ends with `until`,
  * and the first is cut short where it would begin before the day `since`.
- * A member's weeks are the bits of a bigint, so there can be at most 63.
+ * A learner is counted on their first day in a run: the one whose gap reaches back beyond its start.
  */
 export function selectWeeklyActivity(
   db: Database,
@@ -85,34 +88,28 @@ export function selectWeeklyActivity(
   since = '-infinity',
 ) {
   const { values, inScope } = scoped(scope, until.toISOString().slice(0, 10), weeks, since);
+  const charted = 'church_id = $1 AND day BETWEEN greatest($2::date - 7 * $3::int + 1, $4::date) AND $2';
+  const days = scope.groupIds
+    ? `SELECT day, gap, 1 AS people FROM activity_days d WHERE ${charted} AND ${inScope('d.user_id')}`
+    : `SELECT day, gap, people FROM activity_tallies WHERE ${charted} AND settled
+       UNION ALL SELECT day, gap, people FROM activity_tallies WHERE ${charted} AND NOT settled`;
+  const startOf = (weeksAgo: string) => `greatest($2::date - 7 * ${weeksAgo} - 6, $4::date)`;
   return db.rows<ActivityWeek>(
-    `WITH patterns AS MATERIALIZED (
-       SELECT weeks, count(*) AS people FROM (
-         SELECT user_id, bit_or(1::bigint << ($2::date - day) / 7) AS weeks FROM activity_days d
-         WHERE church_id = $1 AND day > $2::date - 7 * $3::int AND day >= $4 AND day <= $2::date AND ${inScope('d.user_id')}
-         GROUP BY user_id OFFSET 0) seen
-       WHERE user_id NOT IN (SELECT user_id FROM memberships m
-                             WHERE church_id = $1 AND left_at IS NOT NULL AND ${inScope('m.user_id')})
-       GROUP BY weeks)
-     SELECT greatest($2::date - 7 * ago - 6, $4::date) AS "startsOn",
-            (SELECT coalesce(sum(people), 0)::int FROM patterns WHERE (weeks >> ago) & 1 = 1) AS learners
-     FROM generate_series(0, $3::int - 1) ago ORDER BY ago DESC`,
+    `WITH counted AS MATERIALIZED (
+       SELECT ago, sum(people)::int AS learners FROM (SELECT *, ($2::date - day) / 7 AS ago FROM (${days}) days) days
+       WHERE day - gap < ${startOf('ago')} GROUP BY ago)
+     SELECT ${startOf('ago')} AS "startsOn", coalesce(learners, 0) AS learners
+     FROM generate_series(0, $3::int - 1) ago LEFT JOIN counted USING (ago) ORDER BY ago DESC`,
     values,
   );
 }
 
-/** Most learners go in order, so the next lesson is found once for all who have done the same ones. */
 export function selectLessonStops(db: Database, scope: MemberScope, courseId: string, now: Date) {
   const { values, inScope } = scoped(scope, idleCutoff(now), courseId);
   return db.rows<LessonStop>(
-    `WITH alike AS MATERIALIZED (
-       SELECT done, count(*) FILTER (WHERE e.last_activity_at > $2) AS active,
-              count(*) FILTER (WHERE e.last_activity_at <= $2) AS stalled
-       FROM enrollments e, completed_lesson_ids(e.id) done
-       WHERE e.course_id = $3 AND e.church_id = $1 AND e.completed_at IS NULL AND ${inScope('e.user_id')} GROUP BY 1
-     ), stops AS MATERIALIZED (
-       SELECT l.id, sum(active)::int AS active, sum(stalled)::int AS stalled
-       FROM alike, first_unfinished_lesson($3, done) l GROUP BY 1)
+    `WITH stops AS MATERIALIZED (
+       SELECT lesson_id AS id, sum(active)::int AS active, sum(stalled)::int AS stalled
+       FROM (${stopsIn('$1', '$3', '$2', inScope)}) alike GROUP BY 1)
      SELECT id, position, title, coalesce(active, 0) AS active, coalesce(stalled, 0) AS stalled,
             question_count AS "questionCount"
      FROM lessons LEFT JOIN stops USING (id) WHERE course_id = $3 ORDER BY position`,
@@ -120,10 +117,15 @@ export function selectLessonStops(db: Database, scope: MemberScope, courseId: st
   );
 }
 
+/** Whoever has enrolled has a status, so a whole church's count for a course for everyone needs no look at who they are. */
 export async function countYetToStart(db: Database, scope: MemberScope, courseId: string) {
   const { values, inScope } = scoped(scope, courseId);
+  const members = (condition: string) =>
+    `(SELECT count(*) FROM memberships m WHERE m.church_id = $1 AND m.left_at IS NULL AND ${inScope('m.user_id')} AND ${condition})`;
+  const enrolled = '(SELECT coalesce(sum(enrolled), 0) FROM enrollment_tallies WHERE course_id = $2)';
   const { count } = await db.one<{ count: number }>(
-    `SELECT count(*) FROM (${yetToStart('$1', '$2', inScope)}) waiting`,
+    `SELECT CASE WHEN ${scope.groupIds ? 'false' : isForEveryone('$1', '$2')} THEN ${members(HAS_STATUS)} - ${enrolled}
+                 ELSE ${members(yetToStart('$1', '$2'))} END AS count`,
     values,
   );
   return count;

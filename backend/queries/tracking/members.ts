@@ -10,10 +10,10 @@ import { callAbout } from '../calls/calls';
 import { type MemberKey, memberName } from '../churches/memberships';
 import { type MemberScope, trackedMembers } from './trackedMembers';
 
-const memberColumns = `
+const memberColumns = (ask: string) => `
   m.user_id AS "userId", ${memberName} AS "displayName", m.role, m.status, m.last_activity_at AS "lastActivityAt",
   m.joined_at AS "joinedAt", m.followed_up_at AS "followedUpAt", m.check_again_on AS "checkAgainOn", m.due,
-  m.has_account AS joined, m.ask, CASE WHEN m.due IS NOT NULL THEN ${callAbout('m.user_id')} END AS call`;
+  m.has_account AS joined, ${ask} AS ask, CASE WHEN m.due IS NOT NULL THEN ${callAbout('m.user_id')} END AS call`;
 
 interface Listing {
   scope: MemberScope;
@@ -30,14 +30,14 @@ export function selectMembersByName(
   { scope, filter, now, limit, descending }: Listing,
   after?: NameKey,
 ) {
-  const { sql, values, bind } = trackedMembers(scope, filter, now);
+  const { sql, values, bind, ask } = trackedMembers(scope, filter, now);
   const [beyond, way] = descending ? ['<', 'DESC'] : ['>', 'ASC'];
   const order = `ORDER BY m.folded_name COLLATE "C" ${way}, m.user_id ${way}`;
   return db.rows<Member & { key: NameKey }>(
-    `SELECT ${memberColumns}, json_build_array(m.folded_name, m.user_id) AS key
+    `SELECT ${memberColumns(ask)}, json_build_array(m.folded_name, m.user_id) AS key
      FROM (SELECT * FROM (${sql}) m
            ${after ? `WHERE (folded_name COLLATE "C", user_id) ${beyond} (${after.map(bind).join()})` : ''}
-           ${order} LIMIT ${bind(limit)}) m
+           ${order} LIMIT ${limit}) m
      JOIN users u ON u.id = m.user_id ${order}`,
     values,
   );
@@ -60,13 +60,13 @@ export function selectMembersByColumn(
   column: keyof typeof RANKS,
   after?: ColumnKey,
 ) {
-  const { sql, values, bind } = trackedMembers(scope, filter, now);
+  const { sql, values, bind, ask } = trackedMembers(scope, filter, now);
   const key = 'm.rank, m.folded_name COLLATE "C", m.user_id';
   return db.rows<Member & { key: ColumnKey }>(
-    `SELECT ${memberColumns}, json_build_array(${key}) AS key
+    `SELECT ${memberColumns(ask)}, json_build_array(${key}) AS key
      FROM (SELECT * FROM (SELECT *, ${descending ? '-' : ''}${RANKS[column]} AS rank FROM (${sql}) m) m
            ${after ? `WHERE (${key}) > (${after.map(bind).join()})` : ''}
-           ORDER BY ${key} LIMIT ${bind(limit)}) m
+           ORDER BY ${key} LIMIT ${limit}) m
      JOIN users u ON u.id = m.user_id ORDER BY ${key}`,
     values,
   );
@@ -76,37 +76,34 @@ type NeedKey = [tier: number, waitingSinceMicros: number, userId: string];
 
 /** Those who most need a call come first. */
 export function selectMembersByNeed(db: Database, { scope, filter, now, limit }: Listing, after?: NeedKey) {
-  const { sql, values, bind } = trackedMembers(scope, filter, now);
+  const { sql, values, bind, ask } = trackedMembers(scope, filter, now);
   const [tier, micros, userId] = after?.map(bind) ?? [];
   // OFFSET 0 has each status worked out once, however often the ranking reads it.
   const ranked = `
     SELECT *,
-      CASE WHEN due = 'asked' THEN -2
-           WHEN due = 'check-again' THEN -1
-           WHEN due IN ('missed-meetings', 'handed') THEN 0
-           WHEN due = 'not-contacted' THEN 1
-           WHEN status = 'idle' THEN 2 WHEN status = 'on-track' THEN 3 ELSE 4 END AS tier,
-      coalesce((ask ->> 'askedAt')::timestamptz, greatest(quiet_since, followed_up_at)) AS waiting_since
+      CASE WHEN due IS NULL THEN CASE status WHEN 'on-track' THEN 3 WHEN 'idle' THEN 2 ELSE 4 END
+           ELSE CASE due WHEN 'not-contacted' THEN 1 WHEN 'check-again' THEN -1 WHEN 'asked' THEN -2 ELSE 0 END END AS tier,
+      coalesce((${ask} ->> 'askedAt')::timestamptz, greatest(quiet_since, followed_up_at)) AS waiting_since
     FROM (${sql} OFFSET 0) m`;
   return db.rows<Member & { key: NeedKey }>(
-    `SELECT ${memberColumns},
+    `SELECT ${memberColumns(ask)},
             json_build_array(m.tier, (extract(epoch FROM m.waiting_since) * 1e6)::bigint, m.user_id) AS key
      FROM (SELECT * FROM (${ranked}) m
            ${after ? `WHERE (tier, waiting_since, user_id) > (${tier}, timestamptz 'epoch' + ${micros} * interval '1 microsecond', ${userId})` : ''}
-           ORDER BY tier, waiting_since, user_id LIMIT ${bind(limit)}) m
+           ORDER BY tier, waiting_since, user_id LIMIT ${limit}) m
      JOIN users u ON u.id = m.user_id ORDER BY m.tier, m.waiting_since, m.user_id`,
     values,
   );
 }
 
 export function selectMember(db: Database, scope: MemberScope, userId: string, now: Date) {
-  const { sql, values, bind } = trackedMembers(scope, { joined: 'any' }, now);
+  const { sql, values, bind, ask } = trackedMembers(scope, { joined: 'any' }, now);
   return db.maybe<Omit<MemberDetail, 'courses' | 'followUps'>>(
-    `SELECT ${memberColumns},
+    `SELECT ${memberColumns(ask)},
             (SELECT json_build_object('email', u.email, 'phone', phone) FROM memberships
              WHERE church_id = ${bind(scope.churchId)} AND user_id = u.id AND shares_contact
              UNION ALL SELECT json_build_object('email', email, 'phone', phone) FROM people WHERE user_id = u.id) AS contact
-     FROM (${sql}) m JOIN users u ON u.id = m.user_id WHERE m.user_id = ${bind(userId)}`,
+     FROM (${sql} AND m.user_id = ${bind(userId)} OFFSET 0) m JOIN users u ON u.id = m.user_id`,
     values,
   );
 }

@@ -30,7 +30,7 @@ export function scoped({ churchId, groupIds }: MemberScope, ...first: unknown[])
 }
 
 /** Whether the membership `m` has one of the three statuses. */
-export const HAS_STATUS = '(m.has_account OR m.last_activity_at IS NOT NULL)';
+export const HAS_STATUS = '(m.last_activity_at IS NOT NULL OR m.has_account)';
 
 export const LISTED_UNASKED = `(${HAS_STATUS} OR m.due IS NOT NULL)`;
 
@@ -39,12 +39,23 @@ const JOINED = { true: 'm.has_account', false: 'NOT m.has_account', any: 'true' 
 const learnersOf = (church: string, course: string) =>
   `SELECT e.user_id FROM enrollments e WHERE e.course_id = ${course} AND e.church_id = ${church}`;
 
-/** The `user_id` of each member who is meant to take a course and hasn't begun. */
-export const yetToStart = (church: string, course: string, inScope: Condition) => `
-  SELECT user_id FROM memberships m, assigned_courses(${church}, m.user_id, m.joined_at) assigned
-  WHERE m.church_id = ${church} AND m.left_at IS NULL AND ${HAS_STATUS} AND ${inScope('m.user_id')}
-    AND (${course} = ANY(assigned.to_everyone) OR ${course} = ANY(assigned.to_member))
-    AND m.user_id NOT IN (${learnersOf(church, course)})`;
+export const isForEveryone = (church: string, course: string) =>
+  `(SELECT ${course}::uuid = ANY(published_courses(${church}, 'infinity', for_everyone => true)))`;
+
+/** Whether the member `m` is meant to take a course and hasn't begun. */
+export const yetToStart = (church: string, course: string) => `
+  ${HAS_STATUS} AND (${isForEveryone(church, course)} OR m.user_id IN (SELECT people_chosen_for(${church}, ${course})))
+  AND m.user_id NOT IN (${learnersOf(church, course)})`;
+
+/** Where a course's unfinished learners stand. The next lesson is found once for all who have done the same ones. */
+export const stopsIn = (church: string, course: string, cutoff: string, inScope: Condition) => `
+  SELECT alike.*, l.id AS lesson_id FROM (
+    SELECT completed_digest, (array_agg(e.id))[1] AS one_of_them,
+           count(*) FILTER (WHERE e.last_activity_at > ${cutoff}) AS active,
+           count(*) FILTER (WHERE e.last_activity_at <= ${cutoff}) AS stalled
+    FROM enrollments e
+    WHERE e.course_id = ${course} AND e.church_id = ${church} AND e.completed_at IS NULL AND ${inScope('e.user_id')}
+    GROUP BY 1) alike, current_lesson(one_of_them, ${course}) l`;
 
 export function named(query: string) {
   return String.raw`m.folded_name LIKE ALL(ARRAY(
@@ -53,21 +64,23 @@ export function named(query: string) {
 
 /**
  * The members whom a leader sees under a filter, for use as a subquery. Its rows are those of `member_statuses`.
- * The enclosing statement may `bind` more values.
+ * The enclosing statement may `bind` more values, and read the `ask` with which such a row `m` is waiting.
  */
 export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Date) {
   const { values, bind, inScope } = scoped(scope);
   const [church, cutoff] = ['$1', bind(idleCutoff(now))];
 
   function inCourse(course: string) {
-    if (filter.stage === 'not-started') return yetToStart(church, course, inScope);
-    return allOf([
+    if (filter.stage === 'not-started') return yetToStart(church, course);
+    const learners = allOf([
       learnersOf(church, course),
       filter.stage === 'active' && `e.last_activity_at > ${cutoff}`,
       filter.stage === 'completed' && 'e.completed_at IS NOT NULL',
       filter.lessonId &&
-        `e.completed_at IS NULL AND (SELECT id FROM current_lesson(e.id, e.course_id)) = ${bind(filter.lessonId)}`,
+        `e.completed_at IS NULL AND e.completed_digest = ANY(ARRAY(
+           SELECT completed_digest FROM (${stopsIn(church, course, cutoff, inScope)}) stops WHERE lesson_id = ${bind(filter.lessonId)}))`,
     ]);
+    return `m.user_id IN (${learners})`;
   }
 
   if ((filter.stage || filter.lessonId) && !filter.courseId)
@@ -82,9 +95,13 @@ export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Da
     filter.role && `m.has_account AND m.role = ${bind(filter.role)}`,
     filter.userIds && `m.user_id = ANY(${bind(filter.userIds.split(','))})`,
     filter.query && named(bind(filter.query)),
-    filter.courseId && `m.user_id IN (${inCourse(bind(filter.courseId))})`,
+    filter.courseId && inCourse(bind(filter.courseId)),
   ]);
-  const viewpoint = [bind(scope.viewerId), filter.courseId ? bind(filter.courseId) : 'NULL'].join();
-  const sql = `SELECT * FROM member_statuses(${church}, ${cutoff}, ${bind(now)}, ${viewpoint}) m WHERE ${conditions}`;
-  return { sql, values, bind };
+  const viewer = bind(scope.viewerId);
+  const viewpoint = [church, cutoff, bind(now), viewer].join();
+  const statuses = filter.courseId
+    ? `course_statuses(${viewpoint}, ${bind(filter.courseId)})`
+    : `member_statuses(${viewpoint})`;
+  const ask = `CASE WHEN m.due = 'asked' THEN waiting_ask(${church}, ${viewer}, m.user_id) END`;
+  return { sql: `SELECT * FROM ${statuses} m WHERE ${conditions}`, values, bind, ask };
 }

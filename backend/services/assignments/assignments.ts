@@ -4,6 +4,8 @@ import { message } from '@pathlamp/locales/message';
 import type { UserCall } from '../../context';
 import {
   holdCourses,
+  lockAssignments,
+  selectPathwayCourseIds,
   selectCourseAssignment,
   selectCoursesWithAudience,
   spreadAssignments,
@@ -13,17 +15,25 @@ import { selectGroupIds } from '../../queries/churches/churches';
 import type { CourseAccess } from '../../queries/permissions/access';
 import { found, invalid, notFound } from '../../refusal';
 import { refuseUnseenChange } from '../common/unseenChange';
-import { withChurchLock } from '../groups/groups';
 
-/** Runs a change that may alter whom the church's courses are for. */
+/** The courses whose audience a change may alter: those named, and those that are on the pathway beforehand. */
+interface Concerned {
+  churchId: string;
+  courseIds?: (string | null | undefined)[];
+  pathwayId?: string;
+}
+
+/** Runs a change that may alter whom the church's courses are for. People can join and leave meanwhile. */
 export function withAssignmentsRefreshed<Result>(
   outer: UserCall,
-  churchId: string,
-  change: (call: UserCall, courseIds: Set<string>) => Promise<Result>,
+  { churchId, courseIds = [], pathwayId }: Concerned,
+  change: (call: UserCall, churchCourseIds: Set<string>) => Promise<Result>,
 ) {
-  return withChurchLock(outer, churchId, async (call) => {
-    const result = await change(call, await holdCourses(call.db, churchId));
-    await spreadAssignments(call.db, churchId, call.now);
+  return outer.db.transaction(async (db) => {
+    await lockAssignments(db, churchId);
+    const onPathway = pathwayId ? await selectPathwayCourseIds(db, pathwayId) : [];
+    const result = await change({ ...outer, db }, await holdCourses(db, churchId));
+    await spreadAssignments(db, churchId, [...onPathway, ...courseIds.flatMap((id) => id ?? [])], outer.now);
     return result;
   });
 }
@@ -51,7 +61,7 @@ export function saveAssignment(
   { churchId }: CourseAccess,
 ) {
   if (!churchId) throw invalid(message('assignments.errors.noChurch'));
-  return withAssignmentsRefreshed(outer, churchId, async (call) => {
+  return withAssignmentsRefreshed(outer, { churchId, courseIds: [input.courseId] }, async (call) => {
     const wanted = await settleAssignment(call, churchId, input);
     refuseUnseenChange({ replaces: input.replaces, present: await getAssignment(call, input), wanted });
     await updateCourseAssignment(call.db, input.courseId, wanted);

@@ -12,6 +12,7 @@ import type { CourseAccess } from '../../queries/permissions/access';
 import { forbidden, found, invalid } from '../../refusal';
 import { withAssignmentsRefreshed } from '../assignments/assignments';
 import { withCourseLock } from '../courses/courses';
+import { withChurchLock } from '../groups/groups';
 import { getLesson } from '../lessons/lessons';
 import { COPIES_PER_ACCOUNT } from '../marketplace/marketplace';
 import { authorize, mayAttach } from '../permissions/permissions';
@@ -48,7 +49,7 @@ export async function moveCourse(
   { courseId, churchId }: ParsedInputOf<typeof editorApi.moveCourse>,
 ) {
   await authorize(outer, 'churchLeader', { churchId });
-  return withAssignmentsRefreshed(outer, churchId, (inChurch) =>
+  const move = (inChurch: UserCall) =>
     withCourseLock(inChurch, courseId, async (call, course) => {
       if (course.churchId === churchId) return course;
       if (course.churchId) throw invalid(message('editor.errors.notPersonal'));
@@ -58,6 +59,9 @@ export async function moveCourse(
       if (course.visibility !== 'draft')
         await updateCourseAssignment(call.db, courseId, { audience: 'optional', groupIds: [], dueOn: null });
       return giveCourseToChurch(call.db, courseId, churchId, call.now);
-    }),
+    });
+  // Nobody may join or leave while their enrollments are being tied to the church.
+  return withChurchLock(outer, churchId, (call) =>
+    withAssignmentsRefreshed(call, { churchId, courseIds: [courseId] }, move),
   );
 }

@@ -2,6 +2,7 @@ import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
 import { type groupsApi, MAX_GROUPS } from '@pathlamp/domain/groups';
 import { message } from '@pathlamp/locales/message';
 import type { UserCall } from '../../context';
+import { lockAssignments } from '../../queries/assignments/assignments';
 import { lockMeetings } from '../../queries/attendance/attendance';
 import { lockChurch, selectGroupIds } from '../../queries/churches/churches';
 import {
@@ -74,6 +75,7 @@ export function renameGroup(outer: UserCall, { groupId, name }: Input<'rename'>,
 
 export function removeGroup(call: UserCall, { groupId }: Input<'remove'>, { churchId }: ChurchAccess) {
   return withChurchLock(call, churchId, async ({ db }) => {
+    await lockAssignments(db, churchId);
     await lockMeetings(db, groupId);
     await deleteGroup(db, churchId, groupId);
   });

@@ -50,14 +50,18 @@ async function saveSteps(
 }
 
 export function createPathway(outer: UserCall, { churchId, title, steps, ...choice }: Input<'create'>) {
-  return withAssignmentsRefreshed(outer, churchId, async (call, courseIds) => {
-    if ((await countPathways(call.db, churchId)) >= MAX_PATHWAYS)
-      throw invalid(message('pathways.errors.tooMany', { max: MAX_PATHWAYS }));
-    const assignment = await settleAssignment(call, churchId, { audience: 'everyone', ...choice });
-    const { id } = await insertPathway(call.db, churchId, { title, ...assignment }, call.now);
-    await saveSteps(call, { id, churchId }, steps, courseIds);
-    return getPathway(call, id);
-  });
+  return withAssignmentsRefreshed(
+    outer,
+    { churchId, courseIds: steps.map(({ courseId }) => courseId) },
+    async (call, courseIds) => {
+      if ((await countPathways(call.db, churchId)) >= MAX_PATHWAYS)
+        throw invalid(message('pathways.errors.tooMany', { max: MAX_PATHWAYS }));
+      const assignment = await settleAssignment(call, churchId, { audience: 'everyone', ...choice });
+      const { id } = await insertPathway(call.db, churchId, { title, ...assignment }, call.now);
+      await saveSteps(call, { id, churchId }, steps, courseIds);
+      return getPathway(call, id);
+    },
+  );
 }
 
 export function updatePathway(
@@ -65,7 +69,8 @@ export function updatePathway(
   { pathwayId, version, steps, ...change }: Input<'update'>,
   { churchId }: ChurchAccess,
 ) {
-  return withAssignmentsRefreshed(outer, churchId, async (call, courseIds) => {
+  const concerned = { churchId, pathwayId, courseIds: steps?.map(({ courseId }) => courseId) };
+  return withAssignmentsRefreshed(outer, concerned, async (call, courseIds) => {
     const pathway = { ...(await getPathway(call, pathwayId)), ...change };
     if (version !== undefined && version !== pathway.version)
       throw conflict('stale_version', message('pathways.errors.stale'));
@@ -83,7 +88,7 @@ export function removePathway(
   { pathwayId, version }: Input<'remove'>,
   { churchId }: ChurchAccess,
 ) {
-  return withAssignmentsRefreshed(outer, churchId, async (call) => {
+  return withAssignmentsRefreshed(outer, { churchId, pathwayId }, async (call) => {
     if (version && version !== (await getPathway(call, pathwayId)).version)
       throw conflict('stale_version', message('pathways.errors.changedBeforeDelete'));
     await deletePathway(call.db, pathwayId);
