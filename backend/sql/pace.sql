@@ -146,6 +146,20 @@ BEGIN
       AND (starts_on > that_day OR (SELECT max(starts_on) FROM group_starts WHERE course_id = c.id) > that_day));
 END $$;
 
+-- Those of them that start after it for every member, who therefore needn't be asked about one by one.
+CREATE FUNCTION courses_late_for_all(church uuid, moment timestamptz, matter boolean DEFAULT true)
+RETURNS uuid[] LANGUAGE plpgsql STABLE AS $$
+DECLARE
+  late CONSTANT uuid[] := courses_starting_after(church, moment, matter);
+  that_day date;
+BEGIN
+  IF late = '{}' THEN RETURN late; END IF;
+  that_day := church_day(church, moment);
+  RETURN ARRAY(
+    SELECT id FROM courses c WHERE id = ANY(late) AND pace IS NOT NULL AND starts_on > that_day
+      AND NOT EXISTS (SELECT FROM group_starts WHERE course_id = c.id AND starts_on <= that_day));
+END $$;
+
 CREATE FUNCTION starts_after(course uuid, person uuid, that_day date) RETURNS boolean LANGUAGE plpgsql STABLE AS $$
 BEGIN
   RETURN EXISTS (SELECT FROM shared_plan(course, person) WHERE starts_on > that_day);

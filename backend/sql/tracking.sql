@@ -41,24 +41,30 @@ CREATE FUNCTION member_statuses(church uuid, cutoff timestamptz, moment timestam
                                  AND e.course_id = ANY((SELECT withdrawn_courses(church))::uuid[]))) THEN 'done'
                             WHEN quiet_since > cutoff THEN 'on-track'
                             WHEN last_activity_at IS NULL AND (SELECT courses_starting_after(church, cutoff)) <> '{}'
-                             AND assigned.to_everyone = '{}' AND awaits_first_course(church, m.user_id, joined_at, cutoff) THEN 'on-track'
+                             AND assigned.to_everyone = '{}' AND assigned.to_member = '{}' AND EXISTS (
+                               SELECT FROM assigned_courses(church, m.user_id, m.joined_at) today,
+                                           unnest(today.to_everyone || today.to_member) course
+                               WHERE course = ANY((SELECT courses_late_for_all(church, cutoff))::uuid[])
+                                  OR starts_after(course, m.user_id, (SELECT church_day(church, cutoff)))) THEN 'on-track'
                             ELSE 'idle' END AS status) standing
   WHERE church_id = (SELECT church) AND left_at IS NULL
 $$;
 
--- The same, with the status and last activity of one course.
+-- The same, with the status and last activity of one course. The last two are null for someone who hasn't enrolled.
 CREATE FUNCTION course_statuses(church uuid, cutoff timestamptz, moment timestamptz, viewer uuid, course uuid) RETURNS TABLE (
   user_id uuid, role church_role, folded_name text, joined_at timestamptz, last_activity_at timestamptz,
-  followed_up_at timestamptz, check_again_on date, quiet_since timestamptz, status text, due text, has_account boolean
+  followed_up_at timestamptz, check_again_on date, quiet_since timestamptz, status text, due text, has_account boolean,
+  has_status boolean, completed_at timestamptz, completed_digest bigint
 ) LANGUAGE sql STABLE AS $$
   SELECT m.user_id, role, folded_name, joined_at, e.last_activity_at, followed_up_at, check_again_on, quiet_since,
-         CASE WHEN m.last_activity_at IS NULL AND NOT has_account THEN 'not-joined'
+         CASE WHEN NOT has_status THEN 'not-joined'
               WHEN e.user_id IS NOT NULL THEN course_status(e.completed_at, e.last_activity_at <= cutoff)
               ELSE course_status(NULL, course = ANY(assigned.to_everyone) OR assigned.may_have_more AND EXISTS (
                 SELECT FROM courses_for_member(church, m.user_id, cutoff, once_begun => true) id WHERE id = course)) END,
-         due, has_account
+         due, has_account, has_status, e.completed_at, e.completed_digest
   FROM member_statuses(church, cutoff, moment, viewer) m
-       LEFT JOIN enrollments e ON e.user_id = m.user_id AND e.course_id = course,
+       LEFT JOIN enrollments e ON e.user_id = m.user_id AND e.course_id = course AND e.church_id = church,
+       LATERAL (SELECT m.last_activity_at IS NOT NULL OR has_account) joined (has_status),
        assigned_courses(church, m.user_id, m.joined_at, as_of => cutoff) assigned
 $$;
 

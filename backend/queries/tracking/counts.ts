@@ -12,12 +12,12 @@ import {
   type Condition,
   HAS_STATUS,
   isForEveryone,
+  isMeantFor,
   LISTED_UNASKED,
   type MemberScope,
   scoped,
   stopsIn,
   trackedMembers,
-  yetToStart,
 } from './trackedMembers';
 
 export async function selectMemberCounts(
@@ -122,10 +122,12 @@ export async function countYetToStart(db: Database, scope: MemberScope, courseId
   const { values, inScope } = scoped(scope, courseId);
   const members = (condition: string) =>
     `(SELECT count(*) FROM memberships m WHERE m.church_id = $1 AND m.left_at IS NULL AND ${inScope('m.user_id')} AND ${condition})`;
+  const yetToStart = `${HAS_STATUS} AND ${isMeantFor('$1', '$2')}
+    AND m.user_id NOT IN (SELECT user_id FROM enrollments WHERE course_id = $2 AND church_id = $1)`;
   const enrolled = '(SELECT coalesce(sum(enrolled), 0) FROM enrollment_tallies WHERE course_id = $2)';
   const { count } = await db.one<{ count: number }>(
     `SELECT CASE WHEN ${scope.groupIds ? 'false' : isForEveryone('$1', '$2')} THEN ${members(HAS_STATUS)} - ${enrolled}
-                 ELSE ${members(yetToStart('$1', '$2'))} END AS count`,
+                 ELSE ${members(yetToStart)} END AS count`,
     values,
   );
   return count;

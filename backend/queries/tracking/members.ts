@@ -43,10 +43,11 @@ export function selectMembersByName(
   );
 }
 
-const microsOf = (moment: string) => `coalesce((extract(epoch FROM ${moment}) * 1e6)::bigint, 0)`;
+// `extract` works in decimals, which is several times slower.
+const microsOf = (moment: string) => `coalesce((date_part('epoch', ${moment}) * 1e6)::bigint, 0)`;
 
 const RANKS = {
-  status: `array_position(ARRAY['idle', 'on-track', 'done', 'not-joined'], status)::bigint`,
+  status: `CASE status WHEN 'on-track' THEN 2 WHEN 'idle' THEN 1 WHEN 'done' THEN 3 ELSE 4 END::bigint`,
   activity: microsOf('last_activity_at'),
   followUp: microsOf('followed_up_at'),
 };

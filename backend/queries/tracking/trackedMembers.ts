@@ -36,16 +36,12 @@ export const LISTED_UNASKED = `(${HAS_STATUS} OR m.due IS NOT NULL)`;
 
 const JOINED = { true: 'm.has_account', false: 'NOT m.has_account', any: 'true' };
 
-const learnersOf = (church: string, course: string) =>
-  `SELECT e.user_id FROM enrollments e WHERE e.course_id = ${course} AND e.church_id = ${church}`;
-
 export const isForEveryone = (church: string, course: string) =>
   `(SELECT ${course}::uuid = ANY(published_courses(${church}, 'infinity', for_everyone => true)))`;
 
-/** Whether the member `m` is meant to take a course and hasn't begun. */
-export const yetToStart = (church: string, course: string) => `
-  ${HAS_STATUS} AND (${isForEveryone(church, course)} OR m.user_id IN (SELECT people_chosen_for(${church}, ${course})))
-  AND m.user_id NOT IN (${learnersOf(church, course)})`;
+/** Whether the member `m` is meant to take a course. */
+export const isMeantFor = (church: string, course: string) =>
+  `(${isForEveryone(church, course)} OR m.user_id IN (SELECT people_chosen_for(${church}, ${course})))`;
 
 /** Where a course's unfinished learners stand. The next lesson is found once for all who have done the same ones. */
 export const stopsIn = (church: string, course: string, cutoff: string, inScope: Condition) => `
@@ -70,17 +66,19 @@ export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Da
   const { values, bind, inScope } = scoped(scope);
   const [church, cutoff] = ['$1', bind(idleCutoff(now))];
 
+  const chosenCourse = filter.courseId && bind(filter.courseId);
+
   function inCourse(course: string) {
-    if (filter.stage === 'not-started') return yetToStart(church, course);
-    const learners = allOf([
-      learnersOf(church, course),
-      filter.stage === 'active' && `e.last_activity_at > ${cutoff}`,
-      filter.stage === 'completed' && 'e.completed_at IS NOT NULL',
+    if (filter.stage === 'not-started')
+      return `m.completed_digest IS NULL AND m.has_status AND ${isMeantFor(church, course)}`;
+    return allOf([
+      'm.completed_digest IS NOT NULL',
+      filter.stage === 'active' && `m.last_activity_at > ${cutoff}`,
+      filter.stage === 'completed' && 'm.completed_at IS NOT NULL',
       filter.lessonId &&
-        `e.completed_at IS NULL AND e.completed_digest = ANY(ARRAY(
+        `m.completed_at IS NULL AND m.completed_digest = ANY(ARRAY(
            SELECT completed_digest FROM (${stopsIn(church, course, cutoff, inScope)}) stops WHERE lesson_id = ${bind(filter.lessonId)}))`,
     ]);
-    return `m.user_id IN (${learners})`;
   }
 
   if ((filter.stage || filter.lessonId) && !filter.courseId)
@@ -95,12 +93,12 @@ export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Da
     filter.role && `m.has_account AND m.role = ${bind(filter.role)}`,
     filter.userIds && `m.user_id = ANY(${bind(filter.userIds.split(','))})`,
     filter.query && named(bind(filter.query)),
-    filter.courseId && inCourse(bind(filter.courseId)),
+    chosenCourse && inCourse(chosenCourse),
   ]);
   const viewer = bind(scope.viewerId);
   const viewpoint = [church, cutoff, bind(now), viewer].join();
-  const statuses = filter.courseId
-    ? `course_statuses(${viewpoint}, ${bind(filter.courseId)})`
+  const statuses = chosenCourse
+    ? `course_statuses(${viewpoint}, ${chosenCourse})`
     : `member_statuses(${viewpoint})`;
   const ask = `CASE WHEN m.due = 'asked' THEN waiting_ask(${church}, ${viewer}, m.user_id) END`;
   return { sql: `SELECT * FROM ${statuses} m WHERE ${conditions}`, values, bind, ask };
