@@ -90,8 +90,10 @@ test('the rail stays on every screen but a lesson, and marks the tab that led th
   await tab(page, 'Profile').click();
   await expect(page).toHaveURL(/\/profile$/);
   await page.goBack();
+  await expect(page).toHaveURL(/\/lead\?churchId=[^&]+&groupId=[^&]+$/);
   await expectMarked(page, 'Lead');
-  await expect(page).toHaveURL(/\/lead/);
+  await page.goForward();
+  await expectMarked(page, 'Profile');
 
   for (const [address, marked] of [
     [`/groups/${tuesday.id}`, 'Lead'],
@@ -126,6 +128,7 @@ test('the rail asks before it leaves work that would be lost', async ({ page, wo
   await expect(button(page, 'Import 1 person')).toBeVisible();
   await tab(page, 'Home').click();
   await button(page.getByRole('dialog'), /^Leave/).click();
+  await expect(page).toHaveURL(/\/$/);
   await expectMarked(page, 'Home');
 });
 

@@ -1,4 +1,5 @@
 import type { CourseDetail } from '@pathlamp/domain/courses';
+import { clsx } from 'clsx';
 import { LinearGradient } from 'expo-linear-gradient';
 import Church from 'lucide-react-native/icons/church';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -15,6 +16,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { FIXED_COLORS } from '@/constants/theme';
+import { useIsLow, useIsWide } from '@/hooks/ui/useTheme';
 import { dotted } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { authorOf, extentOf } from './CourseCard';
@@ -25,8 +27,12 @@ const { scrim } = FIXED_COLORS;
 function Banner({ course }: { course: CourseDetail }) {
   const t = useT();
   const { top } = useSafeAreaInsets();
+  const [wide, low] = [useIsWide(), useIsLow()];
   return (
-    <View className="min-h-62 justify-end" style={{ paddingTop: top + 64 }}>
+    <View
+      className={clsx('justify-end', wide && !low ? 'min-h-96' : 'min-h-62')}
+      style={{ paddingTop: top + 64 }}
+    >
       <Cover course={course} size="hero" />
       <View className="pt-10">
         {/* Keeps white text readable on any photo. */}
@@ -89,14 +95,22 @@ export function CourseHeader({ course }: { course: CourseDetail }) {
         )}
         <PlanCard course={course} />
         {course.visibility === 'public' && <PublicCourseActions course={course} />}
-        <Section
-          title={t('courses.lessons')}
-          icon={ListChecks}
-          action={enrollment && <CourseDownload course={course} />}
-        >
-          {lessons.length === 0 && <Text tone="soft">{t('courses.noLessons')}</Text>}
-        </Section>
       </View>
     </>
+  );
+}
+
+export function LessonsHeading({ course }: { course: CourseDetail }) {
+  const t = useT();
+  return (
+    <View className="w-full max-w-reading self-center px-5 pb-3 pt-1">
+      <Section
+        title={t('courses.lessons')}
+        icon={ListChecks}
+        action={course.enrollment && <CourseDownload course={course} />}
+      >
+        {course.lessons.length === 0 && <Text tone="soft">{t('courses.noLessons')}</Text>}
+      </Section>
+    </View>
   );
 }

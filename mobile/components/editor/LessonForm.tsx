@@ -10,6 +10,7 @@ import { FormField } from '@/components/ui/TextField';
 import { useDraftForm } from '@/hooks/editor/useDraftForm';
 import type { Saved } from '@/hooks/editor/useDrafts';
 import { useSaveLesson } from '@/hooks/editor/useEditor';
+import { useIsWide } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
@@ -41,6 +42,7 @@ export function LessonForm({ course, reloadCourse, stored, saved, existing }: Le
   const { lessonId } = useLocalSearchParams<{ lessonId: string }>();
   const { create, update } = useSaveLesson(course.id, draft);
   const saving = existing ? update : create;
+  const wide = useIsWide();
   const [writing, setWriting] = useState(false);
   const [previewing, setPreviewing] = useState(false);
   const parent = `/editor/${course.id}` as const;
@@ -111,10 +113,14 @@ export function LessonForm({ course, reloadCourse, stored, saved, existing }: Le
         <SaveBar
           draft={draft}
           upload={uploads.all}
-          other={{
-            label: t('editor.lesson.saveAndAdd'),
-            onSave: () => save(base.version, () => addLesson(course.id, 'replace')),
-          }}
+          other={
+            wide || !existing
+              ? {
+                  label: t('editor.lesson.saveAndAdd'),
+                  onSave: () => save(base.version, () => addLesson(course.id, 'replace')),
+                }
+              : undefined
+          }
           saving={saving}
           isNew={!existing}
           onSave={() => save(base.version)}

@@ -25,9 +25,11 @@ import { useChurch } from '@/hooks/churches/useChurches';
 import { useClient } from '@/hooks/client/useServices';
 import { useEditableCourses } from '@/hooks/editor/useEditor';
 import { useMemberCounts } from '@/hooks/tracking/useTracking';
-import { useIsWide } from '@/hooks/ui/useTheme';
+import { useIsWide, useRoom } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { setPreferences, usePreferences } from '@/stores/preferences';
+
+const STEPS_ABREAST_FROM = 900;
 
 const hasPeople = (dashboard: Dashboard) => headcount(dashboard.members) > 1 || dashboard.notJoined > 0;
 
@@ -127,7 +129,7 @@ interface FirstStepsProps {
 /** Three steps that tick themselves off, and go once all are done. */
 export function FirstSteps({ churchId, dashboard, members }: FirstStepsProps) {
   const t = useT();
-  const wide = useIsWide();
+  const abreast = useRoom() >= STEPS_ABREAST_FROM;
   const hidden = usePreferences(({ firstStepsHidden }) => firstStepsHidden);
   const [inviting, setInviting] = useState(false);
   const joined = useAnyoneJoined(churchId, dashboard, members);
@@ -182,9 +184,9 @@ export function FirstSteps({ churchId, dashboard, members }: FirstStepsProps) {
         <Section title={t('tracking.start.title')} icon={Footprints} action={!untouched && hide}>
           <Card>
             {untouched && <Welcome churchId={churchId} />}
-            <View className={clsx('gap-px bg-line', wide && 'flex-row')}>
+            <View className={clsx('gap-px bg-line', abreast && 'flex-row')}>
               {steps.map((each) => (
-                <View key={each.key} className={clsx('bg-card', wide && 'flex-1')}>
+                <View key={each.key} className={clsx('bg-card', abreast && 'flex-1')}>
                   {each}
                 </View>
               ))}

@@ -1,8 +1,8 @@
 import { leads, type Membership } from '@pathlamp/domain/churches';
 import {
   type Member,
-  memberFilter,
   type MemberFilter,
+  memberFilter,
   type MemberSorting,
   memberSorting,
 } from '@pathlamp/domain/tracking';
@@ -92,8 +92,8 @@ function Members({ church: { churchId, role } }: { church: Membership }) {
   const filters = (
     <View className="gap-3 pb-3">
       {members.data && <OutdatedNotice offlineMessage={t('tracking.offline')} />}
-      <View className={clsx('gap-3', asTable && 'flex-row items-center')}>
-        <View className={asTable ? 'w-64' : undefined}>
+      <View className={clsx('gap-3', asTable && 'flex-row items-start')}>
+        <View className={asTable ? 'w-[13rem]' : undefined}>
           <SearchField label={t('tracking.filters.search')} value={typed} onChange={setTyped} />
         </View>
         <MemberFilters

@@ -1,6 +1,7 @@
 import type { MemberSorting } from '@pathlamp/domain/tracking';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { useClient } from '@/hooks/client/useServices';
 import { useIsGone, useMembers } from '@/hooks/tracking/useTracking';
 import { useIsWide } from '@/hooks/ui/useTheme';
 import { type Listing, openMember } from './navigation';
@@ -9,7 +10,7 @@ import { type Listing, openMember } from './navigation';
 type Address = { churchId?: string; member?: string };
 
 /**
- * A list whose members open beside it on a wide screen, and on a screen of their own elsewhere. The first row
+ * A list whose members open beside it on a wide screen, and on a screen of their own elsewhere. The first other person
  * opens by itself, once for each listing: a list that re-sorts must not swap the person under a half-written note.
  */
 export function useMemberList(listing: Listing, view?: MemberSorting & { withPlaces?: boolean }) {
@@ -34,7 +35,9 @@ export function useMemberList(listing: Listing, view?: MemberSorting & { withPla
   if (gone && row < 0 && members.data)
     setChosen({ key, userId: (members.data[lastRow] ?? members.data.at(-1))?.userId });
 
-  const first = members.isPlaceholderData ? undefined : members.data?.[0];
+  const { userId: ownId } = useClient();
+  const listed = members.isPlaceholderData ? undefined : members.data;
+  const first = listed?.find(({ userId }) => userId !== ownId) ?? listed?.[0];
   if (wide && !openId && first) open(first.userId);
   useEffect(() => {
     if (openId) navigation.setParams({ churchId, member: openId });

@@ -4,20 +4,23 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsWide } from '@/hooks/ui/useTheme';
+import { useIsWide, useRoom } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
 import { IconButton } from './IconButton';
 import { ScreenChrome } from './ScreenChrome';
 import { Text } from './Text';
 
+const FOOTER_AT_END_FROM = 900;
+
 /** A screen's main action, pinned above the home bar. Under a `broad` screen it stands at the end. */
 export function Footer({ broad, children }: { broad?: boolean; children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
-  const atEnd = useIsWide() && broad;
+  const wide = useIsWide();
+  const atEnd = useRoom() >= FOOTER_AT_END_FROM && broad;
   return (
     <View className="border-t border-line bg-card pt-3" style={{ paddingBottom: Math.max(bottom, 14) }}>
-      <View className={clsx('w-full self-center px-5', atEnd ? 'max-w-page' : 'max-w-reading')}>
+      <View className={clsx('w-full self-center px-5', wide && broad ? 'max-w-page' : 'max-w-reading')}>
         <View className={clsx('w-full gap-2 self-end', atEnd ? 'max-w-[35rem]' : 'max-w-full')}>
           {children}
         </View>
@@ -44,7 +47,7 @@ interface ScreenProps {
 export function Screen({ title, parent, action, footer, scrolls = true, broad, children }: ScreenProps) {
   const t = useT();
   const wide = useIsWide();
-  const column = clsx('w-full self-center', wide && broad ? 'max-w-page' : 'max-w-reading');
+  const width = wide && broad ? 'max-w-page' : 'max-w-reading';
   const { top, left, right, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -54,7 +57,7 @@ export function Screen({ title, parent, action, footer, scrolls = true, broad, c
           className={clsx('border-line', wide ? 'border-b bg-card' : 'border-b-0 bg-page')}
           style={{ paddingTop: top }}
         >
-          <View className={clsx(column, 'min-h-14 flex-row items-center gap-2 px-2.5')}>
+          <View className="min-h-14 flex-row items-center gap-2 px-2.5">
             <IconButton icon={ArrowLeft} label={t('common.back')} onPress={() => goBack(parent)} />
             <Text
               variant={wide ? 'heading' : 'subhead'}
@@ -72,7 +75,9 @@ export function Screen({ title, parent, action, footer, scrolls = true, broad, c
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
           >
-            <View className={clsx(column, 'gap-6 px-5 pb-6', wide ? 'pt-5' : 'pt-2')}>{children}</View>
+            <View className={clsx('w-full gap-6 self-center px-5 pb-6', width, wide ? 'pt-5' : 'pt-2')}>
+              {children}
+            </View>
           </ScrollView>
         ) : (
           <View className={clsx('flex-1', wide ? 'pt-3' : 'pt-0')}>{children}</View>

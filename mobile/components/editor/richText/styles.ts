@@ -1,7 +1,7 @@
 // On a phone this page is a document of its own, which needs the typeface too.
 import '@/constants/fonts';
 import { proseCss } from '@/components/player/prose';
-import { type PaletteName, PALETTES, RADII } from '@/constants/theme';
+import { type PaletteName, PALETTES, RADII, WIDE_FROM } from '@/constants/theme';
 
 export function editorCss(palette: PaletteName) {
   const colors = PALETTES[palette];
@@ -31,6 +31,8 @@ export function editorCss(palette: PaletteName) {
         linear-gradient(to left, ${colors.field}66, ${colors.field}00) right / 14px 100% no-repeat;
     }
     .writer-tools > span { flex: 1 0 0; }
+    /* A mouse can’t scroll sideways. */
+    @media (min-width: ${WIDE_FROM}px) { .writer-tools { flex-wrap: wrap; } }
 
     .writer-link { display: flex; flex-wrap: wrap; align-items: center; gap: 4px; padding: 8px 12px; border-bottom: 1px solid ${colors.line}; }
     .writer-link input {
