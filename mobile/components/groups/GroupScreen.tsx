@@ -50,7 +50,6 @@ function Summary({ group, offersInvite }: { group: Group; offersInvite: boolean 
   const open = (page: string) => () => router.navigate(`/groups/${group.id}/${page}`);
   return (
     <View>
-      {' '}
       <Text variant="hero" heading={2}>
         {group.name}
       </Text>
@@ -113,7 +112,7 @@ function Members({ group, children }: { group: Group; children: ReactNode }) {
           />
         )}
       >
-        {children}{' '}
+        {children}
       </PeopleSearch>
       {chosen && <GroupMemberSheet group={group} person={chosen} onClose={() => setChosen(undefined)} />}
     </>

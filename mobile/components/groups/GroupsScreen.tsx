@@ -65,7 +65,6 @@ function Groups({ church: { churchId } }: { church: Membership }) {
             <GroupSearch groups={items}>
               {(shown) => (
                 <List>
-                  {' '}
                   {shown.map((group) => (
                     <Item key={group.id}>
                       <Row
@@ -77,7 +76,7 @@ function Groups({ church: { churchId } }: { church: Membership }) {
                         <GroupHealthLine health={health.find(({ groupId }) => groupId === group.id)} />
                       </Row>
                     </Item>
-                  ))}{' '}
+                  ))}
                 </List>
               )}
             </GroupSearch>

@@ -63,7 +63,6 @@ function Fields({ churchId, pathway, draft }: PathwayEditing & { draft: DraftFor
   return (
     <Columns>
       <Column>
-        {' '}
         <Card className="p-4">
           <FormField
             control={control}
@@ -107,7 +106,7 @@ function Fields({ churchId, pathway, draft }: PathwayEditing & { draft: DraftFor
               <Text variant="meta">{t('pathways.audienceHelp')}</Text>
             </AudienceSection>
           )}
-        />{' '}
+        />
       </Column>
     </Columns>
   );
