@@ -176,6 +176,32 @@ test('audio goes on under the lock screen, and stays on the phone once played', 
   await waitFor(() => expect(filesEnding('.mp3')).toHaveLength(Platform.OS === 'ios' ? 1 : 0));
 });
 
+test('a picture heads its text, and the lesson unlocks once the picture is there and the text is read', async () => {
+  const { open, course, media } = enrolledIn((sample) => [sample.add('image.png'), {}]);
+  const { mediaKey } = course.lessons[0];
+  disk.serve = jest.fn(() => Promise.reject(new Error('No signal')));
+  await open();
+  const view = await screen.findByTestId('web-view');
+  expect(view.props.source.html).toMatch(new RegExp(`data-key="${mediaKey}".*</header>`, 's'));
+  const handed = (data) =>
+    waitFor(() => expect(injectJavaScript.mock.lastCall[0]).toContain(`showPicture("${mediaKey}", "${data}`));
+  fireEvent(view, 'loadEnd');
+  await handed('"');
+  await reportScroll(900, 900);
+  await screen.findByText('See the picture to complete this lesson');
+
+  disk.serve = jest.fn(async (url) => media.bytesAt(url));
+  const tap = { kind: 'picture', value: mediaKey, title: 'Lesson 1' };
+  fireEvent(view, 'message', { nativeEvent: { data: JSON.stringify(tap) } });
+  await screen.findByLabelText('Lesson 1');
+  await press('Close');
+  await handed('data:image/png;base64,iVBOR');
+  expect(screen.getByRole('button', { name: 'Next' })).toBeEnabled();
+  await press('Mark complete');
+  await screen.findByRole('button', { name: 'Next lesson' });
+  expect(screen.queryByRole('button', { name: 'Next' })).toBeNull();
+});
+
 test('a picture can be enlarged, and a PDF is read in pieces from the phone and unlocks on its last page', async () => {
   const { open, onServer } = enrolledIn((media) => [
     { ...media.add('image.png'), textLength: 0 },

@@ -2,6 +2,7 @@ import { button, expect, openAs, setTextSize, test, text } from '../support/brow
 import { longText } from '../support/learner';
 import {
   completeAndGoOn,
+  lessonFrame,
   lessonText,
   markComplete,
   playhead,
@@ -168,6 +169,41 @@ test('at 200% text on a screen 320 wide, a recording folds away for reading and 
   await button(page, 'Show the video').click();
   await button(page, 'Next').click();
   await expect(text(page, '2 of 2')).toBeVisible();
+});
+
+test('audio leaves a phone’s screen to the text, and plays on as the phone is turned', async ({
+  page,
+  world,
+}) => {
+  const { ruth, pathOf } = await enrolledIn(world, [{ file: 'audio-4s.mp3', bodyHtml: longText(30) }]);
+  await openAs(page, ruth, pathOf(0));
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', '0:00 of 0:04');
+  expect((await lessonFrame(page).boundingBox()).y).toBeLessThan(170);
+  await button(page, 'Play').click();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(markComplete(page)).toBeEnabled();
+});
+
+test('a picture scrolls away with its text, enlarges, and is resumed past', async ({ page, world }) => {
+  const { ruth, pathOf, onServer } = await enrolledIn(world, [{ file: 'image.png', bodyHtml: longText(40) }]);
+  await openAs(page, ruth, pathOf(0));
+  const picture = lessonText(page).getByRole('img', { name: 'Lesson 1' });
+  await expect(picture).toHaveAttribute('data-state', 'shown');
+  await lessonFrame(page).click({ position: { x: 190, y: 200 } });
+  await button(page, 'Zoom in').click();
+  await button(page, 'Close').click();
+
+  const part = lessonText(page).getByText('Part 20.');
+  await part.evaluate((words) => words.scrollIntoView());
+  await expect(picture).not.toBeInViewport();
+  await button(page, 'Close lesson').click();
+  await expect.poll(async () => (await onServer(0)).scrollRatio).toBeGreaterThan(0);
+  await page.goto(pathOf(0));
+  await expect(picture).toHaveAttribute('data-state', 'shown');
+  await expect(part).toBeInViewport();
+  await expect(markComplete(page)).toBeDisabled();
+  await scrollTextTo(page, 1);
+  await expect(markComplete(page)).toBeEnabled();
 });
 
 test('a double tap on "Mark complete" stays on its lesson', async ({ page, world }) => {

@@ -9,7 +9,7 @@ scene('every kind of lesson', async ({ page, world, capture }) => {
   for (const [index, kind] of ['text', 'audio', 'video', 'image'].entries()) {
     await expect(lessonText(page).getByText(foundations.lessons[index].title)).toBeVisible();
     await capture(`lesson-${kind}`);
-    await button(page, 'Next').click();
+    await button(page, /^Next( lesson)?$/).click();
   }
   await expect(page.getByRole('document').locator('canvas').first()).toBeVisible();
   await capture('lesson-pdf');
@@ -67,4 +67,7 @@ scene('learning with text at 200%', async ({ page, world, capture }) => {
   await capture('large-text-lesson');
   await button(page, 'Make room to read').click();
   await capture('large-text-lesson-folded');
+  await button(page, 'Previous').click();
+  await expect(text(page, '2 of 5')).toBeVisible();
+  await capture('large-text-audio');
 });

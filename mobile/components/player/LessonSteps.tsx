@@ -17,11 +17,13 @@ export function showLesson({ id }: CourseLesson) {
 
 interface LessonStepsProps extends Pick<Visit, 'course' | 'lesson'> {
   look: 'plain' | 'outline';
+  /** A finished lesson's main button leads onward. */
+  withoutNext?: boolean;
   children: ReactNode;
 }
 
 /** Previous and Next, on either side of its children. */
-export function LessonSteps({ course, lesson, look, children }: LessonStepsProps) {
+export function LessonSteps({ course, lesson, look, withoutNext, children }: LessonStepsProps) {
   const t = useT();
   function step(by: number) {
     const to = course.lessons[lesson.position - 1 + by];
@@ -31,7 +33,7 @@ export function LessonSteps({ course, lesson, look, children }: LessonStepsProps
     <>
       <IconButton icon={ChevronLeft} label={t('player.previous')} {...step(-1)} />
       {children}
-      <IconButton icon={ChevronRight} label={t('player.next')} {...step(1)} />
+      {!withoutNext && <IconButton icon={ChevronRight} label={t('player.next')} {...step(1)} />}
     </>
   );
 }

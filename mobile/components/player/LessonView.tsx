@@ -24,6 +24,7 @@ interface WithFile {
   hasText: boolean;
 }
 
+/** With a text, the picture heads it and scrolls away with it. Alone, it has the screen. */
 function PictureLesson({ text, file, hasText }: WithFile) {
   const [shown, setShown] = useState(false);
   const [read, setRead] = useState(!hasText);
@@ -32,14 +33,27 @@ function PictureLesson({ text, file, hasText }: WithFile) {
     if (shown && read) unlock();
   }, [shown, read, unlock]);
   useHint(text.tracker, shown === read ? undefined : shown ? 'text' : 'picture');
+  const onShown = () => setShown(true);
+
+  if (!hasText) {
+    return (
+      <MediaLayout
+        kind="image"
+        hasText={false}
+        stage={() => <Picture file={file} title={text.title} onShown={onShown} />}
+      >
+        <LessonText {...text} />
+      </MediaLayout>
+    );
+  }
   return (
-    <MediaLayout
-      kind="image"
-      hasText={hasText}
-      stage={<Picture file={file} title={text.title} onShown={() => setShown(true)} />}
-    >
-      <LessonText {...text} onEnd={() => setRead(true)} />
-    </MediaLayout>
+    <LessonText
+      {...text}
+      leadPicture={file.name}
+      extraFiles={[...text.extraFiles, { key: file.name, bytes: file.bytes }]}
+      onLeadPicture={onShown}
+      onEnd={() => setRead(true)}
+    />
   );
 }
 
@@ -114,17 +128,18 @@ function LessonContent({ course, lesson, tracker }: LessonViewProps) {
     <MediaLayout
       kind={mediaType === 'audio' ? 'audio' : 'video'}
       hasText={parts.hasText}
-      stage={
+      stage={(compact) => (
         <Recording
           key={mediaKey}
           course={course}
           title={title}
           file={parts.file}
           isAudio={mediaType === 'audio'}
+          compact={compact}
           onSavedInstead={lesson.mustPlay ? undefined : tracker.unlock}
           tracker={tracker}
         />
-      }
+      )}
     >
       <LessonText {...text} onEnd={readingUnlocks(lesson) ? tracker.unlock : undefined} />
     </MediaLayout>

@@ -15,33 +15,40 @@ const FOLDED: ViewStyle = Platform.OS === 'web' ? { display: 'none' } : { height
 
 interface MediaLayoutProps {
   kind: 'image' | 'video' | 'audio';
-  stage: ReactNode;
+  /** `compact` asks for controls alone, as tall as they need to be. */
+  stage: (compact: boolean) => ReactNode;
   hasText: boolean;
   children: ReactNode;
 }
 
-/** Media above the text or, on a phone on its side, beside it. Where text is cramped, the media can fold away. */
+/** Media above the text or, on a phone on its side, beside it. Where text is cramped, a video can fold away. */
 export function MediaLayout({ kind, stage, hasText, children }: MediaLayoutProps) {
   const t = useT();
   const low = useIsLow();
   const framed = useIsWide() && !low;
-  const foldable = useIsCramped() && hasText && !low;
+  const compact = kind === 'audio' && hasText && !framed && !low;
+  const foldable = useIsCramped() && hasText && !low && !compact;
   const [reading, setReading] = useState(false);
   const folded = foldable && reading;
   const { width } = useWindowDimensions();
 
   function place(): ViewStyle {
     if (folded) return FOLDED;
+    if (compact) return {};
     if (low) return { width: '50%' };
-    if (kind === 'image' && !hasText) return { height: '72%' };
+    if (kind === 'image') return { height: '72%' };
     return { height: (Math.min(width, WIDTHS.reading) * 9) / 16 + CONTROLS_HEIGHT, maxHeight: '56%' };
   }
 
   return (
     <View className={clsx('flex-1', low && 'flex-row')}>
       <View aria-hidden={folded} style={place()}>
-        <View className={clsx('w-full max-w-reading flex-1 self-center', framed && 'px-5 pt-5')}>
-          <View className={clsx('flex-1 overflow-hidden bg-page', framed && 'rounded-card')}>{stage}</View>
+        <View
+          className={clsx('w-full self-center', !compact && 'max-w-reading flex-1', framed && 'px-5 pt-5')}
+        >
+          <View className={clsx('overflow-hidden bg-page', !compact && 'flex-1', framed && 'rounded-card')}>
+            {stage(compact)}
+          </View>
         </View>
         {foldable && (
           <IconButton
@@ -56,7 +63,7 @@ export function MediaLayout({ kind, stage, hasText, children }: MediaLayoutProps
       {folded && (
         <View className="border-b border-line">
           <Button
-            label={t(`player.showStage.${kind}`)}
+            label={t('player.showVideo')}
             icon={ChevronDown}
             look="plain"
             compact

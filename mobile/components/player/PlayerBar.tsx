@@ -33,7 +33,7 @@ export function PlayerBar({ course, lesson, onMenu }: PlayerBarProps) {
         {stepsInFooter ? (
           <View className="flex-1 flex-row pl-11">{position}</View>
         ) : (
-          <LessonSteps course={course} lesson={lesson} look="plain">
+          <LessonSteps course={course} lesson={lesson} look="plain" withoutNext={lesson.completed}>
             {position}
           </LessonSteps>
         )}

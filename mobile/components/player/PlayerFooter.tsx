@@ -33,9 +33,14 @@ function mainAction(visit: Visit, tracker: LessonTracker, unlocked: boolean): Bu
   if (visit.preview)
     return { label: t('player.closePreview'), look: 'secondary', onPress: () => goBack(coursePage) };
   if (lesson.completed) {
-    const onward = course.lessons[lesson.position] ?? nextLesson(course.lessons);
-    return onward
-      ? { label: t('player.nextLesson'), onPress: () => showLesson(onward) }
+    const following = course.lessons[lesson.position];
+    if (following) return { label: t('player.nextLesson'), onPress: () => showLesson(following) };
+    const skipped = nextLesson(course.lessons);
+    return skipped
+      ? {
+          label: t('player.backToLesson', { position: skipped.position }),
+          onPress: () => showLesson(skipped),
+        }
       : { label: t('player.backToCourse'), onPress: () => router.dismissTo(coursePage) };
   }
   return {
@@ -106,7 +111,12 @@ export function PlayerFooter({ tracker, first, offer, ...visit }: PlayerFooterPr
       {offer && <Button {...offer} look={offerLeads ? 'primary' : 'secondary'} compact={!offerLeads} />}
       <View className="flex-row items-center gap-3">
         {useStepsFitFooter() ? (
-          <LessonSteps course={course} lesson={lesson} look="outline">
+          <LessonSteps
+            course={course}
+            lesson={lesson}
+            look="outline"
+            withoutNext={lesson.completed && !visit.preview && !first}
+          >
             {main}
           </LessonSteps>
         ) : (

@@ -8,7 +8,7 @@ import { ExportButton } from '@/components/exports/ExportButton';
 import { KeepVideoOffer } from '@/components/offline/KeepVideoOffer';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+
 import { useMediaSource } from '@/hooks/media/useMediaSource';
 import { playerCaches, useKeepPlayed } from '@/hooks/offline/usePlayedMedia';
 import { useLacksPicture } from '@/hooks/player/useLacksPicture';
@@ -20,7 +20,7 @@ import { mediaExport } from '@/services/exports/mediaExport';
 import type { LessonTracker } from '@/services/progress/lessonTracker';
 import { useConnection } from '@/stores/connection';
 import { PlayButtons } from './PlayButtons';
-import { SeekBar } from './SeekBar';
+import { CompactControls, ControlStrip } from './RecordingControls';
 import { StageFailure } from './StageMessage';
 
 interface RecordingProps {
@@ -28,6 +28,8 @@ interface RecordingProps {
   title: string;
   file: StoredFile;
   isAudio: boolean;
+  /** Without a picture, for audio above a text. */
+  compact?: boolean;
   tracker: LessonTracker;
   /** Called once a learner whose device can't play it has taken the file to play elsewhere. */
   onSavedInstead?: () => void;
@@ -38,6 +40,7 @@ function Player({
   title,
   file,
   isAudio,
+  compact,
   tracker,
   onSavedInstead,
   copy,
@@ -68,9 +71,36 @@ function Player({
   );
   const offersToKeep = useKeepPlayed(file, tracker, playback.started && !useCaching && !copy);
 
+  function controls() {
+    if (playback.failed) {
+      return (
+        <StageFailure
+          compact={compact}
+          message={t(online || copy ? 'player.recordingFailed' : 'player.recordingOffline')}
+          onRetry={onRetry}
+        >
+          {online || copy ? saveFile : null}
+        </StageFailure>
+      );
+    }
+    if (compact) return <CompactControls playback={playback} />;
+    return (
+      <ControlStrip playback={playback}>
+        {!isAudio && (
+          <IconButton
+            icon={Maximize}
+            label={t('player.fullScreen')}
+            tone="white"
+            onPress={() => view.current?.enterFullscreen()}
+          />
+        )}
+      </ControlStrip>
+    );
+  }
+
   return (
     <>
-      <View className="flex-1 bg-black">
+      <View className={compact ? 'absolute h-px w-px opacity-0' : 'flex-1 bg-black'}>
         {/* A browser plays audio only through a mounted view. */}
         <VideoView
           ref={view}
@@ -83,7 +113,7 @@ function Player({
           onFullscreenExit={() => setFullScreen(false)}
           style={{ position: 'absolute', width: '100%', height: '100%' }}
         />
-        {(isAudio || lacksPicture || !playback.started) && <Cover course={course} size="stage" />}
+        {!compact && (isAudio || lacksPicture || !playback.started) && <Cover course={course} size="stage" />}
         {lacksPicture && !playback.failed && (
           <View role="status" className="flex-row items-center gap-3 bg-dusk py-2 pl-4 pr-2">
             <Text variant="meta" tone="white" className="flex-1">
@@ -92,41 +122,13 @@ function Player({
             {saveFile}
           </View>
         )}
-        {!playback.failed && (
+        {!playback.failed && !compact && (
           <View className="flex-1">
             <PlayButtons playback={playback} fades={!isAudio && !lacksPicture} />
           </View>
         )}
       </View>
-      {playback.failed ? (
-        <StageFailure
-          message={t(online || copy ? 'player.recordingFailed' : 'player.recordingOffline')}
-          onRetry={onRetry}
-        >
-          {online || copy ? saveFile : null}
-        </StageFailure>
-      ) : (
-        <View className="flex-row items-center bg-dusk pl-4 pr-1">
-          <SeekBar playback={playback} />
-          <Touchable
-            aria-label={t('player.speed', { rate: playback.rate })}
-            className="min-h-11 min-w-11 items-center justify-center px-1.5"
-            onPress={playback.changeRate}
-          >
-            <Text variant="control" tone="white">
-              {t('formats.rate', { rate: playback.rate })}
-            </Text>
-          </Touchable>
-          {!isAudio && (
-            <IconButton
-              icon={Maximize}
-              label={t('player.fullScreen')}
-              tone="white"
-              onPress={() => view.current?.enterFullscreen()}
-            />
-          )}
-        </View>
-      )}
+      {controls()}
       {offersToKeep && !playback.failed && <KeepVideoOffer file={file} />}
     </>
   );
@@ -136,7 +138,8 @@ function Player({
 export function Recording(props: RecordingProps) {
   const copy = useHeldFile(props.file);
   const [attempt, setAttempt] = useState(0);
-  if (copy.isPending) return <Cover course={props.course} size="stage" />;
+  if (copy.isPending)
+    return props.compact ? <CompactControls /> : <Cover course={props.course} size="stage" />;
   const retry = () => void copy.refetch().then(() => setAttempt(attempt + 1));
   return <Player key={attempt} {...props} copy={copy.data} retried={attempt > 0} onRetry={retry} />;
 }

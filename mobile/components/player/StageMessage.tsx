@@ -13,16 +13,17 @@ import { messageOf, Unreachable } from '@/services/api/errors';
 export function StageFailure({
   message,
   onRetry,
+  compact,
   children,
-}: PropsWithChildren<{ message: string; onRetry: () => unknown }>) {
+}: PropsWithChildren<{ message: string; onRetry: () => unknown; compact?: boolean }>) {
   const t = useT();
   return (
     <ScrollView
       role="alert"
-      className="absolute inset-0 bg-dusk"
-      contentContainerClassName="grow items-center justify-center gap-3 p-5"
+      className={compact ? 'max-h-[180px] bg-dusk' : 'absolute inset-0 bg-dusk'}
+      contentContainerClassName={`grow items-center justify-center ${compact ? 'gap-2 px-5 py-3' : 'gap-3 p-5'}`}
     >
-      <Text tone="white" className="text-center">
+      <Text variant={compact ? 'small' : 'body'} tone="white" className="text-center">
         {message}
       </Text>
       <View className="flex-row flex-wrap justify-center gap-2">

@@ -4,7 +4,7 @@ import { type PaletteName, PALETTES, WIDTHS } from '@/constants/theme';
 import { withMarkers } from '@/lib/proseMarkup';
 import type { LessonTracker } from '@/services/progress/lessonTracker';
 import { proseCss } from './prose';
-import { pictureFrameCss, withPictureFrames } from './textPictures';
+import { leadPictureFrame, pictureFrameCss, withPictureFrames } from './textPictures';
 import { TAP_CSS, type TextTap } from './textTaps';
 
 export interface LessonWords {
@@ -12,6 +12,8 @@ export interface LessonWords {
   title: string;
   bodyHtml: string;
   language: string;
+  /** The key of a picture that stands under the title. */
+  leadPicture?: string;
 }
 
 export interface LessonTextProps extends LessonWords {
@@ -19,9 +21,15 @@ export interface LessonTextProps extends LessonWords {
   tracker: LessonTracker;
   /** Called whenever the end of the text is on screen. */
   onEnd?: () => void;
+  /** Called once `leadPicture` has been handed to the page. */
+  onLeadPicture?: () => void;
 }
 
-export type LessonBodyProps = LessonTextProps & { onTap: (tap: TextTap) => void };
+export type LessonBodyProps = LessonTextProps & {
+  onTap: (tap: TextTap) => void;
+  /** Each change asks again for the pictures that are missing. */
+  retries: number;
+};
 
 /** A wide table scrolls by itself, also by keyboard. */
 function withScrollingTables(bodyHtml: string) {
@@ -39,13 +47,15 @@ interface PageLook {
 
 /** A lesson as a page that can run no script and load nothing but the app's own font. Its pictures are handed in. */
 export function lessonDocument(
-  { courseTitle, title, bodyHtml, language }: LessonWords,
+  { courseTitle, title, bodyHtml, language, leadPicture }: LessonWords,
   { palette, scale, fontFaces = '' }: PageLook,
 ) {
   const colors = PALETTES[palette];
+  // The picture is no block of the text, so a saved place means the same with or without it.
   const header = html`<header>
     <p dir="auto">${courseTitle}</p>
     <h1 dir="auto">${title}</h1>
+    ${leadPicture && { markup: leadPictureFrame(leadPicture, title) }}
   </header>`;
   return `<!doctype html><html lang="${html`${language}`.markup}"><head>
 <meta charset="utf-8">
