@@ -27,8 +27,8 @@ export interface Pathway extends Assignment {
 }
 
 export interface PathwayOverview extends Pathway {
-  /** `standing` counts the people for whom this is the first step not yet done. */
-  steps: (Step & { published: boolean; standing: number })[];
+  /** `standing` counts the people for whom this is the first step not yet done, and `ticked` those who have done a real-life step. */
+  steps: (Step & { published: boolean; standing: number; ticked: number | null })[];
   finished: number;
 }
 

@@ -1,5 +1,6 @@
 export const PASSWORD = 'lamp-to-my-feet';
-export const INVITE_CODE = 'GRACE777';
+/** The app shows a code in two halves, so each half reads by itself. */
+export const INVITE_CODE = 'PRAY7777';
 
 export function emailOf(name: string) {
   return `${name

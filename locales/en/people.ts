@@ -56,7 +56,7 @@ export const people = {
     status: 'Status',
     group: 'Group',
     course: 'Current course',
-    step: 'Pathway step',
+    step: 'Next step',
     activity: 'Last activity',
     followUp: 'Last follow‑up',
     finished: 'Finished',

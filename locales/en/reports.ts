@@ -61,6 +61,7 @@ export const reports = {
     cameBackIs: '“Came back” is within {{days}} days of a follow-up.',
     steps: 'Steps taken',
     pathways: 'Where people stand today',
+    nextStep: 'Next: {{title}}',
     allGroups: 'All groups',
     today_one: '1 member today: {{onTrack}} on track, {{idle}} idle for 14 days or more, {{done}} done.',
     today_other:

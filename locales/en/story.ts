@@ -12,7 +12,7 @@ export const story = {
   tickedBy: 'ticked by {{name}}',
   followedUp: 'Followed up',
   places: 'Groups and pathways',
-  nextStep: 'Step {{position}} of {{total}}: {{title}}',
+  nextStep: 'Next: {{title}} · step {{position}} of {{total}}',
   pathwayDone: 'All steps are done',
   courseDone: 'Course, finished',
   courseOpen: 'Course, not finished yet',

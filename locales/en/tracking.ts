@@ -129,8 +129,8 @@ export const tracking = {
     joined: 'Choose true, false or any.',
     order: 'Choose need, name, status, activity or followUp.',
   },
-  days_one: '1 day',
-  days_other: '{{count, number}} days',
+  away_one: 'No activity for 1 day',
+  away_other: 'No activity for {{count, number}} days',
   joinedOn: 'joined {{day}}',
   addedOn: 'Added {{day}}',
   when: {

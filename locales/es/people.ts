@@ -56,7 +56,7 @@ export const people = {
     status: 'Estado',
     group: 'Grupo',
     course: 'Curso actual',
-    step: 'Paso de la ruta',
+    step: 'Siguiente paso',
     activity: 'Última actividad',
     followUp: 'Último seguimiento',
     finished: 'Terminó',

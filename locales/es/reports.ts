@@ -61,6 +61,7 @@ export const reports = {
     cameBackIs: '“Regresaron”: en los {{days}} días posteriores a un seguimiento.',
     steps: 'Pasos dados',
     pathways: 'Dónde van hoy',
+    nextStep: 'Sigue: {{title}}',
     allGroups: 'Todos los grupos',
     today_one:
       '1 miembro hoy: {{onTrack}} al día, {{idle}} sin actividad por 14 días o más, {{done}} con todo completado.',

@@ -12,7 +12,7 @@ export const story = {
   tickedBy: 'marcado por {{name}}',
   followedUp: 'Recibió seguimiento',
   places: 'Grupos y rutas',
-  nextStep: 'Paso {{position}} de {{total}}: {{title}}',
+  nextStep: 'Sigue: {{title}} · paso {{position}} de {{total}}',
   pathwayDone: 'Completó todos los pasos',
   courseDone: 'Curso terminado',
   courseOpen: 'Curso sin terminar',

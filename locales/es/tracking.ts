@@ -140,8 +140,8 @@ export const tracking = {
     joined: 'Elige “true”, “false” o “any”.',
     order: 'Elige “need”, “name”, “status”, “activity” o “followUp”.',
   },
-  days_one: '1 día',
-  days_other: '{{count, number}} días',
+  away_one: '1 día sin estudiar',
+  away_other: '{{count, number}} días sin estudiar',
   joinedOn: 'se unió el {{day}}',
   addedOn: 'Se agregó el {{day}}',
   when: {

@@ -84,7 +84,10 @@ export function stepSections({ steps }: ChurchReport, width: number) {
 export function pathwaySections({ pathways }: ChurchReport, width: number) {
   const rows = pathways.flatMap(({ title, steps, finished }) => {
     const tiles = [
-      ...steps.map((step) => ({ title: step.title, count: step.standing })),
+      ...steps.map((step) => ({
+        title: t('reports.church.nextStep', { title: step.title }),
+        count: step.standing,
+      })),
       { title: t('reports.church.columns.finished'), count: finished },
     ];
     return under(

@@ -26,6 +26,23 @@ test('a church that uses none of this has a Home without it', async () => {
   });
 });
 
+test('a real-life step counts those who have done it, also while nobody stands at it', async () => {
+  const { church, admin, foundations, ruth, daniel, tuesday } = await startGroups(world);
+  const forAll = await makePathway(church, [foundations, 'Baptised']);
+  const forTuesday = await makePathway(church, ['Baptised'], { title: 'Tuesday’s', ...forGroups(tuesday) });
+  for (const { id } of [ruth, daniel])
+    await admin.put(`/pathways/${forAll.id}/steps/${forAll.steps[1].id}/members/${id}`, { done: true });
+  const ticked = async ({ id }, query = '') =>
+    (await admin.get(`/pathways/${id}?${query}`)).steps.map((step) => step.ticked);
+
+  expect((await counts(admin, forAll))[1]).toBe(0);
+  expect(await ticked(forAll)).toEqual([null, 2]);
+  expect(await ticked(forAll, `groupId=${tuesday.id}`)).toEqual([null, 1]);
+  expect(await ticked(forTuesday)).toEqual([1]);
+  await ruth.delete(`/churches/${church.id}/members/${ruth.id}`);
+  expect(await ticked(forAll)).toEqual([null, 1]);
+});
+
 test('a learner walks a pathway, and leaders see who stands at each step', async () => {
   const { church, admin, foundations, baptism, joel, ruth, daniel, tuesday, friday } =
     await startGroups(world);

@@ -49,7 +49,7 @@ const ROUTES = {
   '/lead/members': 'Time to check again',
   '/lead/members/[userId]': 'Mark followed up',
   '/lead/courses/[courseId]': /\d+ enrolled/,
-  '/lead/settings': 'GRAC E777',
+  '/lead/settings': 'PRAY 7777',
   '/lead/removed': /removed/,
   '/lead/people': /\d+ added/,
   '/lead/merge/[recordId]': /^Who is/,

@@ -49,7 +49,7 @@ test('a pastor hands on a call, ticks a step and assigns a course from a memberâ
   await expect(radio(page, /Joel Haddad/)).toBeChecked();
   await button(page, 'Hand over the call').click();
   await expect(button(page, /Joel Haddad is to call/)).toBeVisible();
-  await button(page, /Step 1 of 2: Baptised/).click();
+  await button(page, /Next: Baptised Â· step 1 of 2/).click();
   await checkbox(page, /Baptised/).click();
   await expect(text(page, /ticked by Grace Mensah/)).toBeVisible();
   await button(page, 'Assign a course').click();

@@ -1,8 +1,22 @@
 import { loadLanguage } from '@pathlamp/locales/loadLanguage';
 import { message, translate } from '@pathlamp/locales/message';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { activitySummary } from '@/components/tracking/wording';
 import { formatCount, formatDay, formatList, formatPercent } from '@/lib/format';
 import { followRegion, i18n, t } from '@/lib/i18n';
+
+test('a member reads 14 days exactly from when they are idle, at any hour of the day', () => {
+  const HOUR = 3_600_000;
+  onTestFinished(() => void vi.useRealTimers());
+  for (let hour = 0; hour < 24; hour++) {
+    const now = Date.UTC(2027, 2, 30, hour);
+    vi.setSystemTime(now);
+    const summary = (status, ago) =>
+      activitySummary({ status, lastActivityAt: new Date(now - ago).toISOString() });
+    expect(summary('on-track', 14 * 24 * HOUR - 1)).toBe('Active 13 days ago');
+    expect(summary('idle', 14 * 24 * HOUR)).toBe('No activity for 14 days');
+  }
+});
 
 test('messages, dates and numbers follow a change of language', async () => {
   const shown = () => [

@@ -8,6 +8,7 @@ import {
   selectPeopleOnPathway,
   selectStandingCounts,
 } from '../../queries/pathways/pathwayPeople';
+import { selectTickCounts } from '../../queries/pathways/tickCounts';
 import { followMerges } from '../../queries/people/people';
 import { found, invalid } from '../../refusal';
 import { assertMembers, pageOfPeople } from '../churches/people';
@@ -33,7 +34,16 @@ export async function getOverview(
   { pathwayId }: { pathwayId: string },
   oversight: Oversight,
 ) {
-  return withStandings(call, oversight, await getPathway(call, pathwayId));
+  const pathway = await getPathway(call, pathwayId);
+  const [overview, ticks] = await Promise.all([
+    withStandings(call, oversight, pathway),
+    selectTickCounts(call.db, oversight, pathway),
+  ]);
+  const steps = overview.steps.map((step) => ({
+    ...step,
+    ticked: step.courseId ? null : (ticks.find(({ stepId }) => stepId === step.id)?.people ?? 0),
+  }));
+  return { ...overview, steps };
 }
 
 export async function listPeople(

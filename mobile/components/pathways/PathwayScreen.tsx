@@ -26,7 +26,7 @@ import { describeStep, StepRow } from './StepRow';
 
 function Share({ count, total, kind }: { count: number; total: number; kind?: string }) {
   const t = useT();
-  const people = t('groups.peopleCount', { count });
+  const people = t(kind ? 'pathways.hereNow' : 'pathways.finishedBy', { count });
   return (
     <>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
@@ -83,7 +83,11 @@ function Overview({ pathway, groupId, shown }: OverviewProps) {
         <Card className="py-1">
           {steps.map((step, index) => (
             <StepRow key={step.id} step={step} first={index === 0} last={false} {...opening(step.id)}>
-              <Share count={step.standing} total={total} kind={describeStep(step)} />
+              <Share
+                count={step.standing}
+                total={total}
+                kind={step.ticked ? t('pathways.doneBy', { count: step.ticked }) : describeStep(step)}
+              />
             </StepRow>
           ))}
           <StepRow

@@ -36,7 +36,10 @@ interface Listing {
 
 function useList({ place, who, search, onSearch }: Listing) {
   const t = useT();
-  const empty = { title: t('pathways.nobodyHere'), message: t('pathways.nobodyHereHelp') };
+  const empty = {
+    title: t(place.stepId ? 'pathways.nobodyHere' : 'pathways.nobodyFinished'),
+    message: t('pathways.nobodyHereHelp'),
+  };
   return { query: usePathwayPeople({ ...place, who }, search), search, onSearch, empty };
 }
 

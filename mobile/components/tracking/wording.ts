@@ -1,10 +1,17 @@
 import type { CourseCounts, Member } from '@pathlamp/domain/tracking';
 import type { Catalogue } from '@pathlamp/locales/message';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { daysSince, dotted, formatCount, shortDay } from '@/lib/format';
 import { t } from '@/lib/i18n';
 
+/** After yesterday it counts whole days, as being idle does, so that "14 days" never stands beside "On track". */
+function daysAgo(iso: string) {
+  const onCalendar = daysSince(iso);
+  return onCalendar < 2 ? onCalendar : Math.max(2, Math.floor(differenceInHours(new Date(), iso) / 24));
+}
+
 export function happened(what: keyof Catalogue['tracking']['when'], iso: string) {
-  const count = daysSince(iso);
+  const count = daysAgo(iso);
   return count < 1 ? t(`tracking.when.${what}.today`) : t(`tracking.when.${what}.daysAgo`, { count });
 }
 
@@ -23,7 +30,7 @@ export function activitySummary({ status, lastActivityAt, joinedAt, followedUpAt
     return dotted(t('tracking.notStarted'), joined, followedUp);
   }
   if (status !== 'idle') return dotted(happened('active', lastActivityAt), followedUp);
-  const quiet = t('tracking.days', { count: daysSince(lastActivityAt) });
+  const quiet = t('tracking.away', { count: daysAgo(lastActivityAt) });
   if (due !== 'not-contacted') return dotted(quiet, followedUp);
   return dotted(
     quiet,
