@@ -2,11 +2,15 @@ import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
 import { id, noInput } from './fields';
 
+import type { LogoRef } from './logos';
+
 /** What is printed on a certificate. */
 export interface CertificateFace {
   holderName: string;
   courseTitle: string;
   churchName: string | null;
+  /** As it is today. */
+  churchLogo: LogoRef | null;
   /** The learner's own calendar day, as YYYY-MM-DD. */
   issuedOn: string;
   serial: string;

@@ -2,6 +2,7 @@ import { message } from '@pathlamp/locales/message';
 import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
 import { cleanLine, cursor, id, line, rawText } from './fields';
+import type { LogoRef } from './logos';
 import { timeZone } from './timeZones';
 
 export const ROLES = ['disciple', 'leader', 'admin'] as const;
@@ -45,7 +46,10 @@ export const phone = rawText(30, PHONE_HINT)
   .refine((typed) => typed === '' || /^\+?\d{5,15}$/.test(dialable(typed)), PHONE_HINT);
 
 /** Whether a church's leaders may have a member's email address and phone number. */
-export const contactFields = z.object({ sharesContact: z.boolean(), phone: phone.nullish() });
+export const contactFields = z.object({
+  sharesContact: z.boolean(message('churches.errors.sharesContact')),
+  phone: phone.nullish(),
+});
 export type ContactSharing = z.output<typeof contactFields>;
 
 export interface Church {
@@ -70,6 +74,7 @@ export interface Membership {
   joinedAt: string;
   churchName: string;
   churchCity: string | null;
+  churchLogo: LogoRef | null;
   /** The church's. */
   timeZone: string | null;
   leadsGroup: boolean;
@@ -100,6 +105,7 @@ export interface InvitePreview {
   churchId: string;
   churchName: string;
   churchCity: string | null;
+  churchLogo: LogoRef | null;
   groupName: string | null;
   /** What using the code would do for the caller. */
   outcome: 'joins-church' | 'joins-group' | 'already-in' | 'removed';

@@ -4,6 +4,7 @@ import { contactFields, inviteCode, type Membership } from './churches';
 import { endpoint, replies } from './endpoint';
 import { id } from './fields';
 import { type Person, selectedPeople } from './groups';
+import type { Logo, LogoRef } from './logos';
 
 /** A person's own link is `/join/CODE` as a church's is, with a code that is too long to guess. */
 export const PERSONAL_CODE_LENGTH = 24;
@@ -33,10 +34,17 @@ export interface PersonalInvitation {
   churchId: string;
   churchName: string;
   churchCity: string | null;
+  churchLogo: LogoRef | null;
   /** The record's. */
   displayName: string;
   /** What accepting would do for the caller. The last two can't accept. */
   outcome: 'joins-church' | 'already-in' | 'removed' | 'has-record';
+}
+
+/** All that a code tells someone who isn't signed in. */
+export interface InvitingChurch {
+  name: string;
+  logo: Logo | null;
 }
 
 const person = z.object({ churchId: id, userId: id });
@@ -80,6 +88,14 @@ export const invitationsApi = {
     }),
     reply: replies<MailOutcome>(),
     slow: true,
+  }),
+  /** For the code of a church, a group or a person. */
+  church: endpoint({
+    method: 'GET',
+    path: '/invitations/:code/church',
+    access: 'anyone',
+    input: code,
+    reply: replies<InvitingChurch>(),
   }),
   preview: endpoint({
     method: 'GET',

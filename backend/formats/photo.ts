@@ -1,14 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { message } from '@pathlamp/locales/message';
 import pLimit from 'p-limit';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 import { invalid, Refusal } from '../refusal';
 
 /** A progressive image can't be read line by line, and so must fit in memory whole. */
 const MAX_MEGAPIXELS = { plain: 120, progressive: 30 };
 const MAX_WIDTH = 20_000;
 const SMALL_MEGAPIXELS = { plain: 16, progressive: 4 };
-const SHRINK = { fit: 'inside', withoutEnlargement: true } as const;
+export const SHRINK = { fit: 'inside', withoutEnlargement: true } as const;
 
 // Each upload is read once, and the cache would hold its deleted file open.
 sharp.cache(false);
@@ -17,11 +17,11 @@ sharp.concurrency(1);
 // One large photo at a time bounds the memory, and an ordinary one doesn't wait behind them.
 const LANES = { small: pLimit(1), large: pLimit(1) };
 
-const damaged = () => Promise.reject(invalid(message('media.errors.damagedImage')));
+export const damaged = () => Promise.reject(invalid(message('media.errors.damagedImage')));
 
 const SCREEN_GAMMA = 2.2;
 const BACKINGS = { light: '#FFFFFF', dark: '#1A1A1A' };
-const PALE_FROM = 0.85;
+export const PALE_FROM = 0.85;
 
 /** A PNG may state how its tones are to be shown. Browsers follow that, and sharp would drop it. */
 function applyStatedGamma(photo: Sharp, png: Buffer) {
@@ -34,6 +34,10 @@ function applyStatedGamma(photo: Sharp, png: Buffer) {
   photo.gamma(allowed(1 / brightening), allowed(brightening));
 }
 
+/** From 0 for black to 1 for white. */
+export const lightnessOf = (red: number, green: number, blue: number) =>
+  (0.3 * red + 0.59 * green + 0.11 * blue) / 255;
+
 /** What is see-through gets a ground on which it can be read, whatever the colour of the page. */
 async function backingFor(photo: Sharp) {
   const pixels = await photo.clone().resize(256, 256, SHRINK).toColourspace('srgb').raw().toBuffer();
@@ -42,7 +46,7 @@ async function backingFor(photo: Sharp) {
     const [red = 0, green = 0, blue = 0, alpha = 0] = pixels.subarray(at, at + 4);
     ink += alpha;
     clear += 255 - alpha;
-    light += (alpha * (0.3 * red + 0.59 * green + 0.11 * blue)) / 255;
+    light += alpha * lightnessOf(red, green, blue);
   }
   // A white screenshot with round corners is pale too, but is mostly solid.
   return light / ink > PALE_FROM && clear > ink ? BACKINGS.dark : BACKINGS.light;
@@ -63,18 +67,15 @@ function regionLeft(
   };
 }
 
-/** Encodes a picture again: upright, solid, no larger than a screen needs, and without its location. */
-export async function preparePhoto(file: string | Uint8Array, format: 'jpeg' | 'png', crop?: Crop) {
+/** Refuses a picture that is too large to work on, and otherwise does the work when its turn comes. */
+export async function withPhoto<Result>(
+  file: string | Uint8Array,
+  work: (photo: Sharp, facts: Metadata) => Promise<Result>,
+) {
   // Some phones write photos that draw a harmless warning.
   const photo = sharp(file, { failOn: 'error', limitInputPixels: false });
-  const {
-    width,
-    height,
-    isProgressive,
-    hasAlpha,
-    format: sentAs,
-    autoOrient: upright,
-  } = await photo.metadata().catch(damaged);
+  const facts = await photo.metadata().catch(damaged);
+  const { width, height, isProgressive } = facts;
   const kind = isProgressive ? 'progressive' : 'plain';
   const megapixels = MAX_MEGAPIXELS[kind];
   if (width * height > megapixels * 1_000_000) {
@@ -83,9 +84,16 @@ export async function preparePhoto(file: string | Uint8Array, format: 'jpeg' | '
   if (width > MAX_WIDTH)
     throw new Refusal(413, 'too_large', message('media.errors.tooWide', { max: MAX_WIDTH }));
   return LANES[width * height > SMALL_MEGAPIXELS[kind] * 1_000_000 ? 'large' : 'small'](async () => {
-    if (hasAlpha) photo.flatten({ background: await backingFor(photo).catch(damaged) });
-    if (sentAs === 'png')
+    if (facts.format === 'png')
       applyStatedGamma(photo, typeof file === 'string' ? await readFile(file) : Buffer.from(file));
+    return work(photo, facts);
+  });
+}
+
+/** Encodes a picture again: upright, solid, no larger than a screen needs, and without its location. */
+export function preparePhoto(file: string | Uint8Array, format: 'jpeg' | 'png', crop?: Crop) {
+  return withPhoto(file, async (photo, { hasAlpha, autoOrient: upright }) => {
+    if (hasAlpha) photo.flatten({ background: await backingFor(photo).catch(damaged) });
     photo.autoOrient();
     if (crop) photo.extract(regionLeft(crop, upright));
     const fitted = photo.resize(2048, 4096, SHRINK).toFormat(format);

@@ -15,6 +15,8 @@ export interface Letter {
   /** English, unless it says otherwise. */
   language?: Language;
   subject: string;
+  /** It travels within the mail, so that opening it fetches nothing. */
+  logo?: { png: Buffer; aspect: number };
   /** Plain text. */
   paragraphs: string[];
   /** Shown large after the paragraphs, to be typed into the app. */
@@ -30,6 +32,9 @@ export interface Letter {
   /** A page that asks first, and an address that a mail program posts to. */
   unsubscribe?: Link & { oneClickUrl: string };
 }
+
+export const LOGO_ID = 'logo@pathlamp';
+const LOGO_HEIGHT = 56;
 
 export function asText(letter: Letter, signature: string) {
   const { paragraphs, code, feature, link, lists = [], postscript, unsubscribe } = letter;
@@ -58,6 +63,7 @@ const STYLES = {
   header:
     'padding:22px 28px;background:#16213E;border-bottom:3px solid #D4AF37;border-radius:18px 18px 0 0;color:#FFFFFF;font-size:22px;font-weight:700',
   card: 'padding:28px 28px 12px;background:#FFFFFF;border-radius:0 0 18px 18px;color:#171717',
+  logo: 'display:block;max-width:100%;margin:0 0 16px;border-radius:12px',
   title: 'margin:0 0 16px;font-size:22px;line-height:28px',
   paragraph: 'margin:0 0 16px;font-size:16px;line-height:24px;white-space:pre-line',
   code: 'margin:0 0 16px;padding:18px 0;background:#FCF8EA;border-radius:12px;color:#0F3460;font-size:34px;font-weight:700;letter-spacing:8px;text-align:center',
@@ -122,8 +128,18 @@ const listHtml = ({ title, items }: LinkList) =>
     ${items.map(itemHtml)}
   </div>`;
 
-function cardHtml({ subject, paragraphs, code, feature, link, confirm, lists, postscript }: Letter) {
-  return html`<h1 style="${STYLES.title}">${subject}</h1>
+const logoHtml = ({ aspect }: NonNullable<Letter['logo']>) =>
+  html`<img
+    src="cid:${LOGO_ID}"
+    alt=""
+    width="${Math.round(LOGO_HEIGHT * aspect)}"
+    height="${LOGO_HEIGHT}"
+    style="${STYLES.logo}"
+  />`;
+
+function cardHtml({ logo, subject, paragraphs, code, feature, link, confirm, lists, postscript }: Letter) {
+  return html`${logo && logoHtml(logo)}
+    <h1 style="${STYLES.title}">${subject}</h1>
     ${paragraphs.map((text) => html`<p style="${STYLES.paragraph}">${text}</p>`)}
     ${code && html`<p class="wash gold" style="${STYLES.code}">${code}</p>`}
     ${feature && featureHtml(feature)}

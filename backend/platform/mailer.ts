@@ -6,7 +6,7 @@ import PQueue from 'p-queue';
 import { operatorOf } from '../operator';
 import type { Settings } from '../settings';
 import { translatorFor } from '../wording';
-import { asHtml, asText, type Letter } from './mailLayout';
+import { asHtml, asText, type Letter, LOGO_ID } from './mailLayout';
 
 export interface Mail extends Letter {
   to: string;
@@ -96,6 +96,7 @@ export function createMailer(settings: Settings): Mailer {
       subject: letter.subject,
       text: asText(letter, signature),
       html: asHtml(letter, signature),
+      attachments: letter.logo && [{ filename: 'logo.png', content: letter.logo.png, cid: LOGO_ID }],
       headers: {
         'Auto-Submitted': 'auto-generated',
         ...(letter.unsubscribe && unsubscribeHeaders(letter.unsubscribe.oneClickUrl)),

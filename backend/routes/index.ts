@@ -21,6 +21,7 @@ import { importRoutes } from './imports';
 import { invitationRoutes } from './invitations';
 import { leaderboardRoutes } from './leaderboard';
 import { lessonRoutes } from './lessons';
+import { logoRoutes } from './logos';
 import { marketplaceRoutes } from './marketplace';
 import { mediaRoutes } from './media';
 import { moderationRoutes } from './moderation';
@@ -53,6 +54,7 @@ export const routes = [
   ...certificateRoutes,
   ...accountRoutes,
   ...churchRoutes,
+  ...logoRoutes,
   ...authRoutes,
   ...trackingRoutes,
   ...reportRoutes,

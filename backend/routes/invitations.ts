@@ -12,6 +12,7 @@ import {
   mailInvitations,
   openInvitation,
 } from '../services/invitations/inviting';
+import { getInvitingChurch } from '../services/invitations/invitingChurch';
 import { letterRoute } from './letterRoute';
 import { route } from './route';
 
@@ -20,6 +21,7 @@ export const invitationRoutes = [
   route(invitationsApi.open, openInvitation),
   route(invitationsApi.cancel, cancelInvitation),
   route(invitationsApi.mail, mailInvitations),
+  route(invitationsApi.church, getInvitingChurch),
   route(invitationsApi.preview, previewInvitation),
   route(invitationsApi.accept, acceptInvitation),
   route(invitationsApi.ownRecord, getOwnRecord),

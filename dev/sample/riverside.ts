@@ -3,6 +3,7 @@ import { churchesApi } from '@pathlamp/domain/churches';
 import { followUpsApi } from '@pathlamp/domain/followUps';
 import { groupsApi } from '@pathlamp/domain/groups';
 import type { Lesson } from '@pathlamp/domain/lessons';
+import { logosApi } from '@pathlamp/domain/logos';
 import { noticesApi } from '@pathlamp/domain/notices';
 import { pathwaysApi } from '@pathlamp/domain/pathways';
 import { type Person, register, study, writeCourse } from './actions';
@@ -16,6 +17,7 @@ import { leading } from './courses/leading';
 import { rest } from './courses/rest';
 import { story } from './courses/story';
 import { planGroupLife } from './groupLife';
+import { drawLogo } from './logo';
 import { setPaces } from './pace';
 import { FOLLOW_UPS, GROUPS, IN_NO_GROUP, type Story } from './people';
 import type { Timeline } from './timeline';
@@ -29,6 +31,7 @@ async function foundChurch(grace: Person) {
     city: 'Leeds',
     timeZone: 'Europe/London',
   });
+  await grace.sendFile(logosApi.save, { churchId }, new Blob([new Uint8Array(await drawLogo())]));
   const courses = {
     foundations: await writeCourse(grace, churchId, foundations),
     baptism: await writeCourse(grace, churchId, baptism),

@@ -25,8 +25,10 @@ export const churches = {
   contact: {
     leadersSee:
       'Your leaders see your name, your progress and certificates in their courses, and when you last worked on one. They never see what you study elsewhere.',
-    share: 'Let my leaders contact me',
-    shareHelp: 'Shares your email address. You can change this at any time in Profile.',
+    question: 'May your leaders contact you?',
+    shareHelp: 'Yes shares your email address with them. You can change this at any time in Profile.',
+    yes: 'Yes',
+    no: 'No',
     phone: 'Phone number (optional)',
     phoneHint: 'Add it if they may call or text you too.',
     title: 'Contact sharing',
@@ -109,6 +111,7 @@ export const churches = {
     lastAdmin: '{{name}} needs an admin. Make someone else an admin first.',
     code: 'Enter the invite code from your church.',
     phone: 'Enter a phone number such as +44 7700 900123.',
+    sharesContact: 'Choose Yes or No.',
     role: 'Choose disciple, leader or admin.',
   },
 } as const;

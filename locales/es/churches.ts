@@ -25,8 +25,10 @@ export const churches = {
   contact: {
     leadersSee:
       'Tus líderes ven tu nombre, tu progreso y tus certificados en sus cursos, y cuándo estudiaste uno por última vez. Nunca ven lo que estudias en otros lugares.',
-    share: 'Permitir que mis líderes me contacten',
-    shareHelp: 'Comparte tu correo. Puedes cambiarlo cuando quieras en Perfil.',
+    question: '¿Pueden contactarte tus líderes?',
+    shareHelp: 'Si dices que sí, verán tu correo. Puedes cambiarlo cuando quieras en Perfil.',
+    yes: 'Sí',
+    no: 'No',
     phone: 'Teléfono (opcional)',
     phoneHint: 'Agrégalo si también pueden llamarte o enviarte mensajes.',
     title: 'Datos de contacto',
@@ -111,6 +113,7 @@ export const churches = {
     lastAdmin: '{{name}} necesita un administrador. Primero nombra a otra persona.',
     code: 'Escribe el código de invitación de tu iglesia.',
     phone: 'Escribe un teléfono como +1 202 555 0123.',
+    sharesContact: 'Elige Sí o No.',
     role: 'Elige “disciple”, “leader” o “admin”.',
   },
 } as const;

@@ -29,6 +29,7 @@ export { languages } from './languages';
 export { leaderboard } from './leaderboard';
 export { legal } from './legal';
 export { lessons } from './lessons';
+export { logos } from './logos';
 export { mail } from './mail';
 export { marketplace } from './marketplace';
 export { media } from './media';

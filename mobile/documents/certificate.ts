@@ -1,10 +1,11 @@
 import type { CertificateFace } from '@pathlamp/domain/certificates';
 import { css, html } from '@pathlamp/domain/html';
+import type { Logo } from '@pathlamp/domain/logos';
 import { formatDay } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { links } from '@/lib/links';
 import type { Stationery } from './paper';
-import { contentSize, fitted, INKS, lampMark, pdfFile } from './parts';
+import { contentSize, fitted, INKS, emblem, pdfFile } from './parts';
 import { qrCode } from './qrCode';
 
 const styles = css`
@@ -32,14 +33,17 @@ const styles = css`
   }
 `;
 
-export function certificateFile(certificate: CertificateFace, { paper, origin }: Stationery) {
+export function certificateFile(
+  certificate: CertificateFace & { logo?: Logo },
+  { paper, origin }: Stationery,
+) {
   const { holderName, courseTitle, churchName, issuedOn, serial } = certificate;
   const size = { width: paper.height, height: paper.width };
   const { width } = contentSize(size);
   const link = links.certificate(origin, serial);
   const page = html`
     <header class="centred">
-      ${lampMark(54)}
+      ${emblem(certificate.logo, 54)}
       <p class="eyebrow">${t('certificates.heading')}</p>
     </header>
     <main class="centred grows">

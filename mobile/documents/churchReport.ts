@@ -1,4 +1,5 @@
 import { css, html } from '@pathlamp/domain/html';
+import type { Logo } from '@pathlamp/domain/logos';
 import { CAME_BACK_DAYS, type ChurchReport } from '@pathlamp/domain/reports';
 import { type ActivityWeek, headcount } from '@pathlamp/domain/tracking';
 import { dotted, formatCount, formatDay, formatList, isoDay } from '@/lib/format';
@@ -124,7 +125,11 @@ function courseTable({ courses }: ChurchReport, allTime: boolean): Table {
   };
 }
 
-export function churchReportFile(report: ChurchReport, period: Period, { paper }: Stationery) {
+export function churchReportFile(
+  report: ChurchReport & { logo?: Logo },
+  period: Period,
+  { paper }: Stationery,
+) {
   const { churchName, groupNames, preparedAt } = report;
   const kind = t(groupNames.length > 0 ? 'reports.church.groupTitle' : 'reports.church.title');
   const to = isoDay(period.to ?? preparedAt);
@@ -135,6 +140,7 @@ export function churchReportFile(report: ChurchReport, period: Period, { paper }
   return reportFile(
     [kind, groups || churchName, days],
     {
+      logo: report.logo,
       kind,
       subject: churchName,
       subtitle: dotted(describePeriod(period, preparedAt), groups),

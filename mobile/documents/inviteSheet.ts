@@ -1,14 +1,16 @@
 import { css, html } from '@pathlamp/domain/html';
+import type { Logo } from '@pathlamp/domain/logos';
 import type { Language } from '@pathlamp/locales/languages';
 import type { Catalogue } from '@pathlamp/locales/message';
 import { t, translatorFor } from '@/lib/i18n';
 import { links } from '@/lib/links';
 import type { Stationery } from './paper';
-import { contentSize, fitted, INKS, lampMark, pdfFile } from './parts';
+import { contentSize, fitted, INKS, emblem, pdfFile } from './parts';
 import { qrCode } from './qrCode';
 
 export interface Invite {
   churchName: string;
+  logo?: Logo;
   inviteCode: string;
   groupName?: string;
   /** One or two. */
@@ -85,7 +87,7 @@ const twoLanguages = css`
 const STEPS = ['scan', 'signIn', 'start'] as const;
 
 export function inviteSheetFile(
-  { churchName, inviteCode, groupName, languages }: Invite,
+  { churchName, logo, inviteCode, groupName, languages }: Invite,
   { paper, origin }: Stationery,
 ) {
   const { width } = contentSize(paper);
@@ -106,7 +108,7 @@ export function inviteSheetFile(
   );
   const page = html`
     <main class="centred grows">
-      ${lampMark(48 * scale)} ${lines('heading', 'eyebrow')}
+      ${emblem(logo, 48 * scale)} ${lines('heading', 'eyebrow')}
       ${fitted(churchName, 'display', { width, height: 88 * scale, largest: 44 })}
       ${groupName && fitted(groupName, 'strong', { width, height: 48 * scale, largest: 20 })}
       <div class="rule"></div>

@@ -6,7 +6,8 @@ import type { Stationery } from './paper';
 export const loadQrCodes = () => import('./withQrCodes');
 
 export async function drawCertificate(certificate: CertificateFace, stationery: Stationery) {
-  return (await loadCode(loadQrCodes)).certificateFile(certificate, stationery);
+  const logo = await stationery.readLogo(certificate.churchLogo);
+  return (await loadCode(loadQrCodes)).certificateFile({ ...certificate, logo }, stationery);
 }
 
 export async function drawInviteSheet(invite: Invite, stationery: Stationery) {

@@ -1,4 +1,5 @@
 import { css, html } from '@pathlamp/domain/html';
+import type { Logo } from '@pathlamp/domain/logos';
 import type { MemberCourse, MemberDetail } from '@pathlamp/domain/tracking';
 import { dotted, formatDay, formatPercent, isoDay } from '@/lib/format';
 import { t } from '@/lib/i18n';
@@ -11,6 +12,7 @@ import type { CourseRow } from './table';
 interface MemberReport {
   member: Pick<MemberDetail, 'displayName' | 'status' | 'joined' | 'joinedAt' | 'lastActivityAt' | 'courses'>;
   churchName: string;
+  logo?: Logo;
   preparedAt: string;
 }
 
@@ -88,7 +90,10 @@ function summarySection({ courses, status, joined, joinedAt, lastActivityAt }: M
   );
 }
 
-export function memberReportFile({ member, churchName, preparedAt }: MemberReport, { paper }: Stationery) {
+export function memberReportFile(
+  { member, churchName, logo, preparedAt }: MemberReport,
+  { paper }: Stationery,
+) {
   const kind = t('reports.member.title');
   const columns = [
     { label: t('reports.member.progress'), width: 108 },
@@ -97,6 +102,7 @@ export function memberReportFile({ member, churchName, preparedAt }: MemberRepor
   return reportFile(
     [kind, member.displayName, isoDay(preparedAt)],
     {
+      logo,
       kind,
       subject: member.displayName,
       subtitle: churchName,

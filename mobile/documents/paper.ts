@@ -1,3 +1,4 @@
+import type { Logo, LogoRef } from '@pathlamp/domain/logos';
 import type { PageSize } from '@/services/exports/types';
 
 const A4 = { width: 595, height: 842 };
@@ -15,4 +16,6 @@ export interface Stationery {
   paper: PageSize;
   /** The server's public address. */
   origin: string;
+  /** The picture of a logo, unless it can't be had. */
+  readLogo: (logo: LogoRef | null | undefined) => Promise<Logo | undefined> | undefined;
 }

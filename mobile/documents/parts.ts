@@ -1,4 +1,5 @@
 import { css, html, type Markup } from '@pathlamp/domain/html';
+import type { Logo } from '@pathlamp/domain/logos';
 import { LAMP_PATHS } from '@/constants/lamp';
 import { FIXED_COLORS, PALETTES } from '@/constants/theme';
 import { t } from '@/lib/i18n';
@@ -149,7 +150,12 @@ export function fitted(text: string, look: string, box: TextBox) {
   return html`<p dir="auto" class="${look}" style="font-size: ${fontSizeFor(text, box)}pt">${text}</p>`;
 }
 
-export function lampMark(size: number) {
+/** The church's logo, or else the lamp. */
+export function emblem(logo: Logo | undefined, size: number) {
+  if (logo) {
+    const look = `flex-shrink: 0; width: ${size * logo.aspect}pt; height: ${size}pt; border-radius: ${size / 6}pt`;
+    return html`<img src="${logo.image}" alt="" style="${look}" />`;
+  }
   return html`<svg width="${size}pt" height="${size}pt" viewBox="0 0 48 48">
     <path d="${LAMP_PATHS.flame}" fill="${INKS.gold}" />
     <path

@@ -1,11 +1,13 @@
 import { css, html, type Markup } from '@pathlamp/domain/html';
+import type { Logo } from '@pathlamp/domain/logos';
 import { formatCount, formatDay } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import type { ExportFile, PageSize } from '@/services/exports/types';
-import { contentSize, fitted, INKS, lampMark, pdfFile } from './parts';
+import { contentSize, fitted, INKS, emblem, pdfFile } from './parts';
 import { heading, type PageSection, splitTable, type Table, tableStyles } from './table';
 
 interface Report {
+  logo: Logo | undefined;
   kind: string;
   subject: string;
   subtitle: string;
@@ -97,9 +99,9 @@ export function figuresBlock(
   };
 }
 
-function masthead({ kind, subject, subtitle }: Report, width: number): PageSection {
+function masthead({ logo, kind, subject, subtitle }: Report, width: number): PageSection {
   const content = html`<header class="centred">
-    ${lampMark(26)}
+    ${emblem(logo, logo ? 32 : 26)}
     <p class="eyebrow">${kind}</p>
     ${fitted(subject, 'display', { width, height: 34, largest: 25 })}
     ${fitted(subtitle, 'soft', { width, height: 22, largest: 11 })}

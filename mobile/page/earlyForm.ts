@@ -3,6 +3,7 @@
 import { chooseLanguage } from '@pathlamp/locales/chooseLanguage';
 import { DEVICE_FORMAT } from '@/constants/deviceFormat';
 import { holdPresses, passOn } from './handOver';
+import { nameChurch } from './nameChurch';
 
 function stored(name: string) {
   const json = localStorage.getItem(`${DEVICE_FORMAT}/${name}`) ?? '{}';
@@ -37,6 +38,7 @@ function show(form: HTMLTemplateElement, style: Element, app: Element) {
       Object.assign(document.createElement('link'), { rel: 'preload', as: 'script', href }),
     );
   document.body.append(early);
+  nameChurch(early).catch(() => undefined);
   const presses = holdPresses(early, giveWay);
   const arrival = new MutationObserver(giveWay);
   arrival.observe(app, { childList: true, subtree: true });

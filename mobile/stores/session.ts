@@ -29,7 +29,8 @@ export function waitingLink({ destination, destinationUntil } = useSessionStore.
   return Date.now() < destinationUntil ? destination : null;
 }
 
-export const inviteCodeIn = (link: string | null) => /^\/join\/([^/?#]+)/.exec(link ?? '')?.[1];
+export const inviteCodeIn = (link: string | null) =>
+  /^\/join\/([^/?#]+)/.exec(link ?? '')?.[1]?.replaceAll('%20', '');
 
 export function startSession(session: Session) {
   const link = waitingLink();

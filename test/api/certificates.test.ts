@@ -25,6 +25,7 @@ test('a serial shows anyone what is printed on the certificate, whatever was ren
 
   expect((await check(certificate.serial)).body).toEqual({
     churchCity: 'Leeds',
+    churchLogo: null,
     correctedOn: null,
     holderName: 'Ruth Adeyemi',
     courseTitle: 'Foundations of Faith',

@@ -20,6 +20,7 @@ describe('invitations', () => {
       churchId: church.id,
       churchName: 'Riverside Chapel',
       churchCity: 'Leeds',
+      churchLogo: null,
       groupName: null,
       outcome: 'joins-church',
     });

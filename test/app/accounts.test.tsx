@@ -97,7 +97,7 @@ test('a member sets the appearance, shares their data, and deletes their account
   await press('Delete my account');
   await press(/I understand/, 'checkbox');
   await press('Delete my account');
-  await screen.findByText('Welcome back');
+  await screen.findByText('Welcome');
   await waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).not.toContain(user.id));
   expect(await openKeyValueStore('someone-else', 'notes').read('draft')).toBe('Grace');
 });

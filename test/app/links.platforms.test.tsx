@@ -1,5 +1,6 @@
 import { authApi } from '@pathlamp/domain/auth';
 import { churchesApi } from '@pathlamp/domain/churches';
+import { invitationsApi } from '@pathlamp/domain/invitations';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
@@ -40,6 +41,7 @@ function anInvitation() {
     outcome: 'joins-church',
   }));
   services.api.on(churchesApi.previewInvite, preview);
+  services.api.on(invitationsApi.church, () => ({ name: 'Riverside Chapel', logo: null }));
   return { services, preview };
 }
 
@@ -76,6 +78,7 @@ test('an invitation that opens the closed app outlasts signing up with Apple, wh
   await openClosedApp({ ...services, signIn: createSignIn(api, origin) }, `${origin}/join/ACDE3467`);
 
   await screen.findByText('Create your account');
+  await screen.findByRole('heading', { name: 'Riverside Chapel' });
   await screen.findByText('Continue with Apple');
   await press('Continue with Apple');
   expect((await screen.findByLabelText('Your name')).props.value).toBe('María Park');

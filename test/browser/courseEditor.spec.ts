@@ -1,4 +1,4 @@
-import { button, expect, openAs, tab, test, text } from '../support/browser';
+import { button, consent, expect, openAs, tab, test, text } from '../support/browser';
 import { attach, chooseFile, fileFrom, rewrite, saveLesson, titleField } from '../support/editor';
 
 const radio = (page, name) => page.getByRole('radio', { name });
@@ -50,6 +50,7 @@ test('Acceptance check 2: Create a church and course', async ({ page, world }) =
   await page.getByLabel('Your name').fill('Ruth Adeyemi');
   await radio(page, /Join a church/).click();
   await page.getByLabel('Invite code').fill(code);
+  await consent(page, 'Yes').click();
   await button(page, 'Continue').click();
   await expect(button(page, /Learning to Pray.*2 lessons/)).toBeVisible();
 });

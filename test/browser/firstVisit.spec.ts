@@ -9,7 +9,7 @@ import { PASSWORD } from '../support/world';
 test('a newcomer fills in the form and presses Enter before the app has arrived', async ({ page, world }) => {
   const [{ inviteCode }, email, addresses] = [await world.church(), newEmail(), watchRequests(page)];
   const letAppArrive = await openBeforeApp(page, `/join/${inviteCode}`);
-  await expect(text(page, /You’ve been invited/)).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Riverside Chapel' })).toBeVisible();
   await field(page, 'Email').click();
   await page.keyboard.type(`${email}\n${PASSWORD}\n`);
   await expect(button(page, 'Create account')).toHaveAttribute('aria-busy', 'true');

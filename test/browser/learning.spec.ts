@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { button, expect, openAs, tab, test, text } from '../support/browser';
+import { button, consent, expect, openAs, tab, test, text } from '../support/browser';
 import {
   figure,
   fillCredentials,
@@ -34,6 +34,7 @@ test('Acceptance check 4: Resume', async ({ page, context, browser, world }) => 
   const ruth = await register(page, 'Ruth Adeyemi');
   await page.getByRole('radio', { name: /Join a church/ }).click();
   await page.getByLabel('Invite code').fill(church.inviteCode.toLowerCase());
+  await consent(page, 'Yes').click();
   await button(page, 'Continue').click();
   await button(page, /Foundations of Faith/).click();
   await button(page, 'Enroll').click();

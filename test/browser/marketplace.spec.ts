@@ -1,4 +1,4 @@
-import { button, expect, openAs, tab, test, text } from '../support/browser';
+import { button, consent, expect, openAs, tab, test, text } from '../support/browser';
 import { listCourses } from '../support/catalogue';
 import { crowdBoards, stockMarketplace } from '../support/marketplace';
 import { PASSWORD } from '../support/world';
@@ -143,6 +143,7 @@ test('a learner reports a course, blocks its author, joins a church and reports 
   await expect(tab(page, 'Global')).toHaveAttribute('aria-selected', 'true');
   await tab(page, 'Church').click();
   await button(page, 'Join a church').click();
+  await consent(page, 'No').click();
   await page.getByLabel('Invite code').fill(hillside.inviteCode);
   await page.keyboard.press('Enter');
   await button(page, 'Rank 1, Grace Mensah, 0 points').click();

@@ -1,6 +1,6 @@
 import iconv from 'iconv-lite';
 import { newEmail } from '../support/accounts';
-import { button, expect, loseReplies, openAs, test, text } from '../support/browser';
+import { button, consent, expect, loseReplies, openAs, test, text } from '../support/browser';
 import { parseCsv, receiveFile } from '../support/exports';
 import { addPerson, inviteByLink } from '../support/people';
 import { chooseRoster, FORMULA, OFFICE_LIST } from '../support/roster';
@@ -61,6 +61,7 @@ test('a person’s own link leads through signing up to their record', async ({ 
   await page.getByLabel('Your name').fill('Edna');
   await button(page, 'Continue').click();
   await expect(text(page, 'Are you Edna Pruitt?')).toBeVisible();
+  await consent(page, 'No').click();
   await button(page, 'Yes, that’s me').click();
   await expect(button(page, /Resume/)).toBeVisible();
   expect(await trackingAs(church.admin, church).names({ joined: 'any', order: 'name' })).toEqual([

@@ -55,6 +55,7 @@ export function createFakeApi() {
       courseId: id,
       courseTitle: title,
       holderName: state.user.displayName,
+      churchLogo: null,
       churchName,
       issuedAt: enrollment.completedAt,
       issuedOn: enrollment.completedAt.slice(0, 10),

@@ -32,6 +32,7 @@ export function aMembership(fields = {}) {
     joinedAt: LONG_AGO,
     churchName: 'Riverside Chapel',
     churchCity: 'Leeds',
+    churchLogo: null,
     timeZone: null,
     leadsGroup: false,
     ...fields,

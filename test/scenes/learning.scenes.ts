@@ -1,4 +1,4 @@
-import { button, expect, openAs, tab, text } from '../support/browser';
+import { button, consent, expect, openAs, tab, text } from '../support/browser';
 import { scene } from '../support/scenes';
 import { startLearner } from '../support/learner';
 
@@ -8,6 +8,7 @@ scene('onboarding and an empty start', async ({ page, world, capture }) => {
   await capture('onboarding');
   await page.getByRole('radio', { name: /Join a church/ }).click();
   await page.getByLabel('Invite code').fill('WRONG123');
+  await consent(page, 'No').click();
   await button(page, 'Continue').click();
   await expect(text(page, 'Code not found')).toBeVisible();
   await capture('onboarding-wrong-code');

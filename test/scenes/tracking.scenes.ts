@@ -1,4 +1,4 @@
-import { button, expect, openAs, setTextSize, text } from '../support/browser';
+import { button, consent, expect, openAs, setTextSize, text } from '../support/browser';
 import { scene } from '../support/scenes';
 import { addSilentMembers, backdate, startCongregation, study, trackingAs } from '../support/tracking';
 
@@ -75,7 +75,10 @@ scene('a new church invites its first people', async ({ page, world, capture }) 
   await capture('church-removed');
 
   await openAs(page, await world.person(), `/join/${church.inviteCode}`);
-  await page.getByRole('switch').click();
+  await button(page, 'Join Riverside Chapel').click();
+  await expect(text(page, 'Choose Yes or No.')).toBeVisible();
+  await capture('join-unanswered');
+  await consent(page, 'Yes').click();
   await capture('join');
   await page.goto('/join/OUTDATED');
   await expect(text(page, 'Code not found')).toBeVisible();

@@ -64,6 +64,9 @@ export function text(page, wording) {
   return page.getByText(wording, { exact: typeof wording === 'string' }).filter({ visible: true });
 }
 
+/** An answer to "May your leaders contact you?". */
+export const consent = (page, answer) => page.getByRole('radio', { name: answer, exact: true });
+
 export function tab(page, name) {
   return page.getByRole('tab', { name, exact: true });
 }

@@ -15,8 +15,9 @@ const { certificateFile, churchReportFile, inviteSheetFile, memberReportFile, pa
 const preparedAt = '2027-07-05T12:00:00Z';
 const SOME_DAY = '2027-06-12T12:00:00Z';
 
-function aCertificate({ name, titles, churchName }) {
+function aCertificate({ name, titles, churchName, logo }) {
   return {
+    logo,
     holderName: name,
     courseTitle: titles[0],
     churchName,
@@ -44,13 +45,15 @@ function aMemberDetail({ name, titles }) {
 /** Each kind of document with these words in it, as a phone hands it to its printer. */
 export function documentsWith(words, region = 'GB') {
   const stationery = { paper: paperFor(region), origin: 'https://learn.riverside.example' };
-  const { churchName, groupName } = words;
+  const { churchName, groupName, logo } = words;
   return {
     certificate: certificateFile(aCertificate(words), stationery).document,
-    church: churchReportFile(aChurchReport(words), { from: '2027-04-07T12:00:00Z' }, stationery).document,
-    member: memberReportFile({ member: aMemberDetail(words), churchName, preparedAt }, stationery).document,
+    church: churchReportFile({ ...aChurchReport(words), logo }, { from: '2027-04-07T12:00:00Z' }, stationery)
+      .document,
+    member: memberReportFile({ member: aMemberDetail(words), churchName, logo, preparedAt }, stationery)
+      .document,
     invite: inviteSheetFile(
-      { churchName, groupName, inviteCode: 'K7MW4QXR', languages: words.languages ?? ['en'] },
+      { churchName, groupName, logo, inviteCode: 'K7MW4QXR', languages: words.languages ?? ['en'] },
       stationery,
     ).document,
   };

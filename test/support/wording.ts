@@ -1,4 +1,4 @@
-/** A catalogue as `{ 'auth.logIn.title': 'Welcome back' }`. The items of a list go by their number. */
+/** A catalogue as `{ 'auth.logIn.title': 'Welcome' }`. The items of a list go by their number. */
 export function flatten(catalogue, prefix = '') {
   return Object.fromEntries(
     Object.entries(catalogue).flatMap(([key, value]) =>

@@ -1,8 +1,6 @@
-import { button, expect, openAs, tab, test, text } from '../support/browser';
+import { button, consent, expect, openAs, tab, test, text } from '../support/browser';
 import { trackingAs } from '../support/tracking';
 import { PASSWORD } from '../support/world';
-
-const consent = (page) => page.getByRole('switch', { name: /Let my leaders contact me/ });
 
 test('an invite link survives sign-up, names the church, and asks before sharing contact details', async ({
   page,
@@ -20,8 +18,11 @@ test('an invite link survives sign-up, names the church, and asks before sharing
 
   await expect(page.getByRole('heading', { name: 'Riverside Chapel' })).toBeVisible();
   expect(await lead.names()).toEqual(['Grace Mensah']);
-  await expect(consent(page)).not.toBeChecked();
-  await consent(page).click();
+  await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
+  await button(page, 'Join Riverside Chapel').click();
+  await expect(text(page, 'Choose Yes or No.')).toBeVisible();
+  expect(await lead.names()).toEqual(['Grace Mensah']);
+  await consent(page, 'Yes').click();
   await page.getByLabel('Phone number (optional)').fill('ask me');
   await button(page, 'Join Riverside Chapel').click();
   await expect(text(page, /Enter a phone number/)).toBeVisible();
@@ -34,7 +35,8 @@ test('an invite link survives sign-up, names the church, and asks before sharing
   await tab(page, 'Profile').click();
   await button(page, /Contact sharing/).click();
   await expect(page.getByLabel('Phone number (optional)')).toHaveValue('07700 900123');
-  await consent(page).click();
+  await expect(consent(page, 'Yes')).toBeChecked();
+  await consent(page, 'No').click();
   await button(page, 'Save').click();
   await expect(text(page, 'Contact sharing saved')).toBeVisible();
   expect((await lead.member(mei)).contact).toBeNull();
@@ -46,7 +48,7 @@ test('one account leads in one church and learns in another, and can leave it', 
   await openAs(page, riverside.admin, '/profile');
   await button(page, 'Join or create a church').click();
   await page.getByLabel('Invite code').fill(hillside.inviteCode.toLowerCase());
-  await consent(page).click();
+  await consent(page, 'Yes').click();
   await button(page, 'Continue').click();
   await expect(page.getByRole('radio', { name: /Hillside/ })).toBeChecked();
   await expect(tab(page, 'Lead')).toBeHidden();

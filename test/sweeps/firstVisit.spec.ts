@@ -1,5 +1,6 @@
 import { button, expect, openAs, tab, test, text } from '../support/browser';
 import { earlyForm, openBeforeApp, watchRequests } from '../support/firstVisit';
+import { addLogo, aPaleBanner } from '../support/logos';
 import { field } from '../support/socialBrowser';
 
 /** Runs in the page: each visible word and field, with its place and colour. */
@@ -12,15 +13,19 @@ function describeLook() {
 
 for (const [path, colorScheme, width, height] of [
   ['/', 'light', 390, 664],
-  ['/join/ACDE3467', 'dark', 320, 640],
+  ['/join/CODE', 'dark', 320, 640],
   ['/course/any', 'dark', 1280, 1000],
   ['/sign-in', 'light', 820, 1180],
 ]) {
-  test(`nothing moves when the app takes over ${path}, ${colorScheme}, at ${width}`, async ({ page }) => {
+  test(`nothing moves when the app takes over ${path}, ${colorScheme}, at ${width}`, async ({
+    page,
+    world,
+  }) => {
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
-    const letAppArrive = await openBeforeApp(page, path);
-    await expect(earlyForm(page)).toBeVisible();
+    const letAppArrive = await openBeforeApp(page, path.replace('CODE', (await world.church()).inviteCode));
+    await expect(earlyForm(page)).toContainText(path.startsWith('/join') ? 'Riverside Chapel' : 'Welcome');
+    await expect(earlyForm(page)).not.toContainText('Welcome back');
     await page.evaluate(() => document.fonts.load('16px Inter').then(() => undefined));
     const early = await page.evaluate(describeLook);
     expect(early.length).toBeGreaterThan(10);
@@ -28,6 +33,48 @@ for (const [path, colorScheme, width, height] of [
     await expect.poll(() => page.evaluate(describeLook)).toEqual(early);
   });
 }
+
+test('the form doesn’t wait for the church’s name or move for it, and the app doesn’t ask again', async ({
+  page,
+  world,
+}) => {
+  const church = await world.church(
+    'The Parish Church of St Mary the Virgin and All Saints, Upper Riverside',
+  );
+  const { image } = await addLogo(church, await aPaleBanner());
+  let answer;
+  const [answering, addresses] = [new Promise((resolve) => (answer = resolve)), watchRequests(page)];
+  await page.route('**/api/invitations/**', (route) => answering.then(() => route.fallback()));
+  await page.setViewportSize({ width: 320, height: 640 });
+  const letAppArrive = await openBeforeApp(page, `/join/${church.inviteCode}`);
+  await field(page, 'Email').fill('ruth@example.org');
+  await page.evaluate(() => document.fonts.ready.then(() => undefined));
+  const place = await field(page, 'Email').boundingBox();
+
+  answer();
+  await expect(page.getByRole('heading', { name: church.name })).toBeVisible();
+  const logo = page.locator(`img[src="${image}"]`);
+  await expect(logo).toBeVisible();
+  const logoPlace = await logo.boundingBox();
+  expect(await field(page, 'Email').boundingBox()).toEqual(place);
+
+  await letAppArrive();
+  await expect(page.getByRole('heading', { name: church.name })).toBeVisible();
+  expect((await logo.boundingBox()).y).toBe(logoPlace.y);
+  expect(addresses.filter((address) => address.includes('/api/invitations/'))).toHaveLength(1);
+});
+
+test('a dead invitation says so before an account is made, and one that can’t be looked up still leads in', async ({
+  page,
+  world,
+}) => {
+  await page.goto('/join/ACDE3467');
+  await expect(text(page, /This invitation no longer works/)).toBeVisible();
+  await page.route('**/api/invitations/**', (route) => route.abort());
+  await page.goto(`/join/${(await world.church()).inviteCode}`);
+  await expect(page.locator('#root').getByRole('heading', { name: 'a church' })).toBeVisible();
+  await expect(button(page, 'Create account')).toBeVisible();
+});
 
 test('typing goes on where it was when the app arrives, and an Enter that was typed over sends nothing', async ({
   page,

@@ -1,4 +1,4 @@
-import { button, expect, openAs, tab, test, text } from '../support/browser';
+import { button, consent, expect, openAs, tab, test, text } from '../support/browser';
 import { forGroups, makePathway, startGroups } from '../support/groups';
 import { completeAndGoOn, figure, fillCredentials, markComplete } from '../support/player';
 
@@ -58,6 +58,7 @@ test('a leader builds a pathway for one group, and a newcomer on its link sees t
   await button(page, 'Create account').click();
   await page.getByLabel('Your name').fill('Amara Eze');
   await button(page, 'Continue').click();
+  await consent(page, 'Yes').click();
   await button(page, 'Join Riverside Chapel').click();
   await expect(text(page, 'Baptised')).toBeVisible();
   await button(page, /Foundations of Faith.*Next step/).click();

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { ageSessions, newEmail } from '../support/accounts';
-import { button, expect, openAs, tab, test as base, text } from '../support/browser';
+import { button, consent, expect, openAs, tab, test as base, text } from '../support/browser';
 import { BROWSERS } from '../support/browserNames';
 import { emulateInstalledWindow, travelWith } from '../support/installed';
 import { markComplete } from '../support/player';
@@ -55,6 +55,7 @@ test('the installed app signs up with Apple in its own window, and keeps the inv
   await travelWith(page, 'Apple', { email: newEmail(), name: 'Naomi Park' });
   await expect(field(page, 'Your name')).toHaveValue('Naomi Park');
   await button(page, 'Continue').click();
+  await consent(page, 'No').click();
   await button(page, 'Join Riverside Chapel').click();
   await tab(page, 'Profile').click();
   await expect(text(page, 'Naomi Park')).toBeVisible();

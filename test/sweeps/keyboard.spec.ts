@@ -1,4 +1,4 @@
-import { button, expect, openAs, tab, test, text } from '../support/browser';
+import { button, consent, expect, openAs, tab, test, text } from '../support/browser';
 import { lessonText, titleField } from '../support/editor';
 import { PASSWORD } from '../support/world';
 
@@ -42,7 +42,7 @@ test('by keyboard alone, a newcomer registers, joins a church and finishes a cou
   await type(page.getByLabel('Your name'), 'Mrs Edith Clark');
   await press(page.getByLabel('Your name'), radio(page, /Join a church/));
   await type(page.getByLabel('Invite code'), church.inviteCode);
-  await page.keyboard.press('Enter');
+  await press(consent(page, 'No'), button(page, 'Continue'));
 
   await press(button(page, /Foundations of Faith/));
   await expect(page.getByRole('heading', { name: 'Foundations of Faith' })).toBeFocused();

@@ -3,8 +3,12 @@ import type { Database } from '../../platform/database';
 import { nameOf } from '../churches/people';
 import { shutOut } from '../permissions/access';
 
+import { logoOf } from '../logos/logos';
+
+/** The certificate `c`, of the enrollment `e`. */
 const FACE = `c.holder_name AS "holderName", c.course_title AS "courseTitle", c.church_name AS "churchName",
-              c.issued_on AS "issuedOn", c.serial, c.corrected_on AS "correctedOn"`;
+  ${logoOf('(SELECT church_id FROM courses WHERE id = e.course_id)')} AS "churchLogo",
+  c.issued_on AS "issuedOn", c.serial, c.corrected_on AS "correctedOn"`;
 
 export function selectCertificates(db: Database, userId: string) {
   return db.rows<Certificate>(

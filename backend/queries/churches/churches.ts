@@ -1,5 +1,7 @@
 import type { Church } from '@pathlamp/domain/churches';
+import type { LogoRef } from '@pathlamp/domain/logos';
 import type { Database } from '../../platform/database';
+import { logoOf } from '../logos/logos';
 
 const churchColumns = `
   id, name, city, invite_code AS "inviteCode", time_zone AS "timeZone", sends_mail AS "sendsMail",
@@ -59,6 +61,7 @@ export interface Invitation {
   churchId: string;
   churchName: string;
   churchCity: string | null;
+  churchLogo: LogoRef | null;
   groupId: string | null;
   groupName: string | null;
 }
@@ -66,7 +69,7 @@ export interface Invitation {
 /** In a transaction, this keeps the church from closing until the transaction ends. */
 export function selectInvitation(db: Database, code: string) {
   return db.maybe<Invitation>(
-    `SELECT ch.id AS "churchId", ch.name AS "churchName", ch.city AS "churchCity",
+    `SELECT ch.id AS "churchId", ch.name AS "churchName", ch.city AS "churchCity", ${logoOf('ch.id')} AS "churchLogo",
             i.group_id AS "groupId", i.group_name AS "groupName"
      FROM (${invitations}) i JOIN churches ch ON ch.id = i.church_id
      WHERE i.code = $1 AND ch.closed_at IS NULL FOR SHARE OF ch`,

@@ -2,6 +2,8 @@ import type { ContactSharing, Membership, RemovedMember, Role } from '@pathlamp/
 import type { Database } from '../../platform/database';
 import { ledGroups } from '../permissions/access';
 
+import { logoOf } from '../logos/logos';
+
 export interface MemberKey {
   churchId: string;
   userId: string;
@@ -12,7 +14,8 @@ export const memberName = 'shown_name(u.display_name)';
 
 const currentMemberships = `
   SELECT m.id, m.church_id AS "churchId", m.user_id AS "userId", m.role, m.points, m.joined_at AS "joinedAt",
-         ch.name AS "churchName", ch.city AS "churchCity", ch.time_zone AS "timeZone", EXISTS (${ledGroups}) AS "leadsGroup"
+         ch.name AS "churchName", ch.city AS "churchCity", ${logoOf('ch.id')} AS "churchLogo",
+         ch.time_zone AS "timeZone", EXISTS (${ledGroups}) AS "leadsGroup"
   FROM memberships m JOIN churches ch ON ch.id = m.church_id
   WHERE m.user_id = $1 AND m.left_at IS NULL`;
 

@@ -61,6 +61,7 @@ export interface DueInvitation {
   addressDigest: Buffer;
   language: Language;
   name: string;
+  churchId: string;
   churchName: string;
   dueAt: string;
   failures: number;
@@ -70,7 +71,7 @@ export interface DueInvitation {
 export function selectDueInvitation(db: Database, now: Date) {
   return db.maybe<DueInvitation>(
     `SELECT i.user_id AS "userId", i.seed, p.email, i.address_digest AS "addressDigest", i.mail_language AS language,
-            u.display_name AS name, ch.name AS "churchName",
+            u.display_name AS name, ch.id AS "churchId", ch.name AS "churchName",
             i.mail_due_at AS "dueAt", i.mail_failures AS failures, i.mailed_at AS "mailedAt"
      FROM ${liveInvitations} WHERE i.mail_due_at <= $1 ORDER BY i.mail_due_at LIMIT 1`,
     [now],

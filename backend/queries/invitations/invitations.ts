@@ -3,6 +3,8 @@ import type { InvitationState, PersonalInvitation } from '@pathlamp/domain/invit
 import type { Database } from '../../platform/database';
 import type { MemberKey } from '../churches/memberships';
 
+import { logoOf } from '../logos/logos';
+
 /** Each invitation `i` that works at the moment `$1`, with its person `p` and `u`, and its church `ch`. */
 export const liveInvitations = `
   invitations i JOIN people p ON p.user_id = i.user_id AND i.expires_at > $1 JOIN users u ON u.id = i.user_id
@@ -21,7 +23,7 @@ export function selectInvitationOf(db: Database, userId: string, now: Date) {
 export function selectInvitationByCode(db: Database, codeDigest: Buffer, now: Date) {
   return db.maybe<Omit<PersonalInvitation, 'outcome'> & { recordId: string }>(
     `SELECT i.user_id AS "recordId", u.display_name AS "displayName",
-            ch.id AS "churchId", ch.name AS "churchName", ch.city AS "churchCity"
+            ch.id AS "churchId", ch.name AS "churchName", ch.city AS "churchCity", ${logoOf('ch.id')} AS "churchLogo"
      FROM ${liveInvitations} WHERE i.code_digest = $2`,
     [now, codeDigest],
   );

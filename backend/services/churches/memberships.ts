@@ -18,6 +18,7 @@ import {
   updateRole,
 } from '../../queries/churches/memberships';
 import { archiveChurchCourses } from '../../queries/courses/courses';
+import { deleteLogo } from '../../queries/logos/logos';
 import { deletePeopleOf, selectPerson } from '../../queries/people/people';
 import { conflict, found, notFound } from '../../refusal';
 import { pageOf, readCursor } from '../common/paging';
@@ -66,6 +67,7 @@ export function removeMember(
     await closeChurch(db, member.churchId, call.now);
     await archiveChurchCourses(db, member.churchId, call.now);
     await deletePeopleOf(db, member.churchId);
+    await deleteLogo(db, member.churchId);
   });
 }
 

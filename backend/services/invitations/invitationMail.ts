@@ -12,6 +12,7 @@ import {
   selectDueInvitation,
   stampMailed,
 } from '../../queries/invitations/invitationMail';
+import { selectLogoOf } from '../../queries/logos/logos';
 import { notFound } from '../../refusal';
 import { inLanguage, translatorFor } from '../../wording';
 import { sendPaced } from '../mail/pacing';
@@ -24,16 +25,20 @@ function harmless(name: string) {
   return (digits > 4 ? words.replace(/[\p{N}-]/gu, ' ') : words).replace(/ +/g, ' ').trim();
 }
 
-function mailOf(
+async function mailOf(
   services: Services,
-  { email, language, seed, addressDigest, name, churchName }: DueInvitation,
-): Mail {
+  { email, language, seed, addressDigest, name, churchId, churchName }: DueInvitation,
+): Promise<Mail> {
   const t = translatorFor(language);
   const facts = { name: harmless(name), church: harmless(churchName), days: INVITATION_DAYS };
   const { url: path } = locate(invitationsApi.refuse, { token: addressDigest.toString('hex') });
   const url = inLanguage(`${services.settings.PUBLIC_URL}/api${path}`, language);
+  // A picture can't be made harmless, so it is sent only where strangers can't make a church.
+  const logo =
+    services.settings.SIGN_UP === 'invited' ? await selectLogoOf(services.db, churchId) : undefined;
   return {
     to: email,
+    logo,
     language,
     subject: t('invitations.letter.subject', facts),
     paragraphs: t('invitations.letter.body', facts).split('\n'),
@@ -49,7 +54,7 @@ export async function sendDueInvitations(services: Services, stopping?: AbortSig
     const now = clock();
     const due = await selectDueInvitation(db, now);
     if (!due) return;
-    const outcome = await sendPaced(services, mailOf(services, due), {
+    const outcome = await sendPaced(services, await mailOf(services, due), {
       set: () => stampMailed(db, due, now, expiryFrom(now)),
       clear: () => clearMailed(db, due),
     });

@@ -11,11 +11,13 @@ import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { RADII } from '@/constants/theme';
 import { useT } from '@/lib/i18n';
+import { inviteCodeIn, useSessionStore, waitingLink } from '@/stores/session';
 import { Brand } from './Brand';
+import { InvitedBy } from './InvitedBy';
 
 const DOCUMENTS = ['terms', 'privacy'] as const;
 
-/** Every step on the way in: the brand, one card, and the terms. */
+/** Every step on the way in: the brand or the inviting church, one card, and the terms. */
 export function AuthFrame({
   title,
   heading = title,
@@ -26,9 +28,10 @@ export function AuthFrame({
   children: ReactNode;
 }) {
   const t = useT();
+  const code = useSessionStore((state) => inviteCodeIn(waitingLink(state)));
   return (
     <NightScreen title={title}>
-      <Brand />
+      {code ? <InvitedBy code={code} /> : <Brand />}
       <Card className="gap-4 p-6" style={{ borderRadius: RADII.dialog }}>
         <Text variant="heading" heading={2}>
           {heading}

@@ -34,6 +34,7 @@ export function SignInScreen() {
   const [chosenMode, setMode] = useState<'logIn' | 'register'>();
   const mode = chosenMode ?? (reason === 'invited' ? 'register' : 'logIn');
   const registering = mode === 'register';
+  const returning = useSessionStore(({ endedBy }) => endedBy === 'person' || endedBy === 'server');
   const signIn = useEmailSignIn(mode);
   const social = useSocialSignIn();
   const needsInvite = useAbout().data?.signUp === 'invited';
@@ -53,8 +54,11 @@ export function SignInScreen() {
 
   if (social.held) return <HeldSignInStep {...social} held={social.held} />;
   return (
-    <AuthFrame title={t(`auth.${mode}.submit`)} heading={t(`auth.${mode}.title`)}>
-      {reason && <Notice message={t(`auth.${reason}`)} />}
+    <AuthFrame
+      title={t(`auth.${mode}.submit`)}
+      heading={t(returning && !registering ? 'auth.welcomeBack' : `auth.${mode}.title`)}
+    >
+      {reason && reason !== 'invited' && <Notice message={t(`auth.${reason}`)} />}
       <FormField
         {...authFields().email}
         control={form.control}

@@ -1,8 +1,10 @@
 import type { CertificateCheck } from '@pathlamp/domain/certificates';
+import type { LogoRef } from '@pathlamp/domain/logos';
 import { router, useLocalSearchParams } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { View } from 'react-native';
+import { LogoPlate } from '@/components/logos/ChurchLogo';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -13,17 +15,29 @@ import { NightScreen } from '@/components/ui/NightScreen';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
-import { useCertificateCheck } from '@/hooks/certificates/useCertificates';
+import { useCertificateCheck, useCheckedLogo } from '@/hooks/certificates/useCertificates';
 import { dotted, formatDay } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { isRetryable } from '@/services/api/errors';
 
-function Face({ holderName, courseTitle, churchName, churchCity, issuedOn, serial }: CertificateCheck) {
+function CheckedLogo({ logo }: { logo: LogoRef }) {
+  return <LogoPlate aspect={logo.aspect} image={useCheckedLogo(logo).data?.image} height={48} />;
+}
+
+function Face({
+  holderName,
+  courseTitle,
+  churchLogo,
+  churchName,
+  churchCity,
+  issuedOn,
+  serial,
+}: CertificateCheck) {
   const t = useT();
   return (
     <ThemeScope palette="light" className="rounded-card bg-gold-wash p-2.5">
       <View className="items-center gap-2 rounded-input border border-gold px-4 py-6">
-        <LampMark size={44} tone="gold-ink" />
+        {churchLogo ? <CheckedLogo logo={churchLogo} /> : <LampMark size={44} tone="gold-ink" />}
         <Text variant="label" tone="gold-ink" className="text-center">
           {t('certificates.heading')}
         </Text>

@@ -13,7 +13,7 @@ import { useMe } from '@/hooks/accounts/useMe';
 import { useCreateChurch, useJoinChurch } from '@/hooks/churches/useChurches';
 import { useT } from '@/lib/i18n';
 import { deviceTimeZone } from '@/lib/timeZone';
-import { ChurchFields, useChurchForm } from './ChurchDetails';
+import { ChurchFields, useChurchForm } from './ChurchFields';
 import { ContactConsent, useContactForm } from './ContactConsent';
 
 export function useChurchChoice(firstWay?: 'join' | 'create') {

@@ -1,59 +1,21 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type Church, churchFields } from '@pathlamp/domain/churches';
 import ChurchIcon from 'lucide-react-native/icons/church';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
+import { ChurchLogo } from '@/components/logos/ChurchLogo';
+import { LogoRow } from '@/components/logos/LogoRow';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { RowGroup } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { SharedSheetActions } from '@/components/ui/SharedSheetActions';
 import { Sheet } from '@/components/ui/Sheet';
-import { FormField } from '@/components/ui/TextField';
+import { useMembership } from '@/hooks/accounts/useMe';
 import { useUpdateChurch } from '@/hooks/churches/useChurches';
 import { dotted } from '@/lib/format';
 import { useT } from '@/lib/i18n';
-
-export function useChurchForm(saved?: Church) {
-  return useForm({
-    resolver: zodResolver(churchFields),
-    defaultValues: { name: '', city: '' },
-    values: saved && { name: saved.name, city: saved.city },
-    // Another admin's change fills in only the fields that haven't been typed in.
-    resetOptions: { keepDirtyValues: true },
-  });
-}
-
-export function ChurchFields({
-  form,
-  onSubmit,
-}: {
-  form: ReturnType<typeof useChurchForm>;
-  onSubmit: () => void;
-}) {
-  const t = useT();
-  return (
-    <>
-      <FormField
-        control={form.control}
-        name="name"
-        label={t('churches.name')}
-        autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('city')}
-      />
-      <FormField
-        control={form.control}
-        name="city"
-        label={t('churches.city')}
-        autoCapitalize="words"
-        onSubmitEditing={onSubmit}
-      />
-    </>
-  );
-}
+import { ChurchFields, useChurchForm } from './ChurchFields';
 
 function DetailsForm({ church, onSaved }: { church: Church; onSaved: () => void }) {
   const t = useT();
@@ -83,6 +45,8 @@ export function ChurchDetails({ church, canEdit }: { church: Church; canEdit: bo
   const t = useT();
   const [editing, setEditing] = useState(false);
   const close = () => setEditing(false);
+  const membership = useMembership(church.id);
+  const logo = membership?.churchLogo;
   const edit = (
     <IconButton
       icon={Pencil}
@@ -93,11 +57,21 @@ export function ChurchDetails({ church, canEdit }: { church: Church; canEdit: bo
     />
   );
   return (
-    <Card>
-      <Row icon={ChurchIcon} title={church.name} detail={church.city} trailing={canEdit && edit} />
+    <>
+      <RowGroup>
+        <Row
+          {...(logo
+            ? { leading: <ChurchLogo logo={logo} height={Math.min(40, 88 / logo.aspect)} /> }
+            : { icon: ChurchIcon })}
+          title={church.name}
+          detail={church.city}
+          trailing={canEdit && edit}
+        />
+        {canEdit && membership && <LogoRow church={membership} />}
+      </RowGroup>
       <Sheet open={editing} title={t('churches.settings.details')} onClose={close}>
         <DetailsForm church={church} onSaved={close} />
       </Sheet>
-    </Card>
+    </>
   );
 }

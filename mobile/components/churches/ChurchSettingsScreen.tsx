@@ -23,6 +23,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
+import { useMembership } from '@/hooks/accounts/useMe';
 import { useChurch } from '@/hooks/churches/useChurches';
 import { useMembers } from '@/hooks/tracking/useTracking';
 import { useDebounced } from '@/hooks/ui/useDebounced';
@@ -42,13 +43,14 @@ const roleOptions = () => [
 function About({ churchId, isAdmin }: { churchId: string; isAdmin: boolean }) {
   const t = useT();
   const query = useChurch(churchId);
+  const logo = useMembership(churchId)?.churchLogo;
   return (
     <Loaded query={query} skeletonCards={2}>
       {(church) => (
         <>
           <ChurchDetails church={church} canEdit={isAdmin} />
           <Section title={t('churches.invite.title')} icon={UserPlus}>
-            <InviteCard churchName={church.name} inviteCode={church.inviteCode} source={query}>
+            <InviteCard churchName={church.name} logo={logo} inviteCode={church.inviteCode} source={query}>
               {isAdmin && <RegenerateCode churchId={churchId} />}
             </InviteCard>
           </Section>

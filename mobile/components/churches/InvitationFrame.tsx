@@ -1,7 +1,9 @@
+import type { LogoRef } from '@pathlamp/domain/logos';
 import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { ChurchLogo } from '@/components/logos/ChurchLogo';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -21,6 +23,7 @@ interface Invited {
   churchId: string;
   churchName: string;
   churchCity: string | null;
+  churchLogo: LogoRef | null;
   groupName?: string | null;
 }
 
@@ -79,10 +82,11 @@ function Invitation<Invite extends Invited>({
 /** The screen that an invitation's link opens. It names the church above the answer. */
 export function InvitationFrame<Invite extends Invited>(props: InvitationFrameProps<Invite>) {
   const t = useT();
+  const logo = props.preview.data?.churchLogo;
   return (
     <NightScreen title={t('churches.invitation.title')}>
       <View className="items-center">
-        <LampMark size={56} />
+        {logo ? <ChurchLogo logo={logo} height={56} /> : <LampMark size={56} />}
       </View>
       <Invitation {...props} />
       <ThemeScope palette="dark">

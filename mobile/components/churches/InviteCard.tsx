@@ -1,3 +1,4 @@
+import type { LogoRef } from '@pathlamp/domain/logos';
 import type { Translate } from '@pathlamp/locales/message';
 import Copy from 'lucide-react-native/icons/copy';
 import Maximize from 'lucide-react-native/icons/maximize';
@@ -7,6 +8,7 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InvitationLanguage, type InvitationLanguages } from '@/components/languages/InvitationLanguage';
+import { ChurchLogo } from '@/components/logos/ChurchLogo';
 import { InviteSheetButton } from '@/components/reports/InviteSheetButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -21,6 +23,7 @@ import { copyText, shareText } from '@/lib/shareText';
 import { toast } from '@/lib/toast';
 
 interface Invite {
+  logo: LogoRef | null | undefined;
   name: string;
   link: string;
   code: string;
@@ -29,7 +32,7 @@ interface Invite {
 }
 
 /** Fills the screen, for a projector or a picture to put on a slide. */
-function Slide({ name, link, code, heading, help, onClose }: Invite & { onClose: () => void }) {
+function Slide({ logo, name, link, code, heading, help, onClose }: Invite & { onClose: () => void }) {
   const t = useT();
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
@@ -44,6 +47,7 @@ function Slide({ name, link, code, heading, help, onClose }: Invite & { onClose:
         onPress={onClose}
       />
       <ScrollView tabIndex={0} contentContainerClassName="grow items-center justify-center gap-5 px-5 pb-12">
+        {logo && <ChurchLogo logo={logo} height={56} />}
         <Text variant="title" tone="white" heading={2} className="text-center">
           {heading}
         </Text>
@@ -68,13 +72,14 @@ interface InviteCardProps {
   churchName: string;
   inviteCode: string;
   groupName?: string;
+  logo: Invite['logo'];
   /** The read that the code came from. Someone else may renew the code while it shows. */
   source: { refetch: (options?: { throwOnError: boolean }) => Promise<{ data?: { inviteCode: string } }> };
   /** More actions, under the card's own. */
   children?: ReactNode;
 }
 
-export function InviteCard({ children, source, ...invitation }: InviteCardProps) {
+export function InviteCard({ children, source, logo, ...invitation }: InviteCardProps) {
   const t = useT();
   const { churchName, inviteCode, groupName } = invitation;
   const [enlarged, setEnlarged] = useState(false);
@@ -90,6 +95,7 @@ export function InviteCard({ children, source, ...invitation }: InviteCardProps)
     '\n\n',
   );
   const invite = {
+    logo,
     name: nameIn(t),
     link,
     code,
@@ -143,7 +149,7 @@ export function InviteCard({ children, source, ...invitation }: InviteCardProps)
         <View className="flex-row flex-wrap gap-2">
           <Button {...action} label={t('churches.invite.enlarge')} icon={Maximize} onPress={enlarge} />
           <View className="grow">
-            <InviteSheetButton readInvite={readInvite} />
+            <InviteSheetButton readInvite={readInvite} logo={logo} />
           </View>
         </View>
         {children}

@@ -1,13 +1,13 @@
 import Headphones from 'lucide-react-native/icons/headphones';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import type { Upload } from '@/hooks/media/useUpload';
+import type { Sending } from '@/hooks/media/useUpload';
 import { formatSize } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import type { PickedFile } from '@/services/media/pickDocument';
 
 /** For a recording that is over the limit, as most sermons are. */
-export function ShrinkOffer({ file, upload: { shrink, cancel } }: { file: PickedFile; upload: Upload }) {
+export function ShrinkOffer({ file, upload: { shrink, cancel } }: { file: PickedFile; upload: Sending }) {
   const t = useT();
   return (
     <Notice

@@ -10,14 +10,14 @@ import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Spinner } from '@/components/ui/Spinner';
-import type { Upload } from '@/hooks/media/useUpload';
+import type { Sending } from '@/hooks/media/useUpload';
 import { formatPercent, formatSize } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { isRetryable, messageOf } from '@/services/api/errors';
 import { ShrinkOffer } from './ShrinkOffer';
 
 /** An upload that is under way, or why it didn't happen. */
-export function UploadStatus({ upload }: { upload: Upload }) {
+export function UploadStatus({ upload }: { upload: Sending }) {
   const t = useT();
   const { state, cancel } = upload;
   if (state.phase === 'idle') return null;

@@ -11,13 +11,19 @@ export function GroupInviteScreen() {
   const t = useT();
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   const group = useGroup(groupId);
-  const church = useMembership(group.data?.churchId)?.churchName ?? '';
+  const { churchName: church = '', churchLogo } = useMembership(group.data?.churchId) ?? {};
   return (
     <Screen title={t('groups.inviteTitle')} parent={`/groups/${groupId}`}>
       <Loaded query={group} skeletonCards={1}>
         {({ name, inviteCode }) => (
           <>
-            <InviteCard churchName={church} groupName={name} inviteCode={inviteCode} source={group} />
+            <InviteCard
+              churchName={church}
+              logo={churchLogo}
+              groupName={name}
+              inviteCode={inviteCode}
+              source={group}
+            />
             <Text variant="small" tone="soft" className="text-center">
               {t('groups.inviteHelp', { church, group: name })}
             </Text>

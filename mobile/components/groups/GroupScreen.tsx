@@ -36,10 +36,16 @@ function Invitation({
 }) {
   const t = useT();
   const source = useGroup(id);
-  const church = useMembership(churchId)?.churchName ?? '';
+  const { churchName: church = '', churchLogo } = useMembership(churchId) ?? {};
   return (
     <Section title={t('groups.inviteTitle')} icon={QrCode}>
-      <InviteCard churchName={church} groupName={name} inviteCode={inviteCode} source={source} />
+      <InviteCard
+        churchName={church}
+        logo={churchLogo}
+        groupName={name}
+        inviteCode={inviteCode}
+        source={source}
+      />
       <Text variant="meta">{t('groups.inviteHelp', { church, group: name })}</Text>
     </Section>
   );

@@ -1,14 +1,18 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { ChurchSwitcher } from '@/components/churches/ChurchSwitcher';
+import { ChurchLogo } from '@/components/logos/ChurchLogo';
 import { Avatar } from '@/components/ui/Avatar';
 import { Hero } from '@/components/ui/Hero';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useMe } from '@/hooks/accounts/useMe';
-import { useIsCramped } from '@/hooks/ui/useTheme';
+import { useMe, useSelectedChurch } from '@/hooks/accounts/useMe';
+import { useIsCramped, useIsWide } from '@/hooks/ui/useTheme';
 import { useClock } from '@/hooks/ui/useToday';
 import { useT } from '@/lib/i18n';
+
+/** A wider logo would squeeze a phone's greeting, so it stands above it. */
+const WIDEST_BESIDE = 1.5;
 
 function partOfDay(now: Date) {
   const hour = now.getHours();
@@ -22,16 +26,21 @@ export function HomeHeader() {
   const name = useMe().user.displayName ?? '';
   const greeting = t(`home.${useClock(partOfDay)}`, { name });
   const cramped = useIsCramped();
+  const wide = useIsWide();
+  const logo = useSelectedChurch()?.churchLogo;
+  const beside = logo && !cramped && (wide || logo.aspect <= WIDEST_BESIDE);
   return (
     <Hero title={t('common.tabs.index')}>
+      {logo && !beside && <ChurchLogo logo={logo} height={36} />}
       <View className="flex-row items-center gap-3">
+        {beside && <ChurchLogo logo={logo} height={48} />}
         <View className="flex-1 gap-1">
           <Text variant={cramped ? 'control' : 'heading'} tone="white" heading={1} numberOfLines={3}>
             {cramped ? name : greeting}
           </Text>
           <ChurchSwitcher />
         </View>
-        {!cramped && (
+        {!cramped && (wide || !beside) && (
           <Touchable
             aria-label={t('home.openProfile')}
             className="rounded-full"

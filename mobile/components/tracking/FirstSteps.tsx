@@ -21,6 +21,7 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useMembership } from '@/hooks/accounts/useMe';
 import { useChurch } from '@/hooks/churches/useChurches';
 import { useClient } from '@/hooks/client/useServices';
 import { useEditableCourses } from '@/hooks/editor/useEditor';
@@ -92,11 +93,14 @@ function UnpublishedStep({ churchId, ...step }: StepProps & { churchId: string }
 }
 
 function Invitation({ churchId, byMail }: { churchId: string; byMail: boolean }) {
+  const logo = useMembership(churchId)?.churchLogo;
   const church = useChurch(churchId);
   return (
     <>
       <Loaded query={church} skeletonCards={1}>
-        {({ name, inviteCode }) => <InviteCard churchName={name} inviteCode={inviteCode} source={church} />}
+        {({ name, inviteCode }) => (
+          <InviteCard churchName={name} logo={logo} inviteCode={inviteCode} source={church} />
+        )}
       </Loaded>
       {byMail && <InviteEveryoneButton churchId={churchId} />}
     </>

@@ -1,9 +1,11 @@
 import { certificatesApi } from '@pathlamp/domain/certificates';
+import { type LogoRef, logosApi } from '@pathlamp/domain/logos';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { loadQrCodes } from '@/documents/loadQrCodes';
 import { KEEP_ALWAYS, useRead } from '@/hooks/client/useRequests';
 import { useClient, useServices } from '@/hooks/client/useServices';
+import { useKeepLogos } from '@/hooks/logos/useLogo';
 import { useUnsentCourses } from '@/hooks/courses/useCourses';
 import { t } from '@/lib/i18n';
 import { UserFacingError } from '@/services/api/errors';
@@ -15,6 +17,7 @@ export const useCertificateList = () => useRead(certificatesApi.list, {}, { keep
 /** The list, for a screen that may print from it. */
 export function useCertificates() {
   const query = useCertificateList();
+  useKeepLogos(query.data?.items.map(({ churchLogo }) => churchLogo) ?? []);
   const hasAny = Boolean(query.data?.items.length);
   useEffect(() => {
     if (!hasAny) return;
@@ -53,4 +56,10 @@ export function useCertificateCheck(serial: string) {
     queryKey: keyOf(certificatesApi.check, { serial }),
     queryFn: () => api.call(certificatesApi.check, { serial }),
   });
+}
+
+/** The logo on a certificate that is being checked, which needs no account either. */
+export function useCheckedLogo({ key }: LogoRef) {
+  const { api } = useServices();
+  return useQuery({ queryKey: keyOf(logosApi.get, { key }), queryFn: () => api.call(logosApi.get, { key }) });
 }

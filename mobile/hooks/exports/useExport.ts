@@ -5,6 +5,7 @@ import type { View } from 'react-native';
 import { DOUBLE_TAP_MS } from '@/constants/theme';
 import { paperFor, type Stationery } from '@/documents/paper';
 import { useClient, useServices } from '@/hooks/client/useServices';
+import { readLogo } from '@/hooks/logos/useLogo';
 import type { StoredFile } from '@/services/device/deviceFiles';
 import { exportCache } from '@/services/exports/cache';
 import { fileNameOf } from '@/services/exports/fileName';
@@ -35,7 +36,8 @@ let underWay: AbortSignal | undefined;
 /** The one way out of the app for a file: it is written to the cache, then handed to `ShareFile`. */
 export function useExport(control: RefObject<View | null>, onShared: () => void) {
   const { origin, shareFile } = useServices();
-  const { withToken, library } = useClient();
+  const client = useClient();
+  const { withToken, library } = client;
   const [state, setState] = useState<ExportState>({ step: 'resting' });
   const attempt = useRef<AbortController>(undefined);
   const pressedAt = useRef(0);
@@ -91,7 +93,11 @@ export function useExport(control: RefObject<View | null>, onShared: () => void)
     }
 
     try {
-      const file = await describe({ origin, paper: paperFor(getLocales()[0]?.regionCode) });
+      const file = await describe({
+        origin,
+        paper: paperFor(getLocales()[0]?.regionCode),
+        readLogo: (logo) => readLogo(client, logo),
+      });
       if (signal.aborted) return;
       const onProgress = (progress: ExportProgress) => update({ progress });
       const path = await write(file, { fileName: fileNameOf(file), signal, onProgress });

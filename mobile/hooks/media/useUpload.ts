@@ -15,6 +15,7 @@ import { Refused } from '@/services/api/errors';
 import { pickDocument, type PickedFile } from '@/services/media/pickDocument';
 import { pickFromLibrary } from '@/services/media/pickFromLibrary';
 import { shrinkRecording } from '@/services/media/shrinkRecording';
+import type { TransferOptions } from '@/services/media/transfer';
 
 /** A file on the server. Only the device that sent it knows its name. */
 export type Attachment = UploadedMedia & { name?: string };
@@ -42,9 +43,11 @@ function pickByKind(kind: MediaKind) {
 }
 
 /** Picks one file at a time and sends it. Starting another, or leaving the screen, stops the one under way. */
-export function useUpload(onUploaded: (attachment: Attachment) => void, record?: UploadRecord) {
-  const { media } = useServices();
-  const client = useClient();
+export function useFileSending<Sent>(
+  transfer: (file: PickedFile, options: Required<TransferOptions>) => Promise<Sent>,
+  onSent: (sent: Sent) => void,
+  record?: UploadRecord,
+) {
   const [state, setState] = useState<UploadState>(
     record?.unfinishedUpload ? { phase: 'interrupted', name: record.unfinishedUpload } : IDLE,
   );
@@ -60,7 +63,7 @@ export function useUpload(onUploaded: (attachment: Attachment) => void, record?:
     return { signal, report: (next: UploadState) => void (signal.aborted || setState(next)) };
   }
 
-  async function send(file: PickedFile, deliver = onUploaded) {
+  async function send(file: PickedFile, deliver = onSent) {
     const { signal, report } = begin({ phase: 'sending', file, sentBytes: 0 });
     const onProgress = (sentBytes: number) => report({ phase: 'sending', file, sentBytes });
     try {
@@ -68,12 +71,9 @@ export function useUpload(onUploaded: (attachment: Attachment) => void, record?:
       if (problem === TOO_LARGE_MESSAGE && file.kind === 'audio') return report({ phase: 'oversized', file });
       if (problem) throw new Refused(400, 'invalid', translate(t, problem));
       record?.noteUpload(file.name);
-      const storage = await client.call(mediaApi.storage, {});
-      if (!hasRoom(storage, file.bytes))
-        throw new Refused(413, 'storage_full', translate(t, storageFullMessage(storage)));
-      const uploaded = await client.withToken((token) => media.upload(file, token, { signal, onProgress }));
+      const sent = await transfer(file, { signal, onProgress });
       if (signal.aborted) return;
-      deliver({ ...uploaded, name: file.name });
+      deliver(sent);
       record?.noteUpload(undefined);
       report(IDLE);
     } catch (error) {
@@ -123,4 +123,20 @@ export function useUpload(onUploaded: (attachment: Attachment) => void, record?:
   };
 }
 
+/** Sends a file for a course, which counts against its sender's storage. */
+export function useUpload(onUploaded: (attachment: Attachment) => void, record?: UploadRecord) {
+  const { media } = useServices();
+  const client = useClient();
+  async function store(file: PickedFile, options: Required<TransferOptions>): Promise<Attachment> {
+    const storage = await client.call(mediaApi.storage, {});
+    if (!hasRoom(storage, file.bytes))
+      throw new Refused(413, 'storage_full', translate(t, storageFullMessage(storage)));
+    return { ...(await client.withToken((token) => media.upload(file, token, options))), name: file.name };
+  }
+  return useFileSending(store, onUploaded, record);
+}
+
 export type Upload = ReturnType<typeof useUpload>;
+
+/** An upload of any kind, as its status line sees it. */
+export type Sending = Omit<Upload, 'send'> & { send: (file: PickedFile) => unknown };

@@ -41,7 +41,7 @@ export function servedCsv<E extends Endpoint>(
 /** The files that a church's leaders can export. Each is read afresh, and none stays in the app's own cache. */
 export function useReports(churchId: string) {
   const { call } = useClient();
-  const { churchName = '', timeZone } = useMembership(churchId) ?? {};
+  const { churchName = '', churchLogo, timeZone } = useMembership(churchId) ?? {};
 
   const csvFile = (endpoint: typeof reportsApi.membersCsv, title: string, filter: MemberFilter) =>
     servedCsv(endpoint, { ...filter, churchId }, [title, filterName(filter), churchName]);
@@ -53,18 +53,16 @@ export function useReports(churchId: string) {
   function churchReport(periodName: PeriodName, groupId: string | undefined): DescribeFile {
     return async (stationery) => {
       const period = periodOf(periodName, dayIn(timeZone, new Date()));
-      return churchReportFile(
-        await call(reportsApi.church, { churchId, groupId, ...period }),
-        period,
-        stationery,
-      );
+      const report = await call(reportsApi.church, { churchId, groupId, ...period });
+      return churchReportFile({ ...report, logo: await stationery.readLogo(churchLogo) }, period, stationery);
     };
   }
 
   function memberReport(userId: string): DescribeFile {
     return async (stationery) => {
       const member = await call(trackingApi.member, { churchId, userId });
-      return memberReportFile({ member, churchName, preparedAt: new Date().toISOString() }, stationery);
+      const logo = await stationery.readLogo(churchLogo);
+      return memberReportFile({ member, churchName, logo, preparedAt: new Date().toISOString() }, stationery);
     };
   }
 

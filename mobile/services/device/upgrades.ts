@@ -67,7 +67,7 @@ const READS: Record<string, (cached: never) => unknown> = {
     mayCreateChurch: true,
     ...me,
     user: { timeZone: null, locale: null, ...upgradeUser(me.user) },
-    memberships: withDefaults({ timeZone: null }, me.memberships),
+    memberships: withDefaults({ timeZone: null, churchLogo: null }, me.memberships),
   }),
   [coursesApi.get.path]: (course: { lessons: object[] }) => ({
     ...UNPACED,
@@ -87,7 +87,7 @@ const READS: Record<string, (cached: never) => unknown> = {
   }),
   [certificatesApi.list.path]: (page: Page<object>) => ({
     ...page,
-    items: page.items.map((certificate) => ({ correctedOn: null, courseClosed: false, ...certificate })),
+    items: withDefaults({ correctedOn: null, courseClosed: false, churchLogo: null }, page.items),
   }),
   [accountApi.details.path]: (details: object) => ({ codeSentTo: null, ...details }),
 };

@@ -27,6 +27,7 @@ export default {
       return [`/churches/${church.id}/invitation-mails`, { userIds: [id] }];
     },
   ],
+  'GET /invitations/:code/church': [EVERYONE, ({ church }) => [`/invitations/${church.inviteCode}/church`]],
   'GET /invitations/:code': [
     SIGNED_IN,
     async ({ church }) => [(await inviteByLink(church, await addPerson(church))).path],

@@ -1,0 +1,16 @@
+export const logos = {
+  title: 'Logo',
+  rowHelp: 'On Home, invitations, reports and certificates',
+  of: 'Logo of {{name}}',
+  help: 'A jpg or png of up to 25 MB. Its empty edges are trimmed, and a see-through one gets a ground that it can be read on.',
+  onHeader: 'In the app',
+  onPaper: 'On paper',
+  add: 'Add a logo',
+  replace: 'Replace logo',
+  remove: 'Remove logo',
+  removeQuestion: 'Remove the logo?',
+  removeHelp: 'It leaves Home and invitations, and any report or certificate that is printed from now on.',
+  saved: 'Logo saved',
+  removed: 'Logo removed',
+  errors: { wrongType: 'A logo must be a jpg or png picture.' },
+} as const;
