@@ -10,7 +10,7 @@ test('Acceptance check 2: Create a church and course', async ({ page, world }) =
   await radio(page, /Create a church/).click();
   await page.getByLabel('Church name').fill('Riverside Chapel');
   await button(page, 'Continue').click();
-  await tab(page, 'Lead').click();
+  await expect(tab(page, 'Lead')).toHaveAttribute('aria-selected', 'true');
   await button(page, /^Add a course/).click();
 
   await button(page, 'Create').click();

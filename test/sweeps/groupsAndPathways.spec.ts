@@ -27,6 +27,7 @@ test('a leader builds a pathway for one group, and a newcomer on its link sees t
   const code = (await text(page, /^[A-Z\d]{4} [A-Z\d]{4}$/).innerText()).replace(' ', '');
 
   await page.goto('/lead');
+  await button(page, /^Pathways/).click();
   await button(page, /New pathway/).click();
   await button(page, 'Save').click();
   await expect(text(page, 'Add at least one step.')).toBeVisible();
@@ -74,7 +75,7 @@ test('a leader builds a pathway for one group, and a newcomer on its link sees t
   await expect(text(page, /Foundations|First steps/)).toHaveCount(0);
 
   await openAs(page, admin, '/lead');
-  for (const name of [/^First steps/, 'Edit pathway', 'Delete pathway', 'Delete'])
+  for (const name of [/^Pathways/, /^First steps/, 'Edit pathway', 'Delete pathway', 'Delete'])
     await button(page, name).click();
   await expect(button(page, /^Groups/)).toBeVisible();
   await expect(button(page, /^First steps/)).toHaveCount(0);
@@ -96,6 +97,7 @@ test('a group leader marks who was there for two lessons, and ticks a real-life 
   await checkbox(page, 'Ruth Adeyemi').click();
   await expect(text(page, 'Saved')).toBeVisible();
   await button(page, 'Done').click();
+  await button(page, /^Pathways/).click();
   await expect(button(page, /First steps/)).toBeVisible();
   await expect(button(page, /^(New pathway|Groups|Notice)/)).toHaveCount(0);
   await button(page, /First steps/).click();
@@ -149,7 +151,7 @@ test('a church that uses none of this finds one quiet way in, and posts and remo
   const notice = 'Baptisms are on Sunday. Bring a towel! '.repeat(7).trim();
   await page.setViewportSize({ width: 320, height: 640 });
   await openAs(page, church.admin, '/lead');
-  await button(page, /^Pathways, groups and notices/).click();
+  await button(page, /^More tools/).click();
   await button(page, /^Notice/).click();
   await page.getByLabel('What should everyone know?').fill(notice);
   await church.admin.put(`/churches/${church.id}/notice`, { text: 'No service tonight.' });
