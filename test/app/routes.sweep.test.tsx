@@ -42,7 +42,7 @@ const ROUTES = {
   '/editor/drafts': 'Nothing is waiting to be saved',
   '/editor/import': 'Choose a document',
   '/editor/new': 'Baptism',
-  '/editor/plan': 'Genesis',
+  '/editor/plan': 'Matthew',
   '/editor/[courseId]': 'Add lesson',
   '/editor/[courseId]/lesson/[lessonId]': 'Save',
   '/lead': /\d+ enrolled/,
