@@ -10,5 +10,6 @@ ALTER TABLE groups ADD folded_name text NOT NULL GENERATED ALWAYS AS (fold_text(
 
 CREATE INDEX group_members_leading ON group_members (group_id) WHERE leads;
 CREATE INDEX memberships_by_name ON memberships (church_id, folded_name, user_id) WHERE left_at IS NULL;
+CREATE INDEX memberships_ended ON memberships (church_id) WHERE left_at IS NOT NULL;
 CREATE INDEX memberships_removed ON memberships (church_id) WHERE removed;
 CREATE INDEX answers_by_sharing ON answers (lesson_id, shared_at, id) WHERE shared_with IS NOT NULL;

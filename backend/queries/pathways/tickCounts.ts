@@ -1,7 +1,6 @@
 import type { Pathway } from '@pathlamp/domain/pathways';
 import type { Database } from '../../platform/database';
-import { peopleOf } from '../churches/people';
-import type { MemberScope } from '../tracking/trackedMembers';
+import { type MemberScope, scoped } from '../tracking/trackedMembers';
 
 /** How many of a pathway's people have each of its real-life steps ticked, wherever they stand. */
 export async function selectTickCounts(
@@ -11,15 +10,17 @@ export async function selectTickCounts(
 ) {
   const stepIds = steps.filter(({ courseId }) => !courseId).map(({ id }) => id);
   if (stepIds.length === 0) return [];
-  const { where, values, bind } = peopleOf(scope, (bind) =>
+  const { values, bind, inScope } = scoped(scope, stepIds);
+  const onPathway =
     audience === 'groups'
-      ? `m.user_id IN (SELECT user_id FROM group_members WHERE group_id = ANY(${bind(groupIds)}))`
-      : 'true',
-  );
+      ? `r.user_id IN (SELECT user_id FROM group_members WHERE group_id = ANY(${bind(groupIds)}))`
+      : 'true';
+  // Only members are ever ticked, and those who have left are far fewer than those who haven't.
   return db.rows<{ stepId: string; people: number }>(
-    `SELECT r.milestone_id AS "stepId", count(*) AS people
-     FROM milestones_reached r JOIN memberships m ON m.user_id = r.user_id
-     WHERE r.milestone_id = ANY(${bind(stepIds)}) AND ${where} GROUP BY 1`,
+    `SELECT r.milestone_id AS "stepId", count(*) AS people FROM milestones_reached r
+     WHERE r.milestone_id = ANY($2) AND ${inScope('r.user_id')} AND ${onPathway}
+       AND r.user_id NOT IN (SELECT user_id FROM memberships WHERE church_id = $1 AND left_at IS NOT NULL)
+     GROUP BY 1`,
     values,
   );
 }

@@ -14,8 +14,11 @@ export async function isChurchCourse(db: Database, churchId: string, courseId: s
 export function countFirstChoices(db: Database, scope: MemberScope, lessonId: string) {
   const { values, inScope } = scoped(scope, lessonId);
   return db.rows<{ questionId: string; chosen: Ticks[string]; people: number }>(
-    `SELECT key AS "questionId", value AS chosen, count(*) AS people FROM worksheets w, jsonb_each(w.first_choices)
-     WHERE w.lesson_id = $2 AND ${isMember(inScope, 'w.user_id')} GROUP BY key, value`,
+    `WITH alike AS MATERIALIZED (
+       SELECT first_choices, count(*) AS people FROM worksheets w
+       WHERE w.lesson_id = $2 AND ${isMember(inScope, 'w.user_id')} GROUP BY 1)
+     SELECT key AS "questionId", value AS chosen, sum(people)::int AS people
+     FROM alike, jsonb_each(first_choices) GROUP BY key, value`,
     values,
   );
 }
