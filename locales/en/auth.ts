@@ -11,7 +11,7 @@ export const auth = {
     to: 'You’re invited to',
     unnamed: 'a church',
     why: 'Join it on Pathlamp',
-    dead: 'This invitation no longer works. Ask your leader for a new one.',
+    dead: 'This invitation no longer works. Sign in if you’ve already joined, or ask your leader for a new one.',
   },
   toCourse: 'Sign in or create an account to open this course.',
   signedOut: 'You were signed out on this device. Sign in to carry on.',

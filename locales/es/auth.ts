@@ -11,7 +11,7 @@ export const auth = {
     to: 'Te invitaron a',
     unnamed: 'una iglesia',
     why: 'Únete en Pathlamp',
-    dead: 'Esta invitación ya no sirve. Pídele una nueva a tu líder.',
+    dead: 'Esta invitación ya no sirve. Inicia sesión si ya te uniste, o pídele una nueva a tu líder.',
   },
   toCourse: 'Inicia sesión o crea una cuenta para abrir este curso.',
   signedOut: 'Tu sesión se cerró en este dispositivo. Inicia sesión para continuar.',

@@ -19,6 +19,23 @@ scene('every kind of lesson', async ({ page, world, capture }) => {
   await capture('lesson-reading-sheet');
 });
 
+scene('audio and a picture that aren’t on the device', async ({ page, context, world, capture }) => {
+  const { ruth, foundations } = await startLearner(world);
+  await openAs(page, ruth, `/course/${foundations.id}/lesson/${foundations.lessons[0].id}`);
+  await expectFilesOnDevice(page, ruth, 5);
+  await context.setOffline(true);
+  await button(page, 'Next lesson').click();
+  await expect(button(page, 'Retry')).toBeVisible();
+  await capture('lesson-audio-offline');
+  await button(page, 'Next lesson').click();
+  await button(page, 'Next').click();
+  await expect(lessonText(page).getByText(/This picture isn’t on this device/)).toBeVisible();
+  await capture('lesson-image-offline');
+  await expect(lessonText(page).getByText(/This picture isn’t on this device/)).toBeVisible();
+  await context.setOffline(false);
+  await expect(markComplete(page)).toBeEnabled();
+});
+
 scene('downloads', async ({ page, world, capture }) => {
   const { ruth, foundations } = await startLearner(world);
   await openAs(page, ruth, '/downloads');

@@ -12,7 +12,7 @@ import { Footer } from '@/components/ui/Screen';
 import { TapGuard } from '@/components/ui/TapGuard';
 import { Text } from '@/components/ui/Text';
 import type { Visit } from '@/hooks/progress/useLessonTracker';
-import { useRoom } from '@/hooks/ui/useTheme';
+import { useIsCramped, useRoom } from '@/hooks/ui/useTheme';
 import { t, useT } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
 import type { LessonTracker } from '@/services/progress/lessonTracker';
@@ -63,7 +63,11 @@ interface PlayerFooterProps extends Visit {
 
 function Status({ lesson, preview, tracker, first, brief }: PlayerFooterProps & { brief: boolean }) {
   const t = useT();
-  const task = useStore(tracker.state, (state) => whatIsLeft(lesson.mediaType, state, brief));
+  // Naming both ways to finish takes a second line, which a cramped screen needs for the lesson.
+  const cramped = useIsCramped();
+  const task = useStore(tracker.state, ({ hint, ...state }) =>
+    whatIsLeft(lesson.mediaType, { ...state, hint: cramped && hint === 'orRead' ? undefined : hint }, brief),
+  );
   const done = lesson.completed && !preview;
 
   function wording() {
