@@ -22,9 +22,11 @@ test('32 writers on two servers, with repeats, deletions, joining and leaving: n
   expect(await certificates()).toBeGreaterThan(before + 20);
   expect(await findMiscounts(site.db, acknowledged)).toEqual([]);
 
+  // Of a lesson that the storm has not deleted.
   await site.db.run(
-    'DELETE FROM awards WHERE user_id = $1 AND source_id = $2',
-    Object.values(acknowledged[0]),
+    `DELETE FROM awards WHERE (user_id, source_id) = (
+       SELECT user_id, id FROM unnest($1::uuid[], $2::uuid[]) done (user_id, id) JOIN lessons USING (id) LIMIT 1)`,
+    [acknowledged.map(({ userId }) => userId), acknowledged.map(({ lessonId }) => lessonId)],
   );
   expect(await findMiscounts(site.db, acknowledged), 'the recount notices a loss').toEqual(
     expect.arrayContaining(['lost completions: 1', 'lesson awards: 1']),
