@@ -16,6 +16,12 @@ const wholeLibraries = ['lucide-react-native', 'date-fns', '@expo-google-fonts/i
   message: 'Import by subpath: the index brings the whole library into the bundle.',
 }));
 
+const wholeZod = {
+  name: 'zod',
+  allowTypeImports: true,
+  message: 'Import domain/zod.ts: the library would come whole into the bundle.',
+};
+
 const flashList = {
   name: '@shopify/flash-list',
   allowTypeImports: true,
@@ -29,7 +35,7 @@ const LAYERS = {
 };
 const FORBIDDEN = {
   backend: { patterns: [standIns, appCode] },
-  mobile: { paths: [...wholeLibraries, flashList], patterns: [standIns, serverCode, appCode] },
+  mobile: { paths: [...wholeLibraries, wholeZod, flashList], patterns: [standIns, serverCode, appCode] },
 };
 
 const layering = Object.entries(LAYERS).flatMap(([workspace, layers]) =>
@@ -109,6 +115,7 @@ export default defineConfig(
     },
   },
   layering,
+  { files: ['domain/zod.ts'], rules: { 'no-restricted-imports': 'off' } },
   {
     files: ['mobile/app/**'],
     rules: {
@@ -119,7 +126,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['mobile/*.config.{js,ts}', 'test/app/**'],
+    files: ['mobile/*.{config,transformer}.{js,ts}', 'test/app/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 );

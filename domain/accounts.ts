@@ -1,8 +1,8 @@
-import * as z from 'zod';
 import type { User } from './accounts/user';
 import { email, emailedCode, newPassword, proof, type Provider, providerAnswer } from './auth';
 import { endpoint, replies } from './endpoint';
 import { noInput } from './fields';
+import * as z from './zod';
 
 export interface AccountDetails {
   hasPassword: boolean;

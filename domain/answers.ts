@@ -1,10 +1,10 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { groupLeaderIds } from './asks';
 import { endpoint, type Page, replies } from './endpoint';
 import { cursor, id, line, paragraphs } from './fields';
 import { churchScope, type Person } from './groups';
 import { prompt } from './questions/question';
+import * as z from './zod';
 
 export const MAX_ANSWER_LENGTH = 20_000;
 

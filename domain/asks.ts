@@ -1,7 +1,7 @@
-import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
 import { cursor, id, listOf, paragraphs } from './fields';
 import { churchScope, type Person } from './groups';
+import * as z from './zod';
 
 const MAX_ASK_LENGTH = 1000;
 const MAX_REPLY_LENGTH = 2000;

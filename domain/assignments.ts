@@ -1,8 +1,8 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
 import { id, listOf } from './fields';
 import { type Group, MAX_GROUPS } from './groups';
+import * as z from './zod';
 
 export const AUDIENCES = ['everyone', 'groups', 'optional'] as const;
 /** Until a leader chooses, a course follows its pathways or, with none, is for everyone. */

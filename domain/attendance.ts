@@ -1,11 +1,11 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
 import { cursor, id, listOf } from './fields';
 import { churchScope, peopleSearch, type Person } from './groups';
 import type { LessonInCourse } from './groupWeek';
 import { personName } from './people';
 import { progressApi } from './progress';
+import * as z from './zod';
 
 export const MAX_PRESENT = 200;
 const MAX_GUESTS = 20;

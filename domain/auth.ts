@@ -1,9 +1,9 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { displayName, type User } from './accounts/user';
 import { inviteCode } from './churches';
 import { endpoint, replies } from './endpoint';
 import { cleanLine, noInput, rawText, secret } from './fields';
+import * as z from './zod';
 
 const EMAIL_HINT = message('auth.errors.email');
 

@@ -1,10 +1,10 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import type { BibleCredit, Passage, Scripture } from './bibles/passage';
 import { languageCode } from './courses';
 import { endpoint, type Page, replies } from './endpoint';
 import { cursor, id, line, listOf, noInput } from './fields';
 import { MAX_BODY_BYTES } from './lessons';
+import * as z from './zod';
 
 export interface Bible extends BibleCredit {
   /** In that language itself. */

@@ -1,8 +1,8 @@
-import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
 import { id } from './fields';
 import { type Person, selectedPeople } from './groups';
 import { memberFilter } from './tracking';
+import * as z from './zod';
 
 /** A leader who could be asked to call some of the chosen people. */
 export interface CallTaker extends Person {

@@ -1,8 +1,8 @@
-import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
 import { id, noInput } from './fields';
 
 import type { LogoRef } from './logos';
+import * as z from './zod';
 
 /** What is printed on a certificate. */
 export interface CertificateFace {

@@ -1,9 +1,9 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
 import { cleanLine, cursor, id, line, rawText } from './fields';
 import type { LogoRef } from './logos';
 import { timeZone } from './timeZones';
+import * as z from './zod';
 
 export const ROLES = ['disciple', 'leader', 'admin'] as const;
 export type Role = (typeof ROLES)[number];

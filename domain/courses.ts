@@ -1,5 +1,4 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
 import type { Enrollment } from './enrollments';
 import { id, line, paragraphs, version } from './fields';
@@ -7,6 +6,7 @@ import type { LessonOutline } from './lessons';
 import { mediaKey } from './media';
 import type { Pace, Plan } from './pace';
 import type { LessonProgress } from './progress';
+import * as z from './zod';
 
 export const TOPICS = ['foundations', 'baptism', 'leadership', 'theology', 'family', 'other'] as const;
 export type Topic = (typeof TOPICS)[number];

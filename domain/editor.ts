@@ -1,8 +1,8 @@
-import * as z from 'zod';
 import type { Course } from './courses';
 import { endpoint, type Page, replies } from './endpoint';
 import { cursor, id, line } from './fields';
 import type { Lesson } from './lessons';
+import * as z from './zod';
 
 /** What deleting a lesson would do to its course's learners. */
 export interface LessonImpact {

@@ -1,6 +1,6 @@
-import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
 import { id } from './fields';
+import * as z from './zod';
 
 export interface Enrollment {
   id: string;

@@ -1,5 +1,5 @@
 import { type FieldName, type Message, message } from '@pathlamp/locales/message';
-import * as z from 'zod';
+import * as z from './zod';
 
 /** Counts characters, not UTF-16 units. */
 export function characterCount(text: string) {

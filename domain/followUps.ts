@@ -1,8 +1,8 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import type { Membership } from './churches';
 import { endpoint, replies } from './endpoint';
 import { id, listOf, paragraphs } from './fields';
+import * as z from './zod';
 
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_MARKED_AT_ONCE = 200;

@@ -1,9 +1,9 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
 import { id, line } from './fields';
 import { churchScope, type Group, type Person } from './groups';
 import type { ChurchNotice } from './notices';
+import * as z from './zod';
 
 /** The Groups list looks this far back. */
 export const HEALTH_DAYS = 30;

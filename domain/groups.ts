@@ -1,8 +1,8 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
 import { cursor, id, line, listOf } from './fields';
 import { MAX_MARKED_AT_ONCE } from './followUps';
+import * as z from './zod';
 
 export const MAX_GROUPS = 2000;
 

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import type { Me } from './accounts/user';
 import type { Course, CourseDetail, CourseLesson } from './courses';
 import { endpoint, replies } from './endpoint';
 import type { Enrollment } from './enrollments';
@@ -8,6 +8,7 @@ import type { Plan } from './pace';
 import { planAmong } from './pace/plan';
 import { type MyPathway, withCourseDone } from './pathways';
 import { nextLesson, pointsBetween } from './progress/completion';
+import * as z from './zod';
 
 export interface ResumePoint {
   lessonId: string;
@@ -44,6 +45,10 @@ export const homeApi = {
     reply: replies<Home>(),
   }),
 };
+
+/** What to ask for each of a person's Homes: one for each church, or one for none. */
+export const homesOf = ({ memberships }: Pick<Me, 'memberships'>): { churchId?: string }[] =>
+  memberships.length > 0 ? memberships.map(({ churchId }) => ({ churchId })) : [{}];
 
 export function resumePointOf(lessons: CourseLesson[]): ResumePoint | null {
   const lesson = nextLesson(lessons);

@@ -1,9 +1,9 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { type Course, courseFields } from './courses';
 import { endpoint, replies } from './endpoint';
 import { id } from './fields';
 import { MEGABYTE } from './media';
+import * as z from './zod';
 
 export const MAX_DOCUMENT_BYTES = 25 * MEGABYTE;
 export const DOCUMENT_TOO_LARGE = message('imports.errors.tooLarge', { max: MAX_DOCUMENT_BYTES / MEGABYTE });

@@ -1,10 +1,10 @@
 import { LANGUAGES } from '@pathlamp/locales/languages';
-import * as z from 'zod';
 import { contactFields, inviteCode, type Membership } from './churches';
 import { endpoint, replies } from './endpoint';
 import { id } from './fields';
 import { type Person, selectedPeople } from './groups';
 import type { Logo, LogoRef } from './logos';
+import * as z from './zod';
 
 /** A person's own link is `/join/CODE` as a church's is, with a code that is too long to guess. */
 export const PERSONAL_CODE_LENGTH = 24;

@@ -1,7 +1,7 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
 import { id } from './fields';
+import * as z from './zod';
 
 export const BOARD_SIZE = 100;
 

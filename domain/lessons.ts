@@ -1,10 +1,10 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import type { Scripture } from './bibles/passage';
 import { endpoint, replies } from './endpoint';
 import { id, line, listOf, paragraphs, version } from './fields';
 import { mediaKey, type MediaKind, type MediaType } from './media';
 import { passMark, type Question, questionList } from './questions/question';
+import * as z from './zod';
 
 export const MAX_BODY_BYTES = 50 * 1024;
 export const MAX_LESSONS = 1000;

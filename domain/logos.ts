@@ -1,6 +1,6 @@
-import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
 import { id } from './fields';
+import * as z from './zod';
 
 /** Enough to hold a logo's room, and to fetch it. A changed picture has another key. */
 export interface LogoRef {

@@ -1,7 +1,7 @@
-import * as z from 'zod';
 import { type Course, languageCode, topic } from './courses';
 import { endpoint, type Page, replies } from './endpoint';
 import { cursor, id, line } from './fields';
+import * as z from './zod';
 
 /** As long as the longest title. */
 export const MAX_QUERY_LENGTH = 100;

@@ -1,7 +1,7 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
 import { noInput } from './fields';
+import * as z from './zod';
 
 export const MEDIA_KINDS = ['image', 'video', 'audio', 'pdf'] as const;
 export type MediaKind = (typeof MEDIA_KINDS)[number];

@@ -1,10 +1,10 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { displayName } from './accounts/user';
 import type { Course } from './courses';
 import { endpoint, type Page, replies } from './endpoint';
 import { id, noInput, paragraphs } from './fields';
 import { oneBoard } from './leaderboard';
+import * as z from './zod';
 
 export const ABUSE_REASONS = ['abusive', 'explicit', 'spam', 'stolen', 'other'] as const;
 

@@ -1,6 +1,6 @@
-import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
 import { id, paragraphs } from './fields';
+import * as z from './zod';
 
 export const MAX_NOTICE_LENGTH = 280;
 

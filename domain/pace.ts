@@ -1,7 +1,7 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
 import { id } from './fields';
+import * as z from './zod';
 
 export const PACES = ['day', 'week'] as const;
 export type Pace = (typeof PACES)[number];

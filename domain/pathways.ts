@@ -1,9 +1,9 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { type Assignment, assignmentFields } from './assignments';
 import { endpoint, type Page, replies } from './endpoint';
 import { id, line, listOf, version } from './fields';
 import { churchScope, peopleSearch, type Person } from './groups';
+import * as z from './zod';
 
 export const MAX_PATHWAYS = 100;
 export const MAX_STEPS = 50;

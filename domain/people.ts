@@ -1,9 +1,9 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { email } from './auth';
 import { phone } from './churches';
 import { endpoint, replies } from './endpoint';
 import { id, line, listOf } from './fields';
+import * as z from './zod';
 
 /** How many people with no account a church can hold. */
 export const MAX_PEOPLE = 50_000;

@@ -1,9 +1,9 @@
-import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
 import type { Enrollment } from './enrollments';
 import { id, listOf } from './fields';
 import { MAX_DURATION_SEC } from './lessons';
 import { joinSpans, MAX_SPANS, type Span } from './progress/playback';
+import * as z from './zod';
 
 const CLOCK_TOLERANCE_MS = 2 * 60 * 1000;
 

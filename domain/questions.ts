@@ -1,5 +1,4 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import type { Answer } from './answers';
 import type { Ask } from './asks';
 import { endpoint, type Page, replies } from './endpoint';
@@ -8,6 +7,7 @@ import { churchScope } from './groups';
 import { progressApi } from './progress';
 import type { MarkedQuestion, Score } from './questions/marking';
 import { type ChoiceQuestion, MAX_OPTIONS, MAX_QUESTIONS } from './questions/question';
+import * as z from './zod';
 
 export interface Attempt extends Score {
   passMark: number;

@@ -1,9 +1,9 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { type Course, courseFields, languageCode } from './courses';
 import { endpoint, type Page, replies } from './endpoint';
 import { id, listOf } from './fields';
 import { MAX_LESSONS } from './lessons';
+import * as z from './zod';
 
 export interface Book {
   osis: string;

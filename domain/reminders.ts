@@ -1,7 +1,7 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { endpoint, replies } from './endpoint';
 import { listOf, noInput } from './fields';
+import * as z from './zod';
 
 export const LEARNER_MAILS = ['assigned', 'due', 'lesson', 'away'] as const;
 

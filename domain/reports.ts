@@ -1,9 +1,9 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
 import { id } from './fields';
 import type { GroupHealth } from './groupWeek';
 import { type ActivityWeek, type CourseCounts, memberFilter, type MemberTotals } from './tracking';
+import * as z from './zod';
 
 /** Without the byte-order mark, Excel reads a file in the computer's own code page. */
 export const CSV_HEADER = '\uFEFFname,course,percent,lastActivityAt,status\r\n';

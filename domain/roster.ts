@@ -1,7 +1,7 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
 import { id, listOf, rawText } from './fields';
+import * as z from './zod';
 
 export const MAX_ROSTER_PEOPLE = 20_000;
 export const MAX_ROSTER_MB = 10;

@@ -1,8 +1,8 @@
-import * as z from 'zod';
 import { endpoint, type Page, replies } from './endpoint';
 import { cursor, id } from './fields';
 import type { FollowUp } from './followUps';
 import type { MyPathway } from './pathways';
+import * as z from './zod';
 
 type Happening =
   | { kind: 'joined' }

@@ -1,6 +1,5 @@
 import { message } from '@pathlamp/locales/message';
 import { subHours } from 'date-fns/subHours';
-import * as z from 'zod';
 import type { Ask } from './asks';
 import type { Certificate } from './certificates';
 import { type Role, ROLES } from './churches';
@@ -9,6 +8,7 @@ import { endpoint, type Page, replies } from './endpoint';
 import { cursor, id, line } from './fields';
 import { type FollowUp, MAX_MARKED_AT_ONCE } from './followUps';
 import { churchScope } from './groups';
+import * as z from './zod';
 
 export const MEMBER_STATUSES = ['on-track', 'idle', 'done'] as const;
 export type MemberStatus = (typeof MEMBER_STATUSES)[number];

@@ -5,6 +5,7 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('woff2', 'wasm', 'bcmap', 'pfb');
+config.transformer.babelTransformerPath = require.resolve('./metro.transformer');
 // In a browser a module runs when it is first used, so Home doesn't wait for those that only other screens need.
 // The exception is core-js, whose modules must run in order.
 const coreJs = path.dirname(require.resolve('core-js/package.json'));

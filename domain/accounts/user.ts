@@ -1,11 +1,11 @@
 import { type Language, LANGUAGES } from '@pathlamp/locales/languages';
-import * as z from 'zod';
 import type { Membership } from '../churches';
 import { endpoint, replies } from '../endpoint';
 import type { Enrollment } from '../enrollments';
 import { line, noInput } from '../fields';
 import { pointsBetween } from '../progress/completion';
 import { timeZone } from '../timeZones';
+import * as z from '../zod';
 
 export const displayName = line('yourName', { min: 1, max: 40 });
 

@@ -1,6 +1,6 @@
 import { message } from '@pathlamp/locales/message';
-import * as z from 'zod';
 import { id, line, listOf, paragraphs } from '../fields';
+import * as z from '../zod';
 
 export const MAX_QUESTIONS = 30;
 export const MIN_OPTIONS = 2;

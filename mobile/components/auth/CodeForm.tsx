@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { emailedCode } from '@pathlamp/domain/auth';
+import * as z from '@pathlamp/domain/zod';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { SheetActions } from '@/components/ui/SheetActions';

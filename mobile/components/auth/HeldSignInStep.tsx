@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { PROOF_NEEDED } from '@pathlamp/domain/auth';
 import { inviteCode } from '@pathlamp/domain/churches';
+import * as z from '@pathlamp/domain/zod';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';

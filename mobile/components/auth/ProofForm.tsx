@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { knownPassword, type Proof } from '@pathlamp/domain/auth';
+import * as z from '@pathlamp/domain/zod';
 import type { UseMutationResult } from '@tanstack/react-query';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { FormField } from '@/components/ui/TextField';

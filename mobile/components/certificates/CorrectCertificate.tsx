@@ -1,7 +1,7 @@
+import * as z from '@pathlamp/domain/zod';
 import { message } from '@pathlamp/locales/message';
 import Award from 'lucide-react-native/icons/award';
 import { useState } from 'react';
-import { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { Answers } from '@/components/ui/Confirm';
 import { Pending } from '@/components/ui/Loaded';

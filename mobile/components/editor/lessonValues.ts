@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { BODY_FORMAT, type Handout, type Lesson, lessonFields } from '@pathlamp/domain/lessons';
-import * as z from 'zod';
+import * as z from '@pathlamp/domain/zod';
 import {
   describeTasks,
   NO_TASKS,

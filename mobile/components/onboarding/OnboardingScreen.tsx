@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { displayName } from '@pathlamp/domain/accounts/user';
+import * as z from '@pathlamp/domain/zod';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import * as z from 'zod';
 import { VerifyEmailNotice } from '@/components/accounts/VerifyEmailNotice';
 import { ChurchChoice, useChurchChoice } from '@/components/churches/ChurchChoice';
 import { Button } from '@/components/ui/Button';

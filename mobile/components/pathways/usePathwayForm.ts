@@ -8,8 +8,8 @@ import {
   pathwaysApi,
   stepList,
 } from '@pathlamp/domain/pathways';
+import * as z from '@pathlamp/domain/zod';
 import { router } from 'expo-router';
-import * as z from 'zod';
 import { describeAudience } from '@/components/assignments/AudienceSection';
 import type { Describe } from '@/components/editor/ConflictSheet';
 import { useClient } from '@/hooks/client/useServices';

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import * as z from '@pathlamp/domain/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
-import * as z from 'zod';
 import { Button } from './Button';
 import type { SheetProps } from './Dialog';
 import { Sheet } from './Sheet';
