@@ -1,3 +1,5 @@
+import { useSessionStore } from '@/stores/session';
+import { withHeadStart } from './api/headStart';
 import { type Api, createHttpApi } from './api/httpApi';
 import { serverOrigin } from './api/origin';
 import { createSignIn, type SignIn } from './auth/signIn';
@@ -15,8 +17,13 @@ export interface Services {
   shareFile: ShareFile;
 }
 
+async function storedToken() {
+  await useSessionStore.persist.rehydrate();
+  return useSessionStore.getState().session?.token;
+}
+
 export function createServices(): Services {
   const origin = serverOrigin();
-  const api = createHttpApi(origin);
+  const api = withHeadStart(createHttpApi(origin), storedToken());
   return { origin, api, signIn: createSignIn(api, origin), media: createMedia(origin), shareFile };
 }

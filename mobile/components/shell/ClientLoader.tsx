@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { createContext, type ReactNode } from 'react';
+import { createContext, type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ErrorState, type Loadable } from '@/components/ui/Loaded';
 import { NightScreen } from '@/components/ui/NightScreen';
@@ -19,8 +20,17 @@ export function ClientProvider({ client, children }: { client: UserClient; child
   );
 }
 
+/** A shorter wait needs no spinner, and drawing one would lengthen it. */
+const UNNOTICED_MS = 500;
+
 function Opening({ query }: { query: Loadable<unknown> }) {
   const t = useT();
+  const [noticed, setNoticed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setNoticed(true), UNNOTICED_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!noticed && !query.error) return <View className="flex-1 bg-dusk" />;
   return (
     <NightScreen title={t('common.loading')}>
       {query.error && !query.isFetching ? (

@@ -1,7 +1,7 @@
 import { usersApi } from '@pathlamp/domain/accounts/user';
 import { certificatesApi } from '@pathlamp/domain/certificates';
 import { type CourseDetail, coursesApi } from '@pathlamp/domain/courses';
-import { type Home, homeApi } from '@pathlamp/domain/home';
+import { type Home, homeApi, homesOf } from '@pathlamp/domain/home';
 import { type Query, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
@@ -59,10 +59,8 @@ function catchUp(client: UserClient, { continueLearning, certificateCount }: Hom
 }
 
 function keepHomes(client: UserClient) {
-  const churchIds = client.queryClient
-    .getQueryData(keyOf(usersApi.me, {}))
-    ?.memberships.map(({ churchId }) => churchId);
-  for (const churchId of churchIds?.length ? churchIds : [undefined])
+  const me = client.queryClient.getQueryData(keyOf(usersApi.me, {}));
+  for (const { churchId } of me ? homesOf(me) : [])
     void client.queryClient.prefetchQuery({ ...homeOptions(client, churchId), staleTime: RECHECK_HOMES_MS });
 }
 
