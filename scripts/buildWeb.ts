@@ -1,9 +1,11 @@
-import { copyFile, readdir, readFile, writeFile } from 'node:fs/promises';
+import { hash } from 'node:crypto';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { addEarlyForm } from './earlyForm';
 import { APP_FOLDER, runExpo } from './expo';
+import { addPageScript } from './pageScript';
 import { scriptsOf } from './renderScreen';
 import { addServiceWorker, RETURN_PAGE } from './serviceWorker';
 
@@ -25,9 +27,22 @@ async function compileEarly() {
   }
 }
 
+/** Names the release in both pages. The one for return visits leaves the app's scripts for its own to start. */
+async function writePages() {
+  const [firstFile, returnFile] = [path.join(OUTPUT, 'index.html'), path.join(OUTPUT, RETURN_PAGE)];
+  const exported = await readFile(firstFile, 'utf8');
+  const page = exported.replace('</head>', `<meta name="release" content="${hash('md5', exported)}"></head>`);
+  await writeFile(firstFile, page);
+  await writeFile(
+    returnFile,
+    page.replace(/<script src="([^"]+)" defer><\/script>/g, '<link rel="preload" as="script" href="$1">'),
+  );
+  await addPageScript(returnFile, 'lastHome');
+}
+
 runExpo('export', '--platform', 'web', '--output-dir', OUTPUT);
 await compileEarly();
-await copyFile(path.join(OUTPUT, 'index.html'), path.join(OUTPUT, RETURN_PAGE));
+await writePages();
 const wordingScripts = await addEarlyForm(OUTPUT);
 await addServiceWorker(OUTPUT, wordingScripts);
 const files = await readdir(OUTPUT, { recursive: true });

@@ -1,11 +1,9 @@
-import { hash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { LANGUAGES } from '@pathlamp/locales/languages';
-import { build } from 'esbuild';
 import { translatorFor } from '../backend/wording';
 import { TALL_FROM } from '../mobile/constants/theme';
-import { APP_FOLDER } from './expo';
+import { addPageScript } from './pageScript';
 import { openRenderer } from './renderScreen';
 
 /** The addresses at which a newcomer arrives, each of which words the form its own way. */
@@ -22,24 +20,6 @@ const LOOKS = [
   { dark: false, height: TALL_FROM, media: `(min-height: ${TALL_FROM}px)` },
   { dark: false, height: TALL_FROM - 1, media: 'all' },
 ];
-
-const OWN_CSS = `#early-form { position: fixed; inset: 0; display: flex }
-#early-form [aria-busy=true] { animation: waiting 0.7s infinite alternate }
-@keyframes waiting { to { opacity: 0.5 } }`;
-
-async function writeScript(folder: string) {
-  const { outputFiles } = await build({
-    entryPoints: [path.join(APP_FOLDER, 'page/earlyForm.ts')],
-    bundle: true,
-    minify: true,
-    target: 'safari15',
-    write: false,
-  });
-  const code = outputFiles.map(({ text }) => text).join('');
-  const name = `early-form-${hash('md5', code)}.js`;
-  await writeFile(path.join(folder, name), code);
-  return name;
-}
 
 const NO_SCRIPT = LANGUAGES.map(
   (language) => `<p lang="${language}">${translatorFor(language)('device.needsScripts')}</p>`,
@@ -66,13 +46,13 @@ export async function addEarlyForm(folder: string) {
         styles = css;
       }
 
-  const added = `${templates.join('')}<template id="early-style"><style>${styles}${OWN_CSS}</style></template>
-    <script src="/${await writeScript(folder)}"></script>`;
   const pageFile = path.join(folder, 'index.html');
   const page = await readFile(pageFile, 'utf8');
   await writeFile(
     pageFile,
-    page.replace('</noscript>', (end) => NO_SCRIPT.join('') + end).replace('</body>', (end) => added + end),
+    page.replace('</noscript>', (end) => NO_SCRIPT.join('') + end),
   );
+  const style = `<template id="early-style"><style>${styles}</style></template>`;
+  await addPageScript(pageFile, 'earlyForm', templates.join('') + style);
   return wordingScripts;
 }

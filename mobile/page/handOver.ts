@@ -1,11 +1,17 @@
 const fieldsOf = (form: Element) => [...form.querySelectorAll('input')];
-const buttonsOf = (form: Element) => [...form.querySelectorAll<HTMLElement>('button, [role=link]')];
+const buttonsOf = (form: Element) => [
+  ...form.querySelectorAll<HTMLElement>('button, [role=link], [role=tab]'),
+];
+
+const WAITING_CSS = `#root ~ div[data-early] { position: fixed; inset: 0; display: flex }
+[data-early] [aria-busy=true] { animation: waiting 0.7s infinite alternate }
+@keyframes waiting { to { opacity: 0.5 } }`;
 
 /** A tap's click comes a moment after the finger lifts. */
 const CLICK_WITHIN_MS = 100;
 
 /** Keeps the last button that was pressed, for the app to act on. There is no `form` element, so nothing is submitted. */
-export function holdPresses(early: HTMLElement, onLifted: () => void) {
+function holdPresses(early: HTMLElement, onLifted: () => void) {
   const presses: { held?: HTMLElement; underWay: boolean } = { underWay: false };
   const [fields, buttons] = [fieldsOf(early), buttonsOf(early)];
   const submit = buttons.find((button) => button.textContent);
@@ -45,8 +51,10 @@ export function holdPresses(early: HTMLElement, onLifted: () => void) {
   return presses;
 }
 
-/** Both forms come from the same components, so each control's twin is in the same place. */
-export function passOn(early: Element, app: Element, pressed: HTMLElement | undefined) {
+const nameOf = (control: Element) => control.getAttribute('aria-label') ?? control.textContent;
+
+/** Both come from the same components, so each control's twin is in the same place. */
+function passOn(early: Element, app: Element, pressed: HTMLElement | undefined) {
   if (fieldsOf(early).length !== fieldsOf(app).length) return;
   const controlsOf = (form: Element): Element[] => [...fieldsOf(form), ...buttonsOf(form)];
   const [before, after] = [controlsOf(early), controlsOf(app)];
@@ -62,6 +70,30 @@ export function passOn(early: Element, app: Element, pressed: HTMLElement | unde
   twinOf(focused)?.focus();
   if (focused instanceof HTMLInputElement && focused.selectionStart !== null)
     twinOf(focused)?.setSelectionRange(focused.selectionStart, focused.selectionEnd);
+  // Home may have changed since it was left, and another course's Resume is not the one that was meant.
+  const upToPressed = pressed ? before.slice(0, before.indexOf(pressed) + 1) : [];
+  const same = (control: Element) => nameOf(control) === nameOf(twinOf(control) ?? early);
   // A button answers only once React has run its effects.
-  setTimeout(() => twinOf(pressed)?.click());
+  if (fieldsOf(early).length > 0 || upToPressed.every(same)) setTimeout(() => twinOf(pressed)?.click());
+}
+
+/** Covers the app with `early` until it `hasArrived`, and then hands it what was typed and pressed. */
+export function standInForApp(early: HTMLElement, style: Element, hasArrived: (app: Element) => boolean) {
+  const app = document.getElementById('root') as HTMLElement;
+  early.dataset.early = '';
+  style.append(WAITING_CSS);
+  document.head.prepend(style);
+  document.body.append(early);
+  const presses = holdPresses(early, giveWay);
+  const arrival = new MutationObserver(giveWay);
+  arrival.observe(app, { childList: true, subtree: true });
+
+  function giveWay() {
+    if (!early.isConnected || !hasArrived(app) || presses.underWay) return;
+    arrival.disconnect();
+    // The old field goes only once the new one has the focus, so that a phone's keyboard stays up.
+    passOn(early, app, presses.held);
+    early.remove();
+    style.remove();
+  }
 }

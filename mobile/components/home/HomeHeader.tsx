@@ -10,6 +10,7 @@ import { useMe, useSelectedChurch } from '@/hooks/accounts/useMe';
 import { useIsCramped, useIsWide } from '@/hooks/ui/useTheme';
 import { useClock } from '@/hooks/ui/useToday';
 import { useT } from '@/lib/i18n';
+import { BY_THE_CLOCK } from '@/lib/lastHome';
 
 /** A wider logo would squeeze a phone's greeting, so it stands above it. */
 const WIDEST_BESIDE = 1.5;
@@ -35,7 +36,13 @@ export function HomeHeader() {
       <View className="flex-row items-center gap-3">
         {beside && <ChurchLogo logo={logo} height={48} />}
         <View className="flex-1 gap-1">
-          <Text variant={cramped ? 'control' : 'heading'} tone="white" heading={1} numberOfLines={3}>
+          <Text
+            variant={cramped ? 'control' : 'heading'}
+            tone="white"
+            heading={1}
+            numberOfLines={3}
+            {...BY_THE_CLOCK}
+          >
             {cramped ? name : greeting}
           </Text>
           <ChurchSwitcher />

@@ -32,7 +32,9 @@ import { Section } from '@/components/ui/Section';
 import { useSelectedChurch } from '@/hooks/accounts/useMe';
 import { useMyGroups } from '@/hooks/groupWeek/useMyGroups';
 import { useHome } from '@/hooks/home/useHome';
+import { useKeepLastHome } from '@/hooks/home/useKeepLastHome';
 import { useT } from '@/lib/i18n';
+import { homeMark } from '@/lib/lastHome';
 import { ContinueLearning } from './ContinueLearning';
 import { FinishedCourses } from './FinishedCourses';
 import { HomeHeader } from './HomeHeader';
@@ -110,8 +112,9 @@ export function HomeScreen() {
   const t = useT();
   const home = useHome();
   const groups = useMyGroups(useSelectedChurch()?.churchId);
+  useKeepLastHome(Boolean(home.data));
   return (
-    <View className="flex-1">
+    <View className="flex-1" {...homeMark(Boolean(home.data))}>
       <HomeHeader />
       <FoldingPage onRefresh={() => Promise.all([home.refetch(), groups.isEnabled && groups.refetch()])}>
         <OutdatedNotice offlineMessage={t('offline.keepLearning')} />

@@ -6,6 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { useToday } from '@/hooks/ui/useToday';
 import { namedDay } from '@/lib/format';
 import { useT } from '@/lib/i18n';
+import { BY_THE_CLOCK } from '@/lib/lastHome';
 
 /** It names the lesson of the day, and never counts those that were missed. */
 function labelOf(t: Translate, plan: Plan, today: string) {
@@ -29,7 +30,7 @@ export function PlanBadge({ plan }: { plan: Plan | null }) {
   const label = plan && labelOf(t, plan, today);
   if (!label) return null;
   return (
-    <View className="mt-1 items-start">
+    <View className="mt-1 items-start" {...BY_THE_CLOCK}>
       <Badge label={label} look={currentPosition(plan, today) ? 'gold' : 'neutral'} />
     </View>
   );

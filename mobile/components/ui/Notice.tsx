@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useT } from '@/lib/i18n';
+import { OF_THE_MOMENT } from '@/lib/lastHome';
 import { messageOf } from '@/services/api/errors';
 import { useConnection } from '@/stores/connection';
 import { Icon } from './Icon';
@@ -34,6 +35,7 @@ export function Notice({ tone = 'steady', icon, title, message, children }: Noti
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
+      {...(tone === 'idle' && OF_THE_MOMENT)}
       className={clsx('flex-row gap-2.5 rounded-input p-3', GROUNDS[tone])}
     >
       <Ornament>

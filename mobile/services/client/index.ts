@@ -1,6 +1,7 @@
 import { usersApi } from '@pathlamp/domain/accounts/user';
 import { coursesApi } from '@pathlamp/domain/courses';
 import { questionsApi } from '@pathlamp/domain/questions';
+import type { LastHome } from '@/lib/lastHome';
 import type { Api } from '@/services/api/httpApi';
 import type { DeviceFiles } from '@/services/device/deviceFiles';
 import type { KeyValueStore } from '@/services/device/keyValueStore';
@@ -50,9 +51,12 @@ export async function openUserClient({
   const cache = await openReadCache(queryClient, storage('reads'), library.longReads);
   const stopWatching = watchClosedCourses(queryClient, library.forgetCourse);
 
+  const pictures = storage<LastHome>('pictures');
+  const clearCopies = () => Promise.all([cache.clear(), pictures.remove(['home'])]);
+
   // Unsent writes outrank every copy: on a full device, the copies go so that they can be stored.
   const queue = await openWriteQueue(withOldQueue(storage('writes'), storage('queue')), [
-    cache.clear,
+    clearCopies,
     () => library.media.trimPlayed(0),
     () => Promise.all(library.downloads.state.getState().wanted.map(library.downloads.remove)),
   ]);
@@ -85,7 +89,7 @@ export async function openUserClient({
 
   async function forgetContent() {
     cache.close();
-    await Promise.allSettled([cache.clear(), library.clear(), Promise.resolve().then(clearExports)]);
+    await Promise.allSettled([clearCopies(), library.clear(), Promise.resolve().then(clearExports)]);
   }
 
   const sendOnce = createAttempts(storage('attempts'), clock);
@@ -100,6 +104,7 @@ export async function openUserClient({
     writeKinds,
     sync,
     library,
+    pictures,
     close,
     forgetContent,
   };

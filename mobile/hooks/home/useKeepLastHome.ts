@@ -1,0 +1,2 @@
+/** Only a browser keeps a picture of Home. A phone app has its splash screen. */
+export const useKeepLastHome: (loaded: boolean) => void = () => undefined;
