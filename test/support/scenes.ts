@@ -2,19 +2,39 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test as base } from './browser';
 
 const SCREENS = { 320: 640, 390: 844, 820: 1180, 1280: 800 };
-const WIDTHS = process.env.WIDTHS?.split(',') ?? Object.keys(SCREENS);
+const LOOKS =
+  process.env.LOOKS?.split(',') ??
+  Object.keys(SCREENS).flatMap((width) => [`${width}.dark.en`, `${width}.light.en`]);
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** As a choice in another tab does. It gives the language that was in use. */
+async function switchLanguage(page, language) {
+  const earlier = await page.evaluate((chosen) => {
+    const key = 'pathlamp-v1/preferences';
+    if (!document.getElementById('root') || document.documentElement.lang === chosen) return undefined;
+    const stored = JSON.parse(localStorage.getItem(key)) ?? { version: 0 };
+    localStorage.setItem(key, JSON.stringify({ ...stored, state: { ...stored.state, language: chosen } }));
+    dispatchEvent(new StorageEvent('storage', { key }));
+    return document.documentElement.lang;
+  }, language);
+  if (earlier) await page.waitForTimeout(300);
+  return earlier;
+}
 
 async function takePictures(page, name) {
   const viewport = page.viewportSize();
-  for (const width of WIDTHS) {
+  let ownLanguage;
+  for (const look of LOOKS) {
+    const [width, colorScheme, language] = look.split('.');
     await page.setViewportSize({ width: Number(width), height: SCREENS[width] });
-    for (const colorScheme of ['dark', 'light']) {
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(250);
-      await page.screenshot({ path: `screens/${name}.${width}.${colorScheme}.png` });
-    }
+    await page.emulateMedia({ colorScheme });
+    const earlier = await switchLanguage(page, language);
+    ownLanguage ??= earlier;
+    await page.waitForTimeout(250);
+    await page.screenshot({ path: `screens/${name}.${look}.png` });
   }
+  if (ownLanguage) await switchLanguage(page, ownLanguage);
+  await page.emulateMedia({ colorScheme: 'light' });
   await page.setViewportSize(viewport);
 }
 
