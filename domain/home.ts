@@ -1,4 +1,3 @@
-import type { Me } from './accounts/user';
 import type { Course, CourseDetail, CourseLesson } from './courses';
 import { endpoint, replies } from './endpoint';
 import type { Enrollment } from './enrollments';
@@ -45,10 +44,6 @@ export const homeApi = {
     reply: replies<Home>(),
   }),
 };
-
-/** What to ask for each of a person's Homes: one for each church, or one for none. */
-export const homesOf = ({ memberships }: Pick<Me, 'memberships'>): { churchId?: string }[] =>
-  memberships.length > 0 ? memberships.map(({ churchId }) => ({ churchId })) : [{}];
 
 export function resumePointOf(lessons: CourseLesson[]): ResumePoint | null {
   const lesson = nextLesson(lessons);

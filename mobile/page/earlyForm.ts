@@ -1,8 +1,9 @@
-// A script of its own, which runs before the app has arrived. It shows the sign-in form that the build rendered into
-// the page, and hands what was typed and pressed to the app's own form. It must stay tiny.
+// A script of its own, which runs before the app has arrived. It shows a newcomer the sign-in form that the build
+// rendered into the page, and reads Home for someone who is signed in. It must stay tiny.
 import { chooseLanguage } from '@pathlamp/locales/chooseLanguage';
 import { standInForApp } from './handOver';
 import { nameChurch } from './nameChurch';
+import { readHome } from './readHome';
 import { stored } from './stored';
 
 /** Anyone else has the app on the device already, and it may have something different to show them. */
@@ -38,6 +39,7 @@ function show(form: HTMLTemplateElement, style: Element) {
 const form = formForThisVisit();
 const style = document.querySelector<HTMLTemplateElement>('#early-style')?.content.firstElementChild;
 if (form && style && isNewcomer()) show(form, style);
+readHome().catch(() => undefined);
 
 // A browser's first use of each takes long, and nothing else needs the processor while the app is on its way.
 // eslint-disable-next-line no-restricted-properties -- only browsers run this

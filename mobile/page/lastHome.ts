@@ -2,14 +2,14 @@
 import { DEVICE_FORMAT } from '@/constants/deviceFormat';
 import { type LastHome, presentLook, thisHour } from '@/lib/lastHome';
 import { standInForApp } from './handOver';
-import { stored } from './stored';
+import { storedSession } from './stored';
 
 const OWN_CSS = '#last-home * { touch-action: none }';
 const WITHOUT_TIMES = '#last-home [data-by-the-clock] { visibility: hidden }';
 
 /** Each picture serves once, since whatever this visit does may outdate it. */
 function takePicture() {
-  const session = stored('session').session as { user: { id: string } } | undefined;
+  const session = storedSession();
   if (!session) return undefined;
   const key = `${DEVICE_FORMAT}/${session.user.id}/pictures/home`;
   const picture = JSON.parse(localStorage.getItem(key) ?? 'null') as LastHome | null;

@@ -5,3 +5,6 @@ export function stored(name: string) {
   const json = localStorage.getItem(`${DEVICE_FORMAT}/${name}`) ?? '{}';
   return (JSON.parse(json) as { state?: Record<string, unknown> }).state ?? {};
 }
+
+export const storedSession = () =>
+  stored('session').session as { token: string; user: { id: string } } | null | undefined;

@@ -1,5 +1,3 @@
-import { useSessionStore } from '@/stores/session';
-import { withHeadStart } from './api/headStart';
 import { type Api, createHttpApi } from './api/httpApi';
 import { serverOrigin } from './api/origin';
 import { createSignIn, type SignIn } from './auth/signIn';
@@ -17,13 +15,8 @@ export interface Services {
   shareFile: ShareFile;
 }
 
-async function storedToken() {
-  await useSessionStore.persist.rehydrate();
-  return useSessionStore.getState().session?.token;
-}
-
 export function createServices(): Services {
   const origin = serverOrigin();
-  const api = withHeadStart(createHttpApi(origin), storedToken());
+  const api = createHttpApi(origin);
   return { origin, api, signIn: createSignIn(api, origin), media: createMedia(origin), shareFile };
 }

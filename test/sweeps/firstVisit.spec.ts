@@ -168,3 +168,19 @@ test.describe('after one visit to Home', () => {
     await expect(page.locator('template')).toHaveCount(0);
   });
 });
+
+test('a device with no copy opens on the Home that the page read while the app was on its way', async ({
+  page,
+  world,
+}) => {
+  const church = await world.church();
+  const ruth = await church.member();
+  await ruth.enroll(await church.course({ title: 'Grace' }));
+  await openAs(page, ruth, '/api/health');
+  const read = page.waitForResponse('**/api/home?*');
+  const letAppArrive = await openBeforeApp(page, '/');
+  await (await read).finished();
+  await page.route(/\/api\/(me|home)\b/, (route) => route.abort());
+  await letAppArrive();
+  await expect(button(page, 'Resume')).toBeVisible();
+});

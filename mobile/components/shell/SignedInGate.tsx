@@ -57,12 +57,12 @@ function BackgroundWork() {
   useSystemBackToHome(named && !onTab);
   useKeepLink(Boolean(me) && !named);
   useAccountLanguage(me?.user);
-  // Reading the device's time zone is slow, so the first screen goes first.
+  // The first screen goes first.
   const drawn = useDeferredValue(true, false);
   if (named)
     return (
       <>
-        <OfflineCopies />
+        {drawn && <OfflineCopies />}
         {drawn && <Timekeeping />}
         {!onboarding && <PasswordErased />}
       </>

@@ -1,7 +1,8 @@
 import { usersApi } from '@pathlamp/domain/accounts/user';
 import { certificatesApi } from '@pathlamp/domain/certificates';
 import { type CourseDetail, coursesApi } from '@pathlamp/domain/courses';
-import { type Home, homeApi, homesOf } from '@pathlamp/domain/home';
+import { type Home, homeApi } from '@pathlamp/domain/home';
+import { homesOf } from '@pathlamp/domain/home/homes';
 import { type Query, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';

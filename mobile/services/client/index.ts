@@ -1,6 +1,7 @@
 import { usersApi } from '@pathlamp/domain/accounts/user';
 import { coursesApi } from '@pathlamp/domain/courses';
 import { questionsApi } from '@pathlamp/domain/questions';
+import { earlyReads } from '@/lib/earlyReads';
 import type { LastHome } from '@/lib/lastHome';
 import type { Api } from '@/services/api/httpApi';
 import type { DeviceFiles } from '@/services/device/deviceFiles';
@@ -48,7 +49,12 @@ export async function openUserClient({
   const caller = createCaller(api, session);
   const queryClient = createQueryClient();
   const library = await openLibrary(caller, media, files, storage('downloads'), storage('played'));
-  const cache = await openReadCache(queryClient, storage('reads'), library.longReads);
+  const cache = await openReadCache(
+    queryClient,
+    storage('reads'),
+    library.longReads,
+    earlyReads.splice(0).filter((read) => read.userId === userId),
+  );
   const stopWatching = watchClosedCourses(queryClient, library.forgetCourse);
 
   const pictures = storage<LastHome>('pictures');

@@ -33,6 +33,8 @@ export async function openReadCache(
   queryClient: QueryClient,
   storage: KeyValueStore<CachedRead>,
   files: Omit<KeyValueStore<CachedRead>, 'read'>,
+  /** Replies that are already in hand. They serve as copies do, until they have been read again. */
+  inHand: Pick<CachedRead, 'queryKey' | 'data'>[] = [],
 ) {
   const index = new Map<string, ReturnType<typeof describe>>();
   const oneAtATime = pLimit(1);
@@ -79,15 +81,18 @@ export async function openReadCache(
     if (index.has(queryHash)) await storage.write(queryHash, read);
   }
 
+  function restore({ queryKey, data, updatedAt }: Omit<CachedRead, 'essential'>) {
+    const query = queryClient.getQueryCache().build(queryClient, { queryKey, gcTime: Infinity });
+    query.setData(data, { updatedAt, manual: true });
+    query.invalidate();
+  }
+
+  for (const read of inHand) restore({ ...read, updatedAt: Date.now() });
   const [short, long] = await Promise.all([storage.readAll(), files.readAll()]);
   for (const [hash, stored] of [...short, ...long]) {
     const read = upgradeCachedRead(stored);
     index.set(hash, { ...describe(read), inFile: long.some(([name]) => name === hash) });
-    const query = queryClient
-      .getQueryCache()
-      .build(queryClient, { queryKey: read.queryKey, gcTime: Infinity });
-    query.setData(read.data, { updatedAt: read.updatedAt, manual: true });
-    query.invalidate();
+    restore(read);
   }
 
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {

@@ -62,7 +62,7 @@ const withDefaults = (defaults: object, items: object[]) => items.map((item) => 
 const UNPACED = { pace: null, plan: null };
 
 /** By endpoint, fills in the fields that a reply lacked when an earlier release cached it. */
-const READS: Record<string, (cached: never) => unknown> = {
+const readUpgrades = (): Record<string, (cached: never) => unknown> => ({
   [usersApi.me.path]: (me: { user: Partial<User>; memberships: object[] }) => ({
     mayCreateChurch: true,
     ...me,
@@ -90,8 +90,11 @@ const READS: Record<string, (cached: never) => unknown> = {
     items: withDefaults({ correctedOn: null, courseClosed: false, churchLogo: null }, page.items),
   }),
   [accountApi.details.path]: (details: object) => ({ codeSentTo: null, ...details }),
-};
+});
 
 export function upgradeCachedRead(stored: CachedRead): CachedRead {
-  return { ...stored, data: READS[stored.queryKey[0] as string]?.(stored.data as never) ?? stored.data };
+  return {
+    ...stored,
+    data: readUpgrades()[stored.queryKey[0] as string]?.(stored.data as never) ?? stored.data,
+  };
 }
