@@ -25,7 +25,7 @@ const config: ExpoConfig = {
     ]),
   ),
   scheme: 'pathlamp',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   backgroundColor: DUSK,

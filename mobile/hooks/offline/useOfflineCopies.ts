@@ -108,6 +108,13 @@ export function useOfflineCopies(loadPdfReader: () => Promise<unknown>) {
       }),
     [client],
   );
+  // Home may have answered before this began to listen.
+  useEffect(() => {
+    const answered = client.queryClient.getQueryCache().findAll({ queryKey: [homeApi.get.path] });
+    for (const { state } of answered)
+      if (state.data && !state.isInvalidated) catchUp(client, state.data as Home);
+  }, [client]);
+
   // Someone may go offline before they have seen Home, or switch church afterwards.
   useEffect(() => keepHomes(client), [client, churchIds]);
 }
