@@ -2,7 +2,7 @@ CREATE VIEW course_reach AS SELECT unnest(course_ids) AS course_id, group_id, si
 
 -- Owns group_reach and courses.for_everyone_since: works out whom some of a church's courses reach. Those whom one newly
 -- reaches count from this moment, so that no change turns anyone idle overnight. The caller holds `lock_assignments`.
-CREATE FUNCTION spread_assignments(church uuid, changed uuid[], moment timestamptz) RETURNS void LANGUAGE sql AS $$
+CREATE FUNCTION spread_courses(church uuid, changed uuid[], moment timestamptz) RETURNS void LANGUAGE sql AS $$
   WITH choices AS (
     SELECT c.id AS course_id, coalesce(p.id, c.id) AS chooser, coalesce(c.audience, p.audience, 'everyone') AS audience,
            coalesce(c.for_everyone_since, moment) AS since
@@ -43,6 +43,12 @@ CREATE FUNCTION spread_assignments(church uuid, changed uuid[], moment timestamp
     ORDER BY id FOR NO KEY UPDATE
   )
   UPDATE courses SET for_everyone_since = CASE WHEN for_everyone_since IS NULL THEN moment END WHERE id IN (TABLE turned)
+$$;
+
+-- The same for all of them. docs/groups.md offers it to whoever changes pathways or audiences by SQL.
+CREATE FUNCTION spread_assignments(church uuid, moment timestamptz) RETURNS void LANGUAGE sql AS $$
+  SELECT lock_assignments(church);
+  SELECT spread_courses(church, ARRAY(SELECT id FROM courses WHERE church_id = church), moment);
 $$;
 
 -- A church's courses that were published by a moment: those for everyone, or else the others.

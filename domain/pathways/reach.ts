@@ -4,7 +4,7 @@ import type { Pathway } from '../pathways';
 type Plan = Pick<Assignment, 'audience' | 'groupIds'> & Pick<Pathway, 'steps'>;
 type Reach = 'everyone' | string[];
 
-/** Whom a course with no audience of its own is assigned to. `spread_assignments` is its twin. */
+/** Whom a course with no audience of its own is assigned to. `spread_courses` is its twin. */
 function reachOf(courseId: string, pathways: Plan[]): Reach {
   const holding = pathways.filter(({ steps }) => steps.some(({ id }) => id === courseId));
   if (holding.length === 0 || holding.some(({ audience }) => audience === 'everyone')) return 'everyone';

@@ -192,6 +192,21 @@ test('after any edits, a course has been for a group since the last moment at wh
   });
 });
 
+test('an audience that was changed by SQL takes effect with the call that the manual gives', async () => {
+  const { church, admin, foundations, tuesday } = await startGroups(world);
+  await world.sql(`UPDATE courses SET audience = 'groups', group_ids = $2 WHERE id = $1`, [
+    foundations.id,
+    [tuesday.id],
+  ]);
+  await world.sql('SELECT spread_assignments($1, $2)', [church.id, world.clock.now()]);
+  expect(await world.sql('SELECT group_id FROM course_reach WHERE course_id = $1', [foundations.id])).toEqual(
+    [{ group_id: tuesday.id }],
+  );
+  expect((await trackingAs(admin, church).insight(foundations)).notStarted).toBe(
+    (await admin.get(`/groups/${tuesday.id}`)).memberCount,
+  );
+});
+
 test('people join and leave while a pathway is being saved', async () => {
   const { church, foundations, ruth, tuesday } = await startGroups(world);
   const newcomer = await world.person();

@@ -14,7 +14,7 @@ export async function lockAssignments(db: Database, churchId: string) {
 }
 
 export async function spreadAssignments(db: Database, churchId: string, courseIds: string[], now: Date) {
-  await db.run('SELECT spread_assignments($1, $2, $3)', [churchId, courseIds, now]);
+  await db.run('SELECT spread_courses($1, $2, $3)', [churchId, courseIds, now]);
 }
 
 export async function selectPathwayCourseIds(db: Database, pathwayId: string) {
