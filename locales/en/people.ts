@@ -11,6 +11,10 @@ export const people = {
   namesake: 'You already have someone called {{name}}. Add this one only if they are someone else.',
   notJoined_one: '1 person hasn’t joined yet',
   notJoined_other: '{{count, number}} people haven’t joined yet',
+  ownLinks:
+    'Each person you added has a link of their own, by email or from their page. If they use the code below instead, they may be listed twice until you merge the two.',
+  joinedByCode:
+    'If someone here has joined with the church’s code, open them and choose “Merge into a member”.',
   noAccount: 'No account',
   addedOn: 'added {{day}}',
   noContact: 'No email or phone number has been entered for them.',

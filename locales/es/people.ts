@@ -11,6 +11,10 @@ export const people = {
   namesake: 'Ya tienes a alguien que se llama {{name}}. Continúa solo si es otra persona.',
   notJoined_one: '1 persona aún no se ha unido',
   notJoined_other: '{{count, number}} personas aún no se han unido',
+  ownLinks:
+    'Cada persona que agregaste tiene su propio enlace, por correo o desde su página. Si usa el código de abajo, puede aparecer dos veces hasta que combines sus registros.',
+  joinedByCode:
+    'Si alguien de aquí ya se unió con el código de la iglesia, abre su página y elige “Combinar con un miembro”.',
   noAccount: 'Sin cuenta',
   addedOn: 'se agregó el {{day}}',
   noContact: 'No se ha anotado su correo ni su teléfono.',

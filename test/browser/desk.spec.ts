@@ -22,6 +22,7 @@ test('a new church starts on Lead, where three steps tick themselves off', async
   await button(page, 'Add').click();
   await tab(page, 'Lead').click();
   await expect(button(page, /^Add your people.*Done/)).toBeVisible();
+  await expect(text(page, 'On track')).toBeHidden();
 
   await button(page, /^Add a course/).click();
   await page.getByLabel('Title').fill('Learning to Pray');
@@ -36,6 +37,9 @@ test('a new church starts on Lead, where three steps tick themselves off', async
   await expect(button(page, /^Add a course.*Done/)).toBeVisible();
   await button(page, /^Invite people.*Share a link/).click();
   await expect(button(page, 'Invite everyone by email')).toBeVisible();
+  await button(page, 'See who hasn’t joined').click();
+  await expect(text(page, /has joined with the church’s code, open them/)).toBeVisible();
+  await tab(page, 'Lead').click();
 
   const { inviteCode: code } = await grace.get(`/churches/${churchId}`);
   await (await world.person('Ruth Adeyemi')).post('/churches/join', { code });
@@ -151,4 +155,36 @@ test('a pathway’s people stand beside its steps, and turning a tablet keeps an
   await expect(page.getByRole('tablist', { includeHidden: true })).toHaveCount(0);
   await button(page, 'Save').click();
   await expect(text(page, 'New Life')).toBeVisible();
+});
+
+test('a church with one leader and no group is offered nobody to ask and no group to choose', async ({
+  page,
+  world,
+}) => {
+  const church = await world.church();
+  const [ruth, joel, course] = [await church.member(), await church.member(), await church.course()];
+  await openAs(page, church.admin, `/editor/${course.id}`);
+  await button(page, /^Everyone/).click();
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([/^Everyone/, /^Optional/]);
+
+  const asked = page.waitForResponse(/takers/);
+  await page.goto(`/lead/members?churchId=${church.id}&member=${ruth.id}`);
+  await asked;
+  await expect(button(page, 'Share progress report')).toBeAttached();
+  await expect(button(page, 'Ask someone to call')).toBeHidden();
+  await church.admin.patch(`/churches/${church.id}/members/${joel.id}`, { role: 'leader' });
+  await page.reload();
+  await expect(button(page, 'Ask someone to call')).toBeVisible();
+});
+
+test('turning a tablet keeps a note that is being written beside the members', async ({ page, world }) => {
+  const { church } = await startCongregation(world);
+  await openAs(page, church.admin, '/lead/members');
+  await button(page, 'Mark followed up').click();
+  await page.getByLabel('Note (optional)').fill('Back on day shifts.');
+  await page.setViewportSize({ width: 700, height: 1024 });
+  await expect(page.getByRole('tablist', { includeHidden: true })).toHaveCount(0);
+  await expect(page.getByLabel('Note (optional)')).toHaveValue('Back on day shifts.');
+  await button(page, 'Save').click();
+  await expect(button(page, /Daniel Okoro.*followed up today/)).toBeVisible();
 });

@@ -64,6 +64,9 @@ export function AudienceForm<Audience extends CourseAudience>(props: AudienceFor
     change({
       groupIds: groupIds.includes(id) ? groupIds.filter((other) => other !== id) : [...groupIds, id],
     });
+  const offered = options.filter(
+    ({ audience }) => audience !== 'groups' || groups.length > 0 || value.audience === 'groups',
+  );
   const wasChosen = ({ id }: Group) => Number(value.groupIds.includes(id));
   const chosen = draft.audience === 'optional' ? { ...draft, dueOn: null } : draft;
 
@@ -78,7 +81,7 @@ export function AudienceForm<Audience extends CourseAudience>(props: AudienceFor
   return (
     <>
       <View className="gap-2.5">
-        {options.map(({ audience, detail }) => (
+        {offered.map(({ audience, detail }) => (
           <ChoiceCard
             key={audience}
             title={t(`assignments.${audience}`)}

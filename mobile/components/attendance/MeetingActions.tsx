@@ -65,7 +65,7 @@ export function MeetingFooter({ meeting: { present, sending, change } }: { meeti
   }
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2">
-      <View role="status" className="min-w-[8rem] flex-1">
+      <View role="status" className="min-w-[7rem] flex-1">
         <Text variant="strong">{t('attendance.present', { count: present.length })}</Text>
         {sending === 'saved' && present.length === 0 ? (
           <Text variant="tag" tone="quiet">

@@ -3,6 +3,7 @@ import PhoneForwarded from 'lucide-react-native/icons/phone-forwarded';
 import { useState } from 'react';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
+import { useHasFellowLeaders } from '@/hooks/calls/useCalls';
 import { useClient } from '@/hooks/client/useServices';
 import { dotted, shortDay } from '@/lib/format';
 import { useT } from '@/lib/i18n';
@@ -14,8 +15,9 @@ export function CallRow({ churchId, member }: { churchId: string; member: Member
   const t = useT();
   const [open, setOpen] = useState(false);
   const holder = useCallHolder(member);
-  if (useClient().userId === member.userId) return null;
+  const fellows = useHasFellowLeaders(churchId);
   const { call, due } = member;
+  if (useClient().userId === member.userId || !(call || fellows)) return null;
   const asked =
     call &&
     t(call.handedBy ? 'calls.askedBy' : 'calls.askedOn', {

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMe, useSelectChurch, useSelectedChurch } from '@/hooks/accounts/useMe';
+import { useIsCramped } from '@/hooks/ui/useTheme';
 import { dotted } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 
@@ -43,10 +44,11 @@ export function ChurchSwitcher() {
   const switchable = useMe().memberships.length > 1;
   const name = useSelectedChurch()?.churchName ?? t('home.independent');
   const [open, setOpen] = useState(false);
+  const lines = useIsCramped() ? 1 : 2;
   const label = (
     <View className="flex-row items-center gap-2">
       <Icon as={Church} tone="gold" size={16} />
-      <Text variant="meta" tone="mist" numberOfLines={1} className="shrink">
+      <Text variant="meta" tone="mist" numberOfLines={lines} className="shrink">
         {name}
       </Text>
       {switchable && <Icon as={ChevronDown} tone="mist" size={16} />}

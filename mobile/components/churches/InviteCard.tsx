@@ -129,9 +129,6 @@ export function InviteCard({ children, source, logo, ...invitation }: InviteCard
             {invite.code}
           </Text>
         </View>
-        <View className="mb-2">
-          <InvitationLanguage pairs value={languages} onChange={setLanguages} />
-        </View>
         <View className="flex-row flex-wrap gap-2">
           <Button
             {...action}
@@ -141,6 +138,7 @@ export function InviteCard({ children, source, logo, ...invitation }: InviteCard
           />
           <Button
             {...action}
+            look="primary"
             label={t('churches.invite.share')}
             icon={Share}
             onPress={() => handOut(shareText(message))}
@@ -151,6 +149,9 @@ export function InviteCard({ children, source, logo, ...invitation }: InviteCard
           <View className="grow">
             <InviteSheetButton readInvite={readInvite} logo={logo} />
           </View>
+        </View>
+        <View className="mt-2">
+          <InvitationLanguage pairs value={languages} onChange={setLanguages} />
         </View>
         {children}
       </View>

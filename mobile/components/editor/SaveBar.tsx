@@ -60,7 +60,7 @@ export function SaveBar({
           variant="meta"
           role="status"
           {...(upload?.failed && { tone: 'danger' })}
-          className="min-w-[5.5rem] flex-1"
+          className={status() ? 'min-w-[5.5rem] flex-1' : undefined}
         >
           {status()}
         </Text>
@@ -72,23 +72,26 @@ export function SaveBar({
             onPress={() => setDiscarding(true)}
           />
         )}
-        {other && (
+        {/* The two ways to save move to a second line together. */}
+        <View className="max-w-full flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
+          {other && (
+            <Button
+              label={other.label}
+              look="plain"
+              compact
+              className="max-w-[6rem] sm:max-w-full sm:px-2"
+              disabled={disabled || busy}
+              onPress={other.onSave}
+            />
+          )}
           <Button
-            label={other.label}
-            look="plain"
-            compact
-            className="max-w-[6rem] sm:max-w-full sm:px-2"
-            disabled={disabled || busy}
-            onPress={other.onSave}
+            label={label}
+            className={other ? 'sm:min-w-24' : 'min-w-24'}
+            busy={busy}
+            disabled={disabled}
+            onPress={onSave}
           />
-        )}
-        <Button
-          label={label}
-          className={other ? 'sm:min-w-24' : 'min-w-24'}
-          busy={busy}
-          disabled={disabled}
-          onPress={onSave}
-        />
+        </View>
       </View>
       <Confirm
         open={discarding}

@@ -4,7 +4,7 @@ import { HEALTH_DAYS } from '@pathlamp/domain/groupWeek';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import { Fragment, useState } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import { GroupHealthLine } from '@/components/groupWeek/GroupHealthLine';
 import { LeadersOnly } from '@/components/tracking/LeadersOnly';
 import { Button } from '@/components/ui/Button';
@@ -51,10 +51,13 @@ function NewGroupButton({ churchId }: { churchId: string }) {
   );
 }
 
+/** As tall as its neighbour. */
+const GroupCard = ({ children }: { children: ReactNode }) => <Card className="grow">{children}</Card>;
+
 function Groups({ church: { churchId } }: { church: Membership }) {
   const t = useT();
   const health = useGroupHealth(churchId).data?.items ?? [];
-  const [List, Item] = useIsWide() ? [Grid, Card] : [RowGroup, Fragment];
+  const [List, Item] = useIsWide() ? [Grid, GroupCard] : [RowGroup, Fragment];
   return (
     <Screen title={t('groups.groups')} parent="/lead" broad footer={<NewGroupButton churchId={churchId} />}>
       <Loaded query={useGroups(churchId)}>

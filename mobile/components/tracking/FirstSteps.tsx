@@ -29,6 +29,7 @@ import { useMemberCounts } from '@/hooks/tracking/useTracking';
 import { useIsWide, useRoom } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { setPreferences, usePreferences } from '@/stores/preferences';
+import { openMembers } from './navigation';
 
 const STEPS_ABREAST_FROM = 900;
 
@@ -92,18 +93,33 @@ function UnpublishedStep({ churchId, ...step }: StepProps & { churchId: string }
   );
 }
 
-function Invitation({ churchId, byMail }: { churchId: string; byMail: boolean }) {
+/** A name alone never claims a record, so those who are listed already are steered to links of their own. */
+function OwnLinks({ churchId, onLeave }: { churchId: string; onLeave: () => void }) {
+  const t = useT();
+  function seePeople() {
+    onLeave();
+    openMembers({ churchId, joined: 'false' });
+  }
+  return (
+    <View className="gap-2">
+      <Text variant="small" tone="soft">
+        {t('people.ownLinks')}
+      </Text>
+      <InviteEveryoneButton churchId={churchId} />
+      <Button label={t('roster.seePeople')} look="plain" compact onPress={seePeople} />
+    </View>
+  );
+}
+
+function Invitation({ churchId }: { churchId: string }) {
   const logo = useMembership(churchId)?.churchLogo;
   const church = useChurch(churchId);
   return (
-    <>
-      <Loaded query={church} skeletonCards={1}>
-        {({ name, inviteCode }) => (
-          <InviteCard churchName={name} logo={logo} inviteCode={inviteCode} source={church} />
-        )}
-      </Loaded>
-      {byMail && <InviteEveryoneButton churchId={churchId} />}
-    </>
+    <Loaded query={church} skeletonCards={1}>
+      {({ name, inviteCode }) => (
+        <InviteCard churchName={name} logo={logo} inviteCode={inviteCode} source={church} />
+      )}
+    </Loaded>
   );
 }
 
@@ -200,7 +216,8 @@ export function FirstSteps({ churchId, dashboard, members }: FirstStepsProps) {
       )}
       {/* It stays open when the first person joins, since its code may be on a projector. */}
       <Sheet open={inviting} title={t('tracking.start.invite')} onClose={() => setInviting(false)}>
-        <Invitation churchId={churchId} byMail={dashboard.notJoined > 0} />
+        {dashboard.notJoined > 0 && <OwnLinks churchId={churchId} onLeave={() => setInviting(false)} />}
+        <Invitation churchId={churchId} />
       </Sheet>
     </>
   );

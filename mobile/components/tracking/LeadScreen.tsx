@@ -75,6 +75,10 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
   const wholeChurch = leads(role) && !filter.groupId;
   const untouched = wholeChurch && dashboard.data !== undefined && isUntouched(dashboard.data);
 
+  // "1 on track" would be the founder.
+  const alone =
+    wholeChurch && !filter.status && dashboard.data !== undefined && headcount(dashboard.data.members) <= 1;
+
   const figures = MEMBER_STATUSES.map((status) => ({
     icon: STATUS_ICONS[status],
     label: t(`tracking.statuses.${status}`),
@@ -140,7 +144,7 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
 
   return (
     <View className="flex-1">
-      <Hero title={t('common.tabs.lead')} continues={!untouched}>
+      <Hero title={t('common.tabs.lead')} continues={!alone}>
         <View className="flex-row flex-wrap items-center gap-3">
           <View className="min-w-[6rem] flex-1">
             <Text variant="title" tone="white" heading={1}>
@@ -152,7 +156,7 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
         </View>
       </Hero>
       <FoldingPage
-        figures={untouched ? undefined : figures}
+        figures={alone ? undefined : figures}
         onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
       >
         <TimeZoneQuestion churchId={churchId} />

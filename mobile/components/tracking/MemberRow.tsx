@@ -9,13 +9,16 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { ChoiceRow } from '@/components/ui/ChoiceCard';
 import { Row } from '@/components/ui/Row';
-import { useIsCramped } from '@/hooks/ui/useTheme';
+import { useIsCramped, useRoom } from '@/hooks/ui/useTheme';
 import { dotted } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { Remark } from './Remark';
 import { activitySummary } from './wording';
 
 const LOOKS = { 'on-track': 'steady', idle: 'idle', done: 'done', 'not-joined': 'neutral' } as const;
+
+/** Below this, an avatar and a status leave the words between them a few letters to a line. */
+const AVATAR_FROM = 350;
 
 export function StatusBadge({ status }: { status: PersonStatus }) {
   const t = useT();
@@ -26,13 +29,14 @@ export function StatusBadge({ status }: { status: PersonStatus }) {
 export function MemberRow({ member, ...row }: { member: Member } & Partial<ComponentProps<typeof Row>>) {
   const t = useT();
   const cramped = useIsCramped();
+  const roomy = useRoom() >= AVATAR_FROM;
   const badge = <StatusBadge status={member.status} />;
   return (
     <Row
-      leading={<Avatar name={member.displayName} />}
+      leading={roomy && <Avatar name={member.displayName} />}
       title={member.displayName}
       detail={activitySummary(member)}
-      trailing={!cramped && <View className="max-w-[33%]">{badge}</View>}
+      trailing={!cramped && <View className="max-w-[42%]">{badge}</View>}
       {...row}
     >
       {cramped && !('trailing' in row) && <View className="items-start">{badge}</View>}

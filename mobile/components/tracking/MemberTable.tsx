@@ -20,7 +20,7 @@ import { PeopleList } from './PeopleList';
 import type { useSelection } from './Selection';
 import { activitySummary } from './wording';
 
-const WIDTHS = { name: 20, status: 14, group: 12, course: 16, step: 14, activity: 10, followUp: 12 };
+const WIDTHS = { name: 18, status: 14, group: 11, course: 16, step: 14, activity: 11, followUp: 14 };
 type Column = keyof typeof WIDTHS;
 const SORTABLE = ['name', 'status', 'activity', 'followUp'] as const;
 

@@ -18,16 +18,17 @@ import { InviteEveryoneButton } from '@/components/invitations/InviteManySheet';
 import { AddPeopleButton } from '@/components/people/AddPeopleButton';
 import { ListExport } from '@/components/reports/ListExport';
 import { Button } from '@/components/ui/Button';
+import { Arranged } from '@/components/ui/Columns';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { OutdatedNotice } from '@/components/ui/OutdatedNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { useGroups } from '@/hooks/groups/useGroups';
 import { isFiltering } from '@/hooks/reports/useReports';
 import { useMemberCounts } from '@/hooks/tracking/useTracking';
 import { useDebounced } from '@/hooks/ui/useDebounced';
-import { useIsWide, useRoom } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { LeadersOnly } from './LeadersOnly';
 import { MemberFilters } from './MemberFilters';
@@ -59,7 +60,13 @@ function Nobody({ filter, onClear }: { filter: MemberFilter; onClear: () => void
   );
 }
 
-function Members({ church: { churchId, role } }: { church: Membership }) {
+interface MembersProps {
+  church: Membership;
+  wide: boolean;
+  asTable: boolean;
+}
+
+function Members({ church: { churchId, role }, wide, asTable }: MembersProps) {
   const t = useT();
   // Filters live in the address, so that a reload keeps them. A typed name stays out of the browser's history.
   const [typed, setTyped] = useState('');
@@ -69,16 +76,16 @@ function Members({ church: { churchId, role } }: { church: Membership }) {
   const filter: MemberFilter = { ...memberFilter.safeParse(params).data, query };
   filter.joined ??= query ? 'any' : undefined;
   const listsAllNotJoined = filter.joined === 'false' && !isFiltering({ ...filter, joined: undefined });
-  const asTable = useRoom() >= TABLE_FROM;
   const sorting = memberSorting.safeParse(params).data ?? {};
   const { members, openId, open } = useMemberList(
     { churchId, ...filter },
+    wide,
     asTable ? { ...sorting, withPlaces: true } : {},
   );
   const counts = useMemberCounts({ churchId, ...filter }).data;
   const hasGroups = Boolean(useGroups(churchId).data?.items.length);
   const selection = useSelection();
-  const wide = useIsWide();
+  const awaitsJoiners = listsAllNotJoined && leads(role) && Boolean(counts?.listed);
 
   function clear() {
     setTyped('');
@@ -103,6 +110,7 @@ function Members({ church: { churchId, role } }: { church: Membership }) {
           onChange={(change) => router.setParams(change)}
         />
       </View>
+      {awaitsJoiners && <Text variant="meta">{t('people.joinedByCode')}</Text>}
     </View>
   );
 
@@ -145,9 +153,7 @@ function Members({ church: { churchId, role } }: { church: Membership }) {
         selection.members ? (
           <SelectionBar churchId={churchId} members={selection.members} onDone={selection.stop} />
         ) : (
-          listsAllNotJoined &&
-          leads(role) &&
-          Boolean(counts?.listed) && <InviteEveryoneButton churchId={churchId} />
+          awaitsJoiners && <InviteEveryoneButton churchId={churchId} />
         )
       }
     >
@@ -205,6 +211,14 @@ function Members({ church: { churchId, role } }: { church: Membership }) {
   );
 }
 
+function ArrangedMembers({ church }: { church: Membership }) {
+  return (
+    <Arranged>
+      {(wide, room) => <Members church={church} wide={wide} asTable={room >= TABLE_FROM} />}
+    </Arranged>
+  );
+}
+
 export function MembersScreen() {
-  return <LeadersOnly orGroupLeaders screen={Members} />;
+  return <LeadersOnly orGroupLeaders screen={ArrangedMembers} />;
 }

@@ -13,6 +13,7 @@ import { ShareCsv } from '@/components/reports/ListExport';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useLeadsChurch } from '@/hooks/accounts/useMe';
+import { useHasFellowLeaders } from '@/hooks/calls/useCalls';
 import { useClient } from '@/hooks/client/useServices';
 import { useGroups } from '@/hooks/groups/useGroups';
 import { formatItems } from '@/lib/format';
@@ -30,6 +31,7 @@ export function SelectionBar({ churchId, members, onDone }: SelectionBarProps) {
   const leadsChurch = useLeadsChurch(churchId);
   const groups = useGroups(churchId).data?.items ?? [];
   const ownId = useClient().userId;
+  const fellows = useHasFellowLeaders(churchId);
   const [open, setOpen] = useState<'group' | 'invite' | 'call'>();
   const sheet = { members, onDone, onClose: () => setOpen(undefined) };
   const lesser = { look: 'secondary', compact: true } as const;
@@ -64,7 +66,7 @@ export function SelectionBar({ churchId, members, onDone }: SelectionBarProps) {
               onPress={() => setOpen('invite')}
             />
           )}
-          {members.some(({ userId }) => userId !== ownId) && (
+          {fellows && members.some(({ userId }) => userId !== ownId) && (
             <Button
               {...lesser}
               className="grow"

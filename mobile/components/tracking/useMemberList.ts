@@ -3,7 +3,6 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useClient } from '@/hooks/client/useServices';
 import { useIsGone, useMembers } from '@/hooks/tracking/useTracking';
-import { useIsWide } from '@/hooks/ui/useTheme';
 import { type Listing, openMember } from './navigation';
 
 /** Who is open stands in the address, so that a reload opens nobody else. */
@@ -13,9 +12,12 @@ type Address = { churchId?: string; member?: string };
  * A list whose members open beside it on a wide screen, and on a screen of their own elsewhere. The first other person
  * opens by itself, once for each listing: a list that re-sorts must not swap the person under a half-written note.
  */
-export function useMemberList(listing: Listing, view?: MemberSorting & { withPlaces?: boolean }) {
+export function useMemberList(
+  listing: Listing,
+  wide: boolean,
+  view?: MemberSorting & { withPlaces?: boolean },
+) {
   const members = useMembers({ ...listing, ...view });
-  const wide = useIsWide();
   const { churchId } = listing;
   const params = useLocalSearchParams<Address>();
   const navigation = useNavigation<{ setParams: (params: Address) => void }>();

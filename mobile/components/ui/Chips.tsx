@@ -37,7 +37,11 @@ interface ChipsProps<Value> {
 /** A choice of one. */
 export function Chips<Value>({ label, options, value, onChange, scrolls, before }: ChipsProps<Value>) {
   const group = (
-    <View role="radiogroup" aria-label={label} className={clsx('flex-row gap-2', !scrolls && 'flex-wrap')}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={clsx('flex-row gap-2', !scrolls && 'max-w-full flex-wrap')}
+    >
       {options.map((option) => (
         <Chip
           key={String(option.value)}

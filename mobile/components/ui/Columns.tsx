@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsWide } from '@/hooks/ui/useTheme';
+import { useIsWide, useRoom } from '@/hooks/ui/useTheme';
 import { CoverContext } from './Dialog';
 
 /** Its `Column`s stand side by side on a wide screen, and one under the other elsewhere. */
@@ -18,12 +18,12 @@ export function Column({ children }: { children: ReactNode }) {
  * For parts that change places between a phone and a desk, which builds them anew. While one of them has a
  * sheet open they stay where they are, so that turning a tablet loses nothing that was typed in it.
  */
-export function Arranged({ children }: { children: (wide: boolean) => ReactNode }) {
-  const wide = useIsWide();
+export function Arranged({ children }: { children: (wide: boolean, room: number) => ReactNode }) {
+  const [wide, room] = [useIsWide(), useRoom()];
   const [covered, setCovered] = useState(false);
-  const [settled, setSettled] = useState(wide);
-  if (!covered && settled !== wide) setSettled(wide);
-  return <CoverContext value={setCovered}>{children(settled)}</CoverContext>;
+  const [settled, setSettled] = useState({ wide, room });
+  if (!covered && (settled.wide !== wide || settled.room !== room)) setSettled({ wide, room });
+  return <CoverContext value={setCovered}>{children(settled.wide, settled.room)}</CoverContext>;
 }
 
 /** The first half of a wide screen, which scrolls by itself beside a long list. */
