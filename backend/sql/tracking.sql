@@ -50,7 +50,15 @@ CREATE FUNCTION member_statuses(church uuid, cutoff timestamptz, moment timestam
   WHERE church_id = (SELECT church) AND left_at IS NULL
 $$;
 
--- The same, with the status and last activity of one course. The last two are null for someone who hasn't enrolled.
+-- Everyone who may be `due` for a reason other than 'not-contacted', found with no look at the rest. One may come twice.
+CREATE FUNCTION flagged_members(church uuid, moment timestamptz, viewer uuid) RETURNS SETOF uuid LANGUAGE sql STABLE AS $$
+  SELECT waiting_askers(church, viewer)
+  UNION ALL SELECT user_id FROM memberships WHERE church_id = (SELECT church) AND check_again_at <= (SELECT moment)
+  UNION ALL SELECT absentee FROM absences(church, viewer)
+  UNION ALL SELECT user_id FROM open_calls WHERE church_id = (SELECT church)
+$$;
+
+-- `member_statuses`, with the status and last activity of one course. The last two are null for someone who hasn't enrolled.
 CREATE FUNCTION course_statuses(church uuid, cutoff timestamptz, moment timestamptz, viewer uuid, course uuid) RETURNS TABLE (
   user_id uuid, role church_role, folded_name text, joined_at timestamptz, last_activity_at timestamptz,
   followed_up_at timestamptz, check_again_on date, quiet_since timestamptz, status text, due text, has_account boolean,

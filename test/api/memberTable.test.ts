@@ -2,10 +2,10 @@ import { expect, test } from 'vitest';
 import { parseCsv } from '../support/exports';
 import { makeGroup, makePathway, startGroups } from '../support/groups';
 import { addPerson, mergePath } from '../support/people';
-import { TEST } from '../support/questions';
+import { ask, TEST } from '../support/questions';
 import { rosterOf } from '../support/roster';
 import { startWorld } from '../support/server';
-import { addSilentMembers, startCongregation } from '../support/tracking';
+import { addSilentMembers, startCongregation, trackingAs } from '../support/tracking';
 
 const world = await startWorld();
 
@@ -26,6 +26,44 @@ test('members sort by each column both ways, and page without a gap or a repeat'
     const ids = (await lead.members({ order, descending: true })).map(({ userId }) => userId);
     expect([ids.length, new Set(ids).size]).toEqual([66, 66]);
   }
+});
+
+test('a church with pages of people who need a call lists them in the order that a search does', async () => {
+  const { church, admin, daniel, tuesday, foundations } = await startGroups(world);
+  const lead = trackingAs(admin, church);
+  const add = (count, daysAgo) => addSilentMembers(world, church, Array(count).fill('Sam Reid'), daysAgo);
+  const [quiet, toCheck, missing, handed] = [
+    await add(5, 90),
+    await add(25, 30),
+    await add(25, 40),
+    await add(25, 2),
+  ];
+  await world.sql(
+    `UPDATE memberships SET followed_up_at = joined_at, check_again_on = joined_at::date, check_again_at = joined_at
+     WHERE user_id = ANY($1)`,
+    [toCheck],
+  );
+  await world.sql(
+    `INSERT INTO group_members (group_id, user_id, joined_at, missing_since)
+     SELECT $1, unnest($2::uuid[]), now() - interval '40 days', now() - interval '7 days'`,
+    [tuesday.id, missing],
+  );
+  await admin.put(`/churches/${church.id}/calls`, { memberIds: [...handed, quiet[0]], leaderId: admin.id });
+  await daniel.enroll(foundations);
+  await ask(daniel, foundations.lessons[0]);
+
+  const listed = await lead.members();
+  const dues = listed.map(({ due }) => due).filter(Boolean);
+  expect(dues).toEqual([
+    'asked',
+    ...Array(25).fill('check-again'),
+    ...Array(25).fill('missed-meetings'),
+    ...Array(25).fill('handed'),
+    ...Array(5).fill('not-contacted'),
+  ]);
+  // A search ranks everyone whom it finds, where the whole list begins with the flagged alone.
+  const sams = listed.filter(({ displayName }) => displayName === 'Sam Reid');
+  expect(sams).toEqual(await lead.members({ query: 'sam reid' }));
 });
 
 test('the table gets each member’s groups, current course and pathway step', async () => {

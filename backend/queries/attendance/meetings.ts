@@ -8,10 +8,10 @@ import { type Condition, type MemberScope, scoped } from '../tracking/trackedMem
 export const lessonTitleOf = (meeting: string) =>
   `coalesce((SELECT title FROM lessons WHERE id = ${meeting}.lesson_id), ${meeting}.lesson_title)`;
 
-/** The current members within a scope who were at the meeting `m`. */
+/** The current members within a scope who were at the meeting `m`. Only members are ever marked, and few have left. */
 const presentAt = (inScope: Condition) => `
   SELECT a.user_id FROM attendance a WHERE a.meeting_id = m.id AND ${inScope('a.user_id')}
-    AND (SELECT left_at IS NULL FROM memberships WHERE church_id = $1 AND user_id = a.user_id)`;
+    AND a.user_id NOT IN (SELECT user_id FROM memberships WHERE church_id = $1 AND left_at IS NOT NULL)`;
 
 type MeetingKey = [heldOn: string, sequence: number];
 

@@ -1,6 +1,6 @@
 import type { GroupHealth } from '@pathlamp/domain/groupWeek';
 import type { Database } from '../../platform/database';
-import { type MemberScope, trackedMembers } from '../tracking/trackedMembers';
+import { type Bind, type MemberScope, scoped, trackedMembers } from '../tracking/trackedMembers';
 
 /** Both belong to it, and a missing one leaves it open. */
 export interface Days {
@@ -8,29 +8,49 @@ export interface Days {
   last?: string;
 }
 
-export function selectGroupHealth(
-  db: Database,
-  scope: MemberScope,
-  { first = '-infinity', last = 'infinity' }: Days,
-  now: Date,
-) {
+const isShown = ({ groupIds }: MemberScope, bind: Bind) =>
+  `g.church_id = $1 AND ${groupIds ? `g.id = ANY(${bind(groupIds)})` : 'true'}`;
+
+function countPeople(db: Database, scope: MemberScope, now: Date) {
   const { sql, values, bind } = trackedMembers(scope, { status: 'idle' }, now);
-  return db.rows<GroupHealth>(
-    `WITH shown AS MATERIALIZED (
-       SELECT id, name, folded_name FROM groups
-       WHERE church_id = $1 AND ${scope.groupIds ? `id = ANY(${bind(scope.groupIds)})` : 'true'})
-     SELECT g.id AS "groupId", g.name, people.*, met.*,
-            (SELECT held_on FROM held_meetings WHERE group_id = g.id ORDER BY held_on DESC LIMIT 1) AS "lastMetOn"
-     FROM shown g, LATERAL (
-       SELECT count(*) AS members, count(missing_since) AS missing,
-              count(*) FILTER (WHERE gm.user_id IN (SELECT user_id FROM (${sql}) m)) AS idle
-       FROM group_members gm WHERE gm.group_id = g.id) people, LATERAL (
-       SELECT count(nullif(present, 0)) AS meetings, coalesce(sum(present), 0)::int AS attendances
-       FROM (SELECT CASE count(*) WHEN 1 THEN (SELECT count(*) FROM attendance WHERE meeting_id = (array_agg(m.id))[1])
-                    ELSE (SELECT count(DISTINCT user_id) FROM attendance WHERE meeting_id = ANY(array_agg(m.id))) END AS present
-             FROM meetings m WHERE group_id = g.id AND held_on BETWEEN ${bind(first)} AND ${bind(last)}
-             GROUP BY held_on OFFSET 0) days) met
-     ORDER BY g.folded_name, g.id`,
+  return db.rows<Pick<GroupHealth, 'groupId' | 'members' | 'missing' | 'idle'>>(
+    `SELECT group_id AS "groupId", count(*) AS members, count(missing_since) AS missing,
+            count(*) FILTER (WHERE gm.user_id IN (SELECT user_id FROM (${sql}) m)) AS idle
+     FROM group_members gm WHERE group_id = ANY(ARRAY(SELECT id FROM groups g WHERE ${isShown(scope, bind)})) GROUP BY 1`,
     values,
   );
+}
+
+function countMeetings(db: Database, scope: MemberScope, { first = '-infinity', last = 'infinity' }: Days) {
+  const { values, bind } = scoped({ churchId: scope.churchId, groupIds: null }, first, last);
+  return db.rows<Omit<GroupHealth, 'members' | 'missing' | 'idle'>>(
+    `SELECT g.id AS "groupId", g.name, met.meetings, met.attendances, coalesce(CASE WHEN $3 = date 'infinity' THEN met.latest END,
+              (SELECT held_on FROM held_meetings WHERE group_id = g.id ORDER BY held_on DESC LIMIT 1)) AS "lastMetOn"
+     FROM groups g, LATERAL (
+       SELECT count(*) AS meetings, coalesce(sum(present), 0)::int AS attendances, max(held_on) AS latest
+       FROM (SELECT held_on,
+                    CASE count(*) WHEN 1 THEN (SELECT count(*) FROM attendance WHERE meeting_id = (array_agg(m.id))[1])
+                    ELSE (SELECT count(DISTINCT user_id) FROM attendance WHERE meeting_id = ANY(array_agg(m.id))) END AS present
+             FROM meetings m WHERE group_id = g.id AND held_on BETWEEN $2 AND $3 GROUP BY held_on OFFSET 0) days
+       WHERE present > 0) met
+     WHERE ${isShown(scope, bind)} ORDER BY g.folded_name, g.id`,
+    values,
+  );
+}
+
+export async function selectGroupHealth(
+  db: Database,
+  scope: MemberScope,
+  days: Days,
+  now: Date,
+): Promise<GroupHealth[]> {
+  const [groups, people] = await Promise.all([countMeetings(db, scope, days), countPeople(db, scope, now)]);
+  const peopleIn = new Map(people.map((counts) => [counts.groupId, counts]));
+  return groups.map((group) => ({
+    ...group,
+    members: 0,
+    missing: 0,
+    idle: 0,
+    ...peopleIn.get(group.groupId),
+  }));
 }

@@ -7,10 +7,10 @@ export const groupColumns = `g.id, g.church_id AS "churchId", g.name, people.*`;
 
 export const groupsWithPeople = `
   groups g, LATERAL (
-    SELECT (SELECT count(*) FROM group_members WHERE group_id = g.id) AS "memberCount",
-           to_json(ARRAY(SELECT json_build_object('userId', gm.user_id, 'displayName', ${nameOf('gm.user_id')})
-                         FROM group_members gm WHERE gm.group_id = g.id AND gm.leads
-                         ORDER BY gm.joined_at, gm.user_id)) AS leaders) people`;
+    SELECT count(*) AS "memberCount",
+           coalesce(json_agg(json_build_object('userId', gm.user_id, 'displayName', ${nameOf('gm.user_id')})
+                             ORDER BY gm.joined_at, gm.user_id) FILTER (WHERE gm.leads), '[]') AS leaders
+    FROM group_members gm WHERE gm.group_id = g.id) people`;
 
 export function selectGroups(db: Database, { churchId, groupIds }: MemberScope) {
   return db.rows<Group>(

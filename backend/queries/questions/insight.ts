@@ -15,10 +15,11 @@ export function countFirstChoices(db: Database, scope: MemberScope, lessonId: st
   const { values, inScope } = scoped(scope, lessonId);
   return db.rows<{ questionId: string; chosen: Ticks[string]; people: number }>(
     `WITH alike AS MATERIALIZED (
-       SELECT first_choices, count(*) AS people FROM worksheets w
-       WHERE w.lesson_id = $2 AND ${isMember(inScope, 'w.user_id')} GROUP BY 1)
-     SELECT key AS "questionId", value AS chosen, sum(people)::int AS people
-     FROM alike, jsonb_each(first_choices) GROUP BY key, value`,
+       SELECT (array_agg(w.user_id))[1] AS one_of_them, count(*) AS people FROM worksheets w
+       WHERE w.lesson_id = $2 AND ${isMember(inScope, 'w.user_id')} GROUP BY first_choices_digest)
+     SELECT key AS "questionId", value::json AS chosen, sum(people)::int AS people
+     FROM alike, jsonb_each_text((SELECT first_choices FROM worksheets WHERE user_id = one_of_them AND lesson_id = $2))
+     GROUP BY key, value`,
     values,
   );
 }

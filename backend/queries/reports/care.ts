@@ -8,10 +8,12 @@ const soonAfter = (moment: string) =>
   `${moment} > f.created_at AND ${moment} <= f.created_at + interval '${CAME_BACK_DAYS} days'`;
 
 // Earlier activity is kept only by the day, so the day of the follow-up itself is judged by the moments that are known.
+// The church's day is within one of UTC's, and is asked for only when there was activity near enough.
 const cameBack = `
   ${soonAfter('m.last_activity_at')} OR ${soonAfter('m.returned_at')} OR EXISTS (
-    SELECT FROM church_day($1, f.created_at) called, activity_days
-    WHERE church_id = $1 AND user_id = m.user_id AND day > called AND day <= called + ${CAME_BACK_DAYS})`;
+    SELECT FROM activity_days WHERE church_id = $1 AND user_id = m.user_id
+      AND day BETWEEN f.created_at::date AND f.created_at::date + ${CAME_BACK_DAYS + 1}
+      AND day - church_day($1, f.created_at) BETWEEN 1 AND ${CAME_BACK_DAYS})`;
 
 export function selectCareInPeriod(
   db: Database,

@@ -8,7 +8,7 @@ import {
 import type { Database } from '../../platform/database';
 import { callAbout } from '../calls/calls';
 import { type MemberKey, memberName } from '../churches/memberships';
-import { type MemberScope, trackedMembers } from './trackedMembers';
+import { allOf, type MemberScope, trackedMembers } from './trackedMembers';
 
 const memberColumns = (ask: string) => `
   m.user_id AS "userId", ${memberName} AS "displayName", m.role, m.status, m.last_activity_at AS "lastActivityAt",
@@ -44,12 +44,15 @@ export function selectMembersByName(
 }
 
 // `extract` works in decimals, which is several times slower.
-const microsOf = (moment: string) => `coalesce((date_part('epoch', ${moment}) * 1e6)::bigint, 0)`;
+const microsOf = (moment: string) => `(date_part('epoch', ${moment}) * 1e6)::bigint`;
 
-const RANKS = {
-  status: `CASE status WHEN 'on-track' THEN 2 WHEN 'idle' THEN 1 WHEN 'done' THEN 3 ELSE 4 END::bigint`,
-  activity: microsOf('last_activity_at'),
-  followUp: microsOf('followed_up_at'),
+const COLUMNS = {
+  status: {
+    value: `CASE status WHEN 'on-track' THEN 2 WHEN 'idle' THEN 1 WHEN 'done' THEN 3 ELSE 4 END`,
+    rank: 'value::bigint',
+  },
+  activity: { value: `coalesce(last_activity_at, 'epoch')`, rank: microsOf('value') },
+  followUp: { value: `coalesce(followed_up_at, 'epoch')`, rank: microsOf('value') },
 };
 
 type ColumnKey = [rank: number, ...NameKey];
@@ -58,39 +61,68 @@ type ColumnKey = [rank: number, ...NameKey];
 export function selectMembersByColumn(
   db: Database,
   { scope, filter, now, limit, descending }: Listing,
-  column: keyof typeof RANKS,
+  column: keyof typeof COLUMNS,
   after?: ColumnKey,
 ) {
-  const { sql, values, bind, ask } = trackedMembers(scope, filter, now);
-  const key = 'm.rank, m.folded_name COLLATE "C", m.user_id';
+  const { sql, values, bind, ask, statuses } = trackedMembers(scope, filter, now);
+  const { value, rank } = COLUMNS[column];
+  const key = `${descending ? '-' : ''}${rank}, name, id`;
+  const order = `ORDER BY value ${descending ? 'DESC' : 'ASC'}, name, id`;
+  // Only what decides the order is sorted. The rest is worked out for the page.
   return db.rows<Member & { key: ColumnKey }>(
-    `SELECT ${memberColumns(ask)}, json_build_array(${key}) AS key
-     FROM (SELECT * FROM (SELECT *, ${descending ? '-' : ''}${RANKS[column]} AS rank FROM (${sql}) m) m
-           ${after ? `WHERE (${key}) > (${after.map(bind).join()})` : ''}
-           ORDER BY ${key} LIMIT ${limit}) m
-     JOIN users u ON u.id = m.user_id ORDER BY ${key}`,
+    `SELECT ${memberColumns(ask)}, page.key
+     FROM (SELECT *, json_build_array(${key}) AS key FROM (
+             SELECT * FROM (SELECT ${value} AS value, folded_name COLLATE "C" AS name, user_id AS id FROM (${sql}) m) m
+             ${after ? `WHERE (${key}) > (${after.map(bind).join()})` : ''}
+             ${order} LIMIT ${limit}) page) page,
+          LATERAL (SELECT * FROM ${statuses} m WHERE m.user_id = page.id OFFSET 0) m
+     JOIN users u ON u.id = m.user_id ORDER BY value ${descending ? 'DESC' : 'ASC'}, name, page.id`,
     values,
   );
 }
 
 type NeedKey = [tier: number, waitingSinceMicros: number, userId: string];
 
+/** Only flagged members come before it. */
+const NOT_CONTACTED_TIER = 1;
+
 /** Those who most need a call come first. */
-export function selectMembersByNeed(db: Database, { scope, filter, now, limit }: Listing, after?: NeedKey) {
-  const { sql, values, bind, ask } = trackedMembers(scope, filter, now);
+export async function selectMembersByNeed(db: Database, listing: Listing, after?: NeedKey) {
+  const { scope, filter, limit } = listing;
+  const isLong = !scope.groupIds && !filter.query && !filter.lessonId && !filter.userIds;
+  // In a large church the flagged fill the first pages, and then nobody else's status is needed.
+  if (isLong && (!after || after[0] < NOT_CONTACTED_TIER)) {
+    const flagged = await rankByNeed(db, listing, after, { flaggedOnly: true });
+    if (flagged.length === limit) return flagged;
+  }
+  return rankByNeed(db, listing, after, { flaggedOnly: false });
+}
+
+function rankByNeed(
+  db: Database,
+  { scope, filter, now, limit }: Listing,
+  after: NeedKey | undefined,
+  { flaggedOnly }: { flaggedOnly: boolean },
+) {
+  const { sql, values, bind, ask, isFlagged } = trackedMembers(scope, filter, now);
   const [tier, micros, userId] = after?.map(bind) ?? [];
+  const wanted = allOf([
+    flaggedOnly && `tier < ${NOT_CONTACTED_TIER}`,
+    after &&
+      `(tier, waiting_since, user_id) > (${tier}, timestamptz 'epoch' + ${micros} * interval '1 microsecond', ${userId})`,
+  ]);
   // OFFSET 0 has each status worked out once, however often the ranking reads it.
   const ranked = `
     SELECT *,
       CASE WHEN due IS NULL THEN CASE status WHEN 'on-track' THEN 3 WHEN 'idle' THEN 2 ELSE 4 END
-           ELSE CASE due WHEN 'not-contacted' THEN 1 WHEN 'check-again' THEN -1 WHEN 'asked' THEN -2 ELSE 0 END END AS tier,
+           ELSE CASE due WHEN 'not-contacted' THEN ${NOT_CONTACTED_TIER} WHEN 'check-again' THEN -1 WHEN 'asked' THEN -2 ELSE 0 END END AS tier,
       coalesce((${ask} ->> 'askedAt')::timestamptz, greatest(quiet_since, followed_up_at)) AS waiting_since
-    FROM (${sql} OFFSET 0) m`;
+    FROM (${allOf([sql, flaggedOnly && isFlagged])} OFFSET 0) m`;
   return db.rows<Member & { key: NeedKey }>(
     `SELECT ${memberColumns(ask)},
             json_build_array(m.tier, (extract(epoch FROM m.waiting_since) * 1e6)::bigint, m.user_id) AS key
      FROM (SELECT * FROM (${ranked}) m
-           ${after ? `WHERE (tier, waiting_since, user_id) > (${tier}, timestamptz 'epoch' + ${micros} * interval '1 microsecond', ${userId})` : ''}
+           ${wanted && `WHERE ${wanted}`}
            ORDER BY tier, waiting_since, user_id LIMIT ${limit}) m
      JOIN users u ON u.id = m.user_id ORDER BY m.tier, m.waiting_since, m.user_id`,
     values,

@@ -18,6 +18,9 @@ export type Condition = (column: string) => string;
 
 export const allOf = (conditions: (string | false | undefined)[]) => conditions.filter(Boolean).join(' AND ');
 
+/** PostgreSQL expects few rows of an array, so it looks these people up one by one and doesn't read the whole church. */
+const isAmong = (userId: string, people: string) => `${userId} IN (SELECT unnest(ARRAY(${people})))`;
+
 /** Starts a statement about a scope's people. The church is `$1`, and `first` follows from `$2`. */
 export function scoped({ churchId, groupIds }: MemberScope, ...first: unknown[]) {
   const values = [churchId, ...first];
@@ -25,7 +28,7 @@ export function scoped({ churchId, groupIds }: MemberScope, ...first: unknown[])
   // As a subquery, the ids can't tempt PostgreSQL to plan afresh at each call, which takes longer than the call.
   const groups = groupIds && `(SELECT ${bind(groupIds)}::uuid[])::uuid[]`;
   const inScope: Condition = (userId) =>
-    groups ? `${userId} IN (SELECT user_id FROM group_members WHERE group_id = ANY(${groups}))` : 'true';
+    groups ? isAmong(userId, `SELECT user_id FROM group_members WHERE group_id = ANY(${groups})`) : 'true';
   return { values, bind, inScope };
 }
 
@@ -46,12 +49,12 @@ export const isMeantFor = (church: string, course: string) =>
 /** Where a course's unfinished learners stand. The next lesson is found once for all who have done the same ones. */
 export const stopsIn = (church: string, course: string, cutoff: string, inScope: Condition) => `
   SELECT alike.*, l.id AS lesson_id FROM (
-    SELECT completed_digest, (array_agg(e.id))[1] AS one_of_them,
+    SELECT (array_agg(e.id))[1] AS one_of_them, array_agg(e.user_id) AS user_ids,
            count(*) FILTER (WHERE e.last_activity_at > ${cutoff}) AS active,
            count(*) FILTER (WHERE e.last_activity_at <= ${cutoff}) AS stalled
     FROM enrollments e
     WHERE e.course_id = ${course} AND e.church_id = ${church} AND e.completed_at IS NULL AND ${inScope('e.user_id')}
-    GROUP BY 1) alike, current_lesson(one_of_them, ${course}) l`;
+    GROUP BY completed_digest) alike, current_lesson(one_of_them, ${course}) l`;
 
 export function named(query: string) {
   return String.raw`m.folded_name LIKE ALL(ARRAY(
@@ -61,6 +64,7 @@ export function named(query: string) {
 /**
  * The members whom a leader sees under a filter, for use as a subquery. Its rows are those of `member_statuses`.
  * The enclosing statement may `bind` more values, and read the `ask` with which such a row `m` is waiting.
+ * `isFlagged` is a further condition, which leaves only the few who may be due for more than having gone quiet.
  */
 export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Date) {
   const { values, bind, inScope } = scoped(scope);
@@ -76,8 +80,10 @@ export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Da
       filter.stage === 'active' && `m.last_activity_at > ${cutoff}`,
       filter.stage === 'completed' && 'm.completed_at IS NOT NULL',
       filter.lessonId &&
-        `m.completed_at IS NULL AND m.completed_digest = ANY(ARRAY(
-           SELECT completed_digest FROM (${stopsIn(church, course, cutoff, inScope)}) stops WHERE lesson_id = ${bind(filter.lessonId)}))`,
+        isAmong(
+          'm.user_id',
+          `SELECT unnest(user_ids) FROM (${stopsIn(church, course, cutoff, inScope)}) stops WHERE lesson_id = ${bind(filter.lessonId)}`,
+        ),
     ]);
   }
 
@@ -95,11 +101,12 @@ export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Da
     filter.query && named(bind(filter.query)),
     chosenCourse && inCourse(chosenCourse),
   ]);
-  const viewer = bind(scope.viewerId);
-  const viewpoint = [church, cutoff, bind(now), viewer].join();
+  const [moment, viewer] = [bind(now), bind(scope.viewerId)];
+  const viewpoint = [church, cutoff, moment, viewer].join();
   const statuses = chosenCourse
     ? `course_statuses(${viewpoint}, ${chosenCourse})`
     : `member_statuses(${viewpoint})`;
   const ask = `CASE WHEN m.due = 'asked' THEN waiting_ask(${church}, ${viewer}, m.user_id) END`;
-  return { sql: `SELECT * FROM ${statuses} m WHERE ${conditions}`, values, bind, ask };
+  const isFlagged = isAmong('m.user_id', `SELECT * FROM flagged_members(${church}, ${moment}, ${viewer})`);
+  return { sql: `SELECT * FROM ${statuses} m WHERE ${conditions}`, values, bind, ask, statuses, isFlagged };
 }
