@@ -36,9 +36,9 @@ scene('a certificate is named, earned offline and checked', async ({ page, conte
 
 scene('a leader exports', async ({ page, world, capture }) => {
   const church = await world.church();
-  await church.course();
+  await Promise.all([church.course(), church.member()]);
   await openAs(page, church.admin, '/lead');
-  await page.getByRole('checkbox', { name: '1 On track' }).click();
+  await page.getByRole('checkbox', { name: '2 On track' }).click();
   await button(page, 'Export CSV').click();
   await capture('export-csv');
 

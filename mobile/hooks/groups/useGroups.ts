@@ -5,13 +5,21 @@ import { usePages, useRead } from '@/hooks/client/useRequests';
 import { useClient } from '@/hooks/client/useServices';
 import { useMembers } from '@/hooks/tracking/useTracking';
 import { useDebounced } from '@/hooks/ui/useDebounced';
+import { keyOf } from '@/services/client/queries';
 import { readsShowing } from '@/services/client/readsShowing';
 import { useWrite } from '../client/useRequests';
 
 export const useGroups = (churchId: string) => useRead(groupsApi.list, { churchId });
 export const useGroup = (groupId: string) => useRead(groupsApi.get, { groupId });
 export const useCreateGroup = () => useWrite(groupsApi.create, { refreshes: [groupsApi.list] });
-export const useRenameGroup = () => useWrite(groupsApi.rename, { refreshes: readsShowing.groupNames });
+
+export function useRenameGroup() {
+  const { queryClient } = useClient();
+  return useWrite(groupsApi.rename, {
+    refreshes: readsShowing.groupNames,
+    onSuccess: (group, { groupId }) => queryClient.setQueryData(keyOf(groupsApi.get, { groupId }), group),
+  });
+}
 export const useRemoveGroup = () =>
   useWrite(groupsApi.remove, {
     refreshes: [...readsShowing.groupMembers, assignmentsApi.get],
