@@ -24,7 +24,8 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
   },
   projects: [
-    { name: 'journeys', testDir: 'test/browser' },
+    { name: 'acceptance', testDir: 'test/browser', grep: /Acceptance/ },
+    { name: 'journeys', testDir: 'test/browser', grepInvert: /Acceptance/ },
     { name: 'sweeps', testDir: 'test/sweeps', testMatch: '*.spec.ts' },
     { name: 'webkit-gtk', testDir: 'test/webkit', timeout: 180_000 },
     { name: 'native', testDir: 'test/native' },
