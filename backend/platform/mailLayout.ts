@@ -73,8 +73,9 @@ const STYLES = {
     'margin:0;color:#7A5F1A;font-size:13px;line-height:18px;font-weight:600;letter-spacing:1px;text-transform:uppercase',
   button:
     'display:block;box-sizing:border-box;width:100%;margin:0 0 16px;padding:15px;background:#0F3460;border:0;border-radius:14px;color:#FFFFFF;font-family:inherit;font-size:16px;font-weight:600;text-align:center;text-decoration:none',
-  list: 'margin:24px 0 16px',
-  item: 'display:block;padding:11px 0;border-bottom:1px solid #E5E5E5;color:#0F3460;font-size:16px;line-height:22px;font-weight:600;text-decoration:none',
+  list: 'margin:20px 0 8px',
+  item: 'display:block;padding:11px 0;color:#0F3460;font-size:16px;line-height:22px;font-weight:600;text-decoration:none',
+  divider: 'border-top:1px solid #E5E5E5',
   detail: 'display:block;color:#525252;font-size:14px;line-height:20px;font-weight:400',
   postscript: 'margin:0 0 16px;color:#525252;font-size:14px;line-height:20px',
   signature: 'padding:16px 28px;color:#666666;font-size:13px;line-height:18px;text-align:center',
@@ -117,8 +118,8 @@ const featureHtml = ({ label, title }: NonNullable<Letter['feature']>) =>
     <p style="${STYLES.featureTitle}">${title}</p>
   </div>`;
 
-const itemHtml = ({ label, detail, url }: LinkList['items'][number]) =>
-  html`<a href="${url}" class="item" style="${STYLES.item}">
+const itemHtml = ({ label, detail, url }: LinkList['items'][number], index: number) =>
+  html`<a href="${url}" class="item" style="${STYLES.item};${index > 0 && STYLES.divider}">
     ${label} ${detail && html`<span class="soft" style="${STYLES.detail}">${detail}</span>`}
   </a>`;
 

@@ -13,7 +13,7 @@ export const formats = {
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   percent: '{{percent}}%',
   rate: '{{rate, number}}×',
-  KB: '{{amount}} KB',
-  MB: '{{amount}} MB',
-  GB: '{{amount}} GB',
+  KB: '{{amount}}\u00A0KB',
+  MB: '{{amount}}\u00A0MB',
+  GB: '{{amount}}\u00A0GB',
 } as const;

@@ -15,6 +15,7 @@ export const home = {
   resumeAt: 'Resume at {{time}}',
   empty: 'No courses yet – browse the marketplace',
   emptyHelp: 'Churches everywhere share courses that anyone can take, at their own pace.',
+  emptyHelpInChurch: 'When {{name}} has a course for you, it appears here.',
   caughtUp: 'You have finished all your courses',
   browse: 'Browse the marketplace',
 } as const;

@@ -20,5 +20,5 @@ export const notFound = {
   meeting: 'Meeting not found',
   step: 'Step not found',
   pathway: 'Pathway not found',
-  address: 'Address not found',
+  address: 'Nothing is at this address',
 } as const;

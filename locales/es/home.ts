@@ -15,6 +15,7 @@ export const home = {
   resumeAt: 'Continuar en {{time}}',
   empty: 'Aún no tienes cursos: explora el catálogo',
   emptyHelp: 'Iglesias de todas partes comparten cursos que cualquiera puede tomar, a su propio ritmo.',
+  emptyHelpInChurch: 'Cuando {{name}} tenga un curso para ti, aparecerá aquí.',
   caughtUp: 'Terminaste todos tus cursos',
   browse: 'Explorar el catálogo',
 } as const;

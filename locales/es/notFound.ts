@@ -20,5 +20,5 @@ export const notFound = {
   meeting: 'No se encontró la reunión',
   step: 'No se encontró el paso',
   pathway: 'No se encontró la ruta',
-  address: 'No se encontró la dirección',
+  address: 'No hay nada en esta dirección',
 } as const;

@@ -74,10 +74,8 @@ function peopleSection({ people, care, before, members, preparedAt }: ChurchRepo
       idle: formatCount(members.idle),
       done: formatCount(members.done),
     }),
-    [
-      ...(before ? [t('reports.church.beforeIs', { span: describePeriod(before, preparedAt) })] : []),
-      t('reports.church.cameBackIs', { days: CAME_BACK_DAYS }),
-    ].join(' '),
+    ...(before ? [t('reports.church.beforeIs', { span: describePeriod(before, preparedAt) })] : []),
+    t('reports.church.cameBackIs', { days: CAME_BACK_DAYS }),
   );
 }
 

@@ -42,5 +42,6 @@ export function blocksOf(verses: Verse[]) {
       from = next.at;
     }
   }
-  return blocks;
+  // A Bible may open a paragraph and put a Psalm's title in it before any words.
+  return blocks.filter(({ runs }) => runs.length > 0);
 }

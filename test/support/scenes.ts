@@ -11,11 +11,14 @@ const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 async function switchLanguage(page, language) {
   const earlier = await page.evaluate((chosen) => {
     const key = 'pathlamp-v1/preferences';
-    if (!document.getElementById('root') || document.documentElement.lang === chosen) return undefined;
+    if (!document.getElementById('root')) return undefined;
     const stored = JSON.parse(localStorage.getItem(key)) ?? { version: 0 };
+    // Offline, a language can be chosen and not yet shown.
+    const present = stored.state?.language ?? document.documentElement.lang;
+    if (present === chosen) return undefined;
     localStorage.setItem(key, JSON.stringify({ ...stored, state: { ...stored.state, language: chosen } }));
     dispatchEvent(new StorageEvent('storage', { key }));
-    return document.documentElement.lang;
+    return present;
   }, language);
   if (earlier) await page.waitForTimeout(300);
   return earlier;

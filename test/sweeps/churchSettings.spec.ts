@@ -27,6 +27,8 @@ test('an invite link survives sign-up, names the church, and asks before sharing
   await button(page, 'Join Riverside Chapel').click();
   await expect(text(page, /Enter a phone number/)).toBeVisible();
   await page.getByLabel('Phone number (optional)').fill('07700 900123');
+  await consent(page, 'No').click();
+  await consent(page, 'Yes').click();
   await button(page, 'Join Riverside Chapel').click();
   await expect(button(page, /Foundations of Faith/)).toBeVisible();
   const mei = await world.logIn('invited@example.org');

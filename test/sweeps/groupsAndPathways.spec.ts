@@ -72,6 +72,7 @@ test('a leader builds a pathway for one group, and a newcomer on its link sees t
 
   await openAs(page, daniel);
   await expect(text(page, 'No courses yet – browse the marketplace')).toBeVisible();
+  await expect(text(page, 'When Riverside Chapel has a course for you, it appears here.')).toBeVisible();
   await expect(text(page, /Foundations|First steps/)).toHaveCount(0);
 
   await openAs(page, admin, '/lead');

@@ -71,7 +71,7 @@ test('a browser that can’t tell its connection has no Wi-Fi switch, and asks b
   await expectFilesOnDevice(page, ruth, 2);
 
   await page.goto('/downloads');
-  await expect(text(page, /^26 MB/)).toBeVisible();
+  await expect(text(page, /^26\sMB/)).toBeVisible();
   await expect(page.getByRole('switch')).toHaveCount(0);
 });
 

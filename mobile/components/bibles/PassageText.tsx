@@ -1,14 +1,23 @@
 import type { Verse } from '@pathlamp/domain/bibles/passage';
 import { Fragment } from 'react';
-import { Text as NativeText, View } from 'react-native';
+import { Text as NativeText, Platform, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { fontFor } from '@/constants/fonts';
 import { useReadingSize } from '@/hooks/player/useReadingSize';
 import { useColors } from '@/hooks/ui/useTheme';
-import { blocksOf, type Run } from '@/lib/passageBlocks';
+import { type Block, blocksOf, type Run } from '@/lib/passageBlocks';
 
 /** As in a lesson's page. */
 const LESSON_TYPE = { size: 18, leading: 28.8 };
+
+const HANGING: Partial<Record<Block['kind'], string>> = {
+  line: 'web:ps-[2em] web:indent-[-2em]',
+  indent: 'web:ps-[2em] web:indent-[-1em]',
+};
+
+/** A phone's text can't hang, so there a small gap tells a new line of poetry from one that wraps. */
+const CAN_HANG = Platform.OS === 'web';
+const GAPS = { betweenLines: CAN_HANG ? 0 : 0.3, betweenBlocks: CAN_HANG ? 0.7 : 0.9 };
 
 interface PassageTextProps {
   verses: Verse[];
@@ -30,11 +39,12 @@ export function PassageText({ verses, marked }: PassageTextProps) {
           variant={kind === 'heading' ? 'strong' : 'body'}
           tone={kind === 'title' ? 'soft' : 'ink'}
           maxFontSizeMultiplier={0}
+          className={HANGING[kind]}
           style={{
             fontSize: kind === 'title' ? fontSize * 0.85 : fontSize,
             lineHeight,
-            marginTop: close || index === 0 ? 0 : fontSize * 0.7,
-            paddingHorizontal: kind === 'indent' ? fontSize : 0,
+            marginTop: index === 0 ? 0 : fontSize * (close ? GAPS.betweenLines : GAPS.betweenBlocks),
+            ...(kind === 'indent' && !CAN_HANG && { paddingHorizontal: fontSize }),
           }}
         >
           {runs.map((run, place) => (

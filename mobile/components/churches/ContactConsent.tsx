@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { contactFields, type ContactSharing } from '@pathlamp/domain/churches';
 import Eye from 'lucide-react-native/icons/eye';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
@@ -26,9 +27,14 @@ export function ContactConsent({ form }: { form: ReturnType<typeof useContactFor
   const error = fieldState.error && t('churches.errors.sharesContact');
   useAnnouncement(error);
 
+  // No sends no number, but a slip of the finger must not lose the one that was typed.
+  const [setAside, setSetAside] = useState<string | null>(null);
+
   function change(shares: boolean) {
+    if (shares === field.value) return;
     field.onChange(shares);
-    if (!shares) form.setValue('phone', null, { shouldValidate: true });
+    setSetAside(form.getValues('phone') ?? null);
+    form.setValue('phone', shares ? setAside : null, { shouldValidate: !shares });
   }
 
   return (

@@ -19,6 +19,9 @@ import { NamesakeNotice } from './ChurchMark';
 
 export const goHome = () => router.dismissTo('/');
 
+/** A longer name is set smaller, so that a small phone still shows the question. */
+const SHORT_NAME = 24;
+
 interface Invited {
   churchId: string;
   churchName: string;
@@ -62,7 +65,12 @@ function Invitation<Invite extends Invited>({
         <Text variant="label" tone="gold">
           {t('churches.invitation.title')}
         </Text>
-        <Text variant="title" tone="white" heading={1} className="text-center">
+        <Text
+          variant={invite.churchName.length > SHORT_NAME ? 'heading' : 'title'}
+          tone="white"
+          heading={1}
+          className="text-center"
+        >
           {invite.churchName}
         </Text>
         {place ? (

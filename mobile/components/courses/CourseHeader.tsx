@@ -35,10 +35,10 @@ function Banner({ course }: { course: CourseDetail }) {
     >
       <Cover course={course} size="hero" />
       <View className="pt-10">
-        {/* Keeps white text readable on any photo. */}
+        {/* Keeps white text readable on any photo, and on a drawing's sails and pages. */}
         <LinearGradient
           colors={['transparent', scrim]}
-          locations={[0, course.coverKey ? 0.45 : 1]}
+          locations={[0, 0.45]}
           style={StyleSheet.absoluteFill}
         />
         <View className="w-full max-w-reading gap-2 self-center px-5 pb-5">

@@ -42,11 +42,12 @@ import { VerifyOnce } from './VerifyOnce';
 
 function NothingOpen({ caughtUp }: { caughtUp: boolean }) {
   const t = useT();
+  const name = useSelectedChurch()?.churchName;
   return (
     <EmptyState
       icon={caughtUp ? Award : Sprout}
       title={t(caughtUp ? 'home.caughtUp' : 'home.empty')}
-      message={t('home.emptyHelp')}
+      message={name ? t('home.emptyHelpInChurch', { name }) : t('home.emptyHelp')}
     >
       <Button label={t('home.browse')} icon={Store} onPress={() => router.navigate('/marketplace')} />
     </EmptyState>
@@ -56,6 +57,7 @@ function NothingOpen({ caughtUp }: { caughtUp: boolean }) {
 function HomeSections({ home, groups }: { home: Home; groups: MyGroup[] | undefined }) {
   const t = useT();
   const { continueLearning, pathways } = home;
+  const learning = continueLearning.length > 0;
   // A course on a pathway is shown there, in its turn.
   const offPathway = ({ id }: { id: string }) =>
     !pathways.some(({ steps }) => steps.some((step) => step.courseId === id));
@@ -65,7 +67,7 @@ function HomeSections({ home, groups }: { home: Home; groups: MyGroup[] | undefi
       <ContinueLearning courses={withPathwayDates(home)} />
       <WaitingMarker />
       <InstallOffer points={home.points} />
-      <VerifyOnce />
+      {learning && <VerifyOnce />}
       <NoticeCard notice={home.notice} />
       <MyGroups groups={groups} home={home} />
       <MyPathways home={home} />
@@ -81,6 +83,8 @@ function HomeSections({ home, groups }: { home: Home; groups: MyGroup[] | undefi
           </Grid>
         </Section>
       )}
+      {/* A newcomer sees their first course before being asked for anything. */}
+      {!learning && <VerifyOnce />}
       {optional.length > 0 && (
         <Section title={t('assignments.optionalCourses')} icon={Signpost}>
           <Grid>

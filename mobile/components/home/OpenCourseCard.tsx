@@ -74,8 +74,8 @@ export function LeadingCourseCard({ open }: OpenProps) {
       </View>
       <View className={clsx('gap-3', wide ? 'flex-1 p-6' : 'p-4')}>
         <ToCourse open={open} className="min-h-11 gap-1">
-          <Text variant="heading">{open.course.title}</Text>
-          <Text tone="soft" numberOfLines={3}>
+          <Text variant={cramped ? 'subhead' : 'heading'}>{open.course.title}</Text>
+          <Text variant={cramped ? 'small' : 'body'} tone="soft" numberOfLines={cramped ? 2 : 3}>
             {nextLessonOf(open)}
           </Text>
           <DueBadge dueOn={open.dueOn} />

@@ -27,7 +27,8 @@ interface WithFile {
 /** With a text, the picture heads it and scrolls away with it. Alone, it has the screen. */
 function PictureLesson({ text, file, hasText }: WithFile) {
   const [shown, setShown] = useState(false);
-  const [read, setRead] = useState(!hasText);
+  const [reachedEnd, setReachedEnd] = useState(false);
+  const read = reachedEnd || !hasText;
   const { unlock } = text.tracker;
   useEffect(() => {
     if (shown && read) unlock();
@@ -52,7 +53,7 @@ function PictureLesson({ text, file, hasText }: WithFile) {
       leadPicture={file.name}
       extraFiles={[...text.extraFiles, { key: file.name, bytes: file.bytes }]}
       onLeadPicture={onShown}
-      onEnd={() => setRead(true)}
+      onEnd={() => setReachedEnd(true)}
     />
   );
 }

@@ -15,7 +15,7 @@ import { ThemeScope } from '@/components/ui/ThemeScope';
 import { useMembership } from '@/hooks/accounts/useMe';
 import { useCourse } from '@/hooks/courses/useCourses';
 import type { Visit } from '@/hooks/progress/useLessonTracker';
-import { useIsLow, useIsWide } from '@/hooks/ui/useTheme';
+import { useFontScale, useIsLow, useIsWide } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { usePreferences } from '@/stores/preferences';
 import { LessonMenu, useLinkedPart } from './LessonMenu';
@@ -27,9 +27,11 @@ import { StartFromLink } from './StartFromLink';
 /** The list opens this many rows above the current lesson. */
 const ROWS_BEFORE = 5;
 
+const LIST_WIDTH = 288;
+
 function LessonList({ course, lesson }: Visit) {
   return (
-    <View className="w-72 border-r border-line">
+    <View className="max-w-[40%] border-r border-line" style={{ width: LIST_WIDTH * useFontScale() }}>
       <Text variant="subhead" heading={2} numberOfLines={3} className="p-4">
         {course.title}
       </Text>

@@ -41,7 +41,8 @@ export function proseCss(palette: PaletteName) {
     .prose .passage { text-decoration-color: ${FIXED_COLORS.gold}; text-decoration-thickness: 2px; text-underline-offset: 0.2em; }
     .prose .bible sup { color: ${colors['gold-ink']}; font-size: 0.7em; font-weight: 700; vertical-align: baseline; line-height: 1; }
     .prose .bible.runs-on { margin-bottom: 0; }
-    .prose .bible.indent { padding-inline-start: 1em; }
+    .prose .bible.line { padding-inline-start: 2em; text-indent: -2em; }
+    .prose .bible.indent { padding-inline-start: 2em; text-indent: -1em; }
     .prose .bible.heading { margin: 1.3em 0 0.4em; font-weight: 600; }
     .prose .bible.title { color: ${colors.soft}; font-size: 0.85em; }
     .prose .bible.note { color: ${colors.soft}; font-size: 0.75em; font-weight: 500; }
@@ -54,5 +55,6 @@ export function proseCss(palette: PaletteName) {
       background: ${colors['gold-wash']};
     }
     .prose blockquote p { margin: 0.15em 0; }
+    .prose blockquote:has(cite) p:has(> br:not(:last-child)) { text-indent: 1em hanging each-line; }
     .prose cite { display: block; color: ${colors.soft}; font-size: 0.75em; font-style: normal; font-weight: 500; }`;
 }

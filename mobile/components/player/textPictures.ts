@@ -23,7 +23,7 @@ export function withPictureFrames(bodyHtml: string) {
   );
 }
 
-/** A lesson's own picture comes with no size, so it is fitted into a frame of one shape. */
+/** A lesson's own picture comes with no size, so a frame of the usual shape stands in until it is there. */
 export const leadPictureFrame = (key: string, title: string) =>
   frameOf(key, title, ` alt="${html`${title}`.markup}"`);
 
@@ -32,8 +32,9 @@ export const pictureFrameCss = (palette: PaletteName) => `
   .picture input { width: 100%; height: 100%; z-index: 1; }
   .prose .picture img { margin: 0; }
   header .picture { width: 100%; aspect-ratio: 3 / 2; max-height: 75vh; border-radius: 12px; background: ${PALETTES[palette].page}; }
-  header .picture:has([data-state='shown']) { background: none; }
-  .prose header .picture img { position: absolute; inset: 0; max-height: 100%; margin: auto; }
+  header .picture:has([data-state='shown']) { width: fit-content; aspect-ratio: auto; }
+  .prose header .picture img { max-height: 75vh; }
+  .prose header .picture img:not([data-state='shown']) { position: absolute; inset: 0; max-height: 100%; margin: auto; }
   .prose header .picture [data-state='shown'] { background: #fff; }
   .picture svg, .picture span { display: none; position: absolute; }
   .picture [data-state='shown'] ~ svg {

@@ -6,7 +6,6 @@ import Star from 'lucide-react-native/icons/star';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { VerifyEmailNotice } from '@/components/accounts/VerifyEmailNotice';
-import { NotesRow } from '@/components/answers/NotesRow';
 import { CertificateList } from '@/components/certificates/CertificateList';
 import { MyChurches } from '@/components/churches/MyChurches';
 import { WaitingMarker } from '@/components/offline/SyncStatus';
@@ -69,7 +68,6 @@ export function ProfileScreen() {
           <View className={clsx('gap-6', wide && 'flex-row')}>
             <View className={column}>
               <CertificateList />
-              <NotesRow />
               <MyChurches />
             </View>
             <View className={column}>

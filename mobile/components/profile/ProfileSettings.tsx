@@ -7,6 +7,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import { DraftsRow } from '@/components/editor/drafts/DraftsRow';
 import { InstallRow } from '@/components/install/InstallRow';
@@ -57,6 +58,12 @@ export function ProfileSettings() {
           title={t('reminders.title')}
           detail={t('reminders.rowHelp')}
           onPress={open('/reminders')}
+        />
+        <Row
+          icon={StickyNote}
+          title={t('answers.notes.title')}
+          detail={t('answers.notes.help')}
+          onPress={open('/notes')}
         />
         <Row
           icon={NotebookPen}

@@ -10,6 +10,7 @@ import { Footer } from '@/components/ui/Screen';
 import { TapGuard } from '@/components/ui/TapGuard';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useIsCramped } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { LookBackButton } from './LookBackButton';
 import { QuestionText } from './QuestionText';
@@ -45,6 +46,16 @@ export function QuestionStep({ question, place, action, scroller, children }: Qu
     label: t(number < total ? 'questions.next' : 'questions.finish'),
     onPress: place.onNext,
   };
+  // With large text, the main button needs this one's room in the footer.
+  const cramped = useIsCramped();
+  const toSummary = (
+    <IconButton
+      icon={ListChecks}
+      label={t('questions.all')}
+      look={cramped ? 'plain' : 'outline'}
+      onPress={place.onSummary}
+    />
+  );
   useAnnouncement(`${counter}. ${question.prompt}`);
   return (
     <>
@@ -56,6 +67,7 @@ export function QuestionStep({ question, place, action, scroller, children }: Qu
                 {counter}
               </Text>
               <LookBackButton onPress={place.onLookBack} />
+              {cramped && toSummary}
             </View>
             {total > 1 && <ProgressBar percent={(number / total) * 100} label={counter} />}
           </View>
@@ -76,7 +88,7 @@ export function QuestionStep({ question, place, action, scroller, children }: Qu
             onPress={place.onPrevious}
           />
           <Button {...main} className="shrink grow" />
-          <IconButton icon={ListChecks} label={t('questions.all')} look="outline" onPress={place.onSummary} />
+          {!cramped && toSummary}
           <TapGuard key={main.label} />
         </View>
       </Footer>

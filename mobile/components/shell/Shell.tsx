@@ -1,7 +1,7 @@
 import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
-import { type ReactNode, useEffect, useState } from 'react';
-import { AppState, useColorScheme } from 'react-native';
+import { type ReactNode, useEffect, useState, useSyncExternalStore } from 'react';
+import { Appearance, AppState } from 'react-native';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { Toasts } from '@/components/ui/Toasts';
 import { useFontsSettled } from '@/constants/fonts';
@@ -36,8 +36,16 @@ function useStoresRestored() {
   return restored;
 }
 
+function watchAppearance(onChange: () => void) {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
 function usePalette() {
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  // In a browser, `useColorScheme` misses a change for good if it renders before the change is announced.
+  const system = useSyncExternalStore(watchAppearance, () =>
+    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
+  );
   return usePreferences(({ appearance }) => (appearance === 'system' ? system : appearance));
 }
 
