@@ -1,6 +1,6 @@
 import { withBibles } from '../support/bibles';
 import { button, expect, openAs, setTextSize, test, text } from '../support/browser';
-import { tapWords } from '../support/player';
+import { lessonText, tapWords } from '../support/player';
 
 withBibles(test);
 test.use({ viewport: { width: 320, height: 640 } });
@@ -38,4 +38,14 @@ test('at 200% text, Resume is in view and a question’s button keeps its word w
   await button(page, /question/i).click();
   await expect(button(page, 'All questions')).toBeVisible();
   expect(await text(page, 'Continue').evaluate(lineStarts)).toHaveLength(1);
+});
+
+test('a lesson’s square picture takes the text’s whole width', async ({ page, world }) => {
+  await openLesson(page, world, { file: 'image.png' });
+  const picture = lessonText(page).getByRole('img', { name: 'Lesson 1' });
+  await expect(picture).toHaveAttribute('data-state', 'shown');
+  await picture.evaluate((image) => {
+    image.src = Object.assign(document.createElement('canvas'), { width: 900, height: 900 }).toDataURL();
+  });
+  await expect.poll(() => picture.boundingBox()).toMatchObject({ width: 280, height: 280 });
 });
