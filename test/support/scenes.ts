@@ -29,8 +29,10 @@ async function takePictures(page, name) {
   let ownLanguage;
   for (const look of LOOKS) {
     const [width, colorScheme, language] = look.split('.');
-    await page.setViewportSize({ width: Number(width), height: SCREENS[width] });
+    // Chromium drops the change of scheme if a resize has the app read it in the same frame.
     await page.emulateMedia({ colorScheme });
+    await page.evaluate(() => new Promise((drawn) => requestAnimationFrame(drawn)));
+    await page.setViewportSize({ width: Number(width), height: SCREENS[width] });
     const earlier = await switchLanguage(page, language);
     ownLanguage ??= earlier;
     await page.waitForTimeout(250);
