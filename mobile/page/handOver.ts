@@ -51,7 +51,19 @@ function holdPresses(early: HTMLElement, onLifted: () => void) {
   return presses;
 }
 
-const nameOf = (control: Element) => control.getAttribute('aria-label') ?? control.textContent;
+const nameOf = (control?: Element) => control?.getAttribute('aria-label') ?? control?.textContent;
+const isTab = (control: Element) => control.getAttribute('role') === 'tab';
+
+/** Home may have changed since it was left, and another course's Resume is not the one that was meant. */
+function sameOnHome(pressed: Element, before: Element[], after: Element[]) {
+  const kin = (controls: Element[]) => controls.filter((control) => isTab(control) === isTab(pressed));
+  const [earlier, present] = [kin(before), kin(after)];
+  const place = earlier.indexOf(pressed);
+  const unchanged = earlier
+    .slice(0, place + 1)
+    .every((control, index) => nameOf(control) === nameOf(present[index]));
+  return unchanged ? (present[place] as HTMLElement) : undefined;
+}
 
 /** Both come from the same components, so each control's twin is in the same place. */
 function passOn(early: Element, app: Element, pressed: HTMLElement | undefined) {
@@ -70,11 +82,10 @@ function passOn(early: Element, app: Element, pressed: HTMLElement | undefined) 
   twinOf(focused)?.focus();
   if (focused instanceof HTMLInputElement && focused.selectionStart !== null)
     twinOf(focused)?.setSelectionRange(focused.selectionStart, focused.selectionEnd);
-  // Home may have changed since it was left, and another course's Resume is not the one that was meant.
-  const upToPressed = pressed ? before.slice(0, before.indexOf(pressed) + 1) : [];
-  const same = (control: Element) => nameOf(control) === nameOf(twinOf(control) ?? early);
   // A button answers only once React has run its effects.
-  if (fieldsOf(early).length > 0 || upToPressed.every(same)) setTimeout(() => twinOf(pressed)?.click());
+  const meant =
+    pressed && (fieldsOf(early).length > 0 ? twinOf(pressed) : sameOnHome(pressed, before, after));
+  setTimeout(() => meant?.click());
 }
 
 /** Covers the app with `early` until it `hasArrived`, and then hands it what was typed and pressed. */

@@ -96,6 +96,15 @@ test('a press on a course that no longer leads opens no other', async ({ page, w
   await expect(next).toHaveURL('/profile');
 });
 
+test('a press on a tab holds, whatever has changed above it', async ({ page, world }) => {
+  await visitHome(page, (await learnerWith(world, ['Grace'])).ruth);
+  const { next, startApp } = await comeBack(page);
+  await button(next, 'Grace').evaluate((card) => (card.ariaLabel = 'Another'));
+  await tab(next, 'Profile').click();
+  await startApp();
+  await expect(next).toHaveURL('/profile');
+});
+
 test('hours later it leaves the greeting blank', async ({ page, world }) => {
   await visitHome(page, (await learnerWith(world, ['Grace'])).ruth);
   await leave(page);

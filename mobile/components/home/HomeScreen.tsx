@@ -116,7 +116,7 @@ export function HomeScreen() {
   const t = useT();
   const home = useHome();
   const groups = useMyGroups(useSelectedChurch()?.churchId);
-  useKeepLastHome(Boolean(home.data));
+  useKeepLastHome(home.data);
   return (
     <View className="flex-1" {...homeMark(Boolean(home.data))}>
       <HomeHeader />

@@ -1,2 +1,2 @@
 /** Only a browser keeps a picture of Home. A phone app has its splash screen. */
-export const useKeepLastHome: (loaded: boolean) => void = () => undefined;
+export const useKeepLastHome: (shown: object | undefined) => void = () => undefined;

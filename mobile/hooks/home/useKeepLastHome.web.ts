@@ -33,9 +33,9 @@ function pictureIn({ frame, look }: ReturnType<typeof copyFrame>, home: Element)
 }
 
 /** Keeps a picture of Home, with all that was learned up to leaving, for `page/lastHome.ts` to show next time. */
-export function useKeepLastHome(loaded: boolean) {
+export function useKeepLastHome(shown: object | undefined) {
   const { pictures } = useClient();
-  const inView = useIsFocused() && loaded;
+  const inView = useIsFocused() && Boolean(shown);
   const around = useRef<ReturnType<typeof copyFrame>>(undefined);
   const [, drawAgain] = useReducer((count: number) => count + 1, 0);
 
@@ -52,7 +52,7 @@ export function useKeepLastHome(loaded: boolean) {
     around.current ??= copyFrame();
     const timer = setTimeout(keep, SETTLED_MS);
     return () => clearTimeout(timer);
-  });
+  }, [inView, shown]);
 
   useEffect(() => {
     // A crash must not leave one that is behind what was done on other screens.
