@@ -226,9 +226,9 @@ test.describe('after one visit', () => {
     ]);
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     await button(page, 'Foundations of Faith').click();
-    await button(page, /Download · \d+ KB/).click();
+    await button(page, /Download · \d+\sKB/).click();
     await button(page, 'Download').click();
-    await expect(text(page, /Downloaded · \d+ KB/)).toBeVisible();
+    await expect(text(page, /Downloaded · \d+\sKB/)).toBeVisible();
     await goOffline(page);
 
     await page.goto('/');

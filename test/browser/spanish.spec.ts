@@ -32,6 +32,7 @@ test.describe('in a Mexican browser', () => {
     await press('Crear cuenta');
     await field(page, 'Tu nombre').fill('Ana Sofía Ibáñez');
     await press('Continuar');
+    await page.getByRole('radio', { name: 'No', exact: true }).click();
     await press('Sí, soy yo');
     await press(/Fundamentos de la fe/);
     await press('Inscribirme');

@@ -51,7 +51,7 @@ test('“Downloaded” waits for the PDF reader, which a new release brings with
   site.drops = /PdfPage/;
   await openAs(page, ruth, `/course/${course.id}`);
   for (const name of [/^Download · /, 'Download']) await button(page, name).click();
-  await expect(text(page, /^Downloading · (\d+ KB) of \1/)).toBeVisible();
+  await expect(text(page, /^Downloading · (\d+\sKB) of \1/)).toBeVisible();
   site.drops = undefined;
   await expect(text(page, /^Downloaded · /)).toBeVisible({ timeout: 40_000 });
 
