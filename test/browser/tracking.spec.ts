@@ -31,6 +31,7 @@ test('Acceptance check 8: Idle members', async ({ page, world }) => {
     await button(page, 'Mark followed up').click();
     await expect(note).toHaveValue('New baby at home. <3');
     await button(page, 'Save').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
   });
 
   await expect(text(page, 'No activity since')).toBeVisible();
