@@ -1,6 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 import { pathToFileURL } from 'node:url';
 import { expect, test } from '@playwright/test';
+import { findChromium } from '../../dev/chromium';
 import { koreanPdf } from '../support/madeMedia';
 
 const FOLDER = 'mobile/.expo/export/www.bundle';
@@ -10,6 +11,13 @@ function pageWhoseScriptHolds(word) {
   const pages = readdirSync(FOLDER).filter((name) => name.endsWith('.html'));
   const found = pages.find((name) => read(/<script src="([^"]+)"/.exec(read(name))[1]).includes(word));
   return pathToFileURL(`${FOLDER}/${found}`).href;
+}
+
+/** An export stores each asset under its hash. On a phone they lie beside the page, with their extensions. */
+function layOutAssets(system) {
+  const { assets } = JSON.parse(read('../metadata.json')).fileMetadata[system];
+  for (const { path, ext } of assets.filter((asset) => asset.path.startsWith('assets/')))
+    copyFileSync(`${FOLDER}/../${path}`, `${FOLDER}/${path.replace('assets/', '')}.${ext}`);
 }
 
 /** How react-native-webview hands a page its first props on iOS, and Expo's web view on Android. */
@@ -54,6 +62,9 @@ async function openAsPhone(page, system, address, props, actions) {
     setProps,
   };
 }
+
+// Expo's web views let a page read the files beside it.
+test.use({ launchOptions: { executablePath: findChromium(), args: ['--allow-file-access-from-files'] } });
 
 for (const system of Object.keys(WRAPPERS)) {
   test(`the ${system} editor bundle loads, shows the text and reports what is typed`, async ({ page }) => {
@@ -100,6 +111,7 @@ for (const system of Object.keys(WRAPPERS)) {
   });
 
   test(`the ${system} PDF bundle has the character maps for Korean`, async ({ page }) => {
+    layOutAssets(system);
     const file = koreanPdf();
     await openAsPhone(
       page,
