@@ -3,15 +3,15 @@ import type { Database } from '../../platform/database';
 import { nameOf } from '../churches/people';
 import { objectOf } from '../common/json';
 import { lessonInCourseColumns } from '../groupWeek/lessons';
-import { type Condition, type MemberScope, scoped } from '../tracking/trackedMembers';
+import { type Condition, hasNotLeft, type MemberScope, scoped } from '../tracking/trackedMembers';
 
 export const lessonTitleOf = (meeting: string) =>
   `coalesce((SELECT title FROM lessons WHERE id = ${meeting}.lesson_id), ${meeting}.lesson_title)`;
 
-/** The current members within a scope who were at the meeting `m`. Only members are ever marked, and few have left. */
+/** The current members within a scope who were at the meeting `m`. Only members are ever marked. */
 const presentAt = (inScope: Condition) => `
   SELECT a.user_id FROM attendance a WHERE a.meeting_id = m.id AND ${inScope('a.user_id')}
-    AND a.user_id NOT IN (SELECT user_id FROM memberships WHERE church_id = $1 AND left_at IS NOT NULL)`;
+    AND ${hasNotLeft('a.user_id')}`;
 
 type MeetingKey = [heldOn: string, sequence: number];
 

@@ -1,6 +1,6 @@
 import type { Pathway } from '@pathlamp/domain/pathways';
 import type { Database } from '../../platform/database';
-import { type MemberScope, scoped } from '../tracking/trackedMembers';
+import { hasNotLeft, type MemberScope, scoped } from '../tracking/trackedMembers';
 
 /** How many of a pathway's people have each of its real-life steps ticked, wherever they stand. */
 export async function selectTickCounts(
@@ -15,11 +15,11 @@ export async function selectTickCounts(
     audience === 'groups'
       ? `r.user_id IN (SELECT user_id FROM group_members WHERE group_id = ANY(${bind(groupIds)}))`
       : 'true';
-  // Only members are ever ticked, and those who have left are far fewer than those who haven't.
+  // Only members are ever ticked.
   return db.rows<{ stepId: string; people: number }>(
     `SELECT r.milestone_id AS "stepId", count(*) AS people FROM milestones_reached r
      WHERE r.milestone_id = ANY($2) AND ${inScope('r.user_id')} AND ${onPathway}
-       AND r.user_id NOT IN (SELECT user_id FROM memberships WHERE church_id = $1 AND left_at IS NOT NULL)
+       AND ${hasNotLeft('r.user_id')}
      GROUP BY 1`,
     values,
   );

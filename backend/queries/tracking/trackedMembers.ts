@@ -32,6 +32,10 @@ export function scoped({ churchId, groupIds }: MemberScope, ...first: unknown[])
   return { values, bind, inScope };
 }
 
+/** For someone known to have joined the church `$1`. Those who have left are far fewer than those who haven't. */
+export const hasNotLeft: Condition = (userId) =>
+  `${userId} NOT IN (SELECT user_id FROM memberships WHERE church_id = $1 AND left_at IS NOT NULL)`;
+
 /** Whether the membership `m` has one of the three statuses. */
 export const HAS_STATUS = '(m.last_activity_at IS NOT NULL OR m.has_account)';
 
