@@ -10,11 +10,13 @@ import type { Call, Services, UserCall } from '../context';
 import { readJsonBody } from '../middleware/jsonBody';
 import { languageOf } from '../middleware/language';
 import { DatabaseUnavailable } from '../platform/database';
+import type { JsonText } from '../queries/common/json';
 import { Refusal } from '../refusal';
 import { authenticate, liveSession } from '../services/auth/sessions';
 import { once } from '../services/common/idempotency';
 import { authorize, type GrantOf } from '../services/permissions/permissions';
 import { readInput, readToken } from './input';
+import { sendJson } from './reply';
 
 interface Http {
   request: Request;
@@ -35,7 +37,10 @@ export interface Route {
 }
 
 /** Binds an endpoint to the service whose result is its JSON reply. */
-export function route<E extends Endpoint>(endpoint: E, handler: Handler<E, ReplyOf<E>>): Route {
+export function route<E extends Endpoint>(
+  endpoint: E,
+  handler: Handler<E, ReplyOf<E> | JsonText<ReplyOf<E>>>,
+): Route {
   return { endpoint, handler: handler as Route['handler'], repliesItself: false };
 }
 
@@ -88,7 +93,7 @@ export function mountRoutes(router: Router, routes: Route[], services: Services)
       const reply = await perform(entry, services, { request, response });
       if (entry.repliesItself) return;
       if (reply === undefined) response.status(204).end();
-      else response.status(entry.endpoint.status ?? 200).json(reply);
+      else sendJson(request, response.status(entry.endpoint.status ?? 200), reply);
     });
   }
 }

@@ -1,4 +1,5 @@
 import { text } from 'node:stream/consumers';
+import { createGunzip } from 'node:zlib';
 import { Ajv2020 } from 'ajv/dist/2020';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { routes } from '../../backend/routes';
@@ -37,6 +38,26 @@ test('each request is logged as JSON under the id in its reply, without its addr
     .poll(() => world.logLines.map((line) => JSON.parse(line)).find((line) => line.requestId === requestId))
     .toMatchObject({ method: 'GET', route: '/invitation', status: 404 });
   expect(world.logLines.join()).not.toMatch(new RegExp(`AAAACCCC|${ruth.token}|${PASSWORD}`));
+});
+
+test('a long reply is compressed for a client that asks, and for no other', async () => {
+  const church = await world.church();
+  for (const title of ['Prayer', 'Oración', 'Serving']) await church.course({ title, lessons: [{}] });
+  function readHome(headers) {
+    const origin = `http://127.0.0.1:${world.environment.PORT}`;
+    const { outgoing, reply } = begin({ origin }, 'GET', '/home', { ...bearer(church.admin), ...headers });
+    outgoing.end();
+    return reply;
+  }
+  const packed = await readHome({ 'Accept-Encoding': 'gzip, br' });
+  expect(packed.headers).toMatchObject({
+    'content-encoding': 'gzip',
+    'content-type': 'application/json; charset=utf-8',
+  });
+  const home = await text(packed.pipe(createGunzip()));
+  expect(JSON.parse(home).assigned.map(({ title }) => title)).toContain('Oración');
+  for (const headers of [{}, { 'Accept-Encoding': 'gzip;q=0' }])
+    expect(await text(await readHome(headers))).toBe(home);
 });
 
 test('a proxy’s request id is kept, unless it isn’t plain', async () => {

@@ -1,6 +1,6 @@
 import type { Home } from '@pathlamp/domain/home';
 import type { Database } from '../../platform/database';
-import { objectOf } from '../common/json';
+import { objectOf, selectJson } from '../common/json';
 import { courseColumns } from '../courses/courses';
 import { enrollmentColumns } from '../enrollments/enrollments';
 import { noticeColumns } from '../notices/notices';
@@ -68,5 +68,5 @@ const home = `
 
 /** Without a church, it holds what all the person's churches offer, and the latest of their notices. */
 export function selectHome(db: Database, userId: string, churchId: string | undefined) {
-  return db.one<Home>(home, [userId, churchId]);
+  return selectJson<Home>(db, home, [userId, churchId]);
 }
