@@ -28,10 +28,7 @@ BEGIN
   RETURN QUERY SELECT user_id FROM asks_put_to(church, reader) WHERE closed_at IS NULL;
 END $$;
 
--- A member's longest-waiting question, as a list of members shows it.
-CREATE FUNCTION waiting_ask(church uuid, reader uuid, member uuid) RETURNS jsonb LANGUAGE plpgsql STABLE AS $$
-BEGIN
-  RETURN (SELECT jsonb_build_object('courseTitle', course_title, 'lessonTitle', lesson_title, 'text', text,
-                                    'askedAt', iso(asked_at))
-          FROM asks_put_to(church, reader) WHERE user_id = member AND closed_at IS NULL ORDER BY sequence LIMIT 1);
-END $$;
+-- A member's longest-waiting question.
+CREATE FUNCTION waiting_ask(church uuid, reader uuid, member uuid) RETURNS SETOF asks LANGUAGE sql STABLE AS $$
+  SELECT * FROM asks_put_to(church, reader) WHERE user_id = member AND closed_at IS NULL ORDER BY sequence LIMIT 1
+$$;

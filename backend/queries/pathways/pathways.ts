@@ -24,13 +24,14 @@ export function selectPathway(db: Database, pathwayId: string) {
   return db.maybe<Pathway>(`${pathways} WHERE p.id = $1`, [pathwayId]);
 }
 
+const isOpenToGroups = `(p.audience <> 'groups' OR p.group_ids && ($2::uuid[] || ARRAY(
+  SELECT also.group_id FROM group_members own JOIN group_members also USING (user_id) WHERE own.group_id = ANY($2))))`;
+
 /** For a scope of groups, those that are open to any of their members. */
 export function selectPathways(db: Database, { churchId, groupIds }: MemberScope) {
   return db.rows<Pathway>(
-    `${pathways} WHERE p.church_id = $1 AND ($2::uuid[] IS NULL OR p.audience <> 'groups' OR p.group_ids && ($2 || ARRAY(
-       SELECT also.group_id FROM group_members own JOIN group_members also USING (user_id) WHERE own.group_id = ANY($2))))
-     ORDER BY p.created_at, p.id`,
-    [churchId, groupIds],
+    `${pathways} WHERE p.church_id = (SELECT $1::uuid) AND ${groupIds ? isOpenToGroups : 'true'} ORDER BY p.created_at, p.id`,
+    groupIds ? [churchId, groupIds] : [churchId],
   );
 }
 

@@ -13,7 +13,6 @@ import {
   HAS_STATUS,
   isForEveryone,
   isMeantFor,
-  LISTED_UNASKED,
   type MemberScope,
   scoped,
   stopsIn,
@@ -32,8 +31,8 @@ export async function selectMemberCounts(
     `SELECT count(*) FILTER (WHERE status = 'on-track') AS "onTrack", count(*) FILTER (WHERE status = 'idle') AS idle,
             count(*) FILTER (WHERE status = 'done') AS done, count(due) AS "followUpsDue",
             count(*) FILTER (WHERE NOT has_account) AS "notJoined",
-            count(*) FILTER (WHERE ${filter.joined ? 'true' : LISTED_UNASKED}) AS listed
-     FROM (SELECT status, due, has_account, last_activity_at FROM (${sql}) m OFFSET 0) m`,
+            count(*) FILTER (WHERE ${filter.joined ? 'true' : `status <> 'not-joined' OR due IS NOT NULL`}) AS listed
+     FROM (SELECT status, due, has_account FROM (${sql}) m OFFSET 0) m`,
     values,
   );
   return { members: { onTrack, idle, done }, ...others };

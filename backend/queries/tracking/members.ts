@@ -10,10 +10,12 @@ import { callAbout } from '../calls/calls';
 import { type MemberKey, memberName } from '../churches/memberships';
 import { allOf, type MemberScope, trackedMembers } from './trackedMembers';
 
-const memberColumns = (ask: string) => `
+const ASK = `json_build_object('courseTitle', course_title, 'lessonTitle', lesson_title, 'text', text, 'askedAt', iso(asked_at))`;
+
+const memberColumns = (fromAsk: (value: string) => string) => `
   m.user_id AS "userId", ${memberName} AS "displayName", m.role, m.status, m.last_activity_at AS "lastActivityAt",
   m.joined_at AS "joinedAt", m.followed_up_at AS "followedUpAt", m.check_again_on AS "checkAgainOn", m.due,
-  m.has_account AS joined, ${ask} AS ask, CASE WHEN m.due IS NOT NULL THEN ${callAbout('m.user_id')} END AS call`;
+  m.has_account AS joined, ${fromAsk(ASK)} AS ask, CASE WHEN m.due IS NOT NULL THEN ${callAbout('m.user_id')} END AS call`;
 
 interface Listing {
   scope: MemberScope;
@@ -30,11 +32,11 @@ export function selectMembersByName(
   { scope, filter, now, limit, descending }: Listing,
   after?: NameKey,
 ) {
-  const { sql, values, bind, ask } = trackedMembers(scope, filter, now);
+  const { sql, values, bind, fromAsk } = trackedMembers(scope, filter, now);
   const [beyond, way] = descending ? ['<', 'DESC'] : ['>', 'ASC'];
   const order = `ORDER BY m.folded_name COLLATE "C" ${way}, m.user_id ${way}`;
   return db.rows<Member & { key: NameKey }>(
-    `SELECT ${memberColumns(ask)}, json_build_array(m.folded_name, m.user_id) AS key
+    `SELECT ${memberColumns(fromAsk)}, json_build_array(m.folded_name, m.user_id) AS key
      FROM (SELECT * FROM (${sql}) m
            ${after ? `WHERE (folded_name COLLATE "C", user_id) ${beyond} (${after.map(bind).join()})` : ''}
            ${order} LIMIT ${limit}) m
@@ -64,13 +66,13 @@ export function selectMembersByColumn(
   column: keyof typeof COLUMNS,
   after?: ColumnKey,
 ) {
-  const { sql, values, bind, ask, statuses } = trackedMembers(scope, filter, now);
+  const { sql, values, bind, fromAsk, statuses } = trackedMembers(scope, filter, now);
   const { value, rank } = COLUMNS[column];
   const key = `${descending ? '-' : ''}${rank}, name, id`;
   const order = `ORDER BY value ${descending ? 'DESC' : 'ASC'}, name, id`;
   // Only what decides the order is sorted. The rest is worked out for the page.
   return db.rows<Member & { key: ColumnKey }>(
-    `SELECT ${memberColumns(ask)}, page.key
+    `SELECT ${memberColumns(fromAsk)}, page.key
      FROM (SELECT *, json_build_array(${key}) AS key FROM (
              SELECT * FROM (SELECT ${value} AS value, folded_name COLLATE "C" AS name, user_id AS id FROM (${sql}) m) m
              ${after ? `WHERE (${key}) > (${after.map(bind).join()})` : ''}
@@ -104,7 +106,7 @@ function rankByNeed(
   after: NeedKey | undefined,
   { flaggedOnly }: { flaggedOnly: boolean },
 ) {
-  const { sql, values, bind, ask, isFlagged } = trackedMembers(scope, filter, now);
+  const { sql, values, bind, fromAsk, isFlagged } = trackedMembers(scope, filter, now);
   const [tier, micros, userId] = after?.map(bind) ?? [];
   const wanted = allOf([
     flaggedOnly && `tier < ${NOT_CONTACTED_TIER}`,
@@ -116,10 +118,10 @@ function rankByNeed(
     SELECT *,
       CASE WHEN due IS NULL THEN CASE status WHEN 'on-track' THEN 3 WHEN 'idle' THEN 2 ELSE 4 END
            ELSE CASE due WHEN 'not-contacted' THEN ${NOT_CONTACTED_TIER} WHEN 'check-again' THEN -1 WHEN 'asked' THEN -2 ELSE 0 END END AS tier,
-      coalesce((${ask} ->> 'askedAt')::timestamptz, greatest(quiet_since, followed_up_at)) AS waiting_since
+      coalesce(${fromAsk('asked_at')}, greatest(quiet_since, followed_up_at)) AS waiting_since
     FROM (${allOf([sql, flaggedOnly && isFlagged])} OFFSET 0) m`;
   return db.rows<Member & { key: NeedKey }>(
-    `SELECT ${memberColumns(ask)},
+    `SELECT ${memberColumns(fromAsk)},
             json_build_array(m.tier, (extract(epoch FROM m.waiting_since) * 1e6)::bigint, m.user_id) AS key
      FROM (SELECT * FROM (${ranked}) m
            ${wanted && `WHERE ${wanted}`}
@@ -130,9 +132,9 @@ function rankByNeed(
 }
 
 export function selectMember(db: Database, scope: MemberScope, userId: string, now: Date) {
-  const { sql, values, bind, ask } = trackedMembers(scope, { joined: 'any' }, now);
+  const { sql, values, bind, fromAsk } = trackedMembers(scope, { joined: 'any' }, now);
   return db.maybe<Omit<MemberDetail, 'courses' | 'followUps'>>(
-    `SELECT ${memberColumns(ask)},
+    `SELECT ${memberColumns(fromAsk)},
             (SELECT json_build_object('email', u.email, 'phone', phone) FROM memberships
              WHERE church_id = ${bind(scope.churchId)} AND user_id = u.id AND shares_contact
              UNION ALL SELECT json_build_object('email', email, 'phone', phone) FROM people WHERE user_id = u.id) AS contact

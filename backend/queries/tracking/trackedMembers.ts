@@ -39,8 +39,6 @@ export const hasNotLeft: Condition = (userId) =>
 /** Whether the membership `m` has one of the three statuses. */
 export const HAS_STATUS = '(m.last_activity_at IS NOT NULL OR m.has_account)';
 
-export const LISTED_UNASKED = `(${HAS_STATUS} OR m.due IS NOT NULL)`;
-
 const JOINED = { true: 'm.has_account', false: 'NOT m.has_account', any: 'true' };
 
 export const isForEveryone = (church: string, course: string) =>
@@ -67,7 +65,7 @@ export function named(query: string) {
 
 /**
  * The members whom a leader sees under a filter, for use as a subquery. Its rows are those of `member_statuses`.
- * The enclosing statement may `bind` more values, and read the `ask` with which such a row `m` is waiting.
+ * The enclosing statement may `bind` more values, and read `fromAsk`, the question with which such a row `m` is waiting.
  * `isFlagged` is a further condition, which leaves only the few who may be due for more than having gone quiet.
  */
 export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Date) {
@@ -99,7 +97,8 @@ export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Da
     filter.followUp && 'm.due IS NOT NULL',
     filter.followUp === 'mine' &&
       `m.user_id IN (SELECT user_id FROM open_calls WHERE church_id = ${church} AND leader_id = ${bind(scope.viewerId)})`,
-    filter.joined ? JOINED[filter.joined] : LISTED_UNASKED,
+    // All who have a place in a course have a status, and so are listed.
+    filter.joined ? JOINED[filter.joined] : !chosenCourse && 'm.listed',
     filter.role && `m.has_account AND m.role = ${bind(filter.role)}`,
     filter.userIds && `m.user_id = ANY(${bind(filter.userIds.split(','))})`,
     filter.query && named(bind(filter.query)),
@@ -110,7 +109,15 @@ export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Da
   const statuses = chosenCourse
     ? `course_statuses(${viewpoint}, ${chosenCourse})`
     : `member_statuses(${viewpoint})`;
-  const ask = `CASE WHEN m.due = 'asked' THEN waiting_ask(${church}, ${viewer}, m.user_id) END`;
+  const fromAsk = (value: string) =>
+    `CASE WHEN m.due = 'asked' THEN (SELECT ${value} FROM waiting_ask(${church}, ${viewer}, m.user_id)) END`;
   const isFlagged = isAmong('m.user_id', `SELECT * FROM flagged_members(${church}, ${moment}, ${viewer})`);
-  return { sql: `SELECT * FROM ${statuses} m WHERE ${conditions}`, values, bind, ask, statuses, isFlagged };
+  return {
+    sql: `SELECT * FROM ${statuses} m WHERE ${conditions}`,
+    values,
+    bind,
+    fromAsk,
+    statuses,
+    isFlagged,
+  };
 }

@@ -1,14 +1,14 @@
+import type { Pathway } from '@pathlamp/domain/pathways';
 import type { Member, MemberPlace } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import { selectStepsOf } from '../../queries/pathways/pathwayPeople';
-import { selectPathways } from '../../queries/pathways/pathways';
 import { selectGroupsAndCourses } from '../../queries/tracking/memberTable';
 import type { MemberScope } from '../../queries/tracking/trackedMembers';
 
 /** Each person's next step, on the oldest of their pathways that they haven't finished. */
-async function stepsOf(db: Database, scope: MemberScope, userIds: string[]) {
+async function stepsOf(db: Database, pathways: Pathway[], userIds: string[]) {
   const steps = new Map<string, MemberPlace['step']>();
-  for (const pathway of await selectPathways(db, scope)) {
+  for (const pathway of pathways) {
     const unplaced = userIds.filter((userId) => !steps.get(userId)?.title);
     if (unplaced.length === 0) break;
     for (const { userId, stepId } of await selectStepsOf(db, pathway, unplaced))
@@ -17,11 +17,16 @@ async function stepsOf(db: Database, scope: MemberScope, userIds: string[]) {
   return steps;
 }
 
-export async function addPlaces(db: Database, scope: MemberScope, members: Member[]): Promise<Member[]> {
+export async function addPlaces(
+  db: Database,
+  scope: MemberScope,
+  pathways: Pathway[],
+  members: Member[],
+): Promise<Member[]> {
   const userIds = members.map(({ userId }) => userId);
   const [places, steps] = await Promise.all([
     selectGroupsAndCourses(db, scope, userIds),
-    stepsOf(db, scope, userIds),
+    stepsOf(db, pathways, userIds),
   ]);
   return members.map((member, index) => {
     const place = places[index];

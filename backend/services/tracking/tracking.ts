@@ -3,6 +3,7 @@ import { id } from '@pathlamp/domain/fields';
 import type { MemberFilter, trackingApi } from '@pathlamp/domain/tracking';
 import * as z from 'zod';
 import type { UserCall } from '../../context';
+import { selectPathways } from '../../queries/pathways/pathways';
 import {
   countYetToStart,
   selectCourseCounts,
@@ -60,10 +61,11 @@ export async function listMembers(
     if (order === 'need') return selectMembersByNeed(db, listing, readCursor(cursor, needKey));
     return selectMembersByColumn(db, listing, order, readCursor(cursor, columnKey));
   }
-  const keyed = (await selectRows()).map(({ key, ...member }) => ({ key, member }));
+  const [rows, pathways] = await Promise.all([selectRows(), withPlaces && selectPathways(db, scope)]);
+  const keyed = rows.map(({ key, ...member }) => ({ key, member }));
   const { items, nextCursor } = pageOf(keyed, PAGE_SIZE, ({ key }) => key);
   const members = items.map(({ member }) => member);
-  return { items: withPlaces ? await addPlaces(db, scope, members) : members, nextCursor };
+  return { items: pathways ? await addPlaces(db, scope, pathways, members) : members, nextCursor };
 }
 
 export async function getMember(call: UserCall, { userId }: { userId: string }, oversight: Oversight) {
