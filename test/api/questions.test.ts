@@ -167,6 +167,19 @@ test('a place among the questions follows the latest device, and insight counts 
   ).toBe('404 not_found');
 });
 
+test('insight leaves out those who have left the church, and learners from outside it', async () => {
+  const { church, admin, ruth, daniel, course, lesson } = await startAnswering(world, TEST);
+  await admin.patch(`/courses/${course.id}`, { visibility: 'public' });
+  const outsider = await world.person();
+  await outsider.enroll(course);
+  for (const learner of [ruth, daniel, outsider]) await learner.post('/attempts', attemptAt(lesson));
+  await daniel.delete(`/churches/${church.id}/members/${daniel.id}`);
+
+  const insight = await admin.get(`/churches/${church.id}/lessons/${lesson.id}/insight`);
+  expect(insight.test).toEqual({ passed: 1, notYet: 0 });
+  expect(insight.questions.map(({ responses }) => responses)).toEqual([0, 1, 1]);
+});
+
 test('a recording that must be played needs 90% of its seconds, or to be watched together', async () => {
   const recording = { ...TEST, file: 'video-100s.mp4', durationSec: 100, mustPlay: true };
   const { admin, ruth, daniel, lesson } = await startAnswering(world, recording);

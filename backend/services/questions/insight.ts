@@ -7,7 +7,7 @@ import {
   countFirstChoices,
   countPasses,
   countSharedAnswers,
-  isChurchCourse,
+  isChurchLesson,
 } from '../../queries/questions/insight';
 import { notFound } from '../../refusal';
 import type { Oversight } from '../permissions/permissions';
@@ -21,8 +21,11 @@ export async function getLessonInsight(
   scope: Oversight,
 ): Promise<LessonInsight> {
   const { db, userId } = call;
-  const paper = await selectPaper(db, lessonId);
-  if (!paper || !(await isChurchCourse(db, scope.churchId, paper.courseId))) throw notFound('lesson');
+  const [paper, isOurs] = await Promise.all([
+    selectPaper(db, lessonId),
+    isChurchLesson(db, scope.churchId, lessonId),
+  ]);
+  if (!paper || !isOurs) throw notFound('lesson');
   const [choices, shared, test, knowsKey] = await Promise.all([
     countFirstChoices(db, scope, lessonId),
     countSharedAnswers(db, scope, userId, lessonId),
