@@ -192,12 +192,15 @@ test('a church report is asked for by the church’s calendar, and printed uprig
   jest.setSystemTime(new Date(2027, 2, 31, 0, 30));
   await press(/Church report/);
   await press('Last month', 'radio');
+  await waitFor(() => expect(answer).toHaveBeenCalledTimes(2));
   await press('Share PDF');
 
   expect(await shared(services)).toMatchObject({
     path: 'file:///cache/exports/…/Church report - Riverside Chapel - 2027-02-01 to 2027-02-28.pdf',
     content: expect.stringContaining('1 February 2027 to 28 February 2027'),
   });
+  // Each period's figures were read as it was chosen, and not again for the file.
+  expect(answer).toHaveBeenCalledTimes(2);
   expect(answer.mock.lastCall[0]).toMatchObject({ from: '2027-02-01', to: '2027-02-28' });
   expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 612, height: 792 }));
 });

@@ -11,7 +11,7 @@ import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { describePeriod, PERIOD_NAMES, type PeriodName, periodOf } from '@/documents/periods';
 import { useSelectedChurch } from '@/hooks/accounts/useMe';
-import { useReports } from '@/hooks/reports/useReports';
+import { useChurchReport } from '@/hooks/reports/useChurchReport';
 import { useTodayIn } from '@/hooks/ui/useToday';
 import { useT } from '@/lib/i18n';
 
@@ -22,9 +22,10 @@ interface ReportScope {
 
 function PeriodOptions({ churchId, groupId, share, busy }: ReportScope & Sharing) {
   const t = useT();
-  const { churchReport } = useReports(churchId);
   const [period, setPeriod] = useState<PeriodName>('last90Days');
   const today = useTodayIn(useSelectedChurch()?.timeZone);
+  const days = periodOf(period, today);
+  const report = useChurchReport({ churchId, groupId }, days);
   return (
     <>
       <Chips
@@ -34,18 +35,13 @@ function PeriodOptions({ churchId, groupId, share, busy }: ReportScope & Sharing
         onChange={setPeriod}
       />
       <View className="gap-1 rounded-input bg-gold-wash p-4">
-        <Text variant="strong">{describePeriod(periodOf(period, today), today)}</Text>
+        <Text variant="strong">{describePeriod(days, today)}</Text>
         <Text variant="small" tone="soft">
           {t('reports.church.contents')}
         </Text>
       </View>
       <SheetActions>
-        <Button
-          label={t('reports.church.share')}
-          icon={Share}
-          busy={busy}
-          onPress={() => share(churchReport(period, groupId))}
-        />
+        <Button label={t('reports.church.share')} icon={Share} busy={busy} onPress={() => share(report)} />
       </SheetActions>
     </>
   );

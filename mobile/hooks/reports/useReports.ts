@@ -1,11 +1,8 @@
 import { type Endpoint, type InputOf, locate } from '@pathlamp/domain/endpoint';
 import { reportsApi } from '@pathlamp/domain/reports';
-import { dayIn } from '@pathlamp/domain/timeZones/days';
 import { type MemberFilter, trackingApi } from '@pathlamp/domain/tracking';
 import axios from 'axios';
-import { churchReportFile } from '@/documents/churchReport';
 import { memberReportFile } from '@/documents/memberReport';
-import { type PeriodName, periodOf } from '@/documents/periods';
 import { useMembership } from '@/hooks/accounts/useMe';
 import { useClient } from '@/hooks/client/useServices';
 import type { DescribeFile } from '@/hooks/exports/useExport';
@@ -41,7 +38,7 @@ export function servedCsv<E extends Endpoint>(
 /** The files that a church's leaders can export. Each is read afresh, and none stays in the app's own cache. */
 export function useReports(churchId: string) {
   const { call } = useClient();
-  const { churchName = '', churchLogo, timeZone } = useMembership(churchId) ?? {};
+  const { churchName = '', churchLogo } = useMembership(churchId) ?? {};
 
   const csvFile = (endpoint: typeof reportsApi.membersCsv, title: string, filter: MemberFilter) =>
     servedCsv(endpoint, { ...filter, churchId }, [title, filterName(filter), churchName]);
@@ -49,14 +46,6 @@ export function useReports(churchId: string) {
   const membersCsv = (filter: MemberFilter) => csvFile(reportsApi.membersCsv, t('reports.csv.name'), filter);
   const recordsCsv = (filter: MemberFilter) =>
     csvFile(reportsApi.recordsCsv, t('people.records.fileName'), filter);
-
-  function churchReport(periodName: PeriodName, groupId: string | undefined): DescribeFile {
-    return async (stationery) => {
-      const period = periodOf(periodName, dayIn(timeZone, new Date()));
-      const report = await call(reportsApi.church, { churchId, groupId, ...period });
-      return churchReportFile({ ...report, logo: await stationery.readLogo(churchLogo) }, period, stationery);
-    };
-  }
 
   function memberReport(userId: string): DescribeFile {
     return async (stationery) => {
@@ -70,7 +59,7 @@ export function useReports(churchId: string) {
     return (await call(reportsApi.withoutRows, { ...filter, churchId })).items.length > 0;
   }
 
-  return { membersCsv, recordsCsv, leavesAnyoneOut, churchReport, memberReport };
+  return { membersCsv, recordsCsv, leavesAnyoneOut, memberReport };
 }
 
 export const useWithoutRows = (churchId: string, filter: MemberFilter) =>
