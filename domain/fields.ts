@@ -90,6 +90,13 @@ export const secret = typedText((text) => text.normalize('NFC'));
 
 export const id = z.guid().toLowerCase();
 
+/** Ids with commas between them, as a query carries them. */
+export const idList = (most: number) =>
+  z
+    .string()
+    .max(most * 37, { abort: true })
+    .refine((list) => list.split(',').every((each) => id.safeParse(each).success));
+
 export const version = z.int32().min(1);
 
 export const cursor = z.string().max(1000).optional();

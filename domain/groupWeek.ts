@@ -1,6 +1,6 @@
 import { message } from '@pathlamp/locales/message';
 import { endpoint, type Page, replies } from './endpoint';
-import { id, line } from './fields';
+import { id, idList, line } from './fields';
 import { churchScope, type Group, type Person } from './groups';
 import type { ChurchNotice } from './notices';
 import * as z from './zod';
@@ -118,7 +118,8 @@ export const groupWeekApi = {
     method: 'GET',
     path: '/churches/:churchId/group-health',
     access: 'overseer',
-    input: churchScope,
+    // With `groupIds`, only those of the caller's groups.
+    input: churchScope.extend({ groupIds: idList(100).optional() }),
     reply: replies<Page<GroupHealth>>(),
   }),
 };

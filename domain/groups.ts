@@ -11,6 +11,9 @@ export interface Person {
   displayName: string;
 }
 
+/** How many a screen lists at once. The rest are found by searching. */
+export const GROUPS_SHOWN = 30;
+
 export interface Group {
   id: string;
   churchId: string;

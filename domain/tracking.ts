@@ -5,7 +5,7 @@ import type { Certificate } from './certificates';
 import { type Role, ROLES } from './churches';
 import type { Course } from './courses';
 import { endpoint, type Page, replies } from './endpoint';
-import { cursor, id, line } from './fields';
+import { cursor, id, idList, line } from './fields';
 import { type FollowUp, MAX_MARKED_AT_ONCE } from './followUps';
 import { churchScope } from './groups';
 import * as z from './zod';
@@ -41,11 +41,7 @@ export const memberFilter = z.object({
   /** Whether they have an account. Without it, those who have one of the three statuses or are due a call. */
   joined: z.enum(['true', 'false', 'any'], message('tracking.errors.joined')).optional(),
   /** A selection of people, parted by commas. */
-  userIds: z
-    .string()
-    .max(MAX_MARKED_AT_ONCE * 37, { abort: true })
-    .refine((list) => list.split(',').every((each) => id.safeParse(each).success))
-    .optional(),
+  userIds: idList(MAX_MARKED_AT_ONCE).optional(),
 });
 export type MemberFilter = z.output<typeof memberFilter>;
 

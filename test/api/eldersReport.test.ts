@@ -86,6 +86,15 @@ test('the Groups list has the same health, for the last 30 days', async () => {
   expect((await admin.get(`/churches/${church.id}/group-health`)).items).toMatchObject([FRIDAY, TUESDAY]);
 });
 
+test('health is given for the groups that are asked for, if the caller oversees them', async () => {
+  const healthOf = async (leader, ...ids) =>
+    (await leader.get(`/churches/${church.id}/group-health?groupIds=${ids}`)).items;
+  const hillside = await startGroups(world);
+  expect(await healthOf(admin, friday.id, hillside.tuesday.id)).toMatchObject([FRIDAY]);
+  expect(await healthOf(joel, friday.id, tuesday.id.toUpperCase())).toMatchObject([TUESDAY]);
+  expect(await healthOf(joel, friday.id)).toEqual([]);
+});
+
 test('a group leader’s figures are of their own people, and name nobody', async () => {
   const theirs = await report(MARCH, joel);
   expect(theirs).toMatchObject({

@@ -1,7 +1,9 @@
-import type { Group, GroupDetail } from '@pathlamp/domain/groups';
+import type { Group, GroupDetail, Person } from '@pathlamp/domain/groups';
 import type { Database } from '../../platform/database';
 import { nameOf, peopleOf, type PeoplePage, selectPeople } from '../churches/people';
 import type { MemberScope } from '../tracking/trackedMembers';
+
+const LEADERS_ORDER = 'gm.joined_at, gm.user_id';
 
 export const groupColumns = `g.id, g.church_id AS "churchId", g.name, people.*`;
 
@@ -9,15 +11,28 @@ export const groupsWithPeople = `
   groups g, LATERAL (
     SELECT count(*) AS "memberCount",
            coalesce(json_agg(json_build_object('userId', gm.user_id, 'displayName', ${nameOf('gm.user_id')})
-                             ORDER BY gm.joined_at, gm.user_id) FILTER (WHERE gm.leads), '[]') AS leaders
+                             ORDER BY ${LEADERS_ORDER}) FILTER (WHERE gm.leads), '[]') AS leaders
     FROM group_members gm WHERE gm.group_id = g.id) people`;
 
-export function selectGroups(db: Database, { churchId, groupIds }: MemberScope) {
-  return db.rows<Group>(
-    `SELECT ${groupColumns} FROM ${groupsWithPeople}
-     WHERE g.church_id = $1 AND ($2::uuid[] IS NULL OR g.id = ANY($2)) ORDER BY g.folded_name, g.id`,
-    [churchId, groupIds],
-  );
+/** For a thousand groups, two passes over all their members are far quicker than a look at each group. */
+export async function selectGroups(db: Database, { churchId, groupIds }: MemberScope): Promise<Group[]> {
+  const values = groupIds ? [churchId, groupIds] : [churchId];
+  const listed = `g.church_id = $1 AND ${groupIds ? 'g.id = ANY($2)' : 'true'}`;
+  const [groups, leaders] = await Promise.all([
+    db.rows<Omit<Group, 'churchId' | 'leaders'>>(
+      `SELECT g.id, g.name, count(gm.group_id) AS "memberCount" FROM groups g LEFT JOIN group_members gm ON gm.group_id = g.id
+       WHERE ${listed} GROUP BY g.id ORDER BY g.folded_name, g.id`,
+      values,
+    ),
+    db.rows<Person & { groupId: string }>(
+      `SELECT g.id AS "groupId", gm.user_id AS "userId", ${nameOf('gm.user_id')} AS "displayName"
+       FROM groups g JOIN group_members gm ON gm.group_id = g.id AND gm.leads WHERE ${listed} ORDER BY ${LEADERS_ORDER}`,
+      values,
+    ),
+  ]);
+  const byId = new Map<string, Group>(groups.map((group) => [group.id, { ...group, churchId, leaders: [] }]));
+  for (const { groupId, ...leader } of leaders) byId.get(groupId)?.leaders.push(leader);
+  return [...byId.values()];
 }
 
 export function selectGroup(db: Database, groupId: string) {

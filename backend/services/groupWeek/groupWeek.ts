@@ -70,7 +70,10 @@ export async function listOwnGroups(call: UserCall, { churchId }: { churchId: st
   return { items, nextCursor: null };
 }
 
-export async function listGroupHealth(call: UserCall, _input: unknown, oversight: Oversight) {
+export async function listGroupHealth(call: UserCall, input: { groupIds?: string }, oversight: Oversight) {
   const first = shiftDay(await churchToday(call, oversight.churchId), 1 - HEALTH_DAYS);
-  return { items: await selectGroupHealth(call.db, oversight, { first }, call.now), nextCursor: null };
+  const asked = input.groupIds?.toLowerCase().split(',');
+  const groupIds = oversight.groupIds?.filter((id) => asked?.includes(id) ?? true) ?? asked ?? null;
+  const items = await selectGroupHealth(call.db, { ...oversight, groupIds }, { first }, call.now);
+  return { items, nextCursor: null };
 }

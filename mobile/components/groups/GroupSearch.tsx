@@ -1,4 +1,4 @@
-import type { Group } from '@pathlamp/domain/groups';
+import { type Group, GROUPS_SHOWN } from '@pathlamp/domain/groups';
 import { type ReactNode, useState } from 'react';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
@@ -7,7 +7,6 @@ import { dotted, formatList } from '@/lib/format';
 import { t, useT } from '@/lib/i18n';
 
 const SEARCH_FROM = 8;
-const MOST_SHOWN = 30;
 
 const leadersOf = ({ leaders }: Group) => formatList(leaders.map(({ displayName }) => displayName));
 
@@ -30,14 +29,14 @@ export function GroupSearch({
   const matches = groups.filter((group) =>
     words.every((word) => fold(`${group.name} ${leadersOf(group)}`).includes(word)),
   );
-  const hidden = matches.length - MOST_SHOWN;
+  const hidden = matches.length - GROUPS_SHOWN;
   return (
     <>
       {(groups.length >= SEARCH_FROM || search !== '') && (
         <SearchField label={t('groups.searchGroups')} value={search} onChange={setSearch} />
       )}
       {matches.length > 0 ? (
-        children(matches.slice(0, MOST_SHOWN))
+        children(matches.slice(0, GROUPS_SHOWN))
       ) : (
         <Text tone="soft">{t(search ? 'groups.noMatch' : 'groups.noneToChoose')}</Text>
       )}

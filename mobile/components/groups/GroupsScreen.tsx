@@ -1,5 +1,5 @@
 import type { Membership } from '@pathlamp/domain/churches';
-import { groupFields } from '@pathlamp/domain/groups';
+import { type Group, groupFields } from '@pathlamp/domain/groups';
 import { HEALTH_DAYS } from '@pathlamp/domain/groupWeek';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
@@ -54,10 +54,35 @@ function NewGroupButton({ churchId }: { churchId: string }) {
 /** As tall as its neighbour. */
 const GroupCard = ({ children }: { children: ReactNode }) => <Card className="grow">{children}</Card>;
 
+function GroupRows({ churchId, groups }: { churchId: string; groups: Group[] }) {
+  const t = useT();
+  const health = useGroupHealth(churchId, groups).data?.items ?? [];
+  const [List, Item] = useIsWide() ? [Grid, GroupCard] : [RowGroup, Fragment];
+  return (
+    <>
+      <List>
+        {groups.map((group) => (
+          <Item key={group.id}>
+            <Row
+              icon={Users}
+              title={group.name}
+              detail={describeGroup(group)}
+              onPress={() => openGroup(group)}
+            >
+              <GroupHealthLine health={health.find(({ groupId }) => groupId === group.id)} />
+            </Row>
+          </Item>
+        ))}
+      </List>
+      {health.some(({ meetings }) => meetings > 0) && (
+        <Text variant="meta">{t('groupWeek.health.help', { days: HEALTH_DAYS })}</Text>
+      )}
+    </>
+  );
+}
+
 function Groups({ church: { churchId } }: { church: Membership }) {
   const t = useT();
-  const health = useGroupHealth(churchId).data?.items ?? [];
-  const [List, Item] = useIsWide() ? [Grid, GroupCard] : [RowGroup, Fragment];
   return (
     <Screen title={t('groups.groups')} parent="/lead" broad footer={<NewGroupButton churchId={churchId} />}>
       <Loaded query={useGroups(churchId)}>
@@ -66,29 +91,11 @@ function Groups({ church: { churchId } }: { church: Membership }) {
             <EmptyState icon={Users} title={t('groups.none')} message={t('groups.noneHelp')} />
           ) : (
             <GroupSearch groups={items}>
-              {(shown) => (
-                <List>
-                  {shown.map((group) => (
-                    <Item key={group.id}>
-                      <Row
-                        icon={Users}
-                        title={group.name}
-                        detail={describeGroup(group)}
-                        onPress={() => openGroup(group)}
-                      >
-                        <GroupHealthLine health={health.find(({ groupId }) => groupId === group.id)} />
-                      </Row>
-                    </Item>
-                  ))}
-                </List>
-              )}
+              {(shown) => <GroupRows churchId={churchId} groups={shown} />}
             </GroupSearch>
           )
         }
       </Loaded>
-      {health.some(({ meetings }) => meetings > 0) && (
-        <Text variant="meta">{t('groupWeek.health.help', { days: HEALTH_DAYS })}</Text>
-      )}
     </Screen>
   );
 }

@@ -28,6 +28,8 @@ interface ReadOptions<Data> {
   keep?: CachePolicy<Data>;
   enabled?: boolean;
   staleTime?: number;
+  gcTime?: number;
+  placeholderData?: typeof keepPreviousData;
 }
 
 export const KEEP_ALWAYS = { essential: () => true };
