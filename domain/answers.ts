@@ -1,7 +1,7 @@
 import { message } from '@pathlamp/locales/message';
 import { groupLeaderIds } from './asks';
 import { endpoint, type Page, replies } from './endpoint';
-import { cursor, id, line, paragraphs } from './fields';
+import { cursor, id, line, paragraphs, version } from './fields';
 import { churchScope, type Person } from './groups';
 import { prompt } from './questions/question';
 import * as z from './zod';
@@ -84,7 +84,7 @@ export const answersApi = {
     method: 'DELETE',
     path: '/me/answers/:answerId',
     access: 'signedIn',
-    input: z.object({ answerId: id }),
+    input: z.object({ answerId: id, version: z.coerce.number().pipe(version).optional() }),
     reply: replies(),
     repeatable: true,
   }),

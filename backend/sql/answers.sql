@@ -61,7 +61,9 @@ BEGIN
                             position, prompt, text, version, edit_id, edit_number, unseen_text, shared_with, shared_at,
                             created_at, updated_at)
   VALUES (sent.user_id, sent.course_id, sent.lesson_id, sent.question_id, asked.course_title, asked.lesson_title,
-          asked.lesson_position, asked.position, asked.prompt, whole, 1, sent.edit_id, sent.edit_number, unseen,
+          asked.lesson_position, asked.position, asked.prompt, whole,
+          coalesce(stored.version, (SELECT spent_answer_version + 1 FROM users WHERE id = sent.user_id)),
+          sent.edit_id, sent.edit_number, unseen,
           sent.shared_with, CASE WHEN sent.shared_with IS NOT NULL THEN coalesce(stored.shared_at, sent.updated_at) END,
           sent.updated_at, sent.updated_at)
   ON CONFLICT (user_id, lesson_id, question_id) DO UPDATE SET
@@ -82,6 +84,19 @@ BEGIN
     SELECT saved.id, leader FROM group_leaders_of(saved.shared_with, saved.user_id) leader
     WHERE named_leaders IS NULL OR leader = ANY(named_leaders) ON CONFLICT DO NOTHING;
   END IF;
+END $$;
+
+-- False if the answer stays, because it has changed since the version that was seen.
+CREATE FUNCTION delete_answer(writer uuid, answer uuid, seen_version integer) RETURNS boolean LANGUAGE plpgsql AS $$
+DECLARE
+  stored_version integer;
+BEGIN
+  PERFORM take_lock('answers', writer::text);
+  SELECT version INTO stored_version FROM answers WHERE id = answer AND user_id = writer;
+  IF stored_version <> seen_version THEN RETURN false; END IF;
+  UPDATE users SET spent_answer_version = stored_version WHERE id = writer AND spent_answer_version < stored_version;
+  DELETE FROM answers WHERE id = answer AND user_id = writer;
+  RETURN true;
 END $$;
 
 -- Volatile, so that it sees the rows that `save_answer` has added in the same statement.

@@ -45,6 +45,7 @@ export const answers = {
     noteIsPrivate: 'Una nota siempre es privada.',
     noChurch: 'Solo puedes compartir una respuesta en un curso de tu propia iglesia.',
     tooMany: 'Tienes demasiadas respuestas en esta lección. Elimina algunas antiguas en Mis notas.',
+    changedElsewhere: 'Esto se cambió en otro dispositivo, así que no se eliminó.',
     tooLongTogether:
       'Junto con lo que escribiste en otro dispositivo, esto pasa de {{max}} caracteres. Acorta uno de los dos textos.',
   },

@@ -130,6 +130,46 @@ test('however two devices take turns, each one’s latest words are in the answe
   );
 });
 
+test.each([
+  ['an answer', {}],
+  ['a note', { questionId: null }],
+])('a stale edit keeps %s that was deleted and written anew meanwhile', async (_name, place) => {
+  const { ruth, lesson } = await startAnswering(world);
+  const write = (text, fields = {}) => answer(ruth, lesson, text, { ...place, ...fields });
+  const onPhone = await write('At camp', { baseVersion: 0 });
+  await ruth.delete(`/me/answers/${onPhone.id}`);
+  expect(await tablesMentioning(world, onPhone.id)).toEqual([]);
+  await ruth.delete(`/me/answers/${(await write('Hm', { baseVersion: 0 })).id}`);
+  await write('Through my gran', { baseVersion: 0 });
+  await ruth.delete(`/me/answers/${onPhone.id}`);
+
+  const stale = { baseVersion: onPhone.version, editId: randomUUID(), editNumber: 1 };
+  expect((await write('At camp, in 1998', stale)).text).toBe('Through my gran\n\n* * *\n\nAt camp, in 1998');
+});
+
+test('a stale switch doesn’t share an answer that was deleted and written anew in private', async () => {
+  const { ruth, lesson } = await startAnswering(world);
+  const { id, version: baseVersion } = await answer(ruth, lesson, 'At camp');
+  await ruth.delete(`/me/answers/${id}`);
+  await answer(ruth, lesson, 'A secret');
+  expect(await answer(ruth, lesson, undefined, { shared: true, baseVersion })).toMatchObject({
+    shared: false,
+  });
+});
+
+test('an answer is deleted only as it was seen', async () => {
+  const { ruth, lesson } = await startAnswering(world);
+  const remove = ({ id, version }) => ruth.send('DELETE', `/me/answers/${id}?version=${version}`);
+  const [seen, longer] = [
+    await answer(ruth, lesson, 'At camp'),
+    await answer(ruth, lesson, 'At camp, in 1998'),
+  ];
+  expect(await outcome(remove(seen))).toBe('409 stale_version');
+  expect(await textsAt(ruth, '/me/answers')).toEqual([longer.text]);
+  expect([(await remove(longer)).status, (await remove(longer)).status]).toEqual([204, 204]);
+  expect(await textsAt(ruth, '/me/answers')).toEqual([]);
+});
+
 test('sharing from one device doesn’t share what another wrote in private', async () => {
   const { ruth, lesson } = await startAnswering(world);
   await answer(ruth, lesson, 'At camp');

@@ -90,8 +90,12 @@ export function selectOwnAnswers(
   );
 }
 
-export async function deleteAnswer(db: Database, userId: string, answerId: string) {
-  await db.run('DELETE FROM answers WHERE id = $2 AND user_id = $1', [userId, answerId]);
+export function deleteAnswer(db: Database, userId: string, answerId: string, seenVersion?: number) {
+  return db.one<{ gone: boolean }>('SELECT delete_answer($1, $2, $3) AS gone', [
+    userId,
+    answerId,
+    seenVersion,
+  ]);
 }
 
 export interface SharedFilter {

@@ -50,8 +50,12 @@ export function listOwnAnswers(
   return keyedPage(cursor, ownKey, OWN_PAGE_SIZE, (page) => selectOwnAnswers(db, userId, filter, page));
 }
 
-export function removeAnswer({ db, userId }: UserCall, { answerId }: { answerId: string }) {
-  return deleteAnswer(db, userId, answerId);
+export async function removeAnswer(
+  { db, userId }: UserCall,
+  { answerId, version }: ParsedInputOf<typeof answersApi.remove>,
+) {
+  const { gone } = await deleteAnswer(db, userId, answerId, version);
+  if (!gone) throw conflict('stale_version', message('answers.errors.changedElsewhere'));
 }
 
 export async function listSharedAnswers(
