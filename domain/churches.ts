@@ -1,6 +1,6 @@
 import { message } from '@pathlamp/locales/message';
 import { endpoint, type Page, replies } from './endpoint';
-import { cleanLine, cursor, id, line, rawText } from './fields';
+import { asStored, cleanLine, cursor, id, line, rawText } from './fields';
 import type { LogoRef } from './logos';
 import { timeZone } from './timeZones';
 import * as z from './zod';
@@ -117,8 +117,6 @@ export interface RemovedMember {
   removedAt: string;
 }
 
-const asStored = rawText(80, message('request.errors.unreadable'));
-
 const church = z.object({ churchId: id });
 const member = church.extend({ userId: id });
 
@@ -146,7 +144,10 @@ export const churchesApi = {
       ...churchFields.partial().shape,
       timeZone: timeZone.optional(),
       sendsMail: z.boolean().optional(),
-      replaces: z.object({ name: asStored, city: asStored.nullable() }).optional(),
+      replaces: z
+        .object({ name: asStored, city: asStored.nullable(), timeZone: asStored.nullable() })
+        .partial()
+        .optional(),
     }),
     reply: replies<Church>(),
     repeatable: true,

@@ -95,3 +95,6 @@ export const version = z.int32().min(1);
 export const cursor = z.string().max(1000).optional();
 
 export const noInput = z.object({});
+
+/** A line as the caller was shown it, for a `replaces`. It is only compared, so it isn't tidied. */
+export const asStored = rawText(80, message('request.errors.unreadable'));

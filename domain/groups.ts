@@ -1,6 +1,6 @@
 import { message } from '@pathlamp/locales/message';
 import { endpoint, type Page, replies } from './endpoint';
-import { cursor, id, line, listOf } from './fields';
+import { asStored, cursor, id, line, listOf } from './fields';
 import { MAX_MARKED_AT_ONCE } from './followUps';
 import * as z from './zod';
 
@@ -65,7 +65,7 @@ export const groupsApi = {
     method: 'PATCH',
     path: '/groups/:groupId',
     access: 'groupManager',
-    input: groupFields.extend({ groupId: id }),
+    input: groupFields.extend({ groupId: id, replaces: z.object({ name: asStored }).optional() }),
     reply: replies<GroupDetail>(),
     repeatable: true,
   }),

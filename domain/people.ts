@@ -2,7 +2,7 @@ import { message } from '@pathlamp/locales/message';
 import { email } from './auth';
 import { phone } from './churches';
 import { endpoint, replies } from './endpoint';
-import { id, line, listOf } from './fields';
+import { asStored, id, line, listOf } from './fields';
 import * as z from './zod';
 
 /** How many people with no account a church can hold. */
@@ -42,7 +42,13 @@ export const peopleApi = {
     method: 'PATCH',
     path: '/churches/:churchId/people/:userId',
     access: 'churchLeader',
-    input: person.extend(personFields.partial().shape),
+    input: person.extend({
+      ...personFields.partial().shape,
+      replaces: z
+        .object({ displayName: asStored, email: asStored.nullable(), phone: asStored.nullable() })
+        .partial()
+        .optional(),
+    }),
     reply: replies(),
     repeatable: true,
   }),

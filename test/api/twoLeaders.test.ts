@@ -2,6 +2,7 @@ import { reachChanges } from '@pathlamp/domain/pathways/reach';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { assign, forGroups, makePathway, startGroups, tickPath } from '../support/groups';
+import { addPerson } from '../support/people';
 import { startWorld } from '../support/server';
 
 const world = await startWorld();
@@ -165,6 +166,24 @@ test.each(
       { name: church.name, city: 'Whitby' },
       { name: 'Harbour Chapel', city: '' },
     ],
+    'the church’s time zone': async ({ church, admin }) => [
+      ['PATCH', `/churches/${church.id}`],
+      { timeZone: (await admin.get(`/churches/${church.id}`)).timeZone },
+      { timeZone: 'America/Lima' },
+      { timeZone: 'Africa/Lagos' },
+    ],
+    'a group’s name': ({ tuesday }) => [
+      ['PATCH', `/groups/${tuesday.id}`],
+      { name: tuesday.name },
+      { name: 'Tuesday at Joel’s' },
+      { name: 'Wednesday evening' },
+    ],
+    'a person’s details': async ({ church }) => [
+      ['PATCH', (await addPerson(church)).path],
+      { displayName: 'Edna Pruitt', phone: null },
+      { displayName: 'Edna Pruitt', phone: '202 555 0103' },
+      { displayName: 'Edna Prewitt', phone: '' },
+    ],
     'a course’s pace': ({ foundations }) => [
       ['PUT', `/courses/${foundations.id}/pace`],
       { every: null, startsOn: null },
@@ -180,11 +199,23 @@ test.each(
   }),
 )('a change to %s is replaced only by someone who has seen it', async (_name, changesOf) => {
   const stage = await startGroups(world);
-  const [request, seen, first, second] = changesOf(stage);
+  const [request, seen, first, second] = await changesOf(stage);
   const save = (fields, replaces) => codeOf(stage.admin, ...request, { ...fields, replaces });
   expect(await save(first, seen)).toBeUndefined();
   expect(await save(second, seen)).toBe('stale_version');
   expect(await save(first, seen), 'the same change again').toBeUndefined();
   expect(await save(second, first)).toBeUndefined();
   expect(await save(first, undefined), 'from an app that doesn’t say what it saw').toBeUndefined();
+});
+
+test('two leaders can correct different details of one person, and both can erase the same one', async () => {
+  const church = await world.church();
+  const { id, path } = await addPerson(church, 'Edna', { email: 'edna@example.org' });
+  await church.admin.patch(path, { displayName: 'Edna Pruitt', replaces: { displayName: 'Edna' } });
+  for (const email of ['', null])
+    await church.admin.patch(path, { email, replaces: { email: 'edna@example.org' } });
+  expect(await church.admin.get(`/churches/${church.id}/members/${id}`)).toMatchObject({
+    displayName: 'Edna Pruitt',
+    contact: { email: null },
+  });
 });

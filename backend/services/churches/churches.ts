@@ -69,7 +69,7 @@ export async function updateChurch(
   await assertKnownZone(call, change.timeZone);
   return call.db.transaction(async (db) => {
     await lockChurch(db, churchId);
-    const wanted = { name: change.name, city: city === '' ? null : city };
+    const wanted = { ...change, city: city === '' ? null : city };
     refuseUnseenChange({ replaces, present: await selectChurch(db, churchId), wanted });
     return saveChurch(db, churchId, { ...change, city: city === null ? '' : city }, call.now);
   });

@@ -21,6 +21,7 @@ import type { ChurchAccess } from '../../queries/permissions/access';
 import { conflict, found, invalid } from '../../refusal';
 import { newInviteCode } from '../churches/churches';
 import { assertMembers, pageOfPeople } from '../churches/people';
+import { refuseUnseenChange } from '../common/unseenChange';
 import { assertHasAccount } from '../people/roles';
 import type { Oversight } from '../permissions/permissions';
 
@@ -65,8 +66,13 @@ export function createGroup(outer: UserCall, { churchId, name }: Input<'create'>
   });
 }
 
-export function renameGroup(outer: UserCall, { groupId, name }: Input<'rename'>, { churchId }: ChurchAccess) {
+export function renameGroup(
+  outer: UserCall,
+  { groupId, name, replaces }: Input<'rename'>,
+  { churchId }: ChurchAccess,
+) {
   return withChurchLock(outer, churchId, async (call) => {
+    refuseUnseenChange({ replaces, present: await getGroup(call, { groupId }), wanted: { name } });
     await assertNameFree(call, churchId, name, groupId);
     await updateGroupName(call.db, groupId, name);
     return getGroup(call, { groupId });

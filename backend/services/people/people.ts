@@ -16,6 +16,7 @@ import {
   updatePerson,
 } from '../../queries/people/people';
 import { forbidden, found, invalid, notFound } from '../../refusal';
+import { refuseUnseenChange } from '../common/unseenChange';
 import { withChurchLock } from '../groups/groups';
 import type { Oversight } from '../permissions/permissions';
 
@@ -53,10 +54,19 @@ export function addPerson(call: UserCall, input: Input<'add'>, { churchId, group
   });
 }
 
-export function correctPerson(call: UserCall, { displayName, email, phone, ...person }: Input<'correct'>) {
+export function correctPerson(
+  call: UserCall,
+  { displayName, email, phone, replaces, ...person }: Input<'correct'>,
+) {
   const blankIfNull = (value: string | null | undefined) => (value === null ? '' : value);
+  const nullIfBlank = (value: string | null | undefined) => (value === '' ? null : value);
   return withChurchLock(call, person.churchId, async ({ db }) => {
-    found(await selectPerson(db, person), 'person');
+    const { name, ...contact } = found(await selectPerson(db, person), 'person');
+    refuseUnseenChange({
+      replaces,
+      present: { displayName: name, ...contact },
+      wanted: { displayName, email: nullIfBlank(email), phone: nullIfBlank(phone) },
+    });
     await updatePerson(db, person.userId, {
       displayName,
       email: blankIfNull(email),
