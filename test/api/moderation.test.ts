@@ -5,6 +5,7 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { runDueJobs } from '../../backend/jobs/scheduler';
 import { readCommand, runCommand } from '../../backend/services/moderation/operatorCommands';
 import { emptyMarketplace, titlesFound } from '../support/catalogue';
+import { addLogo, aDisc } from '../support/logos';
 import { answer, attemptAt, TEST } from '../support/questions';
 import { MINUTE, startWorld } from '../support/server';
 
@@ -27,6 +28,22 @@ async function moderate(...words) {
 beforeEach(async () => {
   await emptyMarketplace(world);
   await world.sql('DELETE FROM content_reports');
+});
+
+test('the operator finds a church’s logo by its name, and removes that one alone when sure', async () => {
+  const [{ key }, kept] = [await addLogo(hillside, await aDisc()), await addLogo(riverside, await aDisc())];
+  const logoOf = async ({ admin }) => (await admin.get('/me')).memberships[0].churchLogo;
+  expect((await moderate('logos')).split('\n')).toHaveLength(2);
+  expect(await moderate('logos', 'HILLSIDE', 'fellow')).toMatch(
+    new RegExp(`^${hillside.id}  “Hillside Fellowship”.*$`),
+  );
+  expect(await moderate('remove-logo', hillside.id)).toContain('Nothing has changed');
+  expect(await logoOf(hillside)).toMatchObject({ key });
+
+  expect(await moderate('remove-logo', hillside.id, '--yes')).toContain('Hillside Fellowship');
+  expect([await logoOf(hillside), (await logoOf(riverside)).key]).toEqual([null, kept.key]);
+  await expect(world.visitor.get(`/logos/${key}`)).rejects.toThrow('404');
+  await expect(moderate('remove-logo', hillside.id, '--yes')).rejects.toThrow('No church');
 });
 
 describe('a report', () => {

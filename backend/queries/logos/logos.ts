@@ -26,3 +26,22 @@ export async function saveLogo(db: Database, churchId: string, { key, aspect, pn
 export async function deleteLogo(db: Database, churchId: string) {
   await db.run('DELETE FROM church_logos WHERE church_id = $1', [churchId]);
 }
+
+export interface LogoOwner {
+  id: string;
+  name: string;
+  city: string | null;
+}
+
+const logoOwners = 'SELECT id, name, city FROM churches JOIN church_logos ON church_id = id';
+
+export function selectLogoOwners(db: Database, partOfName: string) {
+  return db.rows<LogoOwner>(
+    `${logoOwners} WHERE strpos(fold_name(name), fold_name($1)) > 0 ORDER BY name, city, id`,
+    [partOfName],
+  );
+}
+
+export function selectLogoOwner(db: Database, churchId: string) {
+  return db.maybe<LogoOwner>(`${logoOwners} WHERE id = $1`, [churchId]);
+}

@@ -2,6 +2,7 @@ import { id } from '@pathlamp/domain/fields';
 import * as z from 'zod';
 import type { Call } from '../../context';
 import { updateHiddenFromBoard } from '../../queries/leaderboard/leaderboard';
+import { deleteLogo, type LogoOwner, selectLogoOwner, selectLogoOwners } from '../../queries/logos/logos';
 import {
   closeAbuseReport,
   closeAbuseReportsAbout,
@@ -15,18 +16,22 @@ type OperatorCall = Pick<Call, 'db' | 'mediaStore' | 'settings' | 'now'>;
 
 const USAGE = `Usage: npm run moderate -- <command>
 
-  reports                      List the open reports
-  dismiss <report number>      Close a report and change nothing
-  take-down <course id>        Show what taking a course down would remove
-  take-down <course id> --yes  Remove the course, its copies and their files for good
-  hide <user id>               Hide an account from the global leaderboard
-  unhide <user id>             Show it there again`;
+  reports                        List the open reports
+  dismiss <report number>        Close a report and change nothing
+  take-down <course id>          Show what taking a course down would remove
+  take-down <course id> --yes    Remove the course, its copies and their files for good
+  hide <user id>                 Hide an account from the global leaderboard
+  unhide <user id>               Show it there again
+  logos [part of a name]         List the churches that have a logo
+  remove-logo <church id>        Show whose logo would be removed
+  remove-logo <church id> --yes  Remove it for good`;
 
 const commandLine = z.union([
   z.tuple([z.literal('reports')]),
   z.tuple([z.literal('dismiss'), z.coerce.number().pipe(z.int32())]),
-  z.tuple([z.literal('take-down'), id, z.literal('--yes').optional()]),
+  z.tuple([z.enum(['take-down', 'remove-logo']), id, z.literal('--yes').optional()]),
   z.tuple([z.enum(['hide', 'unhide']), id]),
+  z.tuple([z.literal('logos')], z.string()),
 ]);
 
 export function readCommand(words: string[]) {
@@ -69,6 +74,22 @@ async function setHidden({ db, now }: OperatorCall, userId: string, hidden: bool
   return [`“${name ?? userId}” is ${hidden ? 'hidden from' : 'back on'} the global leaderboard.`];
 }
 
+const describeChurch = ({ name, city }: LogoOwner) => `“${name}”${city ? `, ${city}` : ''}`;
+
+async function listLogos({ db }: OperatorCall, partOfName: string) {
+  const churches = await selectLogoOwners(db, partOfName);
+  if (churches.length === 0) return ['No church with a logo was found.'];
+  return churches.map((church) => `${church.id}  ${describeChurch(church)}`);
+}
+
+async function takeLogoDown({ db }: OperatorCall, churchId: string, confirmed: boolean) {
+  const church = await selectLogoOwner(db, churchId);
+  if (!church) throw new Error('No church with that id has a logo.');
+  if (!confirmed) return [`Nothing has changed. Add --yes to remove the logo of ${describeChurch(church)}.`];
+  await deleteLogo(db, churchId);
+  return [`Removed the logo of ${describeChurch(church)}.`];
+}
+
 /** Gives the lines to print. */
 export function runCommand(call: OperatorCall, command: ReturnType<typeof readCommand>) {
   switch (command[0]) {
@@ -81,5 +102,9 @@ export function runCommand(call: OperatorCall, command: ReturnType<typeof readCo
     case 'hide':
     case 'unhide':
       return setHidden(call, command[1], command[0] === 'hide');
+    case 'logos':
+      return listLogos(call, command.slice(1).join(' '));
+    case 'remove-logo':
+      return takeLogoDown(call, command[1], command[2] === '--yes');
   }
 }
