@@ -3,6 +3,7 @@ import { email } from './auth';
 import { phone } from './churches';
 import { endpoint, replies } from './endpoint';
 import { asStored, id, line, listOf } from './fields';
+import { churchScope } from './groups';
 import * as z from './zod';
 
 /** How many people with no account a church can hold. */
@@ -56,6 +57,21 @@ export const peopleApi = {
     method: 'DELETE',
     path: '/churches/:churchId/people/:userId',
     access: 'churchLeader',
+    input: person,
+    reply: replies(),
+  }),
+  /** The latest guests about whom so little is recorded that `removeGuest` takes them. */
+  newGuests: endpoint({
+    method: 'GET',
+    path: '/churches/:churchId/guests',
+    access: 'overseer',
+    input: churchScope,
+    reply: replies<{ userIds: string[] }>(),
+  }),
+  removeGuest: endpoint({
+    method: 'DELETE',
+    path: '/churches/:churchId/guests/:userId',
+    access: 'overseer',
     input: person,
     reply: replies(),
   }),

@@ -4,6 +4,14 @@ export const people = {
   addOne: 'Add a person',
   addOneHelp: 'They can be in groups, marked present and followed up, with no account or phone',
   addGuest: 'Add a guest',
+  removeGuest: {
+    row: 'Remove this guest',
+    label: 'Remove {{name}}',
+    question: 'Remove {{name}}?',
+    help: 'This is for a guest who was added by mistake. Their name and attendance are erased for good.',
+    confirm: 'Remove guest',
+    done: '{{name}} was removed',
+  },
   add: 'Add',
   added: '{{name}} was added, under “Not joined yet”',
   name: 'Name',
@@ -78,6 +86,8 @@ export const people = {
     full: 'A church can list at most {{max, number}} people who haven’t joined.',
     tooManyGroups: 'One person can be put in at most {{max}} groups at a time.',
     nameOnly: 'A group’s leader can add a guest by name only. The church’s leaders can add their details.',
+    notNewGuest:
+      'More is recorded about this person than a first visit, so they weren’t removed. A church leader can correct or erase them on their page.',
     whichGroup: 'Choose which of your groups the guest came to.',
     nobody: 'Choose at least one person.',
     tooMany: 'Choose at most {{max}} people at a time.',

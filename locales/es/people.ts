@@ -4,6 +4,14 @@ export const people = {
   addOne: 'Agregar una persona',
   addOneHelp: 'Puede estar en grupos, figurar en la asistencia y recibir seguimiento, sin cuenta ni teléfono',
   addGuest: 'Agregar visitante',
+  removeGuest: {
+    row: 'Quitar visitante',
+    label: 'Quitar a {{name}}',
+    question: '¿Quitar a {{name}}?',
+    help: 'Esto es para un visitante que se agregó por error. Su nombre y su asistencia se borran para siempre.',
+    confirm: 'Quitar visitante',
+    done: 'Se quitó a {{name}}',
+  },
   add: 'Agregar',
   added: 'Se agregó a {{name}}, en “Aún sin unirse”',
   name: 'Nombre',
@@ -80,6 +88,8 @@ export const people = {
     tooManyGroups: 'Se puede poner a una persona en {{max}} grupos a la vez como máximo.',
     nameOnly:
       'El líder de un grupo solo puede agregar el nombre de un visitante. Los líderes de la iglesia pueden agregar sus datos.',
+    notNewGuest:
+      'De esta persona hay registrado más que una primera visita, así que no se quitó. Un líder de la iglesia puede corregir o borrar su registro en su página.',
     whichGroup: 'Elige a cuál de tus grupos vino el visitante.',
     nobody: 'Elige al menos una persona.',
     tooMany: 'Elige como máximo {{max}} personas a la vez.',

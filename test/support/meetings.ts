@@ -17,3 +17,9 @@ export function meetingsAs(leader, { id: groupId, churchId }) {
     week: () => leader.get(`/groups/${groupId}/week`),
   };
 }
+
+export async function addGuest(leader, group, heldOn, lesson = null) {
+  const { guests } = await meetingsAs(leader, group).change(heldOn, lesson, { guestNames: ['Carmne Ortiz'] });
+  const [{ userId }] = guests;
+  return { id: userId, path: `/churches/${group.churchId}/guests/${userId}` };
+}

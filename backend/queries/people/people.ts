@@ -47,7 +47,7 @@ export function selectPerson(db: Database, { churchId, userId }: MemberKey) {
   );
 }
 
-/** An empty email or phone clears it. Undoing an earlier import no longer changes either. */
+/** An empty email or phone clears it. Undoing an earlier import no longer changes either, and a guest is one no more. */
 export async function updatePerson(db: Database, userId: string, change: Partial<PersonFields>) {
   await db.run('UPDATE users SET display_name = coalesce($2, display_name) WHERE id = $1', [
     userId,
@@ -56,7 +56,7 @@ export async function updatePerson(db: Database, userId: string, change: Partial
   await db.run(
     `UPDATE people
      SET email = nullif(coalesce($2, email), ''), phone = nullif(coalesce($3, phone), ''),
-         changed_by_import = NULL, former_email = NULL, former_phone = NULL
+         changed_by_import = NULL, former_email = NULL, former_phone = NULL, is_guest = false
      WHERE user_id = $1`,
     [userId, change.email, change.phone],
   );

@@ -37,7 +37,9 @@ async function addGuests(call: UserCall, change: AttendanceChange, oversight: Ov
   for (const displayName of new Set(guestNames)) {
     const { userId } =
       (await selectGuestAmong(call.db, present, displayName)) ??
-      (await addPerson(call, { churchId, displayName, groupIds: groupId ? [groupId] : [] }, oversight));
+      (await addPerson(call, { churchId, displayName, groupIds: groupId ? [groupId] : [] }, oversight, {
+        isGuest: true,
+      }));
     guests.push({ userId, displayName });
   }
   return guests;

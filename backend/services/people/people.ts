@@ -8,6 +8,7 @@ import { deleteEnrollmentsOf, deleteUser } from '../../queries/accounts/deletion
 import { selectGroupIds } from '../../queries/churches/churches';
 import { addToGroup, type MemberKey } from '../../queries/churches/memberships';
 import { forgetRepliesMentioning } from '../../queries/common/idempotency';
+import { markAsGuest } from '../../queries/people/guests';
 import {
   countPeople,
   insertPeople,
@@ -36,7 +37,12 @@ function groupsOfGuest({ email, phone, groupIds = [] }: Input<'add'>, ledGroupId
   return ledGroupIds;
 }
 
-export function addPerson(call: UserCall, input: Input<'add'>, { churchId, groupIds: led }: Oversight) {
+export function addPerson(
+  call: UserCall,
+  input: Input<'add'>,
+  { churchId, groupIds: led }: Oversight,
+  { isGuest = led !== null } = {},
+) {
   const groupIds = led ? groupsOfGuest(input, led) : (input.groupIds ?? []);
   const person = {
     id: randomUUID(),
@@ -49,6 +55,7 @@ export function addPerson(call: UserCall, input: Input<'add'>, { churchId, group
     if (!groupIds.every((id) => allowed.includes(id))) throw notFound('group');
     await assertRoomFor(db, churchId, 1);
     await insertPeople(db, churchId, JSON.stringify([person]), now);
+    if (isGuest) await markAsGuest(db, person.id);
     for (const groupId of groupIds) await addToGroup(db, groupId, person.id, now);
     return { userId: person.id };
   });

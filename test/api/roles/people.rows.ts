@@ -1,4 +1,5 @@
 import { insertImport } from '../../../backend/queries/roster/imports';
+import { addGuest } from '../../support/meetings';
 import { addPerson, mergePath } from '../../support/people';
 import { rosterForm } from '../../support/roster';
 import { LEADERS, OVERSEERS } from './stage';
@@ -17,6 +18,11 @@ export default {
     onPerson(({ path }) => [path, { displayName: 'Edna', email: 'edna@example.org', phone: '202 555 0103' }]),
   ],
   'DELETE /churches/:churchId/people/:userId': [LEADERS, onPerson(({ path }) => [path])],
+  'GET /churches/:churchId/guests': [OVERSEERS, ({ church }) => [`/churches/${church.id}/guests`]],
+  'DELETE /churches/:churchId/guests/:userId': [
+    OVERSEERS,
+    async ({ church, group }) => [(await addGuest(church.admin, group, '2025-03-04')).path],
+  ],
   'POST /churches/:churchId/members/:userId/merge': [
     LEADERS,
     onPerson(({ id }, { church, member }) => [mergePath(church, member), { fromId: id }]),
