@@ -6,7 +6,6 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { InviteCard } from '@/components/churches/InviteCard';
 import { openGroupPage } from '@/components/groupWeek/navigation';
 import { ListExport } from '@/components/reports/ListExport';
 import { NotALeader } from '@/components/tracking/LeadersOnly';
@@ -21,35 +20,14 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useMembership, useSelectedChurch } from '@/hooks/accounts/useMe';
+import { useSelectedChurch } from '@/hooks/accounts/useMe';
 import { useGroup, useGroupMembers } from '@/hooks/groups/useGroups';
 import { useT } from '@/lib/i18n';
 import { isRefusal } from '@/services/api/errors';
 import { GroupActions } from './GroupActions';
+import { GroupInvite } from './GroupInvite';
 import { GroupMemberSheet, isLeaderOf } from './GroupMemberSheet';
 import { describeGroup } from './GroupSearch';
-
-function Invitation({
-  group: { id, churchId, name, inviteCode },
-}: {
-  group: Group & { inviteCode: string };
-}) {
-  const t = useT();
-  const source = useGroup(id);
-  const { churchName: church = '', churchLogo } = useMembership(churchId) ?? {};
-  return (
-    <Section title={t('groups.inviteTitle')} icon={QrCode}>
-      <InviteCard
-        churchName={church}
-        logo={churchLogo}
-        groupName={name}
-        inviteCode={inviteCode}
-        source={source}
-      />
-      <Text variant="meta">{t('groups.inviteHelp', { church, group: name })}</Text>
-    </Section>
-  );
-}
 
 function Summary({ group, offersInvite }: { group: Group; offersInvite: boolean }) {
   const t = useT();
@@ -148,7 +126,9 @@ export function GroupScreen() {
                   wide && (
                     <>
                       <Summary group={data} offersInvite={false} />
-                      <Invitation group={data} />
+                      <Section title={t('groups.inviteTitle')} icon={QrCode}>
+                        <GroupInvite group={data} />
+                      </Section>
                     </>
                   )
                 }
