@@ -4,7 +4,14 @@ import type { InvitingChurch } from '@pathlamp/domain/invitations';
 /** The parts of the sign-in form that the script fills in. */
 export const INVITING_IDS = { logo: 'inviting-logo', name: 'inviting-name' };
 
-const page = globalThis as { invitingChurches?: Record<string, InvitingChurch | undefined> };
+interface Lookup {
+  /** It gives undefined if the script learned nothing. */
+  answer?: Promise<InvitingChurch | 'dead' | undefined>;
+  /** The church, once it is known, so that the app's form opens on it. */
+  church?: InvitingChurch;
+}
 
-/** What the script has heard, by code, so that the app's form opens on it. */
-export const heardEarly = (page.invitingChurches ??= {});
+const page = globalThis as { invitingChurches?: Record<string, Lookup | undefined> };
+
+/** What the script has asked, by code. */
+export const askedEarly = (page.invitingChurches ??= {});

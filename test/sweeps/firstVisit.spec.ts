@@ -76,6 +76,43 @@ test('a dead invitation says so before an account is made, and one that can’t 
   await expect(button(page, 'Create account')).toBeVisible();
 });
 
+test('a dead invitation costs one guess, however late the reply and however often its tab is looked at', async ({
+  page,
+  world,
+}) => {
+  const addresses = watchRequests(page);
+  const guessesAt = (code) =>
+    addresses.filter((address) => address.includes('/api/') && address.includes(code));
+  async function lookAgain() {
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange', { bubbles: true })));
+    await page.context().setOffline(true);
+    await page.context().setOffline(false);
+  }
+
+  const letAppArrive = await openBeforeApp(page, '/join/ACDE3467');
+  await letAppArrive();
+  await expect(text(page, /This invitation no longer works/)).toBeVisible();
+  await lookAgain();
+  await button(page, 'Create account').click();
+  expect(guessesAt('ACDE3467')).toHaveLength(1);
+
+  let answer;
+  const answering = new Promise((resolve) => (answer = resolve));
+  await page.route('**/api/invitations/**', (route) => answering.then(() => route.fallback()));
+  const letAppArriveFirst = await openBeforeApp(page, '/join/ACDE3468');
+  await letAppArriveFirst();
+  answer();
+  await expect(text(page, /This invitation no longer works/)).toBeVisible();
+  expect(guessesAt('ACDE3468')).toHaveLength(1);
+
+  await openAs(page, await world.person(), '/join/ACDE3469');
+  await expect(text(page, 'Code not found')).toBeVisible();
+  await lookAgain();
+  await button(page, 'Go to Home').click();
+  await expect(tab(page, 'Home')).toBeVisible();
+  expect(guessesAt('ACDE3469')).toHaveLength(1);
+});
+
 test('typing goes on where it was when the app arrives, and an Enter that was typed over sends nothing', async ({
   page,
 }) => {

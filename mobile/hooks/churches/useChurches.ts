@@ -6,7 +6,7 @@ import { trackingApi } from '@pathlamp/domain/tracking';
 import { useChangeMe, useSelectChurch } from '@/hooks/accounts/useMe';
 import { usePages, useRead, useWrite } from '@/hooks/client/useRequests';
 import { useClient } from '@/hooks/client/useServices';
-import { keyOf, refresh } from '@/services/client/queries';
+import { keyOf, NOT_AGAIN_IF_DEAD, refresh } from '@/services/client/queries';
 import { readsShowing } from '@/services/client/readsShowing';
 
 function useRefreshMembership() {
@@ -48,7 +48,7 @@ export function useLeaveChurch() {
 }
 
 export function useInvitePreview(code: string) {
-  return useRead(churchesApi.previewInvite, { code });
+  return useRead(churchesApi.previewInvite, { code }, NOT_AGAIN_IF_DEAD);
 }
 
 export function useChurch(churchId: string) {

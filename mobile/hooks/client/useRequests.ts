@@ -19,11 +19,11 @@ import { useMemo, useRef } from 'react';
 import type * as z from 'zod';
 import { isRefusal, isRetryable } from '@/services/api/errors';
 import type { UserClient } from '@/services/client';
-import { keyOf, type Reads, refresh } from '@/services/client/queries';
+import { keyOf, type NOT_AGAIN_IF_DEAD, type Reads, refresh } from '@/services/client/queries';
 import type { CachePolicy } from '@/services/client/readCache';
 import { useClient } from './useServices';
 
-interface ReadOptions<Data> {
+interface ReadOptions<Data> extends Partial<typeof NOT_AGAIN_IF_DEAD> {
   /** Stores the reply on the device, to show at once and offline. Never for other people's details. */
   keep?: CachePolicy<Data>;
   enabled?: boolean;

@@ -1,5 +1,6 @@
 import type { Endpoint, InputOf, ReplyOf } from '@pathlamp/domain/endpoint';
 import { type DataTag, matchQuery, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { isRefusal } from '../api/errors';
 
 export function createQueryClient() {
   return new QueryClient({
@@ -10,6 +11,16 @@ export function createQueryClient() {
     },
   });
 }
+
+const mayBeLive = ({ state }: { state: { error: unknown } }) => !isRefusal(state.error, 404);
+
+/** For a read by an invite code, since each asking with a dead one counts as a guess. */
+export const NOT_AGAIN_IF_DEAD = {
+  retryOnMount: mayBeLive,
+  refetchOnMount: mayBeLive,
+  refetchOnWindowFocus: mayBeLive,
+  refetchOnReconnect: mayBeLive,
+};
 
 export function keyOf<E extends Endpoint>(endpoint: E, input: InputOf<E>) {
   return [endpoint.path, input] as QueryKey as DataTag<QueryKey, ReplyOf<E>>;
