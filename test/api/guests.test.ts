@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { outcome, tablesMentioning } from '../support/accounts';
 import { makePathway, startGroups, tickPath } from '../support/groups';
 import { addGuest, meetingsAs } from '../support/meetings';
 import { addPerson, mergePath } from '../support/people';
-import { startWorld } from '../support/server';
+import { MINUTE, startWorld } from '../support/server';
 
 const world = await startWorld();
 
@@ -69,4 +70,15 @@ test('a guest stays once more than a first visit is recorded about them', async 
     expect(await outcome(joel.send('DELETE', guest.path)), name).toBe('409 not_new_guest');
     await admin.delete(at(`people/${guest.id}`));
   }
+});
+
+test('the upgrade tells a meeting’s earlier guests from people who were listed and then came', async () => {
+  const { church, joel, tuesday } = await startGroups(world);
+  const listed = await addPerson(church, 'Edna Pruitt', { groupIds: [tuesday.id] });
+  world.clock.advance(MINUTE);
+  await meetingsAs(joel, tuesday).mark(TUESDAY, null, listed);
+  const guest = await addGuest(joel, tuesday, TUESDAY);
+  const migration = await readFile('backend/migrations/046_guests.sql', 'utf8');
+  await world.sql(`ALTER TABLE people DROP is_guest; ${migration}`);
+  expect(await listedFor(joel, church)).toEqual([guest.id]);
 });

@@ -1,7 +1,7 @@
 import { newEmail, outcome, verifyEmail } from '../support/accounts';
 import { button, expect, loseReplies, openAs, test, text } from '../support/browser';
 import { receiveFile } from '../support/exports';
-import { makeGroup } from '../support/groups';
+import { makeGroup, startGroups } from '../support/groups';
 import { addPerson } from '../support/people';
 import { trackingAs } from '../support/tracking';
 
@@ -56,7 +56,7 @@ test('pasted rows are imported, one person is erased, and the import is undone',
   expect(await trackingAs(church.admin, church).names({ joined: false })).toEqual([]);
 });
 
-test('a group’s leader adds a guest by name, and is offered nothing more', async ({ page, world }) => {
+test('a group’s leader adds a guest by name, and can only remove them again', async ({ page, world }) => {
   const church = await world.church();
   const joel = await church.member('Joel Haddad');
   await makeGroup(church, 'Tuesday', { leaders: [joel] });
@@ -70,6 +70,37 @@ test('a group’s leader adds a guest by name, and is offered nothing more', asy
   await button(page, /Sam Reid.*Added/).click();
   await expect(button(page, 'Mark followed up')).toBeVisible();
   await expect(button(page, /^(Invite|Correct|Merge|Erase)/)).toHaveCount(0);
+  await button(page, 'Remove this guest').click();
+  await button(page, 'Remove guest').click();
+  await expect(text(page, 'Sam Reid was removed')).toBeVisible();
+  expect(await trackingAs(church.admin, church).names({ joined: false })).toEqual([]);
+});
+
+test('a mistyped guest is removed at the meeting, unless someone has recorded more meanwhile', async ({
+  page,
+  world,
+}) => {
+  const { church, admin, joel } = await startGroups(world);
+  const lead = trackingAs(admin, church);
+  await openAs(page, joel, '/attendance');
+  for (const name of ['Carmne Ortiz', 'Sam Reid']) {
+    await button(page, 'Add a guest').click();
+    await page.getByLabel('Guest’s name').fill(name);
+    await button(page, 'Mark as present').click();
+    await expect(button(page, `Remove ${name}`)).toBeVisible();
+  }
+  await expect(button(page, /^Remove/)).toHaveCount(2);
+  await button(page, 'Remove Carmne Ortiz').click();
+  await button(page, 'Remove guest').click();
+  await expect(text(page, '1 present')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Carmne Ortiz' })).toHaveCount(0);
+
+  await button(page, 'Remove Sam Reid').click();
+  const { userIds } = await admin.get(`/churches/${church.id}/guests`);
+  await lead.followUp({ id: userIds[0] });
+  await button(page, 'Remove guest').click();
+  await expect(text(page, /^More is recorded about this person/)).toBeVisible();
+  expect(await lead.names({ joined: false })).toEqual(['Sam Reid']);
 });
 
 test('Home offers the record that holds a verified address', async ({ page, world }) => {

@@ -37,12 +37,7 @@ function groupsOfGuest({ email, phone, groupIds = [] }: Input<'add'>, ledGroupId
   return ledGroupIds;
 }
 
-export function addPerson(
-  call: UserCall,
-  input: Input<'add'>,
-  { churchId, groupIds: led }: Oversight,
-  { isGuest = led !== null } = {},
-) {
+export function addPerson(call: UserCall, input: Input<'add'>, { churchId, groupIds: led }: Oversight) {
   const groupIds = led ? groupsOfGuest(input, led) : (input.groupIds ?? []);
   const person = {
     id: randomUUID(),
@@ -55,7 +50,7 @@ export function addPerson(
     if (!groupIds.every((id) => allowed.includes(id))) throw notFound('group');
     await assertRoomFor(db, churchId, 1);
     await insertPeople(db, churchId, JSON.stringify([person]), now);
-    if (isGuest) await markAsGuest(db, person.id);
+    if (led) await markAsGuest(db, person.id);
     for (const groupId of groupIds) await addToGroup(db, groupId, person.id, now);
     return { userId: person.id };
   });

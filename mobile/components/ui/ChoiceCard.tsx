@@ -13,14 +13,23 @@ type ChoiceProps = Pick<ComponentProps<typeof Row>, 'title' | 'detail' | 'icon' 
   multiple?: boolean;
 };
 
-export function ChoiceRow({ chosen, multiple, ...row }: ChoiceProps) {
+/** `action` is an icon button before the tick. It lies over the row, since one control can't hold another. */
+export function ChoiceRow({ chosen, multiple, action, ...row }: ChoiceProps & { action?: ReactNode }) {
   return (
-    <Row
-      {...row}
-      role={multiple ? 'checkbox' : 'radio'}
-      aria-checked={chosen}
-      trailing={<Icon as={chosen ? CircleCheck : Circle} tone={chosen ? 'accent' : 'field'} size={22} />}
-    />
+    <View>
+      <Row
+        {...row}
+        role={multiple ? 'checkbox' : 'radio'}
+        aria-checked={chosen}
+        trailing={
+          <>
+            {action && <View className="w-11" />}
+            <Icon as={chosen ? CircleCheck : Circle} tone={chosen ? 'accent' : 'field'} size={22} />
+          </>
+        }
+      />
+      {action && <View className="absolute inset-y-0 right-14 justify-center">{action}</View>}
+    </View>
   );
 }
 

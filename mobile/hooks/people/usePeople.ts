@@ -4,6 +4,7 @@ import { peopleApi } from '@pathlamp/domain/people';
 import { foldName } from '@pathlamp/domain/people/identity';
 import { trackingApi } from '@pathlamp/domain/tracking';
 import { useRead, useWrite } from '@/hooks/client/useRequests';
+import type { Scope } from '@/hooks/tracking/useTracking';
 import { useDebounced } from '@/hooks/ui/useDebounced';
 import { readsShowing } from '@/services/client/readsShowing';
 
@@ -12,8 +13,12 @@ const refreshes = [...readsShowing.groupMembers, invitationsApi.state];
 export const useAddPerson = () => useWrite(peopleApi.add, { refreshes });
 export const useCorrectPerson = () => useWrite(peopleApi.correct, { refreshes });
 export const useErasePerson = () => useWrite(peopleApi.erase, { refreshes });
+export const useRemoveGuest = () => useWrite(peopleApi.removeGuest, { refreshes });
 export const useMergePerson = () =>
   useWrite(peopleApi.merge, { refreshes: [...refreshes, leaderboardApi.get], refetchType: 'none' });
+
+/** Those whom `useRemoveGuest` can remove. */
+export const useNewGuestIds = (scope: Scope) => useRead(peopleApi.newGuests, scope).data?.userIds ?? [];
 
 /** Someone whom the leader already has under the name that is being typed. */
 export function useNamesake(churchId: string, typed: string) {

@@ -5,6 +5,7 @@ import {
   type MeetingLesson,
 } from '@pathlamp/domain/attendance';
 import type { InputOf } from '@pathlamp/domain/endpoint';
+import { peopleApi } from '@pathlamp/domain/people';
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import { shortDay } from '@/lib/format';
@@ -76,6 +77,7 @@ export function createAttendanceWrites({ call }: Caller, queryClient: QueryClien
         [...readsShowing.attendance, ...(change.guestNames ? readsShowing.groupMembers : [])],
         'none',
       );
+      if (change.guestNames) void refresh(queryClient, [peopleApi.newGuests]);
     },
     overlay: (sheet, unsent) => unsent.reduce(withChange, sheet),
     describeRefused: ({ change }) => t('attendance.refused', { day: shortDay(change.heldOn) }),

@@ -13,6 +13,7 @@ import { leaderboardApi } from '@pathlamp/domain/leaderboard';
 import { marketplaceApi } from '@pathlamp/domain/marketplace';
 import { mediaApi } from '@pathlamp/domain/media';
 import { pathwaysApi } from '@pathlamp/domain/pathways';
+import { peopleApi } from '@pathlamp/domain/people';
 import { storyApi } from '@pathlamp/domain/story';
 import { trackingApi } from '@pathlamp/domain/tracking';
 import type { Reads } from './queries';
@@ -31,6 +32,7 @@ const statuses: Reads[] = [
   groupWeekApi.health,
   groupWeekApi.mine,
   attendanceApi.sheet,
+  peopleApi.newGuests,
 ];
 
 /** The reads that show each kind of thing. A write names those that it changed. */
@@ -43,6 +45,7 @@ export const readsShowing = {
     trackingApi.memberCounts,
     trackingApi.member,
     storyApi.timeline,
+    peopleApi.newGuests,
   ],
   // The leader is often among those present.
   attendance: [
