@@ -16,7 +16,7 @@ import { useChangeSharing, useDeleteNote } from '@/hooks/answers/useNotes';
 import { dotted, shortDay } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
-import { messageOf } from '@/services/api/errors';
+import { isRefusal, messageOf } from '@/services/api/errors';
 
 export function NoteCard({ note }: { note: Answer & { lessonOpens: boolean } }) {
   const t = useT();
@@ -25,6 +25,13 @@ export function NoteCard({ note }: { note: Answer & { lessonOpens: boolean } }) 
   const { courseId, lessonId, questionId, shared } = note;
   const title = note.prompt || t('answers.myNote');
   const close = () => setAsking(false);
+  // The question would cover the new words, which are to be read before it is asked again.
+  function showChange(error: unknown) {
+    if (!isRefusal(error, 'stale_version')) return;
+    close();
+    erase.reset();
+    toast(error.message, 'error');
+  }
   return (
     <Card className="gap-1.5 px-4 pb-1 pt-4">
       <Text variant="meta" tone="gold-ink">
@@ -82,7 +89,12 @@ export function NoteCard({ note }: { note: Answer & { lessonOpens: boolean } }) 
         confirmLabel={t('answers.notes.deleteConfirm')}
         busy={erase.isPending}
         error={erase.error}
-        onConfirm={() => erase.mutate({ answerId: note.id }, { onSuccess: close })}
+        onConfirm={() =>
+          erase.mutate(
+            { answerId: note.id, version: note.version },
+            { onSuccess: close, onError: showChange },
+          )
+        }
         onClose={close}
       />
     </Card>

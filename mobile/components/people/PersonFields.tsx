@@ -5,10 +5,12 @@ import { useForm } from 'react-hook-form';
 import { FormField } from '@/components/ui/TextField';
 import { useT } from '@/lib/i18n';
 
+/** Fields that haven't been typed over follow the record, should someone else change it. */
 export function usePersonForm({ name, email, phone }: Partial<Identity> = {}) {
   return useForm({
     resolver: zodResolver(personFields),
-    defaultValues: { displayName: name ?? '', email: email ?? '', phone: phone ?? '' },
+    values: { displayName: name ?? '', email: email ?? '', phone: phone ?? '' },
+    resetOptions: { keepDirtyValues: true },
   });
 }
 

@@ -1,3 +1,4 @@
+import type { PersonFields as Details } from '@pathlamp/domain/people';
 import type { MemberDetail } from '@pathlamp/domain/tracking';
 import { router } from 'expo-router';
 import Merge from 'lucide-react-native/icons/merge';
@@ -5,54 +6,67 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { InviteRow } from '@/components/invitations/InviteRow';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Confirm } from '@/components/ui/Confirm';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { SharedSheetActions } from '@/components/ui/SharedSheetActions';
 import { Sheet } from '@/components/ui/Sheet';
-import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { useLeadsChurch } from '@/hooks/accounts/useMe';
 import { useCorrectPerson, useErasePerson } from '@/hooks/people/usePeople';
+import { dotted } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
 import { PersonFields, usePersonForm } from './PersonFields';
+import { RemoveGuestRow } from './RemoveGuest';
 
 interface RecordProps {
   churchId: string;
   member: MemberDetail;
 }
 
+const inWords = ({ displayName, email, phone }: Partial<Details>) => dotted(displayName, email, phone);
+
 function CorrectSheet({ churchId, member, onClose }: RecordProps & { onClose: () => void }) {
   const t = useT();
   const form = usePersonForm({ name: member.displayName, ...member.contact });
   const { dirtyFields } = form.formState;
+  const typed = useWatch({ control: form.control });
+  const present = { displayName: member.displayName, ...member.contact };
   const correct = useCorrectPerson();
   // Only what was typed over is sent, so that another leader's change to the rest stands.
-  const save = form.handleSubmit((fields) => {
-    const changed = Object.fromEntries(Object.entries(fields).filter(([name]) => name in dirtyFields));
-    correct.mutate({ ...changed, churchId, userId: member.userId }, { onSuccess: onClose });
-  });
+  const typedOver = (fields: object) =>
+    Object.fromEntries(Object.entries(fields).filter(([name]) => name in dirtyFields));
+  const save = form.handleSubmit((fields) =>
+    correct.mutate(
+      { ...typedOver(fields), replaces: typedOver(present), churchId, userId: member.userId },
+      { onSuccess: onClose },
+    ),
+  );
   return (
     <Sheet open title={t('people.correct')} onClose={onClose}>
       <PersonFields form={form} onSubmit={save} />
       <Text variant="meta">{t('people.correctHelp')}</Text>
-      <SheetActions error={correct.error}>
+      <SharedSheetActions present={inWords(present)} chosen={inWords(typed)} error={correct.error}>
         <Button label={t('common.save')} busy={correct.isPending} onPress={() => save()} />
-      </SheetActions>
+      </SharedSheetActions>
     </Sheet>
   );
 }
 
-/** What the church's leaders can do with a person who has no account. For anyone else it draws nothing. */
+/** What a leader can do with a person who has no account. For anyone else it draws nothing. */
 export function RecordActions({ churchId, member, onErased }: RecordProps & { onErased?: () => void }) {
   const t = useT();
   const { userId, displayName: name } = member;
   const [open, setOpen] = useState<'correct' | 'erase'>();
   const erase = useErasePerson();
-  if (!useLeadsChurch(churchId) || member.joined) return null;
+  const leadsChurch = useLeadsChurch(churchId);
+  if (member.joined) return null;
+  if (!leadsChurch) return <RemoveGuestRow churchId={churchId} guest={member} onRemoved={onErased} />;
 
   const close = () => setOpen(undefined);
   function onSuccess() {

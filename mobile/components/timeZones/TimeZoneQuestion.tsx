@@ -1,12 +1,13 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/Notice';
 import { useMembership } from '@/hooks/accounts/useMe';
 import { useUpdateChurch } from '@/hooks/churches/useChurches';
 import { useT } from '@/lib/i18n';
 import { deviceTimeZone, placeOf } from '@/lib/timeZone';
 import { toast } from '@/lib/toast';
+import { messageOf } from '@/services/api/errors';
 import { TimeZoneSheet } from './TimeZoneSheet';
 
 /** Asks the admins of a church that has no time zone to confirm one. */
@@ -16,7 +17,8 @@ export function TimeZoneQuestion({ churchId }: { churchId: string }) {
   const [timeZone] = useState(deviceTimeZone);
   const [choosing, setChoosing] = useState(false);
   const update = useUpdateChurch();
-  if (church?.role !== 'admin' || church.timeZone) return null;
+  // Once another admin has answered, this stays only to say so to whoever was answering too.
+  if (church?.role !== 'admin' || (church.timeZone && !choosing)) return null;
   return (
     <>
       <Notice icon={Globe} title={t('timeZones.ask.title')} message={t('timeZones.ask.help')}>
@@ -27,7 +29,13 @@ export function TimeZoneQuestion({ churchId }: { churchId: string }) {
             compact
             busy={update.isPending}
             onPress={() =>
-              update.mutate({ churchId, timeZone }, { onSuccess: () => toast(t('timeZones.saved')) })
+              update.mutate(
+                { churchId, timeZone, replaces: { timeZone: null } },
+                {
+                  onSuccess: () => toast(t('timeZones.saved')),
+                  onError: (error) => toast(messageOf(error), 'error'),
+                },
+              )
             }
           />
         )}
@@ -38,8 +46,9 @@ export function TimeZoneQuestion({ churchId }: { churchId: string }) {
           onPress={() => setChoosing(true)}
         />
       </Notice>
-      <ErrorNotice error={update.error} />
-      {choosing && <TimeZoneSheet churchId={churchId} timeZone={null} onClose={() => setChoosing(false)} />}
+      {choosing && (
+        <TimeZoneSheet churchId={churchId} timeZone={church.timeZone} onClose={() => setChoosing(false)} />
+      )}
     </>
   );
 }

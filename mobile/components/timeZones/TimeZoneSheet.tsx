@@ -4,8 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { Loaded } from '@/components/ui/Loaded';
 import { SearchField } from '@/components/ui/SearchField';
+import { SharedSheetActions } from '@/components/ui/SharedSheetActions';
 import { Sheet } from '@/components/ui/Sheet';
-import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { useUpdateChurch } from '@/hooks/churches/useChurches';
 import { useTimeZones } from '@/hooks/timeZones/useTimeZones';
@@ -62,14 +62,18 @@ export function TimeZoneSheet({ churchId, timeZone, onClose }: TimeZoneSheetProp
       ) : (
         choices([...new Set([timeZone, device ?? 'UTC', chosen].flatMap((name) => name ?? []))])
       )}
-      <SheetActions error={update.error}>
+      <SharedSheetActions
+        present={timeZone ? placeOf(timeZone) : ''}
+        chosen={chosen ? placeOf(chosen) : ''}
+        error={update.error}
+      >
         <Button
           label={chosen ? t('timeZones.ask.use', { place: placeOf(chosen) }) : t('timeZones.ask.choose')}
           disabled={!chosen}
           busy={update.isPending}
-          onPress={() => update.mutate({ churchId, timeZone: chosen }, { onSuccess })}
+          onPress={() => update.mutate({ churchId, timeZone: chosen, replaces: { timeZone } }, { onSuccess })}
         />
-      </SheetActions>
+      </SharedSheetActions>
     </Sheet>
   );
 }
