@@ -8,6 +8,7 @@ import { deleteEnrollmentsOf, deleteUser } from '../../queries/accounts/deletion
 import { selectGroupIds } from '../../queries/churches/churches';
 import { addToGroup, type MemberKey } from '../../queries/churches/memberships';
 import { forgetRepliesMentioning } from '../../queries/common/idempotency';
+import { markAsGuest } from '../../queries/people/guests';
 import {
   countPeople,
   insertPeople,
@@ -16,6 +17,7 @@ import {
   updatePerson,
 } from '../../queries/people/people';
 import { forbidden, found, invalid, notFound } from '../../refusal';
+import { refuseUnseenChange } from '../common/unseenChange';
 import { withChurchLock } from '../groups/groups';
 import type { Oversight } from '../permissions/permissions';
 
@@ -48,15 +50,25 @@ export function addPerson(call: UserCall, input: Input<'add'>, { churchId, group
     if (!groupIds.every((id) => allowed.includes(id))) throw notFound('group');
     await assertRoomFor(db, churchId, 1);
     await insertPeople(db, churchId, JSON.stringify([person]), now);
+    if (led) await markAsGuest(db, person.id);
     for (const groupId of groupIds) await addToGroup(db, groupId, person.id, now);
     return { userId: person.id };
   });
 }
 
-export function correctPerson(call: UserCall, { displayName, email, phone, ...person }: Input<'correct'>) {
+export function correctPerson(
+  call: UserCall,
+  { displayName, email, phone, replaces, ...person }: Input<'correct'>,
+) {
   const blankIfNull = (value: string | null | undefined) => (value === null ? '' : value);
+  const nullIfBlank = (value: string | null | undefined) => (value === '' ? null : value);
   return withChurchLock(call, person.churchId, async ({ db }) => {
-    found(await selectPerson(db, person), 'person');
+    const { name, ...contact } = found(await selectPerson(db, person), 'person');
+    refuseUnseenChange({
+      replaces,
+      present: { displayName: name, ...contact },
+      wanted: { displayName, email: nullIfBlank(email), phone: nullIfBlank(phone) },
+    });
     await updatePerson(db, person.userId, {
       displayName,
       email: blankIfNull(email),
