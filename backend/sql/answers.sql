@@ -110,7 +110,8 @@ END $$;
 CREATE FUNCTION answers_shared_with(church uuid, reader uuid) RETURNS SETOF answers LANGUAGE sql STABLE AS $$
   SELECT * FROM answers a
   WHERE a.shared_with = church AND a.text <> ''
-    AND EXISTS (SELECT FROM memberships WHERE church_id = church AND user_id = a.user_id AND left_at IS NULL)
+    -- Only a member can share, and far fewer have left than stayed.
+    AND a.user_id NOT IN (SELECT user_id FROM memberships WHERE church_id = church AND left_at IS NOT NULL)
     AND ((SELECT has_leading_role(church, reader))
          OR EXISTS (SELECT FROM answer_readers WHERE answer_id = a.id AND leader_id = reader)
             AND reader IN (SELECT leader FROM group_leaders_of(church, a.user_id) leader))
