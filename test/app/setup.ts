@@ -19,7 +19,10 @@ jest.mock('expo-notifications', () => require('./doubles/notifications'));
 jest.mock('expo-video', () => require('./doubles/video'));
 jest.mock('react-native-webview', () => require('./doubles/webView'));
 jest.mock('expo/dom/internal', () => ({ WebView: require('./doubles/webView').DomComponent }));
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: require('react-native').FlatList,
+  useFlashListContext: () => undefined,
+}));
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),

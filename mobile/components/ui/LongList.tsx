@@ -1,15 +1,15 @@
-import type { FlashList, FlashListProps, FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import type { ComponentProps } from 'react';
+import type { RecyclingList } from './flashList';
 
 // Metro puts whatever the learners' and the leaders' screens both import into the first visit. So they share
-// this library by fetching it, along with their own code.
-let List: typeof FlashList | undefined;
+// FlashList by fetching it, along with their own code.
+let List: typeof RecyclingList | undefined;
 
 export async function loadLongList() {
-  List = (await import('./flashList')).FlashList;
+  List = (await import('./flashList')).RecyclingList;
 }
 
-export function LongList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+export function LongList<Item>(props: ComponentProps<typeof RecyclingList<Item>>) {
   if (!List) throw new Error('A LongList belongs on a screen that is fetched on demand.');
   return <List {...props} />;
 }
