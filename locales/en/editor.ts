@@ -184,6 +184,7 @@ export const editor = {
     placeholder: 'Write the lesson, or paste your notes…',
     reference: 'Reference, such as John 3:16',
     tools: 'Formatting',
+    moreTools: 'More tools',
     undo: 'Undo',
     redo: 'Redo',
     picturesLeftOut: 'Some pictures didn’t come with the paste. Save them, then use “Add a picture”.',

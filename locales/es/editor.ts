@@ -189,6 +189,7 @@ export const editor = {
     placeholder: 'Escribe la lección o pega tus notas…',
     reference: 'Cita, como Juan 3:16',
     tools: 'Formato',
+    moreTools: 'Más herramientas',
     undo: 'Deshacer',
     redo: 'Rehacer',
     picturesLeftOut: 'Algunas imágenes no se pegaron. Guárdalas y luego usa “Agregar una imagen”.',

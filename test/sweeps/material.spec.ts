@@ -78,6 +78,7 @@ test('at a desk, an author adds a picture, a table and a handout, and goes from 
   const { stored } = await editLesson(page, world);
   await chooseFile(page, button(page, 'Add a picture'), await fileFrom('image.jpg'));
   await page.getByRole('textbox', { name: 'Describe the picture' }).pressSequentially('A map\n');
+  await button(page, 'More tools').click();
   await button(page, 'Add a table').click();
   await page.keyboard.type('Day');
   await button(page, 'Add column').click();

@@ -16,20 +16,21 @@ import Strikethrough from 'lucide-react-native/icons/strikethrough';
 import Table from 'lucide-react-native/icons/table';
 import Underline from 'lucide-react-native/icons/underline';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
+import { isValidElement, useState } from 'react';
 import type { QuotePassage } from '@/hooks/bibles/useQuotation';
 import { useT } from '@/lib/i18n';
 import { LinkBar } from './LinkBar';
 import { PassageBar } from './PassageBar';
 import { toggleScripture } from './scripture';
 import { Tool } from './Tool';
+import { ToolRow } from './ToolRow';
 
 interface Format {
   name: keyof Catalogue['editor']['formats'];
   icon: LucideIcon;
   toggle: (chain: ChainedCommands) => ChainedCommands;
   headingLevel?: number;
-  /** Comes last, where a phone has to scroll to it. */
+  /** Comes last, where a phone has to scroll to it and a desk may need More. */
   rare?: true;
 }
 
@@ -85,46 +86,51 @@ export function Toolbar({ editor, quote, onAddPicture }: ToolbarProps) {
           />
         ),
     );
+  const tools = [
+    <Tool
+      key="undo"
+      icon={Undo}
+      label={t('editor.text.undo')}
+      disabled={!canUndo}
+      onClick={run((chain) => chain.undo())}
+    />,
+    quote && (
+      <Tool
+        key="passage"
+        icon={BookOpen}
+        label={t('bibles.insert.tool')}
+        aria-pressed={bar === 'passage'}
+        onClick={toggle('passage')}
+      />
+    ),
+    ...formatTools(),
+    <Tool
+      key="link"
+      icon={Link}
+      label={t('editor.link.tool')}
+      aria-pressed={linked || bar === 'link'}
+      onClick={toggle('link')}
+    />,
+    <Tool key="picture" icon={ImagePlus} label={t('editor.picture.add')} onClick={() => onAddPicture()} />,
+    <Tool
+      key="table"
+      icon={Table}
+      label={t('editor.table.add')}
+      onClick={run((chain) => chain.insertTable({ rows: 3, cols: 2 }))}
+    />,
+    ...formatTools(true),
+    <Tool
+      key="redo"
+      icon={Redo}
+      label={t('editor.text.redo')}
+      disabled={!canRedo}
+      onClick={run((chain) => chain.redo())}
+    />,
+  ];
 
   return (
     <>
-      <div role="group" aria-label={t('editor.text.tools')} className="writer-tools">
-        <Tool
-          icon={Undo}
-          label={t('editor.text.undo')}
-          disabled={!canUndo}
-          onClick={run((chain) => chain.undo())}
-        />
-        {quote && (
-          <Tool
-            icon={BookOpen}
-            label={t('bibles.insert.tool')}
-            aria-pressed={bar === 'passage'}
-            onClick={toggle('passage')}
-          />
-        )}
-        {formatTools()}
-        <Tool
-          icon={Link}
-          label={t('editor.link.tool')}
-          aria-pressed={linked || bar === 'link'}
-          onClick={toggle('link')}
-        />
-        <Tool icon={ImagePlus} label={t('editor.picture.add')} onClick={() => onAddPicture()} />
-        <Tool
-          icon={Table}
-          label={t('editor.table.add')}
-          onClick={run((chain) => chain.insertTable({ rows: 3, cols: 2 }))}
-        />
-        {formatTools(true)}
-        <span />
-        <Tool
-          icon={Redo}
-          label={t('editor.text.redo')}
-          disabled={!canRedo}
-          onClick={run((chain) => chain.redo())}
-        />
-      </div>
+      <ToolRow tools={tools.filter(isValidElement)} />
       {bar === 'link' && <LinkBar editor={editor} onClose={toggle('link')} />}
       {bar === 'passage' && quote && <PassageBar editor={editor} quote={quote} onClose={toggle('passage')} />}
     </>

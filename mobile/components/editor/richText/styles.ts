@@ -3,6 +3,9 @@ import '@/constants/fonts';
 import { proseCss } from '@/components/player/prose';
 import { type PaletteName, PALETTES, RADII, WIDE_FROM } from '@/constants/theme';
 
+export const TOOL_SIZE = 44;
+export const TOOLS_MARGIN = 8;
+
 export function editorCss(palette: PaletteName) {
   const colors = PALETTES[palette];
   return `${proseCss(palette)}
@@ -15,24 +18,24 @@ export function editorCss(palette: PaletteName) {
     }
 
     .writer button {
-      display: flex; flex: none; align-items: center; justify-content: center; min-width: 44px; min-height: 44px;
+      display: flex; flex: none; align-items: center; justify-content: center; min-width: ${TOOL_SIZE}px; min-height: ${TOOL_SIZE}px;
       padding: 0; border: 3px solid transparent; border-radius: ${RADII.input}px; background: transparent padding-box;
       color: ${colors.soft}; font: inherit; cursor: pointer; outline-offset: -2px; -webkit-tap-highlight-color: transparent;
     }
     @media (hover: hover) { .writer button:hover { background-color: ${colors['accent-wash']}; } }
-    .writer button:active { background-color: ${colors['accent-wash']}; }
+    .writer button:active, .writer button[aria-expanded='true'] { background-color: ${colors['accent-wash']}; }
     .writer button[aria-pressed='true'], .writer button[type='submit'] { background-color: ${colors.accent}; color: ${colors['on-accent']}; }
     .writer button:disabled { background-color: transparent; opacity: 0.35; cursor: default; }
 
-    .writer-tools { display: flex; flex: none; padding: 2px clamp(0px, 100% - 440px, 8px); overflow-x: auto; scrollbar-width: none; border-bottom: 1px solid ${colors.line}; }
+    .writer-tools { display: flex; flex: none; padding: 2px clamp(0px, 100% - 440px, ${TOOLS_MARGIN}px); overflow-x: auto; scrollbar-width: none; border-bottom: 1px solid ${colors.line}; }
     /* A shadow at the edge shows that more tools lie beyond it. The first layer covers it at the end. */
     .writer-tools {
       background: linear-gradient(${colors.card}, ${colors.card}) right / 16px 100% no-repeat local,
         linear-gradient(to left, ${colors.field}66, ${colors.field}00) right / 14px 100% no-repeat;
     }
-    .writer-tools > span { flex: 1 0 0; }
+    .writer-formats > :last-child, .writer-more > :first-child { margin-left: auto; }
     /* A mouse can’t scroll sideways. */
-    @media (min-width: ${WIDE_FROM}px) { .writer-tools { flex-wrap: wrap; } }
+    @media (min-width: ${WIDE_FROM}px) { .writer-foot, .writer-more { flex-wrap: wrap; } }
 
     .writer-link { display: flex; flex-wrap: wrap; align-items: center; gap: 4px; padding: 8px 12px; border-bottom: 1px solid ${colors.line}; }
     .writer-link input {
