@@ -6,7 +6,7 @@ import {
   StackActions,
   useNavigationState,
 } from 'expo-router/react-navigation';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { createContext, type ReactNode, use, useEffect, useRef } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelectedChurch } from '@/hooks/accounts/useMe';
@@ -52,8 +52,12 @@ function useLeaveForTab() {
   };
 }
 
+type LeaveForTab = ReturnType<typeof useLeaveForTab>;
+
+const LeaveContext = createContext<LeaveForTab | null>(null);
+
 /** Marks the tab that the screen was opened from or, after a link, the one that leads to it. */
-function Rail({ leaveFor }: { leaveFor: ReturnType<typeof useLeaveForTab> }) {
+function Rail({ leaveFor }: { leaveFor: LeaveForTab }) {
   const { key, name } = useRoute();
   const leadsChurch = leads(useSelectedChurch()?.role);
   const routes = useNavigationState((state) => state.routes);
@@ -71,11 +75,9 @@ function Rail({ leaveFor }: { leaveFor: ReturnType<typeof useLeaveForTab> }) {
   );
 }
 
-/** Each screen above the tabs has a rail of its own, so that none changes its width when a lesson covers it. */
-export function BesideRail({ children }: { children: ReactElement }) {
+function Railed({ leaveFor, children }: { leaveFor: LeaveForTab; children: ReactNode }) {
   const { name } = useRoute();
   const { left } = useSafeAreaInsets();
-  const leaveFor = useLeaveForTab();
   const railed = useIsWide() && !WITHOUT_RAIL.includes(name);
   return (
     <View className="flex-1 flex-row">
@@ -86,4 +88,24 @@ export function BesideRail({ children }: { children: ReactElement }) {
       </View>
     </View>
   );
+}
+
+/** Each screen above the tabs has a rail of its own, so that none changes its width when a lesson covers it. */
+export function BesideRail({ children }: { children: ReactNode }) {
+  const leaveFor = useLeaveForTab();
+  return (
+    <LeaveContext value={leaveFor}>
+      <Railed leaveFor={leaveFor}>{children}</Railed>
+    </LeaveContext>
+  );
+}
+
+/** The rail again, for a layer that covers its screen. The layer closes first, since the screen may have a question. */
+export function LayerBesideRail({ onClose, children }: { onClose: () => void; children: ReactNode }) {
+  const leaveScreenFor = use(LeaveContext);
+  const leaveFor: LeaveForTab = (...destination) => {
+    onClose();
+    leaveScreenFor?.(...destination);
+  };
+  return <Railed leaveFor={leaveFor}>{children}</Railed>;
 }

@@ -29,6 +29,31 @@ export function Footer({ broad, children }: { broad?: boolean; children: ReactNo
   );
 }
 
+export function TopBar({ title, action, onBack }: { title: string; action?: ReactNode; onBack: () => void }) {
+  const t = useT();
+  const wide = useIsWide();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View
+      className={clsx('border-line', wide ? 'border-b bg-card' : 'border-b-0 bg-page')}
+      style={{ paddingTop: top }}
+    >
+      <View className="min-h-14 flex-row items-center gap-2 px-2.5">
+        <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} />
+        <Text
+          variant={wide ? 'heading' : 'subhead'}
+          heading={1}
+          numberOfLines={2}
+          className={clsx('flex-1', !wide && 'text-center')}
+        >
+          {title}
+        </Text>
+        <View className="min-w-11">{action}</View>
+      </View>
+    </View>
+  );
+}
+
 interface ScreenProps {
   title: string;
   /** Where Back leads when the screen was opened from a link. */
@@ -45,31 +70,14 @@ interface ScreenProps {
 
 /** A screen under a plain top bar with Back. It clears the keyboard and the safe areas. */
 export function Screen({ title, parent, action, footer, scrolls = true, broad, children }: ScreenProps) {
-  const t = useT();
   const wide = useIsWide();
   const width = wide && broad ? 'max-w-page' : 'max-w-reading';
-  const { top, left, right, bottom } = useSafeAreaInsets();
+  const { left, right, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <ScreenChrome title={title} />
       <View className="flex-1 bg-page" style={{ paddingLeft: left, paddingRight: right }}>
-        <View
-          className={clsx('border-line', wide ? 'border-b bg-card' : 'border-b-0 bg-page')}
-          style={{ paddingTop: top }}
-        >
-          <View className="min-h-14 flex-row items-center gap-2 px-2.5">
-            <IconButton icon={ArrowLeft} label={t('common.back')} onPress={() => goBack(parent)} />
-            <Text
-              variant={wide ? 'heading' : 'subhead'}
-              heading={1}
-              numberOfLines={2}
-              className={clsx('flex-1', !wide && 'text-center')}
-            >
-              {title}
-            </Text>
-            <View className="min-w-11">{action}</View>
-          </View>
-        </View>
+        <TopBar title={title} action={action} onBack={() => goBack(parent)} />
         {scrolls ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -20,6 +20,8 @@ import { type EditedQuestion, problemsOf } from './questionValues';
 interface FoldedQuestionProps {
   question: EditedQuestion;
   number: number;
+  /** Whether it is the one that is open beside the list. Undefined where questions unfold in place. */
+  beside?: boolean;
   onOpen: (id: string) => void;
 }
 
@@ -27,6 +29,7 @@ interface FoldedQuestionProps {
 export const FoldedQuestion = memo(function FoldedQuestion({
   question,
   number,
+  beside,
   onOpen,
 }: FoldedQuestionProps) {
   const t = useT();
@@ -37,8 +40,9 @@ export const FoldedQuestion = memo(function FoldedQuestion({
         leading={<QuestionNumber number={number} />}
         title={question.prompt.trim() || t('questions.editor.numbered', { number })}
         detail={t(`questions.editor.kinds.${question.kind}`)}
-        trailing={<Icon as={ChevronDown} tone="quiet" size={18} />}
-        aria-expanded={false}
+        trailing={beside === undefined ? <Icon as={ChevronDown} tone="quiet" size={18} /> : undefined}
+        highlighted={beside}
+        aria-expanded={beside === true}
         onPress={() => onOpen(question.id)}
       >
         {problem ? <Remark icon={CircleAlert} tone="danger" text={problem} /> : null}
@@ -52,7 +56,7 @@ interface UnfoldedQuestionProps {
   total: number;
   onMove: (by: number) => void;
   onRemove: () => void;
-  onFold: () => void;
+  onFold?: () => void;
   children: ReactNode;
 }
 
@@ -85,7 +89,9 @@ export function UnfoldedQuestion({
             onPress={() => onMove(1)}
           />
           <IconButton icon={Trash} label={t('questions.editor.remove')} tone="danger" onPress={onRemove} />
-          <IconButton icon={ChevronUp} label={t('questions.editor.fold')} tone="quiet" onPress={onFold} />
+          {onFold && (
+            <IconButton icon={ChevronUp} label={t('questions.editor.fold')} tone="quiet" onPress={onFold} />
+          )}
           <TapGuard />
         </View>
       </View>

@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
@@ -11,7 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useT } from '@/lib/i18n';
-import { blankOption, editable, type EditedQuestion, problemsOf } from './questionValues';
+import { blankOption, type EditedQuestion, problemsOf } from './questionValues';
 
 type Option = ReturnType<typeof blankOption>;
 
@@ -81,22 +80,12 @@ interface QuestionFieldsProps {
   /** False while a new question is first being written. */
   showsProblems: boolean;
   onChange: (question: EditedQuestion) => void;
+  onChangeKind: (kind: EditedQuestion['kind']) => void;
 }
 
-export function QuestionFields({ question, showsProblems, onChange }: QuestionFieldsProps) {
+export function QuestionFields({ question, showsProblems, onChange, onChangeKind }: QuestionFieldsProps) {
   const t = useT();
   const problems = showsProblems ? problemsOf(question) : undefined;
-  // Trying the other kind loses no options.
-  const [setAside, putAside] = useState<EditedQuestion>();
-
-  function changeKind(kind: EditedQuestion['kind']) {
-    if (kind === question.kind) return;
-    const { options = [blankOption(), blankOption()], explanation } = setAside ?? {};
-    putAside(question);
-    const { id, prompt } = question;
-    onChange(editable(kind === 'open' ? { id, kind, prompt } : { id, kind, prompt, options, explanation }));
-  }
-
   return (
     <View className="gap-4 px-4 pb-4">
       <TextField
@@ -115,7 +104,7 @@ export function QuestionFields({ question, showsProblems, onChange }: QuestionFi
           label: t(`questions.editor.kinds.${value}`),
         }))}
         value={question.kind}
-        onChange={changeKind}
+        onChange={onChangeKind}
       />
       {question.kind === 'open' ? (
         <Text variant="meta">{t('questions.editor.openHelp')}</Text>

@@ -35,6 +35,14 @@ export function editable(question: QuestionInput | Lesson['questions'][number]) 
 
 export type EditedQuestion = ReturnType<typeof editable>;
 
+/** The question as the other kind, with the options that it had `earlier`, if it had any. */
+export function asOtherKind({ id, kind, prompt }: EditedQuestion, earlier: EditedQuestion | undefined) {
+  const { options = [blankOption(), blankOption()], explanation } = earlier ?? {};
+  return editable(
+    kind === 'choice' ? { id, kind: 'open', prompt } : { id, kind: 'choice', prompt, options, explanation },
+  );
+}
+
 export function savedTasks({ questions, passMark, mustPlay, leaderNotes = '' }: Lesson): TaskValues {
   return { questions: questions.map(editable), passMark, mustPlay, leaderNotes };
 }
