@@ -9,7 +9,6 @@ import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CourseBookletButton } from '@/components/booklets/BookletControls';
 import { RowSlice } from '@/components/ui/Card';
-import { Arranged } from '@/components/ui/Columns';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pending } from '@/components/ui/Loaded';
 import { LongList } from '@/components/ui/LongList';
@@ -19,6 +18,7 @@ import { MOTION, TOPIC_GRADIENTS } from '@/constants/theme';
 import { useCourse } from '@/hooks/courses/useCourses';
 import { useScrollOffset } from '@/hooks/ui/useScrollOffset';
 import { useToday } from '@/hooks/ui/useToday';
+import { useIsWide } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { goBack, openLesson } from '@/lib/navigation';
 import { CourseActions } from './CourseActions';
@@ -145,8 +145,8 @@ export function CourseScreen() {
   const t = useT();
   const course = useCourse(useLocalSearchParams<{ courseId: string }>().courseId);
   const { data } = course;
-  if (data)
-    return <Arranged>{(wide) => <CoursePage key={String(wide)} course={data} wide={wide} />}</Arranged>;
+  const wide = useIsWide();
+  if (data) return <CoursePage key={String(wide)} course={data} wide={wide} />;
   return (
     <Screen title={t('courses.course')}>
       <Pending query={course} />

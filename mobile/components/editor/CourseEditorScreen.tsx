@@ -59,13 +59,14 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
   const unpublished = course.visibility === 'draft';
   const publishes = unpublished && draft.values.visibility !== 'draft';
 
-  function showVisibility() {
-    setPart('visibility');
-    if (wide) fields.current?.scrollTo({ y: detailsHeight.current });
+  function showPart(wanted: Part) {
+    setPart(wanted);
+    const y = wide && wanted === 'visibility' ? detailsHeight.current : 0;
+    if (wide || wanted !== part) fields.current?.scrollTo({ y, animated: wide });
   }
 
   const whenValid = (act: (valid: CourseValues) => void) =>
-    draft.form.handleSubmit(act, () => setPart('details'))();
+    draft.form.handleSubmit(act, () => showPart('details'))();
 
   function save(version: number) {
     askVisibility(undefined);
@@ -97,7 +98,9 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
             {t('editor.course.chooseToPublish')}
           </Text>
         );
-      return <Button label={t('editor.course.toPublishing')} icon={Send} onPress={showVisibility} />;
+      return (
+        <Button label={t('editor.course.toPublishing')} icon={Send} onPress={() => showPart('visibility')} />
+      );
     }
     if (settled && !wide && part === 'lessons') return null;
     const label = publishes ? t('editor.course.publish') : undefined;
@@ -133,7 +136,7 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
               label={t('courses.edit')}
               options={partOptions()}
               value={part}
-              onChange={setPart}
+              onChange={showPart}
             />
           )}
           <OfflineNotice message={t('editor.draft.offline')} />
@@ -142,10 +145,14 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
         <View className="flex-1 flex-row">
           {(wide || part !== 'lessons') && (
             <View className="flex-1">
-              <ScrollView ref={fields} key={wide ? 'all' : part} keyboardShouldPersistTaps="handled">
+              <ScrollView ref={fields} keyboardShouldPersistTaps="handled">
                 <View className="gap-6 px-5 pb-6 pt-2">
                   {shows('details') && (
-                    <View onLayout={({ nativeEvent }) => (detailsHeight.current = nativeEvent.layout.height)}>
+                    <View
+                      // If the screen narrows, it shows the part that is being typed in.
+                      onFocus={() => setPart('details')}
+                      onLayout={({ nativeEvent }) => (detailsHeight.current = nativeEvent.layout.height)}
+                    >
                       <CourseDetails courseId={course.id} draft={draft} upload={upload} locked={locked} />
                     </View>
                   )}

@@ -11,7 +11,7 @@ import { GroupFilter } from '@/components/groups/GroupFilter';
 import { PaceSection } from '@/components/pace/PaceSection';
 import { CourseResponses } from '@/components/questions/leaders/CourseResponses';
 import { RowGroup } from '@/components/ui/Card';
-import { Arranged, Column, Columns } from '@/components/ui/Columns';
+import { Column, Columns } from '@/components/ui/Columns';
 import { IconButton } from '@/components/ui/IconButton';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
@@ -21,6 +21,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { type Scope, useCourseInsight } from '@/hooks/tracking/useTracking';
+import { useIsWide } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { LeadersOnly } from './LeadersOnly';
 import { LessonChart } from './LessonChart';
@@ -29,6 +30,7 @@ import { counted, countsOf } from './wording';
 
 function Insight({ course, scope, canEdit }: { course: CourseInsight; scope: Scope; canEdit: boolean }) {
   const t = useT();
+  const wide = useIsWide();
   const open = (filter: MemberFilter) => openMembers({ ...filter, ...scope, courseId: course.id });
   const [worst] = course.lessons.filter(({ stalled }) => stalled > 0).sort((a, b) => b.stalled - a.stalled);
   const summary = (
@@ -62,21 +64,17 @@ function Insight({ course, scope, canEdit }: { course: CourseInsight; scope: Sco
     </Section>
   );
   return (
-    <Arranged>
-      {(wide) => (
-        <Columns>
-          <Column>
-            {summary}
-            {!wide && stops}
-            <CourseResponses scope={scope} lessons={course.lessons} />
-            {(course.visibility !== 'draft' || canEdit) && (
-              <PaceSection courseId={course.id} churchId={scope.churchId} canEdit={canEdit} />
-            )}
-          </Column>
-          {wide && <Column>{stops}</Column>}
-        </Columns>
-      )}
-    </Arranged>
+    <Columns>
+      <Column>
+        {summary}
+        {!wide && stops}
+        <CourseResponses scope={scope} lessons={course.lessons} />
+        {(course.visibility !== 'draft' || canEdit) && (
+          <PaceSection courseId={course.id} churchId={scope.churchId} canEdit={canEdit} />
+        )}
+      </Column>
+      {wide && <Column>{stops}</Column>}
+    </Columns>
   );
 }
 

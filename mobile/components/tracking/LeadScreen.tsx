@@ -18,7 +18,7 @@ import { GroupRecord, GroupThisWeek } from '@/components/groupWeek/GroupPage';
 import { LedGroups } from '@/components/groupWeek/LedGroups';
 import { DashboardExports } from '@/components/reports/DashboardExports';
 import { TimeZoneQuestion } from '@/components/timeZones/TimeZoneQuestion';
-import { Arranged, Column, Columns } from '@/components/ui/Columns';
+import { Column, Columns } from '@/components/ui/Columns';
 import { FoldingPage } from '@/components/ui/FoldingPage';
 import { Hero } from '@/components/ui/Hero';
 import { Loaded } from '@/components/ui/Loaded';
@@ -28,6 +28,7 @@ import { useMembership, useSelectChurch, useSelectedChurch } from '@/hooks/accou
 import { useClient } from '@/hooks/client/useServices';
 import { useLedGroups } from '@/hooks/groupWeek/useGroupWeek';
 import { useDashboard, useMembers } from '@/hooks/tracking/useTracking';
+import { useIsWide } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { CourseCountsList } from './CourseCountsList';
 import { FirstSteps, isUntouched } from './FirstSteps';
@@ -62,6 +63,7 @@ function useArrivalByLink() {
 
 function Lead({ church: { churchId, role } }: { church: Membership }) {
   const t = useT();
+  const wide = useIsWide();
   const filter = useFilter(churchId);
   const listing = { churchId, ...filter };
   const narrow = (change: MemberFilter) => router.setParams({ ...listing, ...change });
@@ -90,7 +92,7 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
   const week =
     !filter.status && (shownGroupId ? <GroupThisWeek groupId={shownGroupId} /> : <LedGroups groups={led} />);
 
-  function sections(data: Dashboard, wide: boolean) {
+  function sections(data: Dashboard) {
     const people = <NeediestMembers dashboard={data} listing={listing} members={members} />;
     const record = shownGroupId && <GroupRecord groupId={shownGroupId} />;
     const courses = !untouched && (
@@ -125,7 +127,7 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
     );
   }
 
-  const page = (wide: boolean) => (
+  const page = (
     <>
       {!(wide && dashboard.data) && week}
       <Loaded query={dashboard}>
@@ -135,7 +137,7 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
             {wholeChurch && !filter.status && (
               <FirstSteps churchId={churchId} dashboard={data} members={members.data} />
             )}
-            {sections(data, wide)}
+            {sections(data)}
           </>
         )}
       </Loaded>
@@ -163,7 +165,7 @@ function Lead({ church: { churchId, role } }: { church: Membership }) {
         {(!onlyGroupId || filter.groupId) && (
           <GroupFilter {...scope} onChange={(groupId) => narrow({ groupId })} />
         )}
-        <Arranged>{page}</Arranged>
+        {page}
       </FoldingPage>
     </View>
   );

@@ -18,7 +18,6 @@ import { InviteEveryoneButton } from '@/components/invitations/InviteManySheet';
 import { AddPeopleButton } from '@/components/people/AddPeopleButton';
 import { ListExport } from '@/components/reports/ListExport';
 import { Button } from '@/components/ui/Button';
-import { Arranged } from '@/components/ui/Columns';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { OutdatedNotice } from '@/components/ui/OutdatedNotice';
 import { Screen } from '@/components/ui/Screen';
@@ -29,6 +28,7 @@ import { useGroups } from '@/hooks/groups/useGroups';
 import { isFiltering } from '@/hooks/reports/useReports';
 import { useMemberCounts } from '@/hooks/tracking/useTracking';
 import { useDebounced } from '@/hooks/ui/useDebounced';
+import { useIsWide, useRoom } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { LeadersOnly } from './LeadersOnly';
 import { MemberFilters } from './MemberFilters';
@@ -60,14 +60,10 @@ function Nobody({ filter, onClear }: { filter: MemberFilter; onClear: () => void
   );
 }
 
-interface MembersProps {
-  church: Membership;
-  wide: boolean;
-  asTable: boolean;
-}
-
-function Members({ church: { churchId, role }, wide, asTable }: MembersProps) {
+function Members({ church: { churchId, role } }: { church: Membership }) {
   const t = useT();
+  const wide = useIsWide();
+  const asTable = useRoom() >= TABLE_FROM;
   // Filters live in the address, so that a reload keeps them. A typed name stays out of the browser's history.
   const [typed, setTyped] = useState('');
   const params = useLocalSearchParams();
@@ -211,14 +207,6 @@ function Members({ church: { churchId, role }, wide, asTable }: MembersProps) {
   );
 }
 
-function ArrangedMembers({ church }: { church: Membership }) {
-  return (
-    <Arranged>
-      {(wide, room) => <Members church={church} wide={wide} asTable={room >= TABLE_FROM} />}
-    </Arranged>
-  );
-}
-
 export function MembersScreen() {
-  return <LeadersOnly orGroupLeaders screen={ArrangedMembers} />;
+  return <LeadersOnly orGroupLeaders screen={Members} />;
 }

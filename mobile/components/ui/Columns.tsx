@@ -1,9 +1,8 @@
 import { clsx } from 'clsx';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsWide, useRoom } from '@/hooks/ui/useTheme';
-import { CoverContext } from './Dialog';
+import { useIsWide } from '@/hooks/ui/useTheme';
 
 /** Its `Column`s stand side by side on a wide screen, and one under the other elsewhere. */
 export function Columns({ children }: { children: ReactNode }) {
@@ -14,16 +13,9 @@ export function Column({ children }: { children: ReactNode }) {
   return <View className={clsx('gap-6', useIsWide() && 'flex-1')}>{children}</View>;
 }
 
-/**
- * For parts that change places between a phone and a desk, which builds them anew. While one of them has a
- * sheet open they stay where they are, so that turning a tablet loses nothing that was typed in it.
- */
-export function Arranged({ children }: { children: (wide: boolean, room: number) => ReactNode }) {
-  const [wide, room] = [useIsWide(), useRoom()];
-  const [covered, setCovered] = useState(false);
-  const [settled, setSettled] = useState({ wide, room });
-  if (!covered && (settled.wide !== wide || settled.room !== room)) setSettled({ wide, room });
-  return <CoverContext value={setCovered}>{children(settled.wide, settled.room)}</CoverContext>;
+/** For parts that change places between a phone and a desk. */
+export function Arranged({ children }: { children: (wide: boolean) => ReactNode }) {
+  return children(useIsWide());
 }
 
 /** The first half of a wide screen, which scrolls by itself beside a long list. */
@@ -55,7 +47,6 @@ export function ListWithPanel({
   panel: ReactNode;
   children: (head: ReactNode) => ReactNode;
 }) {
-  return (
-    <Arranged>{(wide) => <SidePanel panel={wide && panel}>{children(!wide && panel)}</SidePanel>}</Arranged>
-  );
+  const wide = useIsWide();
+  return <SidePanel panel={wide && panel}>{children(!wide && panel)}</SidePanel>;
 }

@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import { type ReactNode, use, useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsWide } from '@/hooks/ui/useTheme';
+import { CoverContext, useCover } from '@/hooks/ui/useCover';
+import { LayoutWindowContext, useIsWide } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { useReducedMotion } from '@/stores/motion';
 import { IconButton } from './IconButton';
@@ -20,23 +21,17 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-/** Hears when a sheet opens or closes anywhere inside its provider. */
-export const CoverContext = createContext<((covered: boolean) => void) | null>(null);
-
-/** While it is shown, hides the layer beneath from screen readers. */
+/** While it is shown, a screen beneath keeps its layout, and a sheet beneath is hidden from screen readers. */
 function CoverBeneath() {
-  const setCovered = use(CoverContext);
-  useEffect(() => {
-    setCovered?.(true);
-    return () => setCovered?.(false);
-  }, [setCovered]);
+  const cover = use(CoverContext);
+  useEffect(() => cover?.(), [cover]);
   return null;
 }
 
 /** The dimmed layer. Escape, Android's back button and a tap outside all close it. */
 export function Overlay({ open, title, onClose, children }: SheetProps) {
   const still = useReducedMotion();
-  const [covered, setCovered] = useState(false);
+  const [covered, cover] = useCover();
   // The layer makes room only for a keyboard that opens after it.
   useEffect(() => {
     if (open && Keyboard.isVisible()) Keyboard.dismiss();
@@ -61,8 +56,10 @@ export function Overlay({ open, title, onClose, children }: SheetProps) {
       <ThemeScope className="flex-1 bg-scrim" onAccessibilityEscape={onClose}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <CoverBeneath />
-          <CoverContext value={setCovered}>
-            <SheetActionsProvider>{children}</SheetActionsProvider>
+          <CoverContext value={cover}>
+            <LayoutWindowContext value={null}>
+              <SheetActionsProvider>{children}</SheetActionsProvider>
+            </LayoutWindowContext>
           </CoverContext>
         </KeyboardAvoidingView>
         <TapGuard />
@@ -93,26 +90,32 @@ export function SheetContent({ title, onClose, children }: SheetProps) {
   );
 }
 
-/** At the centre of a wide screen, and at the foot of a narrow one. */
-export function Dialog(props: SheetProps) {
+function Panel(props: SheetProps) {
   const wide = useIsWide();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Overlay {...props}>
-      <View className={clsx('flex-1 items-center', wide ? 'justify-center' : 'justify-end')}>
-        <Backdrop onClose={props.onClose} />
-        <View
-          className={clsx(
-            'max-h-[90%] w-full max-w-dialog overflow-hidden bg-card pt-4',
-            wide ? 'rounded-dialog' : 'rounded-t-sheet',
-          )}
-        >
-          <ScrollView keyboardShouldPersistTaps="handled">
-            <SheetContent {...props} />
-          </ScrollView>
-          <SheetFoot inset={wide ? 0 : bottom} />
-        </View>
+    <View className={clsx('flex-1 items-center', wide ? 'justify-center' : 'justify-end')}>
+      <Backdrop onClose={props.onClose} />
+      <View
+        className={clsx(
+          'max-h-[90%] w-full max-w-dialog overflow-hidden bg-card pt-4',
+          wide ? 'rounded-dialog' : 'rounded-t-sheet',
+        )}
+      >
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <SheetContent {...props} />
+        </ScrollView>
+        <SheetFoot inset={wide ? 0 : bottom} />
       </View>
+    </View>
+  );
+}
+
+/** At the centre of a wide screen, and at the foot of a narrow one. */
+export function Dialog(props: SheetProps) {
+  return (
+    <Overlay {...props}>
+      <Panel {...props} />
     </Overlay>
   );
 }

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ClientLoader } from '@/components/shell/ClientLoader';
 import { Scene } from '@/components/shell/Screens';
+import { SteadyLayout } from '@/components/shell/SteadyLayout';
 import { TabBar } from '@/components/shell/TabBar';
 import { useColors, useIsWide } from '@/hooks/ui/useTheme';
 
@@ -22,7 +23,11 @@ export default function TabsLayout() {
       tabBar={(props) => <TabBar {...props} />}
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
       layout={({ children }) => <ClientLoader>{children}</ClientLoader>}
-      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      screenLayout={({ children }) => (
+        <Scene>
+          <SteadyLayout>{children}</SteadyLayout>
+        </Scene>
+      )}
       screenOptions={{ headerShown: false, tabBarPosition, sceneStyle }}
     />
   );
