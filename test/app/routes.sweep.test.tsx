@@ -30,6 +30,8 @@ const ROUTES = {
   '/account': 'Change password',
   '/account/email': /grace@example.org/,
   '/account/password': /other devices/,
+  '/account/privacy': /hello@pathlamp.example/,
+  '/account/terms': /hello@pathlamp.example/,
   '/account/delete': /Riverside Chapel/,
   '/blocked': /blocked an|No.*blocked/i,
   '/notes': 'Nothing written yet',

@@ -81,8 +81,8 @@ export function ProfileSettings() {
       <RowGroup>
         <NameSwitch />
         <Row icon={Ban} title={t('profile.blocked')} onPress={open('/blocked')} />
-        <Row icon={ShieldCheck} title={t('profile.privacy')} onPress={open('/privacy')} />
-        <Row icon={ScrollText} title={t('profile.terms')} onPress={open('/terms')} />
+        <Row icon={ShieldCheck} title={t('profile.privacy')} onPress={open('/account/privacy')} />
+        <Row icon={ScrollText} title={t('profile.terms')} onPress={open('/account/terms')} />
       </RowGroup>
       <SignOutRow />
     </Section>
