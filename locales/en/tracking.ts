@@ -53,7 +53,7 @@ export const tracking = {
     manage: 'Manage',
     manageAll: 'Manage courses',
     add: 'New course',
-    counts: '{{enrolled}} enrolled · {{active}} active · {{completed}} completed',
+    counts: '{{enrolled}} enrolled · {{active}} active · {{completed}}\u00a0completed',
     showAll: 'Show all {{total}} courses',
     withdrawn: 'Withdrawn',
     archived: 'Archived',

@@ -59,7 +59,7 @@ export const tracking = {
     manage: 'Administrar',
     manageAll: 'Administrar cursos',
     add: 'Nuevo curso',
-    counts: 'Inscritos: {{enrolled}} · Activos: {{active}} · Terminaron: {{completed}}',
+    counts: 'Inscritos: {{enrolled}} · Activos: {{active}} · Terminaron:\u00a0{{completed}}',
     showAll: 'Ver los {{total}} cursos',
     withdrawn: 'Retirado',
     archived: 'Archivado',

@@ -38,7 +38,7 @@ test('Acceptance check 8: Idle members', async ({ page, world }) => {
   await expect(text(page, 'New baby at home. <3')).toBeVisible();
   expect((await lead.member(jose)).followUps).toMatchObject([{ note: 'New baby at home. <3', checkAgainOn }]);
   await button(page, 'Back').click();
-  await expect(button(page, /José Álvarez.*followed up today.*Idle/)).toBeVisible();
+  await expect(button(page, /José Álvarez.*Idle.*followed up today/)).toBeVisible();
   const stored = JSON.stringify(await page.context().storageState({ indexedDB: true }));
   expect(stored).toContain('Grace Mensah');
   expect(stored).not.toMatch(/New baby|Álvarez/);
@@ -51,7 +51,7 @@ test('a leader records a follow-up for the member who most needs one in four tap
   const { church, lead, daniel } = await startCongregation(world);
   await openAs(page, church.admin);
   await tab(page, 'Lead').click();
-  const first = button(page, /(Idle|On track|Done)$/).first();
+  const first = button(page, /\D (Idle|On track|Done) /).first();
   await expect(first).toBeInViewport({ ratio: 1 });
   await first.click();
   await button(page, 'Mark followed up').click();
@@ -67,7 +67,7 @@ test('at a desk, a bar opens its people beside their detail, and several are mar
   const { church, lead } = await startCongregation(world);
   await page.setViewportSize({ width: 1280, height: 800 });
   await openAs(page, church.admin, '/lead');
-  await button(page, /Foundations of Faith.*4 enrolled · 2 active · 1 completed/).click();
+  await button(page, /Foundations of Faith.*4 enrolled · 2 active · 1\scompleted/).click();
   await button(page, /3\. Learning to pray.*2 stalled/).click();
   await expect(text(page, '2 people')).toBeVisible();
   await page.reload();

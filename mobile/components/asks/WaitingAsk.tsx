@@ -4,8 +4,8 @@ import { Remark } from '@/components/tracking/Remark';
 import { Text } from '@/components/ui/Text';
 import { useT } from '@/lib/i18n';
 
-/** A member's waiting question, under their name in a list. */
-export function WaitingAsk({ ask }: Pick<Member, 'ask'>) {
+/** A member's waiting question, under their name in a list. `brief` leaves its words out. */
+export function WaitingAsk({ ask, brief }: Pick<Member, 'ask'> & { brief?: boolean }) {
   const t = useT();
   if (!ask) return null;
   return (
@@ -15,9 +15,11 @@ export function WaitingAsk({ ask }: Pick<Member, 'ask'>) {
         tone="gold-ink"
         text={t('asks.leaders.askedIn', { title: ask.lessonTitle ?? ask.courseTitle })}
       />
-      <Text variant="small" numberOfLines={2}>
-        {ask.text}
-      </Text>
+      {!brief && (
+        <Text variant="small" numberOfLines={2}>
+          {ask.text}
+        </Text>
+      )}
     </>
   );
 }

@@ -30,16 +30,18 @@ export function MemberRow({ member, ...row }: { member: Member } & Partial<Compo
   const t = useT();
   const cramped = useIsCramped();
   const roomy = useRoom() >= AVATAR_FROM;
+  const showsStatus = !('trailing' in row);
   const badge = <StatusBadge status={member.status} />;
   return (
     <Row
       leading={roomy && <Avatar name={member.displayName} />}
       title={member.displayName}
       detail={activitySummary(member)}
-      trailing={!cramped && <View className="max-w-[42%]">{badge}</View>}
+      besideTitle={showsStatus && !cramped && <View className="max-w-[50%]">{badge}</View>}
+      trailing={null}
       {...row}
     >
-      {cramped && !('trailing' in row) && <View className="items-start">{badge}</View>}
+      {showsStatus && cramped && <View className="items-start">{badge}</View>}
       {row.detail === undefined && <WaitingAsk ask={member.ask} />}
       {member.due === 'check-again' && row.detail === undefined && (
         <Remark icon={BellRing} tone="gold-ink" text={t('tracking.timeToCheck')} />

@@ -107,7 +107,7 @@ function TableRow({ member, isOpen, onOpen, tick, columns }: TableRowProps) {
           {displayName}
         </Text>
         {!member.joined && status !== 'not-joined' && <Text variant="meta">{t('people.noAccount')}</Text>}
-        <WaitingAsk ask={member.ask} />
+        <WaitingAsk ask={member.ask} brief />
       </Touchable>
     ),
     status: <StatusBadge status={status} />,

@@ -42,6 +42,8 @@ import { useMemberList } from './useMemberList';
 import { counted } from './wording';
 
 const TABLE_FROM = 1180;
+/** With less room, the filters would take three or four lines of the list's column. */
+const FILTERS_UNFOLDED_FROM = 860;
 const NO_FILTER = Object.fromEntries(Object.keys(memberFilter.shape).map((name) => [name, undefined]));
 
 function Nobody({ filter, onClear }: { filter: MemberFilter; onClear: () => void }) {
@@ -63,7 +65,8 @@ function Nobody({ filter, onClear }: { filter: MemberFilter; onClear: () => void
 function Members({ church: { churchId, role } }: { church: Membership }) {
   const t = useT();
   const wide = useIsWide();
-  const asTable = useRoom() >= TABLE_FROM;
+  const room = useRoom();
+  const asTable = room >= TABLE_FROM;
   // Filters live in the address, so that a reload keeps them. A typed name stays out of the browser's history.
   const [typed, setTyped] = useState('');
   const params = useLocalSearchParams();
@@ -102,7 +105,7 @@ function Members({ church: { churchId, role } }: { church: Membership }) {
         <MemberFilters
           churchId={churchId}
           filter={filter}
-          folded={!wide}
+          folded={room < FILTERS_UNFOLDED_FROM}
           onChange={(change) => router.setParams(change)}
         />
       </View>

@@ -19,6 +19,8 @@ interface RowProps extends Partial<Omit<TouchableProps, 'children'>> {
   leading?: ReactNode;
   /** A row that can be pressed ends in a chevron unless this says otherwise. */
   trailing?: ReactNode;
+  /** Stands at the end of the title's line, which leaves the words below it the whole width. */
+  besideTitle?: ReactNode;
   highlighted?: boolean;
   children?: ReactNode;
 }
@@ -38,6 +40,7 @@ export function Row({
   tone,
   leading,
   trailing,
+  besideTitle,
   highlighted,
   children,
   onPress,
@@ -49,13 +52,23 @@ export function Row({
     highlighted && 'bg-gold-wash',
     className,
   );
+  const heading = (
+    <Text variant="strong" tone={tone === 'danger' ? 'danger' : 'ink'} className="shrink">
+      {title}
+    </Text>
+  );
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View className="flex-1 gap-0.5">
-        <Text variant="strong" tone={tone === 'danger' ? 'danger' : 'ink'}>
-          {title}
-        </Text>
+        {besideTitle ? (
+          <View className="flex-row items-center justify-between gap-2">
+            {heading}
+            {besideTitle}
+          </View>
+        ) : (
+          heading
+        )}
         {detail ? <Text variant="meta">{detail}</Text> : null}
         {children}
       </View>
