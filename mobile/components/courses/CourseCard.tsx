@@ -1,5 +1,6 @@
 import type { Course, CourseDetail } from '@pathlamp/domain/courses';
 import { languageName } from '@pathlamp/locales/languages';
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import Church from 'lucide-react-native/icons/church';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -8,6 +9,7 @@ import { View } from 'react-native';
 import { ChurchMark } from '@/components/churches/ChurchMark';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { useGridColumns } from '@/components/ui/Grid';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -60,19 +62,24 @@ interface CourseCardProps {
   course: Course;
   /** Adds what a stranger to the course wants to know: its description, author and learners. */
   listed?: boolean;
+  /** With a row to itself on a wide screen, its cover stands beside its words. */
+  alone?: boolean;
   children?: ReactNode;
 }
 
-export function CourseCard({ course, listed = false, children }: CourseCardProps) {
+export function CourseCard({ course, listed = false, alone, children }: CourseCardProps) {
   const t = useT();
+  const lying = useGridColumns() > 1 && alone;
   return (
     <Touchable className="grow rounded-card" onPress={() => router.navigate(`/course/${course.id}`)}>
-      <Card className="grow">
-        <View className="h-33 items-start justify-end p-3">
+      <Card className={clsx('grow', lying ? 'flex-row' : 'flex-col')}>
+        <View
+          className={clsx('items-start justify-end p-3', lying ? 'min-h-44 w-2/5' : 'aspect-[8/3] w-full')}
+        >
           <Cover course={course} size="card" />
           <Badge label={t(`courses.topics.${course.topic}`)} look="scrim" />
         </View>
-        <View className="grow gap-0.5 p-4">
+        <View className={clsx('gap-0.5', lying ? 'flex-1 justify-center p-6' : 'grow p-4')}>
           <Text variant="subhead">{course.title}</Text>
           {listed ? <Listing course={course} /> : <Text variant="meta">{extentOf(course)}</Text>}
           {children}

@@ -75,7 +75,7 @@ function HomeSections({ home, groups }: { home: Home; groups: MyGroup[] | undefi
         <Section title={t('home.fromYourChurch')} icon={Church}>
           <Grid>
             {assigned.map((course) => (
-              <CourseCard key={course.id} course={course}>
+              <CourseCard key={course.id} course={course} alone={assigned.length === 1}>
                 <PlanBadge plan={course.plan} />
                 <DueBadge dueOn={course.dueOn} />
               </CourseCard>
@@ -89,7 +89,7 @@ function HomeSections({ home, groups }: { home: Home; groups: MyGroup[] | undefi
         <Section title={t('assignments.optionalCourses')} icon={Signpost}>
           <Grid>
             {optional.map((course) => (
-              <CourseCard key={course.id} course={course} />
+              <CourseCard key={course.id} course={course} alone={optional.length === 1} />
             ))}
           </Grid>
         </Section>
@@ -104,7 +104,11 @@ function HomeSections({ home, groups }: { home: Home; groups: MyGroup[] | undefi
           figures={[
             { icon: BookOpen, label: t('home.inProgress'), value: continueLearning.length },
             { icon: Star, label: t('home.points'), value: home.points },
-            { icon: Award, label: t('home.certificates'), value: home.certificateCount },
+            {
+              icon: Award,
+              label: t('home.certificates', { count: home.certificateCount }),
+              value: home.certificateCount,
+            },
           ]}
         />
       </Card>

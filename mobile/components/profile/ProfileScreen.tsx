@@ -42,7 +42,11 @@ function IdentityCard() {
           churchPoints !== undefined
             ? { icon: Church, label: t('profile.churchPoints'), value: churchPoints }
             : { icon: BookOpen, label: t('home.inProgress'), value: home?.continueLearning.length },
-          { icon: Award, label: t('home.certificates'), value: home?.certificateCount },
+          {
+            icon: Award,
+            label: t('home.certificates', { count: home?.certificateCount ?? 0 }),
+            value: home?.certificateCount,
+          },
         ]}
       />
     </RowGroup>

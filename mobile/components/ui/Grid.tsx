@@ -14,7 +14,7 @@ export function useGridColumns() {
 export function Grid({ children }: { children: ReactNode }) {
   const cards = Children.toArray(children).filter(isValidElement);
   const most = useGridColumns();
-  const columns = cards.length < most ? most - 1 : most;
+  const columns = Math.min(cards.length, most);
   return (
     <View className="-m-2 flex-row flex-wrap">
       {cards.map((card, index) => (
