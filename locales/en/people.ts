@@ -2,7 +2,7 @@ export const people = {
   title: 'Add people',
   rowHelp: 'Import your list, or add someone who has no account',
   addOne: 'Add a person',
-  addOneHelp: 'They can be in groups, marked present and followed up, with no account or phone',
+  addOneHelp: 'They can be in groups, marked present and followed up, with no account or phone.',
   addGuest: 'Add a guest',
   add: 'Add',
   added: '{{name}} was added, under “Not joined yet”',

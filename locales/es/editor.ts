@@ -117,7 +117,7 @@ export const editor = {
     tools: 'Tabla',
     addRowAfter: 'Agregar fila',
     addColumnAfter: 'Agregar columna',
-    toggleHeaderRow: 'Fila de encabezado',
+    toggleHeaderRow: 'Encabezado',
     deleteRow: 'Eliminar fila',
     deleteColumn: 'Eliminar columna',
     deleteTable: 'Eliminar tabla',

@@ -2,7 +2,8 @@ export const people = {
   title: 'Agregar personas',
   rowHelp: 'Importa tu lista o agrega a alguien sin cuenta',
   addOne: 'Agregar una persona',
-  addOneHelp: 'Puede estar en grupos, figurar en la asistencia y recibir seguimiento, sin cuenta ni teléfono',
+  addOneHelp:
+    'Puede estar en grupos, figurar en la asistencia y recibir seguimiento, sin cuenta ni teléfono.',
   addGuest: 'Agregar visitante',
   add: 'Agregar',
   added: 'Se agregó a {{name}}, en “Aún sin unirse”',

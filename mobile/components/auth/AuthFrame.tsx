@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -65,12 +64,7 @@ export function AuthFrame({
 export function SideSteps({ steps }: { steps: (ButtonProps | false)[] }) {
   const shown = steps.filter((step) => step !== false);
   return (
-    <View
-      className={clsx(
-        '-my-3 flex-row flex-wrap justify-center gap-x-4',
-        shown.length > 1 && 'min-[360px]:justify-between',
-      )}
-    >
+    <View className="-my-3 flex-row flex-wrap justify-around gap-x-4">
       {shown.map((step, index) => (
         <Button key={index} {...step} look="plain" compact />
       ))}

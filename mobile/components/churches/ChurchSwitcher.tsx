@@ -59,7 +59,7 @@ export function ChurchSwitcher() {
     <>
       <Touchable
         aria-label={t('churches.switchFrom', { name })}
-        className="-my-3 min-h-11 max-w-full justify-center self-start"
+        className="-my-3 min-h-11 max-w-full justify-center self-start py-3"
         onPress={() => setOpen(true)}
       >
         {label}

@@ -2,7 +2,7 @@ import type { Visibility } from '@pathlamp/domain/courses';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Send from 'lucide-react-native/icons/send';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { CourseAudience } from '@/components/assignments/CourseAudience';
 import { PaceSection } from '@/components/pace/PaceSection';
@@ -59,14 +59,17 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
   const unpublished = course.visibility === 'draft';
   const publishes = unpublished && draft.values.visibility !== 'draft';
 
-  function showPart(wanted: Part) {
-    setPart(wanted);
-    const y = wide && wanted === 'visibility' ? detailsHeight.current : 0;
-    if (wide || wanted !== part) fields.current?.scrollTo({ y, animated: wide });
+  useEffect(() => {
+    if (!wide) fields.current?.scrollTo({ y: 0, animated: false });
+  }, [part, wide]);
+
+  function showVisibility() {
+    setPart('visibility');
+    if (wide) fields.current?.scrollTo({ y: detailsHeight.current });
   }
 
   const whenValid = (act: (valid: CourseValues) => void) =>
-    draft.form.handleSubmit(act, () => showPart('details'))();
+    draft.form.handleSubmit(act, () => setPart('details'))();
 
   function save(version: number) {
     askVisibility(undefined);
@@ -98,9 +101,7 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
             {t('editor.course.chooseToPublish')}
           </Text>
         );
-      return (
-        <Button label={t('editor.course.toPublishing')} icon={Send} onPress={() => showPart('visibility')} />
-      );
+      return <Button label={t('editor.course.toPublishing')} icon={Send} onPress={showVisibility} />;
     }
     if (settled && !wide && part === 'lessons') return null;
     const label = publishes ? t('editor.course.publish') : undefined;
@@ -136,7 +137,7 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
               label={t('courses.edit')}
               options={partOptions()}
               value={part}
-              onChange={showPart}
+              onChange={setPart}
             />
           )}
           <OfflineNotice message={t('editor.draft.offline')} />

@@ -42,7 +42,7 @@ export const CourseOutline = memo(function CourseOutline({
         renderItem={({ item }) => (
           <>
             <LessonRow
-              lesson={{ ...item, ...NO_PROGRESS }}
+              lesson={{ ...item, ...NO_PROGRESS, plannedOn: null }}
               current={item.id === lessonId}
               onPress={() => open(item.id)}
             />

@@ -47,7 +47,7 @@ export function CopyCourse({ course }: { course: Course }) {
         icon={CopyPlus}
         look="secondary"
         compact
-        className="max-w-full"
+        className="grow"
         onPress={() => setOpen(true)}
       />
       <Sheet open={open} title={t('marketplace.copy.action')} onClose={() => setOpen(false)}>

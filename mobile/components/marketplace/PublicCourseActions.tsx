@@ -35,6 +35,7 @@ export function PublicCourseActions({ course }: { course: CourseDetail }) {
             icon={Share2}
             look="secondary"
             compact
+            className={course.allowsCopies ? 'grow' : undefined}
             onPress={() => shareText(t('marketplace.shareMessage', { title: course.title, link }))}
           />
           {course.allowsCopies && <CopyCourse course={course} />}

@@ -1,5 +1,6 @@
 import type { CourseDetail } from '@pathlamp/domain/courses';
 import { standingOn } from '@pathlamp/domain/pace/plan';
+import { clsx } from 'clsx';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -10,12 +11,15 @@ import { Text } from '@/components/ui/Text';
 import { useMovePlan } from '@/hooks/pace/usePace';
 import { useToday } from '@/hooks/ui/useToday';
 import { dotted, namedDay } from '@/lib/format';
+import { useIsWide } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
 
 /** A learner's plan on the course's page. Someone behind on their own can move it. */
 export function PlanCard({ course: { id: courseId, pace, plan } }: { course: CourseDetail }) {
   const t = useT();
+  // A wide screen's course panel has a card's colour.
+  const onCard = useIsWide();
   const today = useToday();
   const move = useMovePlan(courseId);
   const every = plan?.every ?? pace;
@@ -25,7 +29,7 @@ export function PlanCard({ course: { id: courseId, pace, plan } }: { course: Cou
     ? t(plan.startsOn > today ? 'pace.starts' : 'pace.from', { day: namedDay(plan.startsOn) })
     : t('pace.fromYourStart');
   return (
-    <Card>
+    <Card className={clsx('border-line', onCard ? 'border' : 'border-0')}>
       <Row
         icon={CalendarDays}
         tone="gold-ink"

@@ -9,6 +9,7 @@ import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { useUpdateChurch } from '@/hooks/churches/useChurches';
 import { useTimeZones } from '@/hooks/timeZones/useTimeZones';
+import { dotted } from '@/lib/format';
 import { useT } from '@/lib/i18n';
 import { deviceTimeZone, placeOf } from '@/lib/timeZone';
 import { toast } from '@/lib/toast';
@@ -44,7 +45,9 @@ export function TimeZoneSheet({ churchId, timeZone, onClose }: TimeZoneSheetProp
           <ChoiceCard
             key={name}
             title={placeOf(name)}
-            detail={name === device ? t('timeZones.thisDevice') : name}
+            detail={
+              name === device ? t('timeZones.thisDevice') : dotted(...name.replace(/_/g, ' ').split('/'))
+            }
             chosen={name === chosen}
             onPress={() => setChosen(name)}
           />

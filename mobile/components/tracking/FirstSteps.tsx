@@ -102,7 +102,7 @@ function OwnLinks({ churchId, onLeave }: { churchId: string; onLeave: () => void
   }
   return (
     <View className="gap-2">
-      <Text variant="small" tone="soft">
+      <Text variant="small" tone="soft" className="mb-2">
         {t('people.ownLinks')}
       </Text>
       <InviteEveryoneButton churchId={churchId} />

@@ -55,7 +55,7 @@ export function Calendar({ label, value, minimumDate, maximumDate, onChange }: C
   }
 
   return (
-    <View className="-mx-3.5">
+    <View className="-mx-3.5 sm:mx-0">
       <View className="flex-row items-center">
         <IconButton
           icon={ChevronLeft}

@@ -14,18 +14,18 @@ export function Card({ className, style, ...view }: ViewProps) {
   );
 }
 
-/** A card of rows with a line between each two. */
+/** A card of rows with a line between each two. It draws nothing without a row. */
 export function RowGroup({ children, ...card }: ViewProps) {
+  const rows = Children.toArray(children).filter(isValidElement);
+  if (rows.length === 0) return null;
   return (
     <Card {...card}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((row, index) => (
-          <View key={row.key} className={clsx('border-line', index > 0 ? 'border-t' : 'border-t-0')}>
-            {row}
-            <SlideGuard place={index} />
-          </View>
-        ))}
+      {rows.map((row, index) => (
+        <View key={row.key} className={clsx('border-line', index > 0 ? 'border-t' : 'border-t-0')}>
+          {row}
+          <SlideGuard place={index} />
+        </View>
+      ))}
     </Card>
   );
 }

@@ -49,7 +49,7 @@ export function TextField({ label, hint, error, secureTextEntry, className, ...i
           secureTextEntry={secureTextEntry && !revealed}
           className={clsx(
             'rounded-input border bg-card py-3 pl-3.5 text-[1rem] text-ink',
-            input.multiline ? 'min-h-28' : 'min-h-12.5',
+            input.multiline ? 'min-h-28 web:max-h-96 web:[field-sizing:content]' : 'min-h-12.5',
             secureTextEntry ? 'pr-12' : 'pr-3.5',
             error ? 'border-danger' : 'border-field',
             className,

@@ -35,7 +35,7 @@ export function editorCss(palette: PaletteName) {
     }
     .writer-formats > :last-child, .writer-more > :first-child { margin-left: auto; }
     /* A mouse can’t scroll sideways. */
-    @media (min-width: ${WIDE_FROM}px) { .writer-foot, .writer-more { flex-wrap: wrap; } }
+    @media (min-width: ${WIDE_FROM}px) { .writer-foot, .writer-more { flex-wrap: wrap; } .writer-foot { --label-margin: 3px; } }
 
     .writer-link { display: flex; flex-wrap: wrap; align-items: center; gap: 4px; padding: 8px 12px; border-bottom: 1px solid ${colors.line}; }
     .writer-link input {
@@ -44,7 +44,7 @@ export function editorCss(palette: PaletteName) {
     }
     .writer-link input::placeholder { color: ${colors.quiet}; }
     .writer .writer-foot { border-top: 1px solid ${colors.line}; border-bottom: 0; }
-    .writer-tools.writer-foot button { padding: 0 8px; color: ${colors.accent}; font-size: 0.875em; font-weight: 600; }
+    .writer-tools.writer-foot button { padding: 0 var(--label-margin, 8px); color: ${colors.accent}; font-size: 0.875em; font-weight: 600; }
     .writer img.ProseMirror-selectednode { outline: 3px solid ${colors.accent}; outline-offset: 2px; }
     .writer .selectedCell { background: ${colors['accent-wash']}; }
     .writer td, .writer th { box-sizing: content-box; }

@@ -45,7 +45,7 @@ export const FoldedQuestion = memo(function FoldedQuestion({
         aria-expanded={beside === true}
         onPress={() => onOpen(question.id)}
       >
-        {problem ? <Remark icon={CircleAlert} tone="danger" text={problem} /> : null}
+        {problem && !beside ? <Remark icon={CircleAlert} tone="danger" text={problem} /> : null}
       </Row>
     </Card>
   );
@@ -72,7 +72,7 @@ export function UnfoldedQuestion({
   return (
     <Card className="border-2 border-gold">
       <View className="flex-row flex-wrap items-center justify-end py-1.5 pl-4 pr-1.5">
-        <Text variant="label" tone="gold-ink" heading={2} className="grow">
+        <Text variant="label" tone="gold-ink" heading={2} className="grow pt-2 min-[360px]:pt-0">
           {t('questions.editor.numbered', { number })}
         </Text>
         <View className="flex-row">
