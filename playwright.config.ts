@@ -30,6 +30,6 @@ export default defineConfig({
     { name: 'webkit-gtk', testDir: 'test/webkit', timeout: 180_000 },
     { name: 'native', testDir: 'test/native' },
     { name: 'accessibility', ...scenes },
-    { name: 'pictures', ...scenes, timeout: 300_000 },
+    { name: 'pictures', ...scenes, testMatch: '*.{scenes,pictures}.ts', timeout: 300_000 },
   ],
 });

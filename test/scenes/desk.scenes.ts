@@ -1,5 +1,6 @@
-import { button, expect, openAs, text } from '../support/browser';
+import { button, expect, openAs, tab, text } from '../support/browser';
 import { makePathway, startGroups } from '../support/groups';
+import { TEST } from '../support/questions';
 import { scene } from '../support/scenes';
 
 scene('screens that have two columns at a desk', async ({ page, world, capture }) => {
@@ -15,4 +16,22 @@ scene('screens that have two columns at a desk', async ({ page, world, capture }
   await page.goto(`/course/${foundations.id}`);
   await expect(text(page, 'Lesson 2')).toBeVisible();
   await capture('desk-course');
+  await page.goto('/profile');
+  await button(page, 'Privacy').click();
+  await expect(text(page, 'What you study is personal')).toBeVisible();
+  await expect(tab(page, 'Profile')).toBeVisible();
+  await capture('desk-privacy');
+});
+
+scene('writing at a desk', async ({ page, world, capture }) => {
+  const church = await world.church();
+  const { id, lessons } = await church.course({ lessons: [TEST] });
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openAs(page, church.admin, `/editor/${id}/lesson/${lessons[0].id}`);
+  await button(page, 'More tools').click();
+  await button(page, 'Add a table').click();
+  await capture('desk-lesson-tools');
+  await button(page, 'Test, 3 questions').click();
+  await button(page, /How many adults/).click();
+  await capture('desk-questions');
 });

@@ -1,13 +1,15 @@
 // Run as a child process: lives through a fortnight on a moved clock, and hands its parent each kind of mail as HTML.
+// Its argument is their language.
 import { createSandbox } from '../../dev/sandbox';
 import { startSourceServer } from '../../dev/sourceServer';
-import { recoveryMail } from './accounts';
+import { openMail } from './accounts';
 import { assign, finish } from './groups';
 import { ask } from './questions';
 import { linksIn, mailsTo, runMailAt, startMailingChurch, verified } from './reminders';
 import { study, trackingAs } from './tracking';
 import { createWorld } from './world';
 
+const [, , locale] = process.argv;
 const sandbox = await createSandbox('mail');
 let now = new Date('2027-03-02T06:00Z');
 const server = await startSourceServer(
@@ -27,6 +29,7 @@ async function keep(name, day, person) {
 }
 
 const { church, admin, ruth } = await startMailingChurch(world, 'Europe/London');
+for (const person of [admin, ruth]) await person.patch('/me', { locale });
 const [daniel, mei] = await Promise.all(
   ['Daniel Okoro', 'Mei Lin', 'José Álvarez', 'Walter Higgins'].map((name) => church.member(name)),
 );
@@ -49,11 +52,13 @@ await trackingAs(admin, church).followUp(daniel, { checkAgainOn: '2027-03-21' })
 await admin.patch('/me/mail', { assigned: false, lesson: false });
 await verified(world, admin);
 await keep('digest', '22', admin);
-pages.code = (await recoveryMail(world, ruth.email)).html;
+await world.visitor.post('/auth/recovery/code', { email: ruth.email });
+pages.code = (await openMail(world, ruth.email, /^(Reset|Restablece)/)).html;
 
 const link = world.origin + linksIn(mailsTo(world, ruth)[0]).at(-1);
-pages.unsubscribe = await (await fetch(link)).text();
-pages.unsubscribed = await (await fetch(link, { method: 'POST' })).text();
+const headers = { 'Accept-Language': locale };
+pages.unsubscribe = await (await fetch(link, { headers })).text();
+pages.unsubscribed = await (await fetch(link, { method: 'POST', headers })).text();
 
 await Promise.all([world.close(), server.stop()]);
 await sandbox.remove();
