@@ -2,7 +2,7 @@ import type { Visibility } from '@pathlamp/domain/courses';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Send from 'lucide-react-native/icons/send';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { CourseAudience } from '@/components/assignments/CourseAudience';
 import { PaceSection } from '@/components/pace/PaceSection';
@@ -58,6 +58,10 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
   const [firstLesson] = course.lessons;
   const unpublished = course.visibility === 'draft';
   const publishes = unpublished && draft.values.visibility !== 'draft';
+
+  useEffect(() => {
+    if (!wide) fields.current?.scrollTo({ y: 0, animated: false });
+  }, [part, wide]);
 
   function showVisibility() {
     setPart('visibility');
@@ -142,10 +146,14 @@ function CourseForm({ course, reloadCourse, stored }: Editing<CourseValues>) {
         <View className="flex-1 flex-row">
           {(wide || part !== 'lessons') && (
             <View className="flex-1">
-              <ScrollView ref={fields} key={wide ? 'all' : part} keyboardShouldPersistTaps="handled">
+              <ScrollView ref={fields} keyboardShouldPersistTaps="handled">
                 <View className="gap-6 px-5 pb-6 pt-2">
                   {shows('details') && (
-                    <View onLayout={({ nativeEvent }) => (detailsHeight.current = nativeEvent.layout.height)}>
+                    <View
+                      // If the screen narrows, it shows the part that is being typed in.
+                      onFocus={() => setPart('details')}
+                      onLayout={({ nativeEvent }) => (detailsHeight.current = nativeEvent.layout.height)}
+                    >
                       <CourseDetails courseId={course.id} draft={draft} upload={upload} locked={locked} />
                     </View>
                   )}

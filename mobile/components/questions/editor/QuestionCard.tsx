@@ -20,6 +20,8 @@ import { type EditedQuestion, problemsOf } from './questionValues';
 interface FoldedQuestionProps {
   question: EditedQuestion;
   number: number;
+  /** Whether it is the one that is open beside the list. Undefined where questions unfold in place. */
+  beside?: boolean;
   onOpen: (id: string) => void;
 }
 
@@ -27,6 +29,7 @@ interface FoldedQuestionProps {
 export const FoldedQuestion = memo(function FoldedQuestion({
   question,
   number,
+  beside,
   onOpen,
 }: FoldedQuestionProps) {
   const t = useT();
@@ -37,11 +40,12 @@ export const FoldedQuestion = memo(function FoldedQuestion({
         leading={<QuestionNumber number={number} />}
         title={question.prompt.trim() || t('questions.editor.numbered', { number })}
         detail={t(`questions.editor.kinds.${question.kind}`)}
-        trailing={<Icon as={ChevronDown} tone="quiet" size={18} />}
-        aria-expanded={false}
+        trailing={beside === undefined ? <Icon as={ChevronDown} tone="quiet" size={18} /> : undefined}
+        highlighted={beside}
+        aria-expanded={beside === true}
         onPress={() => onOpen(question.id)}
       >
-        {problem ? <Remark icon={CircleAlert} tone="danger" text={problem} /> : null}
+        {problem && !beside ? <Remark icon={CircleAlert} tone="danger" text={problem} /> : null}
       </Row>
     </Card>
   );
@@ -52,7 +56,7 @@ interface UnfoldedQuestionProps {
   total: number;
   onMove: (by: number) => void;
   onRemove: () => void;
-  onFold: () => void;
+  onFold?: () => void;
   children: ReactNode;
 }
 
@@ -68,7 +72,7 @@ export function UnfoldedQuestion({
   return (
     <Card className="border-2 border-gold">
       <View className="flex-row flex-wrap items-center justify-end py-1.5 pl-4 pr-1.5">
-        <Text variant="label" tone="gold-ink" heading={2} className="grow">
+        <Text variant="label" tone="gold-ink" heading={2} className="grow pt-2 min-[360px]:pt-0">
           {t('questions.editor.numbered', { number })}
         </Text>
         <View className="flex-row">
@@ -85,7 +89,9 @@ export function UnfoldedQuestion({
             onPress={() => onMove(1)}
           />
           <IconButton icon={Trash} label={t('questions.editor.remove')} tone="danger" onPress={onRemove} />
-          <IconButton icon={ChevronUp} label={t('questions.editor.fold')} tone="quiet" onPress={onFold} />
+          {onFold && (
+            <IconButton icon={ChevronUp} label={t('questions.editor.fold')} tone="quiet" onPress={onFold} />
+          )}
           <TapGuard />
         </View>
       </View>
