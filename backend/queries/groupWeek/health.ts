@@ -1,6 +1,6 @@
 import type { GroupHealth } from '@pathlamp/domain/groupWeek';
 import type { Database } from '../../platform/database';
-import { type Bind, type MemberScope, scoped, trackedMembers } from '../tracking/trackedMembers';
+import { type Bind, type MemberScope, scoped, seenFrom } from '../tracking/trackedMembers';
 
 /** Both belong to it, and a missing one leaves it open. */
 export interface Days {
@@ -9,14 +9,15 @@ export interface Days {
 }
 
 const isShown = ({ groupIds }: MemberScope, bind: Bind) =>
-  `g.church_id = $1 AND ${groupIds ? `g.id = ANY(${bind(groupIds)})` : 'true'}`;
+  `g.church_id = $1 AND ${groupIds ? `g.id = ANY((SELECT ${bind(groupIds)}::uuid[])::uuid[])` : 'true'}`;
 
 function countPeople(db: Database, scope: MemberScope, now: Date) {
-  const { sql, values, bind } = trackedMembers(scope, { status: 'idle' }, now);
+  const { statuses, values, bind } = seenFrom({ scope: { ...scope, groupIds: null }, now }, 'many');
   return db.rows<Pick<GroupHealth, 'groupId' | 'members' | 'missing' | 'idle'>>(
     `SELECT group_id AS "groupId", count(*) AS members, count(missing_since) AS missing,
-            count(*) FILTER (WHERE gm.user_id IN (SELECT user_id FROM (${sql}) m)) AS idle
-     FROM group_members gm WHERE group_id = ANY(ARRAY(SELECT id FROM groups g WHERE ${isShown(scope, bind)})) GROUP BY 1`,
+            count(*) FILTER (WHERE status = 'idle') AS idle
+     FROM groups g JOIN group_members gm ON gm.group_id = g.id JOIN ${statuses} m ON m.user_id = gm.user_id
+     WHERE ${isShown(scope, bind)} GROUP BY 1`,
     values,
   );
 }

@@ -18,10 +18,14 @@ export const groupsWithPeople = `
 export async function selectGroups(db: Database, { churchId, groupIds }: MemberScope): Promise<Group[]> {
   const values = groupIds ? [churchId, groupIds] : [churchId];
   const listed = `g.church_id = $1 AND ${groupIds ? 'g.id = ANY($2)' : 'true'}`;
-  const [groups, leaders] = await Promise.all([
-    db.rows<Omit<Group, 'churchId' | 'leaders'>>(
-      `SELECT g.id, g.name, count(gm.group_id) AS "memberCount" FROM groups g LEFT JOIN group_members gm ON gm.group_id = g.id
-       WHERE ${listed} GROUP BY g.id ORDER BY g.folded_name, g.id`,
+  const [groups, { sizes }, leaders] = await Promise.all([
+    db.rows<Pick<Group, 'id' | 'name'>>(
+      `SELECT id, name FROM groups g WHERE ${listed} ORDER BY folded_name, id`,
+      values,
+    ),
+    db.one<{ sizes: Record<string, number> }>(
+      `SELECT coalesce(json_object_agg(group_id, people), '{}') AS sizes FROM (
+         SELECT group_id, count(*) AS people FROM groups g JOIN group_members ON group_id = g.id WHERE ${listed} GROUP BY 1) counted`,
       values,
     ),
     db.rows<Person & { groupId: string }>(
@@ -30,8 +34,11 @@ export async function selectGroups(db: Database, { churchId, groupIds }: MemberS
       values,
     ),
   ]);
-  const byId = new Map<string, Group>(groups.map((group) => [group.id, { ...group, churchId, leaders: [] }]));
-  for (const { groupId, ...leader } of leaders) byId.get(groupId)?.leaders.push(leader);
+  const byId = new Map<string, Group>(
+    groups.map(({ id, name }) => [id, { id, churchId, name, memberCount: sizes[id] ?? 0, leaders: [] }]),
+  );
+  for (const { groupId, userId, displayName } of leaders)
+    byId.get(groupId)?.leaders.push({ userId, displayName });
   return [...byId.values()];
 }
 

@@ -35,7 +35,7 @@ export function selectDigest(db: Database, leaderId: string, church: LedChurch, 
     `WITH lines (section, user_id, since, courses) AS (
        SELECT CASE WHEN mine THEN 'handed' WHEN due = 'check-again' THEN 'checkAgain'
                    WHEN due = 'missed-meetings' THEN 'missed' ELSE 'waiting' END, user_id, quiet_since, NULL::text[]
-       FROM member_statuses($1, $3, $4, $2) m,
+       FROM member_statuses($1, $3, $4, $2) m, LATERAL (SELECT due_of(flag, lapsed, status)) waiting (due),
             LATERAL (SELECT m.user_id IN (SELECT user_id FROM open_calls WHERE church_id = $1 AND leader_id = $2)) handed (mine)
        WHERE (due <> 'asked' OR mine) AND ${inScope('m.user_id')}
        UNION ALL

@@ -12,30 +12,46 @@ import {
   type Condition,
   HAS_STATUS,
   isForEveryone,
+  isLong,
   isMeantFor,
   type MemberScope,
   scoped,
-  stopsIn,
   trackedMembers,
 } from './trackedMembers';
+
+const UNCONTACTED = 'first_reason(NULL, lapsed, status)';
+
+/** Those who are waiting for no other reason than their flag. */
+async function countFlagged(db: Database, scope: MemberScope, filter: MemberFilter, now: Date) {
+  const { sql, values } = trackedMembers(scope, filter, now, 'flagged');
+  const counted = `SELECT count(flag) FILTER (WHERE ${UNCONTACTED} IS NULL) AS people FROM (${sql} OFFSET 0) m`;
+  return (await db.one<{ people: number }>(counted, values)).people;
+}
 
 export async function selectMemberCounts(
   db: Database,
   scope: MemberScope,
-  filter: MemberFilter,
+  asked: MemberFilter,
   now: Date,
 ): Promise<MemberCounts> {
-  const { sql, values } = trackedMembers(scope, { ...filter, joined: filter.joined ?? 'any' }, now);
+  const filter = { ...asked, joined: asked.joined ?? 'any' };
+  const { sql, values } = trackedMembers(scope, filter, now);
+  // Looking for a flag on each member of a whole church would take half as long again, so its flagged are counted apart.
+  const apart = isLong(scope, filter) && !filter.courseId && !filter.followUp;
   // OFFSET 0 has each status worked out once, and not once for every count.
-  const { onTrack, idle, done, ...others } = await db.one<MemberTotals & Omit<MemberCounts, 'members'>>(
-    `SELECT count(*) FILTER (WHERE status = 'on-track') AS "onTrack", count(*) FILTER (WHERE status = 'idle') AS idle,
-            count(*) FILTER (WHERE status = 'done') AS done, count(due) AS "followUpsDue",
-            count(*) FILTER (WHERE NOT has_account) AS "notJoined",
-            count(*) FILTER (WHERE ${filter.joined ? 'true' : `status <> 'not-joined' OR due IS NOT NULL`}) AS listed
-     FROM (SELECT status, due, has_account FROM (${sql}) m OFFSET 0) m`,
-    values,
-  );
-  return { members: { onTrack, idle, done }, ...others };
+  const [{ onTrack, idle, done, ...others }, flagged] = await Promise.all([
+    db.one<MemberTotals & Omit<MemberCounts, 'members'>>(
+      `SELECT count(*) FILTER (WHERE status = 'on-track') AS "onTrack", count(*) FILTER (WHERE status = 'idle') AS idle,
+              count(*) FILTER (WHERE status = 'done') AS done,
+              count(${apart ? UNCONTACTED : 'first_reason(flag, lapsed, status)'}) AS "followUpsDue",
+              count(*) FILTER (WHERE NOT has_account) AS "notJoined",
+              count(*) FILTER (WHERE ${asked.joined ? 'true' : 'listed'}) AS listed
+       FROM (${sql} OFFSET 0) m`,
+      values,
+    ),
+    apart ? countFlagged(db, scope, filter, now) : 0,
+  ]);
+  return { ...others, members: { onTrack, idle, done }, followUpsDue: others.followUpsDue + flagged };
 }
 
 const cutoffDay = `($2::timestamptz AT TIME ZONE 'UTC')::date`;
@@ -103,12 +119,16 @@ export function selectWeeklyActivity(
   );
 }
 
+/** The next lesson is found once for all who have done the same ones. */
 export function selectLessonStops(db: Database, scope: MemberScope, courseId: string, now: Date) {
   const { values, inScope } = scoped(scope, idleCutoff(now), courseId);
   return db.rows<LessonStop>(
     `WITH stops AS MATERIALIZED (
-       SELECT lesson_id AS id, sum(active)::int AS active, sum(stalled)::int AS stalled
-       FROM (${stopsIn('$1', '$3', '$2', inScope)}) alike GROUP BY 1)
+       SELECT l.id, sum(active)::int AS active, sum(stalled)::int AS stalled FROM (
+         SELECT (array_agg(e.id))[1] AS one_of_them, count(*) FILTER (WHERE e.last_activity_at > $2) AS active,
+                count(*) FILTER (WHERE e.last_activity_at <= $2) AS stalled
+         FROM enrollments e WHERE e.course_id = $3 AND e.church_id = $1 AND e.completed_at IS NULL AND ${inScope('e.user_id')}
+         GROUP BY completed_digest) alike, current_lesson(one_of_them, $3) l GROUP BY 1)
      SELECT id, position, title, coalesce(active, 0) AS active, coalesce(stalled, 0) AS stalled,
             question_count AS "questionCount"
      FROM lessons LEFT JOIN stops USING (id) WHERE course_id = $3 ORDER BY position`,

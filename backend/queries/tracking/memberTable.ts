@@ -9,13 +9,13 @@ export const groupNamesOf = (userId: string, groupIds: string) => `ARRAY(
   ORDER BY g.name)`;
 
 export function selectGroupsAndCourses(db: Database, { churchId, groupIds }: MemberScope, userIds: string[]) {
-  return db.rows<Omit<MemberPlace, 'step'>>(
-    `SELECT ${groupNamesOf('person.id', '$3')} AS groups,
+  return db.rows<Omit<MemberPlace, 'step'> & { userId: string }>(
+    `SELECT person.id AS "userId", ${groupNamesOf('person.id', '$3')} AS groups,
             (SELECT json_build_object('title', c.title, 'percent', e.percent)
              FROM enrollments e JOIN courses c ON c.id = e.course_id
              WHERE e.user_id = person.id AND e.church_id = $1 AND e.completed_at IS NULL AND c.archived_at IS NULL
              ORDER BY e.last_activity_at DESC, e.id LIMIT 1) AS course
-     FROM unnest($2::uuid[]) WITH ORDINALITY person (id, place) ORDER BY place`,
+     FROM unnest($2::uuid[]) person (id)`,
     [churchId, userIds, groupIds],
   );
 }

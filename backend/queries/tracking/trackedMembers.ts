@@ -39,6 +39,13 @@ export const hasNotLeft: Condition = (userId) =>
 /** Whether the membership `m` has one of the three statuses. */
 export const HAS_STATUS = '(m.last_activity_at IS NOT NULL OR m.has_account)';
 
+/** The `flag` of someone whose question is waiting. */
+const ASKED = 1;
+
+/** Whether a list has a good part of the church to go through. */
+export const isLong = (scope: MemberScope, filter: MemberFilter) =>
+  !scope.groupIds && !filter.query && !filter.lessonId && !filter.userIds;
+
 const JOINED = { true: 'm.has_account', false: 'NOT m.has_account', any: 'true' };
 
 export const isForEveryone = (church: string, course: string) =>
@@ -48,31 +55,50 @@ export const isForEveryone = (church: string, course: string) =>
 export const isMeantFor = (church: string, course: string) =>
   `(${isForEveryone(church, course)} OR m.user_id IN (SELECT people_chosen_for(${church}, ${course})))`;
 
-/** Where a course's unfinished learners stand. The next lesson is found once for all who have done the same ones. */
-export const stopsIn = (church: string, course: string, cutoff: string, inScope: Condition) => `
-  SELECT alike.*, l.id AS lesson_id FROM (
-    SELECT (array_agg(e.id))[1] AS one_of_them, array_agg(e.user_id) AS user_ids,
-           count(*) FILTER (WHERE e.last_activity_at > ${cutoff}) AS active,
-           count(*) FILTER (WHERE e.last_activity_at <= ${cutoff}) AS stalled
-    FROM enrollments e
-    WHERE e.course_id = ${course} AND e.church_id = ${church} AND e.completed_at IS NULL AND ${inScope('e.user_id')}
-    GROUP BY completed_digest) alike, current_lesson(one_of_them, ${course}) l`;
-
 export function named(query: string) {
   return String.raw`m.folded_name LIKE ALL(ARRAY(
     SELECT '%' || regexp_replace(word, '[\\%_]', '\\\&', 'g') || '%' FROM string_to_table(fold_name(${query}), ' ') word))`;
 }
 
-/**
- * The members whom a leader sees under a filter, for use as a subquery. Its rows are those of `member_statuses`.
- * The enclosing statement may `bind` more values, and read `fromAsk`, the question with which such a row `m` is waiting.
- * `isFlagged` is a further condition, which leaves only the few who may be due for more than having gone quiet.
- */
-export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Date) {
-  const { values, bind, inScope } = scoped(scope);
-  const [church, cutoff] = ['$1', bind(idleCutoff(now))];
+const DUE = 'due_of(m.flag, m.lapsed, m.status)';
 
-  const chosenCourse = filter.courseId && bind(filter.courseId);
+/** Adds `due` to a query's rows of `member_statuses`. OFFSET 0 has each status worked out once, however often it is read. */
+export const withDue = (members: string) => `SELECT *, ${DUE} AS due FROM (${members} OFFSET 0) m`;
+
+export interface Viewpoint {
+  scope: MemberScope;
+  now: Date;
+  /** Statuses are then those in this course. */
+  courseId?: string;
+}
+
+/** Whom a statement reads. The `flagged` are those who may be due for more than having gone quiet. */
+export type Among = 'many' | 'few' | 'flagged';
+
+/** Starts a statement about a church's `statuses`. It may read `fromAsk`, the question with which such a row `m` is waiting. */
+export function seenFrom({ scope, now, courseId }: Viewpoint, among: Among) {
+  const start = scoped(scope, idleCutoff(now), now, scope.viewerId);
+  const course = courseId && start.bind(courseId);
+  return {
+    ...start,
+    course,
+    statuses: `${course ? 'course' : 'member'}_statuses($1, $2, $3, $4, ${course ? `${course}, ` : ''}'${among}')`,
+    fromAsk: (value: string) =>
+      `CASE WHEN m.flag = ${ASKED} THEN (SELECT ${value} FROM waiting_ask($1, $4, m.user_id)) END`,
+  };
+}
+
+/** The members whom a leader sees under a filter, for use as a subquery. Its rows are those of `member_statuses`. */
+export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Date, among: Among = 'many') {
+  const seen = seenFrom({ scope, now, courseId: filter.courseId }, among);
+  const { values, bind, inScope, course: chosenCourse, fromAsk } = seen;
+  const [church, cutoff] = ['$1', '$2'];
+
+  // A few groups' people are looked at one by one. In a whole church, all who have done the same lessons go together.
+  const isAt = (course: string, lesson: string) =>
+    scope.groupIds
+      ? `(SELECT id FROM current_lesson(m.enrollment_id, ${course})) = ${lesson}`
+      : `m.completed_digest = ANY((SELECT digests_at(${church}, ${course}, ${lesson}))::bigint[])`;
 
   function inCourse(course: string) {
     if (filter.stage === 'not-started')
@@ -81,11 +107,7 @@ export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Da
       'm.completed_digest IS NOT NULL',
       filter.stage === 'active' && `m.last_activity_at > ${cutoff}`,
       filter.stage === 'completed' && 'm.completed_at IS NOT NULL',
-      filter.lessonId &&
-        isAmong(
-          'm.user_id',
-          `SELECT unnest(user_ids) FROM (${stopsIn(church, course, cutoff, inScope)}) stops WHERE lesson_id = ${bind(filter.lessonId)}`,
-        ),
+      filter.lessonId && `m.completed_at IS NULL AND ${isAt(course, bind(filter.lessonId))}`,
     ]);
   }
 
@@ -94,7 +116,8 @@ export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Da
   const conditions = allOf([
     inScope('m.user_id'),
     filter.status && `m.status = ${bind(filter.status)}`,
-    filter.followUp && 'm.due IS NOT NULL',
+    among === 'flagged' && isAmong('m.user_id', 'SELECT * FROM flagged_members($1, $3, $4)'),
+    filter.followUp && `${DUE} IS NOT NULL`,
     filter.followUp === 'mine' &&
       `m.user_id IN (SELECT user_id FROM open_calls WHERE church_id = ${church} AND leader_id = ${bind(scope.viewerId)})`,
     // All who have a place in a course have a status, and so are listed.
@@ -104,20 +127,5 @@ export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Da
     filter.query && named(bind(filter.query)),
     chosenCourse && inCourse(chosenCourse),
   ]);
-  const [moment, viewer] = [bind(now), bind(scope.viewerId)];
-  const viewpoint = [church, cutoff, moment, viewer].join();
-  const statuses = chosenCourse
-    ? `course_statuses(${viewpoint}, ${chosenCourse})`
-    : `member_statuses(${viewpoint})`;
-  const fromAsk = (value: string) =>
-    `CASE WHEN m.due = 'asked' THEN (SELECT ${value} FROM waiting_ask(${church}, ${viewer}, m.user_id)) END`;
-  const isFlagged = isAmong('m.user_id', `SELECT * FROM flagged_members(${church}, ${moment}, ${viewer})`);
-  return {
-    sql: `SELECT * FROM ${statuses} m WHERE ${conditions}`,
-    values,
-    bind,
-    fromAsk,
-    statuses,
-    isFlagged,
-  };
+  return { sql: `SELECT * FROM ${seen.statuses} m WHERE ${conditions}`, values, bind, fromAsk };
 }

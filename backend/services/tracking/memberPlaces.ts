@@ -1,5 +1,5 @@
 import type { Pathway } from '@pathlamp/domain/pathways';
-import type { Member, MemberPlace } from '@pathlamp/domain/tracking';
+import type { MemberPlace } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import { selectStepsOf } from '../../queries/pathways/pathwayPeople';
 import { selectGroupsAndCourses } from '../../queries/tracking/memberTable';
@@ -17,19 +17,12 @@ async function stepsOf(db: Database, pathways: Pathway[], userIds: string[]) {
   return steps;
 }
 
-export async function addPlaces(
-  db: Database,
-  scope: MemberScope,
-  pathways: Pathway[],
-  members: Member[],
-): Promise<Member[]> {
-  const userIds = members.map(({ userId }) => userId);
+export async function placesOf(db: Database, scope: MemberScope, pathways: Pathway[], userIds: string[]) {
   const [places, steps] = await Promise.all([
     selectGroupsAndCourses(db, scope, userIds),
     stepsOf(db, pathways, userIds),
   ]);
-  return members.map((member, index) => {
-    const place = places[index];
-    return { ...member, place: place && { ...place, step: steps.get(member.userId) ?? null } };
-  });
+  return new Map<string, MemberPlace>(
+    places.map(({ userId, ...place }) => [userId, { ...place, step: steps.get(userId) ?? null }]),
+  );
 }

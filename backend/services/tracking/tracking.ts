@@ -3,6 +3,7 @@ import { id } from '@pathlamp/domain/fields';
 import type { MemberFilter, trackingApi } from '@pathlamp/domain/tracking';
 import * as z from 'zod';
 import type { UserCall } from '../../context';
+import type { Database } from '../../platform/database';
 import { selectPathways } from '../../queries/pathways/pathways';
 import {
   countYetToStart,
@@ -12,18 +13,18 @@ import {
   selectWeeklyActivity,
 } from '../../queries/tracking/counts';
 import {
-  selectMember,
-  selectMemberCourses,
-  selectMembersByColumn,
-  selectMembersByName,
+  type Listing,
   selectMembersByNeed,
-} from '../../queries/tracking/members';
+  sortByColumn,
+  sortByName,
+} from '../../queries/tracking/memberOrders';
+import { selectMember, selectMemberCourses, selectMembers } from '../../queries/tracking/members';
 import { found } from '../../refusal';
 import { foldedName, nameKey, pageOf, readCursor } from '../common/paging';
 import { readFollowUps } from '../followUps/followUps';
 import type { Oversight } from '../permissions/permissions';
 import { churchToday } from '../timeZones/timeZones';
-import { addPlaces } from './memberPlaces';
+import { placesOf } from './memberPlaces';
 
 const PAGE_SIZE = 30;
 const CHART_WEEKS = 12;
@@ -48,24 +49,51 @@ export function countMembers({ db, now }: UserCall, filter: MemberFilter, oversi
   return selectMemberCounts(db, oversight, filter, now);
 }
 
+type ListRequest = ParsedInputOf<typeof trackingApi.members>;
+
+/** Finds who is on a page. The rest of each row is read afterwards, beside whatever else is wanted about them. */
+async function findPage(
+  db: Database,
+  listing: Listing,
+  order: NonNullable<ListRequest['order']>,
+  cursor?: string,
+) {
+  if (order === 'need') {
+    const rows = await selectMembersByNeed(db, listing, readCursor(cursor, needKey));
+    const page = pageOf(
+      rows.map(({ key, ...member }) => ({ key, member, userId: member.userId })),
+      PAGE_SIZE,
+      ({ key }) => key,
+    );
+    return { ...page, readMembers: () => page.items.map(({ member }) => member) };
+  }
+  const rows: { userId: string; key: unknown }[] = await (order === 'name'
+    ? sortByName(db, listing, readCursor(cursor, nameKey))
+    : sortByColumn(db, listing, order, readCursor(cursor, columnKey)));
+  const viewpoint = { ...listing, courseId: listing.filter.courseId };
+  return {
+    ...pageOf(rows, PAGE_SIZE, ({ key }) => key),
+    readMembers: (userIds: string[]) => selectMembers(db, viewpoint, userIds),
+  };
+}
+
 export async function listMembers(
   { db, now }: UserCall,
-  { order: asked, descending, withPlaces, cursor, ...filter }: ParsedInputOf<typeof trackingApi.members>,
+  { order: asked, descending, withPlaces, cursor, ...filter }: ListRequest,
   scope: Oversight,
 ) {
-  const listing = { scope, filter, now, descending, limit: PAGE_SIZE + 1 };
   // Nobody in a freshly imported list needs a call more than the next.
   const order = asked ?? (filter.joined === 'false' ? 'name' : 'need');
-  function selectRows() {
-    if (order === 'name') return selectMembersByName(db, listing, readCursor(cursor, nameKey));
-    if (order === 'need') return selectMembersByNeed(db, listing, readCursor(cursor, needKey));
-    return selectMembersByColumn(db, listing, order, readCursor(cursor, columnKey));
-  }
-  const [rows, pathways] = await Promise.all([selectRows(), withPlaces && selectPathways(db, scope)]);
-  const keyed = rows.map(({ key, ...member }) => ({ key, member }));
-  const { items, nextCursor } = pageOf(keyed, PAGE_SIZE, ({ key }) => key);
-  const members = items.map(({ member }) => member);
-  return { items: pathways ? await addPlaces(db, scope, pathways, members) : members, nextCursor };
+  const [{ items, nextCursor, readMembers }, pathways] = await Promise.all([
+    findPage(db, { scope, filter, now, descending, limit: PAGE_SIZE + 1 }, order, cursor),
+    withPlaces ? selectPathways(db, scope) : undefined,
+  ]);
+  const userIds = items.map(({ userId }) => userId);
+  const [members, places] = await Promise.all([
+    readMembers(userIds),
+    pathways && placesOf(db, scope, pathways, userIds),
+  ]);
+  return { items: members.map((member) => ({ ...member, place: places?.get(member.userId) })), nextCursor };
 }
 
 export async function getMember(call: UserCall, { userId }: { userId: string }, oversight: Oversight) {
