@@ -64,6 +64,16 @@ test('a church with pages of people who need a call lists them in the order that
   // A search ranks everyone whom it finds, where the whole list begins with the flagged alone.
   const sams = listed.filter(({ displayName }) => displayName === 'Sam Reid');
   expect(sams).toEqual(await lead.members({ query: 'sam reid' }));
+
+  // So does a list by status, once the flagged are many.
+  await world.sql(`UPDATE memberships SET check_again_at = joined_at WHERE user_id = ANY($1)`, [
+    await add(250, 60),
+  ]);
+  const idle = (await lead.members({ status: 'idle' })).filter(
+    ({ displayName }) => displayName === 'Sam Reid',
+  );
+  expect(idle).toHaveLength(305);
+  expect(idle).toEqual(await lead.members({ status: 'idle', query: 'sam reid' }));
 });
 
 test('the table gets each member’s groups, current course and pathway step', async () => {

@@ -55,7 +55,7 @@ export function selectPeople<Row extends Person>(
 export async function selectOutsiders(db: Database, scope: MemberScope, userIds: string[]) {
   const { where, values, bind } = peopleOf(scope, () => 'm.user_id = named.id');
   const rows = await db.rows<{ id: string }>(
-    `SELECT id FROM unnest(${bind(userIds)}::uuid[]) named (id) WHERE NOT EXISTS (SELECT FROM memberships m WHERE ${where})`,
+    `SELECT id FROM unnest((SELECT ${bind(userIds)}::uuid[])) named (id) WHERE NOT EXISTS (SELECT FROM memberships m WHERE ${where})`,
     values,
   );
   return rows.map(({ id }) => id);

@@ -46,7 +46,7 @@ export async function selectMemberCounts(
               count(${apart ? UNCONTACTED : 'first_reason(flag, lapsed, status)'}) AS "followUpsDue",
               count(*) FILTER (WHERE NOT has_account) AS "notJoined",
               count(*) FILTER (WHERE ${asked.joined ? 'true' : 'listed'}) AS listed
-       FROM (${sql} OFFSET 0) m`,
+       FROM (SELECT status, ${apart ? '' : 'flag,'} lapsed, has_account, listed FROM (${sql}) m OFFSET 0) m`,
       values,
     ),
     apart ? countFlagged(db, scope, filter, now) : 0,
@@ -54,7 +54,9 @@ export async function selectMemberCounts(
   return { ...others, members: { onTrack, idle, done }, followUpsDue: others.followUpsDue + flagged };
 }
 
-const cutoffDay = `($2::timestamptz AT TIME ZONE 'UTC')::date`;
+// As subqueries, these don't have PostgreSQL plan afresh at each call.
+const cutoffDay = `(SELECT ($2::timestamptz AT TIME ZONE 'UTC')::date)`;
+const theChurch = '(SELECT $1::uuid)';
 
 // Tallies go by whole days, so the day on which the cutoff falls is counted from the enrollments themselves.
 const churchCounts = (wanted: Condition) => `
@@ -62,10 +64,10 @@ const churchCounts = (wanted: Condition) => `
     SELECT sum(enrolled) AS enrolled, sum(enrolled) FILTER (WHERE active_on > ${cutoffDay}) AS active,
            sum(completed) AS completed
     FROM enrollment_tallies WHERE course_id = c.id) t
-  WHERE c.church_id = $1 AND ${wanted('c.id')}
+  WHERE c.church_id = ${theChurch} AND ${wanted('c.id')}
   UNION ALL
   SELECT course_id, 0, count(*), 0 FROM enrollments
-  WHERE church_id = $1 AND ${wanted('course_id')} AND active_on = ${cutoffDay} AND last_activity_at > $2
+  WHERE church_id = ${theChurch} AND ${wanted('course_id')} AND active_on = ${cutoffDay} AND last_activity_at > $2
   GROUP BY course_id`;
 
 const countsAmong = (inScope: Condition, wanted: Condition) => `
@@ -84,7 +86,7 @@ export function selectCourseCounts(db: Database, scope: MemberScope, now: Date, 
             coalesce(sum(n.enrolled), 0)::int AS enrolled, coalesce(sum(n.active), 0)::int AS active,
             coalesce(sum(n.completed), 0)::int AS completed
      FROM courses c LEFT JOIN counts n ON n.course_id = c.id
-     WHERE c.church_id = $1 AND ${wanted('c.id')} GROUP BY c.id HAVING c.visibility <> 'draft' OR sum(n.enrolled) > 0
+     WHERE c.church_id = ${theChurch} AND ${wanted('c.id')} GROUP BY c.id HAVING c.visibility <> 'draft' OR sum(n.enrolled) > 0
      ORDER BY c.visibility = 'draft', c.published_at, c.title, c.id`,
     values,
   );

@@ -69,13 +69,22 @@ type NeedKey = [tier: number, waitingSinceMicros: number, userId: string];
 /** Only flagged members come before it. */
 const NOT_CONTACTED_TIER = 1;
 
+/** With fewer, a status often leaves less than a page of them. */
+const MANY_FLAGGED = 250;
+
+/** In a large church the flagged fill the first pages, and then nobody else's status is needed. */
+async function flaggedMayFillPage(db: Database, { scope, filter, now }: Listing) {
+  if (!isLong(scope, filter)) return false;
+  if (!filter.status) return true;
+  const sql = `SELECT FROM flagged_members($1, $2, $3) OFFSET ${MANY_FLAGGED} LIMIT 1`;
+  return (await db.run(sql, [scope.churchId, now, scope.viewerId])) > 0;
+}
+
 /** Those who most need a call come first. Ranking them works out all that a list shows, so they come whole. */
 export async function selectMembersByNeed(db: Database, listing: Listing, after?: NeedKey) {
-  const { scope, filter, limit } = listing;
-  // In a large church the flagged fill the first pages, and then nobody else's status is needed.
-  if (isLong(scope, filter) && !filter.status && (!after || after[0] < NOT_CONTACTED_TIER)) {
+  if ((!after || after[0] < NOT_CONTACTED_TIER) && (await flaggedMayFillPage(db, listing))) {
     const flagged = await rankByNeed(db, listing, after, 'flagged');
-    if (flagged.length === limit) return flagged;
+    if (flagged.length === listing.limit) return flagged;
   }
   return rankByNeed(db, listing, after, 'many');
 }

@@ -98,7 +98,7 @@ export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Da
   const isAt = (course: string, lesson: string) =>
     scope.groupIds
       ? `(SELECT id FROM current_lesson(m.enrollment_id, ${course})) = ${lesson}`
-      : `m.completed_digest = ANY((SELECT digests_at(${church}, ${course}, ${lesson}))::bigint[])`;
+      : `m.completed_digest IN (SELECT * FROM digests_at(${church}, ${course}, ${lesson}))`;
 
   function inCourse(course: string) {
     if (filter.stage === 'not-started')

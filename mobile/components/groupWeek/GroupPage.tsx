@@ -4,7 +4,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { RefusedWrites } from '@/components/offline/SyncStatus';
 import { RowGroup } from '@/components/ui/Card';
-import { Arranged, Column, Columns } from '@/components/ui/Columns';
+import { Column, Columns } from '@/components/ui/Columns';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useUnsentAttendance } from '@/hooks/attendance/useAttendance';
 import { useGroupWeek } from '@/hooks/groupWeek/useGroupWeek';
 import { shortDay } from '@/lib/format';
+import { useIsWide } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { useConnection } from '@/stores/connection';
 import { GroupCourseRow } from './GroupCourseRow';
@@ -85,23 +86,20 @@ export function GroupRecord({ groupId }: { groupId: string }) {
 }
 
 export function GroupPage({ groupId }: { groupId: string }) {
+  const wide = useIsWide();
   return (
     <Loaded query={useGroupWeek(groupId)}>
       {(week) => (
-        <Arranged>
-          {(wide) => (
-            <Columns>
-              <Column>
-                <ThisWeek week={week} />
-                {wide && <Plan week={week} />}
-              </Column>
-              <Column>
-                <MeetingGrid week={week} />
-                {!wide && <Plan week={week} />}
-              </Column>
-            </Columns>
-          )}
-        </Arranged>
+        <Columns>
+          <Column>
+            <ThisWeek week={week} />
+            {wide && <Plan week={week} />}
+          </Column>
+          <Column>
+            <MeetingGrid week={week} />
+            {!wide && <Plan week={week} />}
+          </Column>
+        </Columns>
       )}
     </Loaded>
   );

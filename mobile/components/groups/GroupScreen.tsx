@@ -14,7 +14,7 @@ import { PeopleSearch } from '@/components/tracking/PeopleSearch';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
-import { Arranged, SidePanel } from '@/components/ui/Columns';
+import { SidePanel } from '@/components/ui/Columns';
 import { Loaded } from '@/components/ui/Loaded';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -22,6 +22,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useSelectedChurch } from '@/hooks/accounts/useMe';
 import { useGroup, useGroupMembers } from '@/hooks/groups/useGroups';
+import { useIsWide } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { isRefusal } from '@/services/api/errors';
 import { GroupActions } from './GroupActions';
@@ -37,7 +38,7 @@ function Summary({ group, offersInvite }: { group: Group; offersInvite: boolean 
       <Text variant="hero" heading={2}>
         {group.name}
       </Text>
-      <View className="mb-2 flex-row items-center gap-2">
+      <View className="mb-3 flex-row items-center gap-2">
         <Text variant="small" tone="soft" className="flex-1">
           {describeGroup(group)}
         </Text>
@@ -108,6 +109,7 @@ export function GroupScreen() {
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   const group = useGroup(groupId);
   const church = useSelectedChurch();
+  const wide = useIsWide();
   if (isRefusal(group.error, 403)) return <NotALeader church={church} />;
   return (
     <Screen
@@ -119,24 +121,20 @@ export function GroupScreen() {
     >
       <Loaded query={group}>
         {(data) => (
-          <Arranged>
-            {(wide) => (
-              <SidePanel
-                panel={
-                  wide && (
-                    <>
-                      <Summary group={data} offersInvite={false} />
-                      <Section title={t('groups.inviteTitle')} icon={QrCode}>
-                        <GroupInvite group={data} />
-                      </Section>
-                    </>
-                  )
-                }
-              >
-                <Members group={data}>{!wide && <Summary group={data} offersInvite />}</Members>
-              </SidePanel>
-            )}
-          </Arranged>
+          <SidePanel
+            panel={
+              wide && (
+                <>
+                  <Summary group={data} offersInvite={false} />
+                  <Section title={t('groups.inviteTitle')} icon={QrCode}>
+                    <GroupInvite group={data} />
+                  </Section>
+                </>
+              )
+            }
+          >
+            <Members group={data}>{!wide && <Summary group={data} offersInvite />}</Members>
+          </SidePanel>
         )}
       </Loaded>
     </Screen>

@@ -13,11 +13,6 @@ export function Column({ children }: { children: ReactNode }) {
   return <View className={clsx('gap-6', useIsWide() && 'flex-1')}>{children}</View>;
 }
 
-/** For parts that change places between a phone and a desk. */
-export function Arranged({ children }: { children: (wide: boolean) => ReactNode }) {
-  return children(useIsWide());
-}
-
 /** The first half of a wide screen, which scrolls by itself beside a long list. */
 export function SidePanel({ panel, children }: { panel: ReactNode; children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
