@@ -93,6 +93,7 @@ test('whatever the order in which lessons are done, moved and deleted, each lear
     const [lead, { admin }] = [trackingAs(church.admin, church), church];
     const people = await Promise.all([0, 1, 2].map(() => church.member()));
     const enrollments = await Promise.all(people.map((person) => person.enroll(course)));
+    const group = await makeGroup(church, 'Tuesday', { members: people });
     const done = enrollments.map(() => new Set());
     const finished = new Set();
     let { lessons } = course;
@@ -123,8 +124,10 @@ test('whatever the order in which lessons are done, moved and deleted, each lear
         notStarted: 1,
         lessons: lessons.map((stop) => ({ id: stop.id, active: at(stop).length })),
       });
-      const listed = await lead.members({ courseId: course.id, lessonId: lessons[0].id });
-      expect(listed.map(({ userId }) => userId).sort()).toEqual(at(lessons[0]).sort());
+      for (const scope of [{}, { groupId: group.id }]) {
+        const listed = await lead.members({ ...scope, courseId: course.id, lessonId: lesson.id });
+        expect(listed.map(({ userId }) => userId).sort()).toEqual(at(lesson).sort());
+      }
     }
     expect(await findMiscounts(world.services.db, [])).toEqual([]);
   });

@@ -11,7 +11,6 @@ import { ListExport } from '@/components/reports/ListExport';
 import { NotALeader } from '@/components/tracking/LeadersOnly';
 import { MemberRow } from '@/components/tracking/MemberRow';
 import { PeopleSearch } from '@/components/tracking/PeopleSearch';
-import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { SidePanel } from '@/components/ui/Columns';
@@ -90,10 +89,7 @@ function Members({ group, children }: { group: Group; children: ReactNode }) {
           <MemberRow
             member={member}
             onPress={() => setChosen(member)}
-            {...(isLeaderOf(group, member) && {
-              detail: t('groups.leader'),
-              leading: <Avatar name={member.displayName} gold />,
-            })}
+            {...(isLeaderOf(group, member) && { detail: t('groups.leader'), gold: true })}
           />
         )}
       >

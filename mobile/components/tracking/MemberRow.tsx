@@ -25,8 +25,10 @@ export function StatusBadge({ status }: { status: PersonStatus }) {
   return <Badge label={t(`tracking.statuses.${status}`)} look={LOOKS[status]} />;
 }
 
+type MemberRowProps = { member: Member; gold?: boolean } & Partial<ComponentProps<typeof Row>>;
+
 /** A member and how they stand. Any of a `Row`'s props replaces its part. */
-export function MemberRow({ member, ...row }: { member: Member } & Partial<ComponentProps<typeof Row>>) {
+export function MemberRow({ member, gold, ...row }: MemberRowProps) {
   const t = useT();
   const cramped = useIsCramped();
   const roomy = useRoom() >= AVATAR_FROM;
@@ -34,7 +36,7 @@ export function MemberRow({ member, ...row }: { member: Member } & Partial<Compo
   const badge = <StatusBadge status={member.status} />;
   return (
     <Row
-      leading={roomy && <Avatar name={member.displayName} />}
+      leading={roomy && <Avatar name={member.displayName} gold={gold} />}
       title={member.displayName}
       detail={activitySummary(member)}
       besideTitle={showsStatus && !cramped && <View className="max-w-[50%]">{badge}</View>}
