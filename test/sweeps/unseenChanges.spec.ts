@@ -1,9 +1,17 @@
-import { button, expect, openAs, test, text } from '../support/browser';
+import { button, expect, loseReplies, openAs, test, text } from '../support/browser';
 import { startGroups } from '../support/groups';
 import { addPerson } from '../support/people';
 import { answer, startAnswering } from '../support/questions';
 
 const field = (page, name) => page.getByRole('dialog').getByRole('textbox', { name });
+
+async function startCorrecting(page, world) {
+  const church = await world.church();
+  const { id, path } = await addPerson(church, 'Edna');
+  await openAs(page, church.admin, `/lead/members/${id}`);
+  await button(page, 'Correct their details').click();
+  return { church, id, path };
+}
 
 test('another leader’s name for a group is shown before it is replaced', async ({ page, world }) => {
   const { admin, tuesday } = await startGroups(world);
@@ -24,10 +32,7 @@ test('another leader’s correction is shown before it is replaced, and the rest
   page,
   world,
 }) => {
-  const church = await world.church();
-  const { id, path } = await addPerson(church, 'Edna');
-  await openAs(page, church.admin, `/lead/members/${id}`);
-  await button(page, 'Correct their details').click();
+  const { church, id, path } = await startCorrecting(page, world);
   await field(page, 'Name').fill('Edna Pruitt');
   await church.admin.patch(path, { displayName: 'Edna Prewitt', phone: '202 555 0103' });
   await button(page, 'Save').click();
@@ -39,6 +44,27 @@ test('another leader’s correction is shown before it is replaced, and the rest
   expect(await church.admin.get(`/churches/${church.id}/members/${id}`)).toMatchObject({
     displayName: 'Edna Pruitt',
     contact: { phone: '202 555 0103' },
+  });
+});
+
+test('a correction warns neither of its own lost save nor of a field that it leaves alone', async ({
+  page,
+  world,
+}) => {
+  const { church, id, path } = await startCorrecting(page, world);
+  await field(page, /email/i).fill('Edna@Example.org');
+  await church.admin.patch(path, { displayName: 'Edna Pruitt' });
+  await loseReplies(page, 'PATCH', path);
+  await button(page, 'Save').click();
+  await expect(field(page, 'Name')).toHaveValue('Edna Pruitt');
+  await field(page, /phone/i).fill('202 555 0103');
+  await expect(text(page, /^It is now/)).toHaveCount(0);
+
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(await church.admin.get(`/churches/${church.id}/members/${id}`)).toMatchObject({
+    displayName: 'Edna Pruitt',
+    contact: { email: 'edna@example.org', phone: '202 555 0103' },
   });
 });
 

@@ -1,4 +1,4 @@
-import type { PersonFields as Details } from '@pathlamp/domain/people';
+import { type PersonFields as Details, personFields } from '@pathlamp/domain/people';
 import type { MemberDetail } from '@pathlamp/domain/tracking';
 import { router } from 'expo-router';
 import Merge from 'lucide-react-native/icons/merge';
@@ -37,10 +37,16 @@ function CorrectSheet({ churchId, member, onClose }: RecordProps & { onClose: ()
   const { dirtyFields } = form.formState;
   const typed = useWatch({ control: form.control });
   const present = { displayName: member.displayName, ...member.contact };
+  const [opened] = useState(present);
   const correct = useCorrectPerson();
   // Only what was typed over is sent, so that another leader's change to the rest stands.
   const typedOver = (fields: object) =>
     Object.fromEntries(Object.entries(fields).filter(([name]) => name in dirtyFields));
+  // Tidied as they would be stored, or a save whose reply was lost would look like someone else's change.
+  const contested = Object.entries(typedOver(personFields.safeParse(typed).data ?? typed)).filter(
+    ([name]) => present[name as keyof Details] !== opened[name as keyof Details],
+  );
+  const chosen = { ...present, ...Object.fromEntries(contested) };
   const save = form.handleSubmit((fields) =>
     correct.mutate(
       { ...typedOver(fields), replaces: typedOver(present), churchId, userId: member.userId },
@@ -51,7 +57,7 @@ function CorrectSheet({ churchId, member, onClose }: RecordProps & { onClose: ()
     <Sheet open title={t('people.correct')} onClose={onClose}>
       <PersonFields form={form} onSubmit={save} />
       <Text variant="meta">{t('people.correctHelp')}</Text>
-      <SharedSheetActions present={inWords(present)} chosen={inWords(typed)} error={correct.error}>
+      <SharedSheetActions present={inWords(present)} chosen={inWords(chosen)} error={correct.error}>
         <Button label={t('common.save')} busy={correct.isPending} onPress={() => save()} />
       </SharedSheetActions>
     </Sheet>
