@@ -72,6 +72,19 @@ test('a guest stays once more than a first visit is recorded about them', async 
   }
 });
 
+test('a guest who has come is listed among those yet to start a course, as they are counted', async () => {
+  const { church, admin, foundations, joel, tuesday } = await startGroups(world);
+  const guest = await addGuest(joel, tuesday, TUESDAY);
+  await addPerson(church, 'Edna Pruitt');
+  const at = (path) => admin.get(`/churches/${church.id}/${path}`);
+  const filter = `courseId=${foundations.id}&stage=not-started`;
+  const { notStarted } = await at(`courses/${foundations.id}/insight`);
+  const listed = (await at(`members?${filter}`)).items.map(({ userId }) => userId);
+  expect(listed).toContain(guest.id);
+  expect(listed).toHaveLength(notStarted);
+  expect((await at(`member-counts?${filter}`)).listed).toBe(notStarted);
+});
+
 test('the upgrade tells a meeting’s earlier guests from people who were listed and then came', async () => {
   const { church, joel, tuesday } = await startGroups(world);
   const listed = await addPerson(church, 'Edna Pruitt', { groupIds: [tuesday.id] });
