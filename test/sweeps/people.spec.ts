@@ -103,6 +103,14 @@ test('a mistyped guest is removed at the meeting, unless someone has recorded mo
   expect(await lead.names({ joined: false })).toEqual(['Sam Reid']);
 });
 
+test('a long name leaves room for its status on a narrow phone', async ({ page, world }) => {
+  const church = await world.church();
+  await church.member('Maximiliana Wolfeschlegelsteinhausen');
+  await page.setViewportSize({ width: 320, height: 700 });
+  await openAs(page, church.admin, '/lead/members');
+  await expect(button(page, /Maximiliana/).getByText(/^(On track|Done)$/)).toBeInViewport({ ratio: 1 });
+});
+
 test('Home offers the record that holds a verified address', async ({ page, world }) => {
   const church = await world.church();
   const [course, edna] = [await church.course(), await verifyEmail(world, await church.member('Edna'))];

@@ -53,7 +53,7 @@ export function Row({
     className,
   );
   const heading = (
-    <Text variant="strong" tone={tone === 'danger' ? 'danger' : 'ink'} className="shrink">
+    <Text variant="strong" tone={tone === 'danger' ? 'danger' : 'ink'} className="min-w-0 shrink">
       {title}
     </Text>
   );
