@@ -11,6 +11,7 @@ export const people = {
     help: 'This is for a guest who was added by mistake. Their name and attendance are erased for good.',
     confirm: 'Remove guest',
     done: '{{name}} was removed',
+    gone: 'Someone else has already removed or moved {{name}}.',
   },
   add: 'Add',
   added: '{{name}} was added, under “Not joined yet”',

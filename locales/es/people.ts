@@ -12,6 +12,7 @@ export const people = {
     help: 'Esto es para un visitante que se agregó por error. Su nombre y su asistencia se borran para siempre.',
     confirm: 'Quitar visitante',
     done: 'Se quitó a {{name}}',
+    gone: 'Otra persona ya quitó o movió a {{name}}.',
   },
   add: 'Agregar',
   added: 'Se agregó a {{name}}, en “Aún sin unirse”',

@@ -103,6 +103,21 @@ test('a mistyped guest is removed at the meeting, unless someone has recorded mo
   expect(await lead.names({ joined: false })).toEqual(['Sam Reid']);
 });
 
+test('a guest whom another leader has just removed leaves the roll, and it says so', async ({
+  page,
+  world,
+}) => {
+  const { admin, joel, tuesday } = await startGroups(world);
+  const { userId } = await joel.post(`/churches/${tuesday.churchId}/people`, { displayName: 'Sam Reid' });
+  await openAs(page, joel, '/attendance');
+  await button(page, 'Remove Sam Reid').click();
+  await admin.delete(`/churches/${tuesday.churchId}/guests/${userId}`);
+  await button(page, 'Remove guest').click();
+  await expect(text(page, 'Someone else has already removed or moved Sam Reid.')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('checkbox', { name: 'Sam Reid' })).toHaveCount(0);
+});
+
 test('a long name leaves room for its status on a narrow phone', async ({ page, world }) => {
   const church = await world.church();
   await church.member('Maximiliana Wolfeschlegelsteinhausen');

@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { useNewGuestIds, useRemoveGuest } from '@/hooks/people/usePeople';
 import { useT } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
+import { isRefusal } from '@/services/api/errors';
 
 interface GuestProps {
   churchId: string;
@@ -28,6 +29,11 @@ export function RemoveGuestQuestion({
     onRemoved?.();
     toast(t('people.removeGuest.done', { name }));
   }
+  function onError(error: unknown) {
+    if (!isRefusal(error, 404)) return;
+    onClose();
+    toast(t('people.removeGuest.gone', { name }), 'error');
+  }
   return (
     <Confirm
       open
@@ -37,7 +43,7 @@ export function RemoveGuestQuestion({
       confirmLabel={t('people.removeGuest.confirm')}
       busy={remove.isPending}
       error={remove.error}
-      onConfirm={() => remove.mutate({ churchId, userId }, { onSuccess })}
+      onConfirm={() => remove.mutate({ churchId, userId }, { onSuccess, onError })}
       onClose={onClose}
     />
   );

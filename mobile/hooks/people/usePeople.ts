@@ -4,8 +4,10 @@ import { peopleApi } from '@pathlamp/domain/people';
 import { foldName } from '@pathlamp/domain/people/identity';
 import { trackingApi } from '@pathlamp/domain/tracking';
 import { useRead, useWrite } from '@/hooks/client/useRequests';
+import { useClient } from '@/hooks/client/useServices';
 import type { Scope } from '@/hooks/tracking/useTracking';
 import { useDebounced } from '@/hooks/ui/useDebounced';
+import { refresh } from '@/services/client/queries';
 import { readsShowing } from '@/services/client/readsShowing';
 
 const refreshes = [...readsShowing.groupMembers, invitationsApi.state];
@@ -13,9 +15,16 @@ const refreshes = [...readsShowing.groupMembers, invitationsApi.state];
 export const useAddPerson = () => useWrite(peopleApi.add, { refreshes });
 export const useCorrectPerson = () => useWrite(peopleApi.correct, { refreshes });
 export const useErasePerson = () => useWrite(peopleApi.erase, { refreshes });
-export const useRemoveGuest = () => useWrite(peopleApi.removeGuest, { refreshes });
 export const useMergePerson = () =>
   useWrite(peopleApi.merge, { refreshes: [...refreshes, leaderboardApi.get], refetchType: 'none' });
+
+export function useRemoveGuest() {
+  const { queryClient } = useClient();
+  return useWrite(peopleApi.removeGuest, {
+    refreshes,
+    onRefused: () => void refresh(queryClient, refreshes),
+  });
+}
 
 /** Those whom `useRemoveGuest` can remove. */
 export const useNewGuestIds = (scope: Scope) => useRead(peopleApi.newGuests, scope).data?.userIds ?? [];
