@@ -69,13 +69,13 @@ type NeedKey = [tier: number, waitingSinceMicros: number, userId: string];
 /** Only flagged members come before it. */
 const NOT_CONTACTED_TIER = 1;
 
-/** With fewer, a status often leaves less than a page of them. */
+/** With fewer, a status or a course often leaves less than a page of them. */
 const MANY_FLAGGED = 250;
 
 /** In a large church the flagged fill the first pages, and then nobody else's status is needed. */
 async function flaggedMayFillPage(db: Database, { scope, filter, now }: Listing) {
   if (!isLong(scope, filter)) return false;
-  if (!filter.status) return true;
+  if (!filter.status && !filter.courseId) return true;
   const sql = `SELECT FROM flagged_members($1, $2, $3) OFFSET ${MANY_FLAGGED} LIMIT 1`;
   return (await db.run(sql, [scope.churchId, now, scope.viewerId])) > 0;
 }
