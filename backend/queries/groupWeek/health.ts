@@ -1,6 +1,7 @@
 import type { GroupHealth } from '@pathlamp/domain/groupWeek';
 import type { Database } from '../../platform/database';
-import { type Bind, type MemberScope, scoped, seenFrom } from '../tracking/trackedMembers';
+import { isGroupOf } from '../groups/groups';
+import { type MemberScope, scoped, seenFrom } from '../tracking/trackedMembers';
 
 /** Both belong to it, and a missing one leaves it open. */
 export interface Days {
@@ -8,16 +9,13 @@ export interface Days {
   last?: string;
 }
 
-const isShown = ({ groupIds }: MemberScope, bind: Bind) =>
-  `g.church_id = $1 AND ${groupIds ? `g.id = ANY((SELECT ${bind(groupIds)}::uuid[])::uuid[])` : 'true'}`;
-
 function countPeople(db: Database, scope: MemberScope, now: Date) {
   const { statuses, values, bind } = seenFrom({ scope: { ...scope, groupIds: null }, now }, 'many');
   return db.rows<Pick<GroupHealth, 'groupId' | 'members' | 'missing' | 'idle'>>(
     `SELECT group_id AS "groupId", count(*) AS members, count(missing_since) AS missing,
             count(*) FILTER (WHERE status = 'idle') AS idle
      FROM groups g JOIN group_members gm ON gm.group_id = g.id JOIN ${statuses} m ON m.user_id = gm.user_id
-     WHERE ${isShown(scope, bind)} GROUP BY 1`,
+     WHERE ${isGroupOf(scope, bind)} GROUP BY 1`,
     values,
   );
 }
@@ -34,7 +32,7 @@ function countMeetings(db: Database, scope: MemberScope, { first = '-infinity', 
                     ELSE (SELECT count(DISTINCT user_id) FROM attendance WHERE meeting_id = ANY(array_agg(m.id))) END AS present
              FROM meetings m WHERE group_id = g.id AND held_on BETWEEN $2 AND $3 GROUP BY held_on OFFSET 0) days
        WHERE present > 0) met
-     WHERE ${isShown(scope, bind)} ORDER BY g.folded_name, g.id`,
+     WHERE ${isGroupOf(scope, bind)} ORDER BY g.folded_name, g.id`,
     values,
   );
 }

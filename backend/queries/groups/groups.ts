@@ -1,7 +1,7 @@
 import type { Group, GroupDetail, Person } from '@pathlamp/domain/groups';
 import type { Database } from '../../platform/database';
 import { nameOf, peopleOf, type PeoplePage, selectPeople } from '../churches/people';
-import type { MemberScope } from '../tracking/trackedMembers';
+import { type Bind, type MemberScope, scoped } from '../tracking/trackedMembers';
 
 const LEADERS_ORDER = 'gm.joined_at, gm.user_id';
 
@@ -14,10 +14,15 @@ export const groupsWithPeople = `
                              ORDER BY ${LEADERS_ORDER}) FILTER (WHERE gm.leads), '[]') AS leaders
     FROM group_members gm WHERE gm.group_id = g.id) people`;
 
+/** Whether the group `g` is one of a scope's, whose church is `$1`. */
+export const isGroupOf = ({ groupIds }: MemberScope, bind: Bind) =>
+  `g.church_id = $1 AND ${groupIds ? `g.id = ANY((SELECT ${bind(groupIds)}::uuid[])::uuid[])` : 'true'}`;
+
 /** For a thousand groups, two passes over all their members are far quicker than a look at each group. */
-export async function selectGroups(db: Database, { churchId, groupIds }: MemberScope): Promise<Group[]> {
-  const values = groupIds ? [churchId, groupIds] : [churchId];
-  const listed = `g.church_id = $1 AND ${groupIds ? 'g.id = ANY($2)' : 'true'}`;
+export async function selectGroups(db: Database, scope: MemberScope): Promise<Group[]> {
+  const { churchId } = scope;
+  const { values, bind } = scoped({ churchId, groupIds: null });
+  const listed = isGroupOf(scope, bind);
   const [groups, { sizes }, leaders] = await Promise.all([
     db.rows<Pick<Group, 'id' | 'name'>>(
       `SELECT id, name FROM groups g WHERE ${listed} ORDER BY folded_name, id`,
