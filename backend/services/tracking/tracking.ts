@@ -20,7 +20,7 @@ import {
 } from '../../queries/tracking/memberOrders';
 import { selectMember, selectMemberCourses, selectMembers } from '../../queries/tracking/members';
 import { found } from '../../refusal';
-import { foldedName, nameKey, pageOf, readCursor } from '../common/paging';
+import { foldedName, keyedPage, nameKey } from '../common/paging';
 import { readFollowUps } from '../followUps/followUps';
 import type { Oversight } from '../permissions/permissions';
 import { churchToday } from '../timeZones/timeZones';
@@ -54,27 +54,25 @@ type ListRequest = ParsedInputOf<typeof trackingApi.members>;
 /** Finds who is on a page. The rest of each row is read afterwards, beside whatever else is wanted about them. */
 async function findPage(
   db: Database,
-  listing: Listing,
+  listing: Omit<Listing, 'limit'>,
   order: NonNullable<ListRequest['order']>,
   cursor?: string,
 ) {
   if (order === 'need') {
-    const rows = await selectMembersByNeed(db, listing, readCursor(cursor, needKey));
-    const page = pageOf(
-      rows.map(({ key, ...member }) => ({ key, member, userId: member.userId })),
-      PAGE_SIZE,
-      ({ key }) => key,
+    const page = await keyedPage(cursor, needKey, PAGE_SIZE, ({ after, limit }) =>
+      selectMembersByNeed(db, { ...listing, limit }, after),
     );
-    return { ...page, readMembers: () => page.items.map(({ member }) => member) };
+    return { ...page, readMembers: () => page.items };
   }
-  const rows: { userId: string; key: unknown }[] = await (order === 'name'
-    ? sortByName(db, listing, readCursor(cursor, nameKey))
-    : sortByColumn(db, listing, order, readCursor(cursor, columnKey)));
+  const page = await (order === 'name'
+    ? keyedPage(cursor, nameKey, PAGE_SIZE, ({ after, limit }) =>
+        sortByName(db, { ...listing, limit }, after),
+      )
+    : keyedPage(cursor, columnKey, PAGE_SIZE, ({ after, limit }) =>
+        sortByColumn(db, { ...listing, limit }, order, after),
+      ));
   const viewpoint = { ...listing, courseId: listing.filter.courseId };
-  return {
-    ...pageOf(rows, PAGE_SIZE, ({ key }) => key),
-    readMembers: (userIds: string[]) => selectMembers(db, viewpoint, userIds),
-  };
+  return { ...page, readMembers: (userIds: string[]) => selectMembers(db, viewpoint, userIds) };
 }
 
 export async function listMembers(
@@ -85,7 +83,7 @@ export async function listMembers(
   // Nobody in a freshly imported list needs a call more than the next.
   const order = asked ?? (filter.joined === 'false' ? 'name' : 'need');
   const [{ items, nextCursor, readMembers }, pathways] = await Promise.all([
-    findPage(db, { scope, filter, now, descending, limit: PAGE_SIZE + 1 }, order, cursor),
+    findPage(db, { scope, filter, now, descending }, order, cursor),
     withPlaces ? selectPathways(db, scope) : undefined,
   ]);
   const userIds = items.map(({ userId }) => userId);
