@@ -16,7 +16,7 @@ import { lockChurch } from '../../queries/churches/churches';
 import { selectOutsiders } from '../../queries/churches/people';
 import { followMerges } from '../../queries/people/people';
 import { found, invalid } from '../../refusal';
-import { addGuest } from '../people/guests';
+import { addPerson } from '../people/people';
 import type { Oversight } from '../permissions/permissions';
 import { addToMeeting, dateMeeting, reachOf } from './register';
 
@@ -37,7 +37,11 @@ async function addGuests(call: UserCall, change: AttendanceChange, oversight: Ov
   for (const displayName of new Set(guestNames)) {
     const { userId } =
       (await selectGuestAmong(call.db, present, displayName)) ??
-      (await addGuest(call, { churchId, displayName, groupIds: groupId ? [groupId] : [] }, oversight));
+      (await addPerson(
+        call,
+        { churchId, displayName, groupIds: groupId ? [groupId] : [], atMeeting: true },
+        oversight,
+      ));
     guests.push({ userId, displayName });
   }
   return guests;

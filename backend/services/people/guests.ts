@@ -1,26 +1,13 @@
-import type { ParsedInputOf } from '@pathlamp/domain/endpoint';
-import type { peopleApi } from '@pathlamp/domain/people';
 import { message } from '@pathlamp/locales/message';
 import type { UserCall } from '../../context';
 import type { MemberKey } from '../../queries/churches/memberships';
-import { markAsGuest, selectNewGuestIds } from '../../queries/people/guests';
+import { selectNewGuestIds } from '../../queries/people/guests';
 import { lockRecords } from '../../queries/people/people';
 import { conflict } from '../../refusal';
 import { assertMembers } from '../churches/people';
 import { withChurchLock } from '../groups/groups';
 import type { Oversight } from '../permissions/permissions';
-import { addPerson, erasePerson } from './people';
-
-/** At a meeting, whoever is added is a guest, even by a church's leader. */
-export async function addGuest(
-  call: UserCall,
-  input: ParsedInputOf<typeof peopleApi.add>,
-  oversight: Oversight,
-) {
-  const guest = await addPerson(call, input, oversight);
-  await markAsGuest(call.db, guest.userId);
-  return guest;
-}
+import { erasePerson } from './people';
 
 export async function listNewGuests({ db }: UserCall, _input: unknown, oversight: Oversight) {
   return { userIds: await selectNewGuestIds(db, oversight) };

@@ -37,7 +37,12 @@ function groupsOfGuest({ email, phone, groupIds = [] }: Input<'add'>, ledGroupId
   return ledGroupIds;
 }
 
-export function addPerson(call: UserCall, input: Input<'add'>, { churchId, groupIds: led }: Oversight) {
+/** Whoever a group's leader adds is a guest, and so is anyone added at a meeting. */
+export function addPerson(
+  call: UserCall,
+  input: Input<'add'> & { atMeeting?: true },
+  { churchId, groupIds: led }: Oversight,
+) {
   const groupIds = led ? groupsOfGuest(input, led) : (input.groupIds ?? []);
   const person = {
     id: randomUUID(),
@@ -50,7 +55,7 @@ export function addPerson(call: UserCall, input: Input<'add'>, { churchId, group
     if (!groupIds.every((id) => allowed.includes(id))) throw notFound('group');
     await assertRoomFor(db, churchId, 1);
     await insertPeople(db, churchId, JSON.stringify([person]), now);
-    if (led) await markAsGuest(db, person.id);
+    if (led || input.atMeeting) await markAsGuest(db, person.id);
     for (const groupId of groupIds) await addToGroup(db, groupId, person.id, now);
     return { userId: person.id };
   });
