@@ -1,8 +1,9 @@
 CREATE VIEW open_calls AS SELECT * FROM handed_calls WHERE ended_by IS NULL;
 
-CREATE FUNCTION may_call(church uuid, leader uuid, member uuid) RETURNS boolean LANGUAGE sql STABLE AS $$
-  SELECT leader <> member AND (has_leading_role(church, leader) OR leader IN (SELECT group_leaders_of(church, member)))
-$$;
+CREATE FUNCTION may_call(church uuid, leader uuid, member uuid) RETURNS boolean LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN leader <> member AND (has_leading_role(church, leader) OR leader IN (SELECT group_leaders_of(church, member)));
+END $$;
 
 CREATE FUNCTION end_call() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -3,7 +3,7 @@ import type { Database } from '../../platform/database';
 import type { MemberKey } from '../churches/memberships';
 import { nameOf } from '../churches/people';
 import { objectOf } from '../common/json';
-import { groupColumns, groupsWithPeople } from '../groups/groups';
+import { groupColumns } from '../groups/groups';
 import { noticeColumns } from '../notices/notices';
 
 const GRID = { days: 6, people: 200 };
@@ -32,14 +32,14 @@ export function selectGroupWithGrid(db: Database, groupId: string) {
      SELECT ${newsColumns}, to_json(ARRAY(${gridRows})) AS people,
             to_json(ARRAY(SELECT json_build_object('heldOn', held_on, 'present', cardinality(present))
                           FROM days ORDER BY held_on)) AS days
-     FROM ${groupsWithPeople} WHERE g.id = $1`,
+     FROM groups g WHERE g.id = $1`,
     [groupId],
   );
 }
 
 export function selectOwnGroups(db: Database, { churchId, userId }: MemberKey) {
   return db.rows<GroupNews>(
-    `SELECT ${newsColumns} FROM group_members own, ${groupsWithPeople}
+    `SELECT ${newsColumns} FROM group_members own, groups g
      WHERE own.user_id = $2 AND g.id = own.group_id AND g.church_id = $1
      ORDER BY own.joined_at, g.id LIMIT ${MOST_OWN_GROUPS}`,
     [churchId, userId],

@@ -1,46 +1,39 @@
 import type { Group, GroupDetail, Person } from '@pathlamp/domain/groups';
 import type { Database } from '../../platform/database';
+import { objectOf } from '../common/json';
 import { nameOf, peopleOf, type PeoplePage, selectPeople } from '../churches/people';
 import { type Bind, type MemberScope, scoped } from '../tracking/trackedMembers';
 
+const leaderColumns = `gm.user_id AS "userId", ${nameOf('gm.user_id')} AS "displayName"`;
 const LEADERS_ORDER = 'gm.joined_at, gm.user_id';
 
-export const groupColumns = `g.id, g.church_id AS "churchId", g.name, people.*`;
-
-export const groupsWithPeople = `
-  groups g, LATERAL (
-    SELECT count(*) AS "memberCount",
-           coalesce(json_agg(json_build_object('userId', gm.user_id, 'displayName', ${nameOf('gm.user_id')})
-                             ORDER BY ${LEADERS_ORDER}) FILTER (WHERE gm.leads), '[]') AS leaders
-    FROM group_members gm WHERE gm.group_id = g.id) people`;
+export const groupColumns = `
+  g.id, g.church_id AS "churchId", g.name, g.member_count AS "memberCount", to_json(ARRAY(
+    SELECT ${objectOf(leaderColumns)} FROM group_members gm WHERE gm.group_id = g.id AND gm.leads
+    ORDER BY ${LEADERS_ORDER})) AS leaders`;
 
 /** Whether the group `g` is one of a scope's, whose church is `$1`. */
 export const isGroupOf = ({ groupIds }: MemberScope, bind: Bind) =>
   `g.church_id = $1 AND ${groupIds ? `g.id = ANY((SELECT ${bind(groupIds)}::uuid[])::uuid[])` : 'true'}`;
 
-/** For a thousand groups, two passes over all their members are far quicker than a look at each group. */
+/** For a thousand groups, one pass over their leaders is far quicker than a look at each group. */
 export async function selectGroups(db: Database, scope: MemberScope): Promise<Group[]> {
   const { churchId } = scope;
   const { values, bind } = scoped({ churchId, groupIds: null });
   const listed = isGroupOf(scope, bind);
-  const [groups, { sizes }, leaders] = await Promise.all([
-    db.rows<Pick<Group, 'id' | 'name'>>(
-      `SELECT id, name FROM groups g WHERE ${listed} ORDER BY folded_name, id`,
-      values,
-    ),
-    db.one<{ sizes: Record<string, number> }>(
-      `SELECT coalesce(json_object_agg(group_id, people), '{}') AS sizes FROM (
-         SELECT group_id, count(*) AS people FROM groups g JOIN group_members ON group_id = g.id WHERE ${listed} GROUP BY 1) counted`,
+  const [groups, leaders] = await Promise.all([
+    db.rows<Pick<Group, 'id' | 'name' | 'memberCount'>>(
+      `SELECT id, name, member_count AS "memberCount" FROM groups g WHERE ${listed} ORDER BY folded_name, id`,
       values,
     ),
     db.rows<Person & { groupId: string }>(
-      `SELECT g.id AS "groupId", gm.user_id AS "userId", ${nameOf('gm.user_id')} AS "displayName"
+      `SELECT g.id AS "groupId", ${leaderColumns}
        FROM groups g JOIN group_members gm ON gm.group_id = g.id AND gm.leads WHERE ${listed} ORDER BY ${LEADERS_ORDER}`,
       values,
     ),
   ]);
   const byId = new Map<string, Group>(
-    groups.map(({ id, name }) => [id, { id, churchId, name, memberCount: sizes[id] ?? 0, leaders: [] }]),
+    groups.map(({ id, name, memberCount }) => [id, { id, churchId, name, memberCount, leaders: [] }]),
   );
   for (const { groupId, userId, displayName } of leaders)
     byId.get(groupId)?.leaders.push({ userId, displayName });
@@ -49,7 +42,7 @@ export async function selectGroups(db: Database, scope: MemberScope): Promise<Gr
 
 export function selectGroup(db: Database, groupId: string) {
   return db.maybe<GroupDetail>(
-    `SELECT ${groupColumns}, g.invite_code AS "inviteCode" FROM ${groupsWithPeople} WHERE g.id = $1`,
+    `SELECT ${groupColumns}, g.invite_code AS "inviteCode" FROM groups g WHERE g.id = $1`,
     [groupId],
   );
 }

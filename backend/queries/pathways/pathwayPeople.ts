@@ -16,25 +16,38 @@ function isOn({ audience, groupIds, steps }: Pathway, bind: Bind) {
         OR EXISTS (SELECT FROM milestones_reached WHERE user_id = m.user_id AND milestone_id = ANY(${stepIds})))`;
 }
 
-/** The first step that the member `m` has not done, or null once they have finished. `nextStep` is its twin. */
-function standsAt({ steps }: Pathway, bind: Bind) {
-  if (idsOf(steps).length === 0) return 'NULL::uuid';
-  const milestoneIds = `(SELECT ${bind(idsOf(steps.filter(({ courseId }) => !courseId)))}::uuid[])::uuid[]`;
-  // Every step is tested in both ways, so that the statement differs only with the number of steps.
-  const tests = idsOf(steps).map((id) => {
-    const step = `(SELECT ${bind(id)}::uuid)`;
-    const ticked = `SELECT user_id FROM milestones_reached WHERE milestone_id = ${step} AND ${step} = ANY(${milestoneIds})`;
-    return `WHEN ${step} <> ALL(m.completed_course_ids) AND m.user_id NOT IN (${ticked}) THEN ${step}`;
-  });
-  return `CASE ${tests.join(' ')} END`;
+/** Each published step, with the test of whether the member `m` has yet to do it. */
+function stepTests({ steps }: Pathway, bind: Bind) {
+  return steps
+    .filter(({ published }) => published)
+    .map(({ id, courseId }) => {
+      const step = `(SELECT ${bind(id)}::uuid)`;
+      // Both ways are written for every step, so that the statement differs only with the number of steps.
+      const undone = `CASE WHEN (SELECT ${bind(Boolean(courseId))}::boolean) THEN ${step} <> ALL(m.completed_course_ids)
+                      ELSE m.user_id NOT IN (SELECT user_id FROM milestones_reached WHERE milestone_id = ${step}) END`;
+      return { step, undone };
+    });
 }
 
-export function selectStandingCounts(db: Database, scope: MemberScope, pathway: Pathway) {
+/** The first of these steps that `m` has not done, or null once they have finished. `nextStep` is its twin. */
+function firstUndone(tests: ReturnType<typeof stepTests>) {
+  if (tests.length === 0) return 'NULL::uuid';
+  return `CASE ${tests.map(({ step, undone }) => `WHEN ${undone} THEN ${step}`).join(' ')} END`;
+}
+
+const standsAt = (pathway: Pathway, bind: Bind) => firstUndone(stepTests(pathway, bind));
+
+export async function selectStandingCounts(db: Database, scope: MemberScope, pathway: Pathway) {
   const { where, values, bind } = peopleOf(scope, (bind) => isOn(pathway, bind));
+  const [first, ...later] = stepTests(pathway, bind);
+  if (!first) return [];
+  // The first step often holds most people, and counting them takes far less than grouping them.
   return db.rows<{ stepId: string | null; people: number }>(
-    // Without OFFSET 0, PostgreSQL expects as many steps as people, and sorts them.
-    `SELECT "stepId", count(*) AS people
-     FROM (SELECT ${standsAt(pathway, bind)} AS "stepId" FROM memberships m WHERE ${where} OFFSET 0) standing GROUP BY 1`,
+    `WITH counted AS (
+       SELECT count(*) AS everyone, array_agg(${firstUndone(later)}) FILTER (WHERE NOT ${first.undone}) AS further
+       FROM memberships m WHERE ${where})
+     SELECT ${first.step} AS "stepId", everyone - coalesce(cardinality(further), 0) AS people FROM counted
+     UNION ALL SELECT step, count(*) FROM (SELECT unnest(further) FROM counted) standing (step) GROUP BY 1`,
     values,
   );
 }

@@ -46,7 +46,7 @@ const people = `
          (SELECT string_agg(former_id::text, ' ') FROM merged_people WHERE church_id = $1 AND user_id = roll.id) AS former_ids,
          ARRAY(SELECT course_id FROM enrollments WHERE user_id = roll.id AND church_id = $1)
            || CASE WHEN roll.status <> 'not-joined' THEN assigned.courses END AS course_ids
-  FROM unnest($2::uuid[], $3::text[], $4::boolean[]) WITH ORDINALITY roll (id, status, joined, place),
+  FROM unnest($2::uuid[], $3::member_status[], $4::boolean[]) WITH ORDINALITY roll (id, status, joined, place),
        member_assignments($1, roll.id, $7) assigned`;
 
 /** A row for each course that a person has started or is meant to, and one with no course for anyone else. */

@@ -1,7 +1,15 @@
 import type { Member, MemberFilter } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import { memberColumns } from './members';
-import { allOf, type Among, isLong, type MemberScope, trackedMembers, withDue } from './trackedMembers';
+import {
+  type Among,
+  type Bind,
+  isLong,
+  isWholeChurch,
+  type MemberScope,
+  trackedMembers,
+  withDue,
+} from './trackedMembers';
 
 export interface Listing {
   scope: MemberScope;
@@ -30,61 +38,80 @@ export function sortByName(
   );
 }
 
+type Column = 'status' | 'activity' | 'followUp';
+
 // `extract` works in decimals, which is several times slower.
 const microsOf = (moment: string) => `(date_part('epoch', ${moment}) * 1e6)::bigint`;
 
-const COLUMNS = {
+/** `least` is the rank that many share at the start of a rising column. `day` lets an index give the order. */
+const COLUMNS: Record<Column, { value: string; rank: string; least?: number; day?: string }> = {
   status: {
-    value: `CASE status WHEN 'on-track' THEN 2 WHEN 'idle' THEN 1 WHEN 'done' THEN 3 ELSE 4 END`,
-    rank: 'value::bigint',
+    value: 'status',
+    rank: `CASE value WHEN 'idle' THEN 1 WHEN 'on-track' THEN 2 WHEN 'done' THEN 3 ELSE 4 END::bigint`,
+    least: 1,
   },
-  activity: { value: `coalesce(last_activity_at, 'epoch')`, rank: microsOf('value') },
-  followUp: { value: `coalesce(followed_up_at, 'epoch')`, rank: microsOf('value') },
+  activity: { value: `coalesce(last_activity_at, 'epoch')`, rank: microsOf('value'), day: 'active_on' },
+  followUp: { value: `coalesce(followed_up_at, 'epoch')`, rank: microsOf('value'), least: 0 },
 };
 
 type ColumnKey = [rank: number, ...NameKey];
 
+/** How many names are tried for a page of people who are level. */
+const NAMES_TRIED = 500;
+
 /** Those who are level stay in order of name, whichever way the column runs. */
-export function sortByColumn(
+export async function sortByColumn(
   db: Database,
   { scope, filter, now, limit, descending }: Listing,
-  column: keyof typeof COLUMNS,
+  column: Column,
   after?: ColumnKey,
 ) {
-  const { sql, values, bind } = trackedMembers(scope, filter, now);
-  const { value, rank } = COLUMNS[column];
-  const key = `${descending ? '-' : ''}${rank}, name, id`;
-  const order = `ORDER BY value ${descending ? 'DESC' : 'ASC'}, name, id`;
-  return db.rows<{ userId: string; key: ColumnKey }>(
-    `SELECT id AS "userId", json_build_array(${key}) AS key FROM (
-       SELECT * FROM (SELECT ${value} AS value, folded_name COLLATE "C" AS name, user_id AS id FROM (${sql}) m) m
-       ${after ? `WHERE (${key}) > (${after.map(bind).join()})` : ''}
-       ${order} LIMIT ${limit}) page ${order}`,
-    values,
+  const { value, rank, least, day } = COLUMNS[column];
+  const signedRank = `${descending ? '-' : ''}${rank}`;
+  const key = `${signedRank}, name, id`;
+
+  function select(order: string, source: (members: string, bind: Bind) => string) {
+    const { sql, values, bind } = trackedMembers(scope, filter, now);
+    const members = `SELECT ${value} AS value, ${day ? `${day} AS day,` : ''} folded_name COLLATE "C" AS name, user_id AS id FROM (${sql}) m`;
+    return db.rows<{ userId: string; key: ColumnKey }>(
+      `SELECT id AS "userId", json_build_array(${key}) AS key
+       FROM (SELECT * FROM ${source(`(${members}) m`, bind)} ORDER BY ${order} LIMIT ${limit}) page ORDER BY ${order}`,
+      values,
+    );
+  }
+
+  const [level, ...lastName] = after ?? [descending ? undefined : least];
+  if (!day && level !== undefined && isWholeChurch(scope, filter)) {
+    const page = await select(
+      'name, id',
+      (members, bind) => `(
+        SELECT * FROM ${members} ${after ? `WHERE (name, id) > (${lastName.map(bind).join()})` : ''}
+        ORDER BY name, id LIMIT ${NAMES_TRIED}) next WHERE ${signedRank} = ${bind(level)}`,
+    );
+    if (page.length === limit) return page;
+  }
+  const way = descending ? 'DESC NULLS LAST' : 'NULLS FIRST';
+  return select(
+    `${day ? `day ${way}, ` : ''}value ${way}, name, id`,
+    (members, bind) => `${members} ${after ? `WHERE (${key}) > (${after.map(bind).join()})` : ''}`,
   );
 }
 
 type NeedKey = [tier: number, waitingSinceMicros: number, userId: string];
 
-/** Only flagged members come before it. */
+/** The last tier of those who are waiting for a follow-up. */
 const NOT_CONTACTED_TIER = 1;
 
-/** With fewer, a status or a course often leaves less than a page of them. */
-const MANY_FLAGGED = 250;
-
-/** In a large church the flagged fill the first pages, and then nobody else's status is needed. */
-async function flaggedMayFillPage(db: Database, { scope, filter, now }: Listing) {
-  if (!isLong(scope, filter)) return false;
-  if (!filter.status && !filter.courseId) return true;
-  const sql = `SELECT FROM flagged_members($1, $2, $3) OFFSET ${MANY_FLAGGED} LIMIT 1`;
-  return (await db.run(sql, [scope.churchId, now, scope.viewerId])) > 0;
-}
+/** Whether a good share of those who are waiting will pass the filter. */
+const suitsWaiting = ({ scope, filter }: Listing) =>
+  isLong(scope, filter) && filter.status !== 'done' && !filter.role && filter.followUp !== 'mine';
 
 /** Those who most need a call come first. Ranking them works out all that a list shows, so they come whole. */
 export async function selectMembersByNeed(db: Database, listing: Listing, after?: NeedKey) {
-  if ((!after || after[0] < NOT_CONTACTED_TIER) && (await flaggedMayFillPage(db, listing))) {
-    const flagged = await rankByNeed(db, listing, after, 'flagged');
-    if (flagged.length === listing.limit) return flagged;
+  // In a church of some size those who are waiting fill the first pages, and then nobody else's status is needed.
+  if ((!after || after[0] <= NOT_CONTACTED_TIER) && suitsWaiting(listing)) {
+    const waiting = await rankByNeed(db, listing, after, 'few');
+    if (waiting.length === listing.limit) return waiting;
   }
   return rankByNeed(db, listing, after, 'many');
 }
@@ -97,24 +124,23 @@ function rankByNeed(
 ) {
   const { sql, values, bind, fromAsk } = trackedMembers(scope, filter, now, among);
   const [tier, micros, userId] = after?.map(bind) ?? [];
-  const wanted = allOf([
-    among === 'flagged' && `tier < ${NOT_CONTACTED_TIER}`,
-    after &&
-      `(tier, waiting_since, user_id) > (${tier}, timestamptz 'epoch' + ${micros} * interval '1 microsecond', ${userId})`,
-  ]);
-  const ranked = `
-    SELECT *,
-      CASE coalesce(due, status) WHEN 'on-track' THEN 3 WHEN 'not-contacted' THEN ${NOT_CONTACTED_TIER} WHEN 'idle' THEN 2
-        WHEN 'done' THEN 4 WHEN 'not-joined' THEN 4 WHEN 'check-again' THEN -1 WHEN 'asked' THEN -2 ELSE 0 END AS tier,
-      coalesce(${fromAsk('asked_at')}, greatest(quiet_since, followed_up_at)) AS waiting_since
-    FROM (${withDue(sql)}) m`;
+  const start =
+    after && `${tier}::integer, timestamptz 'epoch' + ${micros} * interval '1 microsecond', ${userId}::uuid`;
+  const ranked = (members: string) => `
+    SELECT *, need_tier(first_reason(flag, lapsed, status), status) AS tier,
+           coalesce(${fromAsk('asked_at')}, greatest(quiet_since, followed_up_at)) AS waiting_since
+    FROM (${members} OFFSET 0) m`;
+  const page =
+    among === 'few'
+      ? `SELECT m.* FROM places_in_need($1, ${filter.status === 'on-track' ? 'NULL' : '$2'}, $3, $4${start ? `, ${start}` : ''}) WITH ORDINALITY place,
+           LATERAL (${ranked(`${sql} AND m.user_id = place.member`)} OFFSET 0) m
+         WHERE (m.tier, m.waiting_since) = (place.tier, place.waiting_since) ORDER BY ordinality`
+      : `SELECT * FROM (${ranked(sql)}) m ${start ? `WHERE (tier, waiting_since, user_id) > (${start})` : ''}
+         ORDER BY tier, waiting_since, user_id`;
   return db.rows<Member & { key: NeedKey }>(
     `SELECT ${memberColumns(fromAsk)},
             json_build_array(m.tier, (extract(epoch FROM m.waiting_since) * 1e6)::bigint, m.user_id) AS key
-     FROM (SELECT * FROM (${ranked}) m
-           ${wanted && `WHERE ${wanted}`}
-           ORDER BY tier, waiting_since, user_id LIMIT ${limit}) m
-     ORDER BY m.tier, m.waiting_since, m.user_id`,
+     FROM (${withDue(`${page} LIMIT ${limit}`)}) m ORDER BY m.tier, m.waiting_since, m.user_id`,
     values,
   );
 }

@@ -46,6 +46,14 @@ const ASKED = 1;
 export const isLong = (scope: MemberScope, filter: MemberFilter) =>
   !scope.groupIds && !filter.query && !filter.lessonId && !filter.userIds;
 
+export const isWholeChurch = (scope: MemberScope, filter: MemberFilter) =>
+  isLong(scope, filter) &&
+  !filter.status &&
+  !filter.courseId &&
+  !filter.role &&
+  !filter.followUp &&
+  filter.joined !== 'false';
+
 const JOINED = { true: 'm.has_account', false: 'NOT m.has_account', any: 'true' };
 
 export const isForEveryone = (church: string, course: string) =>
@@ -116,7 +124,7 @@ export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Da
   const conditions = allOf([
     inScope('m.user_id'),
     filter.status && `m.status = ${bind(filter.status)}`,
-    among === 'flagged' && isAmong('m.user_id', 'SELECT * FROM flagged_members($1, $3, $4)'),
+    among === 'flagged' && isAmong('m.user_id', 'SELECT member FROM flagged_members($1, $3, $4)'),
     filter.followUp && `${DUE} IS NOT NULL`,
     filter.followUp === 'mine' &&
       `m.user_id IN (SELECT user_id FROM open_calls WHERE church_id = ${church} AND leader_id = ${bind(scope.viewerId)})`,
