@@ -136,14 +136,12 @@ $$;
 -- A church's courses that start, for anyone, after a moment. None, where starts don't `matter`.
 CREATE FUNCTION courses_starting_after(church uuid, moment timestamptz, matter boolean DEFAULT true)
 RETURNS uuid[] LANGUAGE plpgsql STABLE AS $$
-DECLARE
-  that_day date;
 BEGIN
   IF moment = 'infinity' OR NOT matter THEN RETURN '{}'; END IF;
-  that_day := church_day(church, moment);
   RETURN ARRAY(
-    SELECT id FROM courses c WHERE church_id = church
-      AND (starts_on > that_day OR (SELECT max(starts_on) FROM group_starts WHERE course_id = c.id) > that_day));
+    SELECT id FROM (SELECT id, greatest(starts_on, (SELECT max(starts_on) FROM group_starts WHERE course_id = c.id)) AS last_start
+                    FROM courses c WHERE church_id = church OFFSET 0) starts
+    WHERE last_start IS NOT NULL AND last_start > (SELECT church_day(church, moment)));
 END $$;
 
 -- Those of them that start after it for every member, who therefore needn't be asked about one by one.

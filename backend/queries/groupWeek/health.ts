@@ -11,9 +11,8 @@ export interface Days {
 
 function countPeople(db: Database, scope: MemberScope, now: Date) {
   const { statuses, values, bind } = seenFrom({ scope: { ...scope, groupIds: null }, now }, 'many');
-  return db.rows<Pick<GroupHealth, 'groupId' | 'members' | 'missing' | 'idle'>>(
-    `SELECT group_id AS "groupId", count(*) AS members, count(missing_since) AS missing,
-            count(*) FILTER (WHERE status = 'idle') AS idle
+  return db.rows<Pick<GroupHealth, 'groupId' | 'missing' | 'idle'>>(
+    `SELECT group_id AS "groupId", count(missing_since) AS missing, count(*) FILTER (WHERE status = 'idle') AS idle
      FROM groups g JOIN group_members gm ON gm.group_id = g.id JOIN ${statuses} m ON m.user_id = gm.user_id
      WHERE ${isGroupOf(scope, bind)} GROUP BY 1`,
     values,
@@ -22,8 +21,9 @@ function countPeople(db: Database, scope: MemberScope, now: Date) {
 
 function countMeetings(db: Database, scope: MemberScope, { first = '-infinity', last = 'infinity' }: Days) {
   const { values, bind } = scoped({ churchId: scope.churchId, groupIds: null }, first, last);
-  return db.rows<Omit<GroupHealth, 'members' | 'missing' | 'idle'>>(
-    `SELECT g.id AS "groupId", g.name, met.meetings, met.attendances, coalesce(CASE WHEN $3 = date 'infinity' THEN met.latest END,
+  return db.rows<Omit<GroupHealth, 'missing' | 'idle'>>(
+    `SELECT g.id AS "groupId", g.name, g.member_count AS members, met.meetings, met.attendances,
+            coalesce(CASE WHEN $3 = date 'infinity' THEN met.latest END,
               (SELECT held_on FROM held_meetings WHERE group_id = g.id ORDER BY held_on DESC LIMIT 1)) AS "lastMetOn"
      FROM groups g, LATERAL (
        SELECT count(*) AS meetings, coalesce(sum(present), 0)::int AS attendances, max(held_on) AS latest
@@ -40,16 +40,16 @@ function countMeetings(db: Database, scope: MemberScope, { first = '-infinity', 
 export async function selectGroupHealth(
   db: Database,
   scope: MemberScope,
-  days: Days,
+  days: Days | Promise<Days>,
   now: Date,
 ): Promise<GroupHealth[]> {
-  const [groups, people] = await Promise.all([countMeetings(db, scope, days), countPeople(db, scope, now)]);
+  const [people, groups] = await Promise.all([
+    countPeople(db, scope, now),
+    Promise.resolve(days).then((known) => countMeetings(db, scope, known)),
+  ]);
   const peopleIn = new Map(people.map((counts) => [counts.groupId, counts]));
-  return groups.map((group) => ({
-    ...group,
-    members: 0,
-    missing: 0,
-    idle: 0,
-    ...peopleIn.get(group.groupId),
-  }));
+  return groups.map((group) => {
+    const { missing = 0, idle = 0 } = peopleIn.get(group.groupId) ?? {};
+    return Object.assign(group, { missing, idle });
+  });
 }

@@ -8,8 +8,8 @@ import { type MemberScope, seenFrom, trackedMembers, type Viewpoint, withDue } f
 const ASK = `json_build_object('courseTitle', course_title, 'lessonTitle', lesson_title, 'text', text, 'askedAt', iso(asked_at))`;
 
 export const memberColumns = (fromAsk: (value: string) => string) => `
-  m.user_id AS "userId", ${nameOf('m.user_id')} AS "displayName", m.role, m.status, m.last_activity_at AS "lastActivityAt",
-  m.joined_at AS "joinedAt", m.followed_up_at AS "followedUpAt", m.check_again_on AS "checkAgainOn", m.due,
+  m.user_id AS "userId", ${nameOf('m.user_id')} AS "displayName", m.role, m.status, iso(m.last_activity_at) AS "lastActivityAt",
+  iso(m.joined_at) AS "joinedAt", iso(m.followed_up_at) AS "followedUpAt", m.check_again_on AS "checkAgainOn", m.due,
   m.has_account AS joined, ${fromAsk(ASK)} AS ask, CASE WHEN m.due IS NOT NULL THEN ${callAbout('m.user_id')} END AS call`;
 
 /** These members, in this order, as they stand in the church or in one of its courses. */

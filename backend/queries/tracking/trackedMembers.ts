@@ -63,9 +63,12 @@ export const isForEveryone = (church: string, course: string) =>
 export const isMeantFor = (church: string, course: string) =>
   `(${isForEveryone(church, course)} OR m.user_id IN (SELECT people_chosen_for(${church}, ${course})))`;
 
+/** Whether the name of `m` holds every word. One pattern is quicker to test than a list, so the longest goes first alone. */
 export function named(query: string) {
-  return String.raw`m.folded_name LIKE ALL(ARRAY(
-    SELECT '%' || regexp_replace(word, '[\\%_]', '\\\&', 'g') || '%' FROM string_to_table(fold_name(${query}), ' ') word))`;
+  const patterns = String.raw`
+    SELECT '%' || regexp_replace(word, '[\\%_]', '\\\&', 'g') || '%' FROM string_to_table(fold_name(${query}), ' ') word`;
+  return `m.folded_name LIKE (SELECT coalesce((${patterns} ORDER BY length(word) DESC LIMIT 1), '%'))
+          AND m.folded_name LIKE ALL(ARRAY(${patterns}))`;
 }
 
 const DUE = 'due_of(m.flag, m.lapsed, m.status)';

@@ -71,9 +71,11 @@ export async function listOwnGroups(call: UserCall, { churchId }: { churchId: st
 }
 
 export async function listGroupHealth(call: UserCall, input: { groupIds?: string }, oversight: Oversight) {
-  const first = shiftDay(await churchToday(call, oversight.churchId), 1 - HEALTH_DAYS);
+  const days = churchToday(call, oversight.churchId).then((today) => ({
+    first: shiftDay(today, 1 - HEALTH_DAYS),
+  }));
   const asked = input.groupIds?.toLowerCase().split(',');
   const groupIds = oversight.groupIds?.filter((id) => asked?.includes(id) ?? true) ?? asked ?? null;
-  const items = await selectGroupHealth(call.db, { ...oversight, groupIds }, { first }, call.now);
+  const items = await selectGroupHealth(call.db, { ...oversight, groupIds }, days, call.now);
   return { items, nextCursor: null };
 }

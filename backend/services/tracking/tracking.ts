@@ -91,7 +91,8 @@ export async function listMembers(
     readMembers(userIds),
     pathways && placesOf(db, scope, pathways, userIds),
   ]);
-  return { items: members.map((member) => ({ ...member, place: places?.get(member.userId) })), nextCursor };
+  if (!places) return { items: members, nextCursor };
+  return { items: members.map((member) => ({ ...member, place: places.get(member.userId) })), nextCursor };
 }
 
 export async function getMember(call: UserCall, { userId }: { userId: string }, oversight: Oversight) {
