@@ -6,6 +6,7 @@ import type { Limiter } from './platform/limiter';
 import type { Mailer } from './platform/mailer';
 import type { MediaStore } from './platform/mediaStore';
 import type { Workers } from './platform/workers';
+import type { ChurchAccess } from './queries/permissions/access';
 import type { Settings } from './settings';
 import type { Tasks } from './worker';
 
@@ -27,6 +28,8 @@ export interface Session {
   userId: string;
   tokenDigest: Buffer;
   signedInAt: string;
+  /** For a read about a church, these come with the session, which saves it a trip to the database. */
+  churches?: ChurchAccess[];
 }
 
 /** One request: its services, its time, its language and the address that it came from. */

@@ -1,5 +1,10 @@
 import type { Services } from '../context';
-import { compactTallies, deleteExpiredRows, pruneKnownWords } from '../queries/jobs/cleanup';
+import {
+  compactTallies,
+  deleteExpiredRows,
+  pruneKnownWords,
+  pruneScoreTallies,
+} from '../queries/jobs/cleanup';
 import { sendDueInvitations } from '../services/invitations/invitationMail';
 import { measureOldRecordings } from '../services/media/lengths';
 import { sweepMedia } from '../services/media/mediaStorage';
@@ -15,7 +20,9 @@ export interface Job {
 
 /** All timed work. */
 export const JOBS: Job[] = [
-  { name: 'compact tallies', everyMinutes: 1, run: ({ db }) => compactTallies(db) },
+  // Until it has run, each change since is a row more for the dashboard, the chart and the boards to add up.
+  { name: 'compact tallies', everyMinutes: 1 / 6, run: ({ db }) => compactTallies(db) },
+  { name: 'prune score tallies', everyMinutes: 1, run: ({ db }) => pruneScoreTallies(db) },
   { name: 'delete expired rows', everyMinutes: 60, run: ({ db, clock }) => deleteExpiredRows(db, clock()) },
   { name: 'sweep media', everyMinutes: 60, run: sweepMedia },
   { name: 'measure old recordings', everyMinutes: 10, run: measureOldRecordings },

@@ -4,7 +4,7 @@ import { claimJob, keepClaim } from '../queries/jobs/jobRuns';
 import { type Job, JOBS } from '.';
 
 const FIRST_TICK_MS = 3000;
-const TICK_MS = 60_000;
+const TICKS_A_MINUTE = 6;
 /** Keeps a tick that comes a moment early from putting a job off by a minute. */
 const LEEWAY_SEC = 10;
 const CLAIM_SEC = 90;
@@ -39,11 +39,12 @@ export async function runDueJobs(services: Services, stopping = new AbortControl
 export function scheduleJobs(services: Services) {
   const stopping = new AbortController();
   const running = new Set<Promise<unknown>>();
-  let timer = setTimeout(tick, FIRST_TICK_MS);
+  let timer = setTimeout(tick, FIRST_TICK_MS, 0);
 
-  function tick() {
-    timer = setTimeout(tick, TICK_MS);
-    const run = runDueJobs(services, stopping.signal).finally(() => running.delete(run));
+  function tick(turn: number) {
+    timer = setTimeout(tick, 60_000 / TICKS_A_MINUTE, (turn + 1) % TICKS_A_MINUTE);
+    const jobs = JOBS.filter(({ everyMinutes }) => turn === 0 || everyMinutes < 1);
+    const run = runDueJobs(services, stopping.signal, jobs).finally(() => running.delete(run));
     running.add(run);
   }
 

@@ -14,7 +14,7 @@ import type { JsonText } from '../queries/common/json';
 import { Refusal } from '../refusal';
 import { authenticate, liveSession } from '../services/auth/sessions';
 import { once } from '../services/common/idempotency';
-import { authorize, type GrantOf } from '../services/permissions/permissions';
+import { authorize, BY_CHURCH, type GrantOf } from '../services/permissions/permissions';
 import { readInput, readToken } from './input';
 import { sendJson } from './reply';
 
@@ -66,7 +66,8 @@ async function perform({ endpoint, handler }: Route, services: Services, http: H
   };
   if (endpoint.access === 'anyone') return handler(call, readInput(request, endpoint), undefined, http);
 
-  const userCall = { ...call, ...(await authenticate(call, readToken(request, endpoint))) };
+  const withChurches = endpoint.method === 'GET' && BY_CHURCH.has(endpoint.access);
+  const userCall = { ...call, ...(await authenticate(call, readToken(request, endpoint), withChurches)) };
   if (endpoint.slow) request.setTimeout(SLOW_TIMEOUT_MS);
   const input = readInput(request, endpoint);
   const run = async (inner: UserCall) =>

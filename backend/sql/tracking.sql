@@ -183,14 +183,13 @@ EXECUTE FUNCTION tally_enrollment();
 -- Leaves one row for each course and day, and none that counts nothing. No sum differs before and after.
 CREATE FUNCTION compact_enrollment_tallies() RETURNS void LANGUAGE sql AS $$
   WITH untidy AS (
-    SELECT course_id, active_on FROM enrollment_tallies
-    GROUP BY course_id, active_on HAVING count(*) > 1 OR sum(enrolled) = 0
+    SELECT DISTINCT course_id, active_on FROM enrollment_tallies WHERE NOT settled
   ), held AS (
     SELECT untidy.* FROM untidy JOIN courses c ON c.id = course_id FOR KEY SHARE OF c SKIP LOCKED
   ), gone AS (
     DELETE FROM enrollment_tallies WHERE (course_id, active_on) IN (TABLE held) RETURNING *
   )
-  INSERT INTO enrollment_tallies (course_id, active_on, enrolled, completed)
-  SELECT course_id, active_on, sum(enrolled), sum(completed) FROM gone
+  INSERT INTO enrollment_tallies (course_id, active_on, enrolled, completed, settled)
+  SELECT course_id, active_on, sum(enrolled), sum(completed), true FROM gone
   GROUP BY course_id, active_on HAVING sum(enrolled) <> 0
 $$;

@@ -1,5 +1,6 @@
 import type { Session } from '../../context';
 import type { Database } from '../../platform/database';
+import { churchAccessOf } from '../permissions/access';
 
 export async function insertSession(
   db: Database,
@@ -14,10 +15,12 @@ export async function insertSession(
   );
 }
 
-export function selectSession(db: Database, digest: Buffer, now: Date) {
+export function selectSession(db: Database, digest: Buffer, now: Date, withChurches: boolean) {
+  const churches = `to_json(ARRAY(SELECT access FROM (${churchAccessOf('s.user_id')}) access)) AS churches,`;
   return db.maybe<Session>(
-    `SELECT user_id AS "userId", token_digest AS "tokenDigest", coalesce(proven_at, created_at) AS "signedInAt"
-     FROM sessions WHERE token_digest = $1 AND expires_at > $2`,
+    `SELECT user_id AS "userId", token_digest AS "tokenDigest", ${withChurches ? churches : ''}
+            coalesce(proven_at, created_at) AS "signedInAt"
+     FROM sessions s WHERE token_digest = $1 AND expires_at > $2`,
     [digest, now],
   );
 }

@@ -20,9 +20,13 @@ export async function deleteExpiredRows(db: Database, now: Date) {
 }
 
 export async function compactTallies(db: Database) {
-  await db.run('SELECT tally_scores(), prune_score_tallies()');
+  await db.run('SELECT tally_scores()');
   await db.run('SELECT compact_enrollment_tallies()');
   await db.run('SELECT settle_activity_tallies()');
+}
+
+export async function pruneScoreTallies(db: Database) {
+  await db.run('SELECT prune_score_tallies()');
 }
 
 export async function pruneKnownWords(db: Database) {

@@ -13,13 +13,13 @@ export const ledGroups = `
   SELECT g.id FROM group_members gm JOIN groups g ON g.id = gm.group_id
   WHERE gm.user_id = m.user_id AND gm.leads AND g.church_id = m.church_id`;
 
-export function selectChurchAccess(db: Database, userId: string, churchId: string | undefined) {
-  return db.rows<ChurchAccess>(
-    `SELECT m.church_id AS "churchId", m.role, ARRAY(${ledGroups}) AS "ledGroupIds"
-     FROM memberships m
-     WHERE m.user_id = $1 AND m.left_at IS NULL AND ($2::uuid IS NULL OR m.church_id = $2)`,
-    [userId, churchId],
-  );
+/** The `ChurchAccess` of a person in each of their churches. */
+export const churchAccessOf = (userId: string) => `
+  SELECT m.church_id AS "churchId", m.role, ARRAY(${ledGroups}) AS "ledGroupIds"
+  FROM memberships m WHERE m.user_id = ${userId} AND m.left_at IS NULL`;
+
+export function selectChurchAccess(db: Database, userId: string) {
+  return db.rows<ChurchAccess>(churchAccessOf('$1'), [userId]);
 }
 
 export async function isChurchGroup(db: Database, churchId: string, groupId: string) {

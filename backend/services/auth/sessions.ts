@@ -39,16 +39,20 @@ export async function startSession(call: Call, user: User): Promise<SignedIn> {
   return { token, user };
 }
 
-export async function liveSession({ db, now }: Call, tokenDigest: Buffer): Promise<Session> {
-  const session = await selectSession(db, tokenDigest, now);
+export async function liveSession(
+  { db, now }: Call,
+  tokenDigest: Buffer,
+  withChurches = false,
+): Promise<Session> {
+  const session = await selectSession(db, tokenDigest, now, withChurches);
   if (session) return session;
   throw signedOut((await wasAccountDeleted(db, tokenDigest)) ? { accountDeleted: true } : undefined);
 }
 
 /** Finding the whole token's digest proves that we issued it, so its signature needs no second check. */
-export function authenticate(call: Call, token: string | undefined) {
+export function authenticate(call: Call, token: string | undefined, withChurches: boolean) {
   if (!token) throw signedOut();
-  return liveSession(call, digestOf(call, token));
+  return liveSession(call, digestOf(call, token), withChurches);
 }
 
 /** A token's signature is the keyed digest of the rest of it. */

@@ -64,8 +64,9 @@ function onLesson(allows: typeof mayView, refusal = EDITORS_ONLY) {
 
 /** Without a `churchId`, the one church where the caller qualifies is meant. */
 function inChurch(allows: (standing: ChurchAccess) => boolean, refusal = LEADERS_ONLY) {
-  return async ({ db, userId }: UserCall, { churchId }: { churchId?: string }) => {
-    const standings = await selectChurchAccess(db, userId, churchId);
+  return async ({ db, userId, churches }: UserCall, { churchId }: { churchId?: string }) => {
+    const all = churches ?? (await selectChurchAccess(db, userId));
+    const standings = churchId ? all.filter((standing) => standing.churchId === churchId) : all;
     if (standings.length === 0) throw notFound('church');
     const [standing, another] = standings.filter(allows);
     if (!standing) throw forbidden(refusal);
@@ -215,6 +216,15 @@ const RULES = {
   answerWriter,
   mediaViewer,
 } satisfies Record<Access, (call: UserCall, input: never) => Promise<unknown>>;
+
+/** The rules for reading that always ask how the caller stands in their churches. */
+export const BY_CHURCH = new Set<Access>([
+  'churchMember',
+  'overseer',
+  'churchLeader',
+  'churchAdmin',
+  'pathwayOverseer',
+]);
 
 /** What a rule learned while admitting the caller, handed on so that no service looks it up again. */
 export type GrantOf<Who extends Access> = Awaited<ReturnType<(typeof RULES)[Who]>>;

@@ -15,22 +15,30 @@ import { mayKnowKey } from './lessonQuestions';
 
 const peopleIn = (counts: { people: number }[]) => counts.reduce((sum, { people }) => sum + people, 0);
 
+async function readTest(call: UserCall, scope: Oversight, lessonId: string) {
+  const { db } = call;
+  const [paper, isOurs] = await Promise.all([
+    selectPaper(db, lessonId),
+    isChurchLesson(db, scope.churchId, lessonId),
+  ]);
+  if (!paper || !isOurs) throw notFound('lesson');
+  const [test, knowsKey] = await Promise.all([
+    paper.passMark === null ? null : countPasses(db, scope, paper),
+    leads(scope.role) || mayKnowKey(call, lessonId, paper.passMark),
+  ]);
+  return { paper, test, knowsKey };
+}
+
 export async function getLessonInsight(
   call: UserCall,
   { lessonId }: { lessonId: string },
   scope: Oversight,
 ): Promise<LessonInsight> {
   const { db, userId } = call;
-  const [paper, isOurs] = await Promise.all([
-    selectPaper(db, lessonId),
-    isChurchLesson(db, scope.churchId, lessonId),
-  ]);
-  if (!paper || !isOurs) throw notFound('lesson');
-  const [choices, shared, test, knowsKey] = await Promise.all([
+  const [choices, shared, { paper, test, knowsKey }] = await Promise.all([
     countFirstChoices(db, scope, lessonId),
     countSharedAnswers(db, scope, userId, lessonId),
-    paper.passMark === null ? null : countPasses(db, scope, paper),
-    leads(scope.role) || mayKnowKey(call, lessonId, paper.passMark),
+    readTest(call, scope, lessonId),
   ]);
 
   function describe(question: Question): QuestionInsight {
