@@ -1,5 +1,5 @@
-import { expect, onTestFinished, test } from 'vitest';
-import { runDueJobs } from '../../backend/jobs/scheduler';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { runDueJobs, scheduleJobs } from '../../backend/jobs/scheduler';
 import { startSourceServer } from '../../dev/sourceServer';
 import { DAY, MINUTE, startWorld } from '../support/server';
 
@@ -50,4 +50,16 @@ test('soon after a start, words and tallies that nothing uses are gone', async (
     .toEqual([{ word: 'chapel' }, { word: 'haggai' }, { word: 'riverside' }]);
   expect(await world.sql('TABLE enrollment_tallies')).toEqual([]);
   expect(await world.sql('SELECT FROM score_tallies WHERE people = 0')).toEqual([]);
+});
+
+test('the kept counts are added up every ten seconds, and other jobs are looked at once a minute', async () => {
+  vi.useFakeTimers();
+  onTestFinished(() => vi.useRealTimers());
+  const claims = [];
+  const db = { run: async (_sql, [name]) => void claims.push(name) };
+  const stop = scheduleJobs({ ...world.services, db });
+  await vi.advanceTimersByTimeAsync(120_000);
+  await stop();
+  const countOf = (job) => claims.filter((name) => name === job).length;
+  expect([countOf('compact tallies'), countOf('send due mail')]).toEqual([12, 2]);
 });

@@ -21,20 +21,24 @@ export async function selectGroups(db: Database, scope: MemberScope): Promise<Gr
   const { churchId } = scope;
   const { values, bind } = scoped({ churchId, groupIds: null });
   const listed = isGroupOf(scope, bind);
-  const [groups, leaders] = await Promise.all([
-    db.rows<Pick<Group, 'id' | 'name' | 'memberCount'>>(
+  async function groupsById() {
+    const groups = await db.rows<Pick<Group, 'id' | 'name' | 'memberCount'>>(
       `SELECT id, name, member_count AS "memberCount" FROM groups g WHERE ${listed} ORDER BY folded_name, id`,
       values,
-    ),
+    );
+    return new Map<string, Group>(
+      groups.map(({ id, name, memberCount }) => [id, { id, churchId, name, memberCount, leaders: [] }]),
+    );
+  }
+  const [leaders, byId] = await Promise.all([
     db.rows<Person & { groupId: string }>(
-      `SELECT g.id AS "groupId", ${leaderColumns}
-       FROM groups g JOIN group_members gm ON gm.group_id = g.id AND gm.leads WHERE ${listed} ORDER BY ${LEADERS_ORDER}`,
+      `SELECT group_id AS "groupId", ${leaderColumns} FROM (
+         SELECT group_id, user_id, joined_at FROM groups g JOIN group_members gm ON gm.group_id = g.id AND gm.leads
+         WHERE ${listed} ORDER BY ${LEADERS_ORDER}) gm ORDER BY ${LEADERS_ORDER}`,
       values,
     ),
+    groupsById(),
   ]);
-  const byId = new Map<string, Group>(
-    groups.map(({ id, name, memberCount }) => [id, { id, churchId, name, memberCount, leaders: [] }]),
-  );
   for (const { groupId, userId, displayName } of leaders)
     byId.get(groupId)?.leaders.push({ userId, displayName });
   return [...byId.values()];

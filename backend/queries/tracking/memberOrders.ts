@@ -1,15 +1,6 @@
-import type { Member, MemberFilter } from '@pathlamp/domain/tracking';
+import type { MemberFilter } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
-import { memberColumns } from './members';
-import {
-  type Among,
-  type Bind,
-  isLong,
-  isWholeChurch,
-  type MemberScope,
-  trackedMembers,
-  withDue,
-} from './trackedMembers';
+import { type Bind, isWholeChurch, type MemberScope, trackedMembers } from './trackedMembers';
 
 export interface Listing {
   scope: MemberScope;
@@ -94,53 +85,5 @@ export async function sortByColumn(
   return select(
     `${day ? `day ${way}, ` : ''}value ${way}, name, id`,
     (members, bind) => `${members} ${after ? `WHERE (${key}) > (${after.map(bind).join()})` : ''}`,
-  );
-}
-
-type NeedKey = [tier: number, waitingSinceMicros: number, userId: string];
-
-/** The last tier of those who are waiting for a follow-up. */
-const NOT_CONTACTED_TIER = 1;
-
-/** Whether a good share of those who are waiting will pass the filter. */
-const suitsWaiting = ({ scope, filter }: Listing) =>
-  isLong(scope, filter) && filter.status !== 'done' && !filter.role && filter.followUp !== 'mine';
-
-/** Those who most need a call come first. Ranking them works out all that a list shows, so they come whole. */
-export async function selectMembersByNeed(db: Database, listing: Listing, after?: NeedKey) {
-  // In a church of some size those who are waiting fill the first pages, and then nobody else's status is needed.
-  if ((!after || after[0] <= NOT_CONTACTED_TIER) && suitsWaiting(listing)) {
-    const waiting = await rankByNeed(db, listing, after, 'few');
-    if (waiting.length === listing.limit) return waiting;
-  }
-  return rankByNeed(db, listing, after, 'many');
-}
-
-function rankByNeed(
-  db: Database,
-  { scope, filter, now, limit }: Listing,
-  after: NeedKey | undefined,
-  among: Among,
-) {
-  const { sql, values, bind, fromAsk } = trackedMembers(scope, filter, now, among);
-  const [tier, micros, userId] = after?.map(bind) ?? [];
-  const start =
-    after && `${tier}::integer, timestamptz 'epoch' + ${micros} * interval '1 microsecond', ${userId}::uuid`;
-  const ranked = (members: string) => `
-    SELECT *, need_tier(first_reason(flag, lapsed, status), status) AS tier,
-           coalesce(${fromAsk('asked_at')}, greatest(quiet_since, followed_up_at)) AS waiting_since
-    FROM (${members} OFFSET 0) m`;
-  const page =
-    among === 'few'
-      ? `SELECT m.* FROM places_in_need($1, ${filter.status === 'on-track' ? 'NULL' : '$2'}, $3, $4${start ? `, ${start}` : ''}) WITH ORDINALITY place,
-           LATERAL (${ranked(`${sql} AND m.user_id = place.member`)} OFFSET 0) m
-         WHERE (m.tier, m.waiting_since) = (place.tier, place.waiting_since) ORDER BY ordinality`
-      : `SELECT * FROM (${ranked(sql)}) m ${start ? `WHERE (tier, waiting_since, user_id) > (${start})` : ''}
-         ORDER BY tier, waiting_since, user_id`;
-  return db.rows<Member & { key: NeedKey }>(
-    `SELECT ${memberColumns(fromAsk)},
-            json_build_array(m.tier, (extract(epoch FROM m.waiting_since) * 1e6)::bigint, m.user_id) AS key
-     FROM (${withDue(`${page} LIMIT ${limit}`)}) m ORDER BY m.tier, m.waiting_since, m.user_id`,
-    values,
   );
 }

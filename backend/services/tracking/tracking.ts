@@ -12,12 +12,8 @@ import {
   selectMemberCounts,
   selectWeeklyActivity,
 } from '../../queries/tracking/counts';
-import {
-  type Listing,
-  selectMembersByNeed,
-  sortByColumn,
-  sortByName,
-} from '../../queries/tracking/memberOrders';
+import { type Listing, sortByColumn, sortByName } from '../../queries/tracking/memberOrders';
+import { selectMembersByNeed } from '../../queries/tracking/needOrder';
 import { selectMember, selectMemberCourses, selectMembers } from '../../queries/tracking/members';
 import { found } from '../../refusal';
 import { foldedName, keyedPage, nameKey } from '../common/paging';
