@@ -69,6 +69,7 @@ async function startLargeChurch(rarity, seed) {
     FROM p, unnest(asked) days WHERE unjoined IS NULL`);
   await write(`INSERT INTO enrollments (user_id, course_id, church_id, started_at, last_activity_at)
     SELECT id, course, church, ${ago('studied')}, ${ago('studied')} FROM p WHERE studied IS NOT NULL AND active IS NOT NULL`);
+  await world.sql('ANALYZE');
   return { lead: trackingAs(admin, church), courseId: foundations.id };
 }
 

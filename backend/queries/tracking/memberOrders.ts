@@ -1,6 +1,6 @@
 import type { MemberFilter } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
-import { type Bind, isWholeChurch, type MemberScope, trackedMembers } from './trackedMembers';
+import { type Bind, isLong, type MemberScope, trackedMembers } from './trackedMembers';
 
 export interface Listing {
   scope: MemberScope;
@@ -50,6 +50,15 @@ type ColumnKey = [rank: number, ...NameKey];
 /** How many names are tried for a page of people who are level. */
 const NAMES_TRIED = 500;
 
+/** Whether so many pass the filter that a walk along an index soon fills a page. */
+const suitsWalking = (scope: MemberScope, filter: MemberFilter) =>
+  isLong(scope, filter) &&
+  !filter.status &&
+  !filter.stage &&
+  !filter.role &&
+  !filter.followUp &&
+  filter.joined !== 'false';
+
 /** Those who are level stay in order of name, whichever way the column runs. */
 export async function sortByColumn(
   db: Database,
@@ -72,7 +81,8 @@ export async function sortByColumn(
   }
 
   const [level, ...lastName] = after ?? [descending ? undefined : least];
-  if (!day && level !== undefined && isWholeChurch(scope, filter)) {
+  const walks = suitsWalking(scope, filter);
+  if (walks && !day && level !== undefined) {
     const page = await select(
       'name, id',
       (members, bind) => `(
@@ -81,9 +91,11 @@ export async function sortByColumn(
     );
     if (page.length === limit) return page;
   }
-  const way = descending ? 'DESC NULLS LAST' : 'NULLS FIRST';
+  const way = descending ? 'DESC' : 'ASC';
+  // In a list for one course, either all have a day or none has.
+  const nulls = filter.courseId ? '' : `NULLS ${descending ? 'LAST' : 'FIRST'}`;
   return select(
-    `${day ? `day ${way}, ` : ''}value ${way}, name, id`,
+    `${walks && day ? `day ${way} ${nulls}, ` : ''}value ${way}, name, id`,
     (members, bind) => `${members} ${after ? `WHERE (${key}) > (${after.map(bind).join()})` : ''}`,
   );
 }

@@ -37,9 +37,10 @@ function rankByNeed(
     SELECT *, need_tier(first_reason(flag, lapsed, status), status) AS tier,
            coalesce(${fromAsk('asked_at')}, greatest(quiet_since, followed_up_at)) AS waiting_since
     FROM (${members} OFFSET 0) m`;
+  const lapsedBy = filter.status === 'on-track' || filter.stage === 'active' ? 'NULL' : '$2';
   const page =
     among === 'few'
-      ? `SELECT m.* FROM places_in_need($1, ${filter.status === 'on-track' ? 'NULL' : '$2'}, $3, $4${start ? `, ${start}` : ''}) WITH ORDINALITY place,
+      ? `SELECT m.* FROM places_in_need($1, ${lapsedBy}, $3, $4${start ? `, ${start}` : ''}) WITH ORDINALITY place,
            LATERAL (${ranked(`${sql} AND m.user_id = place.member`)} OFFSET 0) m
          WHERE (m.tier, m.waiting_since) = (place.tier, place.waiting_since) ORDER BY ordinality`
       : `SELECT * FROM (${ranked(sql)}) m ${start ? `WHERE (tier, waiting_since, user_id) > (${start})` : ''}

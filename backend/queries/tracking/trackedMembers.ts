@@ -46,14 +46,6 @@ const ASKED = 1;
 export const isLong = (scope: MemberScope, filter: MemberFilter) =>
   !scope.groupIds && !filter.query && !filter.lessonId && !filter.userIds;
 
-export const isWholeChurch = (scope: MemberScope, filter: MemberFilter) =>
-  isLong(scope, filter) &&
-  !filter.status &&
-  !filter.courseId &&
-  !filter.role &&
-  !filter.followUp &&
-  filter.joined !== 'false';
-
 const JOINED = { true: 'm.has_account', false: 'NOT m.has_account', any: 'true' };
 
 export const isForEveryone = (church: string, course: string) =>
