@@ -11,10 +11,11 @@ export const groupNamesOf = (userId: string, groupIds: string) => `ARRAY(
 export function selectGroupsAndCourses(db: Database, { churchId, groupIds }: MemberScope, userIds: string[]) {
   return db.rows<Omit<MemberPlace, 'step'> & { userId: string }>(
     `SELECT person.id AS "userId", ${groupNamesOf('person.id', '$3')} AS groups,
-            (SELECT json_build_object('title', c.title, 'percent', e.percent)
-             FROM enrollments e JOIN courses c ON c.id = e.course_id
-             WHERE e.user_id = person.id AND e.church_id = $1 AND e.completed_at IS NULL AND c.archived_at IS NULL
-             ORDER BY e.last_activity_at DESC, e.id LIMIT 1) AS course
+            (SELECT json_build_object('title', (SELECT title FROM courses WHERE id = course_id), 'percent', percent) FROM (
+               SELECT course_id, percent FROM enrollments
+               WHERE user_id = person.id AND church_id = $1 AND completed_at IS NULL
+                 AND course_id NOT IN (SELECT id FROM courses WHERE church_id = $1 AND archived_at IS NOT NULL)
+               ORDER BY last_activity_at DESC, id LIMIT 1) latest) AS course
      FROM unnest($2::uuid[]) person (id)`,
     [churchId, userIds, groupIds],
   );

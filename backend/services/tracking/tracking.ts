@@ -88,7 +88,10 @@ export async function listMembers(
     pathways && placesOf(db, scope, pathways, userIds),
   ]);
   if (!places) return { items: members, nextCursor };
-  return { items: members.map((member) => ({ ...member, place: places.get(member.userId) })), nextCursor };
+  return {
+    items: members.map((member) => Object.assign(member, { place: places.get(member.userId) })),
+    nextCursor,
+  };
 }
 
 export async function getMember(call: UserCall, { userId }: { userId: string }, oversight: Oversight) {
