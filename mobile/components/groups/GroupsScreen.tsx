@@ -57,14 +57,15 @@ const GroupCard = ({ children }: { children: ReactNode }) => <Card className="gr
 function GroupRows({ churchId, groups }: { churchId: string; groups: Group[] }) {
   const t = useT();
   const health = useGroupHealth(churchId, groups).data?.items ?? [];
-  const [List, Item] = useIsWide() ? [Grid, GroupCard] : [RowGroup, Fragment];
+  const wide = useIsWide();
+  const [List, Item] = wide ? [Grid, GroupCard] : [RowGroup, Fragment];
   return (
     <>
       <List>
         {groups.map((group) => (
           <Item key={group.id}>
             <Row
-              icon={Users}
+              icon={wide ? Users : undefined}
               title={group.name}
               detail={describeGroup(group)}
               onPress={() => openGroup(group)}

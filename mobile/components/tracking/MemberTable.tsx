@@ -91,7 +91,7 @@ function TableRow({ member, isOpen, onOpen, tick, columns }: TableRowProps) {
   const { displayName, status, lastActivityAt, followedUpAt, due, place } = member;
   const holder = useCallHolder(member);
   const plain = (text: string | null | undefined) => (
-    <Text variant="small" tone={text ? 'ink' : 'quiet'} numberOfLines={2}>
+    <Text variant="small" tone={text ? 'ink' : 'quiet'} numberOfLines={4}>
       {text || '–'}
     </Text>
   );
@@ -112,7 +112,7 @@ function TableRow({ member, isOpen, onOpen, tick, columns }: TableRowProps) {
     ),
     status: <StatusBadge status={status} />,
     group: plain(place && formatItems(place.groups)),
-    course: plain(place?.course && dotted(formatPercent(place.course.percent), place.course.title)),
+    course: plain(place?.course && dotted(place.course.title, formatPercent(place.course.percent))),
     step: plain(place?.step && (place.step.title ?? t('people.table.finished'))),
     activity: plain(lastActivityAt && shortDay(lastActivityAt)),
     followUp: (

@@ -1,13 +1,10 @@
 import { type Editor, useEditorState } from '@tiptap/react';
 import { useT } from '@/lib/i18n';
 
-const COMMANDS = [
-  'addRowAfter',
-  'addColumnAfter',
-  'toggleHeaderRow',
-  'deleteRow',
-  'deleteColumn',
-  'deleteTable',
+/** Where one line can't hold them, each set keeps together. */
+const COMMAND_SETS = [
+  ['addRowAfter', 'addColumnAfter', 'toggleHeaderRow'],
+  ['deleteRow', 'deleteColumn', 'deleteTable'],
 ] as const;
 
 /** Shows while the caret is in a table. */
@@ -16,15 +13,19 @@ export function TableBar({ editor }: { editor: Editor }) {
   if (!useEditorState({ editor, selector: () => editor.isActive('table') })) return null;
   return (
     <div role="group" aria-label={t('editor.table.tools')} className="writer-tools writer-foot">
-      {COMMANDS.map((command) => (
-        <button
-          key={command}
-          type="button"
-          onMouseDown={(event) => event.preventDefault()}
-          onClick={() => editor.chain().focus()[command]().run()}
-        >
-          {t(`editor.table.${command}`)}
-        </button>
+      {COMMAND_SETS.map((commands) => (
+        <div key={commands[0]} className="writer-set">
+          {commands.map((command) => (
+            <button
+              key={command}
+              type="button"
+              onMouseDown={(event) => event.preventDefault()}
+              onClick={() => editor.chain().focus()[command]().run()}
+            >
+              {t(`editor.table.${command}`)}
+            </button>
+          ))}
+        </div>
       ))}
     </div>
   );

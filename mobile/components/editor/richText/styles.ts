@@ -34,6 +34,7 @@ export function editorCss(palette: PaletteName) {
         linear-gradient(to left, ${colors.field}66, ${colors.field}00) right / 14px 100% no-repeat;
     }
     .writer-formats > :last-child, .writer-more > :first-child { margin-left: auto; }
+    .writer-set { display: flex; flex: none; }
     /* A mouse can’t scroll sideways. */
     @media (min-width: ${WIDE_FROM}px) { .writer-foot, .writer-more { flex-wrap: wrap; } .writer-foot { --label-margin: 3px; } }
 
