@@ -5,8 +5,8 @@ import { type Job, JOBS } from '.';
 
 const FIRST_TICK_MS = 3000;
 const TICKS_A_MINUTE = 6;
-/** Keeps a tick that comes a moment early from putting a job off by a minute. */
-const LEEWAY_SEC = 10;
+/** Keeps a tick that comes a moment early from putting a job off until the next. */
+const LEEWAY_SEC = 5;
 const CLAIM_SEC = 90;
 
 async function runIfDue(services: Services, { name, everyMinutes, run }: Job, stopping: AbortSignal) {

@@ -1,4 +1,4 @@
--- Owns groups.member_count. Whoever changes a group's members holds the church's lock, or is joining and locks nothing after.
+-- Owns groups.member_count.
 CREATE FUNCTION count_group_members() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE groups SET member_count = member_count + CASE TG_OP WHEN 'INSERT' THEN people ELSE -people END

@@ -1,5 +1,5 @@
 -- Every transaction locks in this order: account, church, assignments, merging, meetings, course, learner, enrollments,
--- users by id, memberships by user, the course's counters.
+-- users by id, memberships by user, the course's counters. A group's row is locked under its church's lock, or else last.
 
 -- A lock on one thing of a named kind, held until the transaction ends.
 CREATE FUNCTION take_lock(kind text, subject text, exclusive boolean DEFAULT true) RETURNS void LANGUAGE sql AS $$

@@ -5,6 +5,7 @@ $$;
 
 -- The next places in the list by need that someone may hold, in order: all the flagged and then, given `lapsed_by`, the
 -- first few who had gone quiet by then. It works out no status, so the caller keeps only a place that is the true one.
+-- It must leave out no true place, so change it along with `flag`, `lapsed` and `done` in `member_statuses`.
 CREATE FUNCTION places_in_need(
   church uuid, lapsed_by timestamptz, moment timestamptz, viewer uuid,
   after_tier integer DEFAULT -3, after_since timestamptz DEFAULT NULL, after_id uuid DEFAULT NULL
@@ -22,13 +23,17 @@ BEGIN
     WHERE (place.tier, since, id) > (after_tier, after_since, after_id) ORDER BY 1, 2, 3;
     after_since := '-infinity';
   END IF;
-  IF after_tier > lapsed_tier THEN RETURN; END IF;
+  IF lapsed_by IS NULL OR after_tier > lapsed_tier THEN RETURN; END IF;
 
   RETURN QUERY SELECT lapsed_tier, since, user_id
-  FROM memberships, LATERAL (SELECT coalesce(last_activity_at, joined_at) AS since,
-                                    coalesce(active_on, (joined_at AT TIME ZONE 'UTC')::date) AS quiet_on) quiet
+  FROM memberships, assigned_courses(church, user_id, joined_at, as_of => lapsed_by) assigned,
+       LATERAL (SELECT coalesce(last_activity_at, joined_at) AS since,
+                       coalesce(active_on, (joined_at AT TIME ZONE 'UTC')::date) AS quiet_on) quiet
   WHERE church_id = church AND left_at IS NULL AND (active_on IS NOT NULL OR has_account)
     AND quiet_on BETWEEN (after_since AT TIME ZONE 'UTC')::date AND (lapsed_by AT TIME ZONE 'UTC')::date
     AND (since, user_id) > (after_since, after_id) AND (followed_up_at >= since) IS NOT TRUE
+    -- Those who finished long ago gather at this end, since nobody follows them up.
+    AND NOT (open_courses = 0 AND completed_courses > 0
+             AND completed_course_ids @> assigned.to_everyone AND completed_course_ids @> assigned.to_member)
   ORDER BY quiet_on, since, user_id LIMIT 200;
 END $$;

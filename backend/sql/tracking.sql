@@ -8,6 +8,7 @@
 -- Someone `not-joined` is `listed` only while they are waiting.
 -- `among` changes only the speed: 'many' finds the `flagged_members` first, 'few' looks at each person, and a caller
 -- who keeps to those members says 'flagged'.
+-- `places_in_need` must find all who are waiting, so a change here may need one there.
 -- The `viewer` is told nothing of their own follow-ups.
 -- This runs for every member of a list, so each test comes after the cheaper ones that can rule it out.
 -- Here and in what it calls, `(SELECT argument)` hides a value from the planner, which would else take milliseconds
@@ -84,11 +85,10 @@ CREATE FUNCTION course_statuses(
   church uuid, cutoff timestamptz, moment timestamptz, viewer uuid, course uuid, among text
 ) RETURNS TABLE (
   user_id uuid, role church_role, folded_name text, joined_at timestamptz, last_activity_at timestamptz,
-  active_on date, followed_up_at timestamptz, check_again_on date, quiet_since timestamptz, status member_status, flag integer,
-  lapsed boolean, has_account boolean, listed boolean, has_status boolean,
-  enrollment_id uuid, completed_at timestamptz, completed_digest bigint
+  followed_up_at timestamptz, check_again_on date, quiet_since timestamptz, status member_status, flag integer, lapsed boolean,
+  has_account boolean, listed boolean, has_status boolean, enrollment_id uuid, completed_at timestamptz, completed_digest bigint
 ) LANGUAGE sql STABLE AS $$
-  SELECT m.user_id, role, folded_name, joined_at, e.last_activity_at, e.active_on, followed_up_at, check_again_on, quiet_since,
+  SELECT m.user_id, role, folded_name, joined_at, e.last_activity_at, followed_up_at, check_again_on, quiet_since,
          CASE WHEN NOT has_status THEN 'not-joined'
               WHEN e.user_id IS NOT NULL THEN course_status(e.completed_at, e.last_activity_at <= cutoff)
               ELSE course_status(NULL, course = ANY(assigned.to_everyone) OR assigned.may_have_more AND EXISTS (

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { startGroups } from '../support/groups';
-import { startWorld } from '../support/server';
+import { assign, forGroups, startGroups } from '../support/groups';
+import { DAY, startWorld } from '../support/server';
 import { addSilentMembers, trackingAs } from '../support/tracking';
 
 const world = await startWorld();
@@ -25,11 +25,16 @@ const standings = (rarity) =>
     handed: oneIn(rarity, fc.constant(true)),
     asked: oneIn(rarity, fc.array(daysAgo, { minLength: 1, maxLength: 2 })),
     studied: oneIn(2, daysAgo),
+    finished: fc.boolean(),
+    grouped: fc.boolean(),
   });
 
 /** A church with more members than a list looks at before it ranks them all. */
 async function startLargeChurch(rarity, seed) {
-  const { church, admin, tuesday, foundations } = await startGroups(world);
+  const { church, admin, tuesday, foundations, baptism } = await startGroups(world);
+  // So of those who have finished the first course, the group's people have one more to take, and the rest are done.
+  await assign(church, baptism, forGroups(tuesday));
+  world.clock.advance(30 * DAY);
   const people = fc.sample(standings(rarity), { numRuns: 600, seed, unbiased: true });
   const ids = await addSilentMembers(
     world,
@@ -45,7 +50,7 @@ async function startLargeChurch(rarity, seed) {
          SELECT *, $2::uuid AS church, $3::uuid AS admin, $4::uuid AS tuesday, $5::uuid AS course, $6::uuid AS lesson,
                 $7::timestamptz AS moment
          FROM json_to_recordset($1) p (id uuid, joined float8, active float8, unjoined boolean, followed float8, "check" float8,
-                                       missing float8, handed boolean, asked float8[], studied float8)) ${sql}`,
+                                       missing float8, handed boolean, asked float8[], studied float8, finished boolean, grouped boolean)) ${sql}`,
       [
         everyone,
         church.id,
@@ -61,14 +66,15 @@ async function startLargeChurch(rarity, seed) {
         followed_up_at = ${ago('followed')}, check_again_at = ${ago('"check"')}, check_again_on = ${ago('"check"')}
     FROM p WHERE user_id = p.id`);
   await write(`INSERT INTO group_members (group_id, user_id, joined_at, missing_since)
-    SELECT tuesday, id, moment, ${ago('missing')} FROM p WHERE missing IS NOT NULL`);
+    SELECT tuesday, id, ${ago('joined')}, ${ago('missing')} FROM p WHERE grouped OR missing IS NOT NULL`);
   await write(`INSERT INTO handed_calls (church_id, user_id, leader_id, handed_by, handed_at)
     SELECT church, id, admin, admin, moment FROM p WHERE handed`);
   await write(`INSERT INTO asks (id, church_id, user_id, course_id, lesson_id, course_title, text, group_left_out, asked_at)
     SELECT gen_random_uuid(), church, id, course, lesson, 'Foundations', 'Why?', false, ${ago('days')}
     FROM p, unnest(asked) days WHERE unjoined IS NULL`);
-  await write(`INSERT INTO enrollments (user_id, course_id, church_id, started_at, last_activity_at)
-    SELECT id, course, church, ${ago('studied')}, ${ago('studied')} FROM p WHERE studied IS NOT NULL AND active IS NOT NULL`);
+  await write(`INSERT INTO enrollments (user_id, course_id, church_id, started_at, last_activity_at, completed_at)
+    SELECT id, course, church, ${ago('studied')}, ${ago('studied')}, CASE WHEN finished THEN ${ago('studied')} END
+    FROM p WHERE studied IS NOT NULL AND active IS NOT NULL`);
   await world.sql('ANALYZE');
   return { lead: trackingAs(admin, church), courseId: foundations.id };
 }

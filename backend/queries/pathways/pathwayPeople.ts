@@ -3,7 +3,8 @@ import type { Database } from '../../platform/database';
 import { nameOf, peopleOf, type PeoplePage, selectPeople } from '../churches/people';
 import type { Bind, MemberScope } from '../tracking/trackedMembers';
 
-const idsOf = (steps: Pathway['steps']) => steps.filter(({ published }) => published).map(({ id }) => id);
+const publishedOf = (steps: Pathway['steps']) => steps.filter(({ published }) => published);
+const idsOf = (steps: Pathway['steps']) => publishedOf(steps).map(({ id }) => id);
 
 /** Whether the member `m` is on the pathway. Nobody is until it has a published step or, if it is optional, until they begin one. */
 function isOn({ audience, groupIds, steps }: Pathway, bind: Bind) {
@@ -18,15 +19,13 @@ function isOn({ audience, groupIds, steps }: Pathway, bind: Bind) {
 
 /** Each published step, with the test of whether the member `m` has yet to do it. */
 function stepTests({ steps }: Pathway, bind: Bind) {
-  return steps
-    .filter(({ published }) => published)
-    .map(({ id, courseId }) => {
-      const step = `(SELECT ${bind(id)}::uuid)`;
-      // Both ways are written for every step, so that the statement differs only with the number of steps.
-      const undone = `CASE WHEN (SELECT ${bind(Boolean(courseId))}::boolean) THEN ${step} <> ALL(m.completed_course_ids)
+  return publishedOf(steps).map(({ id, courseId }) => {
+    const step = `(SELECT ${bind(id)}::uuid)`;
+    // Both ways are written for every step, so that the statement differs only with the number of steps.
+    const undone = `CASE WHEN (SELECT ${bind(Boolean(courseId))}::boolean) THEN ${step} <> ALL(m.completed_course_ids)
                       ELSE m.user_id NOT IN (SELECT user_id FROM milestones_reached WHERE milestone_id = ${step}) END`;
-      return { step, undone };
-    });
+    return { step, undone };
+  });
 }
 
 /** The first of these steps that `m` has not done, or null once they have finished. `nextStep` is its twin. */

@@ -2,21 +2,17 @@ import type { Member } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import type { Listing } from './memberOrders';
 import { memberColumns } from './members';
-import { type Among, isLong, trackedMembers, withDue } from './trackedMembers';
+import { hasManyLearners, isCommon, trackedMembers, withDue } from './trackedMembers';
 
 type NeedKey = [tier: number, waitingSinceMicros: number, userId: string];
 
-/** The last tier of those who are waiting for a follow-up. */
+/** The last `need_tier` of those who are waiting for a follow-up. */
 const NOT_CONTACTED_TIER = 1;
-
-/** Whether a good share of those who are waiting will pass the filter. */
-const suitsWaiting = ({ scope, filter }: Listing) =>
-  isLong(scope, filter) && filter.status !== 'done' && !filter.role && filter.followUp !== 'mine';
 
 /** Those who most need a call come first. Ranking them works out all that a list shows, so they come whole. */
 export async function selectMembersByNeed(db: Database, listing: Listing, after?: NeedKey) {
   // In a church of some size those who are waiting fill the first pages, and then nobody else's status is needed.
-  if ((!after || after[0] <= NOT_CONTACTED_TIER) && suitsWaiting(listing)) {
+  if ((!after || after[0] <= NOT_CONTACTED_TIER) && isCommon(listing.scope, listing.filter)) {
     const waiting = await rankByNeed(db, listing, after, 'few');
     if (waiting.length === listing.limit) return waiting;
   }
@@ -27,7 +23,7 @@ function rankByNeed(
   db: Database,
   { scope, filter, now, limit }: Listing,
   after: NeedKey | undefined,
-  among: Among,
+  among: 'few' | 'many',
 ) {
   const { sql, values, bind, fromAsk } = trackedMembers(scope, filter, now, among);
   const [tier, micros, userId] = after?.map(bind) ?? [];
@@ -37,12 +33,14 @@ function rankByNeed(
     SELECT *, need_tier(first_reason(flag, lapsed, status), status) AS tier,
            coalesce(${fromAsk('asked_at')}, greatest(quiet_since, followed_up_at)) AS waiting_since
     FROM (${members} OFFSET 0) m`;
+  // Hardly anyone who has gone quiet passes these filters, so only the flagged are tried.
   const lapsedBy = filter.status === 'on-track' || filter.stage === 'active' ? 'NULL' : '$2';
   const page =
     among === 'few'
       ? `SELECT m.* FROM places_in_need($1, ${lapsedBy}, $3, $4${start ? `, ${start}` : ''}) WITH ORDINALITY place,
            LATERAL (${ranked(`${sql} AND m.user_id = place.member`)} OFFSET 0) m
-         WHERE (m.tier, m.waiting_since) = (place.tier, place.waiting_since) ORDER BY ordinality`
+         WHERE (m.tier, m.waiting_since) = (place.tier, place.waiting_since) AND ${hasManyLearners(filter, bind)}
+         ORDER BY ordinality`
       : `SELECT * FROM (${ranked(sql)}) m ${start ? `WHERE (tier, waiting_since, user_id) > (${start})` : ''}
          ORDER BY tier, waiting_since, user_id`;
   return db.rows<Member & { key: NeedKey }>(

@@ -46,6 +46,21 @@ const ASKED = 1;
 export const isLong = (scope: MemberScope, filter: MemberFilter) =>
   !scope.groupIds && !filter.query && !filter.lessonId && !filter.userIds;
 
+/** Whether a good share of the church may pass a filter, so that its first page can be found without reading everyone. */
+export const isCommon = (scope: MemberScope, filter: MemberFilter) =>
+  isLong(scope, filter) &&
+  !filter.role &&
+  filter.status !== 'done' &&
+  filter.stage !== 'completed' &&
+  filter.followUp !== 'mine' &&
+  filter.joined !== 'false';
+
+/** The part of `isCommon` that only the database knows: a course's learners may be few. */
+export const hasManyLearners = ({ courseId, stage }: MemberFilter, bind: Bind) =>
+  courseId && stage !== 'not-started'
+    ? `(SELECT learner_count >= 150 FROM courses WHERE id = ${bind(courseId)})`
+    : 'true';
+
 const JOINED = { true: 'm.has_account', false: 'NOT m.has_account', any: 'true' };
 
 export const isForEveryone = (church: string, course: string) =>

@@ -2,8 +2,6 @@
 ALTER INDEX memberships_pkey SET (deduplicate_items = off);
 ALTER INDEX memberships_by_user SET (deduplicate_items = off);
 ALTER INDEX memberships_by_name SET (deduplicate_items = off);
-ALTER INDEX memberships_by_day SET (deduplicate_items = off);
-ALTER INDEX memberships_by_quiet_day SET (deduplicate_items = off);
 ALTER INDEX enrollments_pkey SET (deduplicate_items = off);
 ALTER INDEX enrollments_user_id_course_id_key SET (deduplicate_items = off);
 ALTER INDEX enrollments_by_course SET (deduplicate_items = off);

@@ -5,6 +5,6 @@ CREATE TYPE member_status AS ENUM ('idle', 'on-track', 'done', 'not-joined');
 ALTER TABLE memberships ADD COLUMN active_on date GENERATED ALWAYS AS ((last_activity_at AT TIME ZONE 'UTC')::date) STORED;
 
 -- They hold those who have left too: PostgreSQL would else take them, on a young table, for a quick way to find one member.
-CREATE INDEX memberships_by_day ON memberships (church_id, active_on NULLS FIRST);
+CREATE INDEX memberships_by_day ON memberships (church_id, active_on NULLS FIRST) WITH (deduplicate_items = off);
 CREATE INDEX memberships_by_quiet_day ON memberships (church_id, coalesce(active_on, (joined_at AT TIME ZONE 'UTC')::date))
-WHERE active_on IS NOT NULL OR has_account;
+WITH (deduplicate_items = off) WHERE active_on IS NOT NULL OR has_account;
