@@ -8,7 +8,7 @@
 -- Someone `not-joined` is `listed` only while they are waiting.
 -- `among` changes only the speed: 'many' finds the `flagged_members` first, 'few' looks at each person, and a caller
 -- who keeps to those members says 'flagged'.
--- `places_in_need` must find all who are waiting, so a change here may need one there.
+-- needOrder.sql must find all who are waiting, so a change here may need one there.
 -- The `viewer` is told nothing of their own follow-ups.
 -- This runs for every member of a list, so each test comes after the cheaper ones that can rule it out.
 -- Here and in what it calls, `(SELECT argument)` hides a value from the planner, which would else take milliseconds

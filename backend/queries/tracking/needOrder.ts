@@ -1,4 +1,4 @@
-import type { Member } from '@pathlamp/domain/tracking';
+import type { Member, MemberFilter } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import type { Listing } from './memberOrders';
 import { memberColumns } from './members';
@@ -19,6 +19,12 @@ export async function selectMembersByNeed(db: Database, listing: Listing, after?
   return rankByNeed(db, listing, after, 'many');
 }
 
+/** How many of those who have gone quiet are tried for a page. */
+function lapsedTried({ status, stage, courseId }: MemberFilter) {
+  if (status === 'on-track' || stage === 'active') return 0;
+  return courseId ? 200 : 40;
+}
+
 function rankByNeed(
   db: Database,
   { scope, filter, now, limit }: Listing,
@@ -33,14 +39,14 @@ function rankByNeed(
     SELECT *, need_tier(first_reason(flag, lapsed, status), status) AS tier,
            coalesce(${fromAsk('asked_at')}, greatest(quiet_since, followed_up_at)) AS waiting_since
     FROM (${members} OFFSET 0) m`;
-  // Hardly anyone who has gone quiet passes these filters, so only the flagged are tried.
-  const lapsedBy = filter.status === 'on-track' || filter.stage === 'active' ? 'NULL' : '$2';
+  const cursor = start ? `, ${start}` : '';
+  // The places are taken in turn until the page is full. An ORDER BY would have the second kind found even when it isn't needed.
   const page =
     among === 'few'
-      ? `SELECT m.* FROM places_in_need($1, ${lapsedBy}, $3, $4${start ? `, ${start}` : ''}) WITH ORDINALITY place,
+      ? `SELECT m.* FROM (SELECT * FROM flagged_places($1, $3, $4${cursor})
+                          UNION ALL SELECT * FROM lapsed_places($1, $2, ${bind(lapsedTried(filter))}${cursor})) place,
            LATERAL (${ranked(`${sql} AND m.user_id = place.member`)} OFFSET 0) m
-         WHERE (m.tier, m.waiting_since) = (place.tier, place.waiting_since) AND ${hasManyLearners(filter, bind)}
-         ORDER BY ordinality`
+         WHERE (m.tier, m.waiting_since) = (place.tier, place.waiting_since) AND ${hasManyLearners(filter, bind)}`
       : `SELECT * FROM (${ranked(sql)}) m ${start ? `WHERE (tier, waiting_since, user_id) > (${start})` : ''}
          ORDER BY tier, waiting_since, user_id`;
   return db.rows<Member & { key: NeedKey }>(
