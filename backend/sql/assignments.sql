@@ -64,6 +64,7 @@ END $$;
 -- The courses that have been for some members since `as_of`, and not for all.
 CREATE FUNCTION chosen_courses(church uuid, as_of timestamptz, once_begun boolean) RETURNS uuid[] LANGUAGE plpgsql STABLE AS $$
 BEGIN
+  IF NOT EXISTS (SELECT FROM courses WHERE church_id = church AND for_everyone_since IS NULL) THEN RETURN '{}'; END IF;
   RETURN published_courses(church, as_of, for_everyone => false, other_than => courses_late_for_all(church, as_of, once_begun));
 END $$;
 
