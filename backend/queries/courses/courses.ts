@@ -1,13 +1,16 @@
 import type { Course } from '@pathlamp/domain/courses';
 import type { Database } from '../../platform/database';
 
-export const courseColumns = `
-  c.id, c.church_id AS "churchId", (SELECT name FROM churches WHERE id = c.church_id) AS "churchName",
+/** For a list whose courses share a church, so that its name is found once. */
+export const courseColumnsOf = (churchName: string) => `
+  c.id, c.church_id AS "churchId", ${churchName} AS "churchName",
   c.author_id AS "authorId", c.title, c.description, c.topic, c.cover_key AS "coverKey", c.visibility,
   c.allows_copies AS "allowsCopies", c.copied_from AS "copiedFrom", c.archived_at IS NOT NULL AS archived,
   c.lesson_count AS "lessonCount", c.length_sec AS "lengthSec", c.learner_count AS "learnerCount", c.version,
   c.language, c.is_reading_plan AS "isReadingPlan",
   c.pace, iso(c.published_at) AS "publishedAt", iso(c.updated_at) AS "updatedAt"`;
+
+export const courseColumns = courseColumnsOf('(SELECT name FROM churches WHERE id = c.church_id)');
 
 type NewCourse = Pick<Course, 'churchId' | 'authorId' | 'title' | 'description' | 'topic' | 'coverKey'> & {
   language?: string;

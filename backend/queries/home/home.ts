@@ -1,7 +1,7 @@
 import type { Home } from '@pathlamp/domain/home';
 import type { Database } from '../../platform/database';
 import { objectOf, selectJson } from '../common/json';
-import { courseColumns } from '../courses/courses';
+import { courseColumns, courseColumnsOf } from '../courses/courses';
 import { enrollmentColumns } from '../enrollments/enrollments';
 import { noticeColumns } from '../notices/notices';
 import { planColumn } from '../pace/pace';
@@ -17,15 +17,18 @@ const resumePoint = `
 
 const chosenChurch = 'm.user_id = $1 AND m.church_id = coalesce($2, m.church_id) AND m.left_at IS NULL';
 
+// `own` is the person's enrollments. They are sorted before each is given its course, which makes a row long.
 const continueLearning = `
   SELECT ${enrollmentColumns}, ${objectOf(courseColumns)} AS course, (${resumePoint}) AS resume,
          CASE WHEN c.id = ANY(me.assigned) THEN c.due_on END AS "dueOn", ${planColumn}
-  FROM enrollments e JOIN courses c ON c.id = e.course_id
-  WHERE e.user_id = $1 AND e.completed_at IS NULL AND NOT ${shutOut} ORDER BY e.last_activity_at DESC, e.id`;
+  FROM (SELECT * FROM own WHERE completed_at IS NULL ORDER BY last_activity_at DESC, id) e,
+       LATERAL (SELECT * FROM courses c WHERE c.id = e.course_id AND NOT ${shutOut} OFFSET 0) c
+  ORDER BY e.last_activity_at DESC, e.id`;
 
 const unstarted = `
-  SELECT ${courseColumns}, c.due_on AS "dueOn", ${planColumn} FROM courses c
-  WHERE c.church_id = ANY(me.churches) AND c.id <> ALL(ARRAY(SELECT course_id FROM enrollments WHERE user_id = $1))
+  SELECT ${courseColumnsOf('church.name')}, c.due_on AS "dueOn", ${planColumn}
+  FROM (SELECT id, name FROM churches WHERE id = ANY(me.churches) OFFSET 0) church JOIN courses c ON c.church_id = church.id
+  WHERE c.id <> ALL(ARRAY(SELECT course_id FROM own))
     AND (c.id = ANY(me.assigned) OR c.audience = 'optional' AND ${isPublished})
   ORDER BY c.due_on, c.published_at, c.id`;
 
@@ -51,7 +54,7 @@ const listOf = (rows: string) => `to_json(ARRAY(SELECT item FROM (${rows}) item)
 export const ownPathways = listOf(pathways);
 
 const home = `
-  WITH me AS MATERIALIZED (
+  WITH own AS MATERIALIZED (SELECT * FROM enrollments WHERE user_id = $1), me AS MATERIALIZED (
     SELECT total_points,
            ARRAY(SELECT church_id FROM memberships m WHERE ${chosenChurch}) AS churches,
            ARRAY(SELECT unnest(to_everyone || to_member)
