@@ -61,8 +61,6 @@ export interface MemberCounts {
   followUpsDue: number;
   /** Those with no account, whether or not they have a status. */
   notJoined: number;
-  /** How many the member list holds under the same filter. */
-  listed: number;
 }
 
 export interface CourseCounts extends Pick<
@@ -206,6 +204,14 @@ export const trackingApi = {
     access: 'overseer',
     input: filtered,
     reply: replies<MemberCounts>(),
+  }),
+  /** How many `members` lists under the same filter. */
+  memberTotal: endpoint({
+    method: 'GET',
+    path: '/churches/:churchId/member-total',
+    access: 'overseer',
+    input: filtered,
+    reply: replies<{ total: number }>(),
   }),
   member: endpoint({
     method: 'GET',

@@ -5,6 +5,7 @@ import {
   getCourseInsight,
   getDashboard,
   getMember,
+  getMemberTotal,
   listMembers,
 } from '../services/tracking/tracking';
 import { route } from './route';
@@ -14,6 +15,7 @@ export const trackingRoutes = [
   route(trackingApi.activity, getActivity),
   route(trackingApi.members, listMembers),
   route(trackingApi.memberCounts, countMembers),
+  route(trackingApi.memberTotal, getMemberTotal),
   route(trackingApi.member, getMember),
   route(trackingApi.courseInsight, getCourseInsight),
 ];

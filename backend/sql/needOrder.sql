@@ -3,11 +3,11 @@ CREATE FUNCTION need_tier(reason integer, status member_status DEFAULT NULL) RET
   SELECT coalesce(('{-2,-1,0,1,0}'::integer[])[reason], CASE status WHEN 'on-track' THEN 3 WHEN 'idle' THEN 2 ELSE 4 END)
 $$;
 
--- The next two give, in order, the places in that list that someone may hold after a cursor. They work out no status, so
--- the caller keeps only a place that is the true one. They must leave out no true place, so change them along with `flag`,
+-- The next two give, in order, the turns in that list that someone may have after a cursor. They work out no status, so
+-- the caller keeps only a turn that is the true one. They must leave out no true turn, so change them along with `flag`,
 -- `lapsed` and `done` in `member_statuses`.
 
-CREATE FUNCTION flagged_places(
+CREATE FUNCTION flagged_turns(
   church uuid, moment timestamptz, viewer uuid,
   after_tier integer DEFAULT -3, after_since timestamptz DEFAULT NULL, after_id uuid DEFAULT NULL
 ) RETURNS TABLE (tier integer, waiting_since timestamptz, member uuid)
@@ -18,12 +18,12 @@ BEGIN
     SELECT need_tier(f.flag), coalesce(f.asked_at, (
              SELECT greatest(coalesce(last_activity_at, joined_at), followed_up_at) FROM memberships
              WHERE church_id = church AND user_id = f.member)), f.member
-    FROM flagged_members(church, moment, viewer) f OFFSET 0) place (tier, since, id)
-  WHERE (place.tier, since, id) > (after_tier, after_since, after_id) ORDER BY 1, 2, 3;
+    FROM flagged_members(church, moment, viewer) f OFFSET 0) turn (tier, since, id)
+  WHERE (turn.tier, since, id) > (after_tier, after_since, after_id) ORDER BY 1, 2, 3;
 END $$;
 
 -- The first few who had gone quiet by `cutoff`, and whom nobody has followed up since.
-CREATE FUNCTION lapsed_places(
+CREATE FUNCTION lapsed_turns(
   church uuid, cutoff timestamptz, most integer,
   after_tier integer DEFAULT -3, after_since timestamptz DEFAULT NULL, after_id uuid DEFAULT NULL
 ) RETURNS TABLE (tier integer, waiting_since timestamptz, member uuid)

@@ -17,7 +17,7 @@ CREATE FUNCTION member_statuses(church uuid, cutoff timestamptz, moment timestam
 RETURNS TABLE (
   user_id uuid, role church_role, folded_name text, joined_at timestamptz, last_activity_at timestamptz,
   active_on date, followed_up_at timestamptz, check_again_on date, quiet_since timestamptz, status member_status, flag integer,
-  lapsed boolean, has_account boolean, listed boolean
+  lapsed boolean, has_account boolean, listed boolean, may_be_done boolean, completed_course_ids uuid[]
 ) LANGUAGE sql STABLE AS $$
   SELECT user_id, role, folded_name, joined_at, last_activity_at, active_on,
          CASE WHEN user_id = viewer THEN NULL ELSE followed_up_at END,
@@ -33,15 +33,15 @@ RETURNS TABLE (
                 WHERE absentee = user_id AND since > coalesce(followed_up_at, '-infinity'))) THEN 3
               WHEN handed THEN 5 END,
          quiet_since <= cutoff AND (followed_up_at >= quiet_since OR user_id = viewer) IS NOT TRUE,
-         has_account, NOT not_joined OR check_again_at <= moment OR handed
+         has_account, NOT not_joined OR check_again_at <= moment OR handed, may_be_done, completed_course_ids
   FROM memberships m,
        assigned_courses(church, m.user_id, m.joined_at, as_of => cutoff) assigned,
        LATERAL (SELECT coalesce(last_activity_at, joined_at) AS quiet_since,
                        last_activity_at IS NULL AND NOT has_account AS not_joined,
+                       open_courses <= (SELECT cardinality(withdrawn_courses(church))) AND completed_courses > 0 AS may_be_done,
                        user_id IN (SELECT user_id FROM open_calls WHERE church_id = (SELECT church)) AS handed) facts,
        LATERAL (SELECT CASE WHEN not_joined THEN 'not-joined'::member_status
-                            WHEN open_courses <= (SELECT cardinality(withdrawn_courses(church))) AND completed_courses > 0
-                             AND completed_course_ids @> assigned.to_everyone
+                            WHEN may_be_done AND completed_course_ids @> assigned.to_everyone
                              AND NOT (assigned.may_have_more AND EXISTS (
                                SELECT FROM courses_for_member(church, m.user_id, cutoff, once_begun => true) course
                                WHERE course <> ALL(completed_course_ids)))
@@ -78,27 +78,6 @@ BEGIN
   UNION ALL SELECT absentee, 3, NULL FROM absences(church, viewer)
   UNION ALL SELECT user_id, 5, NULL FROM open_calls WHERE church_id = church;
 END $$;
-
--- `member_statuses`, with the status and last activity of one course. The last three are null for someone who hasn't enrolled.
--- Its `flag` is the whole reason for a follow-up, which goes by the status in the church.
-CREATE FUNCTION course_statuses(
-  church uuid, cutoff timestamptz, moment timestamptz, viewer uuid, course uuid, among text
-) RETURNS TABLE (
-  user_id uuid, role church_role, folded_name text, joined_at timestamptz, last_activity_at timestamptz,
-  followed_up_at timestamptz, check_again_on date, quiet_since timestamptz, status member_status, flag integer, lapsed boolean,
-  has_account boolean, listed boolean, has_status boolean, enrollment_id uuid, completed_at timestamptz, completed_digest bigint
-) LANGUAGE sql STABLE AS $$
-  SELECT m.user_id, role, folded_name, joined_at, e.last_activity_at, followed_up_at, check_again_on, quiet_since,
-         CASE WHEN NOT has_status THEN 'not-joined'
-              WHEN e.user_id IS NOT NULL THEN course_status(e.completed_at, e.last_activity_at <= cutoff)
-              ELSE course_status(NULL, course = ANY(assigned.to_everyone) OR assigned.may_have_more AND EXISTS (
-                SELECT FROM courses_for_member(church, m.user_id, cutoff, once_begun => true) id WHERE id = course)) END,
-         first_reason(flag, lapsed, m.status), false, has_account, listed, has_status, e.id, e.completed_at, e.completed_digest
-  FROM member_statuses(church, cutoff, moment, viewer, among) m
-       LEFT JOIN enrollments e ON e.user_id = m.user_id AND e.course_id = course AND e.church_id = church,
-       LATERAL (SELECT m.last_activity_at IS NOT NULL OR has_account) joined (has_status),
-       assigned_courses(church, m.user_id, m.joined_at, as_of => cutoff) assigned
-$$;
 
 -- The sets of completed lessons after which this lesson comes next. It steps from one learner of each set to the next.
 CREATE FUNCTION digests_at(church uuid, course uuid, lesson uuid) RETURNS SETOF bigint

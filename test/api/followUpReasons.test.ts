@@ -51,11 +51,10 @@ test('whatever the mix of reasons for a follow-up, a member is listed and counte
   const memberIds = ids.filter((_id, index) => mixes[index].handed);
   await admin.put(`/churches/${church.id}/calls`, { memberIds, leaderId: admin.id });
 
-  const listed = new Map((await trackingAs(admin, church).members()).map(({ userId, due }) => [userId, due]));
+  const lead = trackingAs(admin, church);
+  const listed = new Map((await lead.members()).map(({ userId, due }) => [userId, due]));
   const expected = mixes.map((mix) => reasonFor(mix) ?? (mix.state === 'not-joined' ? undefined : null));
   expect(ids.map((id) => listed.get(id))).toEqual(expected);
-  expect(await admin.get(`/churches/${church.id}/member-counts?query=sam`)).toMatchObject({
-    followUpsDue: expected.filter(Boolean).length,
-    listed: expected.filter((due) => due !== undefined).length,
-  });
+  expect((await lead.counts({ query: 'sam' })).followUpsDue).toBe(expected.filter(Boolean).length);
+  expect(await lead.total({ query: 'sam' })).toBe(expected.filter((due) => due !== undefined).length);
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
+import { parseCsv } from '../support/exports';
 import { outcome, tablesMentioning } from '../support/accounts';
 import { makePathway, startGroups, tickPath } from '../support/groups';
 import { addGuest, meetingsAs } from '../support/meetings';
@@ -82,7 +83,9 @@ test('a guest who has come is listed among those yet to start a course, as they 
   const listed = (await at(`members?${filter}`)).items.map(({ userId }) => userId);
   expect(listed).toContain(guest.id);
   expect(listed).toHaveLength(notStarted);
-  expect((await at(`member-counts?${filter}`)).listed).toBe(notStarted);
+  expect((await at(`member-total?${filter}`)).total).toBe(notStarted);
+  const exported = parseCsv(await admin.get(`/reports/members.csv?${filter}`));
+  expect(new Set(exported.map(({ name }) => name)).size).toBe(notStarted);
 });
 
 test('the upgrade tells a meeting’s earlier guests from people who were listed and then came', async () => {

@@ -1,5 +1,7 @@
+import { COURSE_STAGES, MEMBER_STATUSES } from '@pathlamp/domain/tracking';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { selectChurchAccess } from '../../backend/queries/permissions/access';
 import { assign, forGroups, startGroups } from '../support/groups';
 import { DAY, startWorld } from '../support/server';
 import { addSilentMembers, trackingAs } from '../support/tracking';
@@ -29,7 +31,7 @@ const standings = (rarity) =>
     grouped: fc.boolean(),
   });
 
-/** A church with more members than a list looks at before it ranks them all. */
+/** A church with pages of every kind of member. It passes for large, since the ids that its size is judged by are many. */
 async function startLargeChurch(rarity, seed) {
   const { church, admin, tuesday, foundations, baptism } = await startGroups(world);
   // So of those who have finished the first course, the group's people have one more to take, and the rest are done.
@@ -42,6 +44,14 @@ async function startLargeChurch(rarity, seed) {
     people.map(({ name }) => name),
     0,
   );
+  await world.sql(
+    `WITH people AS (
+       INSERT INTO users (id, display_name, created_at)
+       SELECT overlay(gen_random_uuid()::text PLACING '00' FROM 1)::uuid, 'Early', now() FROM generate_series(1, 40) RETURNING id)
+     INSERT INTO memberships (church_id, user_id, role, joined_at) SELECT $1, id, 'disciple', now() FROM people`,
+    [church.id],
+  );
+  expect(await selectChurchAccess(world.services.db, admin.id)).toMatchObject([{ isLarge: true }]);
   const everyone = JSON.stringify(people.map((person, index) => ({ ...person, id: ids[index] })));
   const ago = (days) => `moment - ${days} * interval '1 day'`;
   const write = (sql) =>
@@ -93,6 +103,7 @@ test.each([
       { followUp: 'due', joined: 'any' },
       { courseId },
       { courseId, status: 'on-track' },
+      { courseId, stage: 'completed' },
       { courseId, stage: 'not-started' },
     ]) {
       const listed = await lead.members(filter);
@@ -103,16 +114,33 @@ test.each([
   },
 );
 
-test('a large church sorts by each column both ways, with those who are level in order of name', async () => {
+const RANKS = {
+  status: ({ status }) => ['idle', 'on-track', 'done', 'not-joined'].indexOf(status),
+  activity: ({ lastActivityAt }) => +new Date(lastActivityAt),
+  followUp: ({ followedUpAt }) => +new Date(followedUpAt),
+};
+
+test('under any filter, a large church is counted, and sorts by each column both ways with ties in order of name', async () => {
   const { lead, courseId } = await startLargeChurch(10, 3);
-  const ranks = {
-    status: ({ status }) => ['idle', 'on-track', 'done', 'not-joined'].indexOf(status),
-    activity: ({ lastActivityAt }) => +new Date(lastActivityAt),
-    followUp: ({ followedUpAt }) => +new Date(followedUpAt),
-  };
-  for (const filter of [{ joined: 'any' }, { courseId }]) {
-    const byName = await lead.members({ ...filter, order: 'name' });
-    for (const [order, rank] of Object.entries(ranks)) {
+  const inCourse = [
+    {},
+    { status: 'idle' },
+    { followUp: 'due' },
+    ...COURSE_STAGES.map((stage) => ({ stage })),
+  ];
+  for (const filter of [
+    { joined: 'any' },
+    ...MEMBER_STATUSES.map((status) => ({ status })),
+    { followUp: 'due' },
+    { followUp: 'due', status: 'on-track' },
+    ...inCourse.map((more) => ({ courseId, ...more })),
+  ]) {
+    const byName = await lead.members({ ...filter, query: '-', order: 'name' });
+    expect(byName.length).toBeGreaterThan(10);
+    expect(await lead.total(filter)).toBe(byName.length);
+    expect(await lead.members({ ...filter, order: 'name' })).toEqual(byName);
+    expect(await lead.members({ ...filter, order: 'name', descending: true })).toEqual(byName.toReversed());
+    for (const [order, rank] of Object.entries(RANKS)) {
       for (const descending of [false, true]) {
         const sorted = byName.toSorted((a, b) => (rank(a) - rank(b)) * (descending ? -1 : 1));
         expect(await lead.members({ ...filter, order, descending })).toEqual(sorted);

@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import { parseCsv } from '../support/exports';
-import { makeGroup, makePathway, startGroups } from '../support/groups';
+import { forGroups, makeGroup, makePathway, startGroups } from '../support/groups';
 import { addPerson, mergePath } from '../support/people';
 import { ask, TEST } from '../support/questions';
 import { rosterOf } from '../support/roster';
 import { startWorld } from '../support/server';
-import { addSilentMembers, startCongregation, trackingAs } from '../support/tracking';
+import { addSilentMembers, startCongregation, study, trackingAs } from '../support/tracking';
 
 const world = await startWorld();
 
@@ -73,6 +73,24 @@ test('the table gets each member’s groups, current course and pathway step', a
     step: { title: 'Foundations of Faith' },
   });
   expect(await placeOf('hannah')).toEqual({ groups: [], course: null, step: { title: null } });
+});
+
+test('the table’s step is on the oldest unfinished pathway that is for the member’s group, or that they have begun', async () => {
+  const { church, admin, tuesday, foundations, baptism, joel, ruth, daniel, mei } = await startGroups(world);
+  const draft = await church.course({ title: 'Not ready', visibility: 'draft' });
+  await makePathway(church, [draft]);
+  await makePathway(church, [foundations], forGroups(tuesday));
+  await makePathway(church, ['Baptised', baptism], { audience: 'optional' });
+  await Promise.all([study(joel, foundations), study(ruth, foundations)]);
+  await Promise.all([ruth.enroll(baptism), daniel.enroll(baptism)]);
+  const table = await trackingAs(admin, church).members({ withPlaces: true });
+  const stepOf = ({ id }) => table.find(({ userId }) => userId === id).place.step;
+  expect([joel, ruth, daniel, mei].map(stepOf)).toEqual([
+    { title: null },
+    { title: 'Baptised' },
+    { title: 'Baptised' },
+    null,
+  ]);
 });
 
 test('a selection is put in a group, whose leaders stay so, and whoever has gone is named', async () => {

@@ -116,6 +116,7 @@ test('a disciple, a removed leader and another church’s leader get no members,
     'activity',
     'members',
     'member-counts',
+    'member-total',
     `members/${daniel.id}`,
     `courses/${foundations.id}/insight`,
   ];

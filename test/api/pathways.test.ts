@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { finish, forGroups, makeGroup, makePathway, startGroups, tickPath } from '../support/groups';
 import { startWorld } from '../support/server';
+import { trackingAs } from '../support/tracking';
 
 const world = await startWorld();
 
@@ -75,7 +76,7 @@ test('a learner walks a pathway, and leaders see who stands at each step', async
   expect((await admin.send('PUT', tickPath(pathway, baptism.title, joel), { done: true })).status).toBe(400);
 });
 
-test('for any order of steps, leaders count each person at the step that their Home marks', async () => {
+test('for any order of steps, leaders count and list each person at the step that their Home marks', async () => {
   const { church, admin, foundations, baptism, joel, ruth, daniel, mei } = await startGroups(world);
   const draft = await church.course({ title: 'Not ready', visibility: 'draft' });
   const pathway = await makePathway(church, [foundations, baptism, draft, 'Baptised', 'Serving']);
@@ -91,9 +92,14 @@ test('for any order of steps, leaders count each person at the step that their H
   const orders = fc.shuffledSubarray(pathway.steps, { minLength: 2 });
   const property = fc.asyncProperty(orders, async (steps) => {
     await admin.patch(`/pathways/${pathway.id}`, { steps });
-    const homes = await Promise.all([admin, joel, ruth, daniel, mei].map(pathwaysOf));
+    const people = [admin, joel, ruth, daniel, mei];
+    const homes = await Promise.all(people.map(pathwaysOf));
     const standingAt = (step) => homes.filter(([mine]) => nextStep(mine)?.id === step?.id).length;
     expect(await counts(admin, pathway)).toEqual([...steps, undefined].map(standingAt));
+    const table = await trackingAs(admin, church).members({ withPlaces: true });
+    expect(people.map(({ id }) => table.find(({ userId }) => userId === id).place.step)).toEqual(
+      homes.map(([mine]) => ({ title: nextStep(mine)?.title ?? null })),
+    );
   });
   await fc.assert(property, { numRuns: 15 });
 });

@@ -23,7 +23,8 @@ test('someone with no account and no activity is outside the statuses, the follo
   expect(await lead.members({ joined: false })).toMatchObject([
     { joined: false, status: 'not-joined', due: null },
   ]);
-  expect(await lead.counts()).toMatchObject({ members: { onTrack: 0, idle: 1 }, notJoined: 1, listed: 1 });
+  expect(await lead.counts()).toMatchObject({ members: { onTrack: 0, idle: 1 }, notJoined: 1 });
+  expect(await lead.total()).toBe(1);
   expect(await lead.insight(course)).toMatchObject({ notStarted: 1 });
   expect(await inCsv()).toEqual(['Grace Mensah']);
   expect((await lead.member(edna)).contact).toEqual({ email: null, phone: '(202) 555-0103' });
@@ -43,7 +44,8 @@ test('a day to check again brings someone who hasn’t joined onto the follow-up
   expect(await lead.names({ followUp: 'due' })).toEqual([]);
   world.clock.advance(3 * DAY);
   expect(await lead.names({ followUp: 'due' })).toEqual(['Edna Pruitt']);
-  expect(await lead.counts({ followUp: 'due' })).toMatchObject({ followUpsDue: 1, listed: 1 });
+  expect(await lead.counts({ followUp: 'due' })).toMatchObject({ followUpsDue: 1 });
+  expect(await lead.total({ followUp: 'due' })).toBe(1);
 });
 
 test('they earn a certificate by attendance and a paper test, tick steps, and are on no leaderboard', async () => {

@@ -15,6 +15,7 @@ export function trackingAs(person, church) {
     names: async (filter) => (await members(filter)).map(({ displayName }) => displayName),
     dashboard: (query) => person.get(at('dashboard', query)),
     counts: (filter) => person.get(at('member-counts', filter)),
+    total: async (filter) => (await person.get(at('member-total', filter))).total,
     weeks: async (query) => (await person.get(at('activity', query))).weeks,
     member: ({ id }) => person.get(at(`members/${id}`)),
     insight: ({ id }, query) => person.get(at(`courses/${id}/insight`, query)),

@@ -51,18 +51,6 @@ export async function selectStandingCounts(db: Database, scope: MemberScope, pat
   );
 }
 
-/** Where those of these people who are on the pathway stand. */
-export function selectStepsOf(db: Database, pathway: Pathway, userIds: string[]) {
-  const { where, values, bind } = peopleOf(
-    { churchId: pathway.churchId, groupIds: null },
-    (bind) => `m.user_id = ANY(${bind(userIds)}) AND ${isOn(pathway, bind)}`,
-  );
-  return db.rows<{ userId: string; stepId: string | null }>(
-    `SELECT m.user_id AS "userId", ${standsAt(pathway, bind)} AS "stepId" FROM memberships m WHERE ${where}`,
-    values,
-  );
-}
-
 export function selectPeopleOnPathway(
   db: Database,
   scope: MemberScope,

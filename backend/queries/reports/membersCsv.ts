@@ -1,7 +1,7 @@
 import { idleCutoff, type MemberFilter } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import { nameOf } from '../churches/people';
-import { HAS_STATUS, type MemberScope, trackedMembers } from '../tracking/trackedMembers';
+import { type MemberScope, trackedMembers } from '../tracking/trackedMembers';
 
 export function selectCourseTitles(db: Database, churchId: string, courseId: string | undefined) {
   return db.rows<{ id: string; title: string }>(
@@ -23,7 +23,7 @@ export async function selectMemberBatches(
   const step = bind(size);
   const batches = await db.rows<{ ids: string }>(
     `WITH roll AS MATERIALIZED (
-       SELECT ARRAY(SELECT user_id FROM (${sql}) m WHERE ${HAS_STATUS} ORDER BY folded_name COLLATE "C", user_id) AS ids)
+       SELECT ARRAY(SELECT user_id FROM (${sql}) m WHERE status <> 'not-joined' ORDER BY folded_name COLLATE "C", user_id) AS ids)
      SELECT ids[first : first + ${step} - 1]::text AS ids
      FROM roll, generate_series(1, cardinality(ids), ${step}) first ORDER BY first`,
     values,

@@ -1,74 +1,20 @@
-import {
-  type ActivityWeek,
-  type CourseCounts,
-  idleCutoff,
-  type LessonStop,
-  type MemberCounts,
-  type MemberFilter,
-  type MemberTotals,
-} from '@pathlamp/domain/tracking';
+import { type ActivityWeek, type CourseCounts, idleCutoff, type LessonStop } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
-import {
-  type Condition,
-  HAS_STATUS,
-  isForEveryone,
-  isLong,
-  isMeantFor,
-  type MemberScope,
-  scoped,
-  trackedMembers,
-} from './trackedMembers';
+import { type Condition, CUTOFF_DAY, type MemberScope, scoped } from './trackedMembers';
 
-const UNCONTACTED = 'first_reason(NULL, lapsed, status)';
-
-/** Those who are waiting for no other reason than their flag. */
-async function countFlagged(db: Database, scope: MemberScope, filter: MemberFilter, now: Date) {
-  const { sql, values } = trackedMembers(scope, filter, now, 'flagged');
-  const counted = `SELECT count(flag) FILTER (WHERE ${UNCONTACTED} IS NULL) AS people FROM (${sql} OFFSET 0) m`;
-  return (await db.one<{ people: number }>(counted, values)).people;
-}
-
-export async function selectMemberCounts(
-  db: Database,
-  scope: MemberScope,
-  asked: MemberFilter,
-  now: Date,
-): Promise<MemberCounts> {
-  const filter = { ...asked, joined: asked.joined ?? 'any' };
-  const { sql, values } = trackedMembers(scope, filter, now);
-  // Looking for a flag on each member of a whole church would take half as long again, so its flagged are counted apart.
-  const apart = isLong(scope, filter) && !filter.courseId && !filter.followUp;
-  // OFFSET 0 has each status worked out once, and not once for every count.
-  const [{ onTrack, idle, done, ...others }, flagged] = await Promise.all([
-    db.one<MemberTotals & Omit<MemberCounts, 'members'>>(
-      `SELECT count(*) FILTER (WHERE status = 'on-track') AS "onTrack", count(*) FILTER (WHERE status = 'idle') AS idle,
-              count(*) FILTER (WHERE status = 'done') AS done,
-              count(${apart ? UNCONTACTED : 'first_reason(flag, lapsed, status)'}) AS "followUpsDue",
-              count(*) FILTER (WHERE NOT has_account) AS "notJoined",
-              count(*) FILTER (WHERE ${asked.joined ? 'true' : 'listed'}) AS listed
-       FROM (SELECT status, ${apart ? '' : 'flag,'} lapsed, has_account, listed FROM (${sql}) m OFFSET 0) m`,
-      values,
-    ),
-    apart ? countFlagged(db, scope, filter, now) : 0,
-  ]);
-  return { ...others, members: { onTrack, idle, done }, followUpsDue: others.followUpsDue + flagged };
-}
-
-// As subqueries, these don't have PostgreSQL plan afresh at each call.
-const cutoffDay = `(SELECT ($2::timestamptz AT TIME ZONE 'UTC')::date)`;
+// As a subquery, it doesn't have PostgreSQL plan afresh at each call.
 const theChurch = '(SELECT $1::uuid)';
 
 // Tallies go by whole days, so the day on which the cutoff falls is counted from the enrollments themselves.
 const churchCounts = (wanted: Condition) => `
-  SELECT c.id AS course_id, t.* FROM courses c, LATERAL (
-    SELECT sum(enrolled) AS enrolled, sum(enrolled) FILTER (WHERE active_on > ${cutoffDay}) AS active,
+  SELECT c.id AS course_id, enrolled, completed, coalesce(active, 0) + (
+           SELECT count(*) FROM enrollments
+           WHERE course_id = c.id AND church_id = c.church_id AND active_on = ${CUTOFF_DAY} AND last_activity_at > $2) AS active
+  FROM courses c, LATERAL (
+    SELECT sum(enrolled) AS enrolled, sum(enrolled) FILTER (WHERE active_on > ${CUTOFF_DAY}) AS active,
            sum(completed) AS completed
     FROM enrollment_tallies WHERE course_id = c.id) t
-  WHERE c.church_id = ${theChurch} AND ${wanted('c.id')}
-  UNION ALL
-  SELECT course_id, 0, count(*), 0 FROM enrollments
-  WHERE church_id = ${theChurch} AND ${wanted('course_id')} AND active_on = ${cutoffDay} AND last_activity_at > $2
-  GROUP BY course_id`;
+  WHERE c.church_id = ${theChurch} AND ${wanted('c.id')}`;
 
 const countsAmong = (inScope: Condition, wanted: Condition) => `
   SELECT course_id, count(*) AS enrolled, count(*) FILTER (WHERE last_activity_at > $2) AS active,
@@ -136,20 +82,4 @@ export function selectLessonStops(db: Database, scope: MemberScope, courseId: st
      FROM lessons LEFT JOIN stops USING (id) WHERE course_id = $3 ORDER BY position`,
     values,
   );
-}
-
-/** Whoever has enrolled has a status, so a whole church's count for a course for everyone needs no look at who they are. */
-export async function countYetToStart(db: Database, scope: MemberScope, courseId: string) {
-  const { values, inScope } = scoped(scope, courseId);
-  const members = (condition: string) =>
-    `(SELECT count(*) FROM memberships m WHERE m.church_id = $1 AND m.left_at IS NULL AND ${inScope('m.user_id')} AND ${condition})`;
-  const yetToStart = `${HAS_STATUS} AND ${isMeantFor('$1', '$2')}
-    AND m.user_id NOT IN (SELECT user_id FROM enrollments WHERE course_id = $2 AND church_id = $1)`;
-  const enrolled = '(SELECT coalesce(sum(enrolled), 0) FROM enrollment_tallies WHERE course_id = $2)';
-  const { count } = await db.one<{ count: number }>(
-    `SELECT CASE WHEN ${scope.groupIds ? 'false' : isForEveryone('$1', '$2')} THEN ${members(HAS_STATUS)} - ${enrolled}
-                 ELSE ${members(yetToStart)} END AS count`,
-    values,
-  );
-  return count;
 }

@@ -1,94 +1,76 @@
-import type { MemberFilter } from '@pathlamp/domain/tracking';
+import type { PersonStatus } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
-import { type Bind, hasManyLearners, isCommon, type MemberScope, trackedMembers } from './trackedMembers';
+import { isCommon } from './listing';
+import { followIndex, rankEveryone, type Sorted, type Sorting, STATUSES, tryInTurn } from './sortedMembers';
+import type { TrackedFilter } from './trackedMembers';
 
-export interface Listing {
-  scope: MemberScope;
-  filter: MemberFilter;
-  now: Date;
-  limit: number;
-  descending?: boolean;
+/** A stretch of a sorted list that an index can give in order. With a `level`, all its people have that rank. */
+interface Stretch {
+  only?: TrackedFilter;
+  level?: number;
 }
 
-type NameKey = [foldedName: string, userId: string];
-
-export function sortByName(
-  db: Database,
-  { scope, filter, now, limit, descending }: Listing,
-  after?: NameKey,
-) {
-  const { sql, values, bind } = trackedMembers(scope, filter, now);
-  const [beyond, way] = descending ? ['<', 'DESC'] : ['>', 'ASC'];
-  return db.rows<{ userId: string; key: NameKey }>(
-    `SELECT user_id AS "userId", json_build_array(name, user_id) AS key FROM (
-       SELECT folded_name COLLATE "C" AS name, user_id FROM (${sql}) m
-       ${after ? `WHERE (folded_name COLLATE "C", user_id) ${beyond} (${after.map(bind).join()})` : ''}
-       ORDER BY name ${way}, user_id ${way} LIMIT ${limit}) page
-     ORDER BY name ${way}, user_id ${way}`,
-    values,
-  );
-}
-
-type Column = 'status' | 'activity' | 'followUp';
-
-// `extract` works in decimals, which is several times slower.
-const microsOf = (moment: string) => `(date_part('epoch', ${moment}) * 1e6)::bigint`;
-
-/** `least` is the rank that many share at the start of a rising column. */
-const COLUMNS: Record<Column, { value: string; rank: string; least?: number }> = {
-  status: {
-    value: 'status',
-    rank: `CASE value WHEN 'idle' THEN 1 WHEN 'on-track' THEN 2 WHEN 'done' THEN 3 ELSE 4 END::bigint`,
-    least: 1,
-  },
-  activity: { value: `coalesce(last_activity_at, 'epoch')`, rank: microsOf('value') },
-  followUp: { value: `coalesce(followed_up_at, 'epoch')`, rank: microsOf('value'), least: 0 },
+/** The statuses in a course, at each stage. */
+const STATUSES_AT = {
+  any: ['idle', 'on-track', 'done'],
+  'not-started': ['idle', 'on-track'],
+  active: ['on-track', 'done'],
+  completed: ['done'],
 };
 
-type ColumnKey = [rank: number, ...NameKey];
+function mayHave(status: PersonStatus, filter: TrackedFilter) {
+  if (filter.status) return filter.status === status;
+  return !filter.courseId || STATUSES_AT[filter.stage ?? 'any'].includes(status);
+}
 
-/** How many names are tried for a page of people who are level. */
-const NAMES_TRIED = 500;
-
-/** Those who are level stay in order of name, whichever way the column runs. */
-export async function sortByColumn(
-  db: Database,
-  { scope, filter, now, limit, descending }: Listing,
-  column: Column,
-  after?: ColumnKey,
-) {
-  const { value, rank, least } = COLUMNS[column];
-  const walksIndex = isCommon(scope, filter) && !filter.status && !filter.stage && !filter.followUp;
-  const byDay = walksIndex && column === 'activity' && !filter.courseId;
-  const signedRank = `${descending ? '-' : ''}${rank}`;
-  const key = `${signedRank}, name, id`;
-
-  function select(order: string, source: (members: string, bind: Bind) => string) {
-    const { sql, values, bind } = trackedMembers(scope, filter, now);
-    const members = `SELECT ${value} AS value, ${byDay ? 'active_on,' : ''} folded_name COLLATE "C" AS name, user_id AS id FROM (${sql}) m`;
-    return db.rows<{ userId: string; key: ColumnKey }>(
-      `SELECT id AS "userId", json_build_array(${key}) AS key
-       FROM (SELECT * FROM ${source(`(${members}) m`, bind)} ORDER BY ${order} LIMIT ${limit}) page ORDER BY ${order}`,
-      values,
+/** In rising order. */
+function stretchesOf({ column, filter, descending }: Sorting): Stretch[] {
+  if (column === 'status')
+    return STATUSES.map((status, rank) => ({ only: { status }, level: descending ? -rank : rank })).filter(
+      ({ only }) => mayHave(only.status, filter),
     );
-  }
+  if (column === 'followUp')
+    return [{ only: { followedUp: false }, level: 0 }, { only: { followedUp: true } }];
+  if (column === 'name') return [{}];
+  if (filter.courseId) return [filter.stage === 'not-started' ? { level: 0 } : {}];
+  return [{ only: { everActive: false }, level: 0 }, { only: { everActive: true } }];
+}
 
-  // Nobody comes before those who are level with the page's start, so a full page of them is the page.
-  const startRank = after?.[0] ?? (descending ? undefined : least);
-  if (walksIndex && least !== undefined && startRank !== undefined) {
-    const page = await select(
-      'name, id',
-      (members, bind) => `(
-        SELECT * FROM ${members} ${after ? `WHERE (name, id) > (${after.slice(1).map(bind).join()})` : ''}
-        ORDER BY name, id LIMIT ${NAMES_TRIED}) next
-        WHERE ${signedRank} = ${bind(startRank)} AND ${hasManyLearners(filter, bind)}`,
-    );
-    if (page.length === limit) return page;
+async function readInOrder(db: Database, sorting: Sorting) {
+  if (!isCommon(sorting)) return rankEveryone(db, sorting);
+  const { column, filter } = sorting;
+  if (column === 'activity' || (column === 'name' && !filter.courseId)) return followIndex(db, sorting);
+  return (await tryInTurn(db, sorting)) ?? rankEveryone(db, sorting);
+}
+
+async function readStretch(db: Database, whole: Sorting, { only, level }: Stretch): Promise<Sorted[]> {
+  const { after } = whole;
+  const sorting = { ...whole, filter: { ...whole.filter, ...only } };
+  if (level === undefined) return readInOrder(db, sorting);
+  if (after && after[0] > level) return [];
+  const byName = {
+    column: 'name',
+    descending: false,
+    after: after?.[0] === level ? after : undefined,
+  } as const;
+  const page = await readInOrder(db, { ...sorting, ...byName });
+  return page.map(({ userId, key: [, name] }) => ({ userId, key: [level, name, userId] }));
+}
+
+/** A long list is read stretch by stretch until the page is full, so that most of its people are never looked at. */
+export async function sortMembers(db: Database, sorting: Sorting) {
+  const { scope, filter, column } = sorting;
+  // Those who are due, and a course's statuses, are spread thinly through these orders.
+  const isThin = Boolean(filter.followUp ?? (filter.courseId && column === 'status'));
+  if (!isCommon(sorting) || (isThin && !scope.isLarge)) return rankEveryone(db, sorting);
+  const stretches = stretchesOf(sorting);
+  if (sorting.descending) stretches.reverse();
+  const page: Sorted[] = [];
+  while (stretches.length > 0 && page.length < sorting.limit) {
+    // A stretch of few people is unlikely to fill the page, so it is read beside the next.
+    const long = stretches.findIndex(({ only }) => isCommon({ ...sorting, filter: { ...filter, ...only } }));
+    const next = stretches.splice(0, long < 0 ? Infinity : long + 1);
+    page.push(...(await Promise.all(next.map((stretch) => readStretch(db, sorting, stretch)))).flat());
   }
-  const way = descending ? 'DESC NULLS LAST' : 'NULLS FIRST';
-  // Going by the day first changes no order, and lets an index give it.
-  return select(
-    `${byDay ? `active_on ${way}, ` : ''}value ${way}, name, id`,
-    (members, bind) => `${members} ${after ? `WHERE (${key}) > (${after.map(bind).join()})` : ''}`,
-  );
+  return page;
 }

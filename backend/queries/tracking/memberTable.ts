@@ -1,3 +1,4 @@
+import type { Pathway } from '@pathlamp/domain/pathways';
 import type { MemberPlace } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import type { MemberScope } from './trackedMembers';
@@ -18,5 +19,24 @@ export function selectGroupsAndCourses(db: Database, { churchId, groupIds }: Mem
                ORDER BY last_activity_at DESC, id LIMIT 1) latest) AS course
      FROM unnest($2::uuid[]) person (id)`,
     [churchId, userIds, groupIds],
+  );
+}
+
+/** What decides where someone stands on any pathway. `done` holds the ids of courses and of real-life steps. */
+export type Walk = { userId: string } & Record<'groupIds' | 'enrolled' | 'done', string[]>;
+
+const own = (column: string, table: string) =>
+  `ARRAY(SELECT ${column} FROM ${table} WHERE user_id = m.user_id)`;
+
+/** It leaves empty what none of these pathways goes by. */
+export function selectWalks(db: Database, churchId: string, pathways: Pathway[], userIds: string[]) {
+  const anyIsFor = (wanted: Pathway['audience']) => pathways.some(({ audience }) => audience === wanted);
+  return db.rows<Walk>(
+    `SELECT user_id AS "userId",
+            to_json(CASE WHEN (SELECT $3::boolean) THEN ${own('group_id', 'group_members')} ELSE '{}' END) AS "groupIds",
+            to_json(CASE WHEN (SELECT $4::boolean) THEN ${own('course_id', 'enrollments')} ELSE '{}' END) AS enrolled,
+            to_json(completed_course_ids || ${own('milestone_id', 'milestones_reached')}) AS done
+     FROM memberships m WHERE church_id = (SELECT $1::uuid) AND user_id IN (SELECT unnest((SELECT $2::uuid[])))`,
+    [churchId, userIds, anyIsFor('groups'), anyIsFor('optional')],
   );
 }

@@ -18,7 +18,7 @@ export function selectMembers(db: Database, viewpoint: Viewpoint, userIds: strin
   const { values, bind, statuses, fromAsk } = seenFrom({ ...viewpoint, scope }, 'few');
   return db.rows<Member>(
     `SELECT ${memberColumns(fromAsk)} FROM unnest((SELECT ${bind(userIds)}::uuid[])) WITH ORDINALITY person (id, place),
-       LATERAL (${withDue(`SELECT * FROM ${statuses} WHERE user_id = person.id`)}) m ORDER BY place`,
+       LATERAL (${withDue(`SELECT * FROM ${statuses} m WHERE user_id = person.id`)}) m ORDER BY place`,
     values,
   );
 }

@@ -1,8 +1,8 @@
-import type { Member, MemberFilter } from '@pathlamp/domain/tracking';
+import type { Member } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
-import type { Listing } from './memberOrders';
+import { isCommon, type Listing, worthTrying } from './listing';
 import { memberColumns } from './members';
-import { hasManyLearners, isCommon, trackedMembers, withDue } from './trackedMembers';
+import { type TrackedFilter, trackedMembers, withDue } from './trackedMembers';
 
 type NeedKey = [tier: number, waitingSinceMicros: number, userId: string];
 
@@ -12,7 +12,7 @@ const NOT_CONTACTED_TIER = 1;
 /** Those who most need a call come first. Ranking them works out all that a list shows, so they come whole. */
 export async function selectMembersByNeed(db: Database, listing: Listing, after?: NeedKey) {
   // In a church of some size those who are waiting fill the first pages, and then nobody else's status is needed.
-  if ((!after || after[0] <= NOT_CONTACTED_TIER) && isCommon(listing.scope, listing.filter)) {
+  if ((!after || after[0] <= NOT_CONTACTED_TIER) && isCommon(listing)) {
     const waiting = await rankByNeed(db, listing, after, 'few');
     if (waiting.length === listing.limit) return waiting;
   }
@@ -20,7 +20,7 @@ export async function selectMembersByNeed(db: Database, listing: Listing, after?
 }
 
 /** How many of those who have gone quiet are tried for a page. */
-function lapsedTried({ status, stage, courseId }: MemberFilter) {
+function lapsedTried({ status, stage, courseId }: TrackedFilter) {
   if (status === 'on-track' || stage === 'active') return 0;
   return courseId ? 200 : 40;
 }
@@ -40,13 +40,13 @@ function rankByNeed(
            coalesce(${fromAsk('asked_at')}, greatest(quiet_since, followed_up_at)) AS waiting_since
     FROM (${members} OFFSET 0) m`;
   const cursor = start ? `, ${start}` : '';
-  // The places are taken in turn until the page is full. An ORDER BY would have the second kind found even when it isn't needed.
+  // The turns are tested one by one until the page is full. An ORDER BY would have the second kind found even when it isn't needed.
   const page =
     among === 'few'
-      ? `SELECT m.* FROM (SELECT * FROM flagged_places($1, $3, $4${cursor})
-                          UNION ALL SELECT * FROM lapsed_places($1, $2, ${bind(lapsedTried(filter))}${cursor})) place,
-           LATERAL (${ranked(`${sql} AND m.user_id = place.member`)} OFFSET 0) m
-         WHERE (m.tier, m.waiting_since) = (place.tier, place.waiting_since) AND ${hasManyLearners(filter, bind)}`
+      ? `SELECT m.* FROM (SELECT * FROM flagged_turns($1, $3, $4${cursor})
+                          UNION ALL SELECT * FROM lapsed_turns($1, $2, ${bind(lapsedTried(filter))}${cursor})) turn,
+           LATERAL (${ranked(`${sql} AND m.user_id = turn.member`)} OFFSET 0) m
+         WHERE (m.tier, m.waiting_since) = (turn.tier, turn.waiting_since) AND ${worthTrying(filter, bind)} > 75`
       : `SELECT * FROM (${ranked(sql)}) m ${start ? `WHERE (tier, waiting_since, user_id) > (${start})` : ''}
          ORDER BY tier, waiting_since, user_id`;
   return db.rows<Member & { key: NeedKey }>(

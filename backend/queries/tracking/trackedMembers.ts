@@ -1,6 +1,7 @@
-import { idleCutoff, type MemberFilter } from '@pathlamp/domain/tracking';
+import { idleCutoff, type MemberFilter, type PersonStatus } from '@pathlamp/domain/tracking';
 import { message } from '@pathlamp/locales/message';
 import { invalid } from '../../refusal';
+import { learnersOf, learnerStatuses, unstartedStatuses } from './courseStatuses';
 
 /** A whole church when `groupIds` is null, else those groups' members. An `Oversight` is one. */
 export interface MemberScope {
@@ -8,7 +9,16 @@ export interface MemberScope {
   groupIds: string[] | null;
   /** Who is looking, and so is shown nothing of their own follow-ups. */
   viewerId?: string;
+  /** Whether the church has many thousands. It changes only the speed. */
+  isLarge?: boolean;
 }
+
+/** A leader's filter, or a part of the list that it gives. */
+export type TrackedFilter = Omit<MemberFilter, 'status'> & {
+  status?: PersonStatus;
+  followedUp?: boolean;
+  everActive?: boolean;
+};
 
 /** Adds a value to a statement and gives its placeholder. */
 export type Bind = (value: unknown) => string;
@@ -36,39 +46,25 @@ export function scoped({ churchId, groupIds }: MemberScope, ...first: unknown[])
 export const hasNotLeft: Condition = (userId) =>
   `${userId} NOT IN (SELECT user_id FROM memberships WHERE church_id = $1 AND left_at IS NOT NULL)`;
 
-/** Whether the membership `m` has one of the three statuses. */
-export const HAS_STATUS = '(m.last_activity_at IS NOT NULL OR m.has_account)';
-
 /** The `flag` of someone whose question is waiting. */
 const ASKED = 1;
 
+/** Whether a list is of people who have enrolled in a course. */
+export const ofLearners = ({ courseId, stage }: Pick<MemberFilter, 'courseId' | 'stage'>) =>
+  Boolean(courseId) && stage !== 'not-started';
+
 /** Whether a list has a good part of the church to go through. */
-export const isLong = (scope: MemberScope, filter: MemberFilter) =>
+export const isLong = (scope: MemberScope, filter: TrackedFilter) =>
   !scope.groupIds && !filter.query && !filter.lessonId && !filter.userIds;
 
-/** Whether a good share of the church may pass a filter, so that its first page can be found without reading everyone. */
-export const isCommon = (scope: MemberScope, filter: MemberFilter) =>
-  isLong(scope, filter) &&
-  !filter.role &&
-  filter.status !== 'done' &&
-  filter.stage !== 'completed' &&
-  filter.followUp !== 'mine' &&
-  filter.joined !== 'false';
+/** The UTC day of the idle cutoff `$2`. As a subquery, it doesn't have PostgreSQL plan afresh at each call. */
+export const CUTOFF_DAY = `(SELECT ($2::timestamptz AT TIME ZONE 'UTC')::date)`;
 
-/** The part of `isCommon` that only the database knows: a course's learners may be few. */
-export const hasManyLearners = ({ courseId, stage }: MemberFilter, bind: Bind) =>
-  courseId && stage !== 'not-started'
-    ? `(SELECT learner_count >= 150 FROM courses WHERE id = ${bind(courseId)})`
-    : 'true';
+/** Someone who is on track can be due only by a flag. */
+export const mustBeFlagged = ({ followUp, status, courseId }: TrackedFilter) =>
+  followUp === 'due' && !courseId && status === 'on-track';
 
 const JOINED = { true: 'm.has_account', false: 'NOT m.has_account', any: 'true' };
-
-export const isForEveryone = (church: string, course: string) =>
-  `(SELECT ${course}::uuid = ANY(published_courses(${church}, 'infinity', for_everyone => true)))`;
-
-/** Whether the member `m` is meant to take a course. */
-export const isMeantFor = (church: string, course: string) =>
-  `(${isForEveryone(church, course)} OR m.user_id IN (SELECT people_chosen_for(${church}, ${course})))`;
 
 /** Whether the name of `m` holds every word. One pattern is quicker to test than a list, so the longest goes first alone. */
 export function named(query: string) {
@@ -86,64 +82,71 @@ export const withDue = (members: string) => `SELECT *, ${DUE} AS due FROM (${mem
 export interface Viewpoint {
   scope: MemberScope;
   now: Date;
-  /** Statuses are then those in this course. */
-  courseId?: string;
+  /** With a course, statuses are those in it, of its learners or of those who are yet to start it. */
+  filter?: Pick<MemberFilter, 'courseId' | 'stage'>;
 }
 
-/** Whom a statement reads. The `flagged` are those who may be due for more than having gone quiet. */
-export type Among = 'many' | 'few' | 'flagged';
+/**
+ * Whom a statement reads. The `flagged` are those who may be due for more than having gone quiet.
+ * Of a course's `learners`, it reads nothing but their enrollments.
+ */
+export type Among = 'many' | 'few' | 'flagged' | 'learners';
 
 /** Starts a statement about a church's `statuses`. It may read `fromAsk`, the question with which such a row `m` is waiting. */
-export function seenFrom({ scope, now, courseId }: Viewpoint, among: Among) {
-  const start = scoped(scope, idleCutoff(now), now, scope.viewerId);
-  const course = courseId && start.bind(courseId);
+export function seenFrom({ scope, now, filter = {} }: Viewpoint, among: Among) {
+  const start = scoped(scope, idleCutoff(now), ...(among === 'learners' ? [] : [now, scope.viewerId]));
+  const course = filter.courseId && start.bind(filter.courseId);
+  const inChurch = `member_statuses($1, $2, $3, $4, '${among}')`;
+  const inCourse = ofLearners(filter) ? learnerStatuses : unstartedStatuses;
   return {
     ...start,
     course,
-    statuses: `${course ? 'course' : 'member'}_statuses($1, $2, $3, $4, ${course ? `${course}, ` : ''}'${among}')`,
+    statuses: !course ? inChurch : among === 'learners' ? learnersOf(course) : inCourse(inChurch, course),
     fromAsk: (value: string) =>
       `CASE WHEN m.flag = ${ASKED} THEN (SELECT ${value} FROM waiting_ask($1, $4, m.user_id)) END`,
   };
 }
 
 /** The members whom a leader sees under a filter, for use as a subquery. Its rows are those of `member_statuses`. */
-export function trackedMembers(scope: MemberScope, filter: MemberFilter, now: Date, among: Among = 'many') {
-  const seen = seenFrom({ scope, now, courseId: filter.courseId }, among);
-  const { values, bind, inScope, course: chosenCourse, fromAsk } = seen;
+export function trackedMembers(scope: MemberScope, filter: TrackedFilter, now: Date, among: Among = 'many') {
+  const { values, bind, inScope, course, statuses, fromAsk } = seenFrom({ scope, now, filter }, among);
   const [church, cutoff] = ['$1', '$2'];
 
   // A few groups' people are looked at one by one. In a whole church, all who have done the same lessons go together.
-  const isAt = (course: string, lesson: string) =>
+  const isAt = (lesson: string) =>
     scope.groupIds
       ? `(SELECT id FROM current_lesson(m.enrollment_id, ${course})) = ${lesson}`
       : `m.completed_digest IN (SELECT * FROM digests_at(${church}, ${course}, ${lesson}))`;
 
-  function inCourse(course: string) {
-    if (filter.stage === 'not-started')
-      return `m.completed_digest IS NULL AND m.has_status AND ${isMeantFor(church, course)}`;
-    return allOf([
-      'm.completed_digest IS NOT NULL',
-      filter.stage === 'active' && `m.last_activity_at > ${cutoff}`,
-      filter.stage === 'completed' && 'm.completed_at IS NOT NULL',
-      filter.lessonId && `m.completed_at IS NULL AND ${isAt(course, bind(filter.lessonId))}`,
-    ]);
-  }
-
-  if ((filter.stage || filter.lessonId) && !filter.courseId)
-    throw invalid(message('tracking.errors.whichCourse'));
+  if ((filter.stage || filter.lessonId) && !course) throw invalid(message('tracking.errors.whichCourse'));
+  const finished = filter.status === 'done' || filter.stage === 'completed';
   const conditions = allOf([
     inScope('m.user_id'),
     filter.status && `m.status = ${bind(filter.status)}`,
-    among === 'flagged' && isAmong('m.user_id', 'SELECT member FROM flagged_members($1, $3, $4)'),
-    filter.followUp && `${DUE} IS NOT NULL`,
+    // These four say again what is known of such a member, in a way that is quick to find.
+    filter.status === 'not-joined' && 'NOT m.has_account',
+    finished && !course && 'm.may_be_done',
+    finished && course && among !== 'learners' && `${course} = ANY(m.completed_course_ids)`,
+    (among === 'flagged' || mustBeFlagged(filter)) &&
+      isAmong('m.user_id', 'SELECT member FROM flagged_members($1, $3, $4)'),
+    filter.followedUp !== undefined &&
+      `(m.followed_up_at IS NOT NULL) = (SELECT ${bind(filter.followedUp)}::boolean)`,
+    filter.everActive !== undefined && `m.active_on IS ${filter.everActive ? 'NOT' : ''} NULL`,
+    // Tied to the enrollment, it is worked out after the join. Else PostgreSQL would look up every learner one by one.
+    filter.followUp &&
+      `${among === 'many' && ofLearners(filter) ? `CASE WHEN m.enrollment_id IS NOT NULL THEN ${DUE} END` : DUE} IS NOT NULL`,
     filter.followUp === 'mine' &&
       `m.user_id IN (SELECT user_id FROM open_calls WHERE church_id = ${church} AND leader_id = ${bind(scope.viewerId)})`,
     // All who have a place in a course have a status, and so are listed.
-    filter.joined ? JOINED[filter.joined] : !chosenCourse && 'm.listed',
-    filter.role && `m.has_account AND m.role = ${bind(filter.role)}`,
+    filter.joined ? JOINED[filter.joined] : !course && 'm.listed',
+    filter.role && `m.has_account AND m.role = (SELECT ${bind(filter.role)}::church_role)`,
+    // Said outright, it lets every plan use the index of leaders.
+    filter.role && filter.role !== 'disciple' && `m.role <> 'disciple'`,
     filter.userIds && `m.user_id = ANY(${bind(filter.userIds.split(','))})`,
     filter.query && named(bind(filter.query)),
-    chosenCourse && inCourse(chosenCourse),
+    filter.stage === 'active' && `m.last_activity_at > ${cutoff}`,
+    filter.stage === 'completed' && 'm.completed_at IS NOT NULL',
+    filter.lessonId && ofLearners(filter) && `m.completed_at IS NULL AND ${isAt(bind(filter.lessonId))}`,
   ]);
-  return { sql: `SELECT * FROM ${seen.statuses} m WHERE ${conditions}`, values, bind, fromAsk };
+  return { sql: `SELECT * FROM ${statuses} m WHERE ${conditions}`, values, bind, fromAsk };
 }

@@ -1,27 +1,32 @@
 import type { Pathway } from '@pathlamp/domain/pathways';
 import type { MemberPlace } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
-import { selectStepsOf } from '../../queries/pathways/pathwayPeople';
-import { selectGroupsAndCourses } from '../../queries/tracking/memberTable';
+import { selectGroupsAndCourses, selectWalks, type Walk } from '../../queries/tracking/memberTable';
 import type { MemberScope } from '../../queries/tracking/trackedMembers';
 
-/** Each person's next step, on the oldest of their pathways that they haven't finished. */
-async function stepsOf(db: Database, pathways: Pathway[], userIds: string[]) {
-  const steps = new Map<string, MemberPlace['step']>();
-  for (const pathway of pathways) {
-    const unplaced = userIds.filter((userId) => !steps.get(userId)?.title);
-    if (unplaced.length === 0) break;
-    for (const { userId, stepId } of await selectStepsOf(db, pathway, unplaced))
-      steps.set(userId, { title: pathway.steps.find(({ id }) => id === stepId)?.title ?? null });
+/** Someone's next step, on the oldest of their pathways that they haven't finished. `isOn` and `firstUndone` are its twins. */
+function stepOf(pathways: Pathway[], walk: Walk): MemberPlace['step'] {
+  const groups = new Set(walk.groupIds);
+  const done = new Set(walk.done);
+  const begun = new Set([...walk.enrolled, ...done]);
+  let finished = false;
+  for (const { audience, groupIds, steps: all } of pathways) {
+    if (audience === 'groups' && !groupIds.some((id) => groups.has(id))) continue;
+    const steps = all.filter(({ published }) => published);
+    if (audience === 'optional' && !steps.some(({ id }) => begun.has(id))) continue;
+    const next = steps.find(({ id }) => !done.has(id));
+    if (next) return { title: next.title };
+    finished ||= steps.length > 0;
   }
-  return steps;
+  return finished ? { title: null } : null;
 }
 
 export async function placesOf(db: Database, scope: MemberScope, pathways: Pathway[], userIds: string[]) {
-  const [places, steps] = await Promise.all([
+  const [places, walks] = await Promise.all([
     selectGroupsAndCourses(db, scope, userIds),
-    stepsOf(db, pathways, userIds),
+    pathways.length > 0 ? selectWalks(db, scope.churchId, pathways, userIds) : [],
   ]);
+  const steps = new Map(walks.map((walk) => [walk.userId, stepOf(pathways, walk)]));
   return new Map<string, MemberPlace>(
     places.map(({ userId, ...place }) => [userId, { ...place, step: steps.get(userId) ?? null }]),
   );

@@ -5,18 +5,14 @@ import * as z from 'zod';
 import type { UserCall } from '../../context';
 import type { Database } from '../../platform/database';
 import { selectPathways } from '../../queries/pathways/pathways';
-import {
-  countYetToStart,
-  selectCourseCounts,
-  selectLessonStops,
-  selectMemberCounts,
-  selectWeeklyActivity,
-} from '../../queries/tracking/counts';
-import { type Listing, sortByColumn, sortByName } from '../../queries/tracking/memberOrders';
+import { selectCourseCounts, selectLessonStops, selectWeeklyActivity } from '../../queries/tracking/counts';
+import type { Listing } from '../../queries/tracking/listing';
+import { countListed, countYetToStart, selectMemberCounts } from '../../queries/tracking/memberCounts';
+import { sortMembers } from '../../queries/tracking/memberOrders';
 import { selectMembersByNeed } from '../../queries/tracking/needOrder';
 import { selectMember, selectMemberCourses, selectMembers } from '../../queries/tracking/members';
 import { found } from '../../refusal';
-import { foldedName, keyedPage, nameKey } from '../common/paging';
+import { foldedName, keyedPage } from '../common/paging';
 import { readFollowUps } from '../followUps/followUps';
 import type { Oversight } from '../permissions/permissions';
 import { churchToday } from '../timeZones/timeZones';
@@ -45,6 +41,10 @@ export function countMembers({ db, now }: UserCall, filter: MemberFilter, oversi
   return selectMemberCounts(db, oversight, filter, now);
 }
 
+export async function getMemberTotal({ db, now }: UserCall, filter: MemberFilter, oversight: Oversight) {
+  return { total: await countListed(db, oversight, filter, now) };
+}
+
 type ListRequest = ParsedInputOf<typeof trackingApi.members>;
 
 /** Finds who is on a page. The rest of each row is read afterwards, beside whatever else is wanted about them. */
@@ -60,15 +60,10 @@ async function findPage(
     );
     return { ...page, readMembers: () => page.items };
   }
-  const page = await (order === 'name'
-    ? keyedPage(cursor, nameKey, PAGE_SIZE, ({ after, limit }) =>
-        sortByName(db, { ...listing, limit }, after),
-      )
-    : keyedPage(cursor, columnKey, PAGE_SIZE, ({ after, limit }) =>
-        sortByColumn(db, { ...listing, limit }, order, after),
-      ));
-  const viewpoint = { ...listing, courseId: listing.filter.courseId };
-  return { ...page, readMembers: (userIds: string[]) => selectMembers(db, viewpoint, userIds) };
+  const page = await keyedPage(cursor, columnKey, PAGE_SIZE, ({ after, limit }) =>
+    sortMembers(db, { ...listing, limit, column: order, after }),
+  );
+  return { ...page, readMembers: (userIds: string[]) => selectMembers(db, listing, userIds) };
 }
 
 export async function listMembers(

@@ -25,7 +25,7 @@ import { useMembership } from '@/hooks/accounts/useMe';
 import { useChurch } from '@/hooks/churches/useChurches';
 import { useClient } from '@/hooks/client/useServices';
 import { useEditableCourses } from '@/hooks/editor/useEditor';
-import { useMemberCounts } from '@/hooks/tracking/useTracking';
+import { useMemberTotal } from '@/hooks/tracking/useTracking';
 import { useIsWide, useRoom } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
 import { setPreferences, usePreferences } from '@/stores/preferences';
@@ -44,8 +44,8 @@ function useAnyoneJoined(churchId: string, dashboard: Dashboard, listed: Member[
   const counted = headcount(dashboard.members);
   const evident =
     counted - dashboard.notJoined > 1 || listed?.some((each) => each.joined && each.userId !== userId);
-  const { data } = useMemberCounts({ churchId, joined: 'true' }, evident === false && counted > 1);
-  return counted > 1 && (evident || (data && data.listed > 1));
+  const joined = useMemberTotal({ churchId, joined: 'true' }, evident === false && counted > 1);
+  return counted > 1 && (evident || (joined === undefined ? undefined : joined > 1));
 }
 
 interface StepProps {

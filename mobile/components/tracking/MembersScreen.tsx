@@ -26,7 +26,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useGroups } from '@/hooks/groups/useGroups';
 import { isFiltering } from '@/hooks/reports/useReports';
-import { useMemberCounts } from '@/hooks/tracking/useTracking';
+import { useMemberTotal } from '@/hooks/tracking/useTracking';
 import { useDebounced } from '@/hooks/ui/useDebounced';
 import { useIsWide, useRoom } from '@/hooks/ui/useTheme';
 import { useT } from '@/lib/i18n';
@@ -81,10 +81,10 @@ function Members({ church: { churchId, role } }: { church: Membership }) {
     wide,
     asTable ? { ...sorting, withPlaces: true } : {},
   );
-  const counts = useMemberCounts({ churchId, ...filter }).data;
+  const total = useMemberTotal({ churchId, ...filter });
   const hasGroups = Boolean(useGroups(churchId).data?.items.length);
   const selection = useSelection();
-  const awaitsJoiners = listsAllNotJoined && leads(role) && Boolean(counts?.listed);
+  const awaitsJoiners = listsAllNotJoined && leads(role) && Boolean(total);
 
   function clear() {
     setTyped('');
@@ -116,7 +116,7 @@ function Members({ church: { churchId, role } }: { church: Membership }) {
   const count = (
     <View className="pb-3 pt-2">
       <Section
-        title={counts ? t('tracking.people', counted(counts.listed)) : t('tracking.lists.all')}
+        title={total === undefined ? t('tracking.lists.all') : t('tracking.people', counted(total))}
         icon={Users}
         action={
           <SelectionActions selection={selection} listed={members.data ?? []} partial={members.hasNextPage} />

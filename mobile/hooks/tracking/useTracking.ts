@@ -1,5 +1,5 @@
 import type { InputOf } from '@pathlamp/domain/endpoint';
-import { trackingApi } from '@pathlamp/domain/tracking';
+import { type Member, trackingApi } from '@pathlamp/domain/tracking';
 import { useEffect } from 'react';
 import { usePages, useRead } from '@/hooks/client/useRequests';
 import { isRefusal } from '@/services/api/errors';
@@ -21,17 +21,19 @@ export function useWeeklyActivity(scope: Scope) {
   return useRead(trackingApi.activity, scope);
 }
 
+const personOf = ({ userId }: Member) => userId;
+
 export function useMembers(input: InputOf<typeof trackingApi.members>) {
-  return usePages(trackingApi.members, input);
+  return usePages(trackingApi.members, input, { keyOf: personOf });
 }
 
-export function useMemberCounts(input: InputOf<typeof trackingApi.memberCounts>, enabled = true) {
-  return useRead(trackingApi.memberCounts, input, { enabled });
+export function useMemberTotal(input: InputOf<typeof trackingApi.memberTotal>, enabled = true) {
+  return useRead(trackingApi.memberTotal, input, { enabled }).data?.total;
 }
 
 /** How many calls were handed to the signed-in person. Each is among those due, so with none due nothing is read. */
 export function useHandedCallCount(scope: Scope, anyDue = true) {
-  const { data } = useMemberCounts({ ...scope, followUp: 'mine' }, anyDue);
+  const { data } = useRead(trackingApi.memberCounts, { ...scope, followUp: 'mine' }, { enabled: anyDue });
   return (anyDue && data?.followUpsDue) || 0;
 }
 
@@ -55,7 +57,12 @@ export function useIsGone(churchId: string, userId: string | undefined) {
   const gone = isRefusal(error, 404);
   useEffect(() => {
     if (gone)
-      void refresh(queryClient, [trackingApi.members, trackingApi.memberCounts, trackingApi.dashboard]);
+      void refresh(queryClient, [
+        trackingApi.members,
+        trackingApi.memberTotal,
+        trackingApi.memberCounts,
+        trackingApi.dashboard,
+      ]);
   }, [gone, queryClient]);
   return gone;
 }

@@ -43,6 +43,7 @@ export const readsShowing = {
     trackingApi.dashboard,
     trackingApi.members,
     trackingApi.memberCounts,
+    trackingApi.memberTotal,
     trackingApi.member,
     storyApi.timeline,
     peopleApi.newGuests,

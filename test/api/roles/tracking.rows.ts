@@ -22,6 +22,7 @@ export default {
   'GET /churches/:churchId/dashboard': [OVERSEERS, at('/dashboard')],
   'GET /churches/:churchId/activity': [OVERSEERS, at('/activity')],
   'GET /churches/:churchId/members': [OVERSEERS, at('/members')],
+  'GET /churches/:churchId/member-total': [OVERSEERS, at('/member-total')],
   'GET /churches/:churchId/member-counts': [OVERSEERS, at('/member-counts')],
   'GET /churches/:churchId/members/:userId': [
     OVERSEERS,
