@@ -1,4 +1,5 @@
 import { trackingApi } from '@pathlamp/domain/tracking';
+import { listMembers } from '../services/tracking/memberList';
 import {
   countMembers,
   getActivity,
@@ -6,7 +7,6 @@ import {
   getDashboard,
   getMember,
   getMemberTotal,
-  listMembers,
 } from '../services/tracking/tracking';
 import { route } from './route';
 

@@ -1,7 +1,7 @@
 import type { Assignment } from '@pathlamp/domain/assignments';
 import type { Pathway } from '@pathlamp/domain/pathways';
 import type { Database } from '../../platform/database';
-import type { MemberScope } from '../tracking/trackedMembers';
+import { type MemberScope, THE_CHURCH } from '../tracking/trackedMembers';
 
 /** Whether the step `s`, with its course `c`, is open to learners. */
 export const isPublished = `c.visibility IS DISTINCT FROM 'draft'`;
@@ -30,7 +30,7 @@ const isOpenToGroups = `(p.audience <> 'groups' OR p.group_ids && ($2::uuid[] ||
 /** For a scope of groups, those that are open to any of their members. */
 export function selectPathways(db: Database, { churchId, groupIds }: MemberScope) {
   return db.rows<Pathway>(
-    `${pathways} WHERE p.church_id = (SELECT $1::uuid) AND ${groupIds ? isOpenToGroups : 'true'} ORDER BY p.created_at, p.id`,
+    `${pathways} WHERE p.church_id = ${THE_CHURCH} AND ${groupIds ? isOpenToGroups : 'true'} ORDER BY p.created_at, p.id`,
     groupIds ? [churchId, groupIds] : [churchId],
   );
 }

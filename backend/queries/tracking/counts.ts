@@ -1,9 +1,6 @@
 import { type ActivityWeek, type CourseCounts, idleCutoff, type LessonStop } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
-import { type Condition, CUTOFF_DAY, type MemberScope, scoped } from './trackedMembers';
-
-// As a subquery, it doesn't have PostgreSQL plan afresh at each call.
-const theChurch = '(SELECT $1::uuid)';
+import { type Condition, CUTOFF_DAY, type MemberScope, scoped, THE_CHURCH } from './trackedMembers';
 
 // Tallies go by whole days, so the day on which the cutoff falls is counted from the enrollments themselves.
 const churchCounts = (wanted: Condition) => `
@@ -14,7 +11,7 @@ const churchCounts = (wanted: Condition) => `
     SELECT sum(enrolled) AS enrolled, sum(enrolled) FILTER (WHERE active_on > ${CUTOFF_DAY}) AS active,
            sum(completed) AS completed
     FROM enrollment_tallies WHERE course_id = c.id) t
-  WHERE c.church_id = ${theChurch} AND ${wanted('c.id')}`;
+  WHERE c.church_id = ${THE_CHURCH} AND ${wanted('c.id')}`;
 
 const countsAmong = (inScope: Condition, wanted: Condition) => `
   SELECT course_id, count(*) AS enrolled, count(*) FILTER (WHERE last_activity_at > $2) AS active,
@@ -32,7 +29,7 @@ export function selectCourseCounts(db: Database, scope: MemberScope, now: Date, 
             coalesce(sum(n.enrolled), 0)::int AS enrolled, coalesce(sum(n.active), 0)::int AS active,
             coalesce(sum(n.completed), 0)::int AS completed
      FROM courses c LEFT JOIN counts n ON n.course_id = c.id
-     WHERE c.church_id = ${theChurch} AND ${wanted('c.id')} GROUP BY c.id HAVING c.visibility <> 'draft' OR sum(n.enrolled) > 0
+     WHERE c.church_id = ${THE_CHURCH} AND ${wanted('c.id')} GROUP BY c.id HAVING c.visibility <> 'draft' OR sum(n.enrolled) > 0
      ORDER BY c.visibility = 'draft', c.published_at, c.title, c.id`,
     values,
   );

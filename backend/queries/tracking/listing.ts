@@ -14,6 +14,7 @@ export interface Listing {
   now: Date;
   limit: number;
   descending?: boolean;
+  withPlaces?: boolean;
 }
 
 /** Whether few of a church are likely to pass a filter. They then have an index of their own. */

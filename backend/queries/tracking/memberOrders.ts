@@ -2,7 +2,7 @@ import type { PersonStatus } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import { isCommon } from './listing';
 import { followIndex, rankEveryone, type Sorted, type Sorting, STATUSES, tryInTurn } from './sortedMembers';
-import type { TrackedFilter } from './trackedMembers';
+import { ofLearners, type TrackedFilter } from './trackedMembers';
 
 /** A stretch of a sorted list that an index can give in order. With a `level`, all its people have that rank. */
 interface Stretch {
@@ -61,7 +61,7 @@ async function readStretch(db: Database, whole: Sorting, { only, level }: Stretc
 export async function sortMembers(db: Database, sorting: Sorting) {
   const { scope, filter, column } = sorting;
   // Those who are due, and a course's statuses, are spread thinly through these orders.
-  const isThin = Boolean(filter.followUp ?? (filter.courseId && column === 'status'));
+  const isThin = Boolean(filter.followUp ?? (ofLearners(filter) && column === 'status'));
   if (!isCommon(sorting) || (isThin && !scope.isLarge)) return rankEveryone(db, sorting);
   const stretches = stretchesOf(sorting);
   if (sorting.descending) stretches.reverse();

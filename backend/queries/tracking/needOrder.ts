@@ -2,6 +2,7 @@ import type { Member } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import { isCommon, type Listing, worthTrying } from './listing';
 import { memberColumns } from './members';
+import { type PlaceFacts, placeFacts } from './memberTable';
 import { type TrackedFilter, trackedMembers, withDue } from './trackedMembers';
 
 type NeedKey = [tier: number, waitingSinceMicros: number, userId: string];
@@ -27,7 +28,7 @@ function lapsedTried({ status, stage, courseId }: TrackedFilter) {
 
 function rankByNeed(
   db: Database,
-  { scope, filter, now, limit }: Listing,
+  { scope, filter, now, limit, withPlaces }: Listing,
   after: NeedKey | undefined,
   among: 'few' | 'many',
 ) {
@@ -49,8 +50,8 @@ function rankByNeed(
          WHERE (m.tier, m.waiting_since) = (turn.tier, turn.waiting_since) AND ${worthTrying(filter, bind)} > 75`
       : `SELECT * FROM (${ranked(sql)}) m ${start ? `WHERE (tier, waiting_since, user_id) > (${start})` : ''}
          ORDER BY tier, waiting_since, user_id`;
-  return db.rows<Member & { key: NeedKey }>(
-    `SELECT ${memberColumns(fromAsk)},
+  return db.rows<Member & { facts?: PlaceFacts; key: NeedKey }>(
+    `SELECT ${memberColumns(fromAsk)}, ${withPlaces ? `${placeFacts(scope, bind)} AS facts,` : ''}
             json_build_array(m.tier, (extract(epoch FROM m.waiting_since) * 1e6)::bigint, m.user_id) AS key
      FROM (${withDue(`${page} LIMIT ${limit}`)}) m ORDER BY m.tier, m.waiting_since, m.user_id`,
     values,

@@ -3,7 +3,7 @@ import type { Database } from '../../platform/database';
 import { type Listing, worthTrying } from './listing';
 import { allOf, type Among, CUTOFF_DAY, trackedMembers } from './trackedMembers';
 
-type Column = Exclude<MemberSorting['order'], 'need' | undefined>;
+export type Column = Exclude<MemberSorting['order'], 'need' | undefined>;
 /** The rank is negative in a falling column. Those who are level stay in order of name, whichever way it runs. */
 type Key = [rank: number, foldedName: string, userId: string];
 
@@ -75,7 +75,7 @@ export function rankEveryone(db: Database, sorting: Sorting) {
  * Going by the day first changes no order, and lets the index give it.
  */
 export function followIndex(db: Database, { filter: { status, ...filter }, ...sorting }: Sorting) {
-  const { sql, values, bind, columns, sorted, order, isNext } = sortingBy({ ...sorting, filter }, 'few');
+  const { sql, values, bind, columns, sorted, order, isNext } = sortingBy({ ...sorting, filter }, 'in-turn');
   const byDay = sorting.column === 'activity';
   const passes = allOf([
     // Told only `=`, PostgreSQL expects one in 200 to pass, and so reads everyone.
@@ -98,7 +98,7 @@ export function followIndex(db: Database, { filter: { status, ...filter }, ...so
  * It gives nothing if the page isn't full by the last who is worth trying.
  */
 export async function tryInTurn(db: Database, sorting: Sorting) {
-  const { sql, values, bind, sorted, order, isNext } = sortingBy(sorting, 'few');
+  const { sql, values, bind, sorted, order, isNext } = sortingBy(sorting, 'in-turn');
   const indexed =
     sorting.column === 'name'
       ? `SELECT 0 AS value, ${NAME_AND_ID} FROM memberships WHERE church_id = $1 AND left_at IS NULL`

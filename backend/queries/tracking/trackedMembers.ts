@@ -57,7 +57,9 @@ export const ofLearners = ({ courseId, stage }: Pick<MemberFilter, 'courseId' | 
 export const isLong = (scope: MemberScope, filter: TrackedFilter) =>
   !scope.groupIds && !filter.query && !filter.lessonId && !filter.userIds;
 
-/** The UTC day of the idle cutoff `$2`. As a subquery, it doesn't have PostgreSQL plan afresh at each call. */
+// As subqueries, these two don't have PostgreSQL plan afresh at each call.
+export const THE_CHURCH = '(SELECT $1::uuid)';
+/** The UTC day of the idle cutoff `$2`. */
 export const CUTOFF_DAY = `(SELECT ($2::timestamptz AT TIME ZONE 'UTC')::date)`;
 
 /** Someone who is on track can be due only by a flag. */
@@ -87,16 +89,16 @@ export interface Viewpoint {
 }
 
 /**
- * Whom a statement reads. The `flagged` are those who may be due for more than having gone quiet.
- * Of a course's `learners`, it reads nothing but their enrollments.
+ * Whom a statement reads: `many` at once, or `in-turn` until a page is full, or a `few`. The `flagged` are those who may be
+ * due for more than having gone quiet. Of a course's `learners`, it reads nothing but their enrollments.
  */
-export type Among = 'many' | 'few' | 'flagged' | 'learners';
+export type Among = 'many' | 'in-turn' | 'few' | 'flagged' | 'learners';
 
 /** Starts a statement about a church's `statuses`. It may read `fromAsk`, the question with which such a row `m` is waiting. */
 export function seenFrom({ scope, now, filter = {} }: Viewpoint, among: Among) {
   const start = scoped(scope, idleCutoff(now), ...(among === 'learners' ? [] : [now, scope.viewerId]));
   const course = filter.courseId && start.bind(filter.courseId);
-  const inChurch = `member_statuses($1, $2, $3, $4, '${among}')`;
+  const inChurch = `member_statuses($1, $2, $3, $4, '${among === 'in-turn' ? 'many' : among}')`;
   const inCourse = ofLearners(filter) ? learnerStatuses : unstartedStatuses;
   return {
     ...start,

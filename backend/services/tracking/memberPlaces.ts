@@ -1,8 +1,6 @@
 import type { Pathway } from '@pathlamp/domain/pathways';
 import type { MemberPlace } from '@pathlamp/domain/tracking';
-import type { Database } from '../../platform/database';
-import { selectGroupsAndCourses, selectWalks, type Walk } from '../../queries/tracking/memberTable';
-import type { MemberScope } from '../../queries/tracking/trackedMembers';
+import type { PlaceFacts, Walk } from '../../queries/tracking/memberTable';
 
 /** Someone's next step, on the oldest of their pathways that they haven't finished. `isOn` and `firstUndone` are its twins. */
 function stepOf(pathways: Pathway[], walk: Walk): MemberPlace['step'] {
@@ -21,13 +19,6 @@ function stepOf(pathways: Pathway[], walk: Walk): MemberPlace['step'] {
   return finished ? { title: null } : null;
 }
 
-export async function placesOf(db: Database, scope: MemberScope, pathways: Pathway[], userIds: string[]) {
-  const [places, walks] = await Promise.all([
-    selectGroupsAndCourses(db, scope, userIds),
-    pathways.length > 0 ? selectWalks(db, scope.churchId, pathways, userIds) : [],
-  ]);
-  const steps = new Map(walks.map((walk) => [walk.userId, stepOf(pathways, walk)]));
-  return new Map<string, MemberPlace>(
-    places.map(({ userId, ...place }) => [userId, { ...place, step: steps.get(userId) ?? null }]),
-  );
+export function placeOf(pathways: Pathway[], facts: PlaceFacts): MemberPlace {
+  return { groups: facts.groups, course: facts.course, step: stepOf(pathways, facts) };
 }
