@@ -9,7 +9,7 @@
 -- `among` changes only the speed: 'many' finds the `flagged_members` first, 'few' looks at each person, and a caller
 -- who keeps to those members says 'flagged'.
 -- needOrder.sql must find all who are waiting, so a change here may need one there.
--- The `viewer` is told nothing of their own follow-ups.
+-- The `viewer` is told nothing of their own follow-ups, so `indexed_follow_up`, which hides none, is only for finding rows.
 -- This runs for every member of a list, so each test comes after the cheaper ones that can rule it out.
 -- Here and in what it calls, `(SELECT argument)` hides a value from the planner, which would else take milliseconds
 -- to plan afresh at each call.
@@ -17,7 +17,8 @@ CREATE FUNCTION member_statuses(church uuid, cutoff timestamptz, moment timestam
 RETURNS TABLE (
   user_id uuid, role church_role, folded_name text, joined_at timestamptz, last_activity_at timestamptz,
   active_on date, followed_up_at timestamptz, check_again_on date, quiet_since timestamptz, status member_status, flag integer,
-  lapsed boolean, has_account boolean, listed boolean, may_be_done boolean, completed_course_ids uuid[]
+  lapsed boolean, has_account boolean, listed boolean, may_be_done boolean, completed_course_ids uuid[],
+  indexed_follow_up timestamptz
 ) LANGUAGE sql STABLE AS $$
   SELECT user_id, role, folded_name, joined_at, last_activity_at, active_on,
          CASE WHEN user_id = viewer THEN NULL ELSE followed_up_at END,
@@ -33,7 +34,7 @@ RETURNS TABLE (
                 WHERE absentee = user_id AND since > coalesce(followed_up_at, '-infinity'))) THEN 3
               WHEN handed THEN 5 END,
          quiet_since <= cutoff AND (followed_up_at >= quiet_since OR user_id = viewer) IS NOT TRUE,
-         has_account, NOT not_joined OR check_again_at <= moment OR handed, may_be_done, completed_course_ids
+         has_account, NOT not_joined OR check_again_at <= moment OR handed, may_be_done, completed_course_ids, followed_up_at
   FROM memberships m,
        assigned_courses(church, m.user_id, m.joined_at, as_of => cutoff) assigned,
        LATERAL (SELECT coalesce(last_activity_at, joined_at) AS quiet_since,

@@ -19,7 +19,7 @@ export const learnersOf = (course: string) => `(
 
 /** Whether someone is waiting for a follow-up goes by their status in the church, so `flag` takes in the whole reason. */
 const IN_CHURCH = `role, folded_name, joined_at, followed_up_at, check_again_on, quiet_since, has_account, completed_course_ids,
-  first_reason(flag, lapsed, m.status) AS flag, false AS lapsed`;
+  indexed_follow_up, first_reason(flag, lapsed, m.status) AS flag, false AS lapsed`;
 
 /** Those rows of `member_statuses` that are a course's learners, with their status and last activity in it. */
 export const learnerStatuses = (statuses: string, course: string) =>

@@ -27,21 +27,15 @@ const isRare = (filter: TrackedFilter) =>
   filter.everActive === false ||
   mustBeFlagged(filter);
 
-/** About one in ten may pass. Looking for them one by one beats ranking everyone only in a large church. */
-const isPartOfCourse = (filter: TrackedFilter) =>
-  ofLearners(filter) && Boolean(filter.status ?? filter.stage === 'completed');
-
 /** Whether enough of the church may pass a filter for a page to be found without reading everyone. */
-export const isCommon = ({ scope, filter }: Listing) =>
-  isLong(scope, filter) && !isRare(filter) && (scope.isLarge === true || !isPartOfCourse(filter));
+export const isCommon = ({ scope, filter }: Listing) => isLong(scope, filter) && !isRare(filter);
 
-/** How many people may be tested one by one before it would have been quicker to rank everyone. At least 1. */
-export function worthTrying({ courseId, stage, status }: TrackedFilter, bind: Bind) {
-  if (!courseId) return '2000';
+/** How many of a church may be tried for a course's list before it would have been quicker to rank them all. */
+export function worthTrying(courseId: string, { stage, status }: TrackedFilter, bind: Bind) {
   if (stage !== 'not-started')
-    return `least(2000, 1 + (SELECT learner_count / 2 FROM courses WHERE id = ${bind(courseId)}))`;
+    return `least(2500, (SELECT learner_count / 2 FROM courses WHERE id = ${bind(courseId)}))`;
   // Of those yet to start a course that has long been for everyone, only newcomers are on track.
   return status === 'on-track'
-    ? `CASE WHEN ${isForEveryone(bind(courseId), '$2')} THEN 1 ELSE 500 END`
+    ? `CASE WHEN ${isForEveryone(bind(courseId), '$2')} THEN 0 ELSE 500 END`
     : '500';
 }

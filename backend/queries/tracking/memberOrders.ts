@@ -1,8 +1,8 @@
 import type { PersonStatus } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import { isCommon } from './listing';
-import { followIndex, rankEveryone, type Sorted, type Sorting, STATUSES, tryInTurn } from './sortedMembers';
-import { ofLearners, type TrackedFilter } from './trackedMembers';
+import { followIndex, rankEveryone, type Sorted, type Sorting, STATUSES } from './sortedMembers';
+import type { TrackedFilter } from './trackedMembers';
 
 /** A stretch of a sorted list that an index can give in order. With a `level`, all its people have that rank. */
 interface Stretch {
@@ -37,10 +37,8 @@ function stretchesOf({ column, filter, descending }: Sorting): Stretch[] {
 }
 
 async function readInOrder(db: Database, sorting: Sorting) {
-  if (!isCommon(sorting)) return rankEveryone(db, sorting);
-  const { column, filter } = sorting;
-  if (column === 'activity' || (column === 'name' && !filter.courseId)) return followIndex(db, sorting);
-  return (await tryInTurn(db, sorting)) ?? rankEveryone(db, sorting);
+  const page = isCommon(sorting) ? await followIndex(db, sorting) : undefined;
+  return page ?? rankEveryone(db, sorting);
 }
 
 async function readStretch(db: Database, whole: Sorting, { only, level }: Stretch): Promise<Sorted[]> {
@@ -59,16 +57,15 @@ async function readStretch(db: Database, whole: Sorting, { only, level }: Stretc
 
 /** A long list is read stretch by stretch until the page is full, so that most of its people are never looked at. */
 export async function sortMembers(db: Database, sorting: Sorting) {
-  const { scope, filter, column } = sorting;
-  // Those who are due, and a course's statuses, are spread thinly through these orders.
-  const isThin = Boolean(filter.followUp ?? (ofLearners(filter) && column === 'status'));
-  if (!isCommon(sorting) || (isThin && !scope.isLarge)) return rankEveryone(db, sorting);
+  if (!isCommon(sorting)) return rankEveryone(db, sorting);
   const stretches = stretchesOf(sorting);
   if (sorting.descending) stretches.reverse();
   const page: Sorted[] = [];
   while (stretches.length > 0 && page.length < sorting.limit) {
     // A stretch of few people is unlikely to fill the page, so it is read beside the next.
-    const long = stretches.findIndex(({ only }) => isCommon({ ...sorting, filter: { ...filter, ...only } }));
+    const long = stretches.findIndex(({ only }) =>
+      isCommon({ ...sorting, filter: { ...sorting.filter, ...only } }),
+    );
     const next = stretches.splice(0, long < 0 ? Infinity : long + 1);
     page.push(...(await Promise.all(next.map((stretch) => readStretch(db, sorting, stretch)))).flat());
   }

@@ -3,17 +3,23 @@ import type { Database } from '../../platform/database';
 import { isCommon, type Listing, worthTrying } from './listing';
 import { memberColumns } from './members';
 import { type PlaceFacts, placeFacts } from './memberTable';
-import { type TrackedFilter, trackedMembers, withDue } from './trackedMembers';
+import { ofLearners, type TrackedFilter, trackedMembers, withDue } from './trackedMembers';
 
 type NeedKey = [tier: number, waitingSinceMicros: number, userId: string];
 
 /** The last `need_tier` of those who are waiting for a follow-up. */
 const NOT_CONTACTED_TIER = 1;
 
+/** In a church of some size those who are waiting fill the first pages, and then nobody else's status is needed. */
+function mayAllBeWaiting(listing: Listing) {
+  const { scope, filter } = listing;
+  const isPartOfCourse = ofLearners(filter) && (filter.status !== undefined || filter.stage === 'completed');
+  return isCommon(listing) && (scope.isLarge === true || !isPartOfCourse);
+}
+
 /** Those who most need a call come first. Ranking them works out all that a list shows, so they come whole. */
 export async function selectMembersByNeed(db: Database, listing: Listing, after?: NeedKey) {
-  // In a church of some size those who are waiting fill the first pages, and then nobody else's status is needed.
-  if ((!after || after[0] <= NOT_CONTACTED_TIER) && isCommon(listing)) {
+  if ((!after || after[0] <= NOT_CONTACTED_TIER) && mayAllBeWaiting(listing)) {
     const waiting = await rankByNeed(db, listing, after, 'few');
     if (waiting.length === listing.limit) return waiting;
   }
@@ -47,7 +53,8 @@ function rankByNeed(
       ? `SELECT m.* FROM (SELECT * FROM flagged_turns($1, $3, $4${cursor})
                           UNION ALL SELECT * FROM lapsed_turns($1, $2, ${bind(lapsedTried(filter))}${cursor})) turn,
            LATERAL (${ranked(`${sql} AND m.user_id = turn.member`)} OFFSET 0) m
-         WHERE (m.tier, m.waiting_since) = (turn.tier, turn.waiting_since) AND ${worthTrying(filter, bind)} > 75`
+         WHERE (m.tier, m.waiting_since) = (turn.tier, turn.waiting_since)
+           ${filter.courseId ? `AND ${worthTrying(filter.courseId, filter, bind)} > 75` : ''}`
       : `SELECT * FROM (${ranked(sql)}) m ${start ? `WHERE (tier, waiting_since, user_id) > (${start})` : ''}
          ORDER BY tier, waiting_since, user_id`;
   return db.rows<Member & { facts?: PlaceFacts; key: NeedKey }>(

@@ -89,16 +89,17 @@ export interface Viewpoint {
 }
 
 /**
- * Whom a statement reads: `many` at once, or `in-turn` until a page is full, or a `few`. The `flagged` are those who may be
- * due for more than having gone quiet. Of a course's `learners`, it reads nothing but their enrollments.
+ * Whom a statement reads. The `flagged` are those who may be due for more than having gone quiet. Of a course's `learners`,
+ * it reads nothing but their enrollments. With a function it takes people in turn, from those of the church that it gives.
  */
-export type Among = 'many' | 'in-turn' | 'few' | 'flagged' | 'learners';
+export type Among = 'many' | 'few' | 'flagged' | 'learners' | ((everyone: string, bind: Bind) => string);
 
 /** Starts a statement about a church's `statuses`. It may read `fromAsk`, the question with which such a row `m` is waiting. */
 export function seenFrom({ scope, now, filter = {} }: Viewpoint, among: Among) {
   const start = scoped(scope, idleCutoff(now), ...(among === 'learners' ? [] : [now, scope.viewerId]));
   const course = filter.courseId && start.bind(filter.courseId);
-  const inChurch = `member_statuses($1, $2, $3, $4, '${among === 'in-turn' ? 'many' : among}')`;
+  const statusesOf = (whom: string) => `member_statuses($1, $2, $3, $4, '${whom}')`;
+  const inChurch = typeof among === 'string' ? statusesOf(among) : among(statusesOf('many'), start.bind);
   const inCourse = ofLearners(filter) ? learnerStatuses : unstartedStatuses;
   return {
     ...start,
@@ -122,11 +123,14 @@ export function trackedMembers(scope: MemberScope, filter: TrackedFilter, now: D
 
   if ((filter.stage || filter.lessonId) && !course) throw invalid(message('tracking.errors.whichCourse'));
   const finished = filter.status === 'done' || filter.stage === 'completed';
+  const hasStatus = filter.status && `m.status = ${bind(filter.status)}`;
   const conditions = allOf([
     inScope('m.user_id'),
-    filter.status && `m.status = ${bind(filter.status)}`,
-    // These four say again what is known of such a member, in a way that is quick to find.
+    // Told only `=`, PostgreSQL expects one in 200 to pass, and so won't take people in turn.
+    hasStatus && (typeof among === 'string' ? hasStatus : `coalesce(${hasStatus}, false)`),
+    // These five say again what is known of such a member, in a way that is quick to find.
     filter.status === 'not-joined' && 'NOT m.has_account',
+    filter.followedUp && 'm.indexed_follow_up IS NOT NULL',
     finished && !course && 'm.may_be_done',
     finished && course && among !== 'learners' && `${course} = ANY(m.completed_course_ids)`,
     (among === 'flagged' || mustBeFlagged(filter)) &&
