@@ -1,12 +1,5 @@
 import { isForEveryone } from './courseStatuses';
-import {
-  type Bind,
-  isLong,
-  type MemberScope,
-  mustBeFlagged,
-  ofLearners,
-  type TrackedFilter,
-} from './trackedMembers';
+import { type Bind, isLong, type MemberScope, mustBeFlagged, type TrackedFilter } from './trackedMembers';
 
 export interface Listing {
   scope: MemberScope;
