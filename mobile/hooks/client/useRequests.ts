@@ -57,17 +57,11 @@ export function useRead<E extends Endpoint>(
   return useQuery({ ...readOptions(useClient(), endpoint, input, options), subscribed: useIsFocused() });
 }
 
-interface PagesOptions<Item> {
-  enabled?: boolean;
-  /** For a list in which a row may move down between two pages. It then stays where it was first seen. */
-  keyOf?: (item: Item) => string;
-}
-
 /** Reads a list page by page. The earlier rows stay on screen while a changed filter loads. */
 export function usePages<Input extends z.ZodType<unknown, { cursor?: string }>, Item>(
   endpoint: Endpoint<Input, Page<Item>>,
   input: z.input<Input>,
-  { enabled = true, keyOf }: PagesOptions<Item> = {},
+  { enabled = true } = {},
 ) {
   const client = useClient();
   const query = useInfiniteQuery({
@@ -79,10 +73,7 @@ export function usePages<Input extends z.ZodType<unknown, { cursor?: string }>, 
     subscribed: useIsFocused(),
     enabled,
   });
-  const items = useMemo(() => {
-    const all = query.data?.pages.flatMap((page) => page.items);
-    return all && keyOf ? [...new Map(all.map((item) => [keyOf(item), item])).values()] : all;
-  }, [query.data, keyOf]);
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
   const loadMore = () => {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   };

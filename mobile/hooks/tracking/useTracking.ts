@@ -1,5 +1,5 @@
 import type { InputOf } from '@pathlamp/domain/endpoint';
-import { type Member, trackingApi } from '@pathlamp/domain/tracking';
+import { trackingApi } from '@pathlamp/domain/tracking';
 import { useEffect } from 'react';
 import { usePages, useRead } from '@/hooks/client/useRequests';
 import { isRefusal } from '@/services/api/errors';
@@ -21,10 +21,8 @@ export function useWeeklyActivity(scope: Scope) {
   return useRead(trackingApi.activity, scope);
 }
 
-const personOf = ({ userId }: Member) => userId;
-
 export function useMembers(input: InputOf<typeof trackingApi.members>) {
-  return usePages(trackingApi.members, input, { keyOf: personOf });
+  return usePages(trackingApi.members, input);
 }
 
 export function useMemberTotal(input: InputOf<typeof trackingApi.memberTotal>, enabled = true) {
