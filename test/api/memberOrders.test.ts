@@ -1,7 +1,6 @@
 import { COURSE_STAGES, MEMBER_STATUSES } from '@pathlamp/domain/tracking';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { selectChurchAccess } from '../../backend/queries/permissions/access';
 import { assign, forGroups, startGroups } from '../support/groups';
 import { DAY, startWorld } from '../support/server';
 import { addSilentMembers, trackingAs } from '../support/tracking';
@@ -31,27 +30,19 @@ const standings = (rarity) =>
     grouped: fc.boolean(),
   });
 
-/** A church with pages of every kind of member. It passes for large, since the ids that its size is judged by are many. */
-async function startLargeChurch(rarity, seed) {
+/** A church with pages of every kind of member. */
+async function startLargeChurch(size, rarity, seed) {
   const { church, admin, tuesday, foundations, baptism } = await startGroups(world);
   // So of those who have finished the first course, the group's people have one more to take, and the rest are done.
   await assign(church, baptism, forGroups(tuesday));
   world.clock.advance(30 * DAY);
-  const people = fc.sample(standings(rarity), { numRuns: 600, seed, unbiased: true });
+  const people = fc.sample(standings(rarity), { numRuns: size, seed, unbiased: true });
   const ids = await addSilentMembers(
     world,
     church,
     people.map(({ name }) => name),
     0,
   );
-  await world.sql(
-    `WITH people AS (
-       INSERT INTO users (id, display_name, created_at)
-       SELECT overlay(gen_random_uuid()::text PLACING '00' FROM 1)::uuid, 'Early', now() FROM generate_series(1, 40) RETURNING id)
-     INSERT INTO memberships (church_id, user_id, role, joined_at) SELECT $1, id, 'disciple', now() FROM people`,
-    [church.id],
-  );
-  expect(await selectChurchAccess(world.services.db, admin.id)).toMatchObject([{ isLarge: true }]);
   const everyone = JSON.stringify(people.map((person, index) => ({ ...person, id: ids[index] })));
   const ago = (days) => `moment - ${days} * interval '1 day'`;
   const write = (sql) =>
@@ -95,7 +86,7 @@ test.each([
 ])(
   'with %s of its people flagged, a large church is listed by need as a search ranks it',
   async (_, rarity, seed) => {
-    const { lead, courseId } = await startLargeChurch(rarity, seed);
+    const { lead, courseId } = await startLargeChurch(1700, rarity, seed);
     for (const filter of [
       {},
       { status: 'idle' },
@@ -121,7 +112,7 @@ const RANKS = {
 };
 
 test('under any filter, a large church is counted, and sorts by each column both ways with ties in order of name', async () => {
-  const { lead, courseId } = await startLargeChurch(10, 3);
+  const { lead, courseId } = await startLargeChurch(700, 10, 3);
   const inCourse = [
     {},
     { status: 'idle' },

@@ -10,7 +10,7 @@ export interface Days {
 }
 
 function countPeople(db: Database, scope: MemberScope, now: Date) {
-  const { statuses, values, bind } = seenFrom({ scope: { ...scope, groupIds: null }, now }, 'many');
+  const { statuses, values, bind } = seenFrom({ scope: { ...scope, groupIds: null }, now });
   return db.rows<Pick<GroupHealth, 'groupId' | 'missing' | 'idle'>>(
     `SELECT group_id AS "groupId", count(missing_since) AS missing, count(*) FILTER (WHERE status = 'idle') AS idle
      FROM groups g JOIN group_members gm ON gm.group_id = g.id JOIN ${statuses} m ON m.user_id = gm.user_id

@@ -6,7 +6,7 @@ import type { Bind, MemberScope } from '../tracking/trackedMembers';
 const publishedOf = (steps: Pathway['steps']) => steps.filter(({ published }) => published);
 const idsOf = (steps: Pathway['steps']) => publishedOf(steps).map(({ id }) => id);
 
-/** Whether the member `m` is on the pathway. Nobody is until it has a published step or, if it is optional, until they begin one. */
+/** Whether the member `m` is on the pathway. Nobody is until it has a published step or, if it is optional, until they begin one. `stepOf` is its twin. */
 function isOn({ audience, groupIds, steps }: Pathway, bind: Bind) {
   if (idsOf(steps).length === 0) return 'false';
   if (audience === 'everyone') return 'true';
@@ -28,7 +28,7 @@ function stepTests({ steps }: Pathway, bind: Bind) {
   });
 }
 
-/** The first of these steps that `m` has not done, or null once they have finished. `nextStep` is its twin. */
+/** The first of these steps that `m` has not done, or null once they have finished. `nextStep` and `stepOf` are its twins. */
 function firstUndone(tests: ReturnType<typeof stepTests>) {
   if (tests.length === 0) return 'NULL::uuid';
   return `CASE ${tests.map(({ step, undone }) => `WHEN ${undone} THEN ${step}`).join(' ')} END`;

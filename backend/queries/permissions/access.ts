@@ -6,8 +6,6 @@ export interface ChurchAccess {
   churchId: string;
   role: Role;
   ledGroupIds: string[];
-  /** Whether it has more than about 4,000 members. Only those with a leading role are told. */
-  isLarge: boolean;
 }
 
 /** The groups that the membership `m` leads. */
@@ -15,13 +13,9 @@ export const ledGroups = `
   SELECT g.id FROM group_members gm JOIN groups g ON g.id = gm.group_id
   WHERE gm.user_id = m.user_id AND gm.leads AND g.church_id = m.church_id`;
 
-// Ids are random, so those below this one are a sample of one in 128.
-const isLarge = `m.role <> 'disciple' AND EXISTS (
-  SELECT FROM memberships WHERE church_id = m.church_id AND user_id < '02000000-0000-0000-0000-000000000000' OFFSET 32)`;
-
 /** The `ChurchAccess` of a person in each of their churches. */
 export const churchAccessOf = (userId: string) => `
-  SELECT m.church_id AS "churchId", m.role, ARRAY(${ledGroups}) AS "ledGroupIds", ${isLarge} AS "isLarge"
+  SELECT m.church_id AS "churchId", m.role, ARRAY(${ledGroups}) AS "ledGroupIds"
   FROM memberships m WHERE m.user_id = ${userId} AND m.left_at IS NULL`;
 
 export function selectChurchAccess(db: Database, userId: string) {

@@ -7,7 +7,7 @@ const UNCONTACTED = 'first_reason(NULL, lapsed, status)';
 
 /** Those who are waiting for no other reason than their flag. */
 async function countFlagged(db: Database, scope: MemberScope, filter: MemberFilter, now: Date) {
-  const { sql, values } = trackedMembers(scope, filter, now, 'flagged');
+  const { sql, values } = trackedMembers(scope, filter, now, { among: 'flagged' });
   const counted = `SELECT count(flag) FILTER (WHERE ${UNCONTACTED} IS NULL) AS people FROM (${sql} OFFSET 0) m`;
   return (await db.one<{ people: number }>(counted, values)).people;
 }
@@ -51,15 +51,20 @@ export async function countYetToStart(db: Database, scope: MemberScope, courseId
   return count;
 }
 
+/** Whether a filter goes by nothing else. Its church and group are in the scope already. */
+const goesOnlyBy = (filter: MemberFilter, ...names: (keyof MemberFilter)[]) =>
+  Object.entries<unknown>(filter).every(
+    ([name, value]) => !value || ['churchId', 'groupId', ...names].includes(name),
+  );
+
 /** How many the member list holds under a filter. It works out no more about them than the filter asks. */
 export async function countListed(db: Database, scope: MemberScope, filter: MemberFilter, now: Date) {
-  const { courseId, stage, status, followUp } = filter;
+  const { courseId, stage, followUp } = filter;
   if (followUp === 'due' && !courseId)
     return (await selectMemberCounts(db, scope, { ...filter, followUp: undefined }, now)).followUpsDue;
-  const asksOfPerson = Boolean(followUp || filter.query || filter.role || filter.joined);
-  if (courseId && stage === 'not-started' && !asksOfPerson && !status && !filter.userIds)
+  if (courseId && stage === 'not-started' && goesOnlyBy(filter, 'courseId', 'stage'))
     return countYetToStart(db, scope, courseId);
-  const among = ofLearners(filter) && !asksOfPerson ? 'learners' : 'many';
-  const { sql, values } = trackedMembers(scope, filter, now, among);
+  const enrollmentsOnly = ofLearners(filter) && goesOnlyBy(filter, 'courseId', 'stage', 'status', 'lessonId');
+  const { sql, values } = trackedMembers(scope, filter, now, { enrollmentsOnly });
   return (await db.one<{ count: number }>(`SELECT count(*) FROM (${sql}) m`, values)).count;
 }

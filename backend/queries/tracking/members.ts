@@ -15,7 +15,7 @@ export const memberColumns = (fromAsk: (value: string) => string) => `
 /** These members, in this order, as they stand in the church or in one of its courses. */
 export function selectMembers(db: Database, viewpoint: Viewpoint, userIds: string[]) {
   const scope = { ...viewpoint.scope, groupIds: null };
-  const { values, bind, statuses, fromAsk } = seenFrom({ ...viewpoint, scope }, 'few');
+  const { values, bind, statuses, fromAsk } = seenFrom({ ...viewpoint, scope }, { among: 'few' });
   return db.rows<Member>(
     `SELECT ${memberColumns(fromAsk)} FROM unnest((SELECT ${bind(userIds)}::uuid[])) WITH ORDINALITY person (id, place),
        LATERAL (${withDue(`SELECT * FROM ${statuses} m WHERE user_id = person.id`)}) m ORDER BY place`,
@@ -24,7 +24,7 @@ export function selectMembers(db: Database, viewpoint: Viewpoint, userIds: strin
 }
 
 export function selectMember(db: Database, scope: MemberScope, userId: string, now: Date) {
-  const { sql, values, bind, fromAsk } = trackedMembers(scope, { joined: 'any' }, now, 'few');
+  const { sql, values, bind, fromAsk } = trackedMembers(scope, { joined: 'any' }, now, { among: 'few' });
   return db.maybe<Omit<MemberDetail, 'courses' | 'followUps'>>(
     `SELECT ${memberColumns(fromAsk)},
             (SELECT json_build_object('email', u.email, 'phone', phone) FROM memberships

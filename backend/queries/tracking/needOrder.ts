@@ -1,25 +1,29 @@
 import type { Member } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
-import { isCommon, type Listing, worthTrying } from './listing';
+import { expectedCount, isCommon, type Listing, selectSizes } from './listing';
 import { memberColumns } from './members';
 import { type PlaceFacts, placeFacts } from './memberTable';
-import { ofLearners, type TrackedFilter, trackedMembers, withDue } from './trackedMembers';
+import { isLong, ofLearners, type TrackedFilter, trackedMembers, withDue } from './trackedMembers';
 
 type NeedKey = [tier: number, waitingSinceMicros: number, userId: string];
 
 /** The last `need_tier` of those who are waiting for a follow-up. */
 const NOT_CONTACTED_TIER = 1;
 
-/** In a church of some size those who are waiting fill the first pages, and then nobody else's status is needed. */
-function mayAllBeWaiting(listing: Listing) {
+/** About one in twenty is waiting at the least, so in a list this long they are likely to fill the first page. */
+const LONG_LIST = 600;
+
+/** Whether those who are waiting may fill a page. Nobody else's status is then needed. */
+async function mayAllBeWaiting(db: Database, listing: Listing) {
   const { scope, filter } = listing;
-  const isPartOfCourse = ofLearners(filter) && (filter.status !== undefined || filter.stage === 'completed');
-  return isCommon(listing) && (scope.isLarge === true || !isPartOfCourse);
+  if (!isLong(scope, filter) || (filter.status === 'done' && !filter.courseId)) return false;
+  const sized = { ...listing, sizes: ofLearners(filter) ? await selectSizes(db, listing) : undefined };
+  return isCommon(sized) && expectedCount(sized) >= LONG_LIST;
 }
 
 /** Those who most need a call come first. Ranking them works out all that a list shows, so they come whole. */
 export async function selectMembersByNeed(db: Database, listing: Listing, after?: NeedKey) {
-  if ((!after || after[0] <= NOT_CONTACTED_TIER) && mayAllBeWaiting(listing)) {
+  if ((!after || after[0] <= NOT_CONTACTED_TIER) && (await mayAllBeWaiting(db, listing))) {
     const waiting = await rankByNeed(db, listing, after, 'few');
     if (waiting.length === listing.limit) return waiting;
   }
@@ -38,7 +42,7 @@ function rankByNeed(
   after: NeedKey | undefined,
   among: 'few' | 'many',
 ) {
-  const { sql, values, bind, fromAsk } = trackedMembers(scope, filter, now, among);
+  const { sql, values, bind, fromAsk } = trackedMembers(scope, filter, now, { among });
   const [tier, micros, userId] = after?.map(bind) ?? [];
   const start =
     after && `${tier}::integer, timestamptz 'epoch' + ${micros} * interval '1 microsecond', ${userId}::uuid`;
@@ -53,8 +57,7 @@ function rankByNeed(
       ? `SELECT m.* FROM (SELECT * FROM flagged_turns($1, $3, $4${cursor})
                           UNION ALL SELECT * FROM lapsed_turns($1, $2, ${bind(lapsedTried(filter))}${cursor})) turn,
            LATERAL (${ranked(`${sql} AND m.user_id = turn.member`)} OFFSET 0) m
-         WHERE (m.tier, m.waiting_since) = (turn.tier, turn.waiting_since)
-           ${filter.courseId ? `AND ${worthTrying(filter.courseId, filter, bind)} > 75` : ''}`
+         WHERE (m.tier, m.waiting_since) = (turn.tier, turn.waiting_since)`
       : `SELECT * FROM (${ranked(sql)}) m ${start ? `WHERE (tier, waiting_since, user_id) > (${start})` : ''}
          ORDER BY tier, waiting_since, user_id`;
   return db.rows<Member & { facts?: PlaceFacts; key: NeedKey }>(

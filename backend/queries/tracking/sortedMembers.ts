@@ -1,6 +1,6 @@
 import type { MemberSorting, PersonStatus } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
-import { type Listing, worthTrying } from './listing';
+import type { Listing } from './listing';
 import { allOf, type Bind, CUTOFF_DAY, type TrackedFilter, trackedMembers } from './trackedMembers';
 
 export type Column = Exclude<MemberSorting['order'], 'need' | undefined>;
@@ -74,26 +74,30 @@ function daysOf({ status, stage }: TrackedFilter) {
   return status === 'on-track' || stage === 'active' ? `active_on >= ${CUTOFF_DAY}` : 'true';
 }
 
+/** The most people that are tried, where those who pass may turn out to be few. */
+const TRIED = 2500;
+
 /**
  * Follows an index until the page is full, by name or among those who have the column's date.
- * A course has its own index only by activity. On the church's it is given up on, with no page, if few of its people come.
+ * It gives nothing if it stopped at `TRIED` people, or may have.
  */
 export async function followIndex(db: Database, sorting: Sorting) {
   const { scope, filter, now, column, descending, limit } = sorting;
   const byDay = column === 'activity';
   const value = column === 'followUp' ? 'indexed_follow_up' : COLUMNS[column].value;
   const order = orderOf(sorting, value);
-  const course = !byDay && filter.courseId;
-  const { sql, values, bind } = trackedMembers(scope, filter, now, (everyone, bind) =>
-    course
-      ? `(SELECT * FROM ${everyone} WHERE ${column === 'name' ? '' : `${value} IS NOT NULL AND`} ${order.isNext(bind)}
-          ORDER BY ${order.by} LIMIT ${worthTrying(course, filter, bind)})`
-      : everyone,
-  );
+  // Each row of the church's index then costs a look at an enrollment. By day, a course has an index of its own.
+  const isBounded = filter.courseId !== undefined && !byDay;
+  const firstTried = (everyone: string, bind: Bind) => `(
+    SELECT * FROM ${everyone} WHERE ${allOf([column !== 'name' && `${value} IS NOT NULL`, order.isNext(bind)])}
+    ORDER BY ${order.by} LIMIT (SELECT ${TRIED}))`;
+  const { sql, values, bind } = trackedMembers(scope, filter, now, {
+    inTurn: isBounded ? firstTried : (everyone) => everyone,
+  });
   // Going by the day first changes no order, and lets the index give it.
   const day = byDay ? `active_on ${descending ? 'DESC NULLS LAST' : 'NULLS FIRST'},` : '';
-  const next = `${sql} AND ${allOf([course ? 'true' : order.isNext(bind), byDay && daysOf(filter)])}
+  const next = `${allOf([sql, !isBounded && order.isNext(bind), byDay && daysOf(filter)])}
                 ORDER BY ${day} ${order.by} LIMIT ${limit}`;
   const page = await selectPage(db, order, next, values);
-  return course && page.length < limit ? undefined : page;
+  return isBounded && page.length < limit ? undefined : page;
 }

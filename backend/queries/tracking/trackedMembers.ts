@@ -9,8 +9,6 @@ export interface MemberScope {
   groupIds: string[] | null;
   /** Who is looking, and so is shown nothing of their own follow-ups. */
   viewerId?: string;
-  /** Whether the church has many thousands. It changes only the speed. */
-  isLarge?: boolean;
 }
 
 /** A leader's filter, or a part of the list that it gives. */
@@ -88,31 +86,55 @@ export interface Viewpoint {
   filter?: Pick<MemberFilter, 'courseId' | 'stage'>;
 }
 
-/**
- * Whom a statement reads. The `flagged` are those who may be due for more than having gone quiet. Of a course's `learners`,
- * it reads nothing but their enrollments. With a function it takes people in turn, from those of the church that it gives.
- */
-export type Among = 'many' | 'few' | 'flagged' | 'learners' | ((everyone: string, bind: Bind) => string);
+/** How a statement reads people. It changes only the speed. */
+interface Reading {
+  /** The `flagged` are those who may be due for more than having gone quiet. */
+  among?: 'many' | 'few' | 'flagged';
+  /** For one that follows an index and stops early. It may cut the church's rows short, before a course's are joined to them. */
+  inTurn?: (everyone: string, bind: Bind) => string;
+  /** For a course's learners, when neither the filter nor the statement asks for more than `learnersOf` has. */
+  enrollmentsOnly?: boolean;
+}
 
 /** Starts a statement about a church's `statuses`. It may read `fromAsk`, the question with which such a row `m` is waiting. */
-export function seenFrom({ scope, now, filter = {} }: Viewpoint, among: Among) {
-  const start = scoped(scope, idleCutoff(now), ...(among === 'learners' ? [] : [now, scope.viewerId]));
+export function seenFrom(
+  { scope, now, filter = {} }: Viewpoint,
+  { among = 'many', inTurn, enrollmentsOnly }: Reading = {},
+) {
+  const start = scoped(scope, idleCutoff(now), ...(enrollmentsOnly ? [] : [now, scope.viewerId]));
   const course = filter.courseId && start.bind(filter.courseId);
-  const statusesOf = (whom: string) => `member_statuses($1, $2, $3, $4, '${whom}')`;
-  const inChurch = typeof among === 'string' ? statusesOf(among) : among(statusesOf('many'), start.bind);
+  const everyone = `member_statuses($1, $2, $3, $4, '${among}')`;
+  const inChurch = inTurn?.(everyone, start.bind) ?? everyone;
   const inCourse = ofLearners(filter) ? learnerStatuses : unstartedStatuses;
   return {
     ...start,
     course,
-    statuses: !course ? inChurch : among === 'learners' ? learnersOf(course) : inCourse(inChurch, course),
+    statuses: !course ? inChurch : enrollmentsOnly ? learnersOf(course) : inCourse(inChurch, course),
     fromAsk: (value: string) =>
       `CASE WHEN m.flag = ${ASKED} THEN (SELECT ${value} FROM waiting_ask($1, $4, m.user_id)) END`,
   };
 }
 
+/** Conditions that add nothing to a filter, but that an index or a cheap test can answer. */
+function shortcutsFor(
+  filter: TrackedFilter,
+  course: string | undefined,
+  { among, enrollmentsOnly }: Reading,
+) {
+  const finished = filter.status === 'done' || filter.stage === 'completed';
+  return [
+    filter.status === 'not-joined' && 'NOT m.has_account',
+    filter.followedUp && 'm.indexed_follow_up IS NOT NULL',
+    filter.role && filter.role !== 'disciple' && `m.role <> 'disciple'`,
+    finished && !enrollmentsOnly && (course ? `${course} = ANY(m.completed_course_ids)` : 'm.may_be_done'),
+    (among === 'flagged' || mustBeFlagged(filter)) &&
+      isAmong('m.user_id', 'SELECT member FROM flagged_members($1, $3, $4)'),
+  ];
+}
+
 /** The members whom a leader sees under a filter, for use as a subquery. Its rows are those of `member_statuses`. */
-export function trackedMembers(scope: MemberScope, filter: TrackedFilter, now: Date, among: Among = 'many') {
-  const { values, bind, inScope, course, statuses, fromAsk } = seenFrom({ scope, now, filter }, among);
+export function trackedMembers(scope: MemberScope, filter: TrackedFilter, now: Date, reading: Reading = {}) {
+  const { values, bind, inScope, course, statuses, fromAsk } = seenFrom({ scope, now, filter }, reading);
   const [church, cutoff] = ['$1', '$2'];
 
   // A few groups' people are looked at one by one. In a whole church, all who have done the same lessons go together.
@@ -122,32 +144,24 @@ export function trackedMembers(scope: MemberScope, filter: TrackedFilter, now: D
       : `m.completed_digest IN (SELECT * FROM digests_at(${church}, ${course}, ${lesson}))`;
 
   if ((filter.stage || filter.lessonId) && !course) throw invalid(message('tracking.errors.whichCourse'));
-  const finished = filter.status === 'done' || filter.stage === 'completed';
   const hasStatus = filter.status && `m.status = ${bind(filter.status)}`;
+  // Tied to the enrollment, it is worked out after the join. Else PostgreSQL would look up every learner one by one.
+  const readsAllLearners = ofLearners(filter) && !reading.inTurn && reading.among !== 'few';
+  const due = readsAllLearners ? `CASE WHEN m.enrollment_id IS NOT NULL THEN ${DUE} END` : DUE;
   const conditions = allOf([
     inScope('m.user_id'),
-    // Told only `=`, PostgreSQL expects one in 200 to pass, and so won't take people in turn.
-    hasStatus && (typeof among === 'string' ? hasStatus : `coalesce(${hasStatus}, false)`),
-    // These five say again what is known of such a member, in a way that is quick to find.
-    filter.status === 'not-joined' && 'NOT m.has_account',
-    filter.followedUp && 'm.indexed_follow_up IS NOT NULL',
-    finished && !course && 'm.may_be_done',
-    finished && course && among !== 'learners' && `${course} = ANY(m.completed_course_ids)`,
-    (among === 'flagged' || mustBeFlagged(filter)) &&
-      isAmong('m.user_id', 'SELECT member FROM flagged_members($1, $3, $4)'),
+    ...shortcutsFor(filter, course, reading),
+    // Told only `=`, PostgreSQL expects one in 200 to pass, and so won't follow an index.
+    hasStatus && (reading.inTurn ? `coalesce(${hasStatus}, false)` : hasStatus),
     filter.followedUp !== undefined &&
       `(m.followed_up_at IS NOT NULL) = (SELECT ${bind(filter.followedUp)}::boolean)`,
     filter.everActive !== undefined && `m.active_on IS ${filter.everActive ? 'NOT' : ''} NULL`,
-    // Tied to the enrollment, it is worked out after the join. Else PostgreSQL would look up every learner one by one.
-    filter.followUp &&
-      `${among === 'many' && ofLearners(filter) ? `CASE WHEN m.enrollment_id IS NOT NULL THEN ${DUE} END` : DUE} IS NOT NULL`,
+    filter.followUp && `${due} IS NOT NULL`,
     filter.followUp === 'mine' &&
       `m.user_id IN (SELECT user_id FROM open_calls WHERE church_id = ${church} AND leader_id = ${bind(scope.viewerId)})`,
     // All who have a place in a course have a status, and so are listed.
     filter.joined ? JOINED[filter.joined] : !course && 'm.listed',
     filter.role && `m.has_account AND m.role = (SELECT ${bind(filter.role)}::church_role)`,
-    // Said outright, it lets every plan use the index of leaders.
-    filter.role && filter.role !== 'disciple' && `m.role <> 'disciple'`,
     filter.userIds && `m.user_id = ANY(${bind(filter.userIds.split(','))})`,
     filter.query && named(bind(filter.query)),
     filter.stage === 'active' && `m.last_activity_at > ${cutoff}`,

@@ -86,12 +86,11 @@ export interface Oversight {
   role: Role;
   groupIds: string[] | null;
   viewerId: string;
-  isLarge?: boolean;
 }
 
 async function overseer(call: UserCall, input: { churchId?: string; groupId?: string }): Promise<Oversight> {
-  const { churchId, role, ledGroupIds, isLarge } = await anyLeader(call, input);
-  const caller = { churchId, role, isLarge, viewerId: call.userId };
+  const { churchId, role, ledGroupIds } = await anyLeader(call, input);
+  const caller = { churchId, role, viewerId: call.userId };
   if (!input.groupId) return { ...caller, groupIds: leads(role) ? null : ledGroupIds };
   const allowed = leads(role)
     ? await isChurchGroup(call.db, churchId, input.groupId)
