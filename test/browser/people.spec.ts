@@ -4,7 +4,7 @@ import { button, consent, expect, loseReplies, openAs, test, text } from '../sup
 import { parseCsv, receiveFile } from '../support/exports';
 import { addPerson, inviteByLink } from '../support/people';
 import { chooseRoster, FORMULA, OFFICE_LIST } from '../support/roster';
-import { trackingAs } from '../support/tracking';
+import { addSilentMembers, trackingAs } from '../support/tracking';
 import { PASSWORD } from '../support/world';
 
 test('at a desk, a spreadsheet becomes people in their groups, who are sorted, grouped and exported', async ({
@@ -44,6 +44,36 @@ test('at a desk, a spreadsheet becomes people in their groups, who are sorted, g
   await page.getByRole('radio', { name: /Choir/ }).click();
   await button(page, 'Add 2 people').click();
   await expect(page.getByRole('row', { name: /Edna Pruitt/ })).toContainText('Choir');
+});
+
+test('Tab and screen readers meet a long list’s rows as they are drawn, after sorting and scrolling', async ({
+  page,
+  world,
+}) => {
+  const church = await world.church();
+  const names = Array.from({ length: 90 }, (_, index) => `Sam ${index + 10}`);
+  await addSilentMembers(world, church, names, 20);
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openAs(page, church.admin, '/lead/members');
+  const ticks = page.getByRole('checkbox', { name: /^Sam/ });
+  const isInOrder = async () => {
+    const tops = await ticks.evaluateAll((all) => all.map((tick) => tick.getBoundingClientRect().top));
+    return tops.length > 5 && tops.every((top, turn) => turn === 0 || top > tops[turn - 1]);
+  };
+  for (const first of ['Sam 10', 'Sam 99']) {
+    await button(page, 'Name').click();
+    await expect(ticks.first()).toHaveAccessibleName(first);
+    expect(await isInOrder()).toBe(true);
+  }
+  await ticks.nth(2).hover();
+  for (const [distance, reached] of [
+    [1500, 'Sam 72'],
+    [-1500, 'Sam 99'],
+  ]) {
+    await page.mouse.wheel(0, distance);
+    await expect(page.getByRole('checkbox', { name: reached })).toBeAttached();
+    await expect.poll(isInOrder).toBe(true);
+  }
 });
 
 test('a person’s own link leads through signing up to their record', async ({ page, world }) => {
