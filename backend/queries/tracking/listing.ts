@@ -1,14 +1,7 @@
 import { idleCutoff } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import { isForEveryone } from './courseStatuses';
-import {
-  CUTOFF_DAY,
-  isLong,
-  type MemberScope,
-  mustBeFlagged,
-  THE_CHURCH,
-  type TrackedFilter,
-} from './trackedMembers';
+import { CUTOFF_DAY, isLong, type MemberScope, mustBeFlagged, type TrackedFilter } from './trackedMembers';
 
 /** Rough figures of a church, and of the list's course. They change only how a page is looked for. */
 interface Sizes {
@@ -36,8 +29,8 @@ export function selectSizes(db: Database, { scope, filter, now }: Listing) {
   // Ids are random, so those below this one are a sample of one member in 128.
   return db.one<Sizes>(
     `SELECT *, ${isForEveryone(course)} AS "forEveryone", ${isForEveryone(course, '$2')} AS "longForEveryone"
-     FROM (SELECT 128 * count(*) AS members, 128 * count(*) FILTER (WHERE open_courses = 0 AND completed_courses > 0) AS done
-           FROM memberships WHERE church_id = ${THE_CHURCH} AND user_id < '02000000-0000-0000-0000-000000000000') church,
+     FROM (SELECT 128 * count(*) AS members, 128 * count(*) FILTER (WHERE may_be_done) AS done
+           FROM member_statuses($1, $2, $2, NULL) WHERE user_id < '02000000-0000-0000-0000-000000000000') church,
           (SELECT coalesce(sum(enrolled), 0) AS learners, coalesce(sum(completed), 0) AS finished,
                   coalesce(sum(enrolled) FILTER (WHERE active_on >= ${CUTOFF_DAY}), 0) AS active
            FROM enrollment_tallies WHERE course_id = ${course}) course`,

@@ -119,14 +119,15 @@ export function seenFrom(
 function shortcutsFor(
   filter: TrackedFilter,
   course: string | undefined,
-  { among, enrollmentsOnly }: Reading,
+  { among, inTurn, enrollmentsOnly }: Reading,
 ) {
   const finished = filter.status === 'done' || filter.stage === 'completed';
   return [
     filter.status === 'not-joined' && 'NOT m.has_account',
     filter.followedUp && 'm.indexed_follow_up IS NOT NULL',
     filter.role && filter.role !== 'disciple' && `m.role <> 'disciple'`,
-    finished && !enrollmentsOnly && (course ? `${course} = ANY(m.completed_course_ids)` : 'm.may_be_done'),
+    finished && course && !enrollmentsOnly && `${course} = ANY(m.completed_course_ids)`,
+    finished && !course && !inTurn && 'm.may_be_done',
     (among === 'flagged' || mustBeFlagged(filter)) &&
       isAmong('m.user_id', 'SELECT member FROM flagged_members($1, $3, $4)'),
   ];
