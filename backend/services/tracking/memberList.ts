@@ -38,7 +38,10 @@ async function pageByColumn(db: Database, listing: Asked, column: Column, cursor
     selectMembers(db, listing, userIds),
     listing.withPlaces ? selectPlaceFacts(db, listing.scope, userIds) : undefined,
   ]);
-  return { items: members.map((member) => Object.assign(member, { facts: facts?.get(member.userId) })), nextCursor };
+  return {
+    items: members.map((member) => Object.assign(member, { facts: facts?.get(member.userId) })),
+    nextCursor,
+  };
 }
 
 export async function listMembers(
@@ -53,8 +56,11 @@ export async function listMembers(
     order === 'need' ? pageByNeed(db, listing, cursor) : pageByColumn(db, listing, order, cursor),
     withPlaces ? selectPathways(db, scope) : [],
   ]);
+  if (!withPlaces) return { items, nextCursor };
   return {
-    items: items.map(({ facts, ...member }) => ({ ...member, place: facts && placeOf(pathways, facts) })),
+    items: items.map((member) =>
+      Object.assign(member, { place: member.facts && placeOf(pathways, member.facts), facts: undefined }),
+    ),
     nextCursor,
   };
 }
