@@ -1,3 +1,4 @@
+-- Members in order of their last follow-up.
 CREATE INDEX memberships_by_follow_up ON memberships (church_id, followed_up_at)
 WITH (deduplicate_items = off) WHERE followed_up_at IS NOT NULL;
 

@@ -10,7 +10,7 @@ type NeedKey = [tier: number, waitingSinceMicros: number, userId: string];
 /** The last `need_tier` of those who are waiting for a follow-up. */
 const NOT_CONTACTED_TIER = 1;
 
-/** About one in twenty is waiting at the least, so in a list this long they are likely to fill the first page. */
+/** If one in twenty is waiting, they fill the first page of a list this long. */
 const LONG_LIST = 600;
 
 /** Whether those who are waiting may fill a page. Nobody else's status is then needed. */
