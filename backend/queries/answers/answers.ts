@@ -7,7 +7,7 @@ import {
 import type { Database } from '../../platform/database';
 import { nameOf } from '../churches/people';
 import { shutOut } from '../permissions/access';
-import { allOf, type MemberScope, scoped } from '../tracking/trackedMembers';
+import { allOf, type MemberScope, scoped } from '../tracking/memberScope';
 
 const writtenColumns = `
   a.id, a.course_id AS "courseId", a.course_title AS "courseTitle", a.lesson_id AS "lessonId",

@@ -1,5 +1,5 @@
 import type { Database } from '../../platform/database';
-import { type MemberScope, scoped } from '../tracking/trackedMembers';
+import { type MemberScope, scoped } from '../tracking/memberScope';
 
 export async function lockEarners(db: Database, churchId: string, userIds: string[]) {
   await db.run('SELECT lock_earners($1, $2)', [churchId, userIds]);

@@ -3,7 +3,7 @@ import type { Database } from '../../platform/database';
 import { nameOf } from '../churches/people';
 import { objectOf } from '../common/json';
 import { lessonInCourseColumns } from '../groupWeek/lessons';
-import { type Condition, hasNotLeft, type MemberScope, scoped } from '../tracking/trackedMembers';
+import { type Condition, hasNotLeft, type MemberScope, scoped } from '../tracking/memberScope';
 
 export const lessonTitleOf = (meeting: string) =>
   `coalesce((SELECT title FROM lessons WHERE id = ${meeting}.lesson_id), ${meeting}.lesson_title)`;

@@ -1,7 +1,7 @@
 import type { Person } from '@pathlamp/domain/groups';
 import type { Database } from '../../platform/database';
 import { objectOf } from '../common/json';
-import { allOf, type Bind, type MemberScope, named, scoped } from '../tracking/trackedMembers';
+import { allOf, type Bind, type MemberScope, named, scoped } from '../tracking/memberScope';
 import { memberName } from './memberships';
 
 export interface PeoplePage {

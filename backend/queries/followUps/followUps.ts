@@ -1,7 +1,7 @@
 import type { FollowUp } from '@pathlamp/domain/followUps';
 import type { Database } from '../../platform/database';
 import { type MemberKey, memberName } from '../churches/memberships';
-import { type MemberScope, scoped } from '../tracking/trackedMembers';
+import { type MemberScope, scoped } from '../tracking/memberScope';
 
 const MOST_SHOWN = 50;
 

@@ -1,7 +1,8 @@
 import type { GroupHealth } from '@pathlamp/domain/groupWeek';
 import type { Database } from '../../platform/database';
 import { isGroupOf } from '../groups/groups';
-import { type MemberScope, scoped, seenFrom } from '../tracking/trackedMembers';
+import { type MemberScope, scoped } from '../tracking/memberScope';
+import { seenFrom } from '../tracking/trackedMembers';
 
 /** Both belong to it, and a missing one leaves it open. */
 export interface Days {

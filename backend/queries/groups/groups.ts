@@ -2,7 +2,7 @@ import type { Group, GroupDetail, Person } from '@pathlamp/domain/groups';
 import type { Database } from '../../platform/database';
 import { objectOf } from '../common/json';
 import { nameOf, peopleOf, type PeoplePage, selectPeople } from '../churches/people';
-import { type Bind, type MemberScope, scoped } from '../tracking/trackedMembers';
+import { type Bind, type MemberScope, scoped } from '../tracking/memberScope';
 
 const leaderColumns = `gm.user_id AS "userId", ${nameOf('gm.user_id')} AS "displayName"`;
 const LEADERS_ORDER = 'gm.joined_at, gm.user_id';

@@ -1,7 +1,7 @@
 import type { Pathway, PersonOnPathway } from '@pathlamp/domain/pathways';
 import type { Database } from '../../platform/database';
 import { nameOf, peopleOf, type PeoplePage, selectPeople } from '../churches/people';
-import type { Bind, MemberScope } from '../tracking/trackedMembers';
+import type { Bind, MemberScope } from '../tracking/memberScope';
 
 const publishedOf = (steps: Pathway['steps']) => steps.filter(({ published }) => published);
 const idsOf = (steps: Pathway['steps']) => publishedOf(steps).map(({ id }) => id);

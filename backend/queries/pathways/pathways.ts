@@ -1,7 +1,7 @@
 import type { Assignment } from '@pathlamp/domain/assignments';
 import type { Pathway } from '@pathlamp/domain/pathways';
 import type { Database } from '../../platform/database';
-import { type MemberScope, THE_CHURCH } from '../tracking/trackedMembers';
+import { type MemberScope, THE_CHURCH } from '../tracking/memberScope';
 
 /** Whether the step `s`, with its course `c`, is open to learners. */
 export const isPublished = `c.visibility IS DISTINCT FROM 'draft'`;

@@ -1,6 +1,6 @@
 import type { Pathway } from '@pathlamp/domain/pathways';
 import type { Database } from '../../platform/database';
-import { hasNotLeft, type MemberScope, scoped } from '../tracking/trackedMembers';
+import { hasNotLeft, type MemberScope, scoped } from '../tracking/memberScope';
 
 /** How many of a pathway's people have each of its real-life steps ticked, wherever they stand. */
 export async function selectTickCounts(

@@ -1,5 +1,5 @@
 import type { Database } from '../../platform/database';
-import { type MemberScope, scoped } from '../tracking/trackedMembers';
+import { type MemberScope, scoped } from '../tracking/memberScope';
 
 const MOST_LISTED = 200;
 

@@ -1,6 +1,6 @@
 import type { Ticks } from '@pathlamp/domain/questions';
 import type { Database } from '../../platform/database';
-import { type Condition, hasNotLeft, type MemberScope, scoped } from '../tracking/trackedMembers';
+import { type Condition, hasNotLeft, type MemberScope, scoped } from '../tracking/memberScope';
 import type { Paper } from './attempts';
 
 /** For someone who has worked on the lesson `$2`. Its few learners from outside are quicker to list than the church. */

@@ -2,7 +2,7 @@ import type { LedChurch } from '@pathlamp/domain/reminders/reader';
 import { idleCutoff } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import { nameOf } from '../churches/people';
-import { scoped } from '../tracking/trackedMembers';
+import { scoped } from '../tracking/memberScope';
 
 export const DIGEST_SECTIONS = [
   'handed',

@@ -1,7 +1,7 @@
 import { CAME_BACK_DAYS, type CareCounts } from '@pathlamp/domain/reports';
 import type { Database } from '../../platform/database';
 import type { Days } from '../groupWeek/health';
-import { hasNotLeft, type MemberScope, scoped } from '../tracking/trackedMembers';
+import { hasNotLeft, type MemberScope, scoped } from '../tracking/memberScope';
 import { inPeriod, type Period } from './reports';
 
 const soonAfter = (moment: string) =>

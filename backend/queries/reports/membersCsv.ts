@@ -1,7 +1,8 @@
 import { idleCutoff, type MemberFilter } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import { nameOf } from '../churches/people';
-import { type MemberScope, trackedMembers } from '../tracking/trackedMembers';
+import type { MemberScope } from '../tracking/memberScope';
+import { trackedMembers } from '../tracking/trackedMembers';
 
 export function selectCourseTitles(db: Database, churchId: string, courseId: string | undefined) {
   return db.rows<{ id: string; title: string }>(

@@ -4,7 +4,8 @@ import type { Database } from '../../platform/database';
 import { nameOf } from '../churches/people';
 import { countingFirst } from '../questions/attempts';
 import { groupNamesOf } from '../tracking/memberTable';
-import { type MemberScope, trackedMembers } from '../tracking/trackedMembers';
+import type { MemberScope } from '../tracking/memberScope';
+import { trackedMembers } from '../tracking/trackedMembers';
 
 type Listed = Pick<Member, 'userId' | 'status' | 'joined'>;
 

@@ -1,6 +1,6 @@
 import type { ChurchReport, PeriodCounts } from '@pathlamp/domain/reports';
 import type { Database } from '../../platform/database';
-import { type MemberScope, scoped } from '../tracking/trackedMembers';
+import { type MemberScope, scoped } from '../tracking/memberScope';
 
 export interface Period {
   from?: Date;

@@ -2,7 +2,8 @@ import type { PeopleWithoutRows } from '@pathlamp/domain/reports';
 import type { MemberFilter } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import { nameOf } from '../churches/people';
-import { type MemberScope, trackedMembers } from '../tracking/trackedMembers';
+import type { MemberScope } from '../tracking/memberScope';
+import { trackedMembers } from '../tracking/trackedMembers';
 
 const MOST_NAMED = 20;
 

@@ -2,7 +2,7 @@ import type { MemberPlaces } from '@pathlamp/domain/story';
 import type { Database } from '../../platform/database';
 import type { MemberKey } from '../churches/memberships';
 import { ownPathways } from '../home/home';
-import type { MemberScope } from '../tracking/trackedMembers';
+import type { MemberScope } from '../tracking/memberScope';
 
 export function selectPlaces(db: Database, { churchId, groupIds }: MemberScope, userId: string) {
   return db.one<MemberPlaces>(

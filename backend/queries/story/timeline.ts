@@ -4,7 +4,7 @@ import { lessonTitleOf } from '../attendance/meetings';
 import { nameOf } from '../churches/people';
 import { objectOf } from '../common/json';
 import { followUpColumns } from '../followUps/followUps';
-import type { MemberScope } from '../tracking/trackedMembers';
+import type { MemberScope } from '../tracking/memberScope';
 
 // $1 is the church, $2 the member, $3 the viewer, and $4 the viewer's groups unless they oversee all.
 

@@ -1,6 +1,6 @@
 import { type ActivityWeek, type CourseCounts, idleCutoff, type LessonStop } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
-import { type Condition, CUTOFF_DAY, type MemberScope, scoped, THE_CHURCH } from './trackedMembers';
+import { type Condition, CUTOFF_DAY, type MemberScope, scoped, THE_CHURCH } from './memberScope';
 
 // Tallies go by whole days, so the day on which the cutoff falls is counted from the enrollments themselves.
 const churchCounts = (wanted: Condition) => `

@@ -1,7 +1,8 @@
 import { idleCutoff } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import { isForEveryone } from './courseStatuses';
-import { CUTOFF_DAY, isLong, type MemberScope, mustBeFlagged, type TrackedFilter } from './trackedMembers';
+import { CUTOFF_DAY, type MemberScope } from './memberScope';
+import { isLong, mustBeFlagged, type TrackedFilter } from './trackedMembers';
 
 /** Rough figures of a church, and of the list's course. They change only how a page is looked for. */
 interface Sizes {

@@ -1,7 +1,8 @@
 import type { MemberCounts, MemberFilter, MemberTotals } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import { HAS_STATUS, isForEveryone, isYetToStart } from './courseStatuses';
-import { isLong, type MemberScope, ofLearners, scoped, trackedMembers } from './trackedMembers';
+import { type MemberScope, scoped } from './memberScope';
+import { isLong, ofLearners, trackedMembers } from './trackedMembers';
 
 const UNCONTACTED = 'first_reason(NULL, lapsed, status)';
 

@@ -1,6 +1,6 @@
 import type { MemberPlace } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
-import { type Bind, type MemberScope, scoped, THE_CHURCH } from './trackedMembers';
+import { type Bind, type MemberScope, scoped, THE_CHURCH } from './memberScope';
 
 /** The names of a person's groups in the church `$1`, among those in the list `groupIds` unless that is null. */
 export const groupNamesOf = (userId: string, groupIds: string) => `ARRAY(

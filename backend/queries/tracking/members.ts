@@ -3,7 +3,8 @@ import type { Database } from '../../platform/database';
 import { callAbout } from '../calls/calls';
 import type { MemberKey } from '../churches/memberships';
 import { nameOf } from '../churches/people';
-import { type MemberScope, seenFrom, trackedMembers, type Viewpoint, withDue } from './trackedMembers';
+import type { MemberScope } from './memberScope';
+import { seenFrom, trackedMembers, type Viewpoint, withDue } from './trackedMembers';
 
 const ASK = `json_build_object('courseTitle', course_title, 'lessonTitle', lesson_title, 'text', text, 'askedAt', iso(asked_at))`;
 

@@ -1,7 +1,8 @@
 import type { MemberSorting, PersonStatus } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import type { Listing } from './listing';
-import { allOf, type Bind, CUTOFF_DAY, type TrackedFilter, trackedMembers } from './trackedMembers';
+import { allOf, type Bind, CUTOFF_DAY } from './memberScope';
+import { type TrackedFilter, trackedMembers } from './trackedMembers';
 
 export type Column = Exclude<MemberSorting['order'], 'need' | undefined>;
 /** The rank is negative in a falling column. Those who are level stay in order of name, whichever way it runs. */

@@ -13,7 +13,7 @@ import {
 } from '../../queries/attendance/attendance';
 import { selectMeetingTime } from '../../queries/groupWeek/groupWeek';
 import { selectChurchZone } from '../../queries/timeZones/timeZones';
-import type { MemberScope } from '../../queries/tracking/trackedMembers';
+import type { MemberScope } from '../../queries/tracking/memberScope';
 import { conflict, found, invalid } from '../../refusal';
 import type { Oversight } from '../permissions/permissions';
 

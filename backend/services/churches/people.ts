@@ -3,7 +3,7 @@ import type { Person } from '@pathlamp/domain/groups';
 import { message } from '@pathlamp/locales/message';
 import type { Database } from '../../platform/database';
 import { type PeoplePage, selectOutsiders } from '../../queries/churches/people';
-import type { MemberScope } from '../../queries/tracking/trackedMembers';
+import type { MemberScope } from '../../queries/tracking/memberScope';
 import { Refusal } from '../../refusal';
 import { nameKey, pageOf, readCursor } from '../common/paging';
 
