@@ -15,6 +15,11 @@ export interface Services {
   db: Database;
   /** The same database on a few connections of their own, so that exports can't crowd out other requests. */
   exportDb: Database;
+  /**
+   * The same again, on connections that plan a statement once, and not afresh for its first five runs. The member list
+   * has one for each filter and order, which takes longer to plan than to run.
+   */
+  listDb: Database;
   mailer: Mailer;
   mediaStore: MediaStore;
   limiter: Limiter;

@@ -5,6 +5,9 @@ export function objectOf(columns: string) {
   return `(SELECT to_json(shape) FROM (SELECT ${columns}) shape)`;
 }
 
+/** Nests a query's rows as a JSON list. */
+export const listOf = (rows: string) => `to_json(ARRAY(SELECT item FROM (${rows}) item))`;
+
 /** A read's reply that is sent as PostgreSQL wrote it. `Value` is what it parses to. */
 export class JsonText<Value> {
   declare readonly parsesTo: Value;

@@ -1,6 +1,6 @@
 import type { Home } from '@pathlamp/domain/home';
 import type { Database } from '../../platform/database';
-import { objectOf, selectJson } from '../common/json';
+import { listOf, objectOf, selectJson } from '../common/json';
 import { courseColumns, courseColumnsOf } from '../courses/courses';
 import { enrollmentColumns } from '../enrollments/enrollments';
 import { noticeColumns } from '../notices/notices';
@@ -47,8 +47,6 @@ const pathways = `
   WHERE p.church_id = ANY(me.churches) AND json_array_length(shown.steps) > 0
     AND (p.audience <> 'groups' OR p.group_ids && ARRAY(SELECT group_id FROM group_members WHERE user_id = $1))
   ORDER BY optional, p.created_at, p.id`;
-
-const listOf = (rows: string) => `to_json(ARRAY(SELECT item FROM (${rows}) item))`;
 
 /** The pathways of the person `$1` in `me.churches`. */
 export const ownPathways = listOf(pathways);

@@ -1,5 +1,6 @@
 import type { Reader } from '@pathlamp/domain/reminders/reader';
 import type { Database } from '../../platform/database';
+import { listOf } from '../common/json';
 import { planColumn } from '../pace/pace';
 import { ledGroups, shutOut } from '../permissions/access';
 import { type Chosen, withDefaults } from './settings';
@@ -52,9 +53,7 @@ const leads = `
 const stamps = `
   SELECT kind, subject_id AS "subjectId", occasion, iso(stamped_at) AS "stampedAt" FROM mail_stamps WHERE user_id = $1`;
 
-const lists = Object.entries({ courses, leads, stamps }).map(
-  ([name, rows]) => `to_json(ARRAY(SELECT item FROM (${rows}) item)) AS ${name}`,
-);
+const lists = Object.entries({ courses, leads, stamps }).map(([name, rows]) => `${listOf(rows)} AS ${name}`);
 
 const reader = `
   WITH mine AS MATERIALIZED (${mailingChurches})

@@ -3,8 +3,7 @@ import { idleCutoff, type Member, type MemberFilter } from '@pathlamp/domain/tra
 import type { Database } from '../../platform/database';
 import { nameOf } from '../churches/people';
 import { countingFirst } from '../questions/attempts';
-import { groupNamesOf } from '../tracking/memberTable';
-import type { MemberScope } from '../tracking/memberScope';
+import { type MemberScope, THE_CHURCH } from '../tracking/memberScope';
 import { trackedMembers } from '../tracking/trackedMembers';
 
 type Listed = Pick<Member, 'userId' | 'status' | 'joined'>;
@@ -43,7 +42,10 @@ const CELLS = {
 
 const people = `
   SELECT roll.*, assigned.long_ago, ${nameOf('roll.id')} AS name,
-         array_to_string(${groupNamesOf('roll.id', '$5')}, '; ') AS groups,
+         array_to_string(ARRAY(
+           SELECT g.name FROM group_members gm JOIN groups g ON g.id = gm.group_id
+           WHERE gm.user_id = roll.id AND g.church_id = ${THE_CHURCH} AND ($5::uuid[] IS NULL OR g.id = ANY($5))
+           ORDER BY g.name), '; ') AS groups,
          (SELECT string_agg(former_id::text, ' ') FROM merged_people WHERE church_id = $1 AND user_id = roll.id) AS former_ids,
          ARRAY(SELECT course_id FROM enrollments WHERE user_id = roll.id AND church_id = $1)
            || CASE WHEN roll.status <> 'not-joined' THEN assigned.courses END AS course_ids

@@ -1,8 +1,8 @@
 import type { PersonStatus } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
-import { isCommon, selectSizes } from './listing';
+import { isCommon, withSizes } from './listing';
 import { followIndex, rankEveryone, type Sorted, type Sorting, STATUSES } from './sortedMembers';
-import { isLong, type TrackedFilter } from './trackedMembers';
+import type { TrackedFilter } from './trackedMembers';
 
 /** A stretch of a sorted list that an index can give in order. With a `level`, all its people have that rank. */
 interface Stretch {
@@ -55,19 +55,10 @@ async function readStretch(db: Database, whole: Sorting, { only, level }: Stretc
   return page.map(({ userId, key: [, name] }) => ({ userId, key: [level, name, userId] }));
 }
 
-/** A course may be small, and those who are done may be few or most. A rising status begins far from them. */
-function needsSizes({ filter, column, descending, after }: Sorting) {
-  if (filter.courseId) return true;
-  return filter.status
-    ? filter.status === 'done'
-    : column === 'status' && (descending === true || after !== undefined);
-}
-
 /** A long list is read stretch by stretch until the page is full, so that most of its people are never looked at. */
 export async function sortMembers(db: Database, asked: Sorting) {
-  const { scope, filter, descending } = asked;
-  const sorting =
-    isLong(scope, filter) && needsSizes(asked) ? { ...asked, sizes: await selectSizes(db, asked) } : asked;
+  const sorting = await withSizes(db, asked);
+  const { filter, descending } = sorting;
   const isCommonIn = ({ only }: Stretch) => isCommon({ ...sorting, filter: { ...filter, ...only } });
   const stretches = stretchesOf(sorting);
   if (!stretches.some(isCommonIn)) return rankEveryone(db, sorting);

@@ -1,9 +1,9 @@
 import type { Member } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
-import { expectedCount, isCommon, type Listing, selectSizes } from './listing';
+import { expectedCount, isCommon, type Listing, withSizes } from './listing';
 import { memberColumns } from './members';
-import { type PlaceFacts, placeFacts } from './memberTable';
-import { isLong, ofLearners, type TrackedFilter, trackedMembers, withDue } from './trackedMembers';
+import { microsOf } from './sortedMembers';
+import { type TrackedFilter, trackedMembers, withDue } from './trackedMembers';
 
 type NeedKey = [tier: number, waitingSinceMicros: number, userId: string];
 
@@ -15,9 +15,8 @@ const LONG_LIST = 600;
 
 /** Whether those who are waiting may fill a page. Nobody else's status is then needed. */
 async function mayAllBeWaiting(db: Database, listing: Listing) {
-  const { scope, filter } = listing;
-  if (!isLong(scope, filter) || (filter.status === 'done' && !filter.courseId)) return false;
-  const sized = { ...listing, sizes: ofLearners(filter) ? await selectSizes(db, listing) : undefined };
+  if (listing.filter.status === 'done' && !listing.filter.courseId) return false;
+  const sized = await withSizes(db, listing);
   return isCommon(sized) && expectedCount(sized) >= LONG_LIST;
 }
 
@@ -38,7 +37,7 @@ function lapsedTried({ status, stage, courseId }: TrackedFilter) {
 
 function rankByNeed(
   db: Database,
-  { scope, filter, now, limit, withPlaces }: Listing,
+  { scope, filter, now, limit }: Listing,
   after: NeedKey | undefined,
   among: 'few' | 'many',
 ) {
@@ -60,9 +59,8 @@ function rankByNeed(
          WHERE (m.tier, m.waiting_since) = (turn.tier, turn.waiting_since)`
       : `SELECT * FROM (${ranked(sql)}) m ${start ? `WHERE (tier, waiting_since, user_id) > (${start})` : ''}
          ORDER BY tier, waiting_since, user_id`;
-  return db.rows<Member & { facts?: PlaceFacts; key: NeedKey }>(
-    `SELECT ${memberColumns(fromAsk)}, ${withPlaces ? `${placeFacts(scope, bind)} AS facts,` : ''}
-            json_build_array(m.tier, (extract(epoch FROM m.waiting_since) * 1e6)::bigint, m.user_id) AS key
+  return db.rows<Member & { key: NeedKey }>(
+    `SELECT ${memberColumns(fromAsk)}, json_build_array(m.tier, ${microsOf('m.waiting_since')}, m.user_id) AS key
      FROM (${withDue(`${page} LIMIT ${limit}`)}) m ORDER BY m.tier, m.waiting_since, m.user_id`,
     values,
   );

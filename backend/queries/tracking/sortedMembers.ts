@@ -22,7 +22,7 @@ export interface Sorted {
 export const STATUSES: PersonStatus[] = ['idle', 'on-track', 'done', 'not-joined'];
 
 // `extract` works in decimals, which is several times slower.
-const microsOf = (moment: string) => `(date_part('epoch', ${moment}) * 1e6)::bigint`;
+export const microsOf = (moment: string) => `(date_part('epoch', ${moment}) * 1e6)::bigint`;
 
 const COLUMNS: Record<Column, { value: string; rank: (value: string) => string }> = {
   name: { value: '0', rank: () => '0' },

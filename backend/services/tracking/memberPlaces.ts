@@ -1,12 +1,14 @@
 import type { Pathway } from '@pathlamp/domain/pathways';
 import type { MemberPlace } from '@pathlamp/domain/tracking';
-import type { PlaceFacts, Walk } from '../../queries/tracking/memberTable';
+import type { Database } from '../../platform/database';
+import type { MemberScope } from '../../queries/tracking/memberScope';
+import { selectPlaceFacts } from '../../queries/tracking/memberTable';
+
+/** What decides where someone stands on any pathway. The steps are courses and real-life steps, by id. */
+type Walk = Record<'groups' | 'begun' | 'done', Set<string>>;
 
 /** Someone's next step, on the oldest of their pathways that they haven't finished. `isOn` and `firstUndone` are its twins. */
-function stepOf(pathways: Pathway[], walk: Walk): MemberPlace['step'] {
-  const groups = new Set(walk.groupIds);
-  const done = new Set(walk.done);
-  const begun = new Set([...walk.enrolled, ...done]);
+function stepOf(pathways: Pathway[], { groups, begun, done }: Walk): MemberPlace['step'] {
   let finished = false;
   for (const { audience, groupIds, steps: all } of pathways) {
     if (audience === 'groups' && !groupIds.some((id) => groups.has(id))) continue;
@@ -19,6 +21,29 @@ function stepOf(pathways: Pathway[], walk: Walk): MemberPlace['step'] {
   return finished ? { title: null } : null;
 }
 
-export function placeOf(pathways: Pathway[], facts: PlaceFacts): MemberPlace {
-  return { groups: facts.groups, course: facts.course, step: stepOf(pathways, facts) };
+const idsOf = (rows: { id: string }[]) => new Set(rows.map(({ id }) => id));
+
+/** Each person's place, by their id. A leader of groups is shown only those groups' names. */
+export async function readPlaces(
+  db: Database,
+  { churchId, groupIds }: MemberScope,
+  userIds: string[],
+  pathways: Pathway[],
+) {
+  const facts = await selectPlaceFacts(db, churchId, userIds);
+  const placeOf = (person: string): MemberPlace => {
+    const isOwn = ({ userId }: { userId: string }) => userId === person;
+    const [course, groups, done] = [
+      facts.courses.find(isOwn),
+      facts.groups.filter(isOwn),
+      facts.done.filter(isOwn),
+    ];
+    const begun = [...facts.enrolled.filter(isOwn), ...done];
+    return {
+      groups: groups.filter(({ id }) => groupIds?.includes(id) ?? true).map(({ name }) => name),
+      course: course ? { title: course.title, percent: course.percent } : null,
+      step: stepOf(pathways, { groups: idsOf(groups), begun: idsOf(begun), done: idsOf(done) }),
+    };
+  };
+  return new Map(userIds.map((person) => [person, placeOf(person)]));
 }
