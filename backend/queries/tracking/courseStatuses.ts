@@ -21,9 +21,28 @@ export const learnersOf = (course: string) => `(
 const IN_CHURCH = `role, folded_name, joined_at, followed_up_at, check_again_on, quiet_since, has_account, completed_course_ids,
   indexed_follow_up, first_reason(flag, lapsed, m.status) AS flag, false AS lapsed`;
 
-/** Those rows of `member_statuses` that are a course's learners, with their status and last activity in it. */
-export const learnerStatuses = (statuses: string, course: string) =>
-  `(SELECT e.*, ${IN_CHURCH} FROM ${statuses} m JOIN ${learnersOf(course)} e USING (user_id))`;
+const lookedUp = (rows: string, by: string) =>
+  `LATERAL (SELECT * FROM ${rows} own WHERE own.user_id = ${by}.user_id OFFSET 0)`;
+
+/**
+ * Those rows of `member_statuses` that are among a course's `learners`, with their status and last activity in it.
+ * The side that is read `first` keeps its order, and each of its people is looked up in the other.
+ */
+export function learnerStatuses(statuses: string, learners: string, first?: 'members' | 'learners') {
+  const joined = {
+    members: `${statuses} m, ${lookedUp(learners, 'm')} e`,
+    learners: `${learners} e, ${lookedUp(statuses, 'e')} m`,
+    either: `${statuses} m JOIN ${learners} e USING (user_id)`,
+  };
+  return `(SELECT e.*, ${IN_CHURCH} FROM ${joined[first ?? 'either']})`;
+}
+
+/** The same for those who have finished it. A statement that asks for none of an enrollment's columns reads none. */
+export const finisherStatuses = (statuses: string, course: string) => `(
+  SELECT m.user_id, e.last_activity_at, 'done'::member_status AS status, e.id AS enrollment_id, completed_at,
+         completed_digest, ${IN_CHURCH}
+  FROM ${statuses} m LEFT JOIN enrollments e ON e.user_id = m.user_id AND e.course_id = ${course}
+  WHERE ${course} = ANY(completed_course_ids))`;
 
 /** The same for those who are yet to start it. */
 export const unstartedStatuses = (statuses: string, course: string) => `(

@@ -3,31 +3,35 @@ import type { Database } from '../../platform/database';
 import { callAbout } from '../calls/calls';
 import type { MemberKey } from '../churches/memberships';
 import { nameOf } from '../churches/people';
-import type { MemberScope } from './memberScope';
+import { type MemberScope, THE_CHURCH } from './memberScope';
 import { seenFrom, trackedMembers, type Viewpoint, withDue } from './trackedMembers';
 
 const ASK = `json_build_object('courseTitle', course_title, 'lessonTitle', lesson_title, 'text', text, 'askedAt', iso(asked_at))`;
 
-export const memberColumns = (fromAsk: (value: string) => string) => `
-  m.user_id AS "userId", ${nameOf('m.user_id')} AS "displayName", m.role, m.status, iso(m.last_activity_at) AS "lastActivityAt",
+export const memberColumns = ({ fromAsk, lastActivity }: ReturnType<typeof seenFrom>) => `
+  m.user_id AS "userId", ${nameOf('m.user_id')} AS "displayName", m.role, m.status, iso(${lastActivity}) AS "lastActivityAt",
   iso(m.joined_at) AS "joinedAt", iso(m.followed_up_at) AS "followedUpAt", m.check_again_on AS "checkAgainOn", m.due,
-  m.has_account AS joined, ${fromAsk(ASK)} AS ask, CASE WHEN m.due IS NOT NULL THEN ${callAbout('m.user_id')} END AS call`;
+  m.has_account AS joined, ${fromAsk(ASK)} AS ask, 
+  CASE WHEN m.due IS NOT NULL AND m.user_id IN (SELECT user_id FROM open_calls WHERE church_id = ${THE_CHURCH})
+       THEN ${callAbout('m.user_id')} END AS call`;
 
 /** These members, in this order, as they stand in the church or in one of its courses. */
 export function selectMembers(db: Database, viewpoint: Viewpoint, userIds: string[]) {
   const scope = { ...viewpoint.scope, groupIds: null };
-  const { values, bind, statuses, fromAsk } = seenFrom({ ...viewpoint, scope }, { among: 'few' });
+  const seen = seenFrom({ ...viewpoint, scope }, { among: 'few' });
+  const { values, bind, statuses } = seen;
   return db.rows<Member>(
-    `SELECT ${memberColumns(fromAsk)} FROM unnest((SELECT ${bind(userIds)}::uuid[])) WITH ORDINALITY person (id, place),
+    `SELECT ${memberColumns(seen)} FROM unnest((SELECT ${bind(userIds)}::uuid[])) WITH ORDINALITY person (id, place),
        LATERAL (${withDue(`SELECT * FROM ${statuses} m WHERE user_id = person.id`)}) m ORDER BY place`,
     values,
   );
 }
 
 export function selectMember(db: Database, scope: MemberScope, userId: string, now: Date) {
-  const { sql, values, bind, fromAsk } = trackedMembers(scope, { joined: 'any' }, now, { among: 'few' });
+  const seen = trackedMembers(scope, { joined: 'any' }, now, { among: 'few' });
+  const { sql, values, bind } = seen;
   return db.maybe<Omit<MemberDetail, 'courses' | 'followUps'>>(
-    `SELECT ${memberColumns(fromAsk)},
+    `SELECT ${memberColumns(seen)},
             (SELECT json_build_object('email', u.email, 'phone', phone) FROM memberships
              WHERE church_id = ${bind(scope.churchId)} AND user_id = u.id AND shares_contact
              UNION ALL SELECT json_build_object('email', email, 'phone', phone) FROM people WHERE user_id = u.id) AS contact

@@ -41,7 +41,8 @@ function rankByNeed(
   after: NeedKey | undefined,
   among: 'few' | 'many',
 ) {
-  const { sql, values, bind, fromAsk } = trackedMembers(scope, filter, now, { among });
+  const seen = trackedMembers(scope, filter, now, { among });
+  const { sql, values, bind, fromAsk } = seen;
   const [tier, micros, userId] = after?.map(bind) ?? [];
   const start =
     after && `${tier}::integer, timestamptz 'epoch' + ${micros} * interval '1 microsecond', ${userId}::uuid`;
@@ -60,7 +61,7 @@ function rankByNeed(
       : `SELECT * FROM (${ranked(sql)}) m ${start ? `WHERE (tier, waiting_since, user_id) > (${start})` : ''}
          ORDER BY tier, waiting_since, user_id`;
   return db.rows<Member & { key: NeedKey }>(
-    `SELECT ${memberColumns(fromAsk)}, json_build_array(m.tier, ${microsOf('m.waiting_since')}, m.user_id) AS key
+    `SELECT ${memberColumns(seen)}, json_build_array(m.tier, ${microsOf('m.waiting_since')}, m.user_id) AS key
      FROM (${withDue(`${page} LIMIT ${limit}`)}) m ORDER BY m.tier, m.waiting_since, m.user_id`,
     values,
   );

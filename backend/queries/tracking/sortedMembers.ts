@@ -1,8 +1,8 @@
 import type { MemberSorting, PersonStatus } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import type { Listing } from './listing';
-import { allOf, type Bind, CUTOFF_DAY } from './memberScope';
-import { type TrackedFilter, trackedMembers } from './trackedMembers';
+import { allOf, type Bind } from './memberScope';
+import { daysOf, ofLearners, trackedMembers } from './trackedMembers';
 
 export type Column = Exclude<MemberSorting['order'], 'need' | undefined>;
 /** The rank is negative in a falling column. Those who are level stay in order of name, whichever way it runs. */
@@ -69,12 +69,6 @@ export function rankEveryone(db: Database, sorting: Sorting) {
   return selectPage(db, order, page, values);
 }
 
-/** Days that those with this filter must have been last active on. */
-function daysOf({ status, stage }: TrackedFilter) {
-  if (status === 'idle') return `active_on <= ${CUTOFF_DAY}`;
-  return status === 'on-track' || stage === 'active' ? `active_on >= ${CUTOFF_DAY}` : 'true';
-}
-
 /** The most people that are tried, where those who pass may turn out to be few. */
 const TRIED = 2500;
 
@@ -83,21 +77,27 @@ const TRIED = 2500;
  * It gives nothing if it stopped at `TRIED` people, or may have.
  */
 export async function followIndex(db: Database, sorting: Sorting) {
-  const { scope, filter, now, column, descending, limit } = sorting;
+  const { scope, filter, now, column, descending, limit, sizes } = sorting;
   const byDay = column === 'activity';
   const value = column === 'followUp' ? 'indexed_follow_up' : COLUMNS[column].value;
   const order = orderOf(sorting, value);
-  // Each row of the church's index then costs a look at an enrollment. By day, a course has an index of its own.
-  const isBounded = filter.courseId !== undefined && !byDay;
-  const firstTried = (everyone: string, bind: Bind) => `(
-    SELECT * FROM ${everyone} WHERE ${allOf([column !== 'name' && `${value} IS NOT NULL`, order.isNext(bind)])}
-    ORDER BY ${order.by} LIMIT (SELECT ${TRIED}))`;
-  const { sql, values, bind } = trackedMembers(scope, filter, now, {
-    inTurn: isBounded ? firstTried : (everyone) => everyone,
-  });
   // Going by the day first changes no order, and lets the index give it.
   const day = byDay ? `active_on ${descending ? 'DESC NULLS LAST' : 'NULLS FIRST'},` : '';
-  const next = `${allOf([sql, !isBounded && order.isNext(bind), byDay && daysOf(filter)])}
+  // Each row of the church's index then costs a look at an enrollment. By day, a course has an index of its own.
+  const isBounded = filter.courseId !== undefined && !byDay && (sizes?.members ?? 0) > TRIED;
+  const firstTried = (members: string, bind: Bind) => `(
+    SELECT * FROM ${members} WHERE ${allOf([column !== 'name' && `${value} IS NOT NULL`, order.isNext(bind)])}
+    ORDER BY ${order.by} LIMIT (SELECT ${TRIED}))`;
+  // A busy day's learners are sorted before their names are looked up, which only those on the page then need.
+  const byMoment = (learners: string) => `(
+    SELECT * FROM ${learners} e WHERE ${daysOf(filter)} ORDER BY ${day} ${value} ${descending ? 'DESC' : ''} OFFSET 0)`;
+  const ofCourse = byDay && ofLearners(filter);
+  const { sql, values, bind } = trackedMembers(scope, filter, now, {
+    walk: ofCourse
+      ? { of: 'learners', through: byMoment }
+      : { of: 'members', through: isBounded ? firstTried : undefined },
+  });
+  const next = `${allOf([sql, !isBounded && order.isNext(bind), byDay && !ofCourse && daysOf(filter)])}
                 ORDER BY ${day} ${order.by} LIMIT ${limit}`;
   const page = await selectPage(db, order, next, values);
   return isBounded && page.length < limit ? undefined : page;

@@ -1,8 +1,8 @@
 import { idleCutoff, type MemberFilter, type PersonStatus } from '@pathlamp/domain/tracking';
 import { message } from '@pathlamp/locales/message';
 import { invalid } from '../../refusal';
-import { learnersOf, learnerStatuses, unstartedStatuses } from './courseStatuses';
-import { allOf, type Bind, isAmong, type MemberScope, named, scoped } from './memberScope';
+import { finisherStatuses, learnersOf, learnerStatuses, unstartedStatuses } from './courseStatuses';
+import { allOf, type Bind, CUTOFF_DAY, isAmong, type MemberScope, named, scoped } from './memberScope';
 
 /** A leader's filter, or a part of the list that it gives. */
 export type TrackedFilter = Omit<MemberFilter, 'status'> & {
@@ -37,51 +37,78 @@ export interface Viewpoint {
   scope: MemberScope;
   now: Date;
   /** With a course, statuses are those in it, of its learners or of those who are yet to start it. */
-  filter?: Pick<MemberFilter, 'courseId' | 'stage'>;
+  filter?: Pick<TrackedFilter, 'courseId' | 'stage' | 'status'>;
+}
+
+/** For a statement that follows an index, of the church's members or of a course's learners, and stops early. */
+interface Walk {
+  of: 'members' | 'learners';
+  /** May put those rows in order or cut them short, before the others are joined to them. */
+  through?: (rows: string, bind: Bind) => string;
 }
 
 /** How a statement reads people. It changes only the speed. */
 interface Reading {
   /** The `flagged` are those who may be due for more than having gone quiet. */
   among?: 'many' | 'few' | 'flagged';
-  /** For one that follows an index and stops early. It may cut the church's rows short, before a course's are joined to them. */
-  inTurn?: (everyone: string, bind: Bind) => string;
+  walk?: Walk;
   /** For a course's learners, when neither the filter nor the statement asks for more than `learnersOf` has. */
   enrollmentsOnly?: boolean;
 }
 
-/** Starts a statement about a church's `statuses`. It may read `fromAsk`, the question with which such a row `m` is waiting. */
-export function seenFrom(
-  { scope, now, filter = {} }: Viewpoint,
-  { among = 'many', inTurn, enrollmentsOnly }: Reading = {},
-) {
+/** Whether a list of a course's learners can be found in their memberships alone. */
+const ofFinishers = (filter: Viewpoint['filter'] = {}, { walk, enrollmentsOnly }: Reading) =>
+  ofLearners(filter) &&
+  (filter.stage === 'completed' || filter.status === 'done') &&
+  walk?.of !== 'learners' &&
+  !enrollmentsOnly;
+
+/** Starts a statement about a church's `statuses`, with the SQL that looks up more about such a row `m`. */
+export function seenFrom({ scope, now, filter = {} }: Viewpoint, reading: Reading = {}) {
+  const { among = 'many', walk, enrollmentsOnly } = reading;
   const start = scoped(scope, idleCutoff(now), ...(enrollmentsOnly ? [] : [now, scope.viewerId]));
   const course = filter.courseId && start.bind(filter.courseId);
-  const everyone = `member_statuses($1, $2, $3, $4, '${among}')`;
-  const inChurch = inTurn?.(everyone, start.bind) ?? everyone;
-  const inCourse = ofLearners(filter) ? learnerStatuses : unstartedStatuses;
+  const walked = (side: Walk['of'], rows: string) =>
+    (walk?.of === side && walk.through?.(rows, start.bind)) || rows;
+  const inChurch = walked('members', `member_statuses($1, $2, $3, $4, '${among}')`);
+
+  function inCourse(course: string) {
+    if (enrollmentsOnly) return learnersOf(course);
+    if (!ofLearners(filter)) return unstartedStatuses(inChurch, course);
+    if (ofFinishers(filter, reading)) return finisherStatuses(inChurch, course);
+    return learnerStatuses(inChurch, walked('learners', learnersOf(course)), walk?.of);
+  }
+
   return {
     ...start,
     course,
-    statuses: !course ? inChurch : enrollmentsOnly ? learnersOf(course) : inCourse(inChurch, course),
+    statuses: course ? inCourse(course) : inChurch,
+    /** Reads the question with which they are waiting. */
     fromAsk: (value: string) =>
       `CASE WHEN m.flag = ${ASKED} THEN (SELECT ${value} FROM waiting_ask($1, $4, m.user_id)) END`,
+    /** For the rows that are shown, so that ranking the others needs no enrollment. */
+    lastActivity:
+      course && ofFinishers(filter, reading)
+        ? `(SELECT last_activity_at FROM ${learnersOf(course)} e WHERE e.user_id = m.user_id)`
+        : 'm.last_activity_at',
   };
 }
 
+/** Days that learners or members with this filter must have been last active on. */
+export function daysOf({ status, stage }: TrackedFilter) {
+  if (status === 'idle') return `active_on <= ${CUTOFF_DAY}`;
+  return status === 'on-track' || stage === 'active' ? `active_on >= ${CUTOFF_DAY}` : 'true';
+}
+
 /** Conditions that add nothing to a filter, but that an index or a cheap test can answer. */
-function shortcutsFor(
-  filter: TrackedFilter,
-  course: string | undefined,
-  { among, inTurn, enrollmentsOnly }: Reading,
-) {
-  const finished = filter.status === 'done' || filter.stage === 'completed';
+function shortcutsFor(filter: TrackedFilter, reading: Reading) {
+  const { among, walk } = reading;
   return [
     filter.status === 'not-joined' && 'NOT m.has_account',
     filter.followedUp && 'm.indexed_follow_up IS NOT NULL',
     filter.role && filter.role !== 'disciple' && `m.role <> 'disciple'`,
-    finished && course && !enrollmentsOnly && `${course} = ANY(m.completed_course_ids)`,
-    finished && !course && !inTurn && 'm.may_be_done',
+    filter.status === 'done' && !filter.courseId && !walk && 'm.may_be_done',
+    ofLearners(filter) && !ofFinishers(filter, reading) && !walk && among !== 'few' && daysOf(filter),
     (among === 'flagged' || mustBeFlagged(filter)) &&
       isAmong('m.user_id', 'SELECT member FROM flagged_members($1, $3, $4)'),
   ];
@@ -89,7 +116,9 @@ function shortcutsFor(
 
 /** The members whom a leader sees under a filter, for use as a subquery. Its rows are those of `member_statuses`. */
 export function trackedMembers(scope: MemberScope, filter: TrackedFilter, now: Date, reading: Reading = {}) {
-  const { values, bind, inScope, course, statuses, fromAsk } = seenFrom({ scope, now, filter }, reading);
+  const seen = seenFrom({ scope, now, filter }, reading);
+  const { bind, inScope, course, statuses } = seen;
+  const finishers = ofFinishers(filter, reading);
   const [church, cutoff] = ['$1', '$2'];
 
   // A few groups' people are looked at one by one. In a whole church, all who have done the same lessons go together.
@@ -101,13 +130,13 @@ export function trackedMembers(scope: MemberScope, filter: TrackedFilter, now: D
   if ((filter.stage || filter.lessonId) && !course) throw invalid(message('tracking.errors.whichCourse'));
   const hasStatus = filter.status && `m.status = ${bind(filter.status)}`;
   // Tied to the enrollment, it is worked out after the join. Else PostgreSQL would look up every learner one by one.
-  const readsAllLearners = ofLearners(filter) && !reading.inTurn && reading.among !== 'few';
+  const readsAllLearners = ofLearners(filter) && !finishers && !reading.walk && reading.among !== 'few';
   const due = readsAllLearners ? `CASE WHEN m.enrollment_id IS NOT NULL THEN ${DUE} END` : DUE;
   const conditions = allOf([
     inScope('m.user_id'),
-    ...shortcutsFor(filter, course, reading),
+    ...shortcutsFor(filter, reading),
     // Told only `=`, PostgreSQL expects one in 200 to pass, and so won't follow an index.
-    hasStatus && (reading.inTurn ? `coalesce(${hasStatus}, false)` : hasStatus),
+    hasStatus && (reading.walk ? `coalesce(${hasStatus}, false)` : hasStatus),
     filter.followedUp !== undefined &&
       `(m.followed_up_at IS NOT NULL) = (SELECT ${bind(filter.followedUp)}::boolean)`,
     filter.everActive !== undefined && `m.active_on IS ${filter.everActive ? 'NOT' : ''} NULL`,
@@ -120,8 +149,8 @@ export function trackedMembers(scope: MemberScope, filter: TrackedFilter, now: D
     filter.userIds && `m.user_id = ANY(${bind(filter.userIds.split(','))})`,
     filter.query && named(bind(filter.query)),
     filter.stage === 'active' && `m.last_activity_at > ${cutoff}`,
-    filter.stage === 'completed' && 'm.completed_at IS NOT NULL',
+    filter.stage === 'completed' && !finishers && 'm.completed_at IS NOT NULL',
     filter.lessonId && ofLearners(filter) && `m.completed_at IS NULL AND ${isAt(bind(filter.lessonId))}`,
   ]);
-  return { sql: `SELECT * FROM ${statuses} m WHERE ${conditions}`, values, bind, fromAsk };
+  return { ...seen, sql: `SELECT * FROM ${statuses} m WHERE ${conditions}` };
 }
