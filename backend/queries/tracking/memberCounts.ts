@@ -2,7 +2,7 @@ import type { MemberCounts, MemberFilter, MemberTotals } from '@pathlamp/domain/
 import type { Database } from '../../platform/database';
 import { HAS_STATUS, isForEveryone, isYetToStart } from './courseStatuses';
 import { type MemberScope, scoped } from './memberScope';
-import { isLong, ofLearners, trackedMembers } from './trackedMembers';
+import { goesOnlyBy, isLong, ofLearners, trackedMembers } from './trackedMembers';
 
 const UNCONTACTED = 'first_reason(NULL, lapsed, status)';
 
@@ -51,12 +51,6 @@ export async function countYetToStart(db: Database, scope: MemberScope, courseId
   );
   return count;
 }
-
-/** Whether a filter goes by nothing else. Its church and group are in the scope already. */
-const goesOnlyBy = (filter: MemberFilter, ...names: (keyof MemberFilter)[]) =>
-  Object.entries<unknown>(filter).every(
-    ([name, value]) => !value || ['churchId', 'groupId', ...names].includes(name),
-  );
 
 /** How many the member list holds under a filter. It works out no more about them than the filter asks. */
 export async function countListed(db: Database, scope: MemberScope, filter: MemberFilter, now: Date) {

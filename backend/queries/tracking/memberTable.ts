@@ -26,7 +26,7 @@ const enrolled = `
 
 type Own<Row> = ({ userId: string } & Row)[];
 
-interface PlaceFacts {
+export interface PlaceFacts {
   groups: Own<{ id: string; name: string }>;
   /** The unfinished course that each has opened last. */
   courses: Own<NonNullable<MemberPlace['course']>>;

@@ -69,6 +69,9 @@ export function rankEveryone(db: Database, sorting: Sorting) {
   return selectPage(db, order, page, values);
 }
 
+/** What an index gives each order by. Whoever is in such a walk has the date. */
+const INDEXED = { name: '0', status: 'status', activity: 'last_activity_at', followUp: 'indexed_follow_up' };
+
 /** The most people that are tried, where those who pass may turn out to be few. */
 const TRIED = 2500;
 
@@ -79,7 +82,7 @@ const TRIED = 2500;
 export async function followIndex(db: Database, sorting: Sorting) {
   const { scope, filter, now, column, descending, limit, sizes } = sorting;
   const byDay = column === 'activity';
-  const value = column === 'followUp' ? 'indexed_follow_up' : COLUMNS[column].value;
+  const value = INDEXED[column];
   const order = orderOf(sorting, value);
   // Going by the day first changes no order, and lets the index give it.
   const day = byDay ? `active_on ${descending ? 'DESC NULLS LAST' : 'NULLS FIRST'},` : '';

@@ -22,6 +22,12 @@ export const ofLearners = ({ courseId, stage }: Pick<MemberFilter, 'courseId' | 
 export const isLong = (scope: MemberScope, filter: TrackedFilter) =>
   !scope.groupIds && !filter.query && !filter.lessonId && !filter.userIds;
 
+/** Whether a filter goes by nothing else. Its church and group are in the scope already. */
+export const goesOnlyBy = (filter: MemberFilter, ...names: (keyof MemberFilter)[]) =>
+  Object.entries<unknown>(filter).every(
+    ([name, value]) => !value || ['churchId', 'groupId', ...names].includes(name),
+  );
+
 /** Someone who is on track can be due only by a flag. */
 export const mustBeFlagged = ({ followUp, status, courseId }: TrackedFilter) =>
   followUp === 'due' && !courseId && status === 'on-track';

@@ -8,10 +8,12 @@ import { selectPathways } from '../../queries/pathways/pathways';
 import type { Listing } from '../../queries/tracking/listing';
 import { sortMembers } from '../../queries/tracking/memberOrders';
 import { selectMembers } from '../../queries/tracking/members';
-import { selectMembersByNeed } from '../../queries/tracking/needOrder';
+import { selectPlaceFacts } from '../../queries/tracking/memberTable';
+import { selectFirstInTurn, selectMembersByNeed } from '../../queries/tracking/needOrder';
+import { goesOnlyBy } from '../../queries/tracking/trackedMembers';
 import { foldedName, keyedPage } from '../common/paging';
 import type { Oversight } from '../permissions/permissions';
-import { readPlaces } from './memberPlaces';
+import { placeOf } from './memberPlaces';
 
 const PAGE_SIZE = 30;
 
@@ -45,6 +47,16 @@ async function findPage(
   return { userIds: idsOf(items), nextCursor };
 }
 
+/** A guess takes a few more than a page, since a turn may be untrue or someone's second. */
+const GUESSED = PAGE_SIZE + 4;
+
+/** What the table shows of those who are likely to open it, read while the page itself is. */
+async function readAhead(db: Database, listing: Omit<Listing, 'limit'>) {
+  const userIds = await selectFirstInTurn(db, { ...listing, limit: GUESSED });
+  if (userIds.length < PAGE_SIZE) return undefined;
+  return { userIds, facts: await selectPlaceFacts(db, listing.scope.churchId, userIds) };
+}
+
 export async function listMembers(
   { db, listDb, now }: UserCall,
   { order: asked, descending, withPlaces, cursor, ...filter }: ParsedInputOf<typeof trackingApi.members>,
@@ -53,14 +65,17 @@ export async function listMembers(
   // Nobody in a freshly imported list needs a call more than the next.
   const order = asked ?? (filter.joined === 'false' ? 'name' : 'need');
   const listing = { scope, filter, now, descending };
-  const [{ userIds, members, nextCursor }, pathways] = await Promise.all([
+  const opensTable = withPlaces && order === 'need' && !cursor && !scope.groupIds && goesOnlyBy(filter);
+  const [{ userIds, members, nextCursor }, pathways, ahead] = await Promise.all([
     findPage(listDb, listing, order, cursor),
-    withPlaces ? selectPathways(db, scope) : undefined,
+    withPlaces ? selectPathways(db, scope) : [],
+    opensTable ? readAhead(db, listing) : undefined,
   ]);
-  const [items, places] = await Promise.all([
+  const isReadAhead = ahead && userIds.every((userId) => ahead.userIds.includes(userId));
+  const [items, facts] = await Promise.all([
     members ?? selectMembers(db, listing, userIds),
-    pathways && readPlaces(db, scope, userIds, pathways),
+    withPlaces && (isReadAhead ? ahead.facts : selectPlaceFacts(db, scope.churchId, userIds)),
   ]);
-  if (places) for (const member of items) member.place = places.get(member.userId);
+  if (facts) for (const member of items) member.place = placeOf(member.userId, facts, pathways, scope);
   return { items, nextCursor };
 }

@@ -1,8 +1,7 @@
 import type { Pathway } from '@pathlamp/domain/pathways';
 import type { MemberPlace } from '@pathlamp/domain/tracking';
-import type { Database } from '../../platform/database';
 import type { MemberScope } from '../../queries/tracking/memberScope';
-import { selectPlaceFacts } from '../../queries/tracking/memberTable';
+import type { PlaceFacts } from '../../queries/tracking/memberTable';
 
 /** What decides where someone stands on any pathway. The steps are courses and real-life steps, by id. */
 type Walk = Record<'groups' | 'begun' | 'done', Set<string>>;
@@ -23,27 +22,21 @@ function stepOf(pathways: Pathway[], { groups, begun, done }: Walk): MemberPlace
 
 const idsOf = (rows: { id: string }[]) => new Set(rows.map(({ id }) => id));
 
-/** Each person's place, by their id. A leader of groups is shown only those groups' names. */
-export async function readPlaces(
-  db: Database,
-  { churchId, groupIds }: MemberScope,
-  userIds: string[],
+/** A leader of groups is shown only those groups' names. */
+export function placeOf(
+  person: string,
+  facts: PlaceFacts,
   pathways: Pathway[],
-) {
-  const facts = await selectPlaceFacts(db, churchId, userIds);
-  const placeOf = (person: string): MemberPlace => {
-    const isOwn = ({ userId }: { userId: string }) => userId === person;
-    const [course, groups, done] = [
-      facts.courses.find(isOwn),
-      facts.groups.filter(isOwn),
-      facts.done.filter(isOwn),
-    ];
-    const begun = [...facts.enrolled.filter(isOwn), ...done];
-    return {
-      groups: groups.filter(({ id }) => groupIds?.includes(id) ?? true).map(({ name }) => name),
-      course: course ? { title: course.title, percent: course.percent } : null,
-      step: stepOf(pathways, { groups: idsOf(groups), begun: idsOf(begun), done: idsOf(done) }),
-    };
+  { groupIds }: MemberScope,
+): MemberPlace {
+  const isOwn = ({ userId }: { userId: string }) => userId === person;
+  const course = facts.courses.find(isOwn);
+  const groups = facts.groups.filter(isOwn);
+  const done = facts.done.filter(isOwn);
+  const begun = [...facts.enrolled.filter(isOwn), ...done];
+  return {
+    groups: groups.filter(({ id }) => groupIds?.includes(id) ?? true).map(({ name }) => name),
+    course: course ? { title: course.title, percent: course.percent } : null,
+    step: stepOf(pathways, { groups: idsOf(groups), begun: idsOf(begun), done: idsOf(done) }),
   };
-  return new Map(userIds.map((person) => [person, placeOf(person)]));
 }
