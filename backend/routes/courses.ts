@@ -1,10 +1,10 @@
 import { coursesApi } from '@pathlamp/domain/courses';
 import { getCourseDetail } from '../services/courses/courseDetail';
 import { createCourse, removeCourse, updateCourse } from '../services/courses/courses';
-import { route } from './route';
+import { earlyRoute, route } from './route';
 
 export const courseRoutes = [
-  route(coursesApi.get, getCourseDetail),
+  earlyRoute(coursesApi.get, getCourseDetail),
   route(coursesApi.create, createCourse),
   route(coursesApi.update, updateCourse),
   route(coursesApi.remove, removeCourse),

@@ -6,12 +6,12 @@ import {
   listOwnGroups,
   saveMeetingTime,
 } from '../services/groupWeek/groupWeek';
-import { route } from './route';
+import { earlyRoute, route } from './route';
 
 export const groupWeekRoutes = [
   route(groupWeekApi.get, getGroupWeek),
   route(groupWeekApi.lesson, getGroupLesson),
   route(groupWeekApi.saveTime, saveMeetingTime),
   route(groupWeekApi.mine, listOwnGroups),
-  route(groupWeekApi.health, listGroupHealth),
+  earlyRoute(groupWeekApi.health, listGroupHealth),
 ];

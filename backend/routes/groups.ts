@@ -10,10 +10,10 @@ import {
   removeGroupMember,
   renameGroup,
 } from '../services/groups/groups';
-import { route } from './route';
+import { earlyRoute, route } from './route';
 
 export const groupRoutes = [
-  route(groupsApi.list, listGroups),
+  earlyRoute(groupsApi.list, listGroups),
   route(groupsApi.create, createGroup),
   route(groupsApi.get, getGroup),
   route(groupsApi.rename, renameGroup),

@@ -1,5 +1,5 @@
 import { homeApi } from '@pathlamp/domain/home';
 import { getHome } from '../services/home/home';
-import { route } from './route';
+import { earlyRoute } from './route';
 
-export const homeRoutes = [route(homeApi.get, getHome)];
+export const homeRoutes = [earlyRoute(homeApi.get, getHome)];

@@ -3,7 +3,7 @@ import { listTestResults, listTests, markAttempt } from '../services/questions/a
 import { getLessonInsight } from '../services/questions/insight';
 import { enterPaperResult } from '../services/questions/paperResults';
 import { getLessonWork, saveWorksheet } from '../services/questions/work';
-import { route } from './route';
+import { earlyRoute, route } from './route';
 
 export const questionRoutes = [
   route(questionsApi.attempt, markAttempt),
@@ -12,5 +12,5 @@ export const questionRoutes = [
   route(questionsApi.enterPaperResult, enterPaperResult),
   route(questionsApi.tests, listTests),
   route(questionsApi.memberResults, listTestResults),
-  route(questionsApi.insight, getLessonInsight),
+  earlyRoute(questionsApi.insight, getLessonInsight),
 ];

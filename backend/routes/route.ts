@@ -6,13 +6,14 @@ import {
   takesBody,
 } from '@pathlamp/domain/endpoint';
 import type { Request, Response, Router } from 'express';
-import type { Call, Services, UserCall } from '../context';
+import type { Call, Services, Session, UserCall } from '../context';
 import { readJsonBody } from '../middleware/jsonBody';
 import { languageOf } from '../middleware/language';
 import { DatabaseUnavailable } from '../platform/database';
 import type { JsonText } from '../queries/common/json';
 import { Refusal } from '../refusal';
-import { authenticate, liveSession } from '../services/auth/sessions';
+import { authenticate, readWhileAuthenticating } from '../services/auth/authentication';
+import { liveSession } from '../services/auth/sessions';
 import { once } from '../services/common/idempotency';
 import { authorize, BY_CHURCH, type GrantOf } from '../services/permissions/permissions';
 import { readInput, readToken } from './input';
@@ -34,6 +35,7 @@ export interface Route {
   endpoint: Endpoint;
   handler: (call: Call, input: unknown, grant: unknown, http: Http) => Promise<unknown>;
   repliesItself: boolean;
+  startsEarly?: boolean;
 }
 
 /** Binds an endpoint to the service whose result is its JSON reply. */
@@ -43,6 +45,12 @@ export function route<E extends Endpoint>(
 ): Route {
   return { endpoint, handler: handler as Route['handler'], repliesItself: false };
 }
+
+/** For a read that a screen waits for and that changes nothing, not even a count of tries: it starts while its session is checked. */
+export const earlyRoute: typeof route = (endpoint, handler) => ({
+  ...route(endpoint, handler),
+  startsEarly: true,
+});
 
 /** For a file, a stream or a redirect: the handler writes the response, and reads on the export connections. */
 export function rawRoute<E extends Endpoint>(endpoint: E, handler: Handler<E, void>): Route {
@@ -54,20 +62,9 @@ export function rawRoute<E extends Endpoint>(endpoint: E, handler: Handler<E, vo
   };
 }
 
-async function perform({ endpoint, handler }: Route, services: Services, http: Http) {
-  const { request, response } = http;
-  const { log } = response.locals;
-  const call: Call = {
-    ...services,
-    ...languageOf(request),
-    log,
-    now: services.clock(),
-    address: request.ip ?? '',
-  };
-  if (endpoint.access === 'anyone') return handler(call, readInput(request, endpoint), undefined, http);
-
-  const withChurches = endpoint.method === 'GET' && BY_CHURCH.has(endpoint.access);
-  const userCall = { ...call, ...(await authenticate(call, readToken(request, endpoint), withChurches)) };
+async function performAs(session: Session, call: Call, { endpoint, handler }: Route, http: Http) {
+  const { request } = http;
+  const userCall = { ...call, ...session };
   if (endpoint.slow) request.setTimeout(SLOW_TIMEOUT_MS);
   const input = readInput(request, endpoint);
   const run = async (inner: UserCall) =>
@@ -80,9 +77,29 @@ async function perform({ endpoint, handler }: Route, services: Services, http: H
   } catch (error) {
     // A request that crossed the deletion of its account is told so, whatever it tripped over.
     if (!(error instanceof Refusal || error instanceof DatabaseUnavailable))
-      await liveSession(call, userCall.tokenDigest);
+      await liveSession(call, session.tokenDigest);
     throw error;
   }
+}
+
+async function perform(entry: Route, services: Services, http: Http) {
+  const { endpoint, handler } = entry;
+  const { request, response } = http;
+  const { log } = response.locals;
+  const call: Call = {
+    ...services,
+    ...languageOf(request),
+    log,
+    now: services.clock(),
+    address: request.ip ?? '',
+  };
+  if (endpoint.access === 'anyone') return handler(call, readInput(request, endpoint), undefined, http);
+
+  const withChurches = endpoint.method === 'GET' && BY_CHURCH.has(endpoint.access);
+  const credentials = { token: readToken(request, endpoint), withChurches };
+  const asCaller = (session: Session) => performAs(session, call, entry, http);
+  if (entry.startsEarly) return readWhileAuthenticating(call, credentials, asCaller);
+  return asCaller(await authenticate(call, credentials));
 }
 
 export function mountRoutes(router: Router, routes: Route[], services: Services) {

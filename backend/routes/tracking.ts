@@ -8,14 +8,14 @@ import {
   getMember,
   getMemberTotal,
 } from '../services/tracking/tracking';
-import { route } from './route';
+import { earlyRoute } from './route';
 
 export const trackingRoutes = [
-  route(trackingApi.dashboard, getDashboard),
-  route(trackingApi.activity, getActivity),
-  route(trackingApi.members, listMembers),
-  route(trackingApi.memberCounts, countMembers),
-  route(trackingApi.memberTotal, getMemberTotal),
-  route(trackingApi.member, getMember),
-  route(trackingApi.courseInsight, getCourseInsight),
+  earlyRoute(trackingApi.dashboard, getDashboard),
+  earlyRoute(trackingApi.activity, getActivity),
+  earlyRoute(trackingApi.members, listMembers),
+  earlyRoute(trackingApi.memberCounts, countMembers),
+  earlyRoute(trackingApi.memberTotal, getMemberTotal),
+  earlyRoute(trackingApi.member, getMember),
+  earlyRoute(trackingApi.courseInsight, getCourseInsight),
 ];

@@ -18,7 +18,7 @@ import { found, Refusal } from '../../refusal';
 
 const SESSION_DAYS = 730;
 
-const signedOut = (details?: ErrorDetails) =>
+export const signedOut = (details?: ErrorDetails) =>
   new Refusal(401, 'signed_out', message('auth.errors.signedOut'), details);
 
 /** Keyed, so that the database alone gives nothing away and a new SECRET_KEY voids every digest. */
@@ -47,12 +47,6 @@ export async function liveSession(
   const session = await selectSession(db, tokenDigest, now, withChurches);
   if (session) return session;
   throw signedOut((await wasAccountDeleted(db, tokenDigest)) ? { accountDeleted: true } : undefined);
-}
-
-/** Finding the whole token's digest proves that we issued it, so its signature needs no second check. */
-export function authenticate(call: Call, token: string | undefined, withChurches: boolean) {
-  if (!token) throw signedOut();
-  return liveSession(call, digestOf(call, token), withChurches);
 }
 
 /** A token's signature is the keyed digest of the rest of it. */
