@@ -4,10 +4,11 @@ import { isGroupOf } from '../groups/groups';
 import { type MemberScope, scoped } from '../tracking/memberScope';
 import { seenFrom } from '../tracking/trackedMembers';
 
-/** Both belong to it, and a missing one leaves it open. */
+/** From `first` to `last`, or the church's `recent` days up to today. A missing end leaves it open. */
 export interface Days {
   first?: string;
   last?: string;
+  recent?: number;
 }
 
 function countPeople(db: Database, scope: MemberScope, now: Date) {
@@ -20,8 +21,14 @@ function countPeople(db: Database, scope: MemberScope, now: Date) {
   );
 }
 
-function countMeetings(db: Database, scope: MemberScope, { first = '-infinity', last = 'infinity' }: Days) {
-  const { values, bind } = scoped({ churchId: scope.churchId, groupIds: null }, first, last);
+function countMeetings(
+  db: Database,
+  scope: MemberScope,
+  { first = '-infinity', last = 'infinity', recent }: Days,
+  now: Date,
+) {
+  const { values, bind } = scoped({ churchId: scope.churchId, groupIds: null }, first, last, recent, now);
+  const start = '(SELECT greatest($2::date, church_day($1, $5) + 1 - $4::integer))';
   return db.rows<Omit<GroupHealth, 'missing' | 'idle'>>(
     `SELECT g.id AS "groupId", g.name, g.member_count AS members, met.meetings, met.attendances,
             coalesce(CASE WHEN $3 = date 'infinity' THEN met.latest END,
@@ -31,7 +38,7 @@ function countMeetings(db: Database, scope: MemberScope, { first = '-infinity', 
        FROM (SELECT held_on,
                     CASE count(*) WHEN 1 THEN (SELECT count(*) FROM attendance WHERE meeting_id = (array_agg(m.id))[1])
                     ELSE (SELECT count(DISTINCT user_id) FROM attendance WHERE meeting_id = ANY(array_agg(m.id))) END AS present
-             FROM meetings m WHERE group_id = g.id AND held_on BETWEEN $2 AND $3 GROUP BY held_on OFFSET 0) days
+             FROM meetings m WHERE group_id = g.id AND held_on BETWEEN ${start} AND $3 GROUP BY held_on OFFSET 0) days
        WHERE present > 0) met
      WHERE ${isGroupOf(scope, bind)} ORDER BY g.folded_name, g.id`,
     values,
@@ -41,12 +48,12 @@ function countMeetings(db: Database, scope: MemberScope, { first = '-infinity', 
 export async function selectGroupHealth(
   db: Database,
   scope: MemberScope,
-  days: Days | Promise<Days>,
+  days: Days,
   now: Date,
 ): Promise<GroupHealth[]> {
   const [people, groups] = await Promise.all([
     countPeople(db, scope, now),
-    Promise.resolve(days).then((known) => countMeetings(db, scope, known)),
+    countMeetings(db, scope, days, now),
   ]);
   const peopleIn = new Map(people.map((counts) => [counts.groupId, counts]));
   return groups.map((group) => {

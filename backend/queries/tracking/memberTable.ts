@@ -9,20 +9,24 @@ const groups = `
   SELECT user_id AS "userId", g.id, g.name FROM group_members JOIN groups g ON g.id = group_id
   WHERE ${ON_PAGE} AND g.church_id = ${THE_CHURCH} ORDER BY g.name`;
 
+const studies = `
+  SELECT id, user_id, course_id, percent, last_activity_at, completed_at FROM enrollments
+  WHERE ${ON_PAGE} AND church_id = ${THE_CHURCH}`;
+
 const latestCourses = `
   SELECT user_id AS "userId", (SELECT title FROM courses WHERE id = course_id), percent FROM (
-    SELECT DISTINCT ON (user_id) user_id, course_id, percent FROM enrollments
-    WHERE ${ON_PAGE} AND church_id = ${THE_CHURCH} AND completed_at IS NULL
+    SELECT DISTINCT ON (user_id) user_id, course_id, percent FROM studies
+    WHERE completed_at IS NULL
       AND course_id NOT IN (SELECT id FROM courses WHERE church_id = ${THE_CHURCH} AND archived_at IS NOT NULL)
     ORDER BY user_id, last_activity_at DESC, id) latest`;
 
 const done = `
   SELECT user_id AS "userId", milestone_id AS id FROM milestones_reached WHERE ${ON_PAGE}
-  UNION ALL SELECT user_id, unnest(completed_course_ids) FROM memberships WHERE ${ON_PAGE} AND church_id = ${THE_CHURCH}`;
+  UNION ALL SELECT user_id, course_id FROM studies WHERE completed_at IS NOT NULL`;
 
 const enrolled = `
-  SELECT user_id AS "userId", course_id AS id FROM enrollments
-  WHERE ${ON_PAGE} AND EXISTS (SELECT FROM pathways WHERE church_id = ${THE_CHURCH} AND audience = 'optional')`;
+  SELECT user_id AS "userId", course_id AS id FROM studies
+  WHERE EXISTS (SELECT FROM pathways WHERE church_id = ${THE_CHURCH} AND audience = 'optional')`;
 
 type Own<Row> = ({ userId: string } & Row)[];
 
@@ -39,7 +43,8 @@ export interface PlaceFacts {
 /** Each list is read for the whole page at once, which is a third quicker than person by person. */
 export function selectPlaceFacts(db: Database, churchId: string, userIds: string[]) {
   return db.one<PlaceFacts>(
-    `SELECT ${listOf(groups)} AS groups, ${listOf(latestCourses)} AS courses, ${listOf(done)} AS done,
+    `WITH studies AS MATERIALIZED (${studies})
+     SELECT ${listOf(groups)} AS groups, ${listOf(latestCourses)} AS courses, ${listOf(done)} AS done,
             ${listOf(enrolled)} AS enrolled`,
     [churchId, userIds],
   );

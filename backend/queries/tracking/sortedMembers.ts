@@ -43,7 +43,7 @@ function orderOf({ column, descending, after }: Sorting, value = COLUMNS[column]
   const byName = column === 'name';
   return {
     by: byName ? `${name} ${way}, user_id ${way}` : `${value} ${way}, ${name}, user_id`,
-    key: `json_build_array(${rank}, folded_name, user_id)`,
+    rank,
     isNext(bind: Bind) {
       if (!after) return 'true';
       if (byName) return `(${name}, user_id) ${descending ? '<' : '>'} (${after.slice(1).map(bind).join()})`;
@@ -52,12 +52,18 @@ function orderOf({ column, descending, after }: Sorting, value = COLUMNS[column]
   };
 }
 
-/** The key is put together only for the rows of the page. */
-function selectPage(db: Database, { key, by }: ReturnType<typeof orderOf>, page: string, values: unknown[]) {
-  return db.rows<Sorted>(
-    `SELECT user_id AS "userId", ${key} AS key FROM (${page}) page ORDER BY ${by}`,
+/** The rank is worked out only for the rows of the page. */
+async function selectPage(
+  db: Database,
+  { rank, by }: ReturnType<typeof orderOf>,
+  page: string,
+  values: unknown[],
+) {
+  const rows = await db.rows<{ userId: string; rank: number; name: string }>(
+    `SELECT user_id AS "userId", ${rank} AS rank, folded_name AS name FROM (${page}) page ORDER BY ${by}`,
     values,
   );
+  return rows.map((row): Sorted => ({ userId: row.userId, key: [row.rank, row.name, row.userId] }));
 }
 
 export function rankEveryone(db: Database, sorting: Sorting) {

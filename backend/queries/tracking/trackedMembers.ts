@@ -57,6 +57,8 @@ interface Walk {
 interface Reading {
   /** The `flagged` are those who may be due for more than having gone quiet. */
   among?: 'many' | 'few' | 'flagged';
+  /** Among a few, the SQL that tells that one is flagged. */
+  isFlagged?: string;
   walk?: Walk;
   /** For a course's learners, when neither the filter nor the statement asks for more than `learnersOf` has. */
   enrollmentsOnly?: boolean;
@@ -71,12 +73,13 @@ const ofFinishers = (filter: Viewpoint['filter'] = {}, { walk, enrollmentsOnly }
 
 /** Starts a statement about a church's `statuses`, with the SQL that looks up more about such a row `m`. */
 export function seenFrom({ scope, now, filter = {} }: Viewpoint, reading: Reading = {}) {
-  const { among = 'many', walk, enrollmentsOnly } = reading;
+  const { among = 'many', isFlagged, walk, enrollmentsOnly } = reading;
   const start = scoped(scope, idleCutoff(now), ...(enrollmentsOnly ? [] : [now, scope.viewerId]));
   const course = filter.courseId && start.bind(filter.courseId);
   const walked = (side: Walk['of'], rows: string) =>
     (walk?.of === side && walk.through?.(rows, start.bind)) || rows;
-  const inChurch = walked('members', `member_statuses($1, $2, $3, $4, '${among}')`);
+  const kind = isFlagged ? `CASE WHEN ${isFlagged} THEN 'flagged' ELSE '${among}' END` : `'${among}'`;
+  const inChurch = walked('members', `member_statuses($1, $2, $3, $4, ${kind})`);
 
   function inCourse(course: string) {
     if (enrollmentsOnly) return learnersOf(course);

@@ -1,6 +1,6 @@
 import { type GroupWeek, HEALTH_DAYS, type MeetingTime, type MyGroup } from '@pathlamp/domain/groupWeek';
 import { groupPlace } from '@pathlamp/domain/groupWeek/course';
-import { dayIn, shiftDay } from '@pathlamp/domain/timeZones/days';
+import { dayIn } from '@pathlamp/domain/timeZones/days';
 import type { UserCall } from '../../context';
 import {
   selectGroupWithGrid,
@@ -71,11 +71,13 @@ export async function listOwnGroups(call: UserCall, { churchId }: { churchId: st
 }
 
 export async function listGroupHealth(call: UserCall, input: { groupIds?: string }, oversight: Oversight) {
-  const days = churchToday(call, oversight.churchId).then((today) => ({
-    first: shiftDay(today, 1 - HEALTH_DAYS),
-  }));
   const asked = input.groupIds?.toLowerCase().split(',');
   const groupIds = oversight.groupIds?.filter((id) => asked?.includes(id) ?? true) ?? asked ?? null;
-  const items = await selectGroupHealth(call.db, { ...oversight, groupIds }, days, call.now);
+  const items = await selectGroupHealth(
+    call.db,
+    { ...oversight, groupIds },
+    { recent: HEALTH_DAYS },
+    call.now,
+  );
   return { items, nextCursor: null };
 }

@@ -13,7 +13,7 @@ import { selectFirstInTurn, selectMembersByNeed } from '../../queries/tracking/n
 import { goesOnlyBy } from '../../queries/tracking/trackedMembers';
 import { foldedName, keyedPage } from '../common/paging';
 import type { Oversight } from '../permissions/permissions';
-import { placeOf } from './memberPlaces';
+import { addPlaces } from './memberPlaces';
 
 const PAGE_SIZE = 30;
 
@@ -54,7 +54,7 @@ const GUESSED = PAGE_SIZE + 4;
 async function readAhead(db: Database, listing: Omit<Listing, 'limit'>) {
   const userIds = await selectFirstInTurn(db, { ...listing, limit: GUESSED });
   if (userIds.length < PAGE_SIZE) return undefined;
-  return { userIds, facts: await selectPlaceFacts(db, listing.scope.churchId, userIds) };
+  return { userIds: new Set(userIds), facts: await selectPlaceFacts(db, listing.scope.churchId, userIds) };
 }
 
 export async function listMembers(
@@ -71,11 +71,11 @@ export async function listMembers(
     withPlaces ? selectPathways(db, scope) : [],
     opensTable ? readAhead(db, listing) : undefined,
   ]);
-  const isReadAhead = ahead && userIds.every((userId) => ahead.userIds.includes(userId));
+  const isReadAhead = ahead && userIds.every((userId) => ahead.userIds.has(userId));
   const [items, facts] = await Promise.all([
     members ?? selectMembers(db, listing, userIds),
     withPlaces && (isReadAhead ? ahead.facts : selectPlaceFacts(db, scope.churchId, userIds)),
   ]);
-  if (facts) for (const member of items) member.place = placeOf(member.userId, facts, pathways, scope);
+  if (facts) addPlaces(items, facts, pathways, scope);
   return { items, nextCursor };
 }

@@ -1,5 +1,5 @@
 import type { Pathway } from '@pathlamp/domain/pathways';
-import type { MemberPlace } from '@pathlamp/domain/tracking';
+import type { Member, MemberPlace } from '@pathlamp/domain/tracking';
 import type { MemberScope } from '../../queries/tracking/memberScope';
 import type { PlaceFacts } from '../../queries/tracking/memberTable';
 
@@ -12,7 +12,7 @@ function stepOf(pathways: Pathway[], { groups, begun, done }: Walk): MemberPlace
   for (const { audience, groupIds, steps: all } of pathways) {
     if (audience === 'groups' && !groupIds.some((id) => groups.has(id))) continue;
     const steps = all.filter(({ published }) => published);
-    if (audience === 'optional' && !steps.some(({ id }) => begun.has(id))) continue;
+    if (audience === 'optional' && !steps.some(({ id }) => begun.has(id) || done.has(id))) continue;
     const next = steps.find(({ id }) => !done.has(id));
     if (next) return { title: next.title };
     finished ||= steps.length > 0;
@@ -20,23 +20,27 @@ function stepOf(pathways: Pathway[], { groups, begun, done }: Walk): MemberPlace
   return finished ? { title: null } : null;
 }
 
-const idsOf = (rows: { id: string }[]) => new Set(rows.map(({ id }) => id));
-
-/** A leader of groups is shown only those groups' names. */
-export function placeOf(
-  person: string,
+/** Gives each member their place. A leader of groups is shown only those groups' names. */
+export function addPlaces(
+  members: Member[],
   facts: PlaceFacts,
   pathways: Pathway[],
   { groupIds }: MemberScope,
-): MemberPlace {
-  const isOwn = ({ userId }: { userId: string }) => userId === person;
-  const course = facts.courses.find(isOwn);
-  const groups = facts.groups.filter(isOwn);
-  const done = facts.done.filter(isOwn);
-  const begun = [...facts.enrolled.filter(isOwn), ...done];
-  return {
-    groups: groups.filter(({ id }) => groupIds?.includes(id) ?? true).map(({ name }) => name),
-    course: course ? { title: course.title, percent: course.percent } : null,
-    step: stepOf(pathways, { groups: idsOf(groups), begun: idsOf(begun), done: idsOf(done) }),
-  };
+) {
+  const people = new Map<string, Walk & { place: MemberPlace }>();
+  for (const member of members) {
+    member.place = { groups: [], course: null, step: null };
+    people.set(member.userId, { place: member.place, groups: new Set(), begun: new Set(), done: new Set() });
+  }
+  for (const { userId, id, name } of facts.groups) {
+    people.get(userId)?.groups.add(id);
+    if (groupIds?.includes(id) ?? true) people.get(userId)?.place.groups.push(name);
+  }
+  for (const { userId, title, percent } of facts.courses) {
+    const person = people.get(userId);
+    if (person) person.place.course = { title, percent };
+  }
+  for (const { userId, id } of facts.done) people.get(userId)?.done.add(id);
+  for (const { userId, id } of facts.enrolled) people.get(userId)?.begun.add(id);
+  for (const person of people.values()) person.place.step = stepOf(pathways, person);
 }
