@@ -1,9 +1,9 @@
-import type { MemberPlace } from '@pathlamp/domain/tracking';
+import { idleCutoff, type MemberPlace } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import { listOf } from '../common/json';
-import { THE_CHURCH } from './memberScope';
+import { type MemberScope, THE_CHURCH } from './memberScope';
 
-const ON_PAGE = 'user_id = ANY((SELECT $2::uuid[])::uuid[])';
+const ON_PAGE = 'user_id = ANY((SELECT ids FROM page)::uuid[])';
 
 const groups = `
   SELECT user_id AS "userId", g.id, g.name FROM group_members JOIN groups g ON g.id = group_id
@@ -31,6 +31,8 @@ const enrolled = `
 type Own<Row> = ({ userId: string } & Row)[];
 
 export interface PlaceFacts {
+  /** Whom they are about. */
+  userIds: string[];
   groups: Own<{ id: string; name: string }>;
   /** The unfinished course that each has opened last. */
   courses: Own<NonNullable<MemberPlace['course']>>;
@@ -41,11 +43,22 @@ export interface PlaceFacts {
 }
 
 /** Each list is read for the whole page at once, which is a third quicker than person by person. */
+const factsOf = (userIds: string) => `
+  WITH page AS MATERIALIZED (SELECT ${userIds} AS ids), studies AS MATERIALIZED (${studies})
+  SELECT (SELECT to_json(ids) FROM page) AS "userIds", ${listOf(groups)} AS groups, ${listOf(latestCourses)} AS courses,
+         ${listOf(done)} AS done, ${listOf(enrolled)} AS enrolled`;
+
 export function selectPlaceFacts(db: Database, churchId: string, userIds: string[]) {
-  return db.one<PlaceFacts>(
-    `WITH studies AS MATERIALIZED (${studies})
-     SELECT ${listOf(groups)} AS groups, ${listOf(latestCourses)} AS courses, ${listOf(done)} AS done,
-            ${listOf(enrolled)} AS enrolled`,
-    [churchId, userIds],
-  );
+  return db.one<PlaceFacts>(factsOf('$2::uuid[]'), [churchId, userIds]);
+}
+
+/** The same for those with a whole church's first turns by need. A turn may prove untrue, so they are only a guess at a page. */
+export function selectFirstPlaceFacts(
+  db: Database,
+  { churchId, viewerId }: MemberScope,
+  now: Date,
+  most: number,
+) {
+  const first = `ARRAY(SELECT member FROM flagged_turns($1, $3, $4) UNION ALL SELECT member FROM lapsed_turns($1, $2, $5) LIMIT (SELECT $5))`;
+  return db.one<PlaceFacts>(factsOf(first), [churchId, idleCutoff(now), now, viewerId, most]);
 }

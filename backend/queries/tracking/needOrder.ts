@@ -1,4 +1,4 @@
-import { idleCutoff, type Member } from '@pathlamp/domain/tracking';
+import type { Member } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import { expectedCount, isCommon, type Listing, withSizes } from './listing';
 import { memberColumns } from './members';
@@ -33,15 +33,6 @@ export async function selectMembersByNeed(db: Database, listing: Listing, after?
 function lapsedTried({ status, stage, courseId }: TrackedFilter) {
   if (status === 'on-track' || stage === 'active') return 0;
   return courseId ? 200 : 40;
-}
-
-/** The people with a whole church's first turns. A turn may prove untrue, so this is only a guess at its first page. */
-export async function selectFirstInTurn(db: Database, { scope, filter, now, limit }: Listing) {
-  const turns = await db.rows<{ member: string }>(
-    `SELECT member FROM flagged_turns($1, $3, $4) UNION ALL SELECT member FROM lapsed_turns($1, $2, $5) LIMIT ${limit}`,
-    [scope.churchId, idleCutoff(now), now, scope.viewerId, lapsedTried(filter)],
-  );
-  return turns.map(({ member }) => member);
 }
 
 type Tracked = ReturnType<typeof trackedMembers>;

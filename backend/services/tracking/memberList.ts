@@ -8,8 +8,8 @@ import { selectPathways } from '../../queries/pathways/pathways';
 import type { Listing } from '../../queries/tracking/listing';
 import { sortMembers } from '../../queries/tracking/memberOrders';
 import { selectMembers } from '../../queries/tracking/members';
-import { selectPlaceFacts } from '../../queries/tracking/memberTable';
-import { selectFirstInTurn, selectMembersByNeed } from '../../queries/tracking/needOrder';
+import { selectFirstPlaceFacts, selectPlaceFacts } from '../../queries/tracking/memberTable';
+import { selectMembersByNeed } from '../../queries/tracking/needOrder';
 import { goesOnlyBy } from '../../queries/tracking/trackedMembers';
 import { foldedName, keyedPage } from '../common/paging';
 import type { Oversight } from '../permissions/permissions';
@@ -50,13 +50,6 @@ async function findPage(
 /** A guess takes a few more than a page, since a turn may be untrue or someone's second. */
 const GUESSED = PAGE_SIZE + 4;
 
-/** What the table shows of those who are likely to open it, read while the page itself is. */
-async function readAhead(db: Database, listing: Omit<Listing, 'limit'>) {
-  const userIds = await selectFirstInTurn(db, { ...listing, limit: GUESSED });
-  if (userIds.length < PAGE_SIZE) return undefined;
-  return { userIds: new Set(userIds), facts: await selectPlaceFacts(db, listing.scope.churchId, userIds) };
-}
-
 export async function listMembers(
   { db, listDb, now }: UserCall,
   { order: asked, descending, withPlaces, cursor, ...filter }: ParsedInputOf<typeof trackingApi.members>,
@@ -65,16 +58,17 @@ export async function listMembers(
   // Nobody in a freshly imported list needs a call more than the next.
   const order = asked ?? (filter.joined === 'false' ? 'name' : 'need');
   const listing = { scope, filter, now, descending };
+  // The table's places are read for those who are likely to open it, while the page itself is found.
   const opensTable = withPlaces && order === 'need' && !cursor && !scope.groupIds && goesOnlyBy(filter);
   const [{ userIds, members, nextCursor }, pathways, ahead] = await Promise.all([
     findPage(listDb, listing, order, cursor),
     withPlaces ? selectPathways(db, scope) : [],
-    opensTable ? readAhead(db, listing) : undefined,
+    opensTable ? selectFirstPlaceFacts(listDb, scope, now, GUESSED) : undefined,
   ]);
-  const isReadAhead = ahead && userIds.every((userId) => ahead.userIds.has(userId));
+  const isReadAhead = ahead && userIds.every((userId) => ahead.userIds.includes(userId));
   const [items, facts] = await Promise.all([
     members ?? selectMembers(db, listing, userIds),
-    withPlaces && (isReadAhead ? ahead.facts : selectPlaceFacts(db, scope.churchId, userIds)),
+    withPlaces && (isReadAhead ? ahead : selectPlaceFacts(db, scope.churchId, userIds)),
   ]);
   if (facts) addPlaces(items, facts, pathways, scope);
   return { items, nextCursor };
