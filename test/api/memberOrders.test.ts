@@ -89,8 +89,12 @@ test.each([
     const { lead, courseId } = await startLargeChurch(1700, rarity, seed);
     for (const filter of [
       {},
+      { withPlaces: true },
       { status: 'idle' },
       { status: 'on-track' },
+      { status: 'idle', followUp: 'due' },
+      { courseId, followUp: 'due' },
+      { courseId, stage: 'not-started', status: 'idle' },
       { followUp: 'due', joined: 'any' },
       { courseId },
       { courseId, status: 'on-track' },
@@ -105,6 +109,16 @@ test.each([
   },
 );
 
+test('in a church of thousands, a course’s list goes on past the people who are tried for one page', async () => {
+  const { lead, courseId } = await startLargeChurch(4500, 40, 4);
+  const filter = { courseId, status: 'on-track', followUp: 'due' };
+  for (const order of ['name', 'followUp']) {
+    const listed = await lead.members({ ...filter, order });
+    expect(listed.length).toBeGreaterThan(31);
+    expect(listed).toEqual(await lead.members({ ...filter, order, query: '-' }));
+  }
+});
+
 const RANKS = {
   status: ({ status }) => ['idle', 'on-track', 'done', 'not-joined'].indexOf(status),
   activity: ({ lastActivityAt }) => +new Date(lastActivityAt),
@@ -116,6 +130,7 @@ test('under any filter, a large church is counted, and sorts by each column both
   const inCourse = [
     {},
     { status: 'idle' },
+    { status: 'done' },
     { followUp: 'due' },
     ...COURSE_STAGES.map((stage) => ({ stage })),
   ];

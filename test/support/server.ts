@@ -39,17 +39,21 @@ export async function startWorld(settings = {}, prepare = undefined) {
   /** Takes back whatever the work's requests change, so that the next work finds the same world. */
   async function undone(work) {
     const { services } = server;
-    const { db, mediaStore } = services;
+    const { db, listDb, mediaStore } = services;
     const done = {};
     await db
       .transaction(async (inner) => {
-        Object.assign(services, { db: inner, mediaStore: { ...mediaStore, remove: async () => undefined } });
+        Object.assign(services, {
+          db: inner,
+          listDb: inner,
+          mediaStore: { ...mediaStore, remove: async () => undefined },
+        });
         await inner.run('SET LOCAL lock_timeout = 0');
         done.result = await work();
         throw done;
       })
       .catch((thrown) => thrown === done || Promise.reject(thrown))
-      .finally(() => Object.assign(services, { db, mediaStore }));
+      .finally(() => Object.assign(services, { db, listDb, mediaStore }));
     return done.result;
   }
 

@@ -26,10 +26,10 @@ export function selectCourseCounts(db: Database, scope: MemberScope, now: Date, 
   return db.rows<CourseCounts>(
     `WITH counts AS MATERIALIZED (${scope.groupIds ? countsAmong(inScope, wanted) : churchCounts(wanted)})
      SELECT c.id, c.title, c.topic, c.cover_key AS "coverKey", c.visibility, c.archived_at IS NOT NULL AS archived,
-            coalesce(sum(n.enrolled), 0)::int AS enrolled, coalesce(sum(n.active), 0)::int AS active,
-            coalesce(sum(n.completed), 0)::int AS completed
+            coalesce(n.enrolled, 0)::int AS enrolled, coalesce(n.active, 0)::int AS active,
+            coalesce(n.completed, 0)::int AS completed
      FROM courses c LEFT JOIN counts n ON n.course_id = c.id
-     WHERE c.church_id = ${THE_CHURCH} AND ${wanted('c.id')} GROUP BY c.id HAVING c.visibility <> 'draft' OR sum(n.enrolled) > 0
+     WHERE c.church_id = ${THE_CHURCH} AND ${wanted('c.id')} AND (c.visibility <> 'draft' OR n.enrolled > 0)
      ORDER BY c.visibility = 'draft', c.published_at, c.title, c.id`,
     values,
   );
