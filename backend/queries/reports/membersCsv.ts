@@ -1,6 +1,7 @@
 import { idleCutoff, type MemberFilter } from '@pathlamp/domain/tracking';
 import type { Database } from '../../platform/database';
 import { nameOf } from '../churches/people';
+import { hasStatusIn } from '../tracking/courseStatuses';
 import type { MemberScope } from '../tracking/memberScope';
 import { trackedMembers } from '../tracking/trackedMembers';
 
@@ -24,7 +25,7 @@ export async function selectMemberBatches(
   const step = bind(size);
   const batches = await db.rows<{ ids: string }>(
     `WITH roll AS MATERIALIZED (
-       SELECT ARRAY(SELECT user_id FROM (${sql}) m WHERE status <> 'not-joined' ORDER BY folded_name COLLATE "C", user_id) AS ids)
+       SELECT ARRAY(SELECT user_id FROM (${sql}) m WHERE ${hasStatusIn(filter)} ORDER BY folded_name COLLATE "C", user_id) AS ids)
      SELECT ids[first : first + ${step} - 1]::text AS ids
      FROM roll, generate_series(1, cardinality(ids), ${step}) first ORDER BY first`,
     values,

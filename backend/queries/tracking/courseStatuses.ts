@@ -3,6 +3,9 @@
 /** Whether the membership `m` has one of the three statuses. */
 export const HAS_STATUS = '(m.last_activity_at IS NOT NULL OR m.has_account)';
 
+/** The same for a row `m` of a list, with no need to work the status out. All who have a place in a course have one. */
+export const hasStatusIn = ({ courseId }: { courseId?: string }) => (courseId ? 'true' : HAS_STATUS);
+
 export const isForEveryone = (course: string, asOf = `'infinity'`) =>
   `(SELECT ${course}::uuid = ANY(published_courses($1, ${asOf}, for_everyone => true)))`;
 

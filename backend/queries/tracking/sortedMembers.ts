@@ -4,7 +4,7 @@ import type { Listing } from './listing';
 import { allOf, type Bind } from './memberScope';
 import { daysOf, ofLearners, trackedMembers } from './trackedMembers';
 
-export type Column = Exclude<MemberSorting['order'], 'need' | undefined>;
+type Column = Exclude<MemberSorting['order'], 'need' | undefined>;
 /** The rank is negative in a falling column. Those who are level stay in order of name, whichever way it runs. */
 type Key = [rank: number, foldedName: string, userId: string];
 

@@ -22,7 +22,7 @@ function sessionOf(call: Call, { token, withChurches }: Credentials) {
   return {
     tokenDigest,
     guess: lastFound.get(key),
-    async find() {
+    find: async () => {
       const session = await liveSession(call, tokenDigest, withChurches).catch((error: Error) => {
         lastFound.delete(key);
         throw error;
