@@ -17,7 +17,8 @@ export interface Services {
   exportDb: Database;
   /**
    * The same again, on connections that plan a statement once, and not afresh for its first five runs. The member list
-   * has one for each filter and order, which takes longer to plan than to run.
+   * has one for each filter and order, which takes longer to plan than to run. Such a plan is made for the
+   * average church, so a statement here must leave no choice that would be slow for a large one.
    */
   listDb: Database;
   mailer: Mailer;

@@ -4,12 +4,14 @@ import { isGroupOf } from '../groups/groups';
 import { type MemberScope, scoped } from '../tracking/memberScope';
 import { seenFrom } from '../tracking/trackedMembers';
 
-/** From `first` to `last`, or the church's `recent` days up to today. A missing end leaves it open. */
+/** Both belong to it, and a missing one leaves it open. */
 export interface Days {
   first?: string;
   last?: string;
-  recent?: number;
 }
+
+/** With `recent`, it begins so that the church's today is the last of that many days. */
+type Period = Days & { recent?: number };
 
 function countPeople(db: Database, scope: MemberScope, now: Date) {
   const { statuses, values, bind } = seenFrom({ scope: { ...scope, groupIds: null }, now });
@@ -24,7 +26,7 @@ function countPeople(db: Database, scope: MemberScope, now: Date) {
 function countMeetings(
   db: Database,
   scope: MemberScope,
-  { first = '-infinity', last = 'infinity', recent }: Days,
+  { first = '-infinity', last = 'infinity', recent }: Period,
   now: Date,
 ) {
   const { values, bind } = scoped({ churchId: scope.churchId, groupIds: null }, first, last, recent, now);
@@ -48,7 +50,7 @@ function countMeetings(
 export async function selectGroupHealth(
   db: Database,
   scope: MemberScope,
-  days: Days,
+  days: Period,
   now: Date,
 ): Promise<GroupHealth[]> {
   const [people, groups] = await Promise.all([

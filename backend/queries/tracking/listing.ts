@@ -1,7 +1,7 @@
 import type { Database } from '../../platform/database';
 import type { MemberScope } from './memberScope';
 import { readSizes, type Sizes } from './sizes';
-import { isLong, mustBeFlagged, type TrackedFilter } from './trackedMembers';
+import { isLong, isRare, type TrackedFilter } from './trackedMembers';
 
 export interface Listing {
   scope: MemberScope;
@@ -26,15 +26,6 @@ export function expectedCount({ filter: { courseId, stage, status }, sizes }: Li
   if (status === 'on-track' || stage === 'active') return sizes.active;
   return status === 'idle' ? sizes.learners - sizes.active : sizes.learners;
 }
-
-/** Those who pass these are few, and an index finds them, so it is quick to rank them all. */
-const isRare = (filter: TrackedFilter) =>
-  Boolean(filter.role) ||
-  filter.joined === 'false' ||
-  filter.followUp === 'mine' ||
-  filter.status === 'not-joined' ||
-  filter.everActive === false ||
-  mustBeFlagged(filter);
 
 export async function withSizes<Asked extends Listing>(db: Database, asked: Asked): Promise<Asked> {
   const { scope, filter, now } = asked;

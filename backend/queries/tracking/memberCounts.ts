@@ -46,7 +46,7 @@ export async function countYetToStart(db: Database, scope: MemberScope, courseId
   const enrolled = '(SELECT coalesce(sum(enrolled), 0) FROM enrollment_tallies WHERE course_id = $2)';
   const { count } = await db.one<{ count: number }>(
     `SELECT CASE WHEN ${scope.groupIds ? 'false' : isForEveryone('$2')} THEN ${members(HAS_STATUS)} - ${enrolled}
-                 ELSE ${members(isYetToStart('$2'))} END AS count`,
+                 ELSE ${members(isYetToStart('$2', scope.groupIds !== null))} END AS count`,
     values,
   );
   return count;

@@ -11,7 +11,7 @@ const ASK = `json_build_object('courseTitle', course_title, 'lessonTitle', lesso
 export const memberColumns = ({ fromAsk, lastActivity }: ReturnType<typeof seenFrom>) => `
   m.user_id AS "userId", ${nameOf('m.user_id')} AS "displayName", m.role, m.status, iso(${lastActivity}) AS "lastActivityAt",
   iso(m.joined_at) AS "joinedAt", iso(m.followed_up_at) AS "followedUpAt", m.check_again_on AS "checkAgainOn", m.due,
-  m.has_account AS joined, ${fromAsk(ASK)} AS ask, 
+  m.has_account AS joined, ${fromAsk(ASK)} AS ask,
   CASE WHEN m.due IS NOT NULL AND m.user_id IN (SELECT user_id FROM open_calls WHERE church_id = ${THE_CHURCH})
        THEN ${callAbout('m.user_id')} END AS call`;
 

@@ -58,8 +58,8 @@ function selectPage(db: Database, tracked: Tracked, page: string) {
 /** Tests the turns one by one until the page is full. An ORDER BY would have the second kind found even when it isn't needed. */
 function followTurns(db: Database, { scope, filter, now, limit }: Listing, after?: NeedKey) {
   // Whoever has a true turn is due, and has had their status in the church worked out. Neither need be asked twice.
-  const statusLater = ofLearners(filter) ? undefined : filter.status;
-  const rest = { ...filter, followUp: undefined, status: statusLater ? undefined : filter.status };
+  const churchStatus = ofLearners(filter) ? undefined : filter.status;
+  const rest = { ...filter, followUp: undefined, status: churchStatus ? undefined : filter.status };
   const tracked = trackedMembers(scope, rest, now, {
     among: 'few',
     isFlagged: `turn.tier < ${NOT_CONTACTED_TIER}`,
@@ -72,7 +72,7 @@ function followTurns(db: Database, { scope, filter, now, limit }: Listing, after
                       UNION ALL SELECT * FROM lapsed_turns($1, $2, ${tracked.bind(lapsedTried(filter))}${cursor})) turn,
        LATERAL (${ranked(tracked, 'm.user_id = turn.member')} OFFSET 0) m
      WHERE (m.tier, m.waiting_since) = (turn.tier, turn.waiting_since)
-       ${statusLater ? `AND m.status = ${tracked.bind(statusLater)}` : ''} LIMIT ${limit}`,
+       ${churchStatus ? `AND m.status = ${tracked.bind(churchStatus)}` : ''} LIMIT ${limit}`,
   );
 }
 

@@ -1,7 +1,14 @@
 import { idleCutoff, type MemberFilter, type PersonStatus } from '@pathlamp/domain/tracking';
 import { message } from '@pathlamp/locales/message';
 import { invalid } from '../../refusal';
-import { finisherStatuses, learnersOf, learnerStatuses, unstartedStatuses } from './courseStatuses';
+import {
+  finisherStatuses,
+  learnersOf,
+  learnerStatuses,
+  membersLearning,
+  ownIn,
+  unstartedStatuses,
+} from './courseStatuses';
 import { allOf, type Bind, CUTOFF_DAY, isAmong, type MemberScope, named, scoped } from './memberScope';
 
 /** A leader's filter, or a part of the list that it gives. */
@@ -29,8 +36,17 @@ export const goesOnlyBy = (filter: MemberFilter, ...names: (keyof MemberFilter)[
   );
 
 /** Someone who is on track can be due only by a flag. */
-export const mustBeFlagged = ({ followUp, status, courseId }: TrackedFilter) =>
+const mustBeFlagged = ({ followUp, status, courseId }: TrackedFilter) =>
   followUp === 'due' && !courseId && status === 'on-track';
+
+/** Those who pass these are few, and an index finds them, so it is quick to rank them all. */
+export const isRare = (filter: TrackedFilter) =>
+  Boolean(filter.role) ||
+  filter.joined === 'false' ||
+  filter.followUp === 'mine' ||
+  filter.status === 'not-joined' ||
+  filter.everActive === false ||
+  mustBeFlagged(filter);
 
 const JOINED = { true: 'm.has_account', false: 'NOT m.has_account', any: 'true' };
 
@@ -43,7 +59,7 @@ export interface Viewpoint {
   scope: MemberScope;
   now: Date;
   /** With a course, statuses are those in it, of its learners or of those who are yet to start it. */
-  filter?: Pick<TrackedFilter, 'courseId' | 'stage' | 'status'>;
+  filter?: TrackedFilter;
 }
 
 /** For a statement that follows an index, of the church's members or of a course's learners, and stops early. */
@@ -57,7 +73,7 @@ interface Walk {
 interface Reading {
   /** The `flagged` are those who may be due for more than having gone quiet. */
   among?: 'many' | 'few' | 'flagged';
-  /** Among a few, the SQL that tells that one is flagged. */
+  /** Among a few, a condition that holds only for someone in `flagged_members`. */
   isFlagged?: string;
   walk?: Walk;
   /** For a course's learners, when neither the filter nor the statement asks for more than `learnersOf` has. */
@@ -65,11 +81,18 @@ interface Reading {
 }
 
 /** Whether a list of a course's learners can be found in their memberships alone. */
-const ofFinishers = (filter: Viewpoint['filter'] = {}, { walk, enrollmentsOnly }: Reading) =>
+const ofFinishers = (filter: TrackedFilter, { walk, enrollmentsOnly }: Reading) =>
   ofLearners(filter) &&
   (filter.stage === 'completed' || filter.status === 'done') &&
+  !filter.lessonId &&
   walk?.of !== 'learners' &&
   !enrollmentsOnly;
+
+/** Whether a course's list starts from a few members, and looks up their enrollments. */
+function isOneByOne({ scope, filter = {} }: Viewpoint, { among, walk }: Reading) {
+  if (walk) return walk.of === 'members';
+  return among === 'few' || Boolean(scope.groupIds ?? filter.query ?? filter.userIds) || isRare(filter);
+}
 
 /** Starts a statement about a church's `statuses`, with the SQL that looks up more about such a row `m`. */
 export function seenFrom({ scope, now, filter = {} }: Viewpoint, reading: Reading = {}) {
@@ -83,9 +106,11 @@ export function seenFrom({ scope, now, filter = {} }: Viewpoint, reading: Readin
 
   function inCourse(course: string) {
     if (enrollmentsOnly) return learnersOf(course);
-    if (!ofLearners(filter)) return unstartedStatuses(inChurch, course);
+    const oneByOne = isOneByOne({ scope, now, filter }, reading);
+    if (!ofLearners(filter)) return unstartedStatuses(inChurch, course, oneByOne);
     if (ofFinishers(filter, reading)) return finisherStatuses(inChurch, course);
-    return learnerStatuses(inChurch, walked('learners', learnersOf(course)), walk?.of);
+    if (oneByOne) return membersLearning(inChurch, course);
+    return learnerStatuses(inChurch, walked('learners', learnersOf(course)));
   }
 
   return {
@@ -98,7 +123,7 @@ export function seenFrom({ scope, now, filter = {} }: Viewpoint, reading: Readin
     /** For the rows that are shown, so that ranking the others needs no enrollment. */
     lastActivity:
       course && ofFinishers(filter, reading)
-        ? `(SELECT last_activity_at FROM ${learnersOf(course)} e WHERE e.user_id = m.user_id)`
+        ? `(SELECT last_activity_at FROM ${ownIn(course)})`
         : 'm.last_activity_at',
   };
 }
@@ -117,7 +142,7 @@ function shortcutsFor(filter: TrackedFilter, reading: Reading) {
     filter.followedUp && 'm.indexed_follow_up IS NOT NULL',
     filter.role && filter.role !== 'disciple' && `m.role <> 'disciple'`,
     filter.status === 'done' && !filter.courseId && !walk && 'm.may_be_done',
-    ofLearners(filter) && !ofFinishers(filter, reading) && !walk && among !== 'few' && daysOf(filter),
+    ofLearners(filter) && !ofFinishers(filter, reading) && !walk && daysOf(filter),
     (among === 'flagged' || mustBeFlagged(filter)) &&
       isAmong('m.user_id', 'SELECT member FROM flagged_members($1, $3, $4)'),
   ];
@@ -138,9 +163,6 @@ export function trackedMembers(scope: MemberScope, filter: TrackedFilter, now: D
 
   if ((filter.stage || filter.lessonId) && !course) throw invalid(message('tracking.errors.whichCourse'));
   const hasStatus = filter.status && `m.status = ${bind(filter.status)}`;
-  // Tied to the enrollment, it is worked out after the join. Else PostgreSQL would look up every learner one by one.
-  const readsAllLearners = ofLearners(filter) && !finishers && !reading.walk && reading.among !== 'few';
-  const due = readsAllLearners ? `CASE WHEN m.enrollment_id IS NOT NULL THEN ${DUE} END` : DUE;
   const conditions = allOf([
     inScope('m.user_id'),
     ...shortcutsFor(filter, reading),
@@ -149,7 +171,7 @@ export function trackedMembers(scope: MemberScope, filter: TrackedFilter, now: D
     filter.followedUp !== undefined &&
       `(m.followed_up_at IS NOT NULL) = (SELECT ${bind(filter.followedUp)}::boolean)`,
     filter.everActive !== undefined && `m.active_on IS ${filter.everActive ? 'NOT' : ''} NULL`,
-    filter.followUp && `${due} IS NOT NULL`,
+    filter.followUp && `${DUE} IS NOT NULL`,
     filter.followUp === 'mine' &&
       `m.user_id IN (SELECT user_id FROM open_calls WHERE church_id = ${church} AND leader_id = ${bind(scope.viewerId)})`,
     // All who have a place in a course have a status, and so are listed.

@@ -27,8 +27,8 @@ export function countMembers({ db, now }: UserCall, filter: MemberFilter, oversi
   return selectMemberCounts(db, oversight, filter, now);
 }
 
-export async function getMemberTotal({ listDb, now }: UserCall, filter: MemberFilter, oversight: Oversight) {
-  return { total: await countListed(listDb, oversight, filter, now) };
+export async function getMemberTotal({ db, now }: UserCall, filter: MemberFilter, oversight: Oversight) {
+  return { total: await countListed(db, oversight, filter, now) };
 }
 
 export async function getMember(call: UserCall, { userId }: { userId: string }, oversight: Oversight) {
